@@ -1,6 +1,13 @@
 require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
 
+// With reduced motion, animated counts show their final value in the first render.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => true),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -1,0 +1,22 @@
+import { defineStyles } from '../../theme';
+
+export const buildStyles = defineStyles(({ sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  padded: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  texts: { flex: 1 },
+  trailing: {
+    maxWidth: '50%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+}));

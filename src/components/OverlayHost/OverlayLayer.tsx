@@ -1,0 +1,35 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useAppTheme, useStyles } from '../../theme';
+import { OverlayOpenContext, useOverlayRegistry } from './overlayContexts';
+import { buildStyles } from './OverlayHost.styles';
+
+interface OverlayLayerProps {
+  id: string;
+  isOpen: boolean;
+  isCovered: boolean;
+  children: ReactNode;
+}
+
+export function OverlayLayer({ id, isOpen, isCovered, children }: OverlayLayerProps): ReactElement {
+  const { durationsMs } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const { removeOverlay } = useOverlayRegistry();
+
+  useEffect(() => {
+    if (isOpen) return undefined;
+    const timer = setTimeout(() => removeOverlay(id), durationsMs.normal);
+    return () => clearTimeout(timer);
+  }, [durationsMs, id, isOpen, removeOverlay]);
+
+  return (
+    <View
+      aria-hidden={!isOpen || isCovered}
+      collapsable={false}
+      style={[styles.layer, !isOpen && styles.closingLayer]}
+    >
+      <OverlayOpenContext value={isOpen}>{children}</OverlayOpenContext>
+    </View>
+  );
+}

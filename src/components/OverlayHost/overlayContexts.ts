@@ -1,0 +1,28 @@
+import { createContext, type ReactNode, useContext } from 'react';
+
+export interface Overlay {
+  id: string;
+  content: ReactNode;
+  /** Defined for a modal overlay, which blocks touches and screen readers behind it. */
+  onRequestClose?: () => void;
+}
+
+export interface OverlayRegistry {
+  upsertOverlay: (overlay: Overlay) => void;
+  /** Starts the exit transition, during which the overlay keeps its last content. */
+  closeOverlay: (id: string) => void;
+  removeOverlay: (id: string) => void;
+  /** Asks every open sheet to close. Call it before navigating from outside a screen. */
+  dismissSheets: () => void;
+}
+
+export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
+
+/** False while the enclosing overlay runs its exit transition. */
+export const OverlayOpenContext = createContext(true);
+
+export function useOverlayRegistry(): OverlayRegistry {
+  const registry = useContext(OverlayRegistryContext);
+  if (!registry) throw new Error('useOverlayRegistry requires an OverlayHost ancestor');
+  return registry;
+}

@@ -1,0 +1,62 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppTheme, useStyles } from '../../theme';
+import { AppPressable } from '../AppPressable/AppPressable';
+import { AppText } from '../AppText/AppText';
+import { IconTile } from '../IconTile/IconTile';
+import { TONE_ICONS } from '../Notice/toneIcons';
+import { useAnnouncement } from '../Notice/useAnnouncement';
+import { useOverlayRegistry } from '../OverlayHost/overlayContexts';
+import type { ToastContent } from './showToast';
+import { buildStyles } from './ToastCard.styles';
+
+interface ToastCardProps extends ToastContent {
+  isVisible: boolean;
+  onHide: () => void;
+}
+
+export function ToastCard({
+  tone,
+  title,
+  message,
+  onPress,
+  isVisible,
+  onHide,
+}: ToastCardProps): ReactElement {
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const { dismissSheets } = useOverlayRegistry();
+  useAnnouncement(isVisible ? [title, message] : []);
+
+  function handlePress(): void {
+    onHide();
+    if (!onPress) return;
+    // onPress navigates, and an open sheet would cover the destination screen.
+    dismissSheets();
+    onPress();
+  }
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.container}>
+      <AppPressable
+        testID="toast"
+        role={onPress ? 'button' : 'alert'}
+        onPress={handlePress}
+        style={styles.card}
+      >
+        <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+        <View style={styles.texts}>
+          <AppText variant="label">{title}</AppText>
+          {!!message && (
+            <AppText variant="caption" tone="secondary" numberOfLines={4}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {onPress && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+      </AppPressable>
+    </View>
+  );
+}

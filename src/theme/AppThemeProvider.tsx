@@ -1,0 +1,31 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { type AppTheme, buildTheme } from './buildTheme';
+import { type AccentName, type ColorScheme, DEFAULT_ACCENT } from './colors';
+
+export type AppearanceMode = 'system' | ColorScheme;
+
+interface AppThemeProviderProps {
+  appearance: AppearanceMode;
+  accent: AccentName;
+  children: ReactNode;
+}
+
+// The default value serves the error boundary, which renders above the provider.
+const AppThemeContext = createContext(buildTheme('light', DEFAULT_ACCENT));
+
+export function AppThemeProvider({
+  appearance,
+  accent,
+  children,
+}: AppThemeProviderProps): ReactElement {
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const theme = useMemo(() => buildTheme(colorScheme, accent), [colorScheme, accent]);
+  return <AppThemeContext value={theme}>{children}</AppThemeContext>;
+}
+
+export function useAppTheme(): AppTheme {
+  return useContext(AppThemeContext);
+}

@@ -1,0 +1,57 @@
+import { type AccentName, type ColorScheme, getThemeColors, type ThemeColors } from './colors';
+import { durationsMs, opacities, radii, shadows, sizes, spacing, typography } from './tokens';
+
+/** The meaning of a badge, notice or toast. */
+export type Tone = 'neutral' | 'success' | 'warning' | 'info' | 'danger';
+
+export type TextTone =
+  | 'default'
+  | 'secondary'
+  | 'primary'
+  | 'onPrimary'
+  | 'onTint'
+  | 'onSolid'
+  | 'warning'
+  | 'info'
+  | 'danger';
+
+export interface ColorPair {
+  background: string;
+  foreground: string;
+}
+
+const TOKENS = { durationsMs, opacities, radii, shadows, sizes, spacing, typography };
+
+export type AppTheme = typeof TOKENS & {
+  colorScheme: ColorScheme;
+  colors: ThemeColors;
+  tones: Record<Tone, ColorPair>;
+  textColors: Record<TextTone, string>;
+};
+
+export function buildTheme(colorScheme: ColorScheme, accent: AccentName): AppTheme {
+  const colors = getThemeColors(colorScheme, accent);
+  return {
+    ...TOKENS,
+    colorScheme,
+    colors,
+    tones: {
+      neutral: { background: colors.border, foreground: colors.text },
+      success: { background: colors.tint, foreground: colors.onTint },
+      warning: { background: colors.warning, foreground: colors.onWarning },
+      info: { background: colors.info, foreground: colors.onInfo },
+      danger: { background: colors.danger, foreground: colors.onDanger },
+    },
+    textColors: {
+      default: colors.text,
+      secondary: colors.textSecondary,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      onTint: colors.onTint,
+      onSolid: colors.onSolid,
+      warning: colors.onWarning,
+      info: colors.onInfo,
+      danger: colors.onDanger,
+    },
+  };
+}
