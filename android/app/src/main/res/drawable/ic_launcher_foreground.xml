@@ -1,0 +1,19 @@
+<!-- The star of assets/star.svg. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="108dp"
+  android:height="108dp"
+  android:viewportWidth="108"
+  android:viewportHeight="108">
+  <path
+    android:fillColor="#F59E0B"
+    android:pathData="M54,35.9 L59.9,47.3 L72.5,49.4 L63.5,58.5 L65.5,71.2 L54,65.4 L42.5,71.2 L44.5,58.5 L35.5,49.4 L48.1,47.3 Z"
+    android:strokeColor="#F59E0B"
+    android:strokeLineJoin="round"
+    android:strokeWidth="7" />
+  <path
+    android:fillColor="#FBBF24"
+    android:pathData="M54,35.9 L59.9,47.3 L72.5,49.4 L63.5,58.5 L65.5,71.2 L54,65.4 L42.5,71.2 L44.5,58.5 L35.5,49.4 L48.1,47.3 Z"
+    android:strokeColor="#FBBF24"
+    android:strokeLineJoin="round"
+    android:strokeWidth="2" />
+</vector>
