@@ -1,0 +1,2 @@
+export * from './accountSchemas';
+export * from './user';

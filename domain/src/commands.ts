@@ -1,0 +1,85 @@
+import type * as z from 'zod/mini';
+import type { setDisplayNameSchema } from './accounts';
+import type { messageInputSchema } from './chat';
+import type { emptyInputSchema, groupInputSchema } from './common';
+import type {
+  decisionInputSchema,
+  enrollmentInputSchema,
+  rejectEnrollmentSchema,
+} from './enrollments';
+import type {
+  createGroupSchema,
+  editGroupSchema,
+  joinGroupSchema,
+  memberInputSchema,
+  setMemberRoleSchema,
+} from './groups';
+import type { syncEntitlementSchema } from './plans';
+import type { reminderTargetSchema } from './reminders';
+import type {
+  addRewardSchema,
+  contributeStarsSchema,
+  editRewardSchema,
+  fulfillRedemptionSchema,
+  redeemRewardSchema,
+  redemptionInputSchema,
+  rewardInputSchema,
+} from './rewards';
+import type { addTaskSchema, editTaskSchema, taskInputSchema } from './tasks';
+
+export const FUNCTIONS_REGION = 'us-central1';
+
+interface Contract<Schema, Result = void> {
+  input: z.input<Schema>;
+  result: Result;
+}
+
+/** The input and result of each command of the `runCommand` callable. */
+interface CommandContracts {
+  createGroup: Contract<typeof createGroupSchema, { groupId: string; inviteCode: string }>;
+  joinGroup: Contract<typeof joinGroupSchema, { groupId: string }>;
+  editGroup: Contract<typeof editGroupSchema>;
+  regenerateInviteCode: Contract<typeof groupInputSchema, { inviteCode: string }>;
+  setMemberRole: Contract<typeof setMemberRoleSchema>;
+  removeMember: Contract<typeof memberInputSchema>;
+  transferCreatorRole: Contract<typeof memberInputSchema>;
+  leaveGroup: Contract<typeof groupInputSchema>;
+  deleteGroup: Contract<typeof groupInputSchema>;
+  setDisplayName: Contract<typeof setDisplayNameSchema>;
+  deleteAccount: Contract<typeof emptyInputSchema>;
+  getAccountToken: Contract<typeof emptyInputSchema, { accountToken: string }>;
+  syncEntitlement: Contract<typeof syncEntitlementSchema>;
+  addTask: Contract<typeof addTaskSchema, { taskId: string }>;
+  editTask: Contract<typeof editTaskSchema>;
+  closeTask: Contract<typeof taskInputSchema>;
+  reopenTask: Contract<typeof taskInputSchema>;
+  archiveTask: Contract<typeof taskInputSchema>;
+  enrollInTask: Contract<typeof taskInputSchema>;
+  withdrawEnrollment: Contract<typeof enrollmentInputSchema>;
+  submitEnrollment: Contract<typeof taskInputSchema, { submissionNumber: number }>;
+  retractSubmission: Contract<typeof taskInputSchema>;
+  approveEnrollment: Contract<typeof decisionInputSchema>;
+  rejectEnrollment: Contract<typeof rejectEnrollmentSchema>;
+  addReward: Contract<typeof addRewardSchema, { rewardId: string }>;
+  editReward: Contract<typeof editRewardSchema>;
+  archiveReward: Contract<typeof rewardInputSchema>;
+  redeemReward: Contract<typeof redeemRewardSchema, { redemptionId: string }>;
+  contributeStars: Contract<typeof contributeStarsSchema>;
+  fulfillRedemption: Contract<typeof fulfillRedemptionSchema>;
+  cancelRedemption: Contract<typeof redemptionInputSchema>;
+  reportMessage: Contract<typeof messageInputSchema>;
+  removeMessage: Contract<typeof messageInputSchema>;
+  reserveCalendarExport: Contract<typeof reminderTargetSchema>;
+  releaseCalendarExport: Contract<typeof reminderTargetSchema>;
+}
+
+export type CommandName = keyof CommandContracts;
+export type CommandInput<Name extends CommandName> = CommandContracts[Name]['input'];
+export type CommandResult<Name extends CommandName> = CommandContracts[Name]['result'];
+
+export interface CommandRequest<Name extends CommandName = CommandName> {
+  name: Name;
+  /** Chosen by the client. A repeated id returns the first result and changes nothing. */
+  requestId: string;
+  input: CommandInput<Name>;
+}

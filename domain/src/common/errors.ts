@@ -1,0 +1,96 @@
+export type ErrorCode =
+  // General
+  | 'INVALID_INPUT'
+  | 'UNAUTHENTICATED'
+  | 'NOT_FOUND'
+  | 'FORBIDDEN'
+  | 'RATE_LIMITED'
+  | 'REQUEST_ID_REUSED'
+  | 'TRANSACTION_ABORTED'
+  // Raised on the device
+  | 'OFFLINE'
+  | 'TIMEOUT'
+  | 'UNREACHABLE'
+  // Accounts
+  | 'INVALID_CREDENTIALS'
+  | 'EMAIL_IN_USE'
+  | 'WEAK_PASSWORD'
+  | 'PROFILE_REQUIRED'
+  | 'RECENT_SIGN_IN_REQUIRED'
+  | 'MAGIC_LINK_INVALID'
+  | 'MAGIC_LINK_EXPIRED'
+  | 'MAGIC_LINK_USED'
+  // Membership
+  | 'INVALID_INVITE_CODE'
+  | 'GROUP_FULL'
+  | 'CREATOR_MUST_TRANSFER'
+  | 'GROUP_DELETING'
+  // Plans
+  | 'OPEN_TASK_LIMIT'
+  | 'PREMIUM_REQUIRED'
+  | 'CALENDAR_EXPORT_LIMIT'
+  | 'STORE_UNAVAILABLE'
+  | 'PURCHASE_INVALID'
+  | 'PURCHASE_OWNED_BY_OTHER_USER'
+  // Tasks and enrollments
+  | 'TASK_NOT_OPEN'
+  | 'TASK_ARCHIVED'
+  | 'DEADLINE_PASSED'
+  | 'TASK_FULL'
+  | 'TASK_HAS_SUBMISSIONS'
+  | 'CAPACITY_BELOW_ENROLLEES'
+  | 'OCCURRENCE_SUPERSEDED'
+  | 'ALREADY_APPROVED'
+  | 'NOT_ENROLLED'
+  | 'SUBMISSION_INCOMPLETE'
+  | 'STALE_SUBMISSION'
+  | 'SELF_APPROVAL'
+  // Photos
+  | 'PHOTO_TOO_LARGE'
+  | 'PHOTO_INVALID'
+  | 'PHOTO_MISSING'
+  | 'PROOF_LOCKED'
+  // Rewards
+  | 'INSUFFICIENT_STARS'
+  | 'COST_CHANGED'
+  | 'STOCK_CHANGED'
+  | 'OUT_OF_STOCK'
+  | 'EXCEEDS_REMAINING_COST'
+  | 'REWARD_EXPIRED'
+  | 'REWARD_ARCHIVED'
+  | 'REWARD_FUNDED'
+  | 'REWARD_LOCKED'
+  | 'REDEMPTION_SETTLED'
+  // Reminders
+  | 'REMINDER_IN_PAST';
+
+/** Values that the user's message needs, such as `remainingCost`. */
+export type ErrorDetails = Record<string, string | number>;
+
+/** `message` is for developers. The app chooses the user's text from `code` and `details`. */
+export class DomainError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+    this.name = 'DomainError';
+  }
+}
+
+/** Enforces the result of a `find...Error` rule, which screens call to explain the same rule. */
+export function throwIfError(error: DomainError | null): void {
+  if (error) {
+    throw error;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is DomainError {
+  return error instanceof DomainError && codes.includes(error.code);
+}
+
+/** True when the request got no definite answer, so it may be repeated with the same id. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'OFFLINE', 'TIMEOUT', 'UNREACHABLE', 'TRANSACTION_ABORTED');
+}

@@ -1,0 +1,6 @@
+export * from './errors';
+export * from './fieldSchemas';
+export * from './inputSchemas';
+export * from './parseInteger';
+export * from './time';
+export * from './timeFields';

@@ -1,0 +1,16 @@
+import { parseInteger } from './parseInteger';
+
+it.each([
+  [' 20 ', 20],
+  ['007', 7],
+  ['1,000', 1000],
+  ['1.000', 1000],
+  ['100 000', 100000],
+  ['２０', 20],
+])('reads %j as %d', (text, expectedValue) => {
+  expect(parseInteger(text)).toBe(expectedValue);
+});
+
+it.each(['', 'abc', '2,5', '2.50', '0.500', '-3', '1e3', '12 stars'])('rejects %j', text => {
+  expect(parseInteger(text)).toBeNaN();
+});

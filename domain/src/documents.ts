@@ -1,0 +1,34 @@
+import type { User } from './accounts';
+import type { Message } from './chat';
+import type { Enrollment, SubtaskProgress } from './enrollments';
+import type { Group, InviteCode, Membership } from './groups';
+import type { LedgerEntry } from './ledger';
+import type { ProofPhoto } from './media';
+import type { UserNotification } from './notifications';
+import type { Entitlement } from './plans';
+import type { CalendarExport, Reminder } from './reminders';
+import type { Contribution, Redemption, Reward } from './rewards';
+import type { Task } from './tasks';
+
+/** The document type of each collection that the app reads. */
+export interface Documents {
+  users: User;
+  entitlements: Entitlement;
+  groups: Group;
+  inviteCodes: InviteCode;
+  memberships: Membership;
+  tasks: Task;
+  enrollments: Enrollment;
+  progress: SubtaskProgress;
+  proofPhotos: ProofPhoto;
+  rewards: Reward;
+  contributions: Contribution;
+  redemptions: Redemption;
+  ledger: LedgerEntry;
+  messages: Message;
+  reminders: Reminder;
+  calendarExports: CalendarExport;
+  notifications: UserNotification;
+}
+
+export type CollectionName = keyof Documents;

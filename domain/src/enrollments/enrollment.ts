@@ -1,0 +1,66 @@
+export const MAX_REJECT_REASON_LENGTH = 500;
+
+/** The `subtaskId` of the progress document that holds the task-level photo. */
+export const TASK_PHOTO_SUBTASK_ID = 'task-photo';
+
+export type EnrollmentState = 'enrolled' | 'submitted' | 'approved' | 'withdrawn';
+
+export interface SubmittedPhoto {
+  storageKey: string;
+  /** Both are null for the task-level photo. */
+  subtaskId: string | null;
+  subtaskTitle: string | null;
+}
+
+/** The work as it was submitted. Later edits to the task do not change it. */
+export interface Submission {
+  taskTitle: string;
+  taskEmoji: string;
+  stars: number;
+  subtaskCount: number;
+  photos: SubmittedPhoto[];
+  isLate: boolean;
+}
+
+export interface EnrollmentEvent {
+  type: 'submitted' | 'retracted' | 'approved' | 'rejected';
+  actorId: string;
+  at: number;
+  submissionNumber: number;
+  reason: string | null;
+}
+
+export interface Enrollment {
+  id: string;
+  groupId: string;
+  taskId: string;
+  userId: string;
+  state: EnrollmentState;
+  enrolledAt: number;
+  submissionNumber: number;
+  submission: Submission | null;
+  submittedAt: number | null;
+  rejectReason: string | null;
+  decidedBy: string | null;
+  decidedAt: number | null;
+  history: EnrollmentEvent[];
+}
+
+export interface SubtaskProgress {
+  id: string;
+  groupId: string;
+  taskId: string;
+  userId: string;
+  enrollmentId: string;
+  subtaskId: string;
+  done: boolean;
+  photoKey: string | null;
+}
+
+export function getEnrollmentId(taskId: string, userId: string): string {
+  return `${taskId}_${userId}`;
+}
+
+export function getProgressId(enrollmentId: string, subtaskId: string): string {
+  return `${enrollmentId}_${subtaskId}`;
+}

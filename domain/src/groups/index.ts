@@ -1,0 +1,3 @@
+export * from './group';
+export * from './groupSchemas';
+export * from './membership';

@@ -1,0 +1,32 @@
+export type Role = 'creator' | 'admin' | 'member';
+
+export interface Membership {
+  id: string;
+  groupId: string;
+  userId: string;
+  role: Role;
+  status: 'active' | 'former';
+  displayName: string;
+  /** Position in join order, which selects the member's color. */
+  colorIndex: number;
+  joinedAt: number;
+  /** Always `earnedStars - spentStars - contributedStars`. */
+  starBalance: number;
+  earnedStars: number;
+  /** Paid for individual rewards, less refunds. */
+  spentStars: number;
+  /** Paid toward group rewards, less refunds. */
+  contributedStars: number;
+  ledgerEntryCount: number;
+}
+
+const ROLE_RANKS: Record<Role, number> = { member: 0, admin: 1, creator: 2 };
+
+export function getMembershipId(groupId: string, userId: string): string {
+  return `${groupId}_${userId}`;
+}
+
+/** True for an active member whose role is `requiredRole` or higher. */
+export function hasRole(membership: Membership | undefined, requiredRole: Role): boolean {
+  return membership?.status === 'active' && ROLE_RANKS[membership.role] >= ROLE_RANKS[requiredRole];
+}

@@ -1,0 +1,3 @@
+export * from './redemption';
+export * from './reward';
+export * from './rewardSchemas';

@@ -1,0 +1,40 @@
+export const MAX_REWARD_TITLE_LENGTH = 80;
+export const MAX_REWARD_DESCRIPTION_LENGTH = 2000;
+export const MAX_REWARD_COST = 100_000;
+export const MAX_REWARD_STOCK = 10_000;
+export const DEFAULT_REWARD_EMOJI = '🎁';
+
+export interface ContributorShare {
+  userId: string;
+  stars: number;
+}
+
+export interface Reward {
+  id: string;
+  groupId: string;
+  type: 'individual' | 'group';
+  title: string;
+  description: string;
+  emoji: string;
+  cost: number;
+  expiresAt: number | null;
+  stock: number | null;
+  isCash: boolean;
+  /** A decimal string, such as "2.50". */
+  cashAmount: string | null;
+  /** An ISO 4217 code. */
+  currency: string | null;
+  state: 'active' | 'funded' | 'expired' | 'archived';
+  contributedStars: number;
+  shares: ContributorShare[];
+  createdAt: number;
+}
+
+export interface Contribution {
+  id: string;
+  groupId: string;
+  rewardId: string;
+  userId: string;
+  stars: number;
+  createdAt: number;
+}
