@@ -1,0 +1,23 @@
+import firebaseConfig from '../firebase.dev.json';
+
+const { auth, firestore, functions } = firebaseConfig.emulators;
+
+export const DEV_PROJECT_ID = 'demo-tallystar';
+export const DEV_HOST = '127.0.0.1';
+
+export const DEV_PORTS = {
+  auth: auth.port,
+  firestore: firestore.port,
+  functions: functions.port,
+  smtp: 2525,
+  metro: 8081,
+};
+
+export const PREVIEW_URL = `http://${DEV_HOST}:${DEV_PORTS.metro}/preview/`;
+
+/** Points the Admin SDK at the emulators and stops it from probing for Google's metadata server. */
+export const EMULATOR_ENVIRONMENT = {
+  FIRESTORE_EMULATOR_HOST: `${DEV_HOST}:${DEV_PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${DEV_HOST}:${DEV_PORTS.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+};

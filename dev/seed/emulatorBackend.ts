@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { CommandInput, CommandName, CommandResult } from '@tallystar/domain';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { executeCommand } from '../../functions/src/commands/executeCommand';
+import { createDatabase } from '../../functions/src/database/database';
+import type { Dependencies } from '../../functions/src/dependencies';
+import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';
+import { createFakeMailer } from '../fakes/fakeMailer';
+import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
+
+export interface CommandOptions {
+  now?: number;
+  requestId?: string;
+  authenticatedAt?: number;
+}
+
+export interface EmulatorBackend extends Dependencies {
+  /** Calls the real handler in this process, as `userId`. */
+  runCommand<Name extends CommandName>(
+    userId: string,
+    name: Name,
+    input: CommandInput<Name>,
+    options?: CommandOptions,
+  ): Promise<CommandResult<Name>>;
+}
+
+/** Connects the seed, the tests and the benchmarks to project `projectId` of the emulators. */
+export function connectEmulatorBackend(projectId: string): EmulatorBackend {
+  Object.assign(process.env, EMULATOR_ENVIRONMENT);
+  const app = initializeApp({ projectId }, randomUUID());
+  const dependencies: Dependencies = {
+    database: createDatabase(getFirestore(app)),
+    auth: getAuth(app),
+    mailer: createFakeMailer(),
+    purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
+  };
+
+  return {
+    ...dependencies,
+    async runCommand(userId, name, input, options = {}) {
+      const { now = Date.now(), requestId = randomUUID(), authenticatedAt = now } = options;
+      const result = await executeCommand(
+        dependencies,
+        { userId, authenticatedAt },
+        { name, requestId, input },
+        now,
+      );
+      return result as CommandResult<typeof name>;
+    },
+  };
+}

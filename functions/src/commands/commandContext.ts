@@ -1,0 +1,35 @@
+import type { Group, Membership } from '@tallystar/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Database } from '../database/database';
+import type { Dependencies } from '../dependencies';
+
+export interface Caller {
+  userId: string;
+  /** When the caller last proved their identity. */
+  authenticatedAt: number;
+}
+
+export interface CommandContext extends Dependencies, Caller {
+  now: number;
+  requestId: string;
+  /** Digest of the command's name and input. */
+  requestHash: string;
+}
+
+/** What code shared by commands and scheduled jobs needs. */
+export interface TransactionContext {
+  database: Database;
+  transaction: Transaction;
+  now: number;
+}
+
+export interface GroupTransactionContext extends TransactionContext {
+  group: Group;
+}
+
+export type UserCommandContext = CommandContext & TransactionContext;
+
+export interface GroupCommandContext extends UserCommandContext, GroupTransactionContext {
+  /** The caller's membership. It is active and has the command's required role. */
+  membership: Membership;
+}

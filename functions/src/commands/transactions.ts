@@ -1,0 +1,48 @@
+import { DomainError, getMembershipId, hasRole, type Role } from '@tallystar/domain';
+import { readDocuments } from '../database/documents';
+import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
+import { executeOnce, getReceiptReference } from './receipts';
+
+/** Runs `execute` in a transaction, at most once per `requestId`. */
+export function runUserTransaction<Result>(
+  commandContext: CommandContext,
+  execute: (context: UserCommandContext) => Promise<Result>,
+): Promise<Result> {
+  return commandContext.database.firestore.runTransaction(async transaction => {
+    const context = { ...commandContext, transaction };
+    const [receipt] = await readDocuments(transaction, getReceiptReference(context));
+    return executeOnce(context, receipt, () => execute(context));
+  });
+}
+
+/** As `runUserTransaction`, for an active member of `groupId` who has `requiredRole`. */
+export function runGroupTransaction<Result>(
+  commandContext: CommandContext,
+  groupId: string,
+  requiredRole: Role,
+  execute: (context: GroupCommandContext) => Promise<Result>,
+): Promise<Result> {
+  const { database, userId } = commandContext;
+  return database.firestore.runTransaction(async transaction => {
+    const context = { ...commandContext, transaction };
+    const [receipt, group, membership] = await readDocuments(
+      transaction,
+      getReceiptReference(context),
+      database.groups.doc(groupId),
+      database.memberships.doc(getMembershipId(groupId, userId)),
+    );
+    // The receipt comes first: a caller who has lost the role since must still learn the outcome.
+    return executeOnce(context, receipt, () => {
+      if (!group || !membership || !hasRole(membership, requiredRole)) {
+        throw new DomainError(
+          'FORBIDDEN',
+          `userId=${userId} lacks role=${requiredRole} in groupId=${groupId}`,
+        );
+      }
+      if (group.isDeleting) {
+        throw new DomainError('GROUP_DELETING', `groupId=${groupId} is being deleted`);
+      }
+      return execute({ ...context, group, membership });
+    });
+  });
+}

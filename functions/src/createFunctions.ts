@@ -1,0 +1,79 @@
+import { FUNCTIONS_REGION } from '@tallystar/domain';
+import { onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { setGlobalOptions } from 'firebase-functions/options';
+import {
+  onSchedule,
+  type ScheduleFunction,
+  type ScheduleOptions,
+} from 'firebase-functions/scheduler';
+import { refreshEntitlements } from './billing/refreshEntitlements';
+import { throwHttpsError } from './callableErrors';
+import type { Caller } from './commands/commandContext';
+import { executeCommand } from './commands/executeCommand';
+import type { Dependencies } from './dependencies';
+import type { JobSummary } from './jobs/processDocuments';
+import { auditBalances } from './ledger/auditBalances';
+import { sendMagicLink } from './magicLinks/sendMagicLink';
+import { serveLinkPage } from './magicLinks/serveLinkPage';
+import { verifyMagicLink } from './magicLinks/verifyMagicLink';
+import { deleteOrphanedPhotos } from './media/deleteOrphanedPhotos';
+import { handleMediaRequest } from './media/handleMediaRequest';
+import { expireRewards } from './rewards/expireRewards';
+import { closeOverdueTasks } from './tasks/closeOverdueTasks';
+import { createTaskOccurrences } from './tasks/createTaskOccurrences';
+
+const JOB_TIMEOUT_SECONDS = 1800;
+
+function getCaller({ auth }: CallableRequest): Caller | undefined {
+  return auth && { userId: auth.uid, authenticatedAt: auth.token.auth_time * 1000 };
+}
+
+function scheduleJob(
+  options: ScheduleOptions,
+  runJob: (now: number) => Promise<JobSummary>,
+): ScheduleFunction {
+  return onSchedule(
+    { timeZone: 'Etc/UTC', maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options },
+    async () => logger.info('Job finished', await runJob(Date.now())),
+  );
+}
+
+export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
+  const { database } = dependencies;
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 });
+
+  return {
+    runCommand: onCall({ maxInstances: 50, timeoutSeconds: 540 }, request =>
+      executeCommand(dependencies, getCaller(request), request.data, Date.now()).catch(
+        throwHttpsError,
+      ),
+    ),
+    sendMagicLink: onCall(request =>
+      sendMagicLink(dependencies, request.data, Date.now()).catch(throwHttpsError),
+    ),
+    verifyMagicLink: onCall(request =>
+      verifyMagicLink(dependencies, request.data, Date.now()).catch(throwHttpsError),
+    ),
+    serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
+    handleMediaRequest: onRequest(
+      { memory: '1GiB', concurrency: 10, maxInstances: 50, cors: true },
+      (request, response) => handleMediaRequest(dependencies, request, response, Date.now()),
+    ),
+
+    closeOverdueTasks: scheduleJob({ schedule: '*/15 * * * *' }, now =>
+      closeOverdueTasks(database, now),
+    ),
+    createTaskOccurrences: scheduleJob({ schedule: '*/15 * * * *' }, now =>
+      createTaskOccurrences(database, now),
+    ),
+    expireRewards: scheduleJob({ schedule: '0 * * * *' }, now => expireRewards(database, now)),
+    auditBalances: scheduleJob({ schedule: '0 3 * * *' }, () => auditBalances(database)),
+    refreshEntitlements: scheduleJob({ schedule: '0 4 * * *' }, now =>
+      refreshEntitlements(dependencies, now),
+    ),
+    deleteOrphanedPhotos: scheduleJob({ schedule: '0 5 * * *' }, now =>
+      deleteOrphanedPhotos(database, now),
+    ),
+  };
+}

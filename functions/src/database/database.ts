@@ -1,0 +1,47 @@
+import {
+  decodeTimeFields,
+  encodeTimeFields,
+  type CollectionName,
+  type Documents,
+} from '@tallystar/domain';
+import { Timestamp, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
+
+/** Typed collections. Their documents carry an `id`, and times in epoch milliseconds. */
+export type Database = { firestore: Firestore } & {
+  [Name in CollectionName]: CollectionReference<Documents[Name]>;
+};
+
+/** Also opens the server-only collections, whose types live beside their code. */
+export function openCollection<Document extends { id: string }>(
+  firestore: Firestore,
+  name: string,
+): CollectionReference<Document> {
+  return firestore.collection(name).withConverter<Document>({
+    toFirestore: ({ id, ...fields }: Document) => encodeTimeFields(fields, Timestamp.fromMillis),
+    fromFirestore: snapshot =>
+      ({ ...decodeTimeFields(snapshot.data()), id: snapshot.id }) as Document,
+  });
+}
+
+export function createDatabase(firestore: Firestore): Database {
+  return {
+    firestore,
+    users: openCollection(firestore, 'users'),
+    entitlements: openCollection(firestore, 'entitlements'),
+    groups: openCollection(firestore, 'groups'),
+    inviteCodes: openCollection(firestore, 'inviteCodes'),
+    memberships: openCollection(firestore, 'memberships'),
+    tasks: openCollection(firestore, 'tasks'),
+    enrollments: openCollection(firestore, 'enrollments'),
+    progress: openCollection(firestore, 'progress'),
+    proofPhotos: openCollection(firestore, 'proofPhotos'),
+    rewards: openCollection(firestore, 'rewards'),
+    contributions: openCollection(firestore, 'contributions'),
+    redemptions: openCollection(firestore, 'redemptions'),
+    ledger: openCollection(firestore, 'ledger'),
+    messages: openCollection(firestore, 'messages'),
+    reminders: openCollection(firestore, 'reminders'),
+    calendarExports: openCollection(firestore, 'calendarExports'),
+    notifications: openCollection(firestore, 'notifications'),
+  };
+}
