@@ -1,9 +1,13 @@
+export type RefundCause = 'expired' | 'archived' | 'cancelled';
+
 export interface LedgerEntry {
   id: string;
   groupId: string;
   userId: string;
   delta: number;
   reason: 'approval' | 'redeem' | 'contribution' | 'refund';
+  /** Null unless `reason` is 'refund'. */
+  refundCause: RefundCause | null;
   /** The cause: an enrollment, a redemption, a contribution or a refunded reward. */
   refId: string;
   at: number;
