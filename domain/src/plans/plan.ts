@@ -1,5 +1,11 @@
 export type BillingStore = 'appStore' | 'playStore';
 
+/** The iOS bundle id and the Android package name. */
+export const APPLICATION_ID = 'app.tallystar';
+
+/** The auto-renewing subscription. Both stores list it under this id. */
+export const PREMIUM_PRODUCT_ID = 'app.tallystar.premium';
+
 export interface EntitlementStatus {
   active: boolean;
   expiresAt: number | null;
@@ -9,6 +15,8 @@ export interface Entitlement extends EntitlementStatus {
   id: string;
   userId: string;
   billingStore: BillingStore;
+  /** When the store charges next. Null unless the subscription is active and set to renew. */
+  renewsAt: number | null;
 }
 
 export interface PlanLimits {
@@ -41,6 +49,15 @@ export function isEntitlementActive(
   now: number,
 ): boolean {
   return active && (expiresAt === null || expiresAt > now);
+}
+
+/** The active candidate that expires last or, when none is active, the one that expired last. */
+export function selectBestEntitlement<Candidate extends EntitlementStatus>(
+  candidates: Candidate[],
+  now: number,
+): Candidate | undefined {
+  const latestFirst = [...candidates].sort((a, b) => (b.expiresAt ?? 0) - (a.expiresAt ?? 0));
+  return latestFirst.find(candidate => isEntitlementActive(candidate, now)) ?? latestFirst[0];
 }
 
 export function isPremiumGroup(group: { entitlement: EntitlementStatus }, now: number): boolean {
