@@ -1,1 +1,2 @@
 export * from './photo';
+export * from './storageKey';
