@@ -1,0 +1,47 @@
+import type {
+  CollectionName,
+  Documents,
+  DomainError,
+  Message,
+  Reminder,
+  SubtaskProgress,
+  User,
+} from '@tallystar/domain';
+import type { DocumentQuery, PagedQuery } from './DocumentQuery';
+
+export type OutgoingMessage = Omit<Message, 'sentAt'>;
+export type ProgressTarget = Pick<SubtaskProgress, 'groupId' | 'taskId' | 'userId' | 'subtaskId'>;
+export type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
+
+export interface DatabaseReader {
+  /** Reports only results that the server has confirmed. An error ends the listener. */
+  listenToQuery<Name extends CollectionName>(
+    query: DocumentQuery<Name>,
+    onResult: (documents: Documents[Name][]) => void,
+    onError: (error: DomainError) => void,
+  ): () => void;
+  fetchNextPage<Name extends CollectionName>(
+    query: PagedQuery<Name>,
+    lastDocument: Documents[Name],
+  ): Promise<Documents[Name][]>;
+}
+
+/** The writes that the rules allow a document's owner. Every other write is a command. */
+export interface DatabaseWriter {
+  /** Does nothing when the profile exists. */
+  createProfile(profile: Pick<User, 'id' | 'displayName' | 'email'>): Promise<void>;
+  updateProfile(
+    userId: string,
+    changes: Pick<User, 'pushToken' | 'blockedUserIds' | 'mutedCategories'>,
+  ): Promise<void>;
+  /** Does nothing when a message with this id exists. */
+  createMessage(message: OutgoingMessage): Promise<void>;
+  /** Resolves to the values before the change. */
+  updateProgress(target: ProgressTarget, changes: Partial<ProgressValues>): Promise<ProgressValues>;
+  saveReminder(reminder: Reminder): Promise<void>;
+  deleteReminder(reminderId: string): Promise<void>;
+  markNotificationsRead(notificationIds: string[]): Promise<void>;
+}
+
+/** Every promise settles within 15 s and rejects only with DomainError. */
+export type DatabaseService = DatabaseReader & DatabaseWriter;

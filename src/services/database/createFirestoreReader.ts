@@ -1,0 +1,57 @@
+import { decodeTimeFields } from '@tallystar/domain';
+import {
+  doc,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  startAfter,
+  type DocumentSnapshot,
+  type Firestore,
+  type FirestoreError,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { buildFirestoreQuery, encodeFieldValue } from './buildFirestoreQuery';
+import type { DatabaseReader } from './DatabaseService';
+import { awaitFirestoreRequest, convertFirestoreError } from './firestoreErrors';
+
+type Snapshot = DocumentSnapshot | QuerySnapshot;
+
+// Without metadata changes, the server's confirmation of an unchanged result is never reported.
+const LISTENER_OPTIONS = { includeMetadataChanges: true };
+
+function decodeSnapshot<Document>(snapshot: Snapshot): Document[] {
+  const documents = 'docs' in snapshot ? snapshot.docs : [snapshot];
+  return documents.flatMap(document => {
+    const fields = document.data();
+    return fields ? [{ ...decodeTimeFields(fields), id: document.id } as Document] : [];
+  });
+}
+
+export function createFirestoreReader(firestore: Firestore): DatabaseReader {
+  return {
+    listenToQuery(source, onResult, onError) {
+      const observer = {
+        next: (snapshot: Snapshot): void => {
+          // An offline listener emits an empty fromCache snapshot, which would erase the stored list.
+          if (!snapshot.metadata.fromCache) {
+            onResult(decodeSnapshot(snapshot));
+          }
+        },
+        error: (error: FirestoreError): void => onError(convertFirestoreError(error)),
+      };
+      return source.documentId === undefined
+        ? onSnapshot(buildFirestoreQuery(firestore, source), LISTENER_OPTIONS, observer)
+        : onSnapshot(
+            doc(firestore, source.collection, source.documentId),
+            LISTENER_OPTIONS,
+            observer,
+          );
+    },
+
+    async fetchNextPage(source, lastDocument) {
+      const cursor = startAfter(encodeFieldValue(lastDocument, source.orderBy), lastDocument.id);
+      const pageQuery = query(buildFirestoreQuery(firestore, source), cursor);
+      return decodeSnapshot(await awaitFirestoreRequest(getDocsFromServer(pageQuery)));
+    },
+  };
+}
