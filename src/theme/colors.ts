@@ -34,6 +34,7 @@ interface SchemeColors {
 
 const FIXED_COLORS = {
   transparent: 'transparent',
+  logoBackground: '#047857',
   star: '#FBBF24',
   starOutline: '#F59E0B',
   countBadge: '#DC2626',

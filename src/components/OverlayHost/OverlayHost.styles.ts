@@ -2,6 +2,6 @@ import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ colors }) => ({
   content: { flex: 1, backgroundColor: colors.background },
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  closingLayer: { pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  nonInteractive: { pointerEvents: 'none' },
 }));

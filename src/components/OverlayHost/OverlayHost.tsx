@@ -70,6 +70,7 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
           key={overlay.id}
           id={overlay.id}
           isOpen={overlay.isOpen}
+          isModal={!!overlay.onRequestClose}
           isCovered={coveredModals.includes(overlay)}
         >
           {overlay.content}

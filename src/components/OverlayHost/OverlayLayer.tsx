@@ -8,11 +8,18 @@ import { buildStyles } from './OverlayHost.styles';
 interface OverlayLayerProps {
   id: string;
   isOpen: boolean;
+  isModal: boolean;
   isCovered: boolean;
   children: ReactNode;
 }
 
-export function OverlayLayer({ id, isOpen, isCovered, children }: OverlayLayerProps): ReactElement {
+export function OverlayLayer({
+  id,
+  isOpen,
+  isModal,
+  isCovered,
+  children,
+}: OverlayLayerProps): ReactElement {
   const { durationsMs } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { removeOverlay } = useOverlayRegistry();
@@ -27,7 +34,7 @@ export function OverlayLayer({ id, isOpen, isCovered, children }: OverlayLayerPr
     <View
       aria-hidden={!isOpen || isCovered}
       collapsable={false}
-      style={[styles.layer, !isOpen && styles.closingLayer]}
+      style={[styles.layer, !(isOpen && isModal) && styles.nonInteractive]}
     >
       <OverlayOpenContext value={isOpen}>{children}</OverlayOpenContext>
     </View>

@@ -1,0 +1,29 @@
+import { defineStyles } from '../../theme';
+
+const ILLUSTRATION_SIZE = 104;
+const MAX_CONTENT_WIDTH = 320;
+
+export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  illustration: {
+    width: ILLUSTRATION_SIZE,
+    height: ILLUSTRATION_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.tint,
+  },
+  emoji: { fontWeight: '400', letterSpacing: 0 },
+  actions: { gap: spacing.md, marginTop: spacing.lg },
+}));
