@@ -1,2 +1,4 @@
 export * from './accountSchemas';
+export * from './credentials';
+export * from './magicLink';
 export * from './user';

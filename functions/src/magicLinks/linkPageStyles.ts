@@ -1,0 +1,42 @@
+/** The colors and radii are those of the app's default theme. */
+export const LINK_PAGE_STYLES = `
+:root {
+  color-scheme: light dark;
+  --background: #F6F9F7; --surface: #FFFFFF; --border: #E5E7EB;
+  --text: #111827; --secondary-text: #5B6472;
+  --primary: #047857; --on-primary: #FFFFFF; --tint: #D1FAE5; --on-tint: #065F46;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0B110D; --surface: #15201A; --border: #273F32;
+    --text: #F9FAFB; --secondary-text: #9CA3AF;
+    --primary: #34D399; --on-primary: #0B110D; --tint: #064E3B; --on-tint: #D1FAE5;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body {
+  display: grid; place-items: center; min-height: 100dvh; padding: 20px;
+  background: var(--background); color: var(--text);
+  font: 500 0.9375rem/1.5 system-ui, sans-serif; text-align: center;
+}
+main {
+  display: grid; gap: 12px; width: 100%; max-width: 400px; padding: 32px 20px;
+  border: 1px solid var(--border); border-radius: 32px; background: var(--surface);
+}
+svg {
+  justify-self: center; width: 80px; height: 80px; padding: 16px;
+  border-radius: 24px; background: var(--tint);
+}
+h1 { font-size: 1.375rem; font-weight: 800; line-height: 1.25; }
+p, small { color: var(--secondary-text); text-wrap: balance; }
+small { font-size: 0.8125rem; }
+a {
+  margin: 8px 0; padding: 14px; border-radius: 16px; background: var(--primary);
+  color: var(--on-primary); font-size: 1rem; font-weight: 700; text-decoration: none;
+}
+a:active { opacity: 0.8; }
+code {
+  padding: 14px 8px; border-radius: 16px; background: var(--tint); color: var(--on-tint);
+  font: 700 1.125rem ui-monospace, monospace; -webkit-user-select: all; user-select: all;
+}
+`;

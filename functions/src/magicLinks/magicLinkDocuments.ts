@@ -1,0 +1,24 @@
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import { openCollection, type Database } from '../database/database';
+import { deriveId } from '../database/deriveId';
+
+export interface MagicLink {
+  /** A digest of the code, which is not stored. */
+  id: string;
+  email: string;
+  sentAt: number;
+  isUsed: boolean;
+  /** The field of the TTL policy. The document outlives its code so that a refusal has a reason. */
+  expiresAt: number;
+}
+
+export function openMagicLinks(database: Database): CollectionReference<MagicLink> {
+  return openCollection(database.firestore, 'magicLinks');
+}
+
+export function getMagicLinkReference(
+  database: Database,
+  code: string,
+): DocumentReference<MagicLink> {
+  return openMagicLinks(database).doc(deriveId(code));
+}

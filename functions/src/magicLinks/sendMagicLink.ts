@@ -1,0 +1,58 @@
+import { randomInt } from 'node:crypto';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MAGIC_LINK_CODE_ALPHABET,
+  MAGIC_LINK_CODE_LENGTH,
+  MAGIC_LINK_LIFETIME_MINUTES,
+  MINUTE_MS,
+  sendMagicLinkSchema,
+} from '@tallystar/domain';
+import { parseInput } from '../commands/parseInput';
+import type { Dependencies } from '../dependencies';
+import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
+import { getMagicLinkReference } from './magicLinkDocuments';
+
+const DOCUMENT_LIFETIME_MS = 7 * DAY_MS;
+
+// High enough for a 50-member group that signs up on one Wi-Fi network.
+export const SEND_LIMIT_PER_CLIENT: RateLimit = {
+  name: 'sendMagicLinkPerClient',
+  maxAttempts: 60,
+  windowMs: HOUR_MS,
+};
+
+const SEND_LIMIT_PER_EMAIL: RateLimit = {
+  name: 'sendMagicLinkPerEmail',
+  maxAttempts: 5,
+  windowMs: MAGIC_LINK_LIFETIME_MINUTES * MINUTE_MS,
+};
+
+function generateCode(): string {
+  return Array.from({ length: MAGIC_LINK_CODE_LENGTH }, () =>
+    MAGIC_LINK_CODE_ALPHABET.charAt(randomInt(MAGIC_LINK_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+/** Never looks the account up, so neither the reply nor its timing reveals whether one exists. */
+export async function sendMagicLink(
+  { database, mailer }: Dependencies,
+  rawInput: unknown,
+  clientAddress: string,
+  now: number,
+): Promise<void> {
+  const { email } = parseInput(sendMagicLinkSchema, rawInput);
+  await countAttempt({ database, now }, SEND_LIMIT_PER_CLIENT, clientAddress);
+  await countAttempt({ database, now }, SEND_LIMIT_PER_EMAIL, email);
+
+  const code = generateCode();
+  const reference = getMagicLinkReference(database, code);
+  await reference.create({
+    id: reference.id,
+    email,
+    sentAt: now,
+    isUsed: false,
+    expiresAt: now + DOCUMENT_LIFETIME_MS,
+  });
+  await mailer.sendSignInEmail(email, code);
+}
