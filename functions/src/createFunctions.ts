@@ -1,7 +1,7 @@
 import { FUNCTIONS_REGION } from '@tallystar/domain';
 import { onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import { setGlobalOptions } from 'firebase-functions/options';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import {
   onSchedule,
   type ScheduleFunction,
@@ -25,6 +25,9 @@ import { createTaskOccurrences } from './tasks/createTaskOccurrences';
 
 const JOB_TIMEOUT_SECONDS = 1800;
 
+/** Each function can read only the secrets that are bound to it. */
+type FunctionSecrets = Record<'billing' | 'mail', GlobalOptions['secrets']>;
+
 function getCaller({ auth }: CallableRequest): Caller | undefined {
   return auth && { userId: auth.uid, authenticatedAt: auth.token.auth_time * 1000 };
 }
@@ -39,17 +42,22 @@ function scheduleJob(
   );
 }
 
-export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
+export function createFunctions(
+  dependencies: Dependencies,
+  secrets: FunctionSecrets,
+): Record<string, unknown> {
   const { database } = dependencies;
   setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 });
 
   return {
-    runCommand: onCall({ maxInstances: 50, timeoutSeconds: 540 }, request =>
-      executeCommand(dependencies, getCaller(request), request.data, Date.now()).catch(
-        throwHttpsError,
-      ),
+    runCommand: onCall(
+      { maxInstances: 50, timeoutSeconds: 540, secrets: secrets.billing },
+      request =>
+        executeCommand(dependencies, getCaller(request), request.data, Date.now()).catch(
+          throwHttpsError,
+        ),
     ),
-    sendMagicLink: onCall(request =>
+    sendMagicLink: onCall({ secrets: secrets.mail }, request =>
       sendMagicLink(dependencies, request.data, Date.now()).catch(throwHttpsError),
     ),
     verifyMagicLink: onCall(request =>
@@ -69,7 +77,7 @@ export function createFunctions(dependencies: Dependencies): Record<string, unkn
     ),
     expireRewards: scheduleJob({ schedule: '0 * * * *' }, now => expireRewards(database, now)),
     auditBalances: scheduleJob({ schedule: '0 3 * * *' }, () => auditBalances(database)),
-    refreshEntitlements: scheduleJob({ schedule: '0 4 * * *' }, now =>
+    refreshEntitlements: scheduleJob({ schedule: '0 4 * * *', secrets: secrets.billing }, now =>
       refreshEntitlements(dependencies, now),
     ),
     deleteOrphanedPhotos: scheduleJob({ schedule: '0 5 * * *' }, now =>

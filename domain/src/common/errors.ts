@@ -11,6 +11,7 @@ export type ErrorCode =
   | 'OFFLINE'
   | 'TIMEOUT'
   | 'UNREACHABLE'
+  | 'DEVICE_FAILURE'
   // Accounts
   | 'INVALID_CREDENTIALS'
   | 'EMAIL_IN_USE'
@@ -62,7 +63,8 @@ export type ErrorCode =
   | 'REWARD_LOCKED'
   | 'REDEMPTION_SETTLED'
   // Reminders
-  | 'REMINDER_IN_PAST';
+  | 'REMINDER_IN_PAST'
+  | 'TARGET_FINISHED';
 
 /** Values that the user's message needs, such as `remainingCost`. */
 export type ErrorDetails = Record<string, string | number>;
