@@ -1,1 +1,2 @@
+export * from './leaderboard';
 export * from './ledgerEntry';

@@ -1,3 +1,5 @@
+import type { RefundCause } from '../ledger';
+
 export const MAX_REWARD_TITLE_LENGTH = 80;
 export const MAX_REWARD_DESCRIPTION_LENGTH = 2000;
 export const MAX_REWARD_COST = 100_000;
@@ -25,9 +27,19 @@ export interface Reward {
   /** An ISO 4217 code. */
   currency: string | null;
   state: 'active' | 'funded' | 'expired' | 'archived';
+  /** The sum of `shares`. Both remain after a refund, as a record. */
   contributedStars: number;
+  /** One per contributor, in order of first contribution. */
   shares: ContributorShare[];
+  /** The redemption of a funded group reward. */
+  redemptionId: string | null;
+  /** When that redemption was fulfilled. */
+  fulfilledAt: number | null;
+  /** Null unless `shares` were refunded. */
+  refundCause: RefundCause | null;
   createdAt: number;
+  /** When it first became fulfilled, expired or archived. Null selects the current rewards. */
+  endedAt: number | null;
 }
 
 export interface Contribution {

@@ -8,6 +8,7 @@ import {
   idSchema,
   timeSchema,
 } from '../common';
+import { cashAmountSchema, currencySchema } from './cashSchemas';
 import { MAX_FULFILLMENT_NOTE_LENGTH } from './redemption';
 import {
   MAX_REWARD_COST,
@@ -17,6 +18,7 @@ import {
 } from './reward';
 
 const starAmountSchema = buildIntegerSchema(1, MAX_REWARD_COST);
+const stockSchema = z.nullable(buildIntegerSchema(0, MAX_REWARD_STOCK));
 
 export const rewardFieldsSchema = z.object({
   type: z.enum(['individual', 'group']),
@@ -25,10 +27,30 @@ export const rewardFieldsSchema = z.object({
   emoji: z.optional(emojiSchema),
   cost: starAmountSchema,
   expiresAt: z.nullable(timeSchema),
-  stock: z.nullable(buildIntegerSchema(0, MAX_REWARD_STOCK)),
+  stock: stockSchema,
   isCash: z.boolean(),
-  cashAmount: z.nullable(z.string()),
+  cashAmount: z.nullable(cashAmountSchema),
+  currency: z.nullish(currencySchema),
 });
+export type RewardFields = z.infer<typeof rewardFieldsSchema>;
+
+/** Validates a whole reward: each field, and the rules that need another field or the clock. */
+export function buildRewardSchema(now: number): typeof rewardFieldsSchema {
+  return rewardFieldsSchema.check(
+    z.refine(({ expiresAt }) => expiresAt === null || expiresAt > now, {
+      path: ['expiresAt'],
+      error: 'Choose a date that has not passed.',
+    }),
+    z.refine(({ type, stock }) => type === 'individual' || stock === null, {
+      path: ['stock'],
+      error: 'Only individual rewards have stock.',
+    }),
+    z.refine(({ isCash, cashAmount }) => !isCash || cashAmount !== null, {
+      path: ['cashAmount'],
+      error: 'Enter the cash amount.',
+    }),
+  );
+}
 
 export const rewardInputSchema = z.extend(groupInputSchema, { rewardId: idSchema });
 export type RewardInput = z.infer<typeof rewardInputSchema>;
@@ -36,8 +58,13 @@ export type RewardInput = z.infer<typeof rewardInputSchema>;
 export const addRewardSchema = z.extend(groupInputSchema, rewardFieldsSchema.shape);
 export type AddRewardInput = z.infer<typeof addRewardSchema>;
 
-export const editRewardSchema = z.extend(rewardInputSchema, z.partial(rewardFieldsSchema).shape);
+export const editRewardSchema = z.extend(rewardInputSchema, {
+  ...z.partial(rewardFieldsSchema).shape,
+  /** The stock when the editor was opened. */
+  expectedStock: z.optional(stockSchema),
+});
 export type EditRewardInput = z.infer<typeof editRewardSchema>;
+export type RewardChanges = Omit<EditRewardInput, keyof RewardInput>;
 
 export const redeemRewardSchema = z.extend(rewardInputSchema, { expectedCost: starAmountSchema });
 export type RedeemRewardInput = z.infer<typeof redeemRewardSchema>;
