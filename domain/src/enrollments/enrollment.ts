@@ -1,4 +1,5 @@
 export const MAX_REJECT_REASON_LENGTH = 500;
+export const MAX_HISTORY_LENGTH = 100;
 
 /** The `subtaskId` of the progress document that holds the task-level photo. */
 export const TASK_PHOTO_SUBTASK_ID = 'task-photo';
@@ -40,9 +41,11 @@ export interface Enrollment {
   submissionNumber: number;
   submission: Submission | null;
   submittedAt: number | null;
+  /** Set from a rejection until the next submission. */
   rejectReason: string | null;
   decidedBy: string | null;
   decidedAt: number | null;
+  /** The latest `MAX_HISTORY_LENGTH` events, oldest first. */
   history: EnrollmentEvent[];
 }
 
@@ -63,4 +66,11 @@ export function getEnrollmentId(taskId: string, userId: string): string {
 
 export function getProgressId(enrollmentId: string, subtaskId: string): string {
   return `${enrollmentId}_${subtaskId}`;
+}
+
+export function appendHistoryEvent(
+  history: EnrollmentEvent[],
+  event: EnrollmentEvent,
+): EnrollmentEvent[] {
+  return [...history, event].slice(-MAX_HISTORY_LENGTH);
 }

@@ -1,2 +1,4 @@
 export * from './enrollment';
+export * from './enrollmentRules';
 export * from './enrollmentSchemas';
+export * from './submission';

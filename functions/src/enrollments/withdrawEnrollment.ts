@@ -1,0 +1,17 @@
+import { findWithdrawError, throwIfError, type EnrollmentInput } from '@tallystar/domain';
+import type { GroupCommandContext } from '../commands/commandContext';
+import { notifyAboutTask } from '../tasks/notifyAboutTask';
+import { readTask } from '../tasks/taskDocuments';
+import { readWithdrawal, writeWithdrawal } from './withdrawal';
+
+export async function withdrawEnrollment(
+  context: GroupCommandContext,
+  { taskId, userId }: EnrollmentInput,
+): Promise<void> {
+  const task = await readTask(context, taskId);
+  throwIfError(findWithdrawError(task, userId, context.membership));
+  const withdrawal = await readWithdrawal(context, task, [userId]);
+
+  writeWithdrawal(context, withdrawal);
+  notifyAboutTask(context, task, [userId], { type: 'enrollmentReleased', actorId: context.userId });
+}

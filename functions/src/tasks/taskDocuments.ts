@@ -1,0 +1,54 @@
+import { getPlanLimits, type Task } from '@tallystar/domain';
+import { Timestamp, type Query } from 'firebase-admin/firestore';
+import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
+import type { Database } from '../database/database';
+import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+
+export async function readTask(
+  { database, transaction, group }: GroupTransactionContext,
+  taskId: string,
+): Promise<Task> {
+  const [task] = await readDocuments(transaction, database.tasks.doc(taskId));
+  assertInGroup(task, group.id, `taskId=${taskId}`);
+  return task;
+}
+
+/**
+ * The open tasks that count toward the plan's limit: none in an unlimited plan. The query is part
+ * of the transaction, which serializes simultaneous additions.
+ */
+export async function countLimitedOpenTasks({
+  database,
+  transaction,
+  group,
+  now,
+}: GroupTransactionContext): Promise<number> {
+  if (getPlanLimits(group, now).maxOpenTasks === Infinity) {
+    return 0;
+  }
+  const snapshot = await transaction.get(
+    database.tasks.where('groupId', '==', group.id).where('status', '==', 'open').count(),
+  );
+  return snapshot.data().count;
+}
+
+export function queryOverdueTasks(database: Database, now: number): Query<Task> {
+  return database.tasks
+    .where('status', '==', 'open')
+    .where('deadline', '<=', Timestamp.fromMillis(now))
+    .orderBy('deadline');
+}
+
+export function updateTask(
+  { database, transaction }: TransactionContext,
+  task: Task,
+  changes: Partial<Task>,
+): void {
+  updateDocument(transaction, database.tasks.doc(task.id), changes);
+}
+
+export function closeTaskIfOpen(context: TransactionContext, task: Task): void {
+  if (task.status === 'open') {
+    updateTask(context, task, { status: 'closed', finishedAt: context.now });
+  }
+}
