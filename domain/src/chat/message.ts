@@ -3,6 +3,7 @@ import { groupInputSchema, idSchema } from '../common';
 
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MESSAGE_PAGE_SIZE = 50;
+export const MAX_BLOCKED_USERS = 200;
 
 export interface Channel {
   groupId: string;
@@ -17,6 +18,12 @@ export interface Message extends Channel {
   text: string;
   imageKey: string | null;
   sentAt: number;
+  /**
+   * Set by `removeMessage`, which also clears `text` and `imageKey`. The document stays as a
+   * tombstone: a query on this field reaches clients that cached the message, and a retry from the
+   * sender's write queue cannot create it again.
+   */
+  removedAt?: number;
 }
 
 export const messageInputSchema = z.extend(groupInputSchema, { messageId: idSchema });

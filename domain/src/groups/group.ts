@@ -19,10 +19,3 @@ export interface Group {
   /** True from the first step of `deleteGroup`. Every other command is then refused. */
   isDeleting: boolean;
 }
-
-export interface InviteCode {
-  /** The code itself. */
-  id: string;
-  groupId: string;
-  createdAt: number;
-}

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { buildRequiredTextSchema, emojiSchema, groupInputSchema, idSchema } from '../common';
 import { MAX_GROUP_NAME_LENGTH } from './group';
+import { inviteCodeSchema } from './inviteCode';
 
 export const createGroupSchema = z.object({
   name: buildRequiredTextSchema(MAX_GROUP_NAME_LENGTH, 'Give the group a name.'),
@@ -11,7 +12,7 @@ export type CreateGroupInput = z.infer<typeof createGroupSchema>;
 export const editGroupSchema = z.extend(groupInputSchema, createGroupSchema.shape);
 export type EditGroupInput = z.infer<typeof editGroupSchema>;
 
-export const joinGroupSchema = z.object({ inviteCode: z.string() });
+export const joinGroupSchema = z.object({ inviteCode: inviteCodeSchema });
 export type JoinGroupInput = z.infer<typeof joinGroupSchema>;
 
 export const memberInputSchema = z.extend(groupInputSchema, { userId: idSchema });

@@ -1,3 +1,5 @@
 export * from './group';
 export * from './groupSchemas';
+export * from './inviteCode';
 export * from './membership';
+export * from './membershipRules';

@@ -1,1 +1,2 @@
 export * from './reminder';
+export * from './targetRules';

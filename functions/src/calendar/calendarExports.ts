@@ -1,0 +1,54 @@
+import type { CalendarExport, ReminderTarget, TargetDocument } from '@tallystar/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { TransactionContext } from '../commands/commandContext';
+import type { Database } from '../database/database';
+import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+
+const TARGET_COLLECTIONS = {
+  taskDeadline: 'tasks',
+  rewardExpiry: 'rewards',
+  fulfillment: 'redemptions',
+} as const;
+
+export function getTargetReference(
+  database: Database,
+  { targetType, targetId }: ReminderTarget,
+): DocumentReference<TargetDocument> {
+  return database[TARGET_COLLECTIONS[targetType]].doc(targetId);
+}
+
+export function getExportReference(
+  database: Database,
+  { targetType, targetId }: ReminderTarget,
+): DocumentReference<CalendarExport> {
+  return database.calendarExports.doc(`${targetType}_${targetId}`);
+}
+
+/** Refuses a target of another group. `calendarExport` is undefined until a member exports it. */
+export async function readTargetWithExport(
+  { database, transaction }: TransactionContext,
+  input: ReminderTarget,
+): Promise<{ target: TargetDocument; calendarExport: CalendarExport | undefined }> {
+  const [target, calendarExport] = await readDocuments(
+    transaction,
+    getTargetReference(database, input),
+    getExportReference(database, input),
+  );
+  assertInGroup(target, input.groupId, `targetId=${input.targetId}`);
+  return { target, calendarExport };
+}
+
+/** Deletes the export together with its last exporter, which frees the quota. */
+export function removeExporter(
+  { database, transaction }: TransactionContext,
+  calendarExport: CalendarExport,
+  userId: string,
+): void {
+  const reference = database.calendarExports.doc(calendarExport.id);
+  const userIds = calendarExport.userIds.filter(id => id !== userId);
+  if (userIds.length === 0) {
+    transaction.delete(reference);
+  } else {
+    updateDocument(transaction, reference, { userIds });
+  }
+}

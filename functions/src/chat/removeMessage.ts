@@ -1,0 +1,31 @@
+import {
+  findRemoveMessageError,
+  isMessageRemoved,
+  throwIfError,
+  type MessageInput,
+} from '@tallystar/domain';
+import type { GroupCommandContext } from '../commands/commandContext';
+import { updateDocument } from '../database/documents';
+import { deletePhoto } from '../media/deletePhotos';
+import { readMessage } from './readMessage';
+
+export async function removeMessage(
+  context: GroupCommandContext,
+  { messageId }: MessageInput,
+): Promise<void> {
+  const { database, transaction, membership, now } = context;
+  const message = await readMessage(context, messageId);
+  throwIfError(findRemoveMessageError(message, membership));
+  if (isMessageRemoved(message)) {
+    return;
+  }
+
+  if (message.imageKey !== null) {
+    await deletePhoto(context, message.imageKey);
+  }
+  updateDocument(transaction, database.messages.doc(messageId), {
+    text: '',
+    imageKey: null,
+    removedAt: now,
+  });
+}

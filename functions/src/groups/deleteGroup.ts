@@ -1,0 +1,93 @@
+import {
+  DomainError,
+  getMembershipId,
+  type CollectionName,
+  type GroupInput,
+} from '@tallystar/domain';
+import type { Query } from 'firebase-admin/firestore';
+import type { CommandContext } from '../commands/commandContext';
+import { getReceiptReference } from '../commands/receipts';
+import { runUserTransaction } from '../commands/transactions';
+import type { Database } from '../database/database';
+import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
+import { iteratePages } from '../database/iteratePages';
+import { deleteGroupPhotos } from '../media/deletePhotos';
+import { readInviteCodes } from './inviteCodes';
+
+const GROUP_DATA_COLLECTIONS: CollectionName[] = [
+  'reminders',
+  'notifications',
+  'calendarExports',
+  'messages',
+  'progress',
+  'enrollments',
+  'tasks',
+  'contributions',
+  'redemptions',
+  'rewards',
+  'ledger',
+];
+
+/** Ends the other memberships and the invite code. No document is added to the group after this. */
+function markGroupDeleting(
+  { database, userId, now }: CommandContext,
+  groupId: string,
+): Promise<void> {
+  return database.firestore.runTransaction(async transaction => {
+    const [group] = await readDocuments(transaction, database.groups.doc(groupId));
+    if (group?.creatorId !== userId) {
+      throw new DomainError(
+        'FORBIDDEN',
+        `userId=${userId} is not the creator of groupId=${groupId}`,
+      );
+    }
+    const inviteCodes = await readInviteCodes({ database, transaction, now }, groupId);
+
+    for (const memberId of group.memberIds.filter(id => id !== userId)) {
+      const reference = database.memberships.doc(getMembershipId(groupId, memberId));
+      updateDocument(transaction, reference, { status: 'former', role: 'member' });
+    }
+    updateDocument(transaction, database.groups.doc(groupId), {
+      isDeleting: true,
+      memberIds: [userId],
+      adminIds: [userId],
+    });
+    deleteDocuments(transaction, inviteCodes);
+  });
+}
+
+async function deleteQueryResults(query: Query): Promise<void> {
+  for await (const page of iteratePages(query.select())) {
+    const batch = query.firestore.batch();
+    page.forEach(snapshot => batch.delete(snapshot.ref));
+    await batch.commit();
+  }
+}
+
+async function deleteGroupData(database: Database, groupId: string): Promise<void> {
+  for (const collectionName of GROUP_DATA_COLLECTIONS) {
+    await deleteQueryResults(database[collectionName].where('groupId', '==', groupId));
+  }
+  await deleteGroupPhotos(database, groupId);
+  await deleteQueryResults(
+    database.memberships.where('groupId', '==', groupId).where('status', '==', 'former'),
+  );
+}
+
+/**
+ * The group, the creator's membership and the receipt are in the last commit, so the creator can
+ * finish an interrupted deletion with any `requestId`.
+ */
+export async function deleteGroup(context: CommandContext, { groupId }: GroupInput): Promise<void> {
+  const { database, userId } = context;
+  const receipt = await getReceiptReference(context).get();
+  // With a receipt, `runUserTransaction` repeats the first reply or refuses a reused `requestId`.
+  if (!receipt.exists) {
+    await markGroupDeleting(context, groupId);
+    await deleteGroupData(database, groupId);
+  }
+  await runUserTransaction(context, async ({ transaction }) => {
+    transaction.delete(database.memberships.doc(getMembershipId(groupId, userId)));
+    transaction.delete(database.groups.doc(groupId));
+  });
+}

@@ -1,0 +1,52 @@
+import type { Membership } from '@tallystar/domain';
+import { removeExporter } from '../calendar/calendarExports';
+import type { GroupTransactionContext } from '../commands/commandContext';
+import { deleteDocuments, readQuery, updateDocument } from '../database/documents';
+import { readReferences } from '../database/readReferences';
+import { readEnrolledWork, withdrawEnrolledWork } from '../enrollments/enrolledWork';
+import { queryMemberReminders } from './queryMemberReminders';
+
+// Keeps the commit within Firestore's size limit. The TTL policy deletes any older notifications.
+const MAX_DELETED_NOTIFICATIONS = 1000;
+
+/**
+ * Makes `membership` former, and keeps its stars, submitted work and history. It reads and then
+ * writes, so the caller does its own reads before it and its own writes after it.
+ */
+export async function endMembership(
+  context: GroupTransactionContext,
+  membership: Membership,
+): Promise<void> {
+  const { database, transaction, group } = context;
+  const { userId } = membership;
+  const [enrolledWork, reminders, notifications, calendarExports] = await Promise.all([
+    readEnrolledWork(context, userId),
+    readReferences(transaction, queryMemberReminders(database, membership)),
+    readReferences(
+      transaction,
+      database.notifications
+        .where('groupId', '==', group.id)
+        .where('userId', '==', userId)
+        .orderBy('createdAt', 'desc')
+        .limit(MAX_DELETED_NOTIFICATIONS),
+    ),
+    readQuery(
+      transaction,
+      database.calendarExports
+        .where('groupId', '==', group.id)
+        .where('userIds', 'array-contains', userId),
+    ),
+  ]);
+
+  updateDocument(transaction, database.memberships.doc(membership.id), {
+    status: 'former',
+    role: 'member',
+  });
+  updateDocument(transaction, database.groups.doc(group.id), {
+    memberIds: group.memberIds.filter(id => id !== userId),
+    adminIds: group.adminIds.filter(id => id !== userId),
+  });
+  withdrawEnrolledWork(context, enrolledWork);
+  deleteDocuments(transaction, [...reminders, ...notifications]);
+  calendarExports.forEach(calendarExport => removeExporter(context, calendarExport, userId));
+}

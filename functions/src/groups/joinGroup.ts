@@ -1,0 +1,101 @@
+import {
+  DomainError,
+  findGroupFullError,
+  getMembershipId,
+  hasErrorCode,
+  MINUTE_MS,
+  throwIfError,
+  type CommandResult,
+  type Group,
+  type JoinGroupInput,
+  type Membership,
+} from '@tallystar/domain';
+import type { CommandContext, UserCommandContext } from '../commands/commandContext';
+import { runUserTransaction } from '../commands/transactions';
+import { readDocuments, updateDocument } from '../database/documents';
+import { readWithRateLimit, type RateLimit } from '../rateLimits/rateLimits';
+import { buildMembership, readCallerProfile } from './memberships';
+import { notifyGroupEvent } from './notifyGroupEvent';
+import { notifyJoinRefused } from './notifyJoinRefused';
+
+type JoinResult = CommandResult<'joinGroup'>;
+
+const FAILED_JOIN_LIMIT: RateLimit = {
+  name: 'joinGroup',
+  maxAttempts: 10,
+  windowMs: 15 * MINUTE_MS,
+};
+
+async function readInvitingGroup(
+  { database, transaction }: UserCommandContext,
+  inviteCode: string,
+): Promise<Group> {
+  const [invite] = await readDocuments(transaction, database.inviteCodes.doc(inviteCode));
+  const [group] = invite
+    ? await readDocuments(transaction, database.groups.doc(invite.groupId))
+    : [];
+  if (!group) {
+    throw new DomainError('INVALID_INVITE_CODE', 'inviteCode matches no group');
+  }
+  return group;
+}
+
+async function addCallerToGroup(
+  context: UserCommandContext,
+  inviteCode: string,
+): Promise<JoinResult> {
+  const { database, transaction, userId, now } = context;
+  const group = await readInvitingGroup(context, inviteCode);
+  const user = await readCallerProfile(context);
+  const membershipReference = database.memberships.doc(getMembershipId(group.id, userId));
+  const [previous] = await readDocuments(transaction, membershipReference);
+  if (previous?.status === 'active') {
+    return { groupId: group.id };
+  }
+  throwIfError(findGroupFullError(group, now));
+
+  const membership: Membership = previous
+    ? {
+        ...previous,
+        status: 'active',
+        role: 'member',
+        displayName: user.displayName,
+        joinedAt: now,
+      }
+    : buildMembership(group, user, group.nextColorIndex, now);
+  transaction.set(membershipReference, membership);
+  updateDocument(transaction, database.groups.doc(group.id), {
+    memberIds: [...group.memberIds, userId],
+    nextColorIndex: previous ? group.nextColorIndex : group.nextColorIndex + 1,
+  });
+  notifyGroupEvent({ ...context, group }, group.adminIds, {
+    type: 'memberJoined',
+    actorId: userId,
+  });
+  return { groupId: group.id };
+}
+
+/** The rate limit counter and the `joinRefused` notification commit apart from the refused join. */
+export async function joinGroup(
+  commandContext: CommandContext,
+  { inviteCode }: JoinGroupInput,
+): Promise<JoinResult> {
+  const { database, userId } = commandContext;
+  const invite = await readWithRateLimit(
+    commandContext,
+    FAILED_JOIN_LIMIT,
+    userId,
+    database.inviteCodes.doc(inviteCode),
+  );
+  try {
+    // Runs for an unknown code too: a retried join has a receipt even if the code has changed since.
+    return await runUserTransaction(commandContext, context =>
+      addCallerToGroup(context, inviteCode),
+    );
+  } catch (error) {
+    if (invite && hasErrorCode(error, 'GROUP_FULL')) {
+      await notifyJoinRefused(commandContext, invite.groupId);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import { copyEntitlementStatus, type MemberInput } from '@tallystar/domain';
+import type { GroupCommandContext } from '../commands/commandContext';
+import { readDocuments, updateDocument } from '../database/documents';
+import { readManagedMembership } from './memberships';
+import { notifyGroupEvent } from './notifyGroupEvent';
+
+export async function transferCreatorRole(
+  context: GroupCommandContext,
+  { userId }: MemberInput,
+): Promise<void> {
+  const { database, transaction, group, membership } = context;
+  const target = await readManagedMembership(context, userId);
+  const [entitlement] = await readDocuments(transaction, database.entitlements.doc(userId));
+
+  updateDocument(transaction, database.memberships.doc(membership.id), { role: 'admin' });
+  updateDocument(transaction, database.memberships.doc(target.id), { role: 'creator' });
+  updateDocument(transaction, database.groups.doc(group.id), {
+    creatorId: userId,
+    adminIds: [...new Set([...group.adminIds, userId])],
+    entitlement: copyEntitlementStatus(entitlement),
+  });
+  notifyGroupEvent(context, [userId], {
+    type: 'roleChanged',
+    actorId: context.userId,
+    note: 'creator',
+  });
+}
