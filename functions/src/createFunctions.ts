@@ -19,6 +19,7 @@ import { serveLinkPage } from './magicLinks/serveLinkPage';
 import { verifyMagicLink } from './magicLinks/verifyMagicLink';
 import { deleteOrphanedPhotos } from './media/deleteOrphanedPhotos';
 import { handleMediaRequest } from './media/handleMediaRequest';
+import { getClientAddress } from './rateLimits/getClientAddress';
 import { expireRewards } from './rewards/expireRewards';
 import { closeOverdueTasks } from './tasks/closeOverdueTasks';
 import { createTaskOccurrences } from './tasks/createTaskOccurrences';
@@ -58,10 +59,20 @@ export function createFunctions(
         ),
     ),
     sendMagicLink: onCall({ secrets: secrets.mail }, request =>
-      sendMagicLink(dependencies, request.data, Date.now()).catch(throwHttpsError),
+      sendMagicLink(
+        dependencies,
+        request.data,
+        getClientAddress(request.rawRequest),
+        Date.now(),
+      ).catch(throwHttpsError),
     ),
     verifyMagicLink: onCall(request =>
-      verifyMagicLink(dependencies, request.data, Date.now()).catch(throwHttpsError),
+      verifyMagicLink(
+        dependencies,
+        request.data,
+        getClientAddress(request.rawRequest),
+        Date.now(),
+      ).catch(throwHttpsError),
     ),
     serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
     handleMediaRequest: onRequest(

@@ -21,6 +21,7 @@ export type ErrorCode =
   | 'MAGIC_LINK_INVALID'
   | 'MAGIC_LINK_EXPIRED'
   | 'MAGIC_LINK_USED'
+  | 'MAGIC_LINK_OTHER_ACCOUNT'
   // Membership
   | 'INVALID_INVITE_CODE'
   | 'GROUP_FULL'
@@ -94,5 +95,12 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Do
 
 /** True when the request got no definite answer, so it may be repeated with the same id. */
 export function isTransientError(error: unknown): boolean {
-  return hasErrorCode(error, 'OFFLINE', 'TIMEOUT', 'UNREACHABLE', 'TRANSACTION_ABORTED');
+  return hasErrorCode(
+    error,
+    'OFFLINE',
+    'TIMEOUT',
+    'UNREACHABLE',
+    'UNAUTHENTICATED',
+    'TRANSACTION_ABORTED',
+  );
 }
