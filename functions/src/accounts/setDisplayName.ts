@@ -1,0 +1,20 @@
+import type { SetDisplayNameInput } from '@tallystar/domain';
+import type { UserCommandContext } from '../commands/commandContext';
+import { readQuery, updateDocument } from '../database/documents';
+import { readCallerProfile } from '../groups/memberships';
+
+export async function setDisplayName(
+  context: UserCommandContext,
+  { displayName }: SetDisplayNameInput,
+): Promise<void> {
+  const { database, transaction, userId } = context;
+  const [user, memberships] = await Promise.all([
+    readCallerProfile(context),
+    readQuery(transaction, database.memberships.where('userId', '==', userId)),
+  ]);
+
+  updateDocument(transaction, database.users.doc(user.id), { displayName });
+  for (const membership of memberships) {
+    updateDocument(transaction, database.memberships.doc(membership.id), { displayName });
+  }
+}
