@@ -1,0 +1,52 @@
+import { currentPasswordSchema, emailSchema, newPasswordSchema } from './credentials';
+
+function getErrorMessage(schema, text) {
+  return schema.safeParse(text).error?.issues[0].message;
+}
+
+describe('emailSchema', () => {
+  it.each([
+    [' Sam@Example.com ', 'sam@example.com'],
+    ["sam.o'neil+home@mail.example.co.uk\n", "sam.o'neil+home@mail.example.co.uk"],
+  ])('parses %j as %j', (text, expectedEmail) => {
+    expect(emailSchema.parse(text)).toBe(expectedEmail);
+  });
+
+  it('asks for an address when the text is blank', () => {
+    expect(getErrorMessage(emailSchema, '  ')).toBe('Enter your email address.');
+  });
+
+  it.each([
+    'sam',
+    'sam@example',
+    'sam@example.com, leo@example.com',
+    'sam@example.com\r\nBcc: leo@example.com',
+  ])('refuses %j', text => {
+    expect(getErrorMessage(emailSchema, text)).toBe(
+      'Enter an email address like name@example.com.',
+    );
+  });
+
+  it('refuses an address of 255 characters', () => {
+    expect(emailSchema.safeParse('@example.com'.padStart(255, 'a')).success).toBe(false);
+  });
+});
+
+describe('newPasswordSchema', () => {
+  it('keeps case and surrounding spaces', () => {
+    expect(newPasswordSchema.parse(' Secret ')).toBe(' Secret ');
+  });
+
+  it.each([
+    [7, 'Use at least 8 characters.'],
+    [257, 'Use 256 characters or fewer.'],
+  ])('refuses %i characters', (length, expectedMessage) => {
+    expect(getErrorMessage(newPasswordSchema, 'a'.repeat(length))).toBe(expectedMessage);
+  });
+});
+
+describe('currentPasswordSchema', () => {
+  it('accepts a 6-character password from the reset page', () => {
+    expect(currentPasswordSchema.parse('secret')).toBe('secret');
+  });
+});

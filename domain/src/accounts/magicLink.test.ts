@@ -1,0 +1,30 @@
+import { formatMagicLinkCode, magicLinkCodeSchema } from './magicLink';
+
+describe('magicLinkCodeSchema', () => {
+  it.each([
+    'ABCD2345EFGH6789',
+    'abcd-2345-efgh-6789',
+    ' ABCD 2345\u00A0EFGH 6789\n',
+    'ABCD\u20132345\u2011EFGH\u200B6789',
+    'https://example.com/serveLinkPage?code=ABCD2345EFGH6789',
+    '<https://example.com/?source=mail&code=ABCD2345EFGH6789&medium=email>',
+    'tallystar://sign-in?code=abcd-2345-efgh-6789',
+  ])('parses %j', text => {
+    expect(magicLinkCodeSchema.parse(text)).toBe('ABCD2345EFGH6789');
+  });
+
+  it.each(['', 'ABCD2345EFGH678', 'ABCD2345EFGH67899', 'ABCD2345EFGH678O', 'https://example.com/'])(
+    'refuses %j',
+    text => {
+      expect(magicLinkCodeSchema.safeParse(text).error?.issues[0].message).toBe(
+        'Enter the 16-character code from your email.',
+      );
+    },
+  );
+});
+
+describe('formatMagicLinkCode', () => {
+  it('splits a code into groups of four', () => {
+    expect(formatMagicLinkCode('ABCD2345EFGH6789')).toBe('ABCD-2345-EFGH-6789');
+  });
+});
