@@ -32,19 +32,23 @@ export function buildStorageKey(fields: StorageKeyFields): string {
   return [fields.kind, fields.groupId, fields.userId, ...proofIds, fields.photoId].join(SEPARATOR);
 }
 
-export function parseStorageKey(storageKey: string): StorageKeyFields {
-  const [kind, ...ids] = storageKey.split(SEPARATOR);
-  const hasValidIds = ids.every(id => idSchema.safeParse(id).success);
+export function isStorageKey(text: string): boolean {
+  const [kind, ...ids] = text.split(SEPARATOR);
+  const hasAllIds = (kind === 'chat' && ids.length === 3) || (kind === 'proof' && ids.length === 5);
+  return hasAllIds && ids.every(id => idSchema.safeParse(id).success);
+}
 
-  if (hasValidIds && kind === 'chat' && ids.length === 3) {
-    const [groupId = '', userId = '', photoId = ''] = ids;
+export function parseStorageKey(storageKey: string): StorageKeyFields {
+  if (!isStorageKey(storageKey)) {
+    throw new DomainError('INVALID_INPUT', 'storageKey is neither a chat key nor a proof key', {
+      field: 'storageKey',
+    });
+  }
+  const [kind, groupId = '', userId = '', ...remainingIds] = storageKey.split(SEPARATOR);
+  if (kind === 'chat') {
+    const [photoId = ''] = remainingIds;
     return { kind, groupId, userId, photoId };
   }
-  if (hasValidIds && kind === 'proof' && ids.length === 5) {
-    const [groupId = '', userId = '', taskId = '', subtaskId = '', photoId = ''] = ids;
-    return { kind, groupId, userId, taskId, subtaskId, photoId };
-  }
-  throw new DomainError('INVALID_INPUT', 'storageKey is neither a chat key nor a proof key', {
-    field: 'storageKey',
-  });
+  const [taskId = '', subtaskId = '', photoId = ''] = remainingIds;
+  return { kind: 'proof', groupId, userId, taskId, subtaskId, photoId };
 }

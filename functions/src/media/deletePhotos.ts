@@ -16,6 +16,17 @@ export async function deletePhoto(
   }
 }
 
+/** Returns the number of deleted documents. Pass a projection, so that no photo bytes are read. */
+export async function deleteEachResult(query: Query): Promise<number> {
+  let deletedCount = 0;
+  for await (const page of iteratePages(query)) {
+    // Not a batch: the size of deleted documents counts toward the 10 MiB limit of a commit.
+    await Promise.all(page.map(snapshot => snapshot.ref.delete()));
+    deletedCount += page.length;
+  }
+  return deletedCount;
+}
+
 async function deletePhotosByField(
   database: Database,
   field: 'groupId' | 'userId',
@@ -28,10 +39,7 @@ async function deletePhotosByField(
     openPhotoChunks(database),
   ];
   for (const collection of collections) {
-    for await (const page of iteratePages(collection.where(field, '==', id).select())) {
-      // Not a batch: the size of deleted documents counts toward the 10 MiB limit of a commit.
-      await Promise.all(page.map(snapshot => snapshot.ref.delete()));
-    }
+    await deleteEachResult(collection.where(field, '==', id).select());
   }
 }
 

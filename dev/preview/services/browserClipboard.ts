@@ -1,0 +1,6 @@
+import type { ClipboardService } from '../../../src/services/clipboard/ClipboardService';
+import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
+
+export const browserClipboard: ClipboardService = {
+  copyText: text => runWithErrorCode('DEVICE_FAILURE', () => navigator.clipboard.writeText(text)),
+};

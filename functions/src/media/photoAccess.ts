@@ -1,0 +1,38 @@
+import { DomainError, getMembershipId, hasRole } from '@tallystar/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { readDocuments } from '../database/documents';
+import type { MediaContext } from './mediaContext';
+import { openPhotos, type StoredPhoto } from './photoCollections';
+
+/** Reads the photo's metadata. Refuses a caller who is not an active member of its group. */
+export async function readPhotoAsMember(
+  { database, userId, storageKey, keyFields: { groupId } }: MediaContext,
+  transaction: Transaction,
+): Promise<StoredPhoto | undefined> {
+  const [membership, photo] = await readDocuments(
+    transaction,
+    database.memberships.doc(getMembershipId(groupId, userId)),
+    openPhotos(database).doc(storageKey),
+  );
+  if (!hasRole(membership, 'member')) {
+    throw new DomainError('FORBIDDEN', `userId=${userId} is not a member of groupId=${groupId}`);
+  }
+  return photo;
+}
+
+export function assertUploader({ userId, storageKey, keyFields }: MediaContext): void {
+  if (keyFields.userId !== userId) {
+    throw new DomainError('FORBIDDEN', `userId=${userId} does not own storageKey=${storageKey}`);
+  }
+}
+
+/** The read locks the document that `submitEnrollment` writes, which orders the two. */
+export async function assertNotSubmitted(
+  { database, storageKey }: MediaContext,
+  transaction: Transaction,
+): Promise<void> {
+  const [proofPhoto] = await readDocuments(transaction, database.proofPhotos.doc(storageKey));
+  if (proofPhoto?.isSubmitted) {
+    throw new DomainError('PROOF_LOCKED', `storageKey=${storageKey} is submitted proof`);
+  }
+}

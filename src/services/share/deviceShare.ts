@@ -1,0 +1,12 @@
+import Share from 'react-native-share';
+
+import { runWithErrorCode } from '../runWithErrorCode';
+import type { ShareService } from './ShareService';
+
+export const deviceShare: ShareService = {
+  async shareText(text) {
+    await runWithErrorCode('DEVICE_FAILURE', () =>
+      Share.open({ message: text, failOnCancel: false }),
+    );
+  },
+};
