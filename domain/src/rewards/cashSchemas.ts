@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 const MAX_INTEGER_DIGITS = 7;
 
+const NON_NUMERIC_CHARACTER = /[^\d.,'’ ]/;
 /** "1,000" is one thousand in London and one in Berlin. */
 const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** "2", "2.5", "2,50" or ".50". */
@@ -15,6 +16,9 @@ type ParseResult = { cashAmount: string } | { message: string };
 
 function parseCashAmount(input: string): ParseResult {
   const text = input.normalize('NFKC').trim();
+  if (NON_NUMERIC_CHARACTER.test(text)) {
+    return { message: 'Enter just the number, like 2.50, with no letters or signs.' };
+  }
   if (AMBIGUOUS_AMOUNT.test(text)) {
     const digits = text.replace(/\D/, '');
     return { message: `${text} can be read two ways. Type ${digits}, or use up to 2 decimals.` };
@@ -25,7 +29,7 @@ function parseCashAmount(input: string): ParseResult {
     GROUPED_WITH_DECIMAL_POINT.exec(text) ??
     GROUPED_WITH_DECIMAL_COMMA.exec(text);
   if (!match) {
-    return { message: 'Enter just the number, like 2.50, with no letters or signs.' };
+    return { message: 'Check the spaces, commas and points. Type it like 2.50.' };
   }
 
   const [, integerText = '', fractionDigits = ''] = match;
