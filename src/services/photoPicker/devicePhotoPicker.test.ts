@@ -1,0 +1,132 @@
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import BlobUtil from 'react-native-blob-util';
+import ImagePicker from 'react-native-image-crop-picker';
+
+import { devicePhotoPicker } from './devicePhotoPicker';
+
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+}));
+
+// As on a phone, these reject a file:// URI, an existing directory and a missing file.
+jest.mock('react-native-blob-util', () => {
+  const { existsSync, promises } = require('node:fs');
+  const { copyFile, mkdir, readdir, unlink } = promises;
+  return {
+    fs: {
+      dirs: {},
+      exists: async path => existsSync(path),
+      cp: copyFile,
+      ls: readdir,
+      mkdir,
+      unlink,
+    },
+  };
+});
+
+let documentDirectory;
+let temporaryPath;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  documentDirectory = mkdtempSync(`${tmpdir()}/tallystar-picker-`);
+  temporaryPath = `${documentDirectory}/picker-output.jpg`;
+  BlobUtil.fs.dirs.DocumentDir = documentDirectory;
+});
+
+afterEach(() => rmSync(documentDirectory, { recursive: true }));
+
+function pickPhoto({ source = 'library', scheme = '', size = 1000 } = {}) {
+  writeFileSync(temporaryPath, 'JPEG bytes');
+  ImagePicker.openCamera.mockResolvedValue({ path: scheme + temporaryPath, size });
+  ImagePicker.openPicker.mockResolvedValue({ path: scheme + temporaryPath, size });
+  return devicePhotoPicker.pickPhoto(source);
+}
+
+function failPicker(code) {
+  ImagePicker.openCamera.mockRejectedValue(Object.assign(new Error(code), { code }));
+}
+
+it.each([
+  ['camera', 'openCamera'],
+  ['library', 'openPicker'],
+])('asks the %s for a JPEG within 2,048 px', async (source, methodName) => {
+  await pickPhoto({ source });
+
+  expect(ImagePicker[methodName]).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    compressImageMaxWidth: 2048,
+    compressImageMaxHeight: 2048,
+    compressImageQuality: 0.8,
+    forceJpg: true,
+  });
+});
+
+it.each([
+  ["iOS's bare path", ''],
+  ["Android's file URI", 'file://'],
+])('moves the photo at %s into the document directory', async (_description, scheme) => {
+  const { fileName } = await pickPhoto({ scheme });
+
+  expect(readFileSync(`${documentDirectory}/pending-photos/${fileName}`, 'utf8')).toBe(
+    'JPEG bytes',
+  );
+  expect(existsSync(temporaryPath)).toBe(false);
+});
+
+it('rejects a photo over 5 MB with PHOTO_TOO_LARGE', async () => {
+  await expect(pickPhoto({ size: 6_000_000 })).rejects.toHaveProperty('code', 'PHOTO_TOO_LARGE');
+});
+
+it.each([
+  ['E_PICKER_CANCELLED', 'cancelled'],
+  ['E_NO_CAMERA_PERMISSION', 'permissionDenied'],
+  ['E_NO_LIBRARY_PERMISSION', 'permissionDenied'],
+])('resolves %s as %s', async (pickerCode, expectedStatus) => {
+  failPicker(pickerCode);
+
+  expect(await devicePhotoPicker.pickPhoto('camera')).toEqual({ status: expectedStatus });
+});
+
+it.each([
+  ['E_NO_IMAGE_DATA_FOUND', 'PHOTO_INVALID'],
+  ['E_CAMERA_IS_NOT_AVAILABLE', 'DEVICE_FAILURE'],
+])('rejects %s as %s', async (pickerCode, expectedCode) => {
+  failPicker(pickerCode);
+
+  await expect(devicePhotoPicker.pickPhoto('camera')).rejects.toHaveProperty('code', expectedCode);
+});
+
+it('resolves a file name to a URI in the document directory', async () => {
+  const { fileName } = await pickPhoto();
+
+  expect(await devicePhotoPicker.getFileUri(fileName)).toBe(
+    `file://${documentDirectory}/pending-photos/${fileName}`,
+  );
+});
+
+it('reports a deleted file as PHOTO_MISSING', async () => {
+  const { fileName } = await pickPhoto();
+
+  await devicePhotoPicker.deleteFile(fileName);
+
+  await expect(devicePhotoPicker.getFileUri(fileName)).rejects.toHaveProperty(
+    'code',
+    'PHOTO_MISSING',
+  );
+});
+
+it('accepts the deletion of a file that does not exist', async () => {
+  await expect(devicePhotoPicker.deleteFile('unknown.jpg')).resolves.toBeUndefined();
+});
+
+it('deletes every file except the retained ones', async () => {
+  const { fileName: retainedFileName } = await pickPhoto();
+  await pickPhoto();
+
+  await devicePhotoPicker.deleteFilesExcept([retainedFileName]);
+
+  expect(readdirSync(`${documentDirectory}/pending-photos`)).toEqual([retainedFileName]);
+});
