@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { CommandResult } from '@tallystar/domain';
 import type { UserCommandContext } from '../commands/commandContext';
 import { readDocuments } from '../database/documents';
-import { assertProfileExists } from './assertProfileExists';
+import { readCallerProfile } from '../groups/memberships';
 import { openAccountTokens } from './billingCollections';
 
 /** The stores attach this token to a purchase. The App Store needs a UUID, which a uid is not. */
 export async function getAccountToken(
   context: UserCommandContext,
 ): Promise<CommandResult<'getAccountToken'>> {
-  const { database, transaction, userId } = context;
-  await assertProfileExists(context);
+  const { database, transaction } = context;
+  const { id: userId } = await readCallerProfile(context);
   const reference = openAccountTokens(database).doc(userId);
   const [record] = await readDocuments(transaction, reference);
   if (record) {

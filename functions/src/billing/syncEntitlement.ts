@@ -1,19 +1,25 @@
-import { DomainError, type SyncEntitlementInput } from '@tallystar/domain';
+import { DomainError, HOUR_MS, type SyncEntitlementInput } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 import type { CommandContext } from '../commands/commandContext';
 import { runUserTransaction } from '../commands/transactions';
-import { assertProfileExists } from './assertProfileExists';
+import { readCallerProfile } from '../groups/memberships';
+import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { readPurchaseOwnership, savePurchase } from './purchaseRecords';
+
+// Each call spends the stores' API quota, which all users share.
+const SYNC_RATE_LIMIT: RateLimit = { name: 'syncEntitlement', maxAttempts: 60, windowMs: HOUR_MS };
 
 export async function syncEntitlement(
   commandContext: CommandContext,
   { billingStore, purchaseToken }: SyncEntitlementInput,
 ): Promise<void> {
   const { purchaseVerifiers, userId } = commandContext;
+  await countAttempt(commandContext, SYNC_RATE_LIMIT, userId);
   const purchase = await purchaseVerifiers[billingStore].verifyPurchase({ userId, purchaseToken });
 
   await runUserTransaction(commandContext, async context => {
-    await assertProfileExists(context);
+    // An ID token outlives its account, and a purchase bound to a deleted user is not restorable.
+    await readCallerProfile(context);
     const { previousRecord, ownerId = userId } = await readPurchaseOwnership(context, purchase);
     if (ownerId !== userId) {
       throw new DomainError(

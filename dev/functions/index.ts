@@ -1,0 +1,31 @@
+import { FUNCTIONS_REGION } from '@tallystar/domain';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createDatabase } from '../../functions/src/database/database';
+import type { MailSettings } from '../../functions/src/magicLinks/mailSettings';
+import { createSmtpMailer } from '../../functions/src/magicLinks/smtpMailer';
+import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../emulatorConfig';
+import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
+
+// This entry must load no module that calls defineString or defineSecret: the emulator would wait
+// at a prompt for the parameter, or call Secret Manager.
+const MAIL_SETTINGS: MailSettings = {
+  smtpUrl: `smtp://${DEV_HOST}:${DEV_PORTS.smtp}`,
+  requireTls: false,
+  senderAddress: 'sign-in@tallystar.test',
+  linkPageUrl: `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/serveLinkPage`,
+};
+
+const app = initializeApp();
+
+module.exports = createFunctions(
+  {
+    database: createDatabase(getFirestore(app)),
+    auth: getAuth(app),
+    mailer: createSmtpMailer(() => MAIL_SETTINGS),
+    purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
+  },
+  { billing: [], mail: [] },
+);

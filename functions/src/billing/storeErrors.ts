@@ -1,0 +1,22 @@
+import { DomainError, type BillingStore } from '@tallystar/domain';
+import * as logger from 'firebase-functions/logger';
+
+/** An HTTP client's error holds the request URL, and so the purchase token. Its message is dropped. */
+function describeError(error: unknown): string {
+  const { name, status, code } = Object(error);
+  return `error=${name} status=${status} code=${code}`;
+}
+
+/** Logs `reason`, because a callable's refusal is not logged and this one needs an operator. */
+export function reportStoreUnavailable(billingStore: BillingStore, reason: string): DomainError {
+  const message = `billingStore=${billingStore} is unavailable: ${reason}`;
+  logger.warn(message);
+  return new DomainError('STORE_UNAVAILABLE', message);
+}
+
+/** Rethrows a network error, an unusable key or a malformed reply as STORE_UNAVAILABLE. */
+export function throwStoreError(billingStore: BillingStore, error: unknown): never {
+  throw error instanceof DomainError
+    ? error
+    : reportStoreUnavailable(billingStore, describeError(error));
+}
