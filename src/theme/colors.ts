@@ -8,6 +8,8 @@ interface AccentColors {
   background: string;
   surface: string;
   border: string;
+  /** The background of a disabled button. */
+  disabled: string;
   primary: string;
   /** A brighter primary for graphics. Its contrast is too low for text. */
   primaryBright: string;
@@ -78,7 +80,7 @@ const SCHEME_COLORS: Record<ColorScheme, SchemeColors> = {
   },
 };
 
-const LIGHT_NEUTRALS = { surface: '#FFFFFF', border: '#E5E7EB' };
+const LIGHT_NEUTRALS = { surface: '#FFFFFF', border: '#E5E7EB', disabled: '#E5E7EB' };
 
 const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
   green: {
@@ -94,6 +96,7 @@ const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
       background: '#0B110D',
       surface: '#15201A',
       border: '#273F32',
+      disabled: '#23372C',
       primary: '#34D399',
       primaryBright: '#34D399',
       tint: '#064E3B',
@@ -113,6 +116,7 @@ const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
       background: '#0A0F18',
       surface: '#141C2B',
       border: '#28364F',
+      disabled: '#243047',
       primary: '#7DB8FC',
       primaryBright: '#60A5FA',
       tint: '#1E3A8A',
@@ -132,6 +136,7 @@ const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
       background: '#0F0C17',
       surface: '#1C1729',
       border: '#372E4F',
+      disabled: '#312947',
       primary: '#C4B5FD',
       primaryBright: '#A78BFA',
       tint: '#43208A',
@@ -151,6 +156,7 @@ const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
       background: '#130E0A',
       surface: '#221A14',
       border: '#433326',
+      disabled: '#3B2D22',
       primary: '#FDBA74',
       primaryBright: '#FB923C',
       tint: '#6C2A12',
@@ -170,6 +176,7 @@ const ACCENT_COLORS: Record<AccentName, Record<ColorScheme, AccentColors>> = {
       background: '#140B10',
       surface: '#24161D',
       border: '#462B39',
+      disabled: '#3E2733',
       primary: '#F9A8D4',
       primaryBright: '#F472B6',
       tint: '#74173D',

@@ -6,7 +6,8 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) =>
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
     backgroundColor: colors.surface,
-    boxShadow: shadows.bottomBar,
+    // The one-point line separates the bar from cards in dark mode, where shadows are invisible.
+    boxShadow: `0px -1px 0px ${colors.border}, ${shadows.bottomBar}`,
   },
   rounded: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
 }));

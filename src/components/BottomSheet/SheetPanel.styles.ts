@@ -18,6 +18,8 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     paddingBottom: spacing.xs,
   },
   titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  // ScrollView grows by default, which would stretch a short sheet to the full height.
+  scrollView: { flexGrow: 0 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

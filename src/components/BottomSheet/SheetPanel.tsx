@@ -97,6 +97,7 @@ export function SheetPanel({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {children}

@@ -19,7 +19,7 @@ export function getButtonColors(
   };
   if (!isDisabled) return colorsByVariant[variant];
   return {
-    background: variant === 'text' ? colors.transparent : colors.border,
+    background: variant === 'text' ? colors.transparent : colors.disabled,
     foreground: colors.textSecondary,
   };
 }

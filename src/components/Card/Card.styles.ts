@@ -1,12 +1,12 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
-  card: { borderRadius: radii.card },
+  card: { justifyContent: 'center', borderRadius: radii.card },
   surface: { backgroundColor: colors.surface, boxShadow: shadows.card },
   tint: { padding: spacing.xs, backgroundColor: colors.tint },
   onTint: { borderRadius: radii.control, backgroundColor: colors.tintSurface },
   muted: { borderWidth: 1, borderColor: colors.border },
-  row: { flexGrow: 1, flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   body: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
   bodyBesideAction: { paddingRight: spacing.sm },
   bodyAboveFooter: { paddingBottom: spacing.md },

@@ -1,7 +1,12 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
-  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  overlay: {
+    flex: 1,
+    backgroundColor: colors.backdrop,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   card: {
     maxWidth: '75%',
     alignItems: 'center',

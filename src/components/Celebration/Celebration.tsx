@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -53,13 +52,15 @@ function CelebrationAnimation({ emoji, title, message }: CelebrationContent): Re
   useEffect(() => {
     progress.value = withTiming(1, { duration: DURATION_MS, easing: Easing.linear });
   }, [progress]);
-  const cardStyle = useAnimatedStyle(() => ({
+  const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.value, [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
+  }));
+  const cardStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(progress.value, [0, 0.07, 0.12, 1], [0.6, 1.06, 1, 1]) }],
   }));
 
   return (
-    <View style={styles.overlay}>
+    <Animated.View style={[styles.overlay, !isMotionReduced && fadeStyle]}>
       {!isMotionReduced &&
         Array.from({ length: PARTICLE_COUNT }, (_, index) => (
           <ConfettiParticle key={index} index={index} progress={progress} />
@@ -75,6 +76,6 @@ function CelebrationAnimation({ emoji, title, message }: CelebrationContent): Re
           </AppText>
         )}
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }

@@ -3,13 +3,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppTheme, useStyles } from '../../theme';
-import { buildStyles } from './Checkbox.styles';
+import { buildStyles } from './CheckIndicator.styles';
 
-export function CheckIndicator({ isChecked }: { isChecked: boolean }): ReactElement {
+interface CheckIndicatorProps {
+  isChecked: boolean;
+  isDimmed?: boolean;
+}
+
+export function CheckIndicator({ isChecked, isDimmed = false }: CheckIndicatorProps): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   return (
-    <View style={[styles.indicator, isChecked && styles.checkedIndicator]}>
+    <View style={[styles.indicator, isChecked && styles.checked, isDimmed && styles.dimmed]}>
       {isChecked && <Check size={sizes.iconSmall} strokeWidth={3} color={colors.onPrimary} />}
     </View>
   );

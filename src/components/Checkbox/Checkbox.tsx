@@ -1,57 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { type TextTone, useStyles } from '../../theme';
-import { AppPressable } from '../AppPressable/AppPressable';
-import { AppText } from '../AppText/AppText';
-import { buildStyles } from './Checkbox.styles';
+import type { TextTone } from '../../theme';
+import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 import { CheckIndicator } from './CheckIndicator';
 
-interface CheckboxProps {
+interface CheckboxProps extends Pick<ListRowProps, 'isStruckThrough' | 'action' | 'disabled'> {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isStruckThrough?: boolean;
   hint?: string;
   hintTone?: TextTone;
-  disabled?: boolean;
 }
 
 export function Checkbox({
   label,
   isChecked,
   onChange,
-  isStruckThrough = false,
   hint,
-  hintTone = 'secondary',
-  disabled = false,
+  hintTone,
+  ...rowProps
 }: CheckboxProps): ReactElement {
-  const styles = useStyles(buildStyles);
   return (
-    <AppPressable
+    <ListRow
+      {...rowProps}
       role="checkbox"
-      aria-checked={isChecked}
-      disabled={disabled}
+      title={label}
+      subtitle={hint}
+      subtitleTone={hintTone}
+      isChecked={isChecked}
+      leading={<CheckIndicator isChecked={isChecked} isDimmed={rowProps.disabled} />}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
-    >
-      <View style={disabled && styles.disabled}>
-        <CheckIndicator isChecked={isChecked} />
-      </View>
-      <View style={styles.texts}>
-        <AppText
-          variant="subheading"
-          tone={isStruckThrough ? 'secondary' : 'default'}
-          style={isStruckThrough && styles.struckThrough}
-        >
-          {label}
-        </AppText>
-        {!!hint && (
-          <AppText variant="caption" tone={hintTone}>
-            {hint}
-          </AppText>
-        )}
-      </View>
-    </AppPressable>
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.md },
+  growingChip: { flexGrow: 1, paddingHorizontal: spacing.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The vertical padding and margin cancel out; they keep the shadows from being clipped.
   scrollView: {

@@ -25,6 +25,8 @@ interface ChipGroupProps<Value> {
   disabled?: boolean;
 }
 
+const MAX_SINGLE_ROW_OPTION_COUNT = 3;
+
 export function ChipGroup<Value extends string | number>({
   label,
   options,
@@ -35,6 +37,7 @@ export function ChipGroup<Value extends string | number>({
   disabled = false,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
+  const shouldFillRow = layout === 'scroll' || options.length <= MAX_SINGLE_ROW_OPTION_COUNT;
   const chips = options.map(option => (
     <Chip
       key={option.value}
@@ -45,7 +48,7 @@ export function ChipGroup<Value extends string | number>({
       isOutlined={isOutlined}
       disabled={disabled || option.disabled}
       onPress={() => onChange(option.value)}
-      style={styles.chip}
+      style={shouldFillRow && styles.growingChip}
     />
   ));
 

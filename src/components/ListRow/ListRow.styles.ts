@@ -10,6 +10,7 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
     gap: spacing.md,
   },
   padded: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  struckThrough: { textDecorationLine: 'line-through' },
   texts: { flex: 1 },
   trailing: {
     maxWidth: '50%',

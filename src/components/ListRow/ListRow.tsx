@@ -12,6 +12,7 @@ export interface ListRowProps {
   title: string;
   titleTone?: TextTone;
   titleLineCount?: number;
+  isStruckThrough?: boolean;
   subtitle?: string | ReactElement;
   subtitleTone?: TextTone;
   icon?: LucideIcon;
@@ -34,6 +35,7 @@ export function ListRow({
   title,
   titleTone = 'default',
   titleLineCount,
+  isStruckThrough = false,
   subtitle,
   subtitleTone = 'secondary',
   icon: Icon,
@@ -50,7 +52,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors, sizes, textColors } = useAppTheme();
   const styles = useStyles(buildStyles);
-  const tone = disabled ? 'secondary' : titleTone;
+  const tone = disabled || isStruckThrough ? 'secondary' : titleTone;
   const contentStyle = [styles.content, !isCompact && styles.padded];
 
   const content = (
@@ -58,7 +60,12 @@ export function ListRow({
       {Icon && <Icon size={sizes.icon} color={textColors[tone]} />}
       {leading}
       <View style={styles.texts}>
-        <AppText variant="subheading" tone={tone} numberOfLines={titleLineCount}>
+        <AppText
+          variant="subheading"
+          tone={tone}
+          numberOfLines={titleLineCount}
+          style={isStruckThrough && styles.struckThrough}
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string'

@@ -16,13 +16,14 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { durationsMs, spacing } = useAppTheme();
+  const { durationsMs, sizes, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      // Below the header's first row, so that Back and the header actions stay reachable.
+      topOffset={insets.top + sizes.touchTarget + spacing.xl}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.normal }}
     />
   );
