@@ -1,0 +1,20 @@
+import { formatMagicLinkCode, magicLinkCodeSchema } from '@tallystar/domain';
+import { DEV_HOST, DEV_PORTS } from '../emulatorConfig';
+import { createSmtpServer } from '../mail/createSmtpServer';
+import { appendSignInEmail } from '../mail/signInEmailLog';
+
+const server = createSmtpServer((recipient, { text = '' }) => {
+  const link = /https?:\/\/\S+/.exec(text)?.[0];
+  if (!link) {
+    throw new Error(`The email to recipient=${recipient} contains no link`);
+  }
+  const code = formatMagicLinkCode(magicLinkCodeSchema.parse(link));
+  appendSignInEmail({ recipient, link, code });
+  console.log(`Sign-in email for ${recipient}\n  Link: ${link}\n  Code: ${code}`);
+});
+
+server.listen(DEV_PORTS.smtp, DEV_HOST, () => {
+  // Registered only now, so that a port conflict ends the process and a dropped connection does not.
+  server.on('error', error => console.error(`SMTP connection failed: ${error.message}`));
+  console.log(`SMTP server listening on ${DEV_HOST}:${DEV_PORTS.smtp}`);
+});
