@@ -1,0 +1,107 @@
+import { buildStorageKey, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
+import sharp from 'sharp';
+import { uploadPhoto } from '../../../functions/src/media/uploadPhoto';
+import {
+  addMember,
+  addTask,
+  auth,
+  backend,
+  createTestGroup,
+  database,
+  runCommand,
+  setSubscription,
+} from '../support/testBackend';
+import { createMagicLinkFixtures } from './accountFixtures';
+
+const PERSONAL_COLLECTIONS = [
+  'users',
+  'entitlements',
+  'accountTokens',
+  'purchases',
+  'proofPhotos',
+  'photos',
+  'photoChunks',
+  'reminders',
+  'notifications',
+  'receipts',
+  'magicLinks',
+];
+
+const { requestCode } = createMagicLinkFixtures(backend);
+
+async function uploadProofPhoto(groupId, taskId, userId) {
+  const keyFields = {
+    kind: 'proof',
+    groupId,
+    userId,
+    taskId,
+    subtaskId: TASK_PHOTO_SUBTASK_ID,
+    photoId: 'photo',
+  };
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
+    .jpeg()
+    .toBuffer();
+  await uploadPhoto(
+    { database, userId, keyFields, storageKey: buildStorageKey(keyFields), now: Date.now() },
+    jpeg,
+  );
+}
+
+async function addMemberWithPersonalData(group, displayName) {
+  const { groupId } = group;
+  // The promotion writes a notification.
+  const userId = await addMember(group, { displayName, role: 'admin' });
+  const { email } = await auth.createUser({ uid: userId, email: `${userId}@example.com` });
+  await requestCode(email);
+  await runCommand(userId, 'getAccountToken', {});
+  await setSubscription(userId);
+  const taskId = await addTask(group);
+  await runCommand(userId, 'enrollInTask', { groupId, taskId });
+  await uploadProofPhoto(groupId, taskId, userId);
+  await database.reminders.add({ userId, groupId, targetType: 'taskDeadline', targetId: taskId });
+  return userId;
+}
+
+/** Those of `collectionNames` that have `text` in the id or a field of a document. */
+async function listCollectionsContaining(text, collectionNames) {
+  const snapshots = await Promise.all(
+    collectionNames.map(name => database.firestore.collection(name).get()),
+  );
+  return collectionNames.filter((_, index) =>
+    snapshots[index].docs.some(document => {
+      // Another member's notification may name the user as its actor.
+      const { actorId, ...fields } = document.data();
+      return JSON.stringify([document.id, fields]).includes(text);
+    }),
+  );
+}
+
+let deletedUserId;
+let otherUserId;
+
+beforeAll(async () => {
+  const group = await createTestGroup();
+  deletedUserId = await addMemberWithPersonalData(group, 'Deleted name');
+  otherUserId = await addMemberWithPersonalData(group, 'Other name');
+  await runCommand(deletedUserId, 'deleteAccount', {});
+});
+
+it("erases the user's personal data", async () => {
+  expect(await listCollectionsContaining(deletedUserId, PERSONAL_COLLECTIONS)).toEqual([]);
+});
+
+it("keeps another member's personal data", async () => {
+  expect(await listCollectionsContaining(otherUserId, PERSONAL_COLLECTIONS)).toEqual(
+    PERSONAL_COLLECTIONS,
+  );
+});
+
+it('leaves the display name in no collection', async () => {
+  const collectionNames = (await database.firestore.listCollections()).map(({ id }) => id);
+
+  expect(await listCollectionsContaining('Deleted name', collectionNames)).toEqual([]);
+  expect(await listCollectionsContaining('Other name', collectionNames)).toEqual([
+    'memberships',
+    'users',
+  ]);
+});

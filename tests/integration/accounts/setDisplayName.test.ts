@@ -1,0 +1,53 @@
+import {
+  addMember,
+  createTestGroup,
+  createUser,
+  getDocument,
+  listDocuments,
+  runCommand,
+} from '../support/testBackend';
+
+async function listMembershipNames(filters) {
+  const memberships = await listDocuments('memberships', filters);
+  return memberships.map(({ displayName }) => displayName).sort();
+}
+
+it('saves the trimmed name in the profile', async () => {
+  const userId = await createUser('Leo');
+
+  await runCommand(userId, 'setDisplayName', { displayName: ' Léo 🦁 ' });
+
+  expect(await getDocument('users', userId)).toMatchObject({ displayName: 'Léo 🦁' });
+});
+
+it('renames active and former memberships', async () => {
+  const group = await createTestGroup();
+  const userId = await addMember(group, { displayName: 'Leo' });
+  await runCommand(userId, 'leaveGroup', { groupId: group.groupId });
+  await runCommand(userId, 'createGroup', { name: 'Club' });
+
+  await runCommand(userId, 'setDisplayName', { displayName: 'Leon' });
+
+  expect(await listMembershipNames({ userId })).toEqual(['Leon', 'Leon']);
+});
+
+it('renames no other member', async () => {
+  const group = await createTestGroup({ creatorName: 'Maya' });
+  const userId = await addMember(group, { displayName: 'Leo' });
+
+  await runCommand(userId, 'setDisplayName', { displayName: 'Leon' });
+
+  expect(await listMembershipNames({ groupId: group.groupId })).toEqual(['Leon', 'Maya']);
+});
+
+it.each(['  ', 'a'.repeat(41)])('refuses displayName=%j', async displayName => {
+  await expect(
+    runCommand(await createUser(), 'setDisplayName', { displayName }),
+  ).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+it('refuses a caller without a profile', async () => {
+  await expect(
+    runCommand('unknown-user', 'setDisplayName', { displayName: 'Leo' }),
+  ).rejects.toMatchObject({ code: 'PROFILE_REQUIRED' });
+});

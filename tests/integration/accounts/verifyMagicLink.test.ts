@@ -1,0 +1,88 @@
+import { MINUTE_MS } from '@tallystar/domain';
+import { auth, backend, collectOutcomes } from '../support/testBackend';
+import { createEmailAddress, createMagicLinkFixtures } from './accountFixtures';
+
+const UNKNOWN_CODE = 'ABCD2345EFGH6789';
+
+const { requestCode, verifyCode } = createMagicLinkFixtures(backend);
+
+function getTokenUserId({ customToken }) {
+  return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url').toString()).uid;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('signs " Sam@Example.com " in as sam@example.com', async () => {
+  const { uid } = await auth.createUser({ email: 'sam@example.com', emailVerified: true });
+
+  const result = await verifyCode(await requestCode(' Sam@Example.com '));
+
+  expect(getTokenUserId(result)).toBe(uid);
+});
+
+it('signs up a new user with a verified email', async () => {
+  const email = createEmailAddress();
+
+  const result = await verifyCode(await requestCode(email));
+
+  expect(await auth.getUser(getTokenUserId(result))).toMatchObject({ email, emailVerified: true });
+});
+
+it('refuses a used code', async () => {
+  const code = await requestCode(createEmailAddress());
+  await verifyCode(code);
+
+  await expect(verifyCode(code)).rejects.toMatchObject({ code: 'MAGIC_LINK_USED' });
+});
+
+it.each([
+  [14, 'OK'],
+  [15, 'MAGIC_LINK_EXPIRED'],
+  [16, 'MAGIC_LINK_EXPIRED'],
+])('answers a %i-minute-old code with %s', async (ageMinutes, expectedOutcome) => {
+  const now = Date.now();
+  const code = await requestCode(createEmailAddress(), { now: now - ageMinutes * MINUTE_MS });
+
+  expect(await collectOutcomes([verifyCode(code, { now })])).toEqual([expectedOutcome]);
+});
+
+it('refuses an unknown code', async () => {
+  await expect(verifyCode(UNKNOWN_CODE)).rejects.toMatchObject({ code: 'MAGIC_LINK_INVALID' });
+});
+
+it('accepts one of two parallel uses of a code', async () => {
+  const code = await requestCode(createEmailAddress());
+
+  const outcomes = await collectOutcomes([verifyCode(code), verifyCode(code)]);
+
+  expect(outcomes.sort()).toEqual(['MAGIC_LINK_USED', 'OK']);
+});
+
+it('refuses a valid code from a client that has tried 10 unknown codes', async () => {
+  const clientAddress = '203.0.113.1';
+  const code = await requestCode(createEmailAddress());
+  for (let index = 0; index < 10; index += 1) {
+    await expect(verifyCode(UNKNOWN_CODE, { clientAddress })).rejects.toMatchObject({
+      code: 'MAGIC_LINK_INVALID',
+    });
+  }
+
+  await expect(verifyCode(code, { clientAddress })).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+});
+
+it('keeps a code usable after Firebase Auth fails', async () => {
+  const code = await requestCode(createEmailAddress());
+  jest.spyOn(auth, 'createCustomToken').mockRejectedValueOnce(new Error('Auth is unavailable'));
+  await expect(verifyCode(code)).rejects.toThrow('Auth is unavailable');
+
+  await expect(verifyCode(code)).resolves.toHaveProperty('customToken');
+});
+
+it('keeps a code usable after it is refused for another expectedUserId', async () => {
+  const code = await requestCode(createEmailAddress());
+  await expect(verifyCode(code, { expectedUserId: 'other-user' })).rejects.toMatchObject({
+    code: 'MAGIC_LINK_OTHER_ACCOUNT',
+  });
+
+  await expect(verifyCode(code)).resolves.toHaveProperty('customToken');
+});
