@@ -1,4 +1,4 @@
-import type { ConnectivityService } from '../../../src/services/connectivity/ConnectivityService';
+import type { ConnectivityService } from '../../../src/services/connectivity/connectivityService';
 
 export const browserConnectivity: ConnectivityService = {
   onChange(listener) {

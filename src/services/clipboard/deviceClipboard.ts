@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
-import type { ClipboardService } from './ClipboardService';
+import type { ClipboardService } from './clipboardService';
 
 export const deviceClipboard: ClipboardService = {
   copyText: async text => Clipboard.setString(text),

@@ -5,8 +5,8 @@ import * as z from 'zod/mini';
 import { REQUEST_TIMEOUT_MS } from '../backend/withTimeout';
 import { runWithErrorCode } from '../runWithErrorCode';
 import { runWithTimeout } from '../runWithTimeout';
-import type { MediaStore } from './MediaStore';
-import type { MediaRequest, MediaResponse, MediaTransport } from './MediaTransport';
+import type { MediaStore } from './mediaStore';
+import type { MediaRequest, MediaResponse, MediaTransport } from './mediaTransport';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 /** The longest that a cached image waits for a token refresh on a stalled connection. */

@@ -16,7 +16,6 @@ jest.mock('react-native-blob-util', () => {
   const { copyFile, mkdir, readdir, unlink } = promises;
   return {
     fs: {
-      dirs: {},
       exists: async path => existsSync(path),
       cp: copyFile,
       ls: readdir,
@@ -27,16 +26,21 @@ jest.mock('react-native-blob-util', () => {
 });
 
 let documentDirectory;
+let pictureDirectory;
 let temporaryPath;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  documentDirectory = mkdtempSync(`${tmpdir()}/tallystar-picker-`);
-  temporaryPath = `${documentDirectory}/picker-output.jpg`;
-  BlobUtil.fs.dirs.DocumentDir = documentDirectory;
+  documentDirectory = mkdtempSync(`${tmpdir()}/tallystar-documents-`);
+  pictureDirectory = mkdtempSync(`${tmpdir()}/tallystar-pictures-`);
+  temporaryPath = `${pictureDirectory}/picker-output.jpg`;
+  BlobUtil.fs.dirs = { DocumentDir: documentDirectory, PictureDir: pictureDirectory };
 });
 
-afterEach(() => rmSync(documentDirectory, { recursive: true }));
+afterEach(() => {
+  rmSync(documentDirectory, { recursive: true });
+  rmSync(pictureDirectory, { recursive: true });
+});
 
 function pickPhoto({ source = 'library', scheme = '', size = 1000 } = {}) {
   writeFileSync(temporaryPath, 'JPEG bytes');
@@ -74,6 +78,14 @@ it.each([
     'JPEG bytes',
   );
   expect(existsSync(temporaryPath)).toBe(false);
+});
+
+it("deletes the full-size original that Android's camera leaves", async () => {
+  writeFileSync(`${pictureDirectory}/image-5f2c.jpg`, 'Original bytes');
+
+  await pickPhoto({ source: 'camera' });
+
+  expect(readdirSync(pictureDirectory)).toEqual([]);
 });
 
 it('rejects a photo over 5 MB with PHOTO_TOO_LARGE', async () => {

@@ -9,13 +9,18 @@ import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 
 import { stripFileScheme } from '../media/localFiles';
 import { runWithErrorCode } from '../runWithErrorCode';
-import { deletePhotoFiles, getPhotoFileUri, storePhotoFile } from './photoFiles';
+import {
+  deleteCameraOriginals,
+  deletePhotoFiles,
+  getPhotoFileUri,
+  storePhotoFile,
+} from './photoFiles';
 import {
   PHOTO_JPEG_QUALITY,
   type PhotoPicker,
   type PhotoSource,
   type PickPhotoResult,
-} from './PhotoPicker';
+} from './photoPicker';
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',
@@ -32,7 +37,8 @@ async function movePickedFile({ path, size }: Image): Promise<string> {
     throwIfError(findPhotoSizeError(size));
     return await storePhotoFile(temporaryPath);
   } finally {
-    await BlobUtil.fs.unlink(temporaryPath);
+    // A failed cleanup must not discard the photo that the user has just taken.
+    await Promise.allSettled([BlobUtil.fs.unlink(temporaryPath), deleteCameraOriginals()]);
   }
 }
 

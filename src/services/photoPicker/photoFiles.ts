@@ -5,6 +5,8 @@ import { assertPhotoFileExists } from '../media/localFiles';
 
 const { fs } = BlobUtil;
 
+type FileNameFilter = (fileName: string) => boolean;
+
 function getDirectoryPath(): string {
   return `${fs.dirs.DocumentDir}/pending-photos`;
 }
@@ -29,7 +31,18 @@ export async function getPhotoFileUri(fileName: string): Promise<string> {
   return `file://${getFilePath(fileName)}`;
 }
 
-export async function deletePhotoFiles(shouldDelete: (fileName: string) => boolean): Promise<void> {
-  const fileNames = (await fs.exists(getDirectoryPath())) ? await fs.ls(getDirectoryPath()) : [];
-  await Promise.all(fileNames.filter(shouldDelete).map(name => fs.unlink(getFilePath(name))));
+async function deleteFiles(directoryPath: string, shouldDelete: FileNameFilter): Promise<void> {
+  const fileNames = (await fs.exists(directoryPath)) ? await fs.ls(directoryPath) : [];
+  await Promise.all(
+    fileNames.filter(shouldDelete).map(name => fs.unlink(`${directoryPath}/${name}`)),
+  );
+}
+
+export function deletePhotoFiles(shouldDelete: FileNameFilter): Promise<void> {
+  return deleteFiles(getDirectoryPath(), shouldDelete);
+}
+
+/** Android's picker leaves each full-size capture, with its GPS tag, in the app's own PictureDir. */
+export function deleteCameraOriginals(): Promise<void> {
+  return deleteFiles(fs.dirs.PictureDir, fileName => fileName.startsWith('image-'));
 }

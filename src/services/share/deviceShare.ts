@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
 
 import { runWithErrorCode } from '../runWithErrorCode';
-import type { ShareService } from './ShareService';
+import type { ShareService } from './shareService';
 
 export const deviceShare: ShareService = {
   async shareText(text) {
