@@ -15,7 +15,7 @@ export interface Entitlement extends EntitlementStatus {
   id: string;
   userId: string;
   billingStore: BillingStore;
-  /** When the store charges next. Null unless the subscription is active and set to renew. */
+  /** The renewal date to show; `expiresAt` includes a margin. Null unless set to renew. */
   renewsAt: number | null;
 }
 

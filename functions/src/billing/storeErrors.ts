@@ -1,7 +1,7 @@
 import { DomainError, type BillingStore } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 
-/** An HTTP client's error holds the request URL, and so the purchase token. Its message is dropped. */
+/** Omits the message and request URL, which may hold the purchase token. */
 function describeError(error: unknown): string {
   const { name, status, code } = Object(error);
   return `error=${name} status=${status} code=${code}`;

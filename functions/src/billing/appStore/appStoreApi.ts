@@ -13,7 +13,7 @@ export interface AppStoreSettings {
   privateKey: string;
 }
 
-/** The payload comes straight from Apple over TLS, so its signature adds nothing and is not checked. */
+/** The payload comes straight from Apple over TLS, so its signature is not checked. */
 function buildJwsSchema<Payload>(payloadSchema: z.ZodMiniType<Payload>): z.ZodMiniType<Payload> {
   const decodeJws = z.transform((jws: string): unknown => jwt.decode(jws, { json: true }));
   return z.pipe(z.pipe(z.string(), decodeJws), payloadSchema);

@@ -1,0 +1,9 @@
+import { requireNativeModule } from 'expo';
+import type { CommandService } from '../backend/CommandService';
+import type { BillingService } from './BillingService';
+import { createBillingService } from './createBillingService';
+import type { StoreBillingModule } from './StoreBillingModule';
+
+export function createNativeBillingService(commands: CommandService): BillingService {
+  return createBillingService(requireNativeModule<StoreBillingModule>('StoreBilling'), commands);
+}
