@@ -39,6 +39,7 @@ export interface Enrollment {
   state: EnrollmentState;
   enrolledAt: number;
   submissionNumber: number;
+  /** The pending or most recently decided submission. */
   submission: Submission | null;
   submittedAt: number | null;
   /** Set from a rejection until the next submission. */

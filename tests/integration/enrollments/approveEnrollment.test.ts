@@ -1,0 +1,112 @@
+import { DAY_MS, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
+import {
+  addMember,
+  database,
+  enrollAndSubmit,
+  getStarBalance,
+  listDocuments,
+  runCommand,
+} from '../support/testBackend';
+import {
+  addReminder,
+  createApprovedFixture,
+  createEnrolledFixture,
+  createSubmittedFixture,
+  getEnrollment,
+  getTask,
+  insertProofPhoto,
+  listNotifications,
+  listProgress,
+  listReminders,
+  runAsCreator,
+  submitWork,
+  tickSubtask,
+  WIPE_SUBTASK,
+} from '../tasks/taskFixtures';
+
+it('pays 20 stars once, with one ledger row, when it is sent twice at once', async () => {
+  const fixture = await createSubmittedFixture({ title: 'Dishes', stars: 20 });
+
+  await Promise.all([
+    runAsCreator(fixture, 'approveEnrollment'),
+    runAsCreator(fixture, 'approveEnrollment'),
+  ]);
+
+  expect(await getStarBalance(fixture, fixture.userId)).toBe(20);
+  expect(await listDocuments('ledger', { groupId: fixture.groupId })).toMatchObject([
+    { delta: 20, reason: 'approval', balanceAfter: 20, title: 'Dishes' },
+  ]);
+});
+
+it('pays every enrollee the full star value', async () => {
+  const fixture = await createApprovedFixture({ stars: 20, maxEnrollees: 2 });
+  const otherUserId = await addMember(fixture);
+
+  await runCommand(
+    fixture.creatorId,
+    'approveEnrollment',
+    await enrollAndSubmit(fixture, fixture.taskId, otherUserId),
+  );
+
+  expect(await getStarBalance(fixture, fixture.userId)).toBe(20);
+  expect(await getStarBalance(fixture, otherUserId)).toBe(20);
+});
+
+it.each([
+  [1, 'closed'],
+  [2, 'open'],
+])('leaves a task for %i %s after one approval', async (maxEnrollees, status) => {
+  const fixture = await createApprovedFixture({ maxEnrollees });
+
+  expect(await getTask(fixture)).toMatchObject({
+    status,
+    approvedUserIds: [fixture.userId],
+    hasSubmissions: false,
+    finishedAt: expect.any(Number),
+  });
+});
+
+it.each([
+  ['deletes', 1, 0],
+  ['keeps', 2, 1],
+])(
+  '%s the reminders of a task for %i after one approval',
+  async (_, maxEnrollees, expectedCount) => {
+    const fixture = await createSubmittedFixture({ maxEnrollees, deadline: Date.now() + DAY_MS });
+    await addReminder(fixture, fixture.creatorId);
+
+    await runAsCreator(fixture, 'approveEnrollment');
+
+    expect(await listReminders(fixture)).toHaveLength(expectedCount);
+  },
+);
+
+it('notifies the tasker of the stars', async () => {
+  const fixture = await createApprovedFixture({ stars: 20 });
+
+  expect(await listNotifications(fixture, 'submissionApproved')).toMatchObject([
+    { userId: fixture.userId, stars: 20 },
+  ]);
+});
+
+it('deletes the progress, leaving the photo in the submission', async () => {
+  const fixture = await createEnrolledFixture({ subtasks: [WIPE_SUBTASK] });
+  const storageKey = await insertProofPhoto(fixture, TASK_PHOTO_SUBTASK_ID);
+  await tickSubtask(fixture, 'wipe');
+  await tickSubtask(fixture, TASK_PHOTO_SUBTASK_ID, storageKey);
+
+  await runAsCreator(await submitWork(fixture), 'approveEnrollment');
+
+  expect(await listProgress(fixture)).toEqual([]);
+  expect((await getEnrollment(fixture)).submission.photos).toMatchObject([{ storageKey }]);
+});
+
+it('does not write the group document', async () => {
+  const fixture = await createSubmittedFixture();
+  const getUpdateTime = async () => (await database.groups.doc(fixture.groupId).get()).updateTime;
+  const expectedUpdateTime = await getUpdateTime();
+
+  await runAsCreator(fixture, 'approveEnrollment');
+
+  expect(await getUpdateTime()).toEqual(expectedUpdateTime);
+});

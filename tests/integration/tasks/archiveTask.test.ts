@@ -1,0 +1,78 @@
+import { DAY_MS } from '@tallystar/domain';
+import { TASK_DEFAULTS } from '../../support/scenarios';
+import { listDocuments } from '../support/testBackend';
+import {
+  addReminder,
+  createApprovedFixture,
+  createEnrolledFixture,
+  createMemberFixture,
+  createSubmittedFixture,
+  createTaskFixture,
+  getEnrollment,
+  getTask,
+  listNotifications,
+  listReminders,
+  runAsCreator,
+} from './taskFixtures';
+
+it('refuses while a submission is pending', async () => {
+  const fixture = await createSubmittedFixture();
+
+  await expect(runAsCreator(fixture, 'archiveTask')).rejects.toMatchObject({
+    code: 'TASK_HAS_SUBMISSIONS',
+    details: { submissionCount: 1 },
+  });
+});
+
+it('withdraws every enrolled member', async () => {
+  const fixture = await createEnrolledFixture({ maxEnrollees: 2 });
+  await runAsCreator(fixture, 'enrollInTask');
+
+  await runAsCreator(fixture, 'archiveTask');
+
+  expect(await getTask(fixture)).toMatchObject({ status: 'archived', enrolledUserIds: [] });
+  expect(await listDocuments('enrollments', { taskId: fixture.taskId })).toMatchObject([
+    { state: 'withdrawn' },
+    { state: 'withdrawn' },
+  ]);
+});
+
+it('notifies a withdrawn member', async () => {
+  const fixture = await createEnrolledFixture();
+
+  await runAsCreator(fixture, 'archiveTask');
+
+  expect(await listNotifications(fixture, 'taskArchived')).toMatchObject([
+    { userId: fixture.userId },
+  ]);
+});
+
+it('keeps approved work with its history', async () => {
+  const fixture = await createApprovedFixture();
+
+  await runAsCreator(fixture, 'archiveTask');
+
+  expect(await getEnrollment(fixture)).toMatchObject({
+    state: 'approved',
+    history: [{ type: 'submitted' }, { type: 'approved' }],
+  });
+});
+
+it("deletes another user's reminder", async () => {
+  const fixture = await createMemberFixture({ deadline: Date.now() + DAY_MS });
+  await addReminder(fixture, fixture.userId);
+
+  await runAsCreator(fixture, 'archiveTask');
+
+  expect(await listReminders(fixture)).toEqual([]);
+});
+
+it.each(['editTask', 'closeTask', 'reopenTask'])('refuses %s afterwards', async name => {
+  const fixture = await createTaskFixture();
+
+  await runAsCreator(fixture, 'archiveTask');
+
+  await expect(runAsCreator({ ...fixture, ...TASK_DEFAULTS }, name)).rejects.toMatchObject({
+    code: 'TASK_ARCHIVED',
+  });
+});
