@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { DomainError, type ErrorCode } from '@tallystar/domain';
-import type { MediaStore } from '../../src/services/media/mediaStore';
+import type { MediaStore } from '../../src/services/media/MediaStore';
 
 interface ScriptedFailure {
   code: ErrorCode;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 
-import type { DatePickerProps } from '../../../src/services/datePicker/datePicker';
+import type { DatePickerProps } from '../../../src/services/datePicker/DatePicker';
 import { useAppTheme } from '../../../src/theme';
 
 const INPUTS = {

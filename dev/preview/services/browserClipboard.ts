@@ -1,4 +1,4 @@
-import type { ClipboardService } from '../../../src/services/clipboard/clipboardService';
+import type { ClipboardService } from '../../../src/services/clipboard/ClipboardService';
 import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
 
 export const browserClipboard: ClipboardService = {

@@ -1,4 +1,4 @@
-import type { ConnectivityService } from '../../../src/services/connectivity/connectivityService';
+import type { ConnectivityService } from '../../../src/services/connectivity/ConnectivityService';
 
 export const browserConnectivity: ConnectivityService = {
   onChange(listener) {

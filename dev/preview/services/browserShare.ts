@@ -1,5 +1,5 @@
 import { showToast } from '../../../src/components/Toast/showToast';
-import type { ShareService } from '../../../src/services/share/shareService';
+import type { ShareService } from '../../../src/services/share/ShareService';
 import { browserClipboard } from './browserClipboard';
 
 /** Desktop browsers have no dependable share sheet, so the preview copies and shows the text. */

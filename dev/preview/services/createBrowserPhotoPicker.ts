@@ -9,7 +9,7 @@ import {
   PHOTO_JPEG_QUALITY,
   type PhotoPicker,
   type PhotoSource,
-} from '../../../src/services/photoPicker/photoPicker';
+} from '../../../src/services/photoPicker/PhotoPicker';
 import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
 
 /** Cache Storage keeps the files across a reload, each under the URL `/{fileName}`. */

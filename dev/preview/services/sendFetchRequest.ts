@@ -1,4 +1,4 @@
-import type { MediaRequest, MediaResponse } from '../../../src/services/media/mediaTransport';
+import type { MediaRequest, MediaResponse } from '../../../src/services/media/MediaTransport';
 import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
 
 function readBlob(fileUri: string): Promise<Blob> {

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-import type { ConnectivityService } from './connectivityService';
+import type { ConnectivityService } from './ConnectivityService';
 
 /** Call it once: `NetInfo.configure` removes every existing listener. */
 export function createDeviceConnectivity(): ConnectivityService {

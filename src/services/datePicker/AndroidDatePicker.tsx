@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import { useAppTheme, useStyles } from '../../theme';
-import type { DatePickerProps } from './datePicker';
+import type { DatePickerProps } from './DatePicker';
 import { buildStyles } from './DeviceDatePicker.styles';
 
 const FIELDS = {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
-import type { DatePicker } from './datePicker';
+import type { DatePicker } from './DatePicker';
 import { IosDatePicker } from './IosDatePicker';
 
 export const DeviceDatePicker: DatePicker =

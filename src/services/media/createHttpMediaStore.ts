@@ -2,11 +2,10 @@ import { DomainError, MINUTE_MS, type ErrorCode } from '@tallystar/domain';
 import { Image } from 'expo-image';
 import * as z from 'zod/mini';
 
-import { REQUEST_TIMEOUT_MS } from '../backend/withTimeout';
+import { REQUEST_TIMEOUT_MS, withTimeout } from '../backend/withTimeout';
 import { runWithErrorCode } from '../runWithErrorCode';
-import { runWithTimeout } from '../runWithTimeout';
-import type { MediaStore } from './mediaStore';
-import type { MediaRequest, MediaResponse, MediaTransport } from './mediaTransport';
+import type { MediaStore } from './MediaStore';
+import type { MediaRequest, MediaResponse, MediaTransport } from './MediaTransport';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 /** The longest that a cached image waits for a token refresh on a stalled connection. */
@@ -47,12 +46,20 @@ export function createHttpMediaStore({
     request: Omit<MediaRequest, 'signal'>,
     timeoutMs: number,
   ): Promise<void> {
-    const response = await runWithErrorCode('UNREACHABLE', () =>
-      runWithTimeout(timeoutMs, async signal => {
-        const headers = { ...request.headers, ...(await getAuthHeaders()) };
-        return transport({ ...request, headers, signal });
-      }),
-    );
+    const controller = new AbortController();
+    const response = await runWithErrorCode('UNREACHABLE', async () => {
+      const headers = { ...request.headers, ...(await withTimeout(getAuthHeaders())) };
+      try {
+        return await withTimeout(
+          transport({ ...request, headers, signal: controller.signal }),
+          timeoutMs,
+        );
+      } catch (error) {
+        // A timed-out upload would otherwise keep competing with its own retry.
+        controller.abort();
+        throw error;
+      }
+    });
     if (response.status !== SUCCESS_STATUS) {
       throw parseErrorResponse(response);
     }
@@ -67,7 +74,7 @@ export function createHttpMediaStore({
 
     async getUrl(storageKey, size) {
       // An expired token cannot be refreshed offline, and a cached image needs none.
-      const headers = await runWithTimeout(URL_TOKEN_TIMEOUT_MS, getAuthHeaders).catch(() => ({}));
+      const headers = await withTimeout(getAuthHeaders(), URL_TOKEN_TIMEOUT_MS).catch(() => ({}));
       return {
         uri: `${baseUrl}/${storageKey}?size=${size}`,
         headers,

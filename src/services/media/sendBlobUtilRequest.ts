@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 
 import { assertPhotoFileExists, stripFileScheme } from './localFiles';
-import type { MediaRequest, MediaResponse } from './mediaTransport';
+import type { MediaRequest, MediaResponse } from './MediaTransport';
 
 async function wrapFile(fileUri: string): Promise<string> {
   const path = stripFileScheme(fileUri);

@@ -20,7 +20,7 @@ import {
   type PhotoPicker,
   type PhotoSource,
   type PickPhotoResult,
-} from './photoPicker';
+} from './PhotoPicker';
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',

@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
 
 import { runWithErrorCode } from '../runWithErrorCode';
-import type { ShareService } from './shareService';
+import type { ShareService } from './ShareService';
 
 export const deviceShare: ShareService = {
   async shareText(text) {
