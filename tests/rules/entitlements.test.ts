@@ -1,0 +1,17 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { getDoc } from 'firebase/firestore';
+import { getReference, runQuery, seedDocuments } from './support/rulesEnvironment';
+
+beforeEach(() => seedDocuments({ 'entitlements/creator': { userId: 'creator', active: true } }));
+
+it('allows a user to read their entitlement', () =>
+  assertSucceeds(getDoc(getReference('creator', 'entitlements/creator'))));
+
+it('allows a user to find that they have no entitlement', () =>
+  assertSucceeds(getDoc(getReference('member', 'entitlements/member'))));
+
+it.each(['admin', null])("denies the creator's entitlement to %s", userId =>
+  assertFails(getDoc(getReference(userId, 'entitlements/creator'))),
+);
+
+it('denies listing entitlements', () => assertFails(runQuery('creator', 'entitlements')));
