@@ -1,7 +1,7 @@
 import { DomainError } from '../common';
 import { hasRole, type Group, type Membership } from '../groups';
 import { getPlanLimits } from '../plans';
-import type { Redemption, Reward } from '../rewards';
+import { isRewardExpired, type Redemption, type Reward } from '../rewards';
 import type { Task } from '../tasks';
 
 /** The document that a reminder or a calendar export refers to. */
@@ -34,7 +34,7 @@ export function isTargetFinished(target: TargetDocument, now: number): boolean {
   if (isRedemption(target)) {
     return target.state !== 'redeemed';
   }
-  return target.state !== 'active' || (target.expiresAt !== null && target.expiresAt <= now);
+  return target.state !== 'active' || isRewardExpired(target, now);
 }
 
 /** Only an exportable target counts toward the plan's calendar limit. */

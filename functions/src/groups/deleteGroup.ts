@@ -4,13 +4,12 @@ import {
   type CollectionName,
   type GroupInput,
 } from '@tallystar/domain';
-import type { Query } from 'firebase-admin/firestore';
 import type { CommandContext } from '../commands/commandContext';
 import { getReceiptReference } from '../commands/receipts';
 import { runUserTransaction } from '../commands/transactions';
 import type { Database } from '../database/database';
+import { deleteQueryResults } from '../database/deleteQueryResults';
 import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
-import { iteratePages } from '../database/iteratePages';
 import { deleteGroupPhotos } from '../media/deletePhotos';
 import { readInviteCodes } from './inviteCodes';
 
@@ -54,14 +53,6 @@ function markGroupDeleting(
     });
     deleteDocuments(transaction, inviteCodes);
   });
-}
-
-async function deleteQueryResults(query: Query): Promise<void> {
-  for await (const page of iteratePages(query.select())) {
-    const batch = query.firestore.batch();
-    page.forEach(snapshot => batch.delete(snapshot.ref));
-    await batch.commit();
-  }
 }
 
 async function deleteGroupData(database: Database, groupId: string): Promise<void> {

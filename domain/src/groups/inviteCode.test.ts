@@ -1,0 +1,26 @@
+import { INVITE_CODE_ALPHABET, inviteCodeSchema } from './inviteCode';
+
+it('has no look-alike characters in the alphabet', () => {
+  expect(INVITE_CODE_ALPHABET).not.toMatch(/[0O1IL]/);
+});
+
+it.each([
+  ['lower case', 'abcd2345'],
+  ['spaces', ' ABCD 2345\n'],
+  ['a hyphen', 'ABCD-2345'],
+  ['an en dash', 'ABCD–2345'],
+  ['invisible characters', '\u200bABCD\u00a02345'],
+  ['full-width characters', 'ＡＢＣＤ２３４５'],
+])('reads a code typed with %s', (_, text) => {
+  expect(inviteCodeSchema.parse(text)).toBe('ABCD2345');
+});
+
+it.each([
+  [' - ', 'Enter the invite code.'],
+  ['ABCD234', 'An invite code has 8 characters.'],
+  ['ABCD23456', 'An invite code has 8 characters.'],
+  ['ABCD_2345', 'An invite code has only the letters A to Z and numbers.'],
+  ['abcd234o', 'Invite codes never use 0, 1, I, L or O. Check those characters.'],
+])('names the cause for "%s"', (text, expectedMessage) => {
+  expect(inviteCodeSchema.safeParse(text).error.issues[0].message).toBe(expectedMessage);
+});

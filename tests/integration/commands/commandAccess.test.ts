@@ -1,0 +1,126 @@
+import { DAY_MS } from '@tallystar/domain';
+import { COMMAND_TABLE } from '../../../functions/src/commands/commandTable';
+import {
+  addMessage,
+  addRedemption,
+  joinWithCurrentCode,
+  readAllDocuments,
+} from '../groups/groupFixtures';
+import {
+  addMember,
+  addReward,
+  addTask,
+  collectOutcomes,
+  createTestGroup,
+  enrollAndSubmit,
+  runCommand,
+} from '../support/testBackend';
+import { buildCommandCases } from './commandCases';
+
+/** A group with a member, `userId`, who has a submission, a redemption and a message. */
+async function createPopulatedGroup() {
+  const group = await createTestGroup({ isPremium: true });
+  const userId = await addMember(group, { starBalance: 50 });
+  const taskId = await addTask(group, { maxEnrollees: 5, deadline: Date.now() + DAY_MS });
+  await enrollAndSubmit(group, taskId, userId);
+  return {
+    ...group,
+    userId,
+    taskId,
+    rewardId: await addReward(group),
+    redemptionId: await addRedemption(group, userId),
+    messageId: await addMessage(group, userId),
+  };
+}
+
+/** Expects `expectedCode` from each of `commandCases`, and no change to any document. */
+async function expectRefusals(callerId, commandCases, expectedCode) {
+  const documentsBefore = await readAllDocuments();
+  const outcomes = [];
+  for (const { name, input } of commandCases) {
+    const [code] = await collectOutcomes([runCommand(callerId, name, input)]);
+    outcomes.push({ name, code });
+  }
+
+  expect(outcomes).not.toEqual([]);
+  expect(outcomes).toEqual(commandCases.map(({ name }) => ({ name, code: expectedCode })));
+  expect(await readAllDocuments()).toEqual(documentsBefore);
+}
+
+let group, groupCases;
+
+beforeAll(async () => {
+  group = await createPopulatedGroup();
+  groupCases = buildCommandCases(group).filter(({ requiredRole }) => requiredRole !== null);
+});
+
+it('has a case for every command in COMMAND_TABLE', () => {
+  const names = buildCommandCases(group).map(({ name }) => name);
+
+  expect(names.sort()).toEqual(Object.keys(COMMAND_TABLE).sort());
+});
+
+it('refuses every group command to the creator of another group', async () => {
+  const { creatorId } = await createTestGroup();
+
+  await expectRefusals(creatorId, groupCases, 'FORBIDDEN');
+});
+
+it('refuses every group command to a former admin', async () => {
+  const adminId = await addMember(group, { role: 'admin', starBalance: 50 });
+  await runCommand(adminId, 'leaveGroup', { groupId: group.groupId });
+
+  await expectRefusals(adminId, groupCases, 'FORBIDDEN');
+});
+
+it('refuses every admin and creator command to a member', async () => {
+  const memberId = await addMember(group);
+
+  await expectRefusals(
+    memberId,
+    groupCases.filter(({ requiredRole }) => requiredRole !== 'member'),
+    'FORBIDDEN',
+  );
+});
+
+it('refuses every creator command to an admin', async () => {
+  const adminId = await addMember(group, { role: 'admin' });
+
+  await expectRefusals(
+    adminId,
+    groupCases.filter(({ requiredRole }) => requiredRole === 'creator'),
+    'FORBIDDEN',
+  );
+});
+
+describe('a creator who is also a member of another group', () => {
+  let otherGroup;
+
+  beforeAll(async () => {
+    otherGroup = await createPopulatedGroup();
+    await joinWithCurrentCode(otherGroup, group.creatorId);
+  });
+
+  it.each(['taskId', 'rewardId', 'redemptionId', 'messageId', 'targetId', 'userId'])(
+    "is refused every command with that group's %s",
+    async fieldName => {
+      const mixedCases = buildCommandCases({ ...otherGroup, groupId: group.groupId });
+
+      await expectRefusals(
+        group.creatorId,
+        mixedCases.filter(({ input }) => fieldName in input),
+        'NOT_FOUND',
+      );
+    },
+  );
+
+  it("is refused every command that pairs a task of their own with that group's userId", async () => {
+    const mixedCases = buildCommandCases({ ...group, userId: otherGroup.userId });
+
+    await expectRefusals(
+      group.creatorId,
+      mixedCases.filter(({ input }) => 'taskId' in input && 'userId' in input),
+      expect.stringMatching(/^(NOT_FOUND|NOT_ENROLLED)$/),
+    );
+  });
+});

@@ -1,0 +1,81 @@
+import { REWARD_DEFAULTS, TASK_DEFAULTS } from '../../support/scenarios';
+
+export const SUBTASK = { id: 'subtask1', title: 'Wipe the table', photoRequired: false };
+export const RECURRENCE = {
+  frequency: 'weekly',
+  interval: 1,
+  weekdays: [1],
+  timeZone: 'Europe/Berlin',
+};
+
+const GROUP_FIELDS = { name: 'Home', emoji: '🏡' };
+const TASK_FIELDS = {
+  ...TASK_DEFAULTS,
+  emoji: '🧽',
+  deadline: Date.UTC(2100, 0, 4),
+  subtasks: [SUBTASK],
+  recurrence: RECURRENCE,
+};
+const REWARD_FIELDS = {
+  ...REWARD_DEFAULTS,
+  emoji: '🎁',
+  isCash: true,
+  cashAmount: '2.50',
+  currency: 'EUR',
+};
+
+/**
+ * Every command with its lowest permitted role and a valid input that sets every field. The role is
+ * null for a command that takes no group.
+ */
+export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptionId, messageId }) {
+  const decision = { groupId, taskId, userId, submissionNumber: 1 };
+  const target = { groupId, targetType: 'taskDeadline', targetId: taskId };
+  return [
+    ['createGroup', null, GROUP_FIELDS],
+    ['joinGroup', null, { inviteCode: 'ZZZZ9999' }],
+    ['setDisplayName', null, { displayName: 'Leo' }],
+    ['deleteAccount', null, {}],
+    ['getAccountToken', null, {}],
+    ['getEntitlement', null, {}],
+    [
+      'syncEntitlement',
+      null,
+      { billingStore: 'appStore', purchaseToken: '{"active":true,"expiresAt":null}' },
+    ],
+
+    ['setMemberRole', 'creator', { groupId, userId, role: 'admin' }],
+    ['removeMember', 'creator', { groupId, userId }],
+    ['transferCreatorRole', 'creator', { groupId, userId }],
+    ['deleteGroup', 'creator', { groupId }],
+
+    ['editGroup', 'admin', { groupId, ...GROUP_FIELDS }],
+    ['regenerateInviteCode', 'admin', { groupId }],
+    ['addTask', 'admin', { groupId, ...TASK_FIELDS }],
+    ['editTask', 'admin', { groupId, taskId, ...TASK_FIELDS }],
+    ['closeTask', 'admin', { groupId, taskId }],
+    ['reopenTask', 'admin', { groupId, taskId }],
+    ['archiveTask', 'admin', { groupId, taskId }],
+    ['approveEnrollment', 'admin', decision],
+    ['rejectEnrollment', 'admin', { ...decision, reason: 'Blurry' }],
+    // `userId` is not the caller. Members may withdraw only themselves.
+    ['withdrawEnrollment', 'admin', { groupId, taskId, userId }],
+    ['addReward', 'admin', { groupId, ...REWARD_FIELDS }],
+    ['editReward', 'admin', { groupId, rewardId, ...REWARD_FIELDS, expectedStock: null }],
+    ['archiveReward', 'admin', { groupId, rewardId }],
+    ['fulfillRedemption', 'admin', { groupId, redemptionId, note: 'Paid' }],
+    ['cancelRedemption', 'admin', { groupId, redemptionId }],
+    // The message is not the caller's. Members may remove only their own.
+    ['removeMessage', 'admin', { groupId, messageId }],
+
+    ['leaveGroup', 'member', { groupId }],
+    ['enrollInTask', 'member', { groupId, taskId }],
+    ['submitEnrollment', 'member', { groupId, taskId }],
+    ['retractSubmission', 'member', { groupId, taskId }],
+    ['redeemReward', 'member', { groupId, rewardId, expectedCost: 30 }],
+    ['contributeStars', 'member', { groupId, rewardId, stars: 10 }],
+    ['reportMessage', 'member', { groupId, messageId }],
+    ['reserveCalendarExport', 'member', target],
+    ['releaseCalendarExport', 'member', target],
+  ].map(([name, requiredRole, input]) => ({ name, requiredRole, input }));
+}

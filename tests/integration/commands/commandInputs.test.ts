@@ -1,0 +1,128 @@
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_ENROLLEES,
+  MAX_FULFILLMENT_NOTE_LENGTH,
+  MAX_GROUP_NAME_LENGTH,
+  MAX_RECURRENCE_INTERVAL,
+  MAX_REJECT_REASON_LENGTH,
+  MAX_REWARD_COST,
+  MAX_REWARD_STOCK,
+  MAX_SUBTASKS,
+  MAX_TASK_DESCRIPTION_LENGTH,
+  MAX_TASK_STARS,
+  MAX_TASK_TITLE_LENGTH,
+} from '@tallystar/domain';
+import { collectOutcomes, runCommand } from '../support/testBackend';
+import { buildCommandCases, RECURRENCE, SUBTASK } from './commandCases';
+
+function listInvalidTexts(maxLength) {
+  return [7, ['text'], 'x'.repeat(maxLength + 1)];
+}
+
+function listInvalidRequiredTexts(maxLength) {
+  return [...listInvalidTexts(maxLength), null, '  '];
+}
+
+function listInvalidIntegers(min, max) {
+  return [String(min), min - 1, min + 0.5, max + 1, NaN, Infinity];
+}
+
+const INVALID_IDS = [undefined, null, 7, '', 'a/b', 'a/b/c', '..', '__id__', 'x'.repeat(201)];
+const INVALID_BOOLEANS = [null, 1, 'true'];
+const INVALID_ENUM_VALUES = [null, 0, 'unknown'];
+const INVALID_TIMES = ['2100-01-01', -1, 0.5, NaN, Number.MAX_SAFE_INTEGER];
+
+/** Keyed by field name, or by `command.field` where one command has other limits. */
+const INVALID_VALUES = {
+  groupId: INVALID_IDS,
+  userId: INVALID_IDS,
+  taskId: INVALID_IDS,
+  rewardId: INVALID_IDS,
+  redemptionId: INVALID_IDS,
+  messageId: INVALID_IDS,
+  targetId: INVALID_IDS,
+  inviteCode: [null, 23456789, 'ABCD234', 'ABCD/345', 'A'.repeat(1000)],
+  name: listInvalidRequiredTexts(MAX_GROUP_NAME_LENGTH),
+  displayName: listInvalidRequiredTexts(MAX_DISPLAY_NAME_LENGTH),
+  title: listInvalidRequiredTexts(MAX_TASK_TITLE_LENGTH),
+  reason: listInvalidRequiredTexts(MAX_REJECT_REASON_LENGTH),
+  emoji: listInvalidRequiredTexts(32),
+  description: listInvalidTexts(MAX_TASK_DESCRIPTION_LENGTH),
+  note: listInvalidTexts(MAX_FULFILLMENT_NOTE_LENGTH),
+  purchaseToken: [null, 7, '', 'x'.repeat(100_000)],
+  cashAmount: [2.5, '-1', '0', '1.2345', 'two', '9'.repeat(1000)],
+  currency: [978, 'EURO', '€'],
+  stars: listInvalidIntegers(1, MAX_TASK_STARS),
+  'contributeStars.stars': listInvalidIntegers(1, MAX_REWARD_COST),
+  cost: listInvalidIntegers(1, MAX_REWARD_COST),
+  expectedCost: listInvalidIntegers(1, MAX_REWARD_COST),
+  stock: listInvalidIntegers(0, MAX_REWARD_STOCK),
+  expectedStock: listInvalidIntegers(0, MAX_REWARD_STOCK),
+  maxEnrollees: listInvalidIntegers(1, MAX_ENROLLEES),
+  submissionNumber: listInvalidIntegers(1, Number.MAX_SAFE_INTEGER),
+  deadline: INVALID_TIMES,
+  expiresAt: INVALID_TIMES,
+  photoRequired: INVALID_BOOLEANS,
+  isCash: INVALID_BOOLEANS,
+  billingStore: INVALID_ENUM_VALUES,
+  targetType: INVALID_ENUM_VALUES,
+  type: INVALID_ENUM_VALUES,
+  role: [...INVALID_ENUM_VALUES, 'creator'],
+  subtasks: [
+    SUBTASK,
+    [null],
+    [SUBTASK, SUBTASK],
+    [{ ...SUBTASK, id: 'a/b' }],
+    [{ ...SUBTASK, title: 'x'.repeat(MAX_TASK_TITLE_LENGTH + 1) }],
+    [{ ...SUBTASK, photoRequired: 'true' }],
+    Array.from({ length: MAX_SUBTASKS + 1 }, (_, index) => ({ ...SUBTASK, id: `subtask${index}` })),
+  ],
+  recurrence: [
+    'weekly',
+    { ...RECURRENCE, frequency: 'hourly' },
+    { ...RECURRENCE, interval: 0 },
+    { ...RECURRENCE, interval: MAX_RECURRENCE_INTERVAL + 1 },
+    { ...RECURRENCE, weekdays: [8] },
+    { ...RECURRENCE, weekdays: Array(8).fill(1) },
+    { ...RECURRENCE, timeZone: 'x'.repeat(1000) },
+  ],
+};
+
+// Validation comes before any read, so none of these documents has to exist.
+const COMMAND_CASES = buildCommandCases({
+  groupId: 'group1',
+  userId: 'user1',
+  taskId: 'task1',
+  rewardId: 'reward1',
+  redemptionId: 'redemption1',
+  messageId: 'message1',
+});
+
+function runWithInputs(name, inputs) {
+  return collectOutcomes(inputs.map(input => runCommand('caller', name, input)));
+}
+
+describe.each(COMMAND_CASES)('$name', ({ name, input }) => {
+  it('validates the unchanged input', async () => {
+    expect(await runWithInputs(name, [input])).not.toContain('INVALID_INPUT');
+  });
+
+  it('refuses input that is not an object', async () => {
+    expect(await runWithInputs(name, [null, 'text', [input]])).toEqual(
+      Array(3).fill('INVALID_INPUT'),
+    );
+  });
+
+  for (const fieldName of Object.keys(input)) {
+    it(`refuses each invalid ${fieldName}`, async () => {
+      const values = INVALID_VALUES[`${name}.${fieldName}`] ?? INVALID_VALUES[fieldName];
+
+      const outcomes = await runWithInputs(
+        name,
+        values.map(value => ({ ...input, [fieldName]: value })),
+      );
+
+      expect(outcomes).toEqual(values.map(() => 'INVALID_INPUT'));
+    });
+  }
+});
