@@ -14,7 +14,7 @@ import type {
   memberInputSchema,
   setMemberRoleSchema,
 } from './groups';
-import type { syncEntitlementSchema } from './plans';
+import type { EntitlementStatus, syncEntitlementSchema } from './plans';
 import type { reminderTargetSchema } from './reminders';
 import type {
   addRewardSchema,
@@ -48,6 +48,7 @@ interface CommandContracts {
   setDisplayName: Contract<typeof setDisplayNameSchema>;
   deleteAccount: Contract<typeof emptyInputSchema>;
   getAccountToken: Contract<typeof emptyInputSchema, { accountToken: string }>;
+  getEntitlement: Contract<typeof emptyInputSchema, EntitlementStatus>;
   syncEntitlement: Contract<typeof syncEntitlementSchema>;
   addTask: Contract<typeof addTaskSchema, { taskId: string }>;
   editTask: Contract<typeof editTaskSchema>;

@@ -29,6 +29,7 @@ import {
 import { deleteAccount } from '../accounts/deleteAccount';
 import { setDisplayName } from '../accounts/setDisplayName';
 import { getAccountToken } from '../billing/getAccountToken';
+import { getEntitlement } from '../billing/getEntitlement';
 import { syncEntitlement } from '../billing/syncEntitlement';
 import { releaseCalendarExport } from '../calendar/releaseCalendarExport';
 import { reserveCalendarExport } from '../calendar/reserveCalendarExport';
@@ -83,6 +84,7 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   deleteAccount: defineCommand(emptyInputSchema, deleteAccount),
 
   getAccountToken: defineUserCommand(emptyInputSchema, getAccountToken),
+  getEntitlement: defineCommand(emptyInputSchema, getEntitlement),
   syncEntitlement: defineCommand(syncEntitlementSchema, syncEntitlement),
 
   addTask: defineGroupCommand(addTaskSchema, 'admin', addTask),
