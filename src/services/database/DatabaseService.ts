@@ -7,7 +7,7 @@ import type {
   SubtaskProgress,
   User,
 } from '@tallystar/domain';
-import type { DocumentQuery, PagedQuery } from './DocumentQuery';
+import type { PagedQuery, QueryDefinition } from './DocumentQuery';
 
 export type OutgoingMessage = Omit<Message, 'sentAt'>;
 export type ProgressTarget = Pick<SubtaskProgress, 'groupId' | 'taskId' | 'userId' | 'subtaskId'>;
@@ -15,9 +15,9 @@ export type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
 
 export interface DatabaseReader {
   /** Reports only results that the server has confirmed. An error ends the listener. */
-  listenToQuery<Name extends CollectionName>(
-    query: DocumentQuery<Name>,
-    onResult: (documents: Documents[Name][]) => void,
+  listenToQuery(
+    query: QueryDefinition,
+    onResult: (documents: Documents[CollectionName][]) => void,
     onError: (error: DomainError) => void,
   ): () => void;
   fetchNextPage<Name extends CollectionName>(

@@ -13,7 +13,7 @@ import {
   type Query,
   type QueryFieldFilterConstraint,
 } from 'firebase/firestore';
-import type { DocumentQuery, FieldFilter } from './DocumentQuery';
+import type { QueryDefinition, FieldFilter } from './DocumentQuery';
 
 /** `Timestamp.fromMillis` can round a server time down by a microsecond, which moves a cursor. */
 function createExactTimestamp(milliseconds: number): Timestamp {
@@ -29,7 +29,7 @@ function buildFilter([fieldName, operator, value]: FieldFilter): QueryFieldFilte
   return where(fieldName, operator, encodeFieldValue({ [fieldName]: value }, fieldName));
 }
 
-export function buildFirestoreQuery(firestore: Firestore, source: DocumentQuery): Query {
+export function buildFirestoreQuery(firestore: Firestore, source: QueryDefinition): Query {
   return query(
     collection(firestore, source.collection),
     and(

@@ -1,0 +1,107 @@
+import {
+  MIN_PASSWORD_LENGTH,
+  type DomainError,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@tallystar/domain';
+import { formatCount, formatNumber, formatStars } from '../format';
+
+function describeIncompleteSubmission({ untickedCount, missingPhotoCount }: ErrorDetails): string {
+  const subtasks = formatCount(Number(untickedCount), 'subtask');
+  const photos = formatCount(Number(missingPhotoCount), 'photo');
+  if (!missingPhotoCount) {
+    return `Tick ${subtasks} to submit`;
+  }
+  return untickedCount ? `Tick ${subtasks} and add ${photos} to submit` : `Add ${photos} to submit`;
+}
+
+const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
+  INVALID_INPUT: "Something you entered wasn't accepted. Check it and try again.",
+  UNAUTHENTICATED: 'Your sign-in has expired. Sign in again.',
+  NOT_FOUND: "This isn't here any more.",
+  FORBIDDEN: "You can't do that any more. Your role or the item may have changed.",
+  RATE_LIMITED: ({ retryAfterMinutes }) =>
+    `Too many attempts. Try again in ${retryAfterMinutes ? formatCount(Number(retryAfterMinutes), 'minute') : 'a few minutes'}.`,
+  REQUEST_ID_REUSED: "That didn't go through. Please try again.",
+  TRANSACTION_ABORTED: 'Lots of people are doing this at once. Try again in a moment.',
+
+  OFFLINE: "You're offline. Reconnect to do this.",
+  TIMEOUT: "No answer yet, so we can't tell if that went through. It's safe to try again.",
+  UNREACHABLE: "We can't reach Tallystar. Check your connection and try again.",
+  DEVICE_FAILURE: "Your phone couldn't do that. Check that it has free space and try again.",
+
+  INVALID_CREDENTIALS: 'Wrong email or password.',
+  EMAIL_IN_USE: 'That email already has an account. Sign in instead.',
+  WEAK_PASSWORD: `Choose a stronger password, with at least ${MIN_PASSWORD_LENGTH} characters.`,
+  PROFILE_REQUIRED: 'Add your name first.',
+  RECENT_SIGN_IN_REQUIRED: "Please confirm it's you first.",
+  MAGIC_LINK_INVALID: "We don't recognize that code. Check it, or ask for a new link.",
+  MAGIC_LINK_EXPIRED: 'That link has expired. Ask for a new one.',
+  MAGIC_LINK_USED: 'That link has already been used. Ask for a new one.',
+  MAGIC_LINK_OTHER_ACCOUNT: 'That code is for a different account.',
+
+  INVALID_INVITE_CODE: "That code isn't valid. Check it, or ask for a new one.",
+  GROUP_FULL: 'Group is full',
+  CREATOR_MUST_TRANSFER: 'Make someone else the creator first, or delete the group.',
+  GROUP_DELETING: 'This group is being deleted.',
+
+  OPEN_TASK_LIMIT: ({ maxOpenTasks }) =>
+    `Free groups can have ${maxOpenTasks} open tasks at a time.`,
+  PREMIUM_REQUIRED: 'Group rewards are part of Premium.',
+  CALENDAR_EXPORT_LIMIT: ({ maxCalendarExports }) =>
+    `Free groups can have ${maxCalendarExports} items in calendars at a time.`,
+  STORE_UNAVAILABLE: "The store isn't answering. Try again later.",
+  PURCHASE_INVALID: "The store couldn't confirm that purchase. Try Restore.",
+  PURCHASE_OWNED_BY_OTHER_USER: 'That subscription belongs to another Tallystar account.',
+
+  TASK_NOT_OPEN: 'This task is closed.',
+  TASK_ARCHIVED: 'This task is archived.',
+  DEADLINE_PASSED: 'The deadline has passed.',
+  TASK_FULL: 'All spots are taken.',
+  TASK_HAS_SUBMISSIONS: ({ submissionCount }) =>
+    `First approve or reject the ${formatCount(Number(submissionCount), 'submission')} waiting for this task.`,
+  CAPACITY_BELOW_ENROLLEES: ({ enrolleeCount }) => `${enrolleeCount} spots are already taken.`,
+  OCCURRENCE_SUPERSEDED: 'This task has already repeated. Change Repeat on the newest one.',
+  ALREADY_APPROVED: 'This work is already approved.',
+  NOT_ENROLLED: ({ state }) =>
+    state === 'submitted'
+      ? 'This work is already submitted.'
+      : 'This work is no longer in progress.',
+  SUBMISSION_INCOMPLETE: describeIncompleteSubmission,
+  STALE_SUBMISSION: 'This submission has changed or was already decided.',
+  SELF_APPROVAL: 'Another admin reviews your own work.',
+
+  PHOTO_TOO_LARGE: 'That photo is too large. The limit is 5 MB.',
+  PHOTO_INVALID: "We couldn't read that photo. Try another one.",
+  PHOTO_MISSING: 'That photo is no longer on this phone. Add it again.',
+  PROOF_LOCKED: "Submitted photos can't be changed.",
+
+  INSUFFICIENT_STARS: ({ missingStars }) =>
+    `Not enough stars. You need ${formatNumber(Number(missingStars))} more.`,
+  COST_CHANGED: ({ cost }) =>
+    `This reward now costs ${formatStars(Number(cost))}. Nothing was spent.`,
+  STOCK_CHANGED: 'The stock changed while you were editing. Check it and save again.',
+  OUT_OF_STOCK: 'This reward is sold out.',
+  EXCEEDS_REMAINING_COST: ({ remainingCost }) =>
+    `Only ${formatCount(Number(remainingCost), 'more star is', 'more stars are')} needed.`,
+  REWARD_EXPIRED: 'This reward has expired.',
+  REWARD_ARCHIVED: 'This reward is no longer offered.',
+  REWARD_FUNDED: 'This reward is already funded.',
+  REWARD_LOCKED: ({ reason }) =>
+    reason === 'fixedAtCreation'
+      ? "A reward's type can't change once it's saved."
+      : "This can't change now that someone has chipped in.",
+  REDEMPTION_SETTLED: ({ state }) => `This was already ${state}.`,
+
+  REMINDER_IN_PAST: 'That time has already passed, so this reminder would never ring.',
+  TARGET_FINISHED: 'This is finished or no longer has a date.',
+};
+
+/** The text that the user sees for an error. */
+export function describeError({
+  code,
+  details = {},
+}: Pick<DomainError, 'code'> & { details?: ErrorDetails }): string {
+  const message = ERROR_MESSAGES[code];
+  return typeof message === 'function' ? message(details) : message;
+}

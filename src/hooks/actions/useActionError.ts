@@ -1,0 +1,40 @@
+import type { DomainError } from '@tallystar/domain';
+import { useEffect, useRef, useState } from 'react';
+import { showToast } from '../../components/Toast/showToast';
+import { describeError } from '../../errors/errorMessages';
+
+/** With `inline`, the caller shows `errorMessage` itself. */
+export type ErrorDisplay = 'toast' | 'inline';
+
+export interface ActionErrorState {
+  error: DomainError | null;
+  errorMessage: string | undefined;
+  clearError(): void;
+}
+
+export function useActionError(
+  errorDisplay: ErrorDisplay = 'toast',
+): ActionErrorState & { reportError(error: DomainError): void } {
+  const [error, setError] = useState<DomainError | null>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return {
+    error,
+    errorMessage: error ? describeError(error) : undefined,
+    clearError: () => setError(null),
+    reportError(nextError) {
+      setError(nextError);
+      // A screen that closed during the request can no longer show its failure.
+      if (errorDisplay === 'toast' || !isMountedRef.current) {
+        showToast({ tone: 'danger', title: describeError(nextError) });
+      }
+    },
+  };
+}

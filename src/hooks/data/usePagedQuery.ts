@@ -1,0 +1,69 @@
+import type { CollectionName, Documents } from '@tallystar/domain';
+import { useState } from 'react';
+import { getQueryKey } from '../../redux/slices/queryCacheSlice';
+import type { PagedQuery } from '../../services/database/DocumentQuery';
+import { useAsyncAction } from '../actions/useAsyncAction';
+import { useServices } from '../useServices';
+import { appendOlderDocuments, mergeLatestPage, type LoadedPages } from './mergeLatestPage';
+import { useQuery, type QueryState } from './useQuery';
+
+const NO_PAGES = { documents: [], hasMore: false };
+
+export interface PagingState {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  /** Why the last `loadMore` failed, in the user's words. */
+  loadMoreError: string | undefined;
+  loadMore(): void;
+}
+
+interface PagesState<Document> extends LoadedPages<Document> {
+  queryKey?: string;
+  latestPage?: Document[];
+}
+
+/** Listens to the newest page of `query`, which is cached, and fetches older pages on request. */
+export function usePagedQuery<Name extends CollectionName>(
+  query: PagedQuery<Name>,
+): QueryState<Documents[Name]> & PagingState {
+  const { database } = useServices();
+  const queryKey = getQueryKey(query);
+  const { documents: latestPage, ...loadState } = useQuery<Name>(query);
+  const [pages, setPages] = useState<PagesState<Documents[Name]>>(NO_PAGES);
+
+  if (pages.latestPage !== latestPage || pages.queryKey !== queryKey) {
+    const previousPages = pages.queryKey === queryKey ? pages : NO_PAGES;
+    setPages({ ...mergeLatestPage(previousPages, latestPage, query.limit), queryKey, latestPage });
+  }
+
+  const nextPage = useAsyncAction(
+    async (lastDocument: Documents[Name]) => {
+      const page = await database.fetchNextPage<Name>(query, lastDocument);
+      setPages(current =>
+        // If the list was restarted during the request, this page no longer follows it.
+        current.documents.at(-1)?.id === lastDocument.id
+          ? {
+              ...current,
+              documents: appendOlderDocuments(current.documents, page),
+              hasMore: page.length === query.limit,
+            }
+          : current,
+      );
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+
+  return {
+    ...loadState,
+    documents: pages.documents,
+    hasMore: pages.hasMore,
+    isLoadingMore: nextPage.isRunning,
+    loadMoreError: nextPage.errorMessage,
+    loadMore() {
+      const lastDocument = pages.documents.at(-1);
+      if (pages.hasMore && lastDocument) {
+        void nextPage.run(lastDocument);
+      }
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { CollectionName, Documents } from '@tallystar/domain';
+import { useCallback, useEffect } from 'react';
+import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
+import {
+  restartFailedListeners,
+  subscribeToQuery,
+} from '../../redux/queryCache/querySubscriptions';
+import { getQueryKey } from '../../redux/slices/queryCacheSlice';
+import type { DocumentQuery } from '../../services/database/DocumentQuery';
+import { useIsOnline } from '../session/useConnectivity';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
+
+const NO_DOCUMENTS: never[] = [];
+
+export interface LoadState {
+  /** `ready` means that there is data to show, cached or live. The others say why there is none. */
+  status: 'ready' | 'loading' | 'offline' | 'failed';
+  retry(): void;
+}
+
+export interface QueryState<Document> extends LoadState {
+  /** Keeps its identity, and each document's, until the data changes. */
+  documents: Document[];
+  /** Whether the server has confirmed the data since its listener started. */
+  isLive: boolean;
+}
+
+/** Returns the cached result of `query` at once, and keeps it current. A null query is empty. */
+export function useQuery<Name extends CollectionName>(
+  query: DocumentQuery<Name> | null,
+): QueryState<Documents[Name]> {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const queryKey = query && getQueryKey(query);
+  const documents = useAppSelector(state =>
+    queryKey ? selectQueryDocuments<Name>(state, queryKey) : NO_DOCUMENTS,
+  );
+  const listenerState = useAppSelector(state =>
+    queryKey ? state.queryCache.listenerStates[queryKey] : 'live',
+  );
+  const retry = useCallback(() => dispatch(restartFailedListeners()), [dispatch]);
+
+  // The effect depends on the key, since callers build a new query object on each render.
+  useEffect(
+    () => (queryKey ? dispatch(subscribeToQuery(JSON.parse(queryKey))) : undefined),
+    [dispatch, queryKey],
+  );
+
+  function getStatus(): LoadState['status'] {
+    if (documents) {
+      return 'ready';
+    }
+    if (!isOnline) {
+      return 'offline';
+    }
+    return listenerState === 'failed' ? 'failed' : 'loading';
+  }
+
+  return {
+    documents: documents ?? NO_DOCUMENTS,
+    status: getStatus(),
+    isLive: listenerState === 'live',
+    retry,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Membership } from '@tallystar/domain';
+import { useCallback, useMemo } from 'react';
+import { buildActiveMembersQuery } from '../../queries/groupQueries';
+import { useQuery, type LoadState } from '../data/useQuery';
+import { useUserId } from '../session/useUserId';
+
+/** How a person appears in a group. `name` and `colorIndex` are the props of `Avatar`. */
+export interface MemberIdentity {
+  name: string;
+  colorIndex: number | null;
+  /** "You" for the user, and otherwise `name`. */
+  label: string;
+}
+
+export interface MembersState extends LoadState {
+  /** The active members in join order. */
+  members: Membership[];
+  getMember(userId: string): MemberIdentity;
+}
+
+export function useMembers(groupId: string): MembersState {
+  const myUserId = useUserId();
+  const { documents, status, retry } = useQuery(buildActiveMembersQuery(groupId));
+  const members = useMemo(
+    () => [...documents].sort((first, second) => first.colorIndex - second.colorIndex),
+    [documents],
+  );
+  const unknownName = status === 'ready' ? 'Former member' : '…';
+
+  const getMember = useCallback(
+    (userId: string) => {
+      const member = members.find(candidate => candidate.userId === userId);
+      const name = member?.displayName ?? unknownName;
+      return {
+        name,
+        colorIndex: member?.colorIndex ?? null,
+        label: userId === myUserId ? 'You' : name,
+      };
+    },
+    [members, myUserId, unknownName],
+  );
+
+  return { members, getMember, status, retry };
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import type { Session } from '../../redux/session/openSession';
+import { startSessionManager } from '../../redux/session/sessionManager';
+import type { Services } from '../../services/Services';
+
+interface ManagedSession extends Session {
+  signOut(): Promise<void>;
+}
+
+/** Null until the device's storage is read. A failure to read it goes to the error boundary. */
+export function useSession(services: Services): ManagedSession | null {
+  const [session, setSession] = useState<ManagedSession | null>(null);
+  const [error, setError] = useState<unknown>(null);
+
+  useEffect(() => {
+    const { signOut, stop } = startSessionManager(
+      services,
+      nextSession => setSession({ ...nextSession, signOut }),
+      setError,
+    );
+    return stop;
+  }, [services]);
+
+  if (error) {
+    throw error;
+  }
+  return session;
+}

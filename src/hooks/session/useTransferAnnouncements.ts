@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { showToast } from '../../components/Toast/showToast';
+import { describeError } from '../../errors/errorMessages';
+import {
+  selectStarTransfers,
+  transferRemoved,
+  type StarCommandName,
+} from '../../redux/slices/starTransfersSlice';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
+
+/** A toast replaces the one before it, so several outcomes are shown in turn. */
+const ANNOUNCEMENT_DURATION_MS = 4000;
+
+const TRANSFER_NOUNS: Record<StarCommandName, string> = {
+  approveEnrollment: 'Your approval of',
+  redeemReward: 'Your redemption of',
+  contributeStars: 'Your contribution to',
+  cancelRedemption: 'The refund for',
+  archiveReward: 'Archiving',
+};
+
+/** Tells the user the outcome of each star transfer that a retry has resolved. */
+export function useTransferAnnouncements(): void {
+  const dispatch = useAppDispatch();
+  const transfer = useAppSelector(state =>
+    selectStarTransfers(state).find(({ status }) => status === 'resolved'),
+  );
+
+  useEffect(() => {
+    if (!transfer) {
+      return;
+    }
+    const subject = `${TRANSFER_NOUNS[transfer.name]} “${transfer.title}”`;
+    showToast(
+      transfer.error
+        ? {
+            tone: 'danger',
+            title: `${subject} didn't go through`,
+            message: describeError(transfer.error),
+          }
+        : { tone: 'success', title: `${subject} went through` },
+    );
+    const timer = setTimeout(
+      () => dispatch(transferRemoved(transfer.id)),
+      ANNOUNCEMENT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, transfer]);
+}

@@ -1,0 +1,25 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import { persistReducer, type Storage } from 'redux-persist';
+import type { PersistPartial } from 'redux-persist/es/persistReducer';
+import type * as z from 'zod/mini';
+
+/** Persists a small slice under one key. A stored value that fails `schema` is ignored. */
+export function persistSlice<State extends object>(
+  slice: { name: string; reducer: Reducer<State> },
+  schema: z.ZodMiniType<State>,
+  storage: Storage,
+  keyPrefix = '',
+): Reducer<State & PersistPartial> {
+  return persistReducer<State>(
+    {
+      key: slice.name,
+      keyPrefix,
+      storage,
+      // The default timeout rehydrates an empty state after a slow start.
+      timeout: 0,
+      stateReconciler: (storedState, _originalState, currentState) =>
+        schema.safeParse(storedState).data ?? currentState,
+    },
+    slice.reducer,
+  );
+}

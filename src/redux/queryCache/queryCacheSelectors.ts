@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { CollectionName, Documents } from '@tallystar/domain';
+import { queryCacheAdapter } from '../slices/queryCacheSlice';
+import type { RootState } from '../store';
+
+const { selectAll } = queryCacheAdapter.getSelectors((state: RootState) => state.queryCache);
+
+/** Newest first. */
+export const selectQueryResults = createSelector(selectAll, results =>
+  [...results].sort((first, second) => second.receivedAt - first.receivedAt),
+);
+
+/** Undefined when the server has never answered this query on this device. */
+export function selectQueryDocuments<Name extends CollectionName>(
+  state: RootState,
+  queryKey: string,
+): Documents[Name][] | undefined {
+  return state.queryCache.entities[queryKey]?.documents as Documents[Name][] | undefined;
+}
+
+/**
+ * The newest copy of a document in any cached result, so that a detail screen paints from its list.
+ * Null when the document is known not to exist, and undefined when it is not cached.
+ */
+export function selectCachedDocument<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+  documentId: string,
+): Documents[Name] | null | undefined {
+  for (const { query, documents } of selectQueryResults(state)) {
+    if (query.collection !== collection) {
+      continue;
+    }
+    const document = documents.find(({ id }) => id === documentId);
+    if (document) {
+      return document as Documents[Name];
+    }
+    if (query.documentId === documentId) {
+      return null;
+    }
+  }
+  return undefined;
+}

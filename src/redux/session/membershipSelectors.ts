@@ -1,0 +1,29 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Membership } from '@tallystar/domain';
+import { buildMyMembershipsQuery } from '../../queries/groupQueries';
+import { selectQueryDocuments } from '../queryCache/queryCacheSelectors';
+import { getQueryKey } from '../slices/queryCacheSlice';
+import { selectUserId } from '../slices/sessionSlice';
+import type { RootState } from '../store';
+
+const NO_MEMBERSHIPS: Membership[] = [];
+
+const selectMyMembershipsKey = createSelector(selectUserId, userId =>
+  getQueryKey(buildMyMembershipsQuery(userId)),
+);
+
+/** The user's active memberships. */
+export function selectMyMemberships(state: RootState): Membership[] {
+  return (
+    selectQueryDocuments<'memberships'>(state, selectMyMembershipsKey(state)) ?? NO_MEMBERSHIPS
+  );
+}
+
+export function listLostGroupIds(
+  previousMemberships: Membership[],
+  memberships: Membership[],
+): string[] {
+  return previousMemberships
+    .map(({ groupId }) => groupId)
+    .filter(groupId => !memberships.some(membership => membership.groupId === groupId));
+}

@@ -1,0 +1,84 @@
+import * as z from 'zod/mini';
+import type { SessionUser } from '../../services/auth/AuthService';
+import type { Services } from '../../services/Services';
+import { parseStoredValue } from '../../services/storage/parseStoredValue';
+import { eraseUserStorage, STORAGE_VERSION } from '../../services/storage/userStorage';
+import { getWritePhoto } from '../writeQueue/queuedWrite';
+import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
+import { openSession, type Session } from './openSession';
+
+const LAST_USER_KEY = `${STORAGE_VERSION}/lastUser`;
+
+const sessionUserSchema = z.object({ id: z.string(), email: z.string() });
+
+export interface SessionManager {
+  /** Signs out, and erases the user's cache, queue and images from the device. */
+  signOut(): Promise<void>;
+  stop(): void;
+}
+
+async function eraseOtherUsersData(services: Services, { user, store }: Session): Promise<void> {
+  const queuedFileNames = selectQueuedWrites(store.getState()).flatMap(
+    ({ content }) => getWritePhoto(content)?.fileName ?? [],
+  );
+  const erasedKeyCount = await eraseUserStorage(services.storage, user?.id ?? null);
+  // A file that cannot be deleted now must not keep the app from opening.
+  await Promise.allSettled([
+    services.photoPicker.deleteFilesExcept(queuedFileNames),
+    erasedKeyCount > 0 && services.mediaStore.clearCache(),
+  ]);
+}
+
+/**
+ * Opens a session for each user that signs in. When a login merely expires, its unsent items stay on
+ * the device until the next sign-in: the same user sends them, and another user erases them.
+ */
+export function startSessionManager(
+  services: Services,
+  onSession: (session: Session) => void,
+  onError: (error: unknown) => void,
+): SessionManager {
+  let session: Session | undefined;
+
+  async function switchUser(user: SessionUser | null): Promise<Session> {
+    if (session && session.user?.id === user?.id) {
+      return session;
+    }
+    session?.close();
+    session = await openSession(services, user);
+    if (user) {
+      await eraseOtherUsersData(services, session);
+    }
+    onSession(session);
+    return session;
+  }
+
+  // Firebase Auth reports its user only after a network request, so the last user opens first.
+  let transitions: Promise<unknown> = services.storage
+    .getItem(LAST_USER_KEY)
+    .then(text => switchUser(parseStoredValue<SessionUser>(text, sessionUserSchema)))
+    .catch(onError);
+
+  function enqueueTransition(runTransition: () => Promise<unknown>): Promise<unknown> {
+    transitions = transitions.then(runTransition).catch(onError);
+    return transitions;
+  }
+
+  const unsubscribeFromAuth = services.auth.onUserChange(user =>
+    enqueueTransition(async () => {
+      await services.storage.setItem(LAST_USER_KEY, JSON.stringify(user));
+      await switchUser(user);
+    }),
+  );
+
+  return {
+    async signOut() {
+      await services.auth.signOut();
+      await enqueueTransition(async () => eraseOtherUsersData(services, await switchUser(null)));
+    },
+    stop() {
+      unsubscribeFromAuth();
+      void enqueueTransition(async () => session?.close());
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { QueryDefinition } from '../../services/database/DocumentQuery';
+
+/** The server's latest answer to a query. */
+export interface QueryResult {
+  /** The query's key. */
+  id: string;
+  query: QueryDefinition;
+  documents: { id: string }[];
+  receivedAt: number;
+}
+
+export function getQueryKey(query: QueryDefinition): string {
+  return JSON.stringify(query);
+}
+
+export const queryCacheAdapter = createEntityAdapter<QueryResult>();
+
+/** By query key. A listener without an entry is connecting or closed. It is not persisted. */
+const listenerStates: Record<string, 'live' | 'failed' | undefined> = {};
+
+export const queryCacheSlice = createSlice({
+  name: 'queryCache',
+  initialState: queryCacheAdapter.getInitialState({ listenerStates }),
+  reducers: {
+    queryResultReceived(state, { payload: result }: PayloadAction<QueryResult>) {
+      queryCacheAdapter.setOne(state, result);
+      state.listenerStates[result.id] = 'live';
+    },
+    listenerFailed(state, { payload: queryKey }: PayloadAction<string>) {
+      state.listenerStates[queryKey] = 'failed';
+    },
+    listenerReset(state, { payload: queryKey }: PayloadAction<string>) {
+      state.listenerStates[queryKey] = undefined;
+    },
+    queryResultsRemoved: queryCacheAdapter.removeMany,
+  },
+});
+
+export const { queryResultReceived, listenerFailed, listenerReset, queryResultsRemoved } =
+  queryCacheSlice.actions;

@@ -1,0 +1,68 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { STORAGE_VERSION } from '../services/storage/userStorage';
+import { persistSlice } from './persistSlice';
+import type { QuerySubscription } from './queryCache/querySubscriptions';
+import type { SessionStorage, StoredState } from './session/sessionStorage';
+import { appearanceSchema, appearanceSlice } from './slices/appearanceSlice';
+import { queryCacheSlice } from './slices/queryCacheSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { starTransfersSlice } from './slices/starTransfersSlice';
+import { writeQueueSlice } from './slices/writeQueueSlice';
+
+export interface RootState {
+  session: ReturnType<typeof sessionSlice.reducer>;
+  queryCache: ReturnType<typeof queryCacheSlice.reducer>;
+  writeQueue: ReturnType<typeof writeQueueSlice.reducer>;
+  starTransfers: ReturnType<typeof starTransfersSlice.reducer>;
+  appearance: ReturnType<typeof appearanceSlice.reducer>;
+}
+
+/** The extra argument of every thunk. */
+export interface ThunkContext {
+  services: Services;
+  storage: SessionStorage;
+  /** The open Firestore listeners, by query key. */
+  subscriptions: Map<string, QuerySubscription>;
+  /** Aborted when the session closes. */
+  signal: AbortSignal;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
+
+export function createAppStore(context: ThunkContext, storedState: StoredState): AppStore {
+  const { services } = context;
+  const reducer = combineReducers({
+    session: sessionSlice.reducer,
+    queryCache: queryCacheSlice.reducer,
+    writeQueue: writeQueueSlice.reducer,
+    starTransfers: starTransfersSlice.reducer,
+    // The appearance belongs to the device, so it survives a sign-out.
+    appearance: persistSlice(
+      appearanceSlice,
+      appearanceSchema,
+      services.storage,
+      `${STORAGE_VERSION}/`,
+    ),
+  });
+  return configureStore({
+    reducer,
+    preloadedState: storedState,
+    // Both checks walk the whole query cache on each action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,99 @@
+import { isTransientError } from '@tallystar/domain';
+import { convertToDomainError } from '../../errors/convertToDomainError';
+import { getRetryDelayMs, startTimer } from '../session/timers';
+import { selectIsOnline } from '../slices/sessionSlice';
+import { writeRemoved, writeUpdated } from '../slices/writeQueueSlice';
+import type { AppThunk } from '../store';
+import { deleteStoredWrite, discardWrite } from './discardWrite';
+import { executeWrite } from './executeWrite';
+import { isSameField, type QueuedWrite } from './queuedWrite';
+import {
+  selectIsWriteCached,
+  selectQueuedWrites,
+  selectSendableWrites,
+} from './writeQueueSelectors';
+
+/** How long a sent write waits for a listener to deliver its document. */
+const SENT_WRITE_TIMEOUT_MS = 10_000;
+
+export function removeCachedWrites(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id, status, content } of selectQueuedWrites(getState())) {
+      if (status === 'sent' && selectIsWriteCached(getState(), content)) {
+        dispatch(writeRemoved(id));
+      }
+    }
+  };
+}
+
+function completeWrite(write: QueuedWrite): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { signal }) => {
+    // The record goes before the next write starts, so a restart cannot replay them out of order.
+    await dispatch(deleteStoredWrite(write));
+    for (const { id, status, content } of selectQueuedWrites(getState())) {
+      if (status === 'sent' && isSameField(content, write.content)) {
+        dispatch(writeRemoved(id));
+      }
+    }
+    dispatch(writeUpdated({ id: write.id, changes: { status: 'sent' } }));
+    dispatch(removeCachedWrites());
+    startTimer(signal, SENT_WRITE_TIMEOUT_MS, () => dispatch(writeRemoved(write.id)));
+  };
+}
+
+function delayWrite({ id, failureCount }: QueuedWrite): AppThunk {
+  return (dispatch, getState, { signal }) => {
+    dispatch(writeUpdated({ id, changes: { status: 'delayed', failureCount: failureCount + 1 } }));
+    startTimer(signal, getRetryDelayMs(failureCount + 1), () => {
+      if (getState().writeQueue.entities[id]?.status === 'delayed') {
+        dispatch(writeUpdated({ id, changes: { status: 'waiting' } }));
+        dispatch(flushWriteQueue());
+      }
+    });
+  };
+}
+
+function failWrite(write: QueuedWrite, error: unknown): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    const latestWrite = selectQueuedWrites(getState())
+      .filter(({ content }) => isSameField(content, write.content))
+      .pop();
+    if (latestWrite?.id !== write.id) {
+      // The user has discarded or replaced it, so a retry would undo their newer choice.
+      await dispatch(discardWrite(write));
+      return;
+    }
+    const changes = { status: 'failed', errorCode: convertToDomainError(error).code } as const;
+    dispatch(writeUpdated({ id: write.id, changes }));
+    await storage.queuedWrites.saveRecord({ ...write, ...changes });
+  };
+}
+
+function sendWrite(write: QueuedWrite): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(writeUpdated({ id: write.id, changes: { status: 'sending' } }));
+    try {
+      await executeWrite(services, write.content);
+      await dispatch(completeWrite(write));
+    } catch (error) {
+      if (isTransientError(error)) {
+        dispatch(delayWrite(write));
+      } else {
+        await dispatch(failWrite(write, error));
+      }
+    } finally {
+      dispatch(flushWriteQueue());
+    }
+  };
+}
+
+/** Starts the first waiting write of each channel and enrollment. */
+export function flushWriteQueue(): AppThunk {
+  return (dispatch, getState, { signal }) => {
+    if (selectIsOnline(getState()) && !signal.aborted) {
+      for (const write of selectSendableWrites(getState())) {
+        void dispatch(sendWrite(write));
+      }
+    }
+  };
+}

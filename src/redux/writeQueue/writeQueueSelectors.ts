@@ -1,0 +1,42 @@
+import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
+import { writeQueueAdapter } from '../slices/writeQueueSlice';
+import type { RootState } from '../store';
+import {
+  getOrderingKey,
+  getWriteDocumentId,
+  type QueuedWrite,
+  type WriteContent,
+} from './queuedWrite';
+
+/** In queue order. */
+export const { selectAll: selectQueuedWrites } = writeQueueAdapter.getSelectors(
+  (state: RootState) => state.writeQueue,
+);
+
+export function selectUnsentWriteCount(state: RootState): number {
+  return selectQueuedWrites(state).filter(write => write.status !== 'sent').length;
+}
+
+/** The waiting writes that no earlier write of the same ordering key blocks. */
+export function selectSendableWrites(state: RootState): QueuedWrite[] {
+  const firstWrites = new Map<string, QueuedWrite>();
+  for (const write of selectQueuedWrites(state)) {
+    const orderingKey = getOrderingKey(write.content);
+    if (write.status !== 'failed' && write.status !== 'sent' && !firstWrites.has(orderingKey)) {
+      firstWrites.set(orderingKey, write);
+    }
+  }
+  return [...firstWrites.values()].filter(write => write.status === 'waiting');
+}
+
+/** Whether a listener has delivered the document as `content` leaves it. */
+export function selectIsWriteCached(state: RootState, content: WriteContent): boolean {
+  const documentId = getWriteDocumentId(content);
+  if (content.type === 'message') {
+    return Boolean(selectCachedDocument(state, 'messages', documentId));
+  }
+  const progress = selectCachedDocument(state, 'progress', documentId);
+  return content.type === 'tick'
+    ? progress?.done === content.done
+    : progress?.photoKey === (content.photo?.storageKey ?? null);
+}

@@ -1,0 +1,43 @@
+import type { AuthService } from './auth/AuthService';
+import type { CommandService } from './backend/CommandService';
+import type { BillingService } from './billing/BillingService';
+import type { ClipboardService } from './clipboard/ClipboardService';
+import type { ConnectivityService } from './connectivity/ConnectivityService';
+import type { DatabaseService } from './database/DatabaseService';
+import type { DatePicker } from './datePicker/DatePicker';
+import type { MediaStore } from './media/MediaStore';
+import type { PhotoPicker } from './photoPicker/PhotoPicker';
+import type { ShareService } from './share/ShareService';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** The services that talk to Firebase. */
+export interface BackendServices {
+  auth: AuthService;
+  commands: CommandService;
+  database: DatabaseService;
+  mediaStore: MediaStore;
+}
+
+/** The services that wrap the phone's own features. */
+export interface DeviceServices {
+  clipboard: ClipboardService;
+  connectivity: ConnectivityService;
+  DatePicker: DatePicker;
+  photoPicker: PhotoPicker;
+  share: ShareService;
+  storage: KeyValueStorage;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
+}
+
+export interface ExternalLinks {
+  termsUrl: string;
+  privacyUrl: string;
+  supportUrl: string;
+}
+
+/** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
+export interface Services extends BackendServices, DeviceServices {
+  billing: BillingService;
+  links: ExternalLinks;
+}

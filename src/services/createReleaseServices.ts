@@ -1,0 +1,26 @@
+import { FUNCTIONS_REGION } from '@tallystar/domain';
+import { deviceAuthPersistence } from './auth/deviceAuthPersistence';
+import { createNativeBillingService } from './billing/nativeBillingService';
+import { createBackendServices, initializeFirebase } from './createBackendServices';
+import { createDeviceServices } from './createDeviceServices';
+import { sendBlobUtilRequest } from './media/sendBlobUtilRequest';
+import type { ExternalLinks, Services } from './Services';
+
+interface ReleaseSettings {
+  firebase: { apiKey: string; projectId: string; appId: string };
+  links: ExternalLinks;
+}
+
+export function createReleaseServices({ firebase, links }: ReleaseSettings): Services {
+  const backendServices = createBackendServices(
+    initializeFirebase(firebase, deviceAuthPersistence),
+    `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
+    sendBlobUtilRequest,
+  );
+  return {
+    ...backendServices,
+    ...createDeviceServices(),
+    billing: createNativeBillingService(backendServices.commands),
+    links,
+  };
+}
