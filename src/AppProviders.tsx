@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { UiProviders } from './components/UiProviders/UiProviders';
+import { SignOutContext } from './hooks/session/useSignOut';
+import { useAppSelector } from './hooks/storeHooks';
+import { ServicesContext } from './hooks/useServices';
+import { selectAppearance } from './redux/slices/appearanceSlice';
+import type { AppStore } from './redux/store';
+import type { Services } from './services/Services';
+import { AppThemeProvider } from './theme';
+
+interface AppProvidersProps {
+  services: Services;
+  store: AppStore;
+  signOut(): Promise<void>;
+  children: ReactNode;
+}
+
+function StoredThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { mode, accent } = useAppSelector(selectAppearance);
+  return (
+    <AppThemeProvider appearance={mode} accent={accent}>
+      {children}
+    </AppThemeProvider>
+  );
+}
+
+export function AppProviders({
+  services,
+  store,
+  signOut,
+  children,
+}: AppProvidersProps): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <SignOutContext value={signOut}>
+        <Provider store={store}>
+          <StoredThemeProvider>
+            <UiProviders>{children}</UiProviders>
+          </StoredThemeProvider>
+        </Provider>
+      </SignOutContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Inbox from 'lucide-react-native/icons/inbox';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
+import { ActivityScreen } from '../screens/Activity/ActivityScreen';
+import { GroupsScreen } from '../screens/Groups/GroupsScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
+import type { MainTabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<MainTabParams>();
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Groups"
+        component={GroupsScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Users color={color} size={size} /> }}
+      />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Inbox color={color} size={size} /> }}
+      />
+      <Tabs.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={{ tabBarIcon: ({ color, size }) => <AlarmClock color={color} size={size} /> }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ tabBarIcon: ({ color, size }) => <User color={color} size={size} /> }}
+      />
+    </Tabs.Navigator>
+  );
+}

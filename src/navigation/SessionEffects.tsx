@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { PushBanners } from '../components/PushBanners/PushBanners';
+import { ReminderSync } from '../components/ReminderSync/ReminderSync';
+import { useMyMemberships } from '../hooks/groups/useMyMemberships';
+import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
+import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
+import { useLostGroupExit } from '../hooks/session/useLostGroupExit';
+import { useTransferAnnouncements } from '../hooks/session/useTransferAnnouncements';
+import { rootNavigationRef } from './navigationRef';
+
+/** The work that runs while a user is signed in, whichever screen is open. */
+export function SessionEffects(): ReactElement {
+  useMyMemberships();
+  useLostGroupExit(rootNavigationRef);
+  useTransferAnnouncements();
+  useCorruptItemAnnouncement();
+  usePurchaseSync();
+  return (
+    <>
+      <PushBanners />
+      <ReminderSync />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { rootNavigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+import { SessionEffects } from './SessionEffects';
+import { useNavigationTheme } from './useNavigationTheme';
+
+export function SignedInRoot(): ReactElement {
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  return (
+    <NavigationContainer
+      ref={rootNavigationRef}
+      theme={useNavigationTheme()}
+      onReady={() => setIsNavigationReady(true)}
+    >
+      <RootStack />
+      {isNavigationReady && <SessionEffects />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,87 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { PREVIEW_URL } from '../../../dev/emulatorConfig';
+import { backend } from './backend';
+
+export const TEST_PASSWORD = 'correct horse';
+
+// Chromium logs each refused or offline request, the Firestore SDK each lost connection, and
+// Reanimated the reduced motion setting.
+const EXPECTED_CONSOLE_MESSAGES =
+  /Failed to load resource|@firebase\/firestore|Reduced motion setting/;
+
+let bundleRequest;
+
+/** Downloads the bundle once per worker, and keeps Metro from reloading a page mid-test. */
+async function isolateFromMetro(context) {
+  await context.routeWebSocket(/./, () => {});
+  await context.route('**/index.bundle?*', async route => {
+    bundleRequest ??= fetch(route.request().url()).then(async response => {
+      const body = await response.text();
+      expect(response.ok, body.slice(0, 2000)).toBe(true);
+      return body;
+    });
+    await route.fulfill({ contentType: 'text/javascript', body: await bundleRequest });
+  });
+}
+
+/** Gives a user of `backend.createUser` a login, and returns its email. */
+export async function createLogin(userId) {
+  const email = `${userId}@example.com`;
+  const { users } = await backend.auth.getUsers([{ uid: userId }]);
+  if (users.length === 0) {
+    await backend.auth.createUser({ uid: userId, email, password: TEST_PASSWORD });
+  }
+  return email;
+}
+
+/** Opens a route of `RootStackParams` directly. */
+export async function openScreen(page, name, params) {
+  await page.waitForFunction(() => globalThis.tallystar.navigation.isReady());
+  await page.evaluate(route => globalThis.tallystar.navigation.navigate(...route), [name, params]);
+}
+
+/** Visible text only: the screens lower in the stack stay in the page, hidden. */
+export function getVisibleText(page, text, options = {}) {
+  return page.getByText(text, options).filter({ visible: true });
+}
+
+export const test = baseTest.extend({
+  /**
+   * Opens the preview on a device of its own, signed in as `userId` if one is given. The test fails
+   * if the app logs an error or a warning.
+   */
+  openApp: async ({ browser }, provide) => {
+    const contexts = [];
+    const consoleProblems = [];
+
+    await provide(async (userId, contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      await isolateFromMetro(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => consoleProblems.push(error.stack));
+      page.on('console', message => {
+        if (
+          ['error', 'warning'].includes(message.type()) &&
+          !EXPECTED_CONSOLE_MESSAGES.test(message.text())
+        ) {
+          consoleProblems.push(message.text());
+        }
+      });
+
+      await page.goto(PREVIEW_URL);
+      if (userId) {
+        await page.evaluate(
+          credentials => globalThis.tallystar.services.auth.signInWithPassword(...credentials),
+          [await createLogin(userId), TEST_PASSWORD],
+        );
+      }
+      return page;
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export { backend, expect };

@@ -1,0 +1,133 @@
+import { TextInput } from 'react-native';
+import { createElement } from 'react';
+import { getQueryKey } from '../../src/redux/slices/queryCacheSlice';
+
+export const TEST_USER = { id: 'user-1', email: 'maya@example.com' };
+
+export function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: jest.fn(async (key, value) => void items.set(key, value)),
+    removeItem: async key => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+    multiGet: async keys => keys.map(key => [key, items.get(key) ?? null]),
+    multiRemove: async keys => keys.forEach(key => items.delete(key)),
+  };
+}
+
+/** An object whose named methods are mocks that resolve to undefined. */
+export function mockAsyncMethods(...methodNames) {
+  return Object.fromEntries(
+    methodNames.map(name => [name, jest.fn().mockResolvedValue(undefined)]),
+  );
+}
+
+/** A value that reports itself to each new listener, and then each change. */
+function createObservable(value) {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      if (value !== undefined) {
+        listener(value);
+      }
+      return () => listeners.delete(listener);
+    },
+    setValue(nextValue) {
+      value = nextValue;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+/** Evaluates no query: a listener gets what `setQueryResult` was given, or keeps loading. */
+function createStubDatabase() {
+  const results = new Map();
+
+  function getResult(query) {
+    const queryKey = query.documentId
+      ? `${query.collection}/${query.documentId}`
+      : getQueryKey(query);
+    results.set(queryKey, results.get(queryKey) ?? createObservable(undefined));
+    return results.get(queryKey);
+  }
+
+  return {
+    ...mockAsyncMethods(
+      'createProfile',
+      'updateProfile',
+      'createMessage',
+      'saveReminder',
+      'deleteReminder',
+      'markNotificationsRead',
+    ),
+    updateProgress: jest.fn().mockResolvedValue({ done: false, photoKey: null }),
+    fetchNextPage: jest.fn().mockResolvedValue([]),
+    listenToQuery: jest.fn((query, onResult) => getResult(query).subscribe(onResult)),
+    setQueryResult: (query, documents) => getResult(query).setValue(documents),
+    setDocument: (collection, document) =>
+      getResult({ collection, documentId: document.id }).setValue([document]),
+  };
+}
+
+/** Stubs of every service. Pass the `storage` of earlier services to simulate a restart. */
+export function createTestServices(overrides = {}) {
+  const isOnline = createObservable(true);
+  const user = createObservable(undefined);
+  return {
+    auth: {
+      ...mockAsyncMethods(
+        'signInWithPassword',
+        'registerWithPassword',
+        'sendMagicLink',
+        'signInWithMagicLink',
+        'sendPasswordReset',
+        'changePassword',
+        'reauthenticateWithPassword',
+        'reauthenticateWithMagicLink',
+      ),
+      hasKnownPassword: jest.fn().mockResolvedValue(true),
+      onUserChange: user.subscribe,
+      setUser: user.setValue,
+      signOut: jest.fn(async () => user.setValue(null)),
+    },
+    billing: {
+      ...mockAsyncMethods('getProduct', 'getEntitlement', 'purchase', 'restore'),
+      onChange: jest.fn(() => jest.fn()),
+      getManagementUrl: jest.fn(),
+    },
+    clipboard: mockAsyncMethods('copyText'),
+    commands: mockAsyncMethods('runCommand'),
+    connectivity: { onChange: isOnline.subscribe, setOnline: isOnline.setValue },
+    database: createStubDatabase(),
+    DatePicker: ({ accessibilityLabel, onChange }) =>
+      createElement(TextInput, {
+        accessibilityLabel,
+        onChangeText: text => onChange(Date.parse(text)),
+      }),
+    links: {
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      supportUrl: 'https://example.com/support',
+    },
+    mediaStore: {
+      ...mockAsyncMethods('upload', 'delete', 'clearCache'),
+      getUrl: jest.fn(async (key, size) => ({
+        uri: `https://example.com/${key}/${size}`,
+        headers: {},
+        cacheKey: key,
+      })),
+    },
+    photoPicker: {
+      ...mockAsyncMethods('deleteFile', 'deleteFilesExcept'),
+      pickPhoto: jest.fn().mockResolvedValue({ status: 'picked', fileName: 'photo.jpg' }),
+      getFileUri: jest.fn(async fileName => `file:///photos/${fileName}`),
+    },
+    share: mockAsyncMethods('shareText'),
+    storage: createMemoryStorage(),
+    openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    ...overrides,
+  };
+}
