@@ -1,0 +1,48 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable/AppPressable';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText/AppText';
+import { formatNumber } from '../../format';
+import { useQuery } from '../../hooks/data/useQuery';
+import { useApprovalCount } from '../../hooks/groups/useApprovalCount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { buildPendingRedemptionsQuery } from '../../queries/rewardQueries';
+import { useAppTheme, useStyles } from '../../theme';
+import { buildStyles } from './QueueLinks.styles';
+
+const TEXT_PROPS = { tone: 'onTint', maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE } as const;
+
+/** An admin's links to Approvals and Fulfillment, with the length of each queue. */
+export function QueueLinks({ groupId }: { groupId: string }): ReactElement {
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const approvalCount = useApprovalCount(groupId);
+  const pendingRedemptions = useQuery(buildPendingRedemptionsQuery(groupId));
+  const queues = [
+    { routeName: 'Approvals', count: approvalCount },
+    { routeName: 'Fulfillment', count: pendingRedemptions.documents.length },
+  ] as const;
+
+  return (
+    <View style={styles.links}>
+      {queues.map(({ routeName, count }) => (
+        <AppPressable
+          key={routeName}
+          aria-label={`${routeName}, ${formatNumber(count)} waiting`}
+          onPress={() => navigation.navigate(routeName, { groupId })}
+          style={styles.link}
+        >
+          <AppText {...TEXT_PROPS} variant="title">
+            {formatNumber(count)}
+          </AppText>
+          <AppText {...TEXT_PROPS} variant="label" style={styles.label}>
+            {routeName}
+          </AppText>
+          <ChevronRight size={sizes.iconSmall} color={colors.onTint} />
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
