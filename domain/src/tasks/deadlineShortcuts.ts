@@ -11,6 +11,11 @@ export interface DeadlineShortcut {
   deadline: number;
 }
 
+/** Tomorrow evening in the device's time zone. */
+export function getDefaultDeadline(now: number): number {
+  return dayjs(now).startOf('day').add(1, 'day').hour(DEFAULT_DEADLINE_HOUR).valueOf();
+}
+
 /**
  * Deadlines in the device's time zone. Each shortcut takes its first candidate that is at least
  * `MIN_LEAD_TIME_MS` after `now`, so `tonight` is absent shortly before midnight.
@@ -20,7 +25,7 @@ export function listDeadlineShortcuts(now: number): DeadlineShortcut[] {
   const latestSunday = today.day(SUNDAY).hour(DEFAULT_DEADLINE_HOUR);
   const shortcuts = [
     { name: 'tonight', candidates: [today.hour(TONIGHT_HOUR), today.hour(23).minute(59)] },
-    { name: 'tomorrow', candidates: [today.add(1, 'day').hour(DEFAULT_DEADLINE_HOUR)] },
+    { name: 'tomorrow', candidates: [dayjs(getDefaultDeadline(now))] },
     { name: 'weekend', candidates: [latestSunday, latestSunday.add(1, 'week')] },
   ] as const;
 

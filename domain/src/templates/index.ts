@@ -1,0 +1,3 @@
+export * from './rewardTemplateCatalog';
+export * from './taskTemplateCatalog';
+export * from './template';
