@@ -1,0 +1,132 @@
+import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { createTestServices, TEST_USER } from '../../../tests/support/testServices';
+import { buildMessageWrite, buildProofPhotoWrite } from '../../../tests/support/writeContents';
+import { buildActiveMembersQuery, buildMyMembershipsQuery } from '../../queries/groupQueries';
+import { CACHE_SAVE_DELAY_MS } from '../queryCache/persistQueryCache';
+import { selectQueryResults } from '../queryCache/queryCacheSelectors';
+import { subscribeToQuery } from '../queryCache/querySubscriptions';
+import { appearanceChanged, selectAppearance } from '../slices/appearanceSlice';
+import { selectCorruptItemCount } from '../slices/sessionSlice';
+import { enqueueWrite } from '../writeQueue/enqueueWrite';
+import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
+import { startSessionManager } from './sessionManager';
+
+const OTHER_USER = { id: 'user-2', email: 'leo@example.com' };
+
+let services;
+let manager;
+let session;
+
+const waitForStorage = () => jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS);
+const listKeys = text => [...services.storage.items.keys()].filter(key => key.includes(text));
+
+async function startApp(nextServices) {
+  services = nextServices;
+  services.connectivity.setOnline(false);
+  manager = startSessionManager(services, nextSession => (session = nextSession), console.error);
+  await waitForStorage();
+}
+
+async function restartApp() {
+  manager.stop();
+  await startApp(createTestServices({ storage: services.storage }));
+}
+
+async function reportUser(user) {
+  services.auth.setUser(user);
+  await waitForStorage();
+}
+
+// Each test starts offline, with a cached group and a queued message of TEST_USER.
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await startApp(createGroupServices());
+  await reportUser(TEST_USER);
+  session.store.dispatch(subscribeToQuery(buildMyMembershipsQuery(TEST_USER.id)));
+  session.store.dispatch(subscribeToQuery(buildActiveMembersQuery('group-1')));
+  await session.store.dispatch(enqueueWrite(buildMessageWrite('unsent')));
+  await waitForStorage();
+});
+
+afterEach(() => manager.stop());
+
+it("opens the last user's cache before the auth service reports", async () => {
+  await restartApp();
+
+  expect(session.user).toEqual(TEST_USER);
+  expect(selectQueryResults(session.store.getState())).toHaveLength(2);
+});
+
+it("erases the user's keys, images and photo files at sign-out", async () => {
+  await manager.signOut();
+
+  expect(listKeys(TEST_USER.id)).toEqual([]);
+  expect(services.mediaStore.clearCache).toHaveBeenCalled();
+  expect(services.photoPicker.deleteFilesExcept).toHaveBeenLastCalledWith([]);
+});
+
+it("shows the next user none of the first user's lists or queued messages", async () => {
+  await manager.signOut();
+
+  await reportUser(OTHER_USER);
+
+  expect(selectQueryResults(session.store.getState())).toEqual([]);
+  expect(selectQueuedWrites(session.store.getState())).toEqual([]);
+});
+
+it('keeps unsent items through an expired login of the same user', async () => {
+  await reportUser(null);
+  await reportUser(TEST_USER);
+
+  expect(selectQueuedWrites(session.store.getState())).toHaveLength(1);
+});
+
+it("erases an expired login's data when another user signs in", async () => {
+  await reportUser(null);
+  await reportUser(OTHER_USER);
+
+  expect(listKeys(TEST_USER.id)).toEqual([]);
+});
+
+it('keeps the files of queued photos at launch', async () => {
+  await session.store.dispatch(enqueueWrite(buildProofPhotoWrite('key-1')));
+
+  await restartApp();
+
+  expect(services.photoPicker.deleteFilesExcept.mock.calls).toEqual([[['photo.jpg']]]);
+});
+
+it('keeps the appearance after a sign-out', async () => {
+  session.store.dispatch(appearanceChanged({ mode: 'dark' }));
+  await waitForStorage();
+
+  await manager.signOut();
+
+  expect(selectAppearance(session.store.getState()).mode).toBe('dark');
+});
+
+it('ignores a stored appearance with an unknown accent', async () => {
+  services.storage.items.set(
+    listKeys('appearance')[0],
+    JSON.stringify({ mode: '"dark"', accent: '"unknown"' }),
+  );
+
+  await restartApp();
+
+  expect(selectAppearance(session.store.getState()).accent).toBe('green');
+});
+
+it('counts a corrupt queued item, for the user to be told', async () => {
+  services.storage.items.set(listKeys('queuedWrites')[0], '{"id":');
+
+  await restartApp();
+
+  expect(selectCorruptItemCount(session.store.getState())).toBe(1);
+});
+
+it("erases a group's cache and queue when the membership ends", async () => {
+  services.database.setQueryResult(buildMyMembershipsQuery(TEST_USER.id), []);
+  await waitForStorage();
+
+  expect([...listKeys('group-1'), ...listKeys('queuedWrites')]).toEqual([]);
+});

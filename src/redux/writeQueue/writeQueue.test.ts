@@ -1,0 +1,173 @@
+import { DomainError } from '@tallystar/domain';
+import { createTestServices } from '../../../tests/support/testServices';
+import { openTestSession } from '../../../tests/support/testSession';
+import { buildMessageWrite, buildTickWrite } from '../../../tests/support/writeContents';
+import { discardWrite } from './discardWrite';
+import { enqueueWrite, scheduleWrite } from './enqueueWrite';
+import { subscribeToQuery } from '../queryCache/querySubscriptions';
+import { selectQueuedWrites } from './writeQueueSelectors';
+
+let services;
+let session;
+
+const enqueueMessage = (text, channelId) =>
+  session.store.dispatch(enqueueWrite(buildMessageWrite(text, channelId)));
+const listSentTexts = () => services.database.createMessage.mock.calls.map(([{ text }]) => text);
+const listWrites = () => selectQueuedWrites(session.store.getState());
+
+async function restartApp() {
+  session.close();
+  services = createTestServices({ storage: services.storage });
+  session = await openTestSession(services);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+async function enqueueRefusedMessage(text) {
+  services.database.createMessage.mockRejectedValueOnce(new DomainError('FORBIDDEN', 'denied'));
+  await enqueueMessage(text);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = createTestServices();
+  session = await openTestSession(services);
+});
+
+it('sends nothing that it could not store', async () => {
+  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+
+  await expect(enqueueMessage('first')).rejects.toThrow('disk full');
+
+  expect(listSentTexts()).toEqual([]);
+  expect(listWrites()).toEqual([]);
+});
+
+it('holds writes while offline and sends them in order on reconnect', async () => {
+  services.connectivity.setOnline(false);
+  await enqueueMessage('first');
+  await enqueueMessage('second');
+  expect(listSentTexts()).toEqual([]);
+
+  services.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSentTexts()).toEqual(['first', 'second']);
+});
+
+it('sends a queue of 200 messages once and in order after a restart', async () => {
+  const texts = Array.from({ length: 200 }, (_, index) => `message ${index}`);
+  services.connectivity.setOnline(false);
+  await Promise.all(texts.map(text => enqueueMessage(text)));
+
+  await restartApp();
+
+  expect(listSentTexts()).toEqual(texts);
+});
+
+it('resends a write that was in flight at a restart', async () => {
+  services.database.createMessage.mockReturnValue(new Promise(() => {}));
+  await enqueueMessage('first');
+
+  await restartApp();
+
+  expect(listSentTexts()).toEqual(['first']);
+});
+
+it('does not resend an acknowledged write after a restart', async () => {
+  await enqueueMessage('first');
+  await jest.advanceTimersByTimeAsync(0);
+
+  await restartApp();
+
+  expect(listSentTexts()).toEqual([]);
+});
+
+it('queues one message for a repeated client id', async () => {
+  await Promise.all([enqueueMessage('first'), enqueueMessage('first')]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSentTexts()).toEqual(['first']);
+});
+
+it('retries after 1 s and then 2 s, ahead of later writes', async () => {
+  const error = new DomainError('TIMEOUT', 'no reply');
+  services.database.createMessage.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+  await enqueueMessage('first');
+  await enqueueMessage('second');
+
+  await jest.advanceTimersByTimeAsync(2999);
+  expect(listSentTexts()).toEqual(['first', 'first']);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(listSentTexts()).toEqual(['first', 'first', 'first', 'second']);
+});
+
+it('does not let one channel block another', async () => {
+  services.database.createMessage.mockReturnValueOnce(new Promise(() => {}));
+
+  await enqueueMessage('stalled', 'task-1');
+  await enqueueMessage('blocked', 'task-1');
+  await enqueueMessage('independent', 'task-2');
+
+  expect(listSentTexts()).toEqual(['stalled', 'independent']);
+});
+
+it('marks a refused write as failed and sends the next', async () => {
+  await enqueueRefusedMessage('first');
+
+  await enqueueMessage('second');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listWrites()).toMatchObject([
+    { status: 'failed', errorCode: 'FORBIDDEN' },
+    { status: 'sent' },
+  ]);
+});
+
+it('keeps a failed write failed after a restart', async () => {
+  await enqueueRefusedMessage('first');
+
+  await restartApp();
+
+  expect(listWrites()).toMatchObject([{ status: 'failed' }]);
+});
+
+it('sends a failed write again on request', async () => {
+  await enqueueRefusedMessage('first');
+
+  await session.store.dispatch(scheduleWrite(listWrites()[0]));
+
+  expect(listSentTexts()).toEqual(['first', 'first']);
+});
+
+it('does not restore a discarded write', async () => {
+  await enqueueRefusedMessage('first');
+
+  await session.store.dispatch(discardWrite(listWrites()[0]));
+  await restartApp();
+
+  expect(listWrites()).toEqual([]);
+});
+
+it('drops a failed tick that a later tick replaces', async () => {
+  services.database.updateProgress.mockRejectedValueOnce(new DomainError('FORBIDDEN', 'denied'));
+  await session.store.dispatch(enqueueWrite(buildTickWrite(true)));
+  await jest.advanceTimersByTimeAsync(0);
+
+  await session.store.dispatch(enqueueWrite(buildTickWrite(false)));
+
+  expect(listWrites()).toMatchObject([{ content: { done: false } }]);
+});
+
+it('keeps a sent write until a listener delivers its document', async () => {
+  const query = { collection: 'messages', groupId: 'group-1' };
+  session.store.dispatch(subscribeToQuery(query));
+  await enqueueMessage('first');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listWrites()).toMatchObject([{ status: 'sent' }]);
+
+  services.database.setQueryResult(query, [buildMessageWrite('first').message]);
+
+  expect(listWrites()).toEqual([]);
+});

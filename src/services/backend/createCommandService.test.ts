@@ -1,0 +1,43 @@
+import { httpsCallable } from 'firebase/functions';
+import { createCommandService } from './createCommandService';
+
+jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
+
+const { runCommand } = createCommandService({});
+let callable;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  callable = jest.fn().mockResolvedValue({ data: null });
+  httpsCallable.mockReturnValue(callable);
+});
+
+it('throws the code and details of a refusal', async () => {
+  callable.mockRejectedValue({ details: { code: 'EXCEEDS_REMAINING_COST', remainingCost: 10 } });
+
+  await expect(runCommand('contributeStars', {})).rejects.toMatchObject({
+    code: 'EXCEEDS_REMAINING_COST',
+    details: { remainingCost: 10 },
+  });
+});
+
+it('treats an error without a code as UNREACHABLE', async () => {
+  callable.mockRejectedValue({ code: 'functions/internal' });
+
+  await expect(runCommand('contributeStars', {})).rejects.toMatchObject({ code: 'UNREACHABLE' });
+});
+
+it('times out after 15 s', async () => {
+  callable.mockReturnValue(new Promise(() => {}));
+
+  const request = runCommand('contributeStars', {});
+  jest.advanceTimersByTime(15_000);
+
+  await expect(request).rejects.toMatchObject({ code: 'TIMEOUT' });
+});
+
+it('sends null fields and omits undefined ones', async () => {
+  await runCommand('editReward', { stock: null, expiresAt: undefined }, 'request-1');
+
+  expect(callable.mock.calls[0][0].input).toStrictEqual({ stock: null });
+});

@@ -1,0 +1,26 @@
+import { onSnapshot } from 'firebase/firestore';
+import { createFirestoreReader } from './createFirestoreReader';
+
+jest.mock('firebase/firestore', () => ({ onSnapshot: jest.fn() }));
+jest.mock('./buildFirestoreQuery');
+
+function emitEmptySnapshot(metadata) {
+  const onResult = jest.fn();
+  onSnapshot.mockImplementation((_query, _options, observer) =>
+    observer.next({ docs: [], metadata }),
+  );
+  createFirestoreReader({}).listenToQuery(
+    { collection: 'tasks', groupId: 'group-1' },
+    onResult,
+    jest.fn(),
+  );
+  return onResult;
+}
+
+it("ignores an offline listener's empty snapshot, which would erase the cached list", () => {
+  expect(emitEmptySnapshot({ fromCache: true })).not.toHaveBeenCalled();
+});
+
+it('reports an empty result that the server confirmed', () => {
+  expect(emitEmptySnapshot({ fromCache: false })).toHaveBeenCalledWith([]);
+});
