@@ -1,3 +1,6 @@
+// A zone with daylight saving time, so that date tests give the same result on every machine.
+process.env.TZ = 'Europe/Berlin';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

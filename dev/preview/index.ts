@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
+import { Linking } from 'react-native';
 import { showToast } from '../../src/components/Toast/showToast';
 import { registerDevApp } from '../app/registerDevApp';
 import { browserClipboard } from './services/browserClipboard';
@@ -17,6 +18,7 @@ registerDevApp({
     photoPicker: createBrowserPhotoPicker(() => false),
     share: browserShare,
     storage: AsyncStorage,
+    openUrl: url => Linking.openURL(url),
     openSystemSettings: async () =>
       showToast({ tone: 'info', title: 'A phone opens its settings here' }),
   },

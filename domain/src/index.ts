@@ -12,3 +12,4 @@ export * from './plans';
 export * from './reminders';
 export * from './rewards';
 export * from './tasks';
+export * from './templates';

@@ -1,2 +1,3 @@
 export * from './formatDates';
 export * from './formatNumbers';
+export * from './formatRecurrence';

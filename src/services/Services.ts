@@ -28,6 +28,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
 }
 
 export interface ExternalLinks {

@@ -16,5 +16,6 @@ export function createDeviceServices(): DeviceServices {
     share: deviceShare,
     storage: AsyncStorage,
     openSystemSettings: () => Linking.openSettings(),
+    openUrl: url => Linking.openURL(url),
   };
 }

@@ -127,7 +127,7 @@ export function createTestServices(overrides = {}) {
     },
     share: mockAsyncMethods('shareText'),
     storage: createMemoryStorage(),
-    openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    ...mockAsyncMethods('openSystemSettings', 'openUrl'),
     ...overrides,
   };
 }
