@@ -44,8 +44,7 @@ function buildAppBundle(platform: 'android' | 'ios', outputDirectory: string): B
       '--dev=false',
       '--minify=false',
     ],
-    // Metro caches inlined EXPO_PUBLIC_ values under TMPDIR; a store build must not reuse these.
-    { env: { TMPDIR: outputDirectory, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
   );
   checkBundleSources(ENTRY_PATH, readSourcePaths(sourceMapPath, '.'));
   runProcess(HERMESC_PATH, [
