@@ -1,26 +1,37 @@
 import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { showToast } from '../../components/Toast/showToast';
 import type { RootStackParams } from '../../navigation/routes';
 import { observeStore } from '../../redux/observeStore';
-import { listLostGroupIds, selectMyMemberships } from '../../redux/session/membershipSelectors';
+import { listLostMemberships, selectMyMemberships } from '../../redux/session/membershipSelectors';
 import { useAppStore } from '../storeHooks';
 
+type RootContainer = NavigationContainerRef<RootStackParams>;
+
+function closeGroupScreens(navigation: RootContainer, groupId: string): void {
+  const state = navigation.getRootState();
+  if (state) {
+    const routes = state.routes.filter(
+      ({ params = {} }) => !('groupId' in params && params.groupId === groupId),
+    );
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+  }
+}
+
 /** Closes the screens of a group when the user leaves it, is removed, or it is deleted. */
-export function useLostGroupExit(navigation: NavigationContainerRef<RootStackParams>): void {
+export function useLostGroupExit(navigation: RootContainer): void {
   const store = useAppStore();
 
   useEffect(
     () =>
       observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
-        const lostGroupIds: unknown[] = listLostGroupIds(previousMemberships, memberships);
-        const state = navigation.getRootState();
-        if (lostGroupIds.length === 0 || !state) {
-          return;
+        for (const { groupId, role } of listLostMemberships(previousMemberships, memberships)) {
+          closeGroupScreens(navigation, groupId);
+          // A creator loses a group only by deleting it, which has its own confirmation.
+          if (role !== 'creator') {
+            showToast({ tone: 'info', title: "You're no longer in that group" });
+          }
         }
-        const routes = state.routes.filter(
-          ({ params = {} }) => !('groupId' in params && lostGroupIds.includes(params.groupId)),
-        );
-        navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
       }),
     [navigation, store],
   );

@@ -19,11 +19,11 @@ export function selectMyMemberships(state: RootState): Membership[] {
   );
 }
 
-export function listLostGroupIds(
+export function listLostMemberships(
   previousMemberships: Membership[],
   memberships: Membership[],
-): string[] {
-  return previousMemberships
-    .map(({ groupId }) => groupId)
-    .filter(groupId => !memberships.some(membership => membership.groupId === groupId));
+): Membership[] {
+  return previousMemberships.filter(
+    ({ id }) => !memberships.some(membership => membership.id === id),
+  );
 }

@@ -10,7 +10,7 @@ import { retryUnconfirmedTransfers } from '../starTransfers/starTransferThunks';
 import { createAppStore, type AppStore, type ThunkContext } from '../store';
 import { flushWriteQueue, removeCachedWrites } from '../writeQueue/flushWriteQueue';
 import { clearGroupData } from './clearGroupData';
-import { listLostGroupIds, selectMyMemberships } from './membershipSelectors';
+import { listLostMemberships, selectMyMemberships } from './membershipSelectors';
 import { loadStoredState, openSessionStorage } from './sessionStorage';
 
 /** One user's store and background work. Nothing in it is shared with another user's session. */
@@ -39,7 +39,7 @@ export async function openSession(services: Services, user: SessionUser | null):
   persistQueryCache(store, context);
   observeStore(store, selectQueryResults, () => store.dispatch(removeCachedWrites()));
   observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
-    for (const groupId of listLostGroupIds(previousMemberships, memberships)) {
+    for (const { groupId } of listLostMemberships(previousMemberships, memberships)) {
       void store.dispatch(clearGroupData(groupId));
     }
   });
