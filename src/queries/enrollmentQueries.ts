@@ -22,3 +22,15 @@ export function buildMyEnrollmentsQuery(
 export function buildMyProgressQuery(groupId: string, userId: string): DocumentQuery<'progress'> {
   return { collection: 'progress', groupId, where: [['userId', '==', userId]] };
 }
+
+/** Includes withdrawn enrollments, which keep their history. */
+export function buildTaskEnrollmentsQuery(
+  groupId: string,
+  taskId: string,
+): DocumentQuery<'enrollments'> {
+  return { collection: 'enrollments', groupId, where: [['taskId', '==', taskId]] };
+}
+
+export function buildTaskProgressQuery(groupId: string, taskId: string): DocumentQuery<'progress'> {
+  return { collection: 'progress', groupId, where: [['taskId', '==', taskId]] };
+}

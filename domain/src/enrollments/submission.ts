@@ -32,6 +32,10 @@ export function getMissingRequirements(task: Task, progress: ProgressEntries): M
   };
 }
 
+export function countTickedSubtasks(task: Task, progress: ProgressEntries): number {
+  return task.subtasks.length - getMissingRequirements(task, progress).untickedCount;
+}
+
 /** In subtask order, with the task-level photo last. */
 function listAttachedPhotos(task: Task, progress: ProgressEntries): SubmittedPhoto[] {
   const labels = [
