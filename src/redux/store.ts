@@ -12,6 +12,7 @@ import { persistSlice } from './persistSlice';
 import type { QuerySubscription } from './queryCache/querySubscriptions';
 import type { SessionStorage, StoredState } from './session/sessionStorage';
 import { appearanceSchema, appearanceSlice } from './slices/appearanceSlice';
+import { channelsSchema, channelsSlice } from './slices/channelsSlice';
 import { queryCacheSlice } from './slices/queryCacheSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { starTransfersSlice } from './slices/starTransfersSlice';
@@ -22,6 +23,7 @@ export interface RootState {
   queryCache: ReturnType<typeof queryCacheSlice.reducer>;
   writeQueue: ReturnType<typeof writeQueueSlice.reducer>;
   starTransfers: ReturnType<typeof starTransfersSlice.reducer>;
+  channels: ReturnType<typeof channelsSlice.reducer>;
   appearance: ReturnType<typeof appearanceSlice.reducer>;
 }
 
@@ -40,12 +42,13 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContex
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
 
 export function createAppStore(context: ThunkContext, storedState: StoredState): AppStore {
-  const { services } = context;
+  const { services, storage } = context;
   const reducer = combineReducers({
     session: sessionSlice.reducer,
     queryCache: queryCacheSlice.reducer,
     writeQueue: writeQueueSlice.reducer,
     starTransfers: starTransfersSlice.reducer,
+    channels: persistSlice(channelsSlice, channelsSchema, storage.user),
     // The appearance belongs to the device, so it survives a sign-out.
     appearance: persistSlice(
       appearanceSlice,

@@ -1,0 +1,79 @@
+import { DomainError } from '@tallystar/domain';
+import type { AuthService } from '../auth/AuthService';
+import { withTimeout } from '../backend/withTimeout';
+import { createClientId } from '../createClientId';
+import type { DatabaseService } from '../database/DatabaseService';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import { STORAGE_VERSION } from '../storage/userStorage';
+import { listenToNewNotifications } from './listenToNewNotifications';
+import type { PushHandler, PushService } from './PushService';
+
+const DEVICE_TOKEN_KEY = `${STORAGE_VERSION}/pushToken`;
+
+/** The longest time for which `unregister` delays a sign-out. */
+export const UNREGISTER_TIMEOUT_MS = 1000;
+
+interface PushDependencies {
+  auth: Pick<AuthService, 'onUserChange'>;
+  database: DatabaseService;
+  storage: KeyValueStorage;
+}
+
+async function loadDeviceToken(storage: KeyValueStorage): Promise<string> {
+  const token = (await storage.getItem(DEVICE_TOKEN_KEY)) ?? createClientId();
+  await storage.setItem(DEVICE_TOKEN_KEY, token);
+  return token;
+}
+
+/** Delivers the user's `notifications` documents, so it works only while the app is running. */
+export function createPushService({ auth, database, storage }: PushDependencies): PushService {
+  const handlers = new Set<PushHandler>();
+  let currentUserId: string | undefined;
+  let stopListening: (() => void) | undefined;
+
+  function stopDelivery(): void {
+    stopListening?.();
+    stopListening = undefined;
+  }
+
+  // The app opens the last user's session before Firebase Auth has restored their login.
+  const authRestoration = new Promise<void>(resolve => {
+    auth.onUserChange(user => {
+      if (user?.id !== currentUserId) {
+        stopDelivery();
+      }
+      currentUserId = user?.id;
+      resolve();
+    });
+  });
+
+  return {
+    async register() {
+      await authRestoration;
+      const userId = currentUserId;
+      if (!userId) {
+        throw new DomainError('UNAUTHENTICATED', 'PushService.register requires a signed-in user');
+      }
+      stopListening ??= listenToNewNotifications(database, userId, notification =>
+        handlers.forEach(handler => handler(notification)),
+      );
+      const pushToken = await loadDeviceToken(storage);
+      await database.updateProfile(userId, { pushToken });
+      return pushToken;
+    },
+
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+
+    async unregister() {
+      stopDelivery();
+      if (currentUserId) {
+        // Delivery has ended already, so a token that stays on the profile has no effect.
+        const tokenRemoval = database.updateProfile(currentUserId, { pushToken: null });
+        await Promise.allSettled([withTimeout(tokenRemoval, UNREGISTER_TIMEOUT_MS)]);
+      }
+    },
+  };
+}
