@@ -10,6 +10,7 @@ import {
   initializeFirebase,
 } from '../../src/services/createBackendServices';
 import type { MediaTransport } from '../../src/services/media/MediaTransport';
+import { createPushService } from '../../src/services/push/createPushService';
 import type { DeviceServices, Services } from '../../src/services/Services';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../emulatorConfig';
 import { createFakeBillingService } from '../fakes/fakeBillingService';
@@ -43,6 +44,7 @@ export function registerDevApp({
     ...backendServices,
     ...deviceServices,
     billing: createFakeBillingService(backendServices.commands),
+    push: createPushService({ ...backendServices, ...deviceServices }),
     links: {
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',

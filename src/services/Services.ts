@@ -7,6 +7,7 @@ import type { DatabaseService } from './database/DatabaseService';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { MediaStore } from './media/MediaStore';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
+import type { PushService } from './push/PushService';
 import type { ShareService } from './share/ShareService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -40,5 +41,6 @@ export interface ExternalLinks {
 /** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
 export interface Services extends BackendServices, DeviceServices {
   billing: BillingService;
+  push: PushService;
   links: ExternalLinks;
 }

@@ -4,6 +4,7 @@ import { createNativeBillingService } from './billing/nativeBillingService';
 import { createBackendServices, initializeFirebase } from './createBackendServices';
 import { createDeviceServices } from './createDeviceServices';
 import { sendBlobUtilRequest } from './media/sendBlobUtilRequest';
+import { createPushService } from './push/createPushService';
 import type { ExternalLinks, Services } from './Services';
 
 interface ReleaseSettings {
@@ -17,10 +18,12 @@ export function createReleaseServices({ firebase, links }: ReleaseSettings): Ser
     `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
     sendBlobUtilRequest,
   );
+  const deviceServices = createDeviceServices();
   return {
     ...backendServices,
-    ...createDeviceServices(),
+    ...deviceServices,
     billing: createNativeBillingService(backendServices.commands),
+    push: createPushService({ ...backendServices, ...deviceServices }),
     links,
   };
 }

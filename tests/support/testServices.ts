@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { createElement } from 'react';
+import { createFakePushService } from '../../dev/fakes/fakePushService';
 import { getQueryKey } from '../../src/redux/slices/queryCacheSlice';
 
 export const TEST_USER = { id: 'user-1', email: 'maya@example.com' };
@@ -125,6 +126,7 @@ export function createTestServices(overrides = {}) {
       pickPhoto: jest.fn().mockResolvedValue({ status: 'picked', fileName: 'photo.jpg' }),
       getFileUri: jest.fn(async fileName => `file:///photos/${fileName}`),
     },
+    push: createFakePushService(),
     share: mockAsyncMethods('shareText'),
     storage: createMemoryStorage(),
     ...mockAsyncMethods('openSystemSettings', 'openUrl'),

@@ -73,6 +73,7 @@ export function startSessionManager(
 
   return {
     async signOut() {
+      await services.push.unregister();
       await services.auth.signOut();
       await enqueueTransition(async () => eraseOtherUsersData(services, await switchUser(null)));
     },
