@@ -49,8 +49,12 @@ export const REWARD_OPERATIONS = {
   },
 
   editReward: {
-    weight: 2,
-    listTargets: listRewards,
+    weight: 4,
+    // Favors rewards with an unsettled redemption, whose refund must ignore the new cost.
+    listTargets: (model, step) => [
+      ...listRewards(model, step),
+      ...listRedemptions(model, step).map(({ reward }) => reward),
+    ],
     async run(model, reward, { cost, stock }) {
       const changes = reward.type === 'individual' ? { cost, stock } : { cost };
       const input = { rewardId: reward.id, ...changes };
@@ -68,8 +72,9 @@ export const REWARD_OPERATIONS = {
   },
 
   archiveReward: {
-    weight: 2,
-    listTargets: listRewards,
+    weight: 3,
+    listTargets: (model, { includesEnded }) =>
+      model.rewards.filter(({ state }) => includesEnded || state !== 'archived'),
     async run(model, reward) {
       const input = { rewardId: reward.id };
       const request = await sendCommand(model, model.admin, 'archiveReward', input, {
@@ -129,7 +134,7 @@ export const REWARD_OPERATIONS = {
   },
 
   contributeStars: {
-    weight: 9,
+    weight: 12,
     listTargets: (model, step) => listRewards(model, step, 'group'),
     async run(model, reward, step) {
       const member = model.members[step.memberIndex];
