@@ -59,6 +59,7 @@ function createStubDatabase() {
     ...mockAsyncMethods(
       'createProfile',
       'updateProfile',
+      'updateProfileList',
       'createMessage',
       'saveReminder',
       'deleteReminder',

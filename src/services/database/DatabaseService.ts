@@ -30,9 +30,13 @@ export interface DatabaseReader {
 export interface DatabaseWriter {
   /** Does nothing when the profile exists. */
   createProfile(profile: Pick<User, 'id' | 'displayName' | 'email'>): Promise<void>;
-  updateProfile(
+  updateProfile(userId: string, changes: Pick<User, 'pushToken'>): Promise<void>;
+  /** Adds or removes one item, so that simultaneous changes to a list all apply. */
+  updateProfileList(
     userId: string,
-    changes: Pick<User, 'pushToken' | 'blockedUserIds' | 'mutedCategories'>,
+    listName: 'blockedUserIds' | 'mutedCategories',
+    item: string,
+    isIncluded: boolean,
   ): Promise<void>;
   /** Does nothing when a message with this id exists. */
   createMessage(message: OutgoingMessage): Promise<void>;

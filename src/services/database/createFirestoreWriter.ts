@@ -1,5 +1,7 @@
 import { getEnrollmentId, getProgressId, hasErrorCode } from '@tallystar/domain';
 import {
+  arrayRemove,
+  arrayUnion,
   doc,
   runTransaction,
   serverTimestamp,
@@ -32,6 +34,12 @@ export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
     updateProfile: (userId, changes) =>
       commitTransaction(transaction => {
         transaction.update(doc(firestore, 'users', userId), changes);
+      }),
+
+    updateProfileList: (userId, listName, item, isIncluded) =>
+      commitTransaction(transaction => {
+        const change = isIncluded ? arrayUnion(item) : arrayRemove(item);
+        transaction.update(doc(firestore, 'users', userId), { [listName]: change });
       }),
 
     async createMessage({ id, ...fields }) {
