@@ -1,2 +1,3 @@
 export * from './reminder';
+export * from './reminderTimes';
 export * from './targetRules';

@@ -1,7 +1,9 @@
 import * as z from 'zod/mini';
-import { groupInputSchema, idSchema } from '../common';
+import { buildIntegerSchema, groupInputSchema, idSchema } from '../common';
 
 export const MAX_REMINDER_OFFSET_MINUTES = 365 * 24 * 60;
+
+export const reminderOffsetSchema = buildIntegerSchema(0, MAX_REMINDER_OFFSET_MINUTES);
 
 /** A task deadline, a reward expiry or a redemption to fulfill. */
 export const reminderTargetSchema = z.extend(groupInputSchema, {
@@ -9,8 +11,16 @@ export const reminderTargetSchema = z.extend(groupInputSchema, {
   targetId: idSchema,
 });
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
+export type TargetType = ReminderTarget['targetType'];
 
-export type ReminderRepeat = 'none' | 'daily' | 'weekly';
+export const TARGET_COLLECTIONS = {
+  taskDeadline: 'tasks',
+  rewardExpiry: 'rewards',
+  fulfillment: 'redemptions',
+} as const;
+
+export const reminderRepeatSchema = z.enum(['none', 'daily', 'weekly']);
+export type ReminderRepeat = z.infer<typeof reminderRepeatSchema>;
 
 export interface Reminder extends ReminderTarget {
   id: string;

@@ -2,7 +2,7 @@ import { DomainError } from '../common';
 import { hasRole, type Group, type Membership } from '../groups';
 import { getPlanLimits } from '../plans';
 import { isRewardExpired, type Redemption, type Reward } from '../rewards';
-import type { Task } from '../tasks';
+import { getEnrolleeState, hasDeadlinePassed, type Task } from '../tasks';
 
 /** The document that a reminder or a calendar export refers to. */
 export type TargetDocument = Task | Reward | Redemption;
@@ -40,6 +40,35 @@ export function isTargetFinished(target: TargetDocument, now: number): boolean {
 /** Only an exportable target counts toward the plan's calendar limit. */
 export function isTargetExportable(target: TargetDocument, now: number): boolean {
   return getTargetTime(target) !== null && !isTargetFinished(target, now);
+}
+
+/** `submitted` becomes `pending` again when the work is rejected or retracted. */
+export type TargetStatus = 'pending' | 'submitted' | 'finished';
+
+/** Whether `userId` can still act on the date of `target`. */
+export function getTargetStatus(target: TargetDocument, userId: string, now: number): TargetStatus {
+  if (!isTargetExportable(target, now)) {
+    return 'finished';
+  }
+  if (!isTask(target)) {
+    return 'pending';
+  }
+  switch (getEnrolleeState(target, userId)) {
+    case 'enrolled':
+      return 'pending';
+    case 'submitted':
+      return 'submitted';
+    case 'approved':
+      return 'finished';
+    case null:
+      return target.status === 'open' && !hasDeadlinePassed(target, now) ? 'pending' : 'finished';
+  }
+}
+
+/** The last time at which a reminder may fire, or null when only a change of state ends it. */
+export function getReminderEndTime(target: TargetDocument, userId: string): number | null {
+  const isEnrolled = isTask(target) && getEnrolleeState(target, userId) === 'enrolled';
+  return isEnrolled || isRedemption(target) ? null : getTargetTime(target);
 }
 
 export function findCalendarExportError(

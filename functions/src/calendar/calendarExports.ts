@@ -1,14 +1,13 @@
-import type { CalendarExport, ReminderTarget, TargetDocument } from '@tallystar/domain';
+import {
+  TARGET_COLLECTIONS,
+  type CalendarExport,
+  type ReminderTarget,
+  type TargetDocument,
+} from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { TransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
-
-const TARGET_COLLECTIONS = {
-  taskDeadline: 'tasks',
-  rewardExpiry: 'rewards',
-  fulfillment: 'redemptions',
-} as const;
 
 export function getTargetReference(
   database: Database,

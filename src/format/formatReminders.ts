@@ -1,0 +1,54 @@
+import {
+  getTargetTime,
+  type ReminderTiming,
+  type TargetDocument,
+  type TargetType,
+} from '@tallystar/domain';
+import { formatInlineDayAndTime } from './formatDates';
+import { formatCount } from './formatNumbers';
+
+const OFFSET_UNITS = [
+  { name: 'week', minutes: 7 * 24 * 60 },
+  { name: 'day', minutes: 24 * 60 },
+  { name: 'hour', minutes: 60 },
+];
+
+const TARGET_VERBS = {
+  taskDeadline: { future: 'Due', past: 'Was due' },
+  rewardExpiry: { future: 'Expires', past: 'Expired' },
+  fulfillment: { future: 'Redeemed', past: 'Redeemed' },
+};
+
+/** "Due tomorrow, 18:00", as read at `now`. */
+export function describeTargetTime(
+  targetType: TargetType,
+  target: TargetDocument,
+  now: number,
+): string {
+  const targetAt = getTargetTime(target);
+  if (targetAt === null) {
+    return 'No date';
+  }
+  const verb = TARGET_VERBS[targetType][targetAt < now ? 'past' : 'future'];
+  return `${verb} ${formatInlineDayAndTime(targetAt, now)}`;
+}
+
+/** "At the time", "90 minutes before" or "1 day after". */
+export function describeReminderOffset({
+  targetType,
+  offsetMinutes,
+}: Omit<ReminderTiming, 'repeat'>): string {
+  if (offsetMinutes === 0) {
+    return 'At the time';
+  }
+  const unit = OFFSET_UNITS.find(({ minutes }) => offsetMinutes % minutes === 0);
+  const duration = unit
+    ? formatCount(offsetMinutes / unit.minutes, unit.name)
+    : formatCount(offsetMinutes, 'minute');
+  return `${duration} ${targetType === 'fulfillment' ? 'after' : 'before'}`;
+}
+
+/** "Home · Due today, 18:00", or `text` alone until the group has loaded. */
+export function prependGroupName(groupName: string | undefined, text: string): string {
+  return groupName ? `${groupName} · ${text}` : text;
+}
