@@ -14,6 +14,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     photoRequired: false,
     subtasks: [],
     recurrence: null,
+    seriesId: 'task',
     seriesStartAt: null,
     isSeriesPaused: false,
     nextOccurrenceId: null,

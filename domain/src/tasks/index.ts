@@ -2,6 +2,7 @@ export * from './deadlineShortcuts';
 export * from './searchTasks';
 export * from './task';
 export * from './taskBadge';
+export * from './taskEditing';
 export * from './taskEnrollees';
 export * from './taskLists';
 export * from './taskRules';

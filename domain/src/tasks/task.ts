@@ -46,6 +46,8 @@ export interface Task extends SeriesFields {
   maxEnrollees: number;
   photoRequired: boolean;
   subtasks: Subtask[];
+  /** The id of the first occurrence. For a task that has not repeated, its own. */
+  seriesId: string;
   /** The occurrence that took over this task's recurrence. */
   nextOccurrenceId: string | null;
   status: 'open' | 'closed' | 'archived';

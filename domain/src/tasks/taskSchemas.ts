@@ -64,7 +64,7 @@ const taskFieldsShape = {
   recurrence: z.nullish(recurrenceSchema),
 };
 
-const recurrenceDeadlineCheck = z.refine<{ deadline: number | null; recurrence?: unknown }>(
+export const recurrenceDeadlineCheck = z.refine<{ deadline: number | null; recurrence?: unknown }>(
   ({ deadline, recurrence }) => !recurrence || deadline !== null,
   { path: ['deadline'], error: 'A repeating task needs a deadline.' },
 );

@@ -1,3 +1,4 @@
+export * from './groupSetup';
 export * from './rewardTemplateCatalog';
 export * from './taskTemplateCatalog';
 export * from './template';

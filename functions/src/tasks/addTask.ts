@@ -16,6 +16,7 @@ export async function addTask(
     ...NEW_TASK_FIELDS,
     ...buildEditableFields(input),
     id: reference.id,
+    seriesId: reference.id,
     groupId: group.id,
     createdBy: userId,
     createdAt: now,

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/Chip/Chip';
+import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
+import { formatWeekday } from '../../format';
+import { useStyles } from '../../theme';
+import { buildStyles } from './WeekdayPicker.styles';
+
+interface WeekdayPickerProps {
+  /** ISO weekdays in ascending order. */
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+  error: string | undefined;
+}
+
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export function WeekdayPicker({ weekdays, onChange, error }: WeekdayPickerProps): ReactElement {
+  const styles = useStyles(buildStyles);
+
+  function toggleWeekday(weekday: number): void {
+    onChange(
+      weekdays.includes(weekday)
+        ? weekdays.filter(other => other !== weekday)
+        : [...weekdays, weekday].sort(),
+    );
+  }
+
+  return (
+    <>
+      <View role="group" aria-label="Days of the week" style={styles.grid}>
+        {ISO_WEEKDAYS.map(weekday => (
+          <Chip
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(weekday, 'short')}
+            accessibilityLabel={formatWeekday(weekday, 'long')}
+            isOutlined
+            isSelected={weekdays.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      <FieldMessage error={error} />
+    </>
+  );
+}

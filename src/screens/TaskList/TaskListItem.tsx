@@ -1,0 +1,89 @@
+import { listEnrolleeIds, type Task, type TaskBadge, type TaskListFilter } from '@tallystar/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { AvatarStack } from '../../components/AvatarStack/AvatarStack';
+import { Badge } from '../../components/Badge/Badge';
+import { Card } from '../../components/Card/Card';
+import { CountBadge } from '../../components/CountBadge/CountBadge';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { StarPill } from '../../components/StarPill/StarPill';
+import { formatCount, formatStars } from '../../format';
+import type { MembersState } from '../../hooks/groups/useMembers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStyles } from '../../theme';
+import { describeTaskBadge } from './describeTaskBadge';
+import { buildStyles } from './TaskListItem.styles';
+import { summarizeParticipation, summarizeSchedule } from './taskSummaries';
+
+interface TaskListItemProps {
+  task: Task;
+  filter: TaskListFilter;
+  badge: TaskBadge | null;
+  /** Null unless the user's own work is in progress. */
+  tickedCount: number | null;
+  unreadCount: number;
+  now: number;
+  getMember: MembersState['getMember'];
+}
+
+const MAX_AVATAR_COUNT = 3;
+
+export const TaskListItem = memo(function TaskListItem({
+  task,
+  filter,
+  badge,
+  tickedCount,
+  unreadCount,
+  now,
+  getMember,
+}: TaskListItemProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const enrolleeIds = listEnrolleeIds(task);
+  const schedule = summarizeSchedule(task, filter, now);
+  const participation = summarizeParticipation(task, filter, tickedCount);
+  const badgeAppearance = badge && describeTaskBadge(badge, task, now);
+  const accessibilityLabel = [
+    task.title,
+    formatStars(task.stars),
+    badgeAppearance?.label,
+    schedule,
+    participation,
+    unreadCount > 0 && formatCount(unreadCount, 'new message'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => navigation.navigate('TaskDetail', { groupId: task.groupId, taskId: task.id })}
+    >
+      <ListRow
+        isCompact
+        leading={
+          <View>
+            <EmojiTile emoji={task.emoji} isDimmed={badge === 'missed'} />
+            <CountBadge count={unreadCount} style={styles.unreadCount} />
+          </View>
+        }
+        title={task.title}
+        titleLineCount={2}
+        subtitle={schedule}
+        trailing={<StarPill stars={task.stars} />}
+      />
+      <View style={styles.statusRow}>
+        <AvatarStack
+          members={enrolleeIds.slice(0, MAX_AVATAR_COUNT).map(getMember)}
+          totalCount={enrolleeIds.length}
+        />
+        <AppText variant="caption" tone="secondary" style={styles.participation}>
+          {participation}
+        </AppText>
+        {badgeAppearance && <Badge {...badgeAppearance} />}
+      </View>
+    </Card>
+  );
+});

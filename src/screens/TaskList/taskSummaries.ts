@@ -1,0 +1,48 @@
+import { listEnrolleeIds, type Task, type TaskListFilter } from '@tallystar/domain';
+import {
+  describeRecurrence,
+  formatCount,
+  formatDayAndTime,
+  formatInlineDayLabel,
+} from '../../format';
+
+/** The line below a task's title. */
+export function summarizeSchedule(task: Task, filter: TaskListFilter, now: number): string {
+  const { deadline, finishedAt, recurrence, subtasks } = task;
+  if (filter === 'done' && finishedAt !== null) {
+    const verb = task.approvedUserIds.length > 0 ? 'Finished' : 'Closed';
+    return `${verb} ${formatInlineDayLabel(finishedAt, now)}`;
+  }
+
+  const deadlineText = deadline === null ? 'No deadline' : formatDayAndTime(deadline, now);
+  if (recurrence) {
+    return `${deadlineText} · ${describeRecurrence(recurrence)}`;
+  }
+  return subtasks.length > 0
+    ? `${deadlineText} · ${formatCount(subtasks.length, 'subtask')}`
+    : deadlineText;
+}
+
+/** The line beside the avatars. `tickedCount` is null unless the user's own work is in progress. */
+export function summarizeParticipation(
+  task: Task,
+  filter: TaskListFilter,
+  tickedCount: number | null,
+): string {
+  const { approvedUserIds, submittedUserIds, subtasks, maxEnrollees } = task;
+  const enrolleeCount = listEnrolleeIds(task).length;
+  if (filter === 'submitted') {
+    return `${submittedUserIds.length} waiting for approval`;
+  }
+  if (tickedCount !== null && subtasks.length > 0) {
+    return `${tickedCount} of ${subtasks.length} done`;
+  }
+  if (filter === 'done') {
+    return approvedUserIds.length > 0
+      ? `${formatCount(approvedUserIds.length, 'person', 'people')} earned stars`
+      : 'No stars earned';
+  }
+  return enrolleeCount === 0
+    ? `${formatCount(maxEnrollees, 'spot')} free`
+    : `${enrolleeCount} of ${formatCount(maxEnrollees, 'spot')} taken`;
+}
