@@ -83,7 +83,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   STOCK_CHANGED: 'The stock changed while you were editing. Check it and save again.',
   OUT_OF_STOCK: 'This reward is sold out.',
   EXCEEDS_REMAINING_COST: ({ remainingCost }) =>
-    `Only ${formatCount(Number(remainingCost), 'more star is', 'more stars are')} needed.`,
+    remainingCost === 0
+      ? 'Someone just finished this one. None of your stars were taken.'
+      : `Only ${formatCount(Number(remainingCost), 'more star is', 'more stars are')} needed.`,
   REWARD_EXPIRED: 'This reward has expired.',
   REWARD_ARCHIVED: 'This reward is no longer offered.',
   REWARD_FUNDED: 'This reward is already funded.',
@@ -94,6 +96,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   REDEMPTION_SETTLED: ({ state }) => `This was already ${state}.`,
 
   REMINDER_IN_PAST: 'That time has already passed, so this reminder would never ring.',
+  NO_WRITABLE_CALENDAR:
+    'This phone has no calendar to add to. Set one up in your calendar app, then try again.',
   TARGET_FINISHED: 'This is finished or no longer has a date.',
 };
 

@@ -1,3 +1,4 @@
 export * from './formatDates';
 export * from './formatNumbers';
 export * from './formatRecurrence';
+export * from './formatReminders';

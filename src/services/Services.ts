@@ -1,11 +1,13 @@
 import type { AuthService } from './auth/AuthService';
 import type { CommandService } from './backend/CommandService';
 import type { BillingService } from './billing/BillingService';
+import type { CalendarService } from './calendar/CalendarService';
 import type { ClipboardService } from './clipboard/ClipboardService';
 import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DatabaseService } from './database/DatabaseService';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { MediaStore } from './media/MediaStore';
+import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { PushService } from './push/PushService';
 import type { ShareService } from './share/ShareService';
@@ -21,9 +23,11 @@ export interface BackendServices {
 
 /** The services that wrap the phone's own features. */
 export interface DeviceServices {
+  calendar: CalendarService;
   clipboard: ClipboardService;
   connectivity: ConnectivityService;
   DatePicker: DatePicker;
+  notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
   share: ShareService;
   storage: KeyValueStorage;

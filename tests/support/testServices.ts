@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { createElement } from 'react';
 import { createFakePushService } from '../../dev/fakes/fakePushService';
 import { getQueryKey } from '../../src/redux/slices/queryCacheSlice';
+import { createTestCalendar, createTestScheduler } from './reminderServices';
 
 export const TEST_USER = { id: 'user-1', email: 'maya@example.com' };
 
@@ -100,6 +101,7 @@ export function createTestServices(overrides = {}) {
       onChange: jest.fn(() => jest.fn()),
       getManagementUrl: jest.fn(),
     },
+    calendar: createTestCalendar(),
     clipboard: mockAsyncMethods('copyText'),
     commands: mockAsyncMethods('runCommand'),
     connectivity: { onChange: isOnline.subscribe, setOnline: isOnline.setValue },
@@ -122,6 +124,7 @@ export function createTestServices(overrides = {}) {
         cacheKey: key,
       })),
     },
+    notificationScheduler: createTestScheduler(),
     photoPicker: {
       ...mockAsyncMethods('deleteFile', 'deleteFilesExcept'),
       pickPhoto: jest.fn().mockResolvedValue({ status: 'picked', fileName: 'photo.jpg' }),

@@ -65,6 +65,7 @@ export type ErrorCode =
   | 'REDEMPTION_SETTLED'
   // Reminders
   | 'REMINDER_IN_PAST'
+  | 'NO_WRITABLE_CALENDAR'
   | 'TARGET_FINISHED';
 
 /** Values that the user's message needs, such as `remainingCost`. */

@@ -45,6 +45,9 @@ export function startSessionManager(
       return session;
     }
     session?.close();
+    if (session?.user) {
+      await Promise.allSettled([services.notificationScheduler.cancelAll()]);
+    }
     session = await openSession(services, user);
     if (user) {
       await eraseOtherUsersData(services, session);
