@@ -14,9 +14,12 @@ import type { SessionStorage, StoredState } from './session/sessionStorage';
 import { appearanceSchema, appearanceSlice } from './slices/appearanceSlice';
 import { channelsSchema, channelsSlice } from './slices/channelsSlice';
 import { queryCacheSlice } from './slices/queryCacheSlice';
+import { reminderDeviceSchema, reminderDeviceSlice } from './slices/reminderDeviceSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { starTransfersSlice } from './slices/starTransfersSlice';
 import { writeQueueSlice } from './slices/writeQueueSlice';
+
+const DEVICE_KEY_PREFIX = `${STORAGE_VERSION}/`;
 
 export interface RootState {
   session: ReturnType<typeof sessionSlice.reducer>;
@@ -25,6 +28,7 @@ export interface RootState {
   starTransfers: ReturnType<typeof starTransfersSlice.reducer>;
   channels: ReturnType<typeof channelsSlice.reducer>;
   appearance: ReturnType<typeof appearanceSlice.reducer>;
+  reminderDevice: ReturnType<typeof reminderDeviceSlice.reducer>;
 }
 
 /** The extra argument of every thunk. */
@@ -49,12 +53,18 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
     writeQueue: writeQueueSlice.reducer,
     starTransfers: starTransfersSlice.reducer,
     channels: persistSlice(channelsSlice, channelsSchema, storage.user),
-    // The appearance belongs to the device, so it survives a sign-out.
+    // These belong to the device, so they survive a sign-out.
     appearance: persistSlice(
       appearanceSlice,
       appearanceSchema,
       services.storage,
-      `${STORAGE_VERSION}/`,
+      DEVICE_KEY_PREFIX,
+    ),
+    reminderDevice: persistSlice(
+      reminderDeviceSlice,
+      reminderDeviceSchema,
+      services.storage,
+      DEVICE_KEY_PREFIX,
     ),
   });
   return configureStore({
