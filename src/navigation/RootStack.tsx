@@ -38,7 +38,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
       <Stack.Screen name="TaskChat" component={TaskChatScreen} />
       <Stack.Screen name="Approvals" component={ApprovalsScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        // The iOS back swipe would take over the swipe between photos.
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="RewardDetail" component={RewardDetailScreen} />
       <Stack.Screen name="RewardEditor" component={RewardEditorScreen} />
       <Stack.Screen name="StarHistory" component={StarHistoryScreen} />

@@ -1,3 +1,5 @@
+import type { Subtask } from '../tasks/task';
+
 export const MAX_REJECT_REASON_LENGTH = 500;
 export const MAX_HISTORY_LENGTH = 100;
 
@@ -18,7 +20,7 @@ export interface Submission {
   taskTitle: string;
   taskEmoji: string;
   stars: number;
-  subtaskCount: number;
+  subtasks: Pick<Subtask, 'id' | 'title'>[];
   photos: SubmittedPhoto[];
   isLate: boolean;
 }

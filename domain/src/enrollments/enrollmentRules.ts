@@ -10,7 +10,7 @@ function findAlreadyApprovedError(task: Task, userId: string): DomainError | nul
     : null;
 }
 
-function findNotEnrolledError(task: Task, userId: string): DomainError | null {
+export function findNotEnrolledError(task: Task, userId: string): DomainError | null {
   const state = getEnrolleeState(task, userId) ?? 'none';
   if (state === 'enrolled') {
     return null;

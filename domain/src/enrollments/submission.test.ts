@@ -1,6 +1,6 @@
 import { buildTask } from '../../../tests/support/buildTask';
 import { TASK_PHOTO_SUBTASK_ID } from './enrollment';
-import { buildSubmission, getMissingRequirements } from './submission';
+import { buildSubmission, countTickedSubtasks, getMissingRequirements } from './submission';
 
 const subtasks = [
   { id: 'wipe', title: 'Wipe the counters', photoRequired: false, position: 0 },
@@ -50,7 +50,22 @@ describe('getMissingRequirements', () => {
   });
 });
 
+describe('countTickedSubtasks', () => {
+  it('counts neither a removed subtask nor the task-level photo', () => {
+    const progress = ['wipe', 'removed', TASK_PHOTO_SUBTASK_ID].map(id => buildEntry(id));
+
+    expect(countTickedSubtasks(buildTask({ subtasks }), progress)).toBe(1);
+  });
+});
+
 describe('buildSubmission', () => {
+  it('copies the subtask titles', () => {
+    expect(buildSubmission(buildTask({ subtasks }), [], 0).subtasks).toEqual([
+      { id: 'wipe', title: 'Wipe the counters' },
+      { id: 'mop', title: 'Mop the floor' },
+    ]);
+  });
+
   it('labels photos in subtask order, with the task-level photo last', () => {
     const progress = [
       buildEntry(TASK_PHOTO_SUBTASK_ID, 'taskKey'),

@@ -37,7 +37,7 @@ export function countTickedSubtasks(task: Task, progress: ProgressEntries): numb
 }
 
 /** In subtask order, with the task-level photo last. */
-function listAttachedPhotos(task: Task, progress: ProgressEntries): SubmittedPhoto[] {
+export function listAttachedPhotos(task: Task, progress: ProgressEntries): SubmittedPhoto[] {
   const labels = [
     ...task.subtasks.map(({ id, title }) => ({ subtaskId: id, subtaskTitle: title })),
     { subtaskId: null, subtaskTitle: null },
@@ -53,7 +53,7 @@ export function buildSubmission(task: Task, progress: ProgressEntries, now: numb
     taskTitle: task.title,
     taskEmoji: task.emoji,
     stars: task.stars,
-    subtaskCount: task.subtasks.length,
+    subtasks: task.subtasks.map(({ id, title }) => ({ id, title })),
     photos: listAttachedPhotos(task, progress),
     isLate: hasDeadlinePassed(task, now),
   };

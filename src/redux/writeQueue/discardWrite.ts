@@ -1,6 +1,9 @@
 import { writeRemoved } from '../slices/writeQueueSlice';
 import type { AppThunk } from '../store';
-import { getWritePhoto, type QueuedWrite } from './queuedWrite';
+import { getWritePhoto, isSameField, type QueuedWrite, type WriteStatus } from './queuedWrite';
+import { selectQueuedWrites } from './writeQueueSelectors';
+
+const IDLE_STATUSES: WriteStatus[] = ['waiting', 'delayed', 'failed'];
 
 export function deleteStoredWrite(write: QueuedWrite): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services, storage }) => {
@@ -18,4 +21,28 @@ export function discardWrite(write: QueuedWrite): AppThunk<Promise<void>> {
     dispatch(writeRemoved(write.id));
     await dispatch(deleteStoredWrite(write));
   };
+}
+
+function discardMatchingWrites(isMatch: (write: QueuedWrite) => boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const writes = selectQueuedWrites(getState()).filter(isMatch);
+    await Promise.all(writes.map(write => dispatch(discardWrite(write))));
+  };
+}
+
+/** Keeps a photo that the user has already replaced or removed from being uploaded. */
+export function discardReplacedWrites(newWrite: QueuedWrite): AppThunk<Promise<void>> {
+  return discardMatchingWrites(
+    ({ sequence, status, content }) =>
+      sequence < newWrite.sequence &&
+      IDLE_STATUSES.includes(status) &&
+      isSameField(content, newWrite.content),
+  );
+}
+
+/** Discards the task's ticks and proof photos. Its chat messages stay. */
+export function discardProgressWrites(taskId: string): AppThunk<Promise<void>> {
+  return discardMatchingWrites(
+    ({ content }) => content.type !== 'message' && content.target.taskId === taskId,
+  );
 }

@@ -1,7 +1,7 @@
 import { createClientId } from '../../services/createClientId';
 import { writeAdded, writeRemoved, writeUpdated } from '../slices/writeQueueSlice';
 import type { AppThunk } from '../store';
-import { discardWrite } from './discardWrite';
+import { discardReplacedWrites } from './discardWrite';
 import { flushWriteQueue } from './flushWriteQueue';
 import { isSameField, type QueuedWrite, type WriteContent } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';
@@ -20,8 +20,8 @@ export function scheduleWrite(write: QueuedWrite): AppThunk<Promise<void>> {
 export function enqueueWrite(content: WriteContent): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const queuedWrites = selectQueuedWrites(getState());
-    const sameFieldWrites = queuedWrites.filter(write => isSameField(write.content, content));
-    if (content.type === 'message' && sameFieldWrites.length > 0) {
+    const isFieldQueued = queuedWrites.some(write => isSameField(write.content, content));
+    if (content.type === 'message' && isFieldQueued) {
       return;
     }
 
@@ -43,7 +43,6 @@ export function enqueueWrite(content: WriteContent): AppThunk<Promise<void>> {
       throw error;
     }
 
-    const replacedWrites = sameFieldWrites.filter(({ status }) => status === 'failed');
-    await Promise.all(replacedWrites.map(replacedWrite => dispatch(discardWrite(replacedWrite))));
+    await dispatch(discardReplacedWrites(write));
   };
 }

@@ -102,3 +102,14 @@ it('deletes the stored photo that a new one replaces', async () => {
 
   expect(mediaStore.listStorageKeys()).toEqual(['key-2']);
 });
+
+it('never uploads a photo that was replaced while it was waiting', async () => {
+  services.connectivity.setOnline(false);
+  await enqueuePhoto('key-1');
+  await enqueuePhoto('key-2');
+
+  services.connectivity.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(mediaStore.listStorageKeys()).toEqual(['key-2']);
+});

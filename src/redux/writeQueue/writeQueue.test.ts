@@ -2,9 +2,11 @@ import { DomainError } from '@tallystar/domain';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
 import { buildMessageWrite, buildTickWrite } from '../../../tests/support/writeContents';
+import { buildMyProgressQuery, buildTaskProgressQuery } from '../../queries/enrollmentQueries';
 import { discardWrite } from './discardWrite';
 import { enqueueWrite, scheduleWrite } from './enqueueWrite';
 import { subscribeToQuery } from '../queryCache/querySubscriptions';
+import { getWriteDocumentId } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';
 
 let services;
@@ -170,4 +172,26 @@ it('keeps a sent write until a listener delivers its document', async () => {
   services.database.setQueryResult(query, [buildMessageWrite('first').message]);
 
   expect(listWrites()).toEqual([]);
+});
+
+it.each([
+  [
+    "removes a sent tick when the user's progress arrives",
+    buildMyProgressQuery('group-1', 'user-1'),
+    0,
+  ],
+  [
+    "keeps a sent tick when only the task's progress arrives",
+    buildTaskProgressQuery('group-1', 'task-1'),
+    1,
+  ],
+])('%s', async (_title, query, expectedCount) => {
+  const content = buildTickWrite(true);
+  session.store.dispatch(subscribeToQuery(query));
+  await session.store.dispatch(enqueueWrite(content));
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.database.setQueryResult(query, [{ id: getWriteDocumentId(content), done: true }]);
+
+  expect(listWrites()).toHaveLength(expectedCount);
 });

@@ -1,4 +1,6 @@
-import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
+import { buildMyProgressQuery } from '../../queries/enrollmentQueries';
+import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
+import { getQueryKey } from '../slices/queryCacheSlice';
 import { writeQueueAdapter } from '../slices/writeQueueSlice';
 import type { RootState } from '../store';
 import {
@@ -35,7 +37,11 @@ export function selectIsWriteCached(state: RootState, content: WriteContent): bo
   if (content.type === 'message') {
     return Boolean(selectCachedDocument(state, 'messages', documentId));
   }
-  const progress = selectCachedDocument(state, 'progress', documentId);
+  // The checklist reads only this query, so another query's copy must not end the overlay.
+  const queryKey = getQueryKey(buildMyProgressQuery(content.target.groupId, content.target.userId));
+  const progress = selectQueryDocuments<'progress'>(state, queryKey)?.find(
+    ({ id }) => id === documentId,
+  );
   return content.type === 'tick'
     ? progress?.done === content.done
     : progress?.photoKey === (content.photo?.storageKey ?? null);

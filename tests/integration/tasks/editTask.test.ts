@@ -84,7 +84,7 @@ it('approves submitted work as it was before an edit', async () => {
 
   expect(await getEnrollment(fixture)).toMatchObject({
     state: 'approved',
-    submission: { taskTitle: 'Dishes', subtaskCount: 0 },
+    submission: { taskTitle: 'Dishes', subtasks: [] },
   });
 });
 

@@ -1,0 +1,85 @@
+import { listSubmissionsOldestFirst, type SubmittedEnrollment } from '@tallystar/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Badge } from '../../components/Badge/Badge';
+import { Button } from '../../components/Button/Button';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useQuery } from '../../hooks/data/useQuery';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useMembers } from '../../hooks/groups/useMembers';
+import type { RootScreenProps } from '../../navigation/routes';
+import { buildPendingSubmissionsQuery } from '../../queries/enrollmentQueries';
+import { RejectSheet } from './RejectSheet';
+import { SubmissionList } from './SubmissionList';
+
+export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approvals'>): ReactElement {
+  const { groupId } = route.params;
+  const { group, isAdmin, ...groupState } = useGroup(groupId);
+  const { getMember } = useMembers(groupId);
+  const query = useQuery(buildPendingSubmissionsQuery(groupId));
+  const enrollments = useMemo(() => listSubmissionsOldestFirst(query.documents), [query.documents]);
+  const [enrollmentToReject, setEnrollmentToReject] = useState<SubmittedEnrollment | null>(null);
+
+  function renderContent(): ReactElement {
+    const backButton = <Button label="Go back" variant="tint" onPress={navigation.goBack} />;
+    if (!group) {
+      return <LoadFallback state={groupState} hasGutter />;
+    }
+    if (!isAdmin) {
+      return (
+        <EmptyState
+          emoji="🔑"
+          title="Only admins review work"
+          text="You aren't an admin of this group."
+          actions={backButton}
+        />
+      );
+    }
+    if (enrollments.length === 0) {
+      return (
+        <LoadFallback state={query} hasGutter>
+          <EmptyState
+            emoji="🙌"
+            title="All caught up"
+            text="When someone submits a task, it waits here for you."
+            actions={backButton}
+          />
+        </LoadFallback>
+      );
+    }
+    return (
+      <SubmissionList
+        group={group}
+        enrollments={enrollments}
+        getMember={getMember}
+        onReject={setEnrollmentToReject}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Approvals"
+          onBack={navigation.goBack}
+          actions={
+            isAdmin &&
+            enrollments.length > 0 && <Badge tone="info" label={`${enrollments.length} waiting`} />
+          }
+        />
+      }
+    >
+      {renderContent()}
+      {enrollmentToReject && (
+        <RejectSheet
+          enrollment={enrollmentToReject}
+          tasker={getMember(enrollmentToReject.userId)}
+          onClose={() => setEnrollmentToReject(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  MAX_REJECT_REASON_LENGTH,
+  rejectEnrollmentSchema,
+  type SubmittedEnrollment,
+} from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { Notice } from '../../components/Notice/Notice';
+import { FormTextField } from '../../components/TextField/FormTextField';
+import { showToast } from '../../components/Toast/showToast';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useCommand } from '../../hooks/actions/useCommand';
+import type { MemberIdentity } from '../../hooks/groups/useMembers';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { QuickReasons } from './QuickReasons';
+
+interface RejectSheetProps {
+  /** As it was when the sheet opened, so that a newer submission is never rejected unseen. */
+  enrollment: SubmittedEnrollment;
+  tasker: MemberIdentity;
+  onClose(): void;
+}
+
+export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): ReactElement {
+  const { groupId, taskId, userId, submissionNumber, submission } = enrollment;
+  const rejection = useCommand('rejectEnrollment', { errorDisplay: 'inline' });
+  const offlineReason = useOfflineReason();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const form = useForm({
+    resolver: createSchemaResolver(rejectEnrollmentSchema),
+    defaultValues: { groupId, taskId, userId, submissionNumber, reason: '' },
+  });
+  const reason = form.watch('reason');
+  const errorMessage = offlineReason ?? rejection.errorMessage;
+  const isFormerMember = tasker.colorIndex === null;
+
+  const rejectSubmission = form.handleSubmit(async input => {
+    const outcome = await rejection.run(input);
+    if (outcome.isSuccess) {
+      onClose();
+      showToast({
+        tone: 'info',
+        title: isFormerMember ? 'Rejected' : `Sent back to ${tasker.name}`,
+        message: submission.taskTitle,
+      });
+    }
+  });
+
+  function requestClose(): void {
+    if (reason.trim() === '') {
+      onClose();
+    } else if (!rejection.isRunning) {
+      setIsDiscarding(true);
+    }
+  }
+
+  return (
+    <>
+      <BottomSheet
+        isVisible
+        title="What needs another try?"
+        subtitle={
+          isFormerMember
+            ? 'They have left the group, so this ends their work without stars.'
+            : `${tasker.name} keeps the ticks and photos, and can submit again.`
+        }
+        onClose={requestClose}
+        footer={
+          <>
+            {!!errorMessage && <Notice tone="danger" text={errorMessage} />}
+            <Button
+              label="Reject"
+              variant="danger"
+              isLoading={rejection.isRunning}
+              disabled={!!offlineReason}
+              onPress={rejectSubmission}
+            />
+          </>
+        }
+      >
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label="Reason"
+          multiline
+          characterLimit={MAX_REJECT_REASON_LENGTH}
+        />
+        <QuickReasons
+          reason={reason}
+          hasPhotos={submission.photos.length > 0}
+          onChange={text => form.setValue('reason', text, { shouldValidate: text !== '' })}
+        />
+      </BottomSheet>
+      <ConfirmSheet
+        isVisible={isDiscarding}
+        title="Discard this reason?"
+        message="It hasn't been sent."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </>
+  );
+}

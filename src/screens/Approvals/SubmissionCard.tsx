@@ -1,0 +1,76 @@
+import { getSubmissionId, listRejections, type SubmittedEnrollment } from '@tallystar/domain';
+import { memo, type ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { Badge } from '../../components/Badge/Badge';
+import { Card } from '../../components/Card/Card';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { StarPill } from '../../components/StarPill/StarPill';
+import { TapGuard } from '../../components/TapGuard/TapGuard';
+import { formatTimeAgo } from '../../format';
+import type { MembersState } from '../../hooks/groups/useMembers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DecisionButtons } from './DecisionButtons';
+import { ProofGrid } from './ProofGrid';
+import { SubmissionFacts } from './SubmissionFacts';
+
+interface SubmissionCardProps extends Pick<MembersState, 'getMember'> {
+  enrollment: SubmittedEnrollment;
+  now: number;
+  forbiddenReason: string | undefined;
+  isTapGuardActive: boolean;
+  onReject(enrollment: SubmittedEnrollment): void;
+}
+
+const RETRY_LABELS = ['second try', 'third try', 'fourth try', 'fifth try'];
+
+function describeRetry(rejectionCount: number): string {
+  return RETRY_LABELS[rejectionCount - 1] ?? `try ${rejectionCount + 1}`;
+}
+
+export const SubmissionCard = memo(function SubmissionCard({
+  enrollment,
+  now,
+  forbiddenReason,
+  isTapGuardActive,
+  getMember,
+  onReject,
+}: SubmissionCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { groupId, taskId, submission } = enrollment;
+  const tasker = getMember(enrollment.userId);
+  const rejections = listRejections(enrollment);
+  const byline = `${tasker.label} · ${formatTimeAgo(enrollment.submittedAt, now)}`;
+
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        title={submission.taskTitle}
+        titleLineCount={3}
+        subtitle={
+          rejections.length > 0 ? `${byline} · ${describeRetry(rejections.length)}` : byline
+        }
+        leading={<Avatar name={tasker.name} colorIndex={tasker.colorIndex} size="large" />}
+        trailing={
+          <>
+            {submission.isLate && <Badge label="Late" tone="danger" />}
+            <StarPill stars={submission.stars} />
+          </>
+        }
+        onPress={() => navigation.navigate('TaskDetail', { groupId, taskId })}
+      />
+      {submission.photos.length > 0 && <ProofGrid groupId={groupId} photos={submission.photos} />}
+      <SubmissionFacts submission={submission} rejections={rejections} />
+      <TapGuard isActive={isTapGuardActive}>
+        <DecisionButtons
+          // Neither state nor a press in progress may carry over to another submission.
+          key={getSubmissionId(enrollment)}
+          enrollment={enrollment}
+          taskerName={tasker.label}
+          forbiddenReason={forbiddenReason}
+          onReject={() => onReject(enrollment)}
+        />
+      </TapGuard>
+    </Card>
+  );
+});

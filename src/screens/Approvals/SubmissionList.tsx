@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  findDecisionError,
+  getSubmissionId,
+  type Group,
+  type SubmittedEnrollment,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
+import { TAP_GUARD_DURATION_MS } from '../../components/TapGuard/TapGuard';
+import { describeError } from '../../errors/errorMessages';
+import type { MembersState } from '../../hooks/groups/useMembers';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
+import { useNow } from '../../hooks/useNow';
+import { useStyles } from '../../theme';
+import { SubmissionCard } from './SubmissionCard';
+import { buildStyles } from './SubmissionList.styles';
+
+interface SubmissionListProps extends Pick<MembersState, 'getMember'> {
+  group: Group;
+  enrollments: SubmittedEnrollment[];
+  onReject(enrollment: SubmittedEnrollment): void;
+}
+
+export function SubmissionList({
+  group,
+  enrollments,
+  getMember,
+  onReject,
+}: SubmissionListProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const paddingBottom = useBottomPadding();
+  const adminId = useUserId();
+  const now = useNow();
+  // Any admin's decision moves the next card under a finger that was aimed at the previous one.
+  const hasListChanged = useHasRecentlyChanged(
+    enrollments.map(getSubmissionId).join(),
+    TAP_GUARD_DURATION_MS,
+  );
+
+  function renderCard(enrollment: SubmittedEnrollment): ReactElement {
+    const error = findDecisionError(enrollment, enrollment.submissionNumber, adminId, group);
+    return (
+      <View style={styles.item}>
+        <SubmissionCard
+          enrollment={enrollment}
+          now={now}
+          forbiddenReason={error ? describeError(error) : undefined}
+          isTapGuardActive={hasListChanged}
+          getMember={getMember}
+          onReject={onReject}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={enrollments}
+      keyExtractor={getSubmissionId}
+      renderItem={({ item }) => renderCard(item)}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { Task } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { useCommand } from '../../hooks/actions/useCommand';
+import { useMembers } from '../../hooks/groups/useMembers';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useUserId } from '../../hooks/session/useUserId';
+import { discardProgressWrites } from '../../redux/writeQueue/discardWrite';
+import { useQueueDispatch } from './useQueueDispatch';
+
+interface WithdrawSheetProps {
+  task: Task;
+  enrolleeId: string;
+  onClose(): void;
+}
+
+/** Confirms that the user leaves the task, or that an admin releases another enrollee. */
+export function WithdrawSheet({ task, enrolleeId, onClose }: WithdrawSheetProps): ReactElement {
+  const { groupId, id: taskId } = task;
+  const isLeaving = enrolleeId === useUserId();
+  const { name } = useMembers(groupId).getMember(enrolleeId);
+  const withdrawal = useCommand('withdrawEnrollment', { errorDisplay: 'inline' });
+  const offlineReason = useOfflineReason();
+  const updateQueue = useQueueDispatch();
+  const spotConsequence =
+    task.status === 'open'
+      ? 'The spot opens up for someone else.'
+      : 'The task is closed, so nobody can enroll again.';
+
+  async function withdrawEnrollee(): Promise<void> {
+    const outcome = await withdrawal.run({ groupId, taskId, userId: enrolleeId });
+    if (!outcome.isSuccess) {
+      return;
+    }
+    onClose();
+    if (isLeaving) {
+      updateQueue(discardProgressWrites(taskId));
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={isLeaving ? 'Leave this task?' : `Release ${name}?`}
+      message={`${isLeaving ? 'Your' : 'Their'} ticks and photos will be cleared. ${spotConsequence}`}
+      confirmLabel={isLeaving ? 'Leave' : 'Release'}
+      isDestructive
+      isLoading={withdrawal.isRunning}
+      isConfirmDisabled={!!offlineReason}
+      error={offlineReason ?? withdrawal.errorMessage}
+      onConfirm={withdrawEnrollee}
+      onClose={onClose}
+    />
+  );
+}

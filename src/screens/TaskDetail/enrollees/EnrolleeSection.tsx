@@ -1,0 +1,93 @@
+import { findWithdrawError, type Task } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button/Button';
+import { useOverlayRegistry } from '../../../components/OverlayHost/overlayContexts';
+import { useProofViewer } from '../../../hooks/enrollments/useProofViewer';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useUserId } from '../../../hooks/session/useUserId';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { ProofThumbnail } from '../ProofThumbnail';
+import { WithdrawSheet } from '../WithdrawSheet';
+import { EnrolleeRow } from './EnrolleeRow';
+import { ListSection } from './ListSection';
+import { useEnrollees, type Enrollee } from './useEnrollees';
+
+export function EnrolleeSection({ task }: { task: Task }): ReactElement | null {
+  const { groupId } = task;
+  const navigation = useAppNavigation();
+  const { dismissSheets } = useOverlayRegistry();
+  const userId = useUserId();
+  const { isAdmin, membership } = useGroup(groupId);
+  const enrollees = useEnrollees(task);
+  const viewPhotos = useProofViewer(groupId);
+  const [enrolleeIdToRelease, setEnrolleeIdToRelease] = useState<string | null>(null);
+
+  function openApprovals(): void {
+    dismissSheets();
+    navigation.navigate('Approvals', { groupId });
+  }
+
+  function renderAction({ id, name, state, photos }: Enrollee): ReactElement | undefined {
+    if (id === userId) {
+      return undefined;
+    }
+    if (membership && !findWithdrawError(task, id, membership)) {
+      return (
+        <Button
+          label="Release"
+          accessibilityLabel={`Release ${name}`}
+          variant="text"
+          onPress={() => setEnrolleeIdToRelease(id)}
+        />
+      );
+    }
+    if (isAdmin && state === 'submitted') {
+      return (
+        <Button
+          label="Review"
+          accessibilityLabel={`Review ${name}'s work`}
+          size="small"
+          variant="tint"
+          onPress={openApprovals}
+        />
+      );
+    }
+    const [photo] = photos;
+    return (
+      photo && (
+        <ProofThumbnail
+          storageKey={photo.storageKey}
+          subject={`${name}'s work`}
+          onPress={() => viewPhotos(photos, photo.storageKey)}
+        />
+      )
+    );
+  }
+
+  // The rest of the screen already shows the user's own work.
+  if (enrollees.every(({ id }) => id === userId)) {
+    return null;
+  }
+  return (
+    <>
+      <ListSection
+        title="Who's on it"
+        items={enrollees}
+        renderRow={enrollee => (
+          <EnrolleeRow
+            enrollee={enrollee}
+            subtaskCount={task.subtasks.length}
+            action={renderAction(enrollee)}
+          />
+        )}
+      />
+      {enrolleeIdToRelease !== null && (
+        <WithdrawSheet
+          task={task}
+          enrolleeId={enrolleeIdToRelease}
+          onClose={() => setEnrolleeIdToRelease(null)}
+        />
+      )}
+    </>
+  );
+}
