@@ -5,6 +5,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
+import { useUnreadNotifications } from '../hooks/notifications/useUnreadNotifications';
 import { ActivityScreen } from '../screens/Activity/ActivityScreen';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
@@ -14,6 +15,7 @@ import type { MainTabParams } from './routes';
 const Tabs = createBottomTabNavigator<MainTabParams>();
 
 export function MainTabs(): ReactElement {
+  const unreadCount = useUnreadNotifications().length;
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -27,7 +29,12 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen
         name="Activity"
         component={ActivityScreen}
-        options={{ tabBarIcon: ({ color, size }) => <Inbox color={color} size={size} /> }}
+        options={{
+          // Mounting fills the cache, so that the first visit can be offline.
+          lazy: false,
+          tabBarBadge: unreadCount,
+          tabBarIcon: ({ color, size }) => <Inbox color={color} size={size} />,
+        }}
       />
       <Tabs.Screen
         name="Reminders"

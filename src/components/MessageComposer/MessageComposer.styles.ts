@@ -1,0 +1,37 @@
+import { defineStyles } from '../../theme';
+
+const INPUT_MAX_HEIGHT = 120;
+
+export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  panel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bottomBar,
+  },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: INPUT_MAX_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  focusedInput: { borderColor: colors.primary },
+  invalidInput: { borderColor: colors.onDanger },
+  thumbnail: {
+    width: sizes.row,
+    height: sizes.row,
+    borderRadius: radii.control,
+    backgroundColor: colors.border,
+  },
+}));

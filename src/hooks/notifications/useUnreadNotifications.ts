@@ -1,0 +1,9 @@
+import type { UserNotification } from '@tallystar/domain';
+import { buildUnreadNotificationsQuery } from '../../queries/notificationQueries';
+import { useQuery } from '../data/useQuery';
+import { useUserId } from '../session/useUserId';
+
+/** The newest page of the user's unread notifications. */
+export function useUnreadNotifications(): UserNotification[] {
+  return useQuery(buildUnreadNotificationsQuery(useUserId())).documents;
+}

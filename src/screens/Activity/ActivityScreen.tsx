@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { DayList } from '../../components/DayList/DayList';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ActivityRow } from './ActivityRow';
+import { useActivity } from './useActivity';
+
+export function ActivityScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { notifications, hasUnread, isUnread, openNotification, markingAllRead } = useActivity();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="large"
+          title="Activity"
+          subtitle={hasUnread && !isOnline ? 'Reconnect to mark read' : 'In your groups'}
+          actions={
+            hasUnread && (
+              <Button
+                label="Mark all read"
+                variant="tint"
+                size="small"
+                disabled={!isOnline}
+                isLoading={markingAllRead.isRunning}
+                onPress={markingAllRead.run}
+              />
+            )
+          }
+        />
+      }
+    >
+      <DayList
+        hasTabBar
+        pages={notifications}
+        getTime={({ createdAt }) => createdAt}
+        renderRow={notification => (
+          <ActivityRow
+            notification={notification}
+            isUnread={isUnread(notification)}
+            onOpen={openNotification}
+          />
+        )}
+        ListEmptyComponent={
+          <LoadFallback state={notifications}>
+            <EmptyState
+              emoji="📬"
+              title="No activity yet"
+              text="Approvals, rewards and news from your groups will show up here."
+              actions={
+                <Button
+                  label="Go to your groups"
+                  variant="tint"
+                  onPress={() => navigation.navigate('MainTabs', { screen: 'Groups' })}
+                />
+              }
+            />
+          </LoadFallback>
+        }
+      />
+    </Screen>
+  );
+}

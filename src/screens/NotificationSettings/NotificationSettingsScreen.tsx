@@ -1,0 +1,74 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Gift from 'lucide-react-native/icons/gift';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { ListCard } from '../../components/ListCard/ListCard';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Notice } from '../../components/Notice/Notice';
+import { NotificationAccessNotice } from '../../components/NotificationAccess/NotificationAccessNotice';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useProfile } from '../../hooks/session/useProfile';
+import type { RootScreenProps } from '../../navigation/routes';
+import { CategorySwitch, type CategoryDescription } from './CategorySwitch';
+
+const CATEGORIES: CategoryDescription[] = [
+  {
+    category: 'approvals',
+    icon: ClipboardCheck,
+    title: 'Approvals',
+    subtitle: 'Work to review, and decisions on yours',
+  },
+  { category: 'tasks', icon: ListChecks, title: 'Tasks', subtitle: "Changes to tasks you're in" },
+  {
+    category: 'rewards',
+    icon: Gift,
+    title: 'Rewards',
+    subtitle: 'Funded, redeemed, fulfilled or refunded',
+  },
+  {
+    category: 'members',
+    icon: Users,
+    title: 'Members',
+    subtitle: 'New members, roles and reported messages',
+  },
+];
+
+export function NotificationSettingsScreen({
+  navigation,
+}: RootScreenProps<'NotificationSettings'>): ReactElement {
+  const { document: profile, ...profileState } = useProfile();
+  const offlineReason = useOfflineReason();
+
+  return (
+    <Screen header={<ScreenHeader title="Notifications" onBack={navigation.goBack} />}>
+      <FormScrollView>
+        <SectionTitle title="Show a banner for" variant="overline" />
+        {profile ? (
+          <ListCard>
+            {CATEGORIES.map(description => (
+              <CategorySwitch
+                key={description.category}
+                {...description}
+                isMuted={profile.mutedCategories?.includes(description.category) ?? false}
+              />
+            ))}
+          </ListCard>
+        ) : (
+          <LoadFallback state={profileState} />
+        )}
+        <FieldMessage hint={offlineReason ?? 'Whatever you turn off still appears in Activity.'} />
+        <Notice
+          title="When Tallystar is closed"
+          text="Activity doesn't wake a closed app, so it waits for you in the Activity tab. Reminders ring even when the app is closed."
+        />
+        <NotificationAccessNotice />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { findRemoveMessageError, isMessageRemoved, type Message } from '@tallystar/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState, type ReactElement } from 'react';
+import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { RemoveMessageSheet } from '../../components/MessageActions/ModerationSheets';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ReportedMessageCard } from './ReportedMessageCard';
+
+export function ReportedMessageScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ReportedMessage'>): ReactElement {
+  const { groupId, messageId } = route.params;
+  const { group, membership } = useGroup(groupId);
+  const { document: message, ...messageState } = useDocument('messages', messageId, groupId);
+  const offlineReason = useOfflineReason();
+  const [messageToRemove, setMessageToRemove] = useState<Message | null>(null);
+  const canRemove = message && membership && !findRemoveMessageError(message, membership);
+  const disabledReason = canRemove ? offlineReason : 'Only an admin can remove this message.';
+
+  function openChat({ channelType, channelId }: Message): void {
+    if (channelType === 'task') {
+      navigation.navigate('TaskChat', { groupId, taskId: channelId });
+    } else {
+      navigation.navigate('GroupHome', { groupId, screen: 'Chat' });
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Reported message" subtitle={group?.name} onBack={navigation.goBack} />
+      }
+    >
+      {message && !isMessageRemoved(message) ? (
+        <>
+          <FormScrollView>
+            <ReportedMessageCard message={message} />
+            <Button
+              label="Open the chat"
+              variant="surface"
+              icon={MessageCircle}
+              onPress={() => openChat(message)}
+            />
+          </FormScrollView>
+          <BottomActionBar hint={disabledReason}>
+            <ButtonRow>
+              <Button label="Keep" variant="tint" onPress={navigation.goBack} />
+              <Button
+                label="Remove"
+                variant="danger"
+                disabled={!!disabledReason}
+                onPress={() => setMessageToRemove(message)}
+              />
+            </ButtonRow>
+          </BottomActionBar>
+        </>
+      ) : (
+        <LoadFallback state={messageState} hasGutter>
+          <EmptyState
+            emoji="🧹"
+            title="This message was removed"
+            text="Nobody in the group can see it any more."
+            actions={<Button label="Done" variant="tint" onPress={navigation.goBack} />}
+          />
+        </LoadFallback>
+      )}
+      {messageToRemove && (
+        <RemoveMessageSheet message={messageToRemove} onClose={() => setMessageToRemove(null)} />
+      )}
+    </Screen>
+  );
+}
