@@ -2,12 +2,17 @@ import type { CollectionName, Documents } from '@tallystar/domain';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
-import { subscribeToQuery } from '../../redux/queryCache/querySubscriptions';
+import {
+  restartFailedListeners,
+  subscribeToQuery,
+} from '../../redux/queryCache/querySubscriptions';
 import { getQueryKey } from '../../redux/slices/queryCacheSlice';
 import type { DocumentQuery, QueryDefinition } from '../../services/database/DocumentQuery';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { selectLoadStatus } from './selectLoadStatus';
+import type { LoadState } from './useQuery';
 
-interface QueriesState<Document> {
+interface QueriesState<Document> extends LoadState {
   /** The concatenated results of the queries that have one. */
   documents: Document[];
   /** Whether every query has a result, cached or live. */
@@ -24,6 +29,7 @@ export function useQueries<Name extends CollectionName>(
     state => queryKeys.map(queryKey => selectQueryDocuments<Name>(state, queryKey)),
     shallowEqual,
   );
+  const status = useAppSelector(state => selectLoadStatus(state, queryKeys));
 
   // The effect depends on a string, since callers build a new array on each render.
   const serializedQueries = JSON.stringify(queries);
@@ -35,6 +41,8 @@ export function useQueries<Name extends CollectionName>(
 
   return {
     documents: results.flatMap(documents => documents ?? []),
-    isComplete: !results.includes(undefined),
+    isComplete: status === 'ready',
+    status,
+    retry: () => dispatch(restartFailedListeners()),
   };
 }

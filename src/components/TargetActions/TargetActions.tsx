@@ -1,0 +1,110 @@
+import {
+  getTargetStatus,
+  getTargetTime,
+  type ReminderTarget,
+  type TargetDocument,
+} from '@tallystar/domain';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useTargetSnapshot } from '../../hooks/reminders/useTargetSnapshot';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { useStyles } from '../../theme';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { ButtonRow } from '../ButtonRow/ButtonRow';
+import { IconButton } from '../IconButton/IconButton';
+import { CalendarSheets } from './CalendarSheets';
+import { buildStyles } from './TargetActions.styles';
+import { useCalendarExport } from './useCalendarExport';
+
+interface TargetActionsProps {
+  target: ReminderTarget;
+  variant: 'buttons' | 'icons';
+}
+
+/** Add reminder and Add to calendar. It renders nothing when neither applies to `target`. */
+export function TargetActions({ target, variant }: TargetActionsProps): ReactElement | null {
+  const { document } = useTargetSnapshot(target);
+  const { isAdmin } = useGroup(target.groupId);
+  if (!document || (target.targetType === 'fulfillment' && !isAdmin)) {
+    return null;
+  }
+  // The key resets the state when a list recycles the row for another target.
+  return (
+    <LoadedTargetActions key={document.id} target={target} document={document} variant={variant} />
+  );
+}
+
+function LoadedTargetActions({
+  target,
+  document,
+  variant,
+}: TargetActionsProps & { document: TargetDocument }): ReactElement | null {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const flow = useCalendarExport(target, document);
+
+  const isPending = getTargetStatus(document, userId, now) === 'pending';
+  const isInCalendar = flow.eventAt !== undefined;
+  if (!isPending && !isInCalendar) {
+    return null;
+  }
+  const hasCalendarControl =
+    isInCalendar || target.targetType === 'fulfillment' || (getTargetTime(document) ?? 0) > now;
+
+  const reminderControl = {
+    label: 'Add reminder',
+    icon: AlarmClock,
+    variant: 'surface',
+    onPress: () => navigation.navigate('ReminderEditor', target),
+  } as const;
+  const calendarControl = {
+    label: isInCalendar ? 'In your calendar' : 'Add to calendar',
+    icon: isInCalendar ? CalendarCheck : CalendarPlus,
+    isLoading: flow.isRunning,
+    disabled: !isOnline && !isInCalendar,
+    onPress: isInCalendar ? () => flow.setSheet({ name: 'options' }) : flow.startExport,
+  };
+
+  return (
+    <View style={styles[variant]}>
+      {variant === 'icons' ? (
+        <>
+          {isPending && <IconButton {...reminderControl} />}
+          {hasCalendarControl && (
+            <IconButton {...calendarControl} variant={isInCalendar ? 'primary' : 'surface'} />
+          )}
+        </>
+      ) : (
+        <>
+          <ButtonRow>
+            {isPending && <Button {...reminderControl} size="small" />}
+            {hasCalendarControl && (
+              <Button
+                {...calendarControl}
+                size="small"
+                variant={isInCalendar ? 'tint' : 'surface'}
+              />
+            )}
+          </ButtonRow>
+          {hasCalendarControl && calendarControl.disabled && (
+            <AppText variant="caption" tone="secondary" isCentered>
+              Reconnect to add this to your calendar.
+            </AppText>
+          )}
+        </>
+      )}
+      <CalendarSheets target={target} flow={flow} now={now} />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
+import { selectIsOnline } from '../../redux/slices/sessionSlice';
+import type { RootState } from '../../redux/store';
+import type { LoadState } from './useQuery';
+
+/** `ready` when every query has a result, and otherwise the reason why one has none. */
+export function selectLoadStatus(state: RootState, queryKeys: string[]): LoadState['status'] {
+  const missingKeys = queryKeys.filter(queryKey => !selectQueryDocuments(state, queryKey));
+  if (missingKeys.length === 0) {
+    return 'ready';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  const { listenerStates } = state.queryCache;
+  return missingKeys.some(queryKey => listenerStates[queryKey] === 'failed') ? 'failed' : 'loading';
+}

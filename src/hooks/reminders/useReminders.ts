@@ -1,0 +1,15 @@
+import isDeepEqual from 'fast-deep-equal';
+import { buildMyRemindersQuery } from '../../queries/reminderQueries';
+import { selectReminderEntries, type ReminderEntry } from '../../redux/reminders/reminderSelectors';
+import { useQuery, type LoadState } from '../data/useQuery';
+import { useUserId } from '../session/useUserId';
+import { useAppSelector } from '../storeHooks';
+import { useTargetListeners } from './useTargetListeners';
+
+/** The user's reminders in all of their groups, each with its current target. */
+export function useReminders(): LoadState & { entries: ReminderEntry[] } {
+  const reminders = useQuery(buildMyRemindersQuery(useUserId()));
+  const targets = useTargetListeners(reminders.documents);
+  const { status, retry } = reminders.status === 'ready' ? targets : reminders;
+  return { entries: useAppSelector(selectReminderEntries, isDeepEqual), status, retry };
+}

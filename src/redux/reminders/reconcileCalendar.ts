@@ -1,0 +1,90 @@
+import { getTargetTime, isTargetFinished, isTransientError } from '@tallystar/domain';
+import isDeepEqual from 'fast-deep-equal';
+import type { CalendarService } from '../../services/calendar/CalendarService';
+import {
+  calendarLinkRemoved,
+  calendarLinkSaved,
+  type CalendarLink,
+} from '../slices/reminderDeviceSlice';
+import { selectIsOnline } from '../slices/sessionSlice';
+import type { AppThunk } from '../store';
+import { buildCalendarEvent } from './buildCalendarEvent';
+import {
+  selectMyCalendarLinks,
+  selectTargetSnapshot,
+  type TargetSnapshot,
+} from './reminderSelectors';
+
+/** Moves or deletes the event of `link`. Resolves to the event, or to null once it is unlinked. */
+async function applyTargetToEvent(
+  calendar: CalendarService,
+  { target, event }: CalendarLink,
+  { document, isLive }: TargetSnapshot,
+): Promise<CalendarLink['event']> {
+  if (!event || !isLive || document === undefined) {
+    return event;
+  }
+  const now = Date.now();
+  if (document === null || isTargetFinished(document, now)) {
+    // A past event stays in the calendar as history.
+    if (event.startAt > now) {
+      await calendar.deleteEvent(event.id);
+    }
+    return null;
+  }
+
+  // The date of a fulfillment is the admin's own choice.
+  const time = target.targetType === 'fulfillment' ? event.startAt : getTargetTime(document);
+  if (time === null) {
+    await calendar.deleteEvent(event.id);
+    return null;
+  }
+  const { id, ...savedFields } = event;
+  const expectedFields = buildCalendarEvent(target.targetType, document, time);
+  if (isDeepEqual(expectedFields, savedFields)) {
+    return event;
+  }
+  return (await calendar.updateEvent(id, expectedFields)) ? { id, ...expectedFields } : null;
+}
+
+function reconcileEvent(link: CalendarLink, isFullRun: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { calendar } }) => {
+    const isDeletedByUser = isFullRun && link.event && !(await calendar.hasEvent(link.event.id));
+    const event = isDeletedByUser
+      ? null
+      : await applyTargetToEvent(calendar, link, selectTargetSnapshot(getState(), link.target));
+    if (event !== link.event) {
+      dispatch(calendarLinkSaved({ ...link, event }));
+    }
+  };
+}
+
+function releaseReservation(link: CalendarLink): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { commands }, signal }) => {
+    try {
+      await commands.runCommand('releaseCalendarExport', link.target);
+    } catch (error) {
+      // A definite refusal means that the membership or the group is gone, with its reservations.
+      if (isTransientError(error)) {
+        throw error;
+      }
+    }
+    // A closed session's store would persist its links over those of the next session.
+    if (!signal.aborted) {
+      dispatch(calendarLinkRemoved(link));
+    }
+  };
+}
+
+export function reconcileCalendar(isFullRun: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { calendar }, signal }) => {
+    const links = selectMyCalendarLinks(getState());
+    if (links.length > 0 && (await calendar.getPermission()) === 'granted') {
+      await Promise.allSettled(links.map(link => dispatch(reconcileEvent(link, isFullRun))));
+    }
+    if (selectIsOnline(getState()) && !signal.aborted) {
+      const unusedLinks = selectMyCalendarLinks(getState()).filter(({ event }) => event === null);
+      await Promise.allSettled(unusedLinks.map(link => dispatch(releaseReservation(link))));
+    }
+  };
+}

@@ -1,0 +1,43 @@
+import { areRemindersObsolete } from '@tallystar/domain';
+import { createSerialQueue } from '../../services/createSerialQueue';
+import { selectIsOnline } from '../slices/sessionSlice';
+import type { AppThunk } from '../store';
+import { reconcileCalendar } from './reconcileCalendar';
+import { reconcileNotifications } from './reconcileNotifications';
+import { selectReminderEntries } from './reminderSelectors';
+
+/** One queue for all sessions, since the device has one set of notifications and one calendar. */
+export const enqueueDeviceOperation = createSerialQueue();
+
+function deleteObsoleteReminders(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services: { database } }) => {
+    if (!selectIsOnline(getState())) {
+      return;
+    }
+    const entries = selectReminderEntries(getState()).filter(
+      ({ document, isLive }) => isLive && document && areRemindersObsolete(document, Date.now()),
+    );
+    await Promise.all(entries.map(({ reminder }) => database.deleteReminder(reminder.id)));
+  };
+}
+
+/**
+ * Brings the device's notifications and calendar events in line with the store. A step that fails is
+ * repeated by the next run.
+ *
+ * A full run also covers what can change while the app is not in the foreground. It sets every
+ * trigger again, because Android loses alarms and an iOS trigger has no time zone, and it looks for
+ * events that were deleted in the calendar app.
+ */
+export function reconcileDevice({ isFullRun = false } = {}): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { signal }) =>
+    enqueueDeviceOperation(async () => {
+      if (!signal.aborted) {
+        await Promise.allSettled([
+          dispatch(reconcileNotifications(isFullRun)),
+          dispatch(reconcileCalendar(isFullRun)),
+          dispatch(deleteObsoleteReminders()),
+        ]);
+      }
+    });
+}

@@ -1,0 +1,117 @@
+import { findReminderError, type ReminderRepeat } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
+import { Button } from '../../components/Button/Button';
+import { ChipGroup, type ChipOption } from '../../components/ChipGroup/ChipGroup';
+import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { Notice } from '../../components/Notice/Notice';
+import { NotificationAccessNotice } from '../../components/NotificationAccess/NotificationAccessNotice';
+import { NotificationAccessSheet } from '../../components/NotificationAccess/NotificationAccessSheet';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { describeError } from '../../errors/errorMessages';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useTargetSnapshot } from '../../hooks/reminders/useTargetSnapshot';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { selectNotificationPermission } from '../../redux/slices/reminderDeviceSlice';
+import { OffsetField } from './OffsetField';
+import { reminderFormSchema, type ReminderFormValues } from './reminderFormSchema';
+import { ReminderPreview } from './ReminderPreview';
+import { TargetField } from './TargetField';
+import { useSaveReminder } from './useSaveReminder';
+
+interface ReminderFormProps {
+  reminderId: string | undefined;
+  defaultValues: ReminderFormValues;
+}
+
+const REPEAT_CHIPS: ChipOption<ReminderRepeat>[] = [
+  { value: 'none', label: 'None' },
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Weekly' },
+];
+
+const resolver = createSchemaResolver(reminderFormSchema);
+
+export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const now = useNow();
+  const offlineReason = useOfflineReason();
+  const shouldAskPermission = useAppSelector(selectNotificationPermission) === 'undetermined';
+  const [isAccessSheetVisible, setIsAccessSheetVisible] = useState(false);
+  const form = useForm({ defaultValues, resolver, mode: 'onChange' });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const save = useSaveReminder(reminderId);
+
+  const values = form.watch();
+  const { target, repeat } = values;
+  const snapshot = useTargetSnapshot(target);
+  const { document } = snapshot;
+  const offsetMinutes = reminderFormSchema.safeParse(values).data?.offsetMinutes;
+  const fields =
+    target && offsetMinutes !== undefined ? { ...target, userId, offsetMinutes, repeat } : null;
+
+  function getInvalidReason(): string | undefined {
+    if (!document) {
+      return 'Choose what to be reminded about';
+    }
+    if (!fields) {
+      return 'Enter the number of minutes';
+    }
+    const error = findReminderError(fields, document, now);
+    return error ? describeError(error) : undefined;
+  }
+
+  async function saveAndClose(): Promise<void> {
+    const outcome = fields && document && (await save.run(fields, document));
+    if (outcome?.isSuccess && navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  const disabledReason = offlineReason ?? getInvalidReason();
+  return (
+    <>
+      <FormScrollView>
+        <TargetField
+          target={target}
+          snapshot={snapshot}
+          now={now}
+          onChange={value => form.setValue('target', value, { shouldDirty: true })}
+        />
+        <OffsetField control={form.control} targetType={target?.targetType ?? 'taskDeadline'} />
+        <SectionTitle variant="overline" title="Repeat" />
+        <ChipGroup
+          label="Repeat"
+          options={REPEAT_CHIPS}
+          value={repeat}
+          onChange={value => form.setValue('repeat', value, { shouldDirty: true })}
+        />
+        {fields && document && <ReminderPreview timing={fields} document={document} now={now} />}
+        {!shouldAskPermission && <NotificationAccessNotice />}
+      </FormScrollView>
+      <BottomActionBar hint={disabledReason}>
+        {!disabledReason && save.error && <Notice tone="danger" text={save.errorMessage} />}
+        <Button
+          label="Save reminder"
+          isLoading={save.isRunning}
+          disabled={disabledReason !== undefined}
+          onPress={shouldAskPermission ? () => setIsAccessSheetVisible(true) : saveAndClose}
+        />
+      </BottomActionBar>
+      <NotificationAccessSheet
+        isVisible={isAccessSheetVisible}
+        onAnswer={saveAndClose}
+        onClose={() => setIsAccessSheetVisible(false)}
+      />
+      {discardSheet}
+    </>
+  );
+}

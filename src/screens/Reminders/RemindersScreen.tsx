@@ -1,0 +1,76 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { CardList } from '../../components/CardList/CardList';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FloatingActionButton } from '../../components/FloatingActionButton/FloatingActionButton';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { NotificationAccessNotice } from '../../components/NotificationAccess/NotificationAccessNotice';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { selectNotificationPermission } from '../../redux/slices/reminderDeviceSlice';
+import { useStyles } from '../../theme';
+import { DeleteReminderSheet } from './DeleteReminderSheet';
+import { listReminderRows, type ReminderRow } from './listReminderRows';
+import { ReminderListItem } from './ReminderListItem';
+import { buildStyles } from './RemindersScreen.styles';
+
+export function RemindersScreen(): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const reminders = useReminders();
+  const isOff = useAppSelector(selectNotificationPermission) !== 'granted';
+  const [rowToDelete, setRowToDelete] = useState<ReminderRow | null>(null);
+
+  const rows = listReminderRows(reminders.entries, now);
+  const hasRows = rows.length > 0;
+  const openEditor = (): void => navigation.navigate('ReminderEditor', {});
+
+  return (
+    <Screen header={<ScreenHeader variant="large" title="Reminders" />}>
+      <CardList
+        hasTabBar
+        hasFloatingButton={hasRows}
+        data={rows}
+        getItemType={row => ('heading' in row ? 'heading' : 'reminder')}
+        renderItem={({ item: row }) =>
+          'heading' in row ? (
+            <SectionTitle variant="overline" title={row.heading} style={styles.heading} />
+          ) : (
+            <ReminderListItem row={row} isOff={isOff} now={now} onDelete={setRowToDelete} />
+          )
+        }
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            {hasRows && <NotificationAccessNotice style={styles.notice} />}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={hasRows && styles.listFooter}>
+            <LoadFallback state={reminders}>
+              {!hasRows && (
+                <EmptyState
+                  emoji="⏰"
+                  title="No reminders yet"
+                  text="Get a nudge before a task is due or a reward expires."
+                  actions={<Button icon={Plus} label="Add reminder" onPress={openEditor} />}
+                />
+              )}
+            </LoadFallback>
+          </View>
+        }
+      />
+      {hasRows && <FloatingActionButton label="Add reminder" onPress={openEditor} />}
+      {rowToDelete && (
+        <DeleteReminderSheet row={rowToDelete} onClose={() => setRowToDelete(null)} />
+      )}
+    </Screen>
+  );
+}
