@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@tallystar/domain';
 import firebaseConfig from '../firebase.dev.json';
 
 const { auth, firestore, functions } = firebaseConfig.emulators;
@@ -14,6 +15,8 @@ export const DEV_PORTS = {
 };
 
 export const PREVIEW_URL = `http://${DEV_HOST}:${DEV_PORTS.metro}/preview/`;
+export const AUTH_EMULATOR_URL = `http://${DEV_HOST}:${DEV_PORTS.auth}`;
+export const FUNCTIONS_EMULATOR_URL = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 
 /** Points the Admin SDK at the emulators and stops it from probing for Google's metadata server. */
 export const EMULATOR_ENVIRONMENT = {

@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '@tallystar/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -6,7 +5,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { createDatabase } from '../../functions/src/database/database';
 import type { MailSettings } from '../../functions/src/magicLinks/mailSettings';
 import { createSmtpMailer } from '../../functions/src/magicLinks/smtpMailer';
-import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../emulatorConfig';
+import { DEV_HOST, DEV_PORTS, FUNCTIONS_EMULATOR_URL } from '../emulatorConfig';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
 
 // This entry must load no module that calls defineString or defineSecret: the emulator would wait
@@ -15,7 +14,7 @@ const MAIL_SETTINGS: MailSettings = {
   smtpUrl: `smtp://${DEV_HOST}:${DEV_PORTS.smtp}`,
   requireTls: false,
   senderAddress: 'sign-in@tallystar.test',
-  linkPageUrl: `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/serveLinkPage`,
+  linkPageUrl: `${FUNCTIONS_EMULATOR_URL}/serveLinkPage`,
 };
 
 const app = initializeApp();

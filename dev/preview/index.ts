@@ -2,20 +2,30 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Linking } from 'react-native';
 import { showToast } from '../../src/components/Toast/showToast';
+import { subscribeToDevSetting } from '../app/devSettings';
 import { registerDevApp } from '../app/registerDevApp';
 import { browserClipboard } from './services/browserClipboard';
 import { browserConnectivity } from './services/browserConnectivity';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
 import { browserShare } from './services/browserShare';
+import { createBrowserCalendar } from './services/createBrowserCalendar';
 import { createBrowserPhotoPicker } from './services/createBrowserPhotoPicker';
+import { createBrowserScheduler } from './services/createBrowserScheduler';
 import { sendFetchRequest } from './services/sendFetchRequest';
+
+// The app rereads its permissions when it becomes active, as on a return from the system settings.
+subscribeToDevSetting('deniedPermissions', () =>
+  document.dispatchEvent(new Event('visibilitychange')),
+);
 
 registerDevApp({
   deviceServices: {
+    calendar: createBrowserCalendar(),
     clipboard: browserClipboard,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
-    photoPicker: createBrowserPhotoPicker(() => false),
+    notificationScheduler: createBrowserScheduler(),
+    photoPicker: createBrowserPhotoPicker(),
     share: browserShare,
     storage: AsyncStorage,
     openUrl: url => Linking.openURL(url),

@@ -8,7 +8,6 @@ import {
 import {
   PHOTO_JPEG_QUALITY,
   type PhotoPicker,
-  type PhotoSource,
 } from '../../../src/services/photoPicker/PhotoPicker';
 import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
 
@@ -41,7 +40,7 @@ async function resizeToJpeg(file: File): Promise<Blob> {
 }
 
 /** Both sources open the browser's file chooser. */
-export function createBrowserPhotoPicker(isDenied: (source: PhotoSource) => boolean): PhotoPicker {
+export function createBrowserPhotoPicker(): PhotoPicker {
   const objectUrlsByFileName = new Map<string, string>();
 
   async function deleteFile(fileName: string): Promise<void> {
@@ -51,10 +50,7 @@ export function createBrowserPhotoPicker(isDenied: (source: PhotoSource) => bool
   }
 
   return {
-    async pickPhoto(source) {
-      if (isDenied(source)) {
-        return { status: 'permissionDenied' };
-      }
+    async pickPhoto() {
       const file = await selectImageFile();
       if (!file) {
         return { status: 'cancelled' };

@@ -5,18 +5,19 @@ import type {
   NotificationScheduler,
   ReminderNotification,
 } from '../../../src/services/notifications/NotificationScheduler';
+import { isPermissionDenied } from '../../app/devSettings';
 import { openStoredValue } from './openStoredValue';
 
 const POLL_INTERVAL_MS = 1000;
 
 /** Shows each due notification as a banner while the page is open. */
-export function createBrowserScheduler(isDenied: () => boolean): NotificationScheduler {
+export function createBrowserScheduler(): NotificationScheduler {
   const wasRequested = openStoredValue('notificationsRequested', false);
   const notifications = openStoredValue<ReminderNotification[]>('notifications', []);
   const pressListeners = new Set<(target: ReminderTarget) => void>();
 
   function getAccess(): NotificationAccess {
-    return { isGranted: wasRequested.read() && !isDenied(), hasExactAlarms: true };
+    return { isGranted: wasRequested.read(), hasExactAlarms: true };
   }
 
   function removeNotification(notificationId: string): void {
@@ -29,7 +30,7 @@ export function createBrowserScheduler(isDenied: () => boolean): NotificationSch
       return;
     }
     removeNotification(notification.id);
-    if (getAccess().isGranted) {
+    if (wasRequested.read() && !isPermissionDenied('notifications')) {
       showToast({
         tone: 'info',
         title: notification.title,

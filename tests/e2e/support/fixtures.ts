@@ -40,6 +40,19 @@ export async function openScreen(page, name, params) {
   await page.evaluate(route => globalThis.tallystar.navigation.navigate(...route), [name, params]);
 }
 
+/** Disconnects the app from the emulators. The page can still reload, and stays offline then. */
+export function setOffline(page, isOffline) {
+  return page.evaluate(value => globalThis.tallystar.setOffline(value), isOffline);
+}
+
+/** `permission` is camera, library, notifications or calendar. The setting survives a reload. */
+export function setPermissionDenied(page, permission, isDenied) {
+  return page.evaluate(
+    change => globalThis.tallystar.setPermissionDenied(...change),
+    [permission, isDenied],
+  );
+}
+
 /** Visible text only: the screens lower in the stack stay in the page, hidden. */
 export function getVisibleText(page, text, options = {}) {
   return page.getByText(text, options).filter({ visible: true });

@@ -16,6 +16,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -1,0 +1,96 @@
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import {
+  createBackendServices,
+  initializeFirebase,
+} from '../../src/services/createBackendServices';
+import type { MediaTransport } from '../../src/services/media/MediaTransport';
+import { createPushService } from '../../src/services/push/createPushService';
+import type { PushService } from '../../src/services/push/PushService';
+import type { BackendServices, DeviceServices, Services } from '../../src/services/Services';
+import {
+  AUTH_EMULATOR_URL,
+  DEV_HOST,
+  DEV_PORTS,
+  DEV_PROJECT_ID,
+  FUNCTIONS_EMULATOR_URL,
+} from '../emulatorConfig';
+import { createFakeBillingService, type FakeBillingService } from '../fakes/fakeBillingService';
+import { createFakePushService, type FakePushService } from '../fakes/fakePushService';
+import {
+  guardConnectivity,
+  guardDatabase,
+  guardGlobalFetch,
+  guardMediaStore,
+} from './offlineSwitch';
+import { guardCalendar, guardPhotoPicker, guardScheduler } from './permissionSwitches';
+
+export interface DevPlatform {
+  deviceServices: DeviceServices;
+  authPersistence: Persistence;
+  mediaTransport: MediaTransport;
+}
+
+export interface DevServices extends Services {
+  billing: FakeBillingService;
+  push: PushService & Pick<FakePushService, 'emitMessage'>;
+}
+
+function createEmulatorServices({ authPersistence, mediaTransport }: DevPlatform): BackendServices {
+  guardGlobalFetch();
+  const clients = initializeFirebase(
+    { projectId: DEV_PROJECT_ID, apiKey: 'emulator' },
+    authPersistence,
+  );
+  connectAuthEmulator(clients.auth, AUTH_EMULATOR_URL, { disableWarnings: true });
+  connectFirestoreEmulator(clients.firestore, DEV_HOST, DEV_PORTS.firestore);
+  connectFunctionsEmulator(clients.functions, DEV_HOST, DEV_PORTS.functions);
+
+  const services = createBackendServices(clients, FUNCTIONS_EMULATOR_URL, mediaTransport);
+  return {
+    ...services,
+    database: guardDatabase(services.database, clients.firestore),
+    mediaStore: guardMediaStore(services.mediaStore),
+  };
+}
+
+/** Delivers both real activity and the messages passed to `emitMessage`. */
+function addFakePush(realPush: PushService): DevServices['push'] {
+  const fakePush = createFakePushService();
+  return {
+    async register() {
+      await fakePush.register();
+      return realPush.register();
+    },
+    onMessage(handler) {
+      const subscriptions = [fakePush.onMessage(handler), realPush.onMessage(handler)];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    async unregister() {
+      await Promise.all([fakePush.unregister(), realPush.unregister()]);
+    },
+    emitMessage: fakePush.emitMessage,
+  };
+}
+
+/** The app's services on the emulators, subject to the offline and permission switches. */
+export function createDevServices(platform: DevPlatform): DevServices {
+  const { deviceServices } = platform;
+  const backendServices = createEmulatorServices(platform);
+  return {
+    ...backendServices,
+    ...deviceServices,
+    calendar: guardCalendar(deviceServices.calendar),
+    connectivity: guardConnectivity(deviceServices.connectivity),
+    notificationScheduler: guardScheduler(deviceServices.notificationScheduler),
+    photoPicker: guardPhotoPicker(deviceServices.photoPicker),
+    billing: createFakeBillingService(backendServices.commands),
+    push: addFakePush(createPushService({ ...backendServices, ...deviceServices })),
+    links: {
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      supportUrl: 'https://example.com/support',
+    },
+  };
+}

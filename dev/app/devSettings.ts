@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const STORAGE_KEY = 'dev/settings';
+
+export type Permission = 'camera' | 'library' | 'notifications' | 'calendar';
+
+interface DevSettings {
+  isOffline: boolean;
+  deniedPermissions: Permission[];
+}
+
+const listeners = new Set<() => void>();
+let settings: DevSettings = { isOffline: false, deniedPermissions: [] };
+
+/** Call it before the first request, so that a restart while offline stays offline. */
+export async function loadDevSettings(): Promise<void> {
+  settings = { ...settings, ...JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}') };
+}
+
+export function getDevSettings(): DevSettings {
+  return settings;
+}
+
+export function subscribeToDevSettings(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Calls `listener` after each change of the setting `name`. */
+export function subscribeToDevSetting(name: keyof DevSettings, listener: () => void): () => void {
+  let previousValue = settings[name];
+  return subscribeToDevSettings(() => {
+    if (settings[name] !== previousValue) {
+      previousValue = settings[name];
+      listener();
+    }
+  });
+}
+
+function updateDevSettings(changes: Partial<DevSettings>): Promise<void> {
+  settings = { ...settings, ...changes };
+  listeners.forEach(listener => listener());
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+}
+
+export function setOffline(isOffline: boolean): Promise<void> {
+  return updateDevSettings({ isOffline });
+}
+
+export function isPermissionDenied(permission: Permission): boolean {
+  return settings.deniedPermissions.includes(permission);
+}
+
+export function setPermissionDenied(permission: Permission, isDenied: boolean): Promise<void> {
+  const otherPermissions = settings.deniedPermissions.filter(name => name !== permission);
+  return updateDevSettings({
+    deniedPermissions: isDenied ? [...otherPermissions, permission] : otherPermissions,
+  });
+}
