@@ -14,3 +14,23 @@ export function buildMyMembershipsQuery(userId: string): DocumentQuery<'membersh
 export function buildActiveMembersQuery(groupId: string): DocumentQuery<'memberships'> {
   return { collection: 'memberships', groupId, where: [['status', '==', 'active']] };
 }
+
+/** The rules allow it for admins only. */
+export function buildInviteCodeQuery(groupId: string): DocumentQuery<'inviteCodes'> {
+  return { collection: 'inviteCodes', groupId };
+}
+
+export function buildLeaderboardQuery(groupId: string, startTime: number): DocumentQuery<'ledger'> {
+  return {
+    collection: 'ledger',
+    groupId,
+    where: [
+      ['reason', '==', 'approval'],
+      ['at', '>=', startTime],
+    ],
+  };
+}
+
+export function buildGroupExportsQuery(groupId: string): DocumentQuery<'calendarExports'> {
+  return { collection: 'calendarExports', groupId };
+}

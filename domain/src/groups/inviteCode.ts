@@ -19,6 +19,12 @@ function normalizeInviteCode(text: string): string {
   return text.normalize('NFKC').replace(SEPARATORS, '').toUpperCase();
 }
 
+/** The last code in a pasted invitation, or `text` itself when it contains none. */
+export function extractInviteCode(text: string): string {
+  const codePattern = new RegExp(`\\b[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}\\b`, 'g');
+  return text.match(codePattern)?.at(-1) ?? text;
+}
+
 export const inviteCodeSchema = z
   .string()
   .check(

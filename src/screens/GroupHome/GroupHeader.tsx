@@ -7,6 +7,7 @@ import { formatCount, formatStars } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LapseLink } from './LapseLink';
 import { QueueLinks } from './QueueLinks';
 
 interface GroupHeaderProps {
@@ -47,6 +48,7 @@ export function GroupHeader({ groupId, isCompact }: GroupHeaderProps): ReactElem
       }
     >
       {!isCompact && isAdmin && <QueueLinks groupId={groupId} />}
+      {!isCompact && <LapseLink group={group} />}
     </ScreenHeader>
   );
 }

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../../components/FloatingTabBar/FloatingTabBar';
 import { Screen } from '../../components/Screen/Screen';
+import { useUnreadCounts } from '../../hooks/chat/useUnreadCounts';
 import { useQuery } from '../../hooks/data/useQuery';
 import type { GroupTabParams, RootScreenProps } from '../../navigation/routes';
 import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<GroupTabParams>();
 /** The tab navigator reads the route's `screen` parameter itself. */
 export function GroupHomeScreen({ route }: RootScreenProps<'GroupHome'>): ReactElement {
   const { groupId } = route.params;
+  const unreadCount = useUnreadCounts(groupId).totalCount;
   // A tab mounts at its first visit. This fills the cache, so that the visit can be offline.
   useQuery(buildCurrentRewardsQuery(groupId));
 
@@ -52,7 +54,10 @@ export function GroupHomeScreen({ route }: RootScreenProps<'GroupHome'>): ReactE
       </Tabs.Screen>
       <Tabs.Screen
         name="Chat"
-        options={{ tabBarIcon: ({ color, size }) => <MessageCircle color={color} size={size} /> }}
+        options={{
+          tabBarBadge: unreadCount,
+          tabBarIcon: ({ color, size }) => <MessageCircle color={color} size={size} />,
+        }}
       >
         {() => <GroupChatScreen groupId={groupId} />}
       </Tabs.Screen>

@@ -1,0 +1,97 @@
+import { getPlanLimits, isPremiumGroup } from '@tallystar/domain';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { Badge } from '../../components/Badge/Badge';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { LeaveGroupRow } from '../../components/LeaveGroupRow/LeaveGroupRow';
+import { ListCard } from '../../components/ListCard/ListCard';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { DeleteGroupSheet } from './DeleteGroupSheet';
+import { GroupDetailsForm } from './GroupDetailsForm';
+
+export function GroupSettingsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'GroupSettings'>): ReactElement {
+  const { groupId } = route.params;
+  const { group, membership, isAdmin, isCreator, ...loadState } = useGroup(groupId);
+  const now = useNow();
+  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+  const header = <ScreenHeader title="Group settings" onBack={navigation.goBack} />;
+
+  if (!group || !membership) {
+    return (
+      <Screen header={header}>
+        <LoadFallback state={loadState} hasGutter />
+      </Screen>
+    );
+  }
+
+  const isPremium = isPremiumGroup(group, now);
+  return (
+    <Screen header={header}>
+      <FormScrollView>
+        <SectionTitle variant="overline" title="Name and emoji" />
+        {isAdmin ? (
+          <GroupDetailsForm group={group} />
+        ) : (
+          <ListCard>
+            <ListRow
+              leading={<EmojiTile emoji={group.emoji} size="small" />}
+              title={group.name}
+              subtitle="Admins can change these"
+            />
+          </ListCard>
+        )}
+
+        <SectionTitle variant="overline" title="Subscription" />
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={Sparkles} tone="warning" />}
+            title="Plan"
+            subtitle={`Up to ${getPlanLimits(group, now).maxMembers} members`}
+            trailing={
+              <Badge
+                label={isPremium ? 'Premium' : 'Free'}
+                tone={isPremium ? 'success' : 'neutral'}
+              />
+            }
+            hasChevron
+            onPress={() => navigation.navigate('Plan', { groupId })}
+          />
+        </ListCard>
+
+        <SectionTitle variant="overline" title="Membership" />
+        <ListCard>
+          <LeaveGroupRow group={group} membership={membership} />
+          {isCreator && (
+            <ListRow
+              leading={<IconTile icon={Trash} tone="danger" />}
+              title="Delete group"
+              titleTone="danger"
+              subtitle="Erases everything, for everyone"
+              onPress={() => setIsDeleteSheetVisible(true)}
+            />
+          )}
+        </ListCard>
+      </FormScrollView>
+      {isDeleteSheetVisible && (
+        <DeleteGroupSheet
+          group={group}
+          isPremium={isPremium}
+          onClose={() => setIsDeleteSheetVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { createGroupSchema, DEFAULT_GROUP_EMOJI, type CreateGroupInput } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { GroupFields } from '../../components/GroupFields/GroupFields';
+import { Notice } from '../../components/Notice/Notice';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useCommand } from '../../hooks/actions/useCommand';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useMembershipWait } from './useMembershipWait';
+
+interface CreateGroupSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Stays mounted while closed, so that dismissing it keeps the typed name. */
+export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps): ReactElement {
+  const offlineReason = useOfflineReason();
+  const createGroup = useCommand('createGroup', { errorDisplay: 'inline' });
+  const form = useForm<CreateGroupInput>({
+    resolver: createSchemaResolver(createGroupSchema),
+    defaultValues: { name: '', emoji: DEFAULT_GROUP_EMOJI },
+  });
+  const { isWaiting, waitForMembership } = useMembershipWait(() => {
+    form.reset();
+    onClose();
+  });
+
+  const submitForm = form.handleSubmit(async input => {
+    // The keyboard's return key stays enabled while the button shows progress.
+    if (isWaiting) {
+      return;
+    }
+    const outcome = await createGroup.run(input);
+    if (outcome.isSuccess) {
+      waitForMembership(outcome.result.groupId);
+    }
+  });
+
+  function closeUnlessRunning(): void {
+    if (!createGroup.isRunning) {
+      createGroup.clearError();
+      onClose();
+    }
+  }
+
+  const errorMessage = offlineReason ?? createGroup.errorMessage;
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title="New group"
+      subtitle="For your family, flat or club"
+      onClose={closeUnlessRunning}
+      footer={
+        <Button
+          label="Create group"
+          isLoading={createGroup.isRunning || isWaiting}
+          disabled={!!offlineReason}
+          onPress={submitForm}
+        />
+      }
+    >
+      <GroupFields control={form.control} autoFocus onSubmit={submitForm} />
+      {!!errorMessage && <Notice tone="danger" text={errorMessage} />}
+    </BottomSheet>
+  );
+}

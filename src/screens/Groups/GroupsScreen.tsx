@@ -1,0 +1,114 @@
+import { findNextTask } from '@tallystar/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable/AppPressable';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { CardList } from '../../components/CardList/CardList';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
+import { useQueries } from '../../hooks/data/useQueries';
+import { useMyMemberships } from '../../hooks/groups/useMyMemberships';
+import { useProfile } from '../../hooks/session/useProfile';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { buildEnrolledTasksQuery } from '../../queries/taskQueries';
+import { useStyles } from '../../theme';
+import { CreateGroupSheet } from './CreateGroupSheet';
+import { formatGreeting } from './formatGreeting';
+import { GroupListItem } from './GroupListItem';
+import { buildStyles } from './GroupsScreen.styles';
+import { JoinGroupSheet } from './JoinGroupSheet';
+import { UpNextCard } from './UpNextCard';
+
+export function GroupsScreen(): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const userId = useUserId();
+  const displayName = useProfile().document?.displayName;
+  const [isCreateSheetVisible, setIsCreateSheetVisible] = useState(false);
+  const [isJoinSheetVisible, setIsJoinSheetVisible] = useState(false);
+
+  const membershipsQuery = useMyMemberships();
+  const memberships = useMemo(
+    () => [...membershipsQuery.documents].sort((first, second) => first.joinedAt - second.joinedAt),
+    [membershipsQuery.documents],
+  );
+  const enrolledTasks = useQueries(
+    memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
+  );
+  const nextTask = findNextTask(enrolledTasks.documents, userId);
+  const hasGroups = memberships.length > 0;
+
+  const groupActions = (
+    <ButtonRow>
+      <Button icon={Plus} label="Create group" onPress={() => setIsCreateSheetVisible(true)} />
+      <Button
+        icon={Ticket}
+        label="Join by code"
+        variant="tint"
+        onPress={() => setIsJoinSheetVisible(true)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="large"
+          title={displayName ?? 'Welcome'}
+          subtitle={formatGreeting(now)}
+          actions={
+            <AppPressable
+              aria-label="Your profile"
+              onPress={() => navigation.navigate('MainTabs', { screen: 'Profile' })}
+            >
+              <Avatar name={displayName ?? ''} colorIndex={displayName ? 0 : null} size="large" />
+            </AppPressable>
+          }
+        />
+      }
+    >
+      <CardList
+        hasTabBar
+        data={memberships}
+        renderItem={({ item }) => <GroupListItem membership={item} now={now} />}
+        ListHeaderComponent={
+          hasGroups ? (
+            <View style={styles.listHeader}>
+              {nextTask && <UpNextCard task={nextTask} now={now} />}
+              <SectionTitle title="Your groups" />
+            </View>
+          ) : null
+        }
+        ListFooterComponent={
+          hasGroups ? <View style={styles.listFooter}>{groupActions}</View> : null
+        }
+        ListEmptyComponent={
+          <LoadFallback state={membershipsQuery}>
+            <EmptyState
+              emoji="🏡"
+              title="No groups yet"
+              text="Start one for your family, flat or club, or join with a code someone sent you."
+              actions={groupActions}
+            />
+          </LoadFallback>
+        }
+      />
+      <CreateGroupSheet
+        isVisible={isCreateSheetVisible}
+        onClose={() => setIsCreateSheetVisible(false)}
+      />
+      <JoinGroupSheet isVisible={isJoinSheetVisible} onClose={() => setIsJoinSheetVisible(false)} />
+    </Screen>
+  );
+}

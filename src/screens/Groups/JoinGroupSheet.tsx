@@ -1,0 +1,103 @@
+import {
+  extractInviteCode,
+  hasErrorCode,
+  INVITE_CODE_LENGTH,
+  joinGroupSchema,
+  type JoinGroupInput,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
+import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Notice/Notice';
+import { TextField } from '../../components/TextField/TextField';
+import { showToast } from '../../components/Toast/showToast';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useCommand } from '../../hooks/actions/useCommand';
+import { useMyMemberships } from '../../hooks/groups/useMyMemberships';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useStyles } from '../../theme';
+import { buildStyles } from './JoinGroupSheet.styles';
+import { useMembershipWait } from './useMembershipWait';
+
+interface JoinGroupSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Stays mounted while closed, so that dismissing it keeps the typed code. */
+export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const offlineReason = useOfflineReason();
+  const memberships = useMyMemberships().documents;
+  const joinGroup = useCommand('joinGroup', { errorDisplay: 'inline' });
+  const form = useForm<JoinGroupInput>({
+    resolver: createSchemaResolver(joinGroupSchema),
+    defaultValues: { inviteCode: '' },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'inviteCode' });
+  const { isWaiting, waitForMembership } = useMembershipWait(() => {
+    form.reset();
+    onClose();
+  });
+
+  const submitForm = form.handleSubmit(async input => {
+    const previousGroupIds = memberships.map(({ groupId }) => groupId);
+    const outcome = await joinGroup.run(input);
+    if (!outcome.isSuccess) {
+      return;
+    }
+    if (previousGroupIds.includes(outcome.result.groupId)) {
+      showToast({ tone: 'info', title: "You're already in that group" });
+    }
+    waitForMembership(outcome.result.groupId);
+  });
+
+  function changeCode(text: string): void {
+    joinGroup.clearError();
+    field.onChange(extractInviteCode(text));
+  }
+
+  function closeUnlessRunning(): void {
+    if (!joinGroup.isRunning) {
+      joinGroup.clearError();
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title="Join by code"
+      subtitle="An admin of the group has the code"
+      onClose={closeUnlessRunning}
+      footer={
+        <Button
+          label="Join group"
+          isLoading={joinGroup.isRunning || isWaiting}
+          disabled={!!offlineReason}
+          onPress={submitForm}
+        />
+      }
+    >
+      <TextField
+        ref={field.ref}
+        label="Invite code"
+        value={field.value}
+        onChangeText={changeCode}
+        hint={`Type the ${INVITE_CODE_LENGTH} characters, or paste the invitation.`}
+        error={fieldState.error?.message ?? offlineReason ?? joinGroup.errorMessage}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => submitForm()}
+        inputStyle={styles.codeInput}
+      />
+      {hasErrorCode(joinGroup.error, 'GROUP_FULL') && (
+        <Notice text="Ask the group's creator to make room for you, then try again." />
+      )}
+    </BottomSheet>
+  );
+}

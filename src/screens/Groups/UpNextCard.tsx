@@ -1,0 +1,67 @@
+import { countTickedSubtasks, hasDeadlinePassed, type Task } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
+import { formatInlineDayAndTime } from '../../format';
+import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStyles } from '../../theme';
+import { buildStyles } from './UpNextCard.styles';
+
+interface UpNextCardProps {
+  task: Task;
+  now: number;
+}
+
+function describeDeadline(task: Task, now: number): string {
+  if (task.deadline === null) {
+    return 'no deadline';
+  }
+  const time = formatInlineDayAndTime(task.deadline, now);
+  return hasDeadlinePassed(task, now) ? `was due ${time}` : `due ${time}`;
+}
+
+export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null {
+  const { id: taskId, groupId } = task;
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const { group } = useGroup(groupId);
+  const progress = useMyProgress(groupId).getProgress(taskId);
+  if (!group || group.isDeleting) {
+    return null;
+  }
+
+  return (
+    <Card variant="tint" contentStyle={styles.content}>
+      <View style={styles.details}>
+        <AppText role="heading" variant="overline" tone="onTint">
+          Up next
+        </AppText>
+        <AppText variant="heading" tone="onTint" numberOfLines={2}>
+          {task.title}
+        </AppText>
+        <AppText tone="onTint">{`${group.name} · ${describeDeadline(task, now)}`}</AppText>
+        <Button
+          label="Continue"
+          accessibilityLabel={`Continue ${task.title}`}
+          size="small"
+          onPress={() => navigation.navigate('TaskDetail', { groupId, taskId })}
+          style={styles.button}
+        />
+      </View>
+      {task.subtasks.length > 0 ? (
+        <ProgressRing
+          completedCount={countTickedSubtasks(task, progress)}
+          totalCount={task.subtasks.length}
+        />
+      ) : (
+        <EmojiTile emoji={task.emoji} size="large" variant="surface" />
+      )}
+    </Card>
+  );
+}

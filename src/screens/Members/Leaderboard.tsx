@@ -1,0 +1,89 @@
+import {
+  buildLeaderboard,
+  getLeaderboardPeriodStart,
+  getLeaderboardQueryStart,
+  type LeaderboardPeriod,
+} from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { ChipGroup, type ChipOption } from '../../components/ChipGroup/ChipGroup';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { useQuery } from '../../hooks/data/useQuery';
+import { useMembers } from '../../hooks/groups/useMembers';
+import { useUserId } from '../../hooks/session/useUserId';
+import { buildLeaderboardQuery } from '../../queries/groupQueries';
+import { LeaderboardBar } from './LeaderboardBar';
+
+interface LeaderboardProps {
+  groupId: string;
+  now: number;
+}
+
+const COLLAPSED_ROW_COUNT = 5;
+
+const PERIOD_OPTIONS: ChipOption<LeaderboardPeriod>[] = [
+  { value: 'week', label: 'This week' },
+  { value: 'month', label: 'This month' },
+];
+
+/** While collapsed, it shows the top rows and the user's own. */
+export function Leaderboard({ groupId, now }: LeaderboardProps): ReactElement {
+  const userId = useUserId();
+  const { members, getMember } = useMembers(groupId);
+  const approvals = useQuery(buildLeaderboardQuery(groupId, getLeaderboardQueryStart(now)));
+  const [period, setPeriod] = useState<LeaderboardPeriod>('week');
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const rows = buildLeaderboard(
+    members,
+    approvals.documents,
+    getLeaderboardPeriodStart(period, now),
+  );
+  const collapsedRows = rows.filter(
+    ({ membership }, index) => index < COLLAPSED_ROW_COUNT || membership.userId === userId,
+  );
+  const maxStars = rows[0]?.stars ?? 0;
+
+  if (approvals.status !== 'ready') {
+    return <LoadFallback state={approvals} />;
+  }
+  return (
+    <Card>
+      <ChipGroup
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={setPeriod}
+        isOutlined
+      />
+      {maxStars === 0 ? (
+        <ListRow
+          leading={<EmojiTile emoji="🏆" />}
+          title={`No stars yet this ${period}`}
+          subtitle="The first approved task takes the lead."
+        />
+      ) : (
+        <>
+          {(isExpanded ? rows : collapsedRows).map(row => (
+            <LeaderboardBar
+              key={row.membership.id}
+              row={row}
+              label={getMember(row.membership.userId).label}
+              maxStars={maxStars}
+            />
+          ))}
+          {rows.length > collapsedRows.length && (
+            <Button
+              variant="text"
+              label={isExpanded ? 'Show fewer' : `Show all ${rows.length}`}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

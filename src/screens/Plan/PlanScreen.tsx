@@ -1,0 +1,78 @@
+import { isEntitlementActive } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText/AppText';
+import { Celebration } from '../../components/Celebration/Celebration';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { AccountPlanOverview } from './AccountPlanOverview';
+import { describeRenewalTerms } from './billingText';
+import { GroupPlanOverview } from './GroupPlanOverview';
+import { LegalLinks } from './LegalLinks';
+import { SubscribeBar } from './SubscribeBar';
+import { SubscriptionActions } from './SubscriptionActions';
+import { usePremiumProduct } from './usePremiumProduct';
+
+export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): ReactElement {
+  const groupId = route.params.groupId ?? null;
+  const now = useNow();
+  const userId = useUserId();
+  const { document: group, ...groupState } = useDocument('groups', groupId, groupId);
+  const { document: entitlement, ...entitlementState } = useDocument('entitlements', userId, null);
+  const [isCelebrating, setIsCelebrating] = useState(false);
+
+  // Another member's subscription would not upgrade this group.
+  const isPlanOwner = groupId === null || group?.creatorId === userId;
+  const isSubscribed = entitlement !== null && isEntitlementActive(entitlement, now);
+  const canSubscribe = isPlanOwner && entitlementState.status === 'ready' && !isSubscribed;
+  const productState = usePremiumProduct(canSubscribe);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={groupId === null ? 'Subscription' : 'Plan'}
+          subtitle={group?.name}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <FormScrollView>
+        <LoadFallback state={groupId === null ? entitlementState : groupState}>
+          {group ? (
+            <GroupPlanOverview group={group} isCreator={isPlanOwner} now={now} />
+          ) : (
+            <AccountPlanOverview isSubscribed={isSubscribed} />
+          )}
+          {isPlanOwner && (
+            <LoadFallback state={entitlementState}>
+              <SubscriptionActions entitlement={entitlement} now={now} />
+            </LoadFallback>
+          )}
+          {canSubscribe && productState.product && (
+            <AppText variant="footnote" tone="secondary" isCentered>
+              {describeRenewalTerms(productState.product)}
+            </AppText>
+          )}
+          <LegalLinks />
+        </LoadFallback>
+      </FormScrollView>
+      {canSubscribe && (
+        <SubscribeBar productState={productState} onPurchased={() => setIsCelebrating(true)} />
+      )}
+      {isCelebrating && (
+        <Celebration
+          emoji="🎉"
+          title="Welcome to Premium!"
+          message="Everyone in the groups you created has it too."
+          onFinish={() => setIsCelebrating(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
+import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Notice/Notice';
+import { showToast } from '../../components/Toast/showToast';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useServices } from '../../hooks/useServices';
+import type { PurchaseOutcome } from '../../services/billing/BillingService';
+import { formatProductPrice, PENDING_PURCHASE_MESSAGE } from './billingText';
+import type { ProductState } from './usePremiumProduct';
+
+interface SubscribeBarProps {
+  productState: ProductState;
+  onPurchased: () => void;
+}
+
+/** Its parent unmounts it when the listener reports an active entitlement. */
+export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): ReactElement {
+  const { product } = productState;
+  const { billing } = useServices();
+  const offlineReason = useOfflineReason();
+  const [lastOutcome, setLastOutcome] = useState<PurchaseOutcome | null>(null);
+  const purchase = useAsyncAction(
+    async () => {
+      setLastOutcome(null);
+      const outcome = await billing.purchase();
+      setLastOutcome(outcome);
+      if (outcome === 'purchased') {
+        onPurchased();
+      }
+      if (outcome === 'alreadySubscribed') {
+        showToast({
+          tone: 'info',
+          title: 'You already have Premium',
+          message: "You weren't charged again.",
+        });
+      }
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  if (lastOutcome === 'unconfirmed') {
+    return (
+      <BottomActionBar>
+        <Notice
+          tone="warning"
+          title="We're still confirming your payment"
+          text="Premium starts once that's done, so don't pay again. Restore purchases checks right now."
+        />
+      </BottomActionBar>
+    );
+  }
+  if (productState.errorMessage && !offlineReason) {
+    return (
+      <BottomActionBar hint={productState.errorMessage} hintTone="danger">
+        <Button label="Try again" variant="tint" onPress={productState.retry} />
+      </BottomActionBar>
+    );
+  }
+  return (
+    <BottomActionBar hint={offlineReason ?? 'Renews automatically. Cancel anytime.'}>
+      {lastOutcome === 'pending' && (
+        <Notice title={PENDING_PURCHASE_MESSAGE.title} text={PENDING_PURCHASE_MESSAGE.message} />
+      )}
+      {!!purchase.errorMessage && <Notice tone="danger" text={purchase.errorMessage} />}
+      <Button
+        label={product ? `Subscribe · ${formatProductPrice(product)}` : 'Subscribe'}
+        isLoading={
+          purchase.isRunning || lastOutcome === 'purchased' || (!product && !offlineReason)
+        }
+        disabled={!!offlineReason}
+        onPress={purchase.run}
+      />
+    </BottomActionBar>
+  );
+}
