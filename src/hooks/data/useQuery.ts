@@ -7,8 +7,8 @@ import {
 } from '../../redux/queryCache/querySubscriptions';
 import { getQueryKey } from '../../redux/slices/queryCacheSlice';
 import type { DocumentQuery } from '../../services/database/DocumentQuery';
-import { useIsOnline } from '../session/useConnectivity';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { selectLoadStatus } from './selectLoadStatus';
 
 const NO_DOCUMENTS: never[] = [];
 
@@ -30,7 +30,6 @@ export function useQuery<Name extends CollectionName>(
   query: DocumentQuery<Name> | null,
 ): QueryState<Documents[Name]> {
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const queryKey = query && getQueryKey(query);
   const documents = useAppSelector(state =>
     queryKey ? selectQueryDocuments<Name>(state, queryKey) : NO_DOCUMENTS,
@@ -38,6 +37,7 @@ export function useQuery<Name extends CollectionName>(
   const listenerState = useAppSelector(state =>
     queryKey ? state.queryCache.listenerStates[queryKey] : 'live',
   );
+  const status = useAppSelector(state => selectLoadStatus(state, queryKey ? [queryKey] : []));
   const retry = useCallback(() => dispatch(restartFailedListeners()), [dispatch]);
 
   // The effect depends on the key, since callers build a new query object on each render.
@@ -46,19 +46,9 @@ export function useQuery<Name extends CollectionName>(
     [dispatch, queryKey],
   );
 
-  function getStatus(): LoadState['status'] {
-    if (documents) {
-      return 'ready';
-    }
-    if (!isOnline) {
-      return 'offline';
-    }
-    return listenerState === 'failed' ? 'failed' : 'loading';
-  }
-
   return {
     documents: documents ?? NO_DOCUMENTS,
-    status: getStatus(),
+    status,
     isLive: listenerState === 'live',
     retry,
   };
