@@ -34,8 +34,8 @@ export function buildContributionsQuery(
   };
 }
 
-/** Includes the funded group rewards that the user contributed to. */
-export function buildMyRedemptionsQuery(
+/** Includes the funded group rewards that the member contributed to. */
+export function buildMemberRedemptionsQuery(
   groupId: string,
   userId: string,
 ): PagedQuery<'redemptions'> {

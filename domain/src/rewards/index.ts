@@ -3,6 +3,7 @@ export * from './cashSchemas';
 export * from './redemption';
 export * from './reward';
 export * from './rewardEditing';
+export * from './rewardLists';
 export * from './rewardSchemas';
 export * from './rewardSpending';
 export * from './rewardStatus';

@@ -1,0 +1,79 @@
+import type { Redemption } from '@tallystar/domain';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatCalendarDate, formatTimeAgo } from '../../format';
+import { formatRewardCash } from '../../format/formatRewards';
+import type { MembersState } from '../../hooks/groups/useMembers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStyles } from '../../theme';
+import { AppText } from '../AppText/AppText';
+import { AvatarStack } from '../AvatarStack/AvatarStack';
+import { Badge } from '../Badge/Badge';
+import { Card } from '../Card/Card';
+import { EmojiTile } from '../EmojiTile/EmojiTile';
+import { ListRow } from '../ListRow/ListRow';
+import { StarPill } from '../StarPill/StarPill';
+import { buildStyles } from './RedemptionCard.styles';
+
+interface RedemptionCardProps {
+  redemption: Redemption;
+  getMember: MembersState['getMember'];
+  now: number;
+  footer?: ReactNode;
+}
+
+const STATE_BADGES: Record<Redemption['state'], ComponentProps<typeof Badge>> = {
+  redeemed: { label: 'Waiting', tone: 'info', icon: Hourglass },
+  fulfilled: { label: 'Fulfilled', tone: 'success', icon: CircleCheck },
+  cancelled: { label: 'Cancelled and refunded', tone: 'neutral', icon: Undo2 },
+};
+
+/** A redemption with its state, cash amount and note. It opens its reward. */
+export const RedemptionCard = memo(function RedemptionCard({
+  redemption,
+  getMember,
+  now,
+  footer,
+}: RedemptionCardProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const { groupId, rewardId, userId, state, cashAmount, note, settledAt, settledBy } = redemption;
+  const recipient = userId === null ? 'Everyone' : getMember(userId).label;
+
+  return (
+    <Card
+      footer={footer}
+      onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
+    >
+      <ListRow
+        isCompact
+        leading={<EmojiTile emoji={redemption.emoji} isDimmed={state === 'cancelled'} />}
+        title={redemption.title}
+        titleLineCount={3}
+        subtitle={`${recipient} · ${formatTimeAgo(redemption.redeemedAt, now)}`}
+        trailing={<StarPill stars={redemption.stars} />}
+      />
+      <View style={styles.details}>
+        <AvatarStack members={redemption.payerIds.map(getMember)} />
+        <Badge {...STATE_BADGES[state]} />
+        {cashAmount !== null && (
+          <Badge icon={Banknote} label={formatRewardCash(cashAmount, redemption.currency)} />
+        )}
+        {settledAt !== null && settledBy !== null && (
+          <AppText variant="caption" tone="secondary">
+            {`by ${getMember(settledBy).name} · ${formatCalendarDate(settledAt, now)}`}
+          </AppText>
+        )}
+      </View>
+      {note !== null && (
+        <View style={styles.note}>
+          <AppText>{`“${note}”`}</AppText>
+        </View>
+      )}
+    </Card>
+  );
+});

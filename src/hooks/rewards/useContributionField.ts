@@ -1,0 +1,76 @@
+import {
+  buildIntegerSchema,
+  getMaxContribution,
+  getRemainingCost,
+  parseInteger,
+  type Reward,
+} from '@tallystar/domain';
+import { useState } from 'react';
+import type { ContributionDraft } from '../../components/RewardSheets/ContributeSheet';
+import { formatNumber } from '../../format';
+import type { TextTone } from '../../theme';
+import { useStarTransfer } from '../actions/useStarTransfer';
+
+const SUGGESTED_AMOUNT = '10';
+
+export interface ContributionField {
+  text: string;
+  setText(text: string): void;
+  maxStars: number;
+  isDisabled: boolean;
+  /** Why nothing can be contributed, or why the amount can go no higher. */
+  message: { text: string; tone: TextTone } | null;
+  /** Null while the field is disabled or its text is not a valid amount. */
+  draft: ContributionDraft | null;
+}
+
+/** The amount to contribute, capped at the lower of `starBalance` and the remaining cost. */
+export function useContributionField(reward: Reward, starBalance: number): ContributionField {
+  const [storedText, setStoredText] = useState(SUGGESTED_AMOUNT);
+  const transfer = useStarTransfer('contributeStars', {
+    subjectId: reward.id,
+    title: reward.title,
+  });
+  const maxStars = getMaxContribution(reward, starBalance);
+
+  function capAmount(amount: string): string {
+    return parseInteger(amount) > maxStars ? String(maxStars) : amount;
+  }
+
+  // Capped again on each render, since another member's contribution lowers `maxStars`.
+  const text = capAmount(storedText);
+  const stars = parseInteger(text);
+  const inputError = buildIntegerSchema(1, maxStars).safeParse(stars).error?.issues[0]?.message;
+  const disabledReason =
+    transfer.disabledReason ?? (starBalance === 0 ? 'Earn stars on a task to chip in.' : undefined);
+
+  function getMessage(): ContributionField['message'] {
+    if (disabledReason) {
+      return { text: disabledReason, tone: 'secondary' };
+    }
+    if (inputError) {
+      return { text: inputError, tone: text === '' ? 'secondary' : 'danger' };
+    }
+    if (stars === getRemainingCost(reward)) {
+      return {
+        text: `Only ${formatNumber(stars)} more needed. This finishes it!`,
+        tone: 'primary',
+      };
+    }
+    return stars === starBalance
+      ? { text: "That's all the stars you have.", tone: 'secondary' }
+      : null;
+  }
+
+  return {
+    text,
+    setText: nextText => setStoredText(capAmount(nextText)),
+    maxStars,
+    isDisabled: !!disabledReason,
+    message: getMessage(),
+    draft:
+      disabledReason || inputError
+        ? null
+        : { reward, stars, starBalance, onSent: () => setStoredText(SUGGESTED_AMOUNT) },
+  };
+}

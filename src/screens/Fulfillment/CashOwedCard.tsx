@@ -1,0 +1,53 @@
+import type { CashOwed } from '@tallystar/domain';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { Card } from '../../components/Card/Card';
+import { formatRewardCash } from '../../format/formatRewards';
+import type { MembersState } from '../../hooks/groups/useMembers';
+import { useAppTheme, useStyles } from '../../theme';
+import { buildStyles } from './CashOwedCard.styles';
+
+interface CashOwedCardProps {
+  totals: CashOwed[];
+  getMember: MembersState['getMember'];
+}
+
+export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { colors, sizes } = useAppTheme();
+  return (
+    <Card variant="tint">
+      <AppText role="heading" variant="overline" tone="onTint">
+        Cash owed
+      </AppText>
+      {totals.map(({ userId, currency, cashAmount }) => {
+        const member = userId === null ? null : getMember(userId);
+        const recipient = member?.label ?? 'Everyone';
+        const amount = formatRewardCash(cashAmount, currency);
+        return (
+          <View
+            key={`${userId}/${currency}`}
+            accessible
+            aria-label={`${recipient}: ${amount}`}
+            style={styles.row}
+          >
+            {member ? (
+              <Avatar name={member.name} colorIndex={member.colorIndex} size="small" />
+            ) : (
+              <Users size={sizes.iconLarge} color={colors.onTint} />
+            )}
+            <AppText variant="subheading" tone="onTint" numberOfLines={2} style={styles.recipient}>
+              {recipient}
+            </AppText>
+            <AppText variant="heading" tone="onTint">
+              {amount}
+            </AppText>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Redemption } from '@tallystar/domain';
+import { memo, type ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
+import { RedemptionCard } from '../../components/RedemptionCard/RedemptionCard';
+import { TargetActions } from '../../components/TargetActions/TargetActions';
+import { useStarTransfer } from '../../hooks/actions/useStarTransfer';
+import type { MembersState } from '../../hooks/groups/useMembers';
+
+export interface SettlementSelection {
+  redemption: Redemption;
+  /** The open sheet, or null once it is closed. */
+  action: 'fulfill' | 'cancel' | null;
+}
+
+interface PendingRedemptionCardProps {
+  redemption: Redemption;
+  getMember: MembersState['getMember'];
+  now: number;
+  onSelect(selection: SettlementSelection): void;
+}
+
+export const PendingRedemptionCard = memo(function PendingRedemptionCard({
+  onSelect,
+  ...cardProps
+}: PendingRedemptionCardProps): ReactElement {
+  const { redemption } = cardProps;
+  const { id, groupId, title } = redemption;
+  // An unconfirmed cancellation also blocks fulfillment, since the stars may be refunded already.
+  const { disabledReason } = useStarTransfer('cancelRedemption', { subjectId: id, title });
+  return (
+    <RedemptionCard
+      {...cardProps}
+      footer={
+        <>
+          <TargetActions
+            variant="buttons"
+            target={{ groupId, targetType: 'fulfillment', targetId: id }}
+          />
+          <ButtonRow isLastWide>
+            <Button
+              size="small"
+              variant="dangerOutline"
+              label="Cancel and refund"
+              disabled={!!disabledReason}
+              onPress={() => onSelect({ redemption, action: 'cancel' })}
+            />
+            <Button
+              size="small"
+              label="Mark fulfilled"
+              disabled={!!disabledReason}
+              onPress={() => onSelect({ redemption, action: 'fulfill' })}
+            />
+          </ButtonRow>
+          <FieldMessage hint={disabledReason} />
+        </>
+      }
+    />
+  );
+});

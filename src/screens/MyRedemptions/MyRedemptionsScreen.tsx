@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { CardList } from '../../components/CardList/CardList';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../components/PagingIndicator/PagingIndicator';
+import { RedemptionCard } from '../../components/RedemptionCard/RedemptionCard';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { usePagedQuery } from '../../hooks/data/usePagedQuery';
+import { useMembers } from '../../hooks/groups/useMembers';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { buildMemberRedemptionsQuery } from '../../queries/rewardQueries';
+
+export function MyRedemptionsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MyRedemptions'>): ReactElement {
+  const { groupId } = route.params;
+  const now = useNow();
+  const { getMember } = useMembers(groupId);
+  const redemptions = usePagedQuery(buildMemberRedemptionsQuery(groupId, useUserId()));
+
+  return (
+    <Screen header={<ScreenHeader title="My redemptions" onBack={navigation.goBack} />}>
+      <CardList
+        data={redemptions.documents}
+        renderItem={({ item }) => (
+          <RedemptionCard redemption={item} getMember={getMember} now={now} />
+        )}
+        ListEmptyComponent={
+          <LoadFallback state={redemptions}>
+            <EmptyState
+              emoji="🎟️"
+              title="Nothing redeemed yet"
+              text="Rewards that you redeem or help to fund show up here."
+              actions={
+                <Button
+                  label="See rewards"
+                  onPress={() => navigation.popTo('GroupHome', { groupId, screen: 'Rewards' })}
+                />
+              }
+            />
+          </LoadFallback>
+        }
+        ListFooterComponent={<PagingIndicator paging={redemptions} />}
+        onEndReached={redemptions.loadMore}
+      />
+    </Screen>
+  );
+}

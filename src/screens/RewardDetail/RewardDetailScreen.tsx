@@ -1,0 +1,53 @@
+import { isPremiumGroup } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { HeroBar } from '../../components/Hero/HeroBar';
+import { RewardFallbackScreen } from '../../components/RewardFallbackScreen/RewardFallbackScreen';
+import { Screen } from '../../components/Screen/Screen';
+import { TargetActions } from '../../components/TargetActions/TargetActions';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { GroupRewardContent } from './GroupRewardContent';
+import { IndividualRewardContent } from './IndividualRewardContent';
+import { RewardMenu } from './RewardMenu';
+
+export function RewardDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'RewardDetail'>): ReactElement {
+  const { groupId, rewardId } = route.params;
+  const now = useNow();
+  const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
+  const { document: reward, ...rewardState } = useDocument('rewards', rewardId, groupId);
+
+  if (!reward || !group || !membership) {
+    return <RewardFallbackScreen state={reward ? groupState : rewardState} />;
+  }
+
+  const headerActions = (
+    <>
+      <TargetActions
+        variant="icons"
+        target={{ groupId, targetType: 'rewardExpiry', targetId: rewardId }}
+      />
+      {isAdmin && <RewardMenu reward={reward} now={now} />}
+    </>
+  );
+
+  return (
+    // A notification can change `rewardId` while this screen is open.
+    <Screen key={rewardId} header={<HeroBar onBack={navigation.goBack} actions={headerActions} />}>
+      {reward.type === 'group' ? (
+        <GroupRewardContent
+          reward={reward}
+          starBalance={membership.starBalance}
+          isPremium={isPremiumGroup(group, now)}
+          now={now}
+        />
+      ) : (
+        <IndividualRewardContent reward={reward} membership={membership} now={now} />
+      )}
+    </Screen>
+  );
+}

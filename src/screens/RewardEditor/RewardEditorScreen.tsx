@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { RewardFallbackScreen } from '../../components/RewardFallbackScreen/RewardFallbackScreen';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useNow } from '../../hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes';
+import { RewardForm } from './RewardForm';
+import { buildBlankFields, buildDuplicateFields } from './rewardFormValues';
+
+export function RewardEditorScreen({ route }: RootScreenProps<'RewardEditor'>): ReactElement {
+  const { groupId, rewardId, sourceRewardId, type = 'individual' } = route.params;
+  const now = useNow();
+  const { group, ...groupState } = useGroup(groupId);
+  const storedRewardId = rewardId ?? sourceRewardId ?? null;
+  const { document: reward, ...rewardState } = useDocument('rewards', storedRewardId, groupId);
+
+  if (!group || (storedRewardId !== null && !reward)) {
+    return <RewardFallbackScreen state={group ? rewardState : groupState} />;
+  }
+  if (reward && rewardId) {
+    return <RewardForm group={group} reward={reward} initialFields={reward} now={now} />;
+  }
+  const initialFields = reward ? buildDuplicateFields(reward, now) : buildBlankFields(type);
+  return <RewardForm group={group} reward={null} initialFields={initialFields} now={now} />;
+}

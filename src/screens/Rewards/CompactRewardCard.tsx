@@ -1,0 +1,114 @@
+import { getRewardStatus, type Reward } from '@tallystar/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { Badge } from '../../components/Badge/Badge';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
+import { ListRow } from '../../components/ListRow/ListRow';
+import type { RedemptionDraft } from '../../components/RewardSheets/RedeemSheet';
+import { REWARD_APPEARANCES } from '../../components/RewardStatusBadge/rewardAppearances';
+import { StarIcon } from '../../components/StarIcon/StarIcon';
+import { formatNumber, formatStars } from '../../format';
+import { describeRewardStatus, formatRewardCash } from '../../format/formatRewards';
+import { useStarTransfer } from '../../hooks/actions/useStarTransfer';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppTheme, useStyles } from '../../theme';
+import { buildStyles } from './CompactRewardCard.styles';
+
+interface RewardPriceProps {
+  reward: Reward;
+  starBalance: number;
+  now: number;
+}
+
+interface CompactRewardCardProps extends RewardPriceProps {
+  onRedeem(draft: RedemptionDraft): void;
+}
+
+function RewardPrice({ reward, starBalance, now }: RewardPriceProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { sizes } = useAppTheme();
+  const { cost, stock, cashAmount, currency, expiresAt } = reward;
+  const details = [
+    cashAmount !== null && formatRewardCash(cashAmount, currency),
+    cost > starBalance && `${formatNumber(cost - starBalance)} more to go`,
+    stock !== null && `${formatNumber(stock)} left`,
+  ].filter(Boolean);
+  return (
+    <>
+      <View style={styles.price}>
+        <StarIcon size={sizes.iconSmall} />
+        <AppText
+          variant="caption"
+          tone="secondary"
+          aria-label={[formatStars(cost), ...details].join(', ')}
+          style={styles.priceText}
+        >
+          {[formatNumber(cost), ...details].join(' · ')}
+        </AppText>
+      </View>
+      {expiresAt !== null && (
+        <AppText variant="caption" tone="secondary">
+          {describeRewardStatus(reward, now)}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** An individual reward, or an ended reward of either type. */
+export const CompactRewardCard = memo(function CompactRewardCard({
+  reward,
+  starBalance,
+  now,
+  onRedeem,
+}: CompactRewardCardProps): ReactElement {
+  const { id: rewardId, groupId, title } = reward;
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { disabledReason } = useStarTransfer('redeemReward', { subjectId: rewardId, title });
+  const status = getRewardStatus(reward, now);
+  const isAvailable = status === 'available';
+  const { label, tone, isDimmed } = REWARD_APPEARANCES[status];
+
+  return (
+    <Card
+      variant={isDimmed ? 'muted' : 'surface'}
+      onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
+      action={
+        isAvailable && (
+          <Button
+            size="small"
+            variant={reward.cost > starBalance ? 'tint' : 'primary'}
+            label="Redeem"
+            accessibilityLabel={`Redeem ${title}`}
+            disabled={!!disabledReason}
+            onPress={() => onRedeem({ reward, starBalance })}
+          />
+        )
+      }
+      // Offline, the section's heading gives the reason once for every card.
+      footer={isOnline && !!disabledReason && <FieldMessage hint={disabledReason} />}
+    >
+      <ListRow
+        isCompact
+        leading={<EmojiTile emoji={reward.emoji} isDimmed={isDimmed} />}
+        title={title}
+        titleTone={isDimmed ? 'secondary' : 'default'}
+        titleLineCount={3}
+        subtitle={
+          isAvailable ? (
+            <RewardPrice reward={reward} starBalance={starBalance} now={now} />
+          ) : (
+            describeRewardStatus(reward, now)
+          )
+        }
+        trailing={!isAvailable && <Badge label={label} tone={tone} />}
+      />
+    </Card>
+  );
+});
