@@ -8,7 +8,7 @@ const MAX_DELETED_REMINDERS = 500;
 
 export function queryMemberReminders(
   database: Database,
-  { groupId, userId }: Membership,
+  { groupId, userId }: Pick<Membership, 'groupId' | 'userId'>,
 ): Query<Reminder> {
   return database.reminders
     .where('groupId', '==', groupId)
