@@ -34,3 +34,8 @@ export function buildLeaderboardQuery(groupId: string, startTime: number): Docum
 export function buildGroupExportsQuery(groupId: string): DocumentQuery<'calendarExports'> {
   return { collection: 'calendarExports', groupId };
 }
+
+/** Includes former members, whose balances are kept. */
+export function buildPositiveBalancesQuery(groupId: string): DocumentQuery<'memberships'> {
+  return { collection: 'memberships', groupId, where: [['starBalance', '>', 0]] };
+}

@@ -1,4 +1,4 @@
-import { INVITE_CODE_ALPHABET, inviteCodeSchema } from './inviteCode';
+import { extractInviteCode, INVITE_CODE_ALPHABET, inviteCodeSchema } from './inviteCode';
 
 it('has no look-alike characters in the alphabet', () => {
   expect(INVITE_CODE_ALPHABET).not.toMatch(/[0O1IL]/);
@@ -23,4 +23,12 @@ it.each([
   ['abcd234o', 'Invite codes never use 0, 1, I, L or O. Check those characters.'],
 ])('names the cause for "%s"', (text, expectedMessage) => {
   expect(inviteCodeSchema.safeParse(text).error.issues[0].message).toBe(expectedMessage);
+});
+
+it('extracts the code from an invitation whose group name looks like a code', () => {
+  expect(extractInviteCode('Join “TEACHERS” on Tallystar with ABCD2345.')).toBe('ABCD2345');
+});
+
+it('does not shorten text of nine characters to a code', () => {
+  expect(extractInviteCode('ABCD23456')).toBe('ABCD23456');
 });

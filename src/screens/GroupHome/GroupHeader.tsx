@@ -1,5 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { StarPill } from '../../components/StarPill/StarPill';
@@ -7,37 +9,44 @@ import { formatCount, formatStars } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { GroupTabParams } from '../../navigation/routes';
 import { LapseLink } from './LapseLink';
 import { QueueLinks } from './QueueLinks';
 
 interface GroupHeaderProps {
   groupId: string;
-  /** Shows only the top row. */
-  isCompact: boolean;
+  tabName: keyof GroupTabParams | undefined;
 }
 
-export function GroupHeader({ groupId, isCompact }: GroupHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
-  const { group, membership, isAdmin } = useGroup(groupId);
+// In a narrow window, a balance of this size leaves no room for the title in the top row.
+const NARROW_WINDOW_WIDTH = 360;
+const MIN_WIDE_BALANCE = 1000;
+const NO_BREAK_SPACE = '\u00a0';
 
+export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { group, membership, isAdmin } = useGroup(groupId);
   if (!group || !membership) {
     return <ScreenHeader variant="tinted" onBack={navigation.goBack} />;
   }
+
+  const { userId, role, starBalance } = membership;
+  const memberCount = formatCount(group.memberIds.length, 'member').replace(' ', NO_BREAK_SPACE);
+  const titles = { title: group.name, subtitle: `${ROLE_LABELS[role]} · ${memberCount}` };
+  const hasTitleRow = width / fontScale < NARROW_WINDOW_WIDTH && starBalance >= MIN_WIDE_BALANCE;
   return (
     <ScreenHeader
+      {...(!hasTitleRow && titles)}
       variant="tinted"
-      title={group.name}
-      subtitle={`${ROLE_LABELS[membership.role]} · ${formatCount(group.memberIds.length, 'member')}`}
       onBack={navigation.goBack}
       actions={
         <>
           <StarPill
             size="large"
-            stars={membership.starBalance}
-            accessibilityLabel={`${formatStars(membership.starBalance)}, Star history`}
-            onPress={() =>
-              navigation.navigate('StarHistory', { groupId, userId: membership.userId })
-            }
+            stars={starBalance}
+            accessibilityLabel={`${formatStars(starBalance)}, Star history`}
+            onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
           />
           <IconButton
             icon={Users}
@@ -47,8 +56,18 @@ export function GroupHeader({ groupId, isCompact }: GroupHeaderProps): ReactElem
         </>
       }
     >
-      {!isCompact && isAdmin && <QueueLinks groupId={groupId} />}
-      {!isCompact && <LapseLink group={group} />}
+      {hasTitleRow && (
+        <View>
+          <AppText role="heading" variant="title" tone="onTint" numberOfLines={1}>
+            {titles.title}
+          </AppText>
+          <AppText variant="caption" tone="onTint">
+            {titles.subtitle}
+          </AppText>
+        </View>
+      )}
+      {tabName !== 'Chat' && isAdmin && <QueueLinks groupId={groupId} />}
+      {tabName === 'Tasks' && <LapseLink group={group} />}
     </ScreenHeader>
   );
 }

@@ -32,9 +32,7 @@ export function GroupHomeScreen({ route }: RootScreenProps<'GroupHome'>): ReactE
         // A notification can change `groupId` while this screen is open.
         <Screen
           key={groupId}
-          header={
-            <GroupHeader groupId={groupId} isCompact={state.routeNames[state.index] === 'Chat'} />
-          }
+          header={<GroupHeader groupId={groupId} tabName={state.routeNames[state.index]} />}
         >
           {children}
         </Screen>

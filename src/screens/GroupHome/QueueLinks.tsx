@@ -5,8 +5,8 @@ import { AppPressable } from '../../components/AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText/AppText';
 import { formatNumber } from '../../format';
 import { useQuery } from '../../hooks/data/useQuery';
-import { useApprovalCount } from '../../hooks/groups/useApprovalCount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { buildPendingSubmissionsQuery } from '../../queries/enrollmentQueries';
 import { buildPendingRedemptionsQuery } from '../../queries/rewardQueries';
 import { useAppTheme, useStyles } from '../../theme';
 import { buildStyles } from './QueueLinks.styles';
@@ -18,10 +18,10 @@ export function QueueLinks({ groupId }: { groupId: string }): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const approvalCount = useApprovalCount(groupId);
+  const pendingSubmissions = useQuery(buildPendingSubmissionsQuery(groupId));
   const pendingRedemptions = useQuery(buildPendingRedemptionsQuery(groupId));
   const queues = [
-    { routeName: 'Approvals', count: approvalCount },
+    { routeName: 'Approvals', count: pendingSubmissions.documents.length },
     { routeName: 'Fulfillment', count: pendingRedemptions.documents.length },
   ] as const;
 

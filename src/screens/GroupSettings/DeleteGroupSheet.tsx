@@ -2,11 +2,11 @@ import type { Group } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
-import { Notice } from '../../components/Notice/Notice';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { matchesGroupName } from './matchesGroupName';
+import { OutstandingItemList } from './OutstandingItemList';
 import { useOutstandingItems } from './useOutstandingItems';
 
 interface DeleteGroupSheetProps {
@@ -18,22 +18,6 @@ interface DeleteGroupSheetProps {
 const CONSEQUENCE =
   "Its tasks, rewards, chats, photos and stars are erased for everyone. This can't be undone.";
 
-function OutstandingNotice({ items }: { items: string[] | null }): ReactElement {
-  if (items === null) {
-    return <Notice tone="neutral" text="Checking for unspent stars and owed rewards…" />;
-  }
-  if (items.length === 0) {
-    return <Notice tone="success" text="Nobody has unspent stars or is owed a reward." />;
-  }
-  return (
-    <Notice
-      tone="warning"
-      title="Still outstanding"
-      text={items.map(item => `• ${item}`).join('\n')}
-    />
-  );
-}
-
 export function DeleteGroupSheet({
   group,
   isPremium,
@@ -42,7 +26,7 @@ export function DeleteGroupSheet({
   const [typedName, setTypedName] = useState('');
   const outstandingItems = useOutstandingItems(group.id);
   const deleteGroup = useCommand('deleteGroup', { errorDisplay: 'inline' });
-  // Above the keyboard, a small phone has no room for both the notice and the field.
+  // Above the keyboard, a small phone has no room for both the list and the field.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
 
   async function confirmDeletion(): Promise<void> {
@@ -64,9 +48,10 @@ export function DeleteGroupSheet({
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      {!isKeyboardVisible && !group.isDeleting && <OutstandingNotice items={outstandingItems} />}
+      {!isKeyboardVisible && !group.isDeleting && <OutstandingItemList items={outstandingItems} />}
       <TextField
         label="Type the group name to confirm"
+        placeholder={group.name}
         value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}

@@ -1,56 +1,70 @@
 import type { Membership, Redemption, Reward } from '@tallystar/domain';
-import { formatCount, formatNumber, formatStars } from '../../format';
+import type { LucideIcon } from 'lucide-react-native';
+import Gift from 'lucide-react-native/icons/gift';
+import Star from 'lucide-react-native/icons/star';
+import Users from 'lucide-react-native/icons/users';
+import { formatCount, formatNumber } from '../../format';
 import { useQuery } from '../../hooks/data/useQuery';
-import { useMembers } from '../../hooks/groups/useMembers';
+import { useMembers, type MembersState } from '../../hooks/groups/useMembers';
+import { buildPositiveBalancesQuery } from '../../queries/groupQueries';
 import {
   buildCurrentRewardsQuery,
   buildPendingRedemptionsQuery,
 } from '../../queries/rewardQueries';
 
-const MAX_LISTED_LABELS = 4;
-
-function formatLabels(labels: string[]): string {
-  const listedLabels = labels.slice(0, MAX_LISTED_LABELS).join(', ');
-  const omittedCount = labels.length - MAX_LISTED_LABELS;
-  return omittedCount > 0 ? `${listedLabels} and ${omittedCount} more` : listedLabels;
+export interface OutstandingItem {
+  icon: LucideIcon;
+  title: string;
+  /** The members or rewards that make up the total in `title`. */
+  labels: string[];
 }
 
-function describeBalances(members: Membership[]): string | null {
-  const totalStars = members.reduce((sum, { starBalance }) => sum + starBalance, 0);
-  const labels = members
-    .filter(({ starBalance }) => starBalance > 0)
-    .sort((first, second) => second.starBalance - first.starBalance)
-    .map(({ displayName, starBalance }) => `${displayName} ${formatNumber(starBalance)}`);
-  return totalStars > 0
-    ? `${formatCount(totalStars, 'unspent star')}: ${formatLabels(labels)}`
-    : null;
+function summarizeBalances(
+  memberships: Membership[],
+  getMember: MembersState['getMember'],
+): OutstandingItem {
+  const totalStars = memberships.reduce((sum, { starBalance }) => sum + starBalance, 0);
+  return {
+    icon: Star,
+    title: formatCount(totalStars, 'unspent star'),
+    labels: [...memberships]
+      .sort((first, second) => second.starBalance - first.starBalance)
+      .map(({ userId, starBalance }) => `${getMember(userId).label} ${formatNumber(starBalance)}`),
+  };
 }
 
-function describeContributions(rewards: Reward[]): string | null {
-  const totalStars = rewards
-    .filter(({ state }) => state === 'active')
-    .reduce((sum, { contributedStars }) => sum + contributedStars, 0);
-  return totalStars > 0 ? `${formatStars(totalStars)} pooled for group rewards` : null;
+function summarizeContributions(rewards: Reward[]): OutstandingItem {
+  const partlyFundedRewards = rewards.filter(
+    ({ state, contributedStars }) => state === 'active' && contributedStars > 0,
+  );
+  const totalStars = partlyFundedRewards.reduce((sum, reward) => sum + reward.contributedStars, 0);
+  return {
+    icon: Users,
+    title: formatCount(totalStars, 'pooled star'),
+    labels: partlyFundedRewards.map(({ title }) => title),
+  };
 }
 
-function describeRedemptions(redemptions: Redemption[]): string | null {
-  const titles = redemptions.map(({ title }) => title);
-  return titles.length > 0
-    ? `${formatCount(titles.length, 'reward')} not yet fulfilled: ${formatLabels(titles)}`
-    : null;
+function summarizeRedemptions(redemptions: Redemption[]): OutstandingItem {
+  return {
+    icon: Gift,
+    title: `${formatCount(redemptions.length, 'reward')} not yet fulfilled`,
+    labels: redemptions.map(({ title }) => title),
+  };
 }
 
-/** One line for each kind of thing that the group still owes its members. Null while loading. */
-export function useOutstandingItems(groupId: string): string[] | null {
-  const members = useMembers(groupId);
+/** What the group still owes its members. Null while loading. */
+export function useOutstandingItems(groupId: string): OutstandingItem[] | null {
+  const { getMember } = useMembers(groupId);
+  const memberships = useQuery(buildPositiveBalancesQuery(groupId));
   const rewards = useQuery(buildCurrentRewardsQuery(groupId));
   const redemptions = useQuery(buildPendingRedemptionsQuery(groupId));
-  if ([members, rewards, redemptions].some(({ status }) => status !== 'ready')) {
+  if ([memberships, rewards, redemptions].some(({ status }) => status !== 'ready')) {
     return null;
   }
   return [
-    describeBalances(members.members),
-    describeContributions(rewards.documents),
-    describeRedemptions(redemptions.documents),
-  ].filter(line => line !== null);
+    summarizeBalances(memberships.documents, getMember),
+    summarizeContributions(rewards.documents),
+    summarizeRedemptions(redemptions.documents),
+  ].filter(({ labels }) => labels.length > 0);
 }

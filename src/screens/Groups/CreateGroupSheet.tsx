@@ -1,6 +1,7 @@
 import { createGroupSchema, DEFAULT_GROUP_EMOJI, type CreateGroupInput } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { AppText } from '../../components/AppText/AppText';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { GroupFields } from '../../components/GroupFields/GroupFields';
@@ -51,7 +52,7 @@ export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps):
     <BottomSheet
       isVisible={isVisible}
       title="New group"
-      subtitle="For your family, flat or club"
+
       onClose={closeUnlessRunning}
       footer={
         <Button
@@ -62,6 +63,7 @@ export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps):
         />
       }
     >
+      <AppText tone="secondary">Give it a name and an emoji. You can invite people next.</AppText>
       <GroupFields control={form.control} autoFocus onSubmit={submitForm} />
       {!!errorMessage && <Notice tone="danger" text={errorMessage} />}
     </BottomSheet>

@@ -12,13 +12,13 @@ import { StarPill } from '../../components/StarPill/StarPill';
 import { formatCount, formatNumber, formatStars } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
 import { useUnreadCounts } from '../../hooks/chat/useUnreadCounts';
-import { useApprovalCount } from '../../hooks/groups/useApprovalCount';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStyles } from '../../theme';
 import { buildStyles } from './GroupListItem.styles';
 import { UnfinishedDeletionCard } from './UnfinishedDeletionCard';
+import { useApprovalCount } from './useApprovalCount';
 
 interface GroupListItemProps {
   membership: Membership;

@@ -2,13 +2,14 @@ import { findNextTask } from '@tallystar/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable/AppPressable';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
 import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -30,6 +31,7 @@ import { UpNextCard } from './UpNextCard';
 
 export function GroupsScreen(): ReactElement {
   const styles = useStyles(buildStyles);
+  const paddingBottom = useBottomPadding({ hasTabBar: true });
   const navigation = useAppNavigation();
   const now = useNow();
   const userId = useUserId();
@@ -46,7 +48,6 @@ export function GroupsScreen(): ReactElement {
     memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
   );
   const nextTask = findNextTask(enrolledTasks.documents, userId);
-  const hasGroups = memberships.length > 0;
 
   const groupActions = (
     <ButtonRow>
@@ -78,32 +79,31 @@ export function GroupsScreen(): ReactElement {
         />
       }
     >
-      <CardList
-        hasTabBar
-        data={memberships}
-        renderItem={({ item }) => <GroupListItem membership={item} now={now} />}
-        ListHeaderComponent={
-          hasGroups ? (
+      {memberships.length > 0 ? (
+        <CardList
+          hasTabBar
+          data={memberships}
+          renderItem={({ item }) => <GroupListItem membership={item} now={now} />}
+          ListHeaderComponent={
             <View style={styles.listHeader}>
               {nextTask && <UpNextCard task={nextTask} now={now} />}
               <SectionTitle title="Your groups" />
             </View>
-          ) : null
-        }
-        ListFooterComponent={
-          hasGroups ? <View style={styles.listFooter}>{groupActions}</View> : null
-        }
-        ListEmptyComponent={
-          <LoadFallback state={membershipsQuery}>
+          }
+          ListFooterComponent={<View style={styles.listFooter}>{groupActions}</View>}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={[styles.emptyContent, { paddingBottom }]}>
+          <LoadFallback state={membershipsQuery} hasGutter>
             <EmptyState
               emoji="🏡"
               title="No groups yet"
-              text="Start one for your family, flat or club, or join with a code someone sent you."
+              text="Start one for your family, flat or club, or join one with a code."
               actions={groupActions}
             />
           </LoadFallback>
-        }
-      />
+        </ScrollView>
+      )}
       <CreateGroupSheet
         isVisible={isCreateSheetVisible}
         onClose={() => setIsCreateSheetVisible(false)}

@@ -69,7 +69,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
     <BottomSheet
       isVisible={isVisible}
       title="Join by code"
-      subtitle="An admin of the group has the code"
+
       onClose={closeUnlessRunning}
       footer={
         <Button
@@ -85,7 +85,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
         label="Invite code"
         value={field.value}
         onChangeText={changeCode}
-        hint={`Type the ${INVITE_CODE_LENGTH} characters, or paste the invitation.`}
+        hint={`Type the ${INVITE_CODE_LENGTH} characters an admin gave you, or paste their invitation.`}
         error={fieldState.error?.message ?? offlineReason ?? joinGroup.errorMessage}
         autoFocus
         autoCapitalize="characters"

@@ -31,7 +31,7 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const { group } = useGroup(groupId);
-  const progress = useMyProgress(groupId).getProgress(taskId);
+  const myProgress = useMyProgress(groupId);
   if (!group || group.isDeleting) {
     return null;
   }
@@ -54,9 +54,9 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
           style={styles.button}
         />
       </View>
-      {task.subtasks.length > 0 ? (
+      {task.subtasks.length > 0 && myProgress.status === 'ready' ? (
         <ProgressRing
-          completedCount={countTickedSubtasks(task, progress)}
+          completedCount={countTickedSubtasks(task, myProgress.getProgress(taskId))}
           totalCount={task.subtasks.length}
         />
       ) : (

@@ -11,6 +11,7 @@ import { ChipGroup, type ChipOption } from '../../components/ChipGroup/ChipGroup
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { Notice } from '../../components/Notice/Notice';
 import { useQuery } from '../../hooks/data/useQuery';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { useUserId } from '../../hooks/session/useUserId';
@@ -47,6 +48,10 @@ export function Leaderboard({ groupId, now }: LeaderboardProps): ReactElement {
   );
   const maxStars = rows[0]?.stars ?? 0;
 
+  // The full-screen offline state would push the cached member list out of view.
+  if (approvals.status === 'offline') {
+    return <Notice tone="neutral" text="The leaderboard will load when you're back online." />;
+  }
   if (approvals.status !== 'ready') {
     return <LoadFallback state={approvals} />;
   }

@@ -2,7 +2,7 @@ import { hasPremiumLapsed, isPremiumGroup, type Group } from '@tallystar/domain'
 import type { ReactElement } from 'react';
 import { useCreatorName } from '../../hooks/groups/useCreatorName';
 import { usePlanUsage } from '../../hooks/plans/usePlanUsage';
-import { PausedFeaturesNotice } from './PausedFeaturesNotice';
+import { PausedFeatureList } from './PausedFeatureList';
 import { PlanComparison } from './PlanComparison';
 import { PlanSummary } from './PlanSummary';
 import { useCalendarExportCount } from './useCalendarExportCount';
@@ -31,7 +31,7 @@ export function GroupPlanOverview({ group, isCreator, now }: GroupPlanOverviewPr
         }
       />
       {usage && hasPremiumLapsed(group, usage, now) && (
-        <PausedFeaturesNotice
+        <PausedFeatureList
           group={group}
           usage={usage}
           calendarExportCount={calendarExportCount ?? 0}

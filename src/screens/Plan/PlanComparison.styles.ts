@@ -5,9 +5,9 @@ export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => (
   row: { minHeight: sizes.control, flexDirection: 'row' },
   headerRow: { minHeight: sizes.touchTarget },
   featureCell: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
-  freeCell: { width: '18%', alignItems: 'center', justifyContent: 'center' },
+  freeCell: { width: '20%', alignItems: 'center', justifyContent: 'center' },
   premiumCell: {
-    width: '30%',
+    width: '32%',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.tint,

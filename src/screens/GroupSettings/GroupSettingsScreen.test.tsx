@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../tests/support/buildMembership';
+import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { pressLabel } from '../../../tests/support/pressLabel';
+import { renderScreen } from '../../../tests/support/renderScreen';
+import { buildPositiveBalancesQuery } from '../../queries/groupQueries';
+import {
+  buildCurrentRewardsQuery,
+  buildPendingRedemptionsQuery,
+} from '../../queries/rewardQueries';
+import { GroupSettingsScreen } from './GroupSettingsScreen';
+
+function renderSettings(services) {
+  return renderScreen(GroupSettingsScreen, { services, params: { groupId: 'group-1' } });
+}
+
+it('lets an admin rename the group', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+  fireEvent.changeText(screen.getByLabelText('Group name'), ' Flat 4 ');
+
+  await pressLabel('Save changes');
+
+  expect(services.commands.runCommand).toHaveBeenCalledWith(
+    'editGroup',
+    { groupId: 'group-1', name: 'Flat 4', emoji: '🏡' },
+    expect.any(String),
+  );
+});
+
+it('is read-only for an ordinary member', async () => {
+  await renderSettings(createGroupServices({ role: 'member' }));
+
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Group name')).toBeNull();
+  expect(screen.queryByText('Delete group')).toBeNull();
+});
+
+it('leaves after a confirmation that names the balance', async () => {
+  const { services } = await renderSettings(createGroupServices({ starBalance: 45 }));
+  fireEvent.press(screen.getByText('Leave group'));
+  expect(screen.getByText(/You get your 45 stars back if you join again/)).toBeOnTheScreen();
+
+  await pressLabel('Leave group');
+
+  expect(services.commands.runCommand).toHaveBeenCalledWith(
+    'leaveGroup',
+    { groupId: 'group-1' },
+    expect.any(String),
+  );
+});
+
+it('tells the creator why they cannot leave', async () => {
+  await renderSettings(createGroupServices({ role: 'creator' }));
+
+  expect(screen.getByText('Leave group')).toBeDisabled();
+  expect(screen.getByText(/Make someone else the creator first/)).toBeOnTheScreen();
+});
+
+describe('Delete group', () => {
+  async function openDeleteSheet({ memberships = [], redemptions = [] } = {}) {
+    const services = createGroupServices({ role: 'creator' });
+    services.database.setQueryResult(buildPositiveBalancesQuery('group-1'), memberships);
+    services.database.setQueryResult(buildPendingRedemptionsQuery('group-1'), redemptions);
+    services.database.setQueryResult(buildCurrentRewardsQuery('group-1'), []);
+    await renderSettings(services);
+    fireEvent.press(screen.getByText('Delete group'));
+    return services;
+  }
+
+  it("totals the balances, including a former member's", async () => {
+    await openDeleteSheet({
+      memberships: [
+        buildMembership({ userId: 'user-2', starBalance: 45 }),
+        buildMembership({ userId: 'user-3', starBalance: 5, status: 'former' }),
+      ],
+    });
+
+    expect(screen.getByText('50 unspent stars')).toBeOnTheScreen();
+    expect(screen.getByText('Leo 45, Former member 5')).toBeOnTheScreen();
+  });
+
+  it('lists the redemptions that are still owed', async () => {
+    await openDeleteSheet({ redemptions: [{ id: 'redemption-1', title: 'Movie night' }] });
+
+    expect(screen.getByText('1 reward not yet fulfilled')).toBeOnTheScreen();
+    expect(screen.getByText('Movie night')).toBeOnTheScreen();
+  });
+
+  it('stays disabled for another name', async () => {
+    await openDeleteSheet();
+
+    fireEvent.changeText(screen.getByLabelText('Type the group name to confirm'), 'House');
+
+    expect(screen.getByLabelText('Delete group')).toBeDisabled();
+  });
+
+  it('deletes the group once its name is typed', async () => {
+    const services = await openDeleteSheet();
+    fireEvent.changeText(screen.getByLabelText('Type the group name to confirm'), 'Home');
+
+    await pressLabel('Delete group');
+
+    expect(services.commands.runCommand).toHaveBeenCalledWith(
+      'deleteGroup',
+      { groupId: 'group-1' },
+      expect.any(String),
+    );
+  });
+});

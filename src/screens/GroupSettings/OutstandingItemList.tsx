@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { DividedList } from '../../components/DividedList/DividedList';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { Notice } from '../../components/Notice/Notice';
+import type { OutstandingItem } from './useOutstandingItems';
+
+const MAX_LISTED_LABELS = 5;
+
+function formatLabels(labels: string[]): string {
+  const listedLabels = labels.slice(0, MAX_LISTED_LABELS).join(', ');
+  const omittedCount = labels.length - MAX_LISTED_LABELS;
+  return omittedCount > 0 ? `${listedLabels} and ${omittedCount} more` : listedLabels;
+}
+
+export function OutstandingItemList({ items }: { items: OutstandingItem[] | null }): ReactElement {
+  if (items === null) {
+    return <Notice tone="neutral" text="Checking for unspent stars and owed rewards…" />;
+  }
+  if (items.length === 0) {
+    return <Notice tone="success" text="Nobody has unspent stars or is owed a reward." />;
+  }
+  return (
+    <DividedList>
+      {items.map(({ icon, title, labels }) => (
+        <ListRow
+          key={title}
+          leading={<IconTile icon={icon} tone="warning" />}
+          title={title}
+          subtitle={formatLabels(labels)}
+        />
+      ))}
+    </DividedList>
+  );
+}
