@@ -1,0 +1,150 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
+import { TASK_DEFAULTS } from '../support/scenarios';
+import {
+  backend,
+  expect,
+  getVisibleText,
+  openScreen,
+  setPermissionDenied,
+  test,
+} from './support/fixtures';
+
+const DEVICE_OPTIONS = { timezoneId: 'UTC' };
+/** Tomorrow at 18:00 on the device. */
+const DEADLINE = new Date(Date.now() + DAY_MS).setUTCHours(18, 0, 0, 0);
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function listTriggerTimes(page) {
+  return page.evaluate(async () => {
+    const notifications = await globalThis.tallystar.services.notificationScheduler.listScheduled();
+    return notifications.map(({ triggerAt }) => triggerAt);
+  });
+}
+
+function listEventTimes(page) {
+  return page.evaluate(() =>
+    JSON.parse(localStorage.getItem('preview/calendarEvents') ?? '[]').map(
+      ({ startAt }) => startAt,
+    ),
+  );
+}
+
+/** Adds the device's first reminder from the open screen, and grants the permission. */
+async function addReminder(page, offsetLabel) {
+  await pressButton(page, 'Add reminder');
+  await page.getByRole('radio', { name: offsetLabel }).click();
+  await pressButton(page, 'Save reminder');
+  await pressButton(page, 'Continue');
+  await expect.poll(() => listTriggerTimes(page)).toHaveLength(1);
+  await expect(getVisibleText(page, 'New reminder')).toBeHidden();
+}
+
+async function openTaskAsMember(openApp) {
+  const group = await backend.createTestGroup();
+  const userId = await backend.addMember(group);
+  const taskId = await backend.addTask(group, { deadline: DEADLINE });
+  const page = await openApp(userId, DEVICE_OPTIONS);
+  await openScreen(page, 'TaskDetail', { groupId: group.groupId, taskId });
+  return { ...group, userId, taskId, page };
+}
+
+test('acceptance 9: marking a cash reward fulfilled removes the reminders of both admins', async ({
+  openApp,
+}) => {
+  const group = await backend.createTestGroup();
+  const { groupId } = group;
+  const adminId = await backend.addMember(group, { displayName: 'Sam', role: 'admin' });
+  const memberId = await backend.addMember(group, { starBalance: 30 });
+  const rewardId = await backend.addReward(group, {
+    cost: 30,
+    isCash: true,
+    cashAmount: '5.00',
+    currency: 'EUR',
+  });
+  const { redemptionId } = await backend.runCommand(memberId, 'redeemReward', {
+    groupId,
+    rewardId,
+    expectedCost: 30,
+  });
+  const creatorPage = await openApp(group.creatorId);
+  const adminPage = await openApp(adminId);
+  for (const page of [creatorPage, adminPage]) {
+    await openScreen(page, 'Fulfillment', { groupId });
+    await addReminder(page, '1 day');
+  }
+
+  await adminPage.getByRole('button', { name: 'Mark fulfilled' }).click();
+  const sheet = adminPage.getByRole('dialog');
+  await sheet.getByRole('textbox').fill('paid');
+  await pressButton(sheet, 'Mark fulfilled');
+
+  await expect
+    .poll(() => backend.getDocument('redemptions', redemptionId))
+    .toMatchObject({ state: 'fulfilled', note: 'paid' });
+  expect(await backend.listDocuments('reminders', { groupId })).toEqual([]);
+  await expect.poll(() => listTriggerTimes(adminPage)).toEqual([]);
+  await expect.poll(() => listTriggerTimes(creatorPage)).toEqual([]);
+});
+
+test('acceptance 10: a 1-hour reminder for a task due at 18:00 fires at 17:00', async ({
+  openApp,
+}) => {
+  const { page } = await openTaskAsMember(openApp);
+  await addReminder(page, '1 hour');
+  await pressButton(page, 'Back');
+  const triggerAt = DEADLINE - HOUR_MS;
+  const banner = page.getByTestId('toast').filter({ hasText: 'Home · Due today, 18:00' });
+
+  await page.clock.setFixedTime(triggerAt - MINUTE_MS);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Reminders' }).click();
+  await expect(getVisibleText(page, 'Today, 17:00')).toBeVisible();
+  expect(await listTriggerTimes(page)).toEqual([triggerAt]);
+
+  await page.clock.setFixedTime(triggerAt);
+  await banner.click();
+
+  await expect(page.getByRole('button', { name: 'Enroll' })).toBeVisible();
+});
+
+test('acceptance 11: a denied calendar permission is explained and creates no event', async ({
+  openApp,
+}) => {
+  const { page, groupId } = await openTaskAsMember(openApp);
+  await setPermissionDenied(page, 'calendar', true);
+
+  await pressButton(page, 'Add to calendar');
+
+  const sheet = page.getByRole('dialog', { name: 'Calendar access is off' });
+  await expect(sheet.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect(await listEventTimes(page)).toEqual([]);
+  expect(await backend.listDocuments('calendarExports', { groupId })).toEqual([]);
+});
+
+test('the notification and the event follow a deadline while another group is open', async ({
+  openApp,
+}) => {
+  const { page, groupId, creatorId, userId, taskId } = await openTaskAsMember(openApp);
+  const setDeadline = deadline =>
+    backend.runCommand(creatorId, 'editTask', { ...TASK_DEFAULTS, groupId, taskId, deadline });
+  await addReminder(page, '1 hour');
+  await pressButton(page, 'Add to calendar');
+  await pressButton(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'In your calendar' })).toBeVisible();
+  const otherGroup = await backend.runCommand(userId, 'createGroup', { name: 'Garden club' });
+  // The reload closes the listeners that the task's screen left open.
+  await page.reload();
+  await openScreen(page, 'GroupHome', { groupId: otherGroup.groupId });
+  await expect(page.getByRole('heading', { name: 'Garden club' })).toBeVisible();
+
+  await setDeadline(DEADLINE + DAY_MS);
+  await expect.poll(() => listTriggerTimes(page)).toEqual([DEADLINE + DAY_MS - HOUR_MS]);
+  await expect.poll(() => listEventTimes(page)).toEqual([DEADLINE + DAY_MS]);
+
+  await setDeadline(null);
+  await expect.poll(() => listTriggerTimes(page)).toEqual([]);
+  await expect.poll(() => listEventTimes(page)).toEqual([]);
+});
