@@ -61,6 +61,13 @@ function VisibleDateSheet({
     value !== null && value > openedAt ? value : normalizeTime(getDefaultDeadline(openedAt)),
   );
   const [error, setError] = useState<string | null>(null);
+  // Two shortcuts can coincide, as Tomorrow and Weekend do on a Saturday.
+  const shortcutOptions = shortcuts
+    .map(shortcut => ({ ...shortcut, value: normalizeTime(shortcut.value) }))
+    .filter(
+      (option, index, options) =>
+        options.findIndex(other => other.value === option.value) === index,
+    );
 
   function selectTime(time: number): void {
     setSelectedTime(normalizeTime(time));
@@ -103,10 +110,7 @@ function VisibleDateSheet({
         <ChipGroup
           label="Shortcuts"
           isOutlined
-          options={shortcuts.map(shortcut => ({
-            ...shortcut,
-            value: normalizeTime(shortcut.value),
-          }))}
+          options={shortcutOptions}
           value={selectedTime}
           onChange={selectTime}
         />

@@ -3,13 +3,12 @@ import {
   MAX_RECURRENCE_INTERVAL,
   type Recurrence,
 } from '@tallystar/domain';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { ChipGroup, type ChipOption } from '../../components/ChipGroup/ChipGroup';
-import { Notice } from '../../components/Notice/Notice';
+import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
 import { NumberStepper } from '../../components/NumberStepper/NumberStepper';
 import { describeRecurrence, formatInlineDayAndTime } from '../../format';
 import { getDeviceTimeZone } from './taskFormValues';
@@ -35,6 +34,10 @@ const INTERVAL_LABELS: Record<Recurrence['frequency'], string> = {
   weekly: 'Weeks apart',
   monthly: 'Months apart',
 };
+
+function describeSchedule(recurrence: Recurrence, deadline: number, now: number): string {
+  return `Due ${formatInlineDayAndTime(deadline, now)}, then ${describeRecurrence(recurrence)}`;
+}
 
 function describeSeriesTiming(timeZone: string): string {
   const timing = 'The next one appears when the deadline passes.';
@@ -73,6 +76,9 @@ export function RecurrenceSheet({
     <BottomSheet
       isVisible
       title="Repeat"
+      subtitle={
+        schedule ? describeSchedule(schedule.recurrence, schedule.deadline, now) : undefined
+      }
       onClose={onClose}
       footer={
         <ButtonRow isLastWide>
@@ -103,14 +109,7 @@ export function RecurrenceSheet({
           error={getError('weekdays')}
         />
       )}
-      {schedule && (
-        <Notice
-          tone="success"
-          icon={Repeat}
-          title={`Due ${formatInlineDayAndTime(schedule.deadline, now)}, then ${describeRecurrence(schedule.recurrence)}`}
-          text={describeSeriesTiming(timeZone)}
-        />
-      )}
+      <FieldMessage hint={describeSeriesTiming(timeZone)} />
     </BottomSheet>
   );
 }

@@ -35,7 +35,7 @@ export function SubtaskHandle({ form, index, rowCount, onMove }: SubtaskHandlePr
     <>
       <IconButton
         icon={GripVertical}
-        label={`Move subtask ${index + 1}`}
+        label={`Reorder subtask ${index + 1}`}
         variant="plain"
         disabled={moves.length === 0}
         onPress={() => setIsSheetVisible(true)}

@@ -28,6 +28,7 @@ export function WeekdayPicker({ weekdays, onChange, error }: WeekdayPickerProps)
 
   return (
     <>
+      <FieldMessage error={error} hint="On these days" />
       <View role="group" aria-label="Days of the week" style={styles.grid}>
         {ISO_WEEKDAYS.map(weekday => (
           <Chip
@@ -42,7 +43,6 @@ export function WeekdayPicker({ weekdays, onChange, error }: WeekdayPickerProps)
           />
         ))}
       </View>
-      <FieldMessage error={error} />
     </>
   );
 }

@@ -8,6 +8,8 @@ interface TaskListEmptyStateProps {
   filter: TaskListFilter;
   hasSearchText: boolean;
   isAdmin: boolean;
+  /** The setup checklist above then offers the next action. */
+  isNewGroup: boolean;
   onAddTask: () => void;
   onOpenChat: () => void;
   onFilterChange: (filter: TaskListFilter) => void;
@@ -17,12 +19,22 @@ export function TaskListEmptyState({
   filter,
   hasSearchText,
   isAdmin,
+  isNewGroup,
   onAddTask,
   onOpenChat,
   onFilterChange,
 }: TaskListEmptyStateProps): ReactElement {
   if (hasSearchText) {
     return <EmptyState emoji="🔍" title="No open task matches" text="Try fewer or other words." />;
+  }
+  if (isNewGroup) {
+    return (
+      <EmptyState
+        emoji="🌱"
+        title="No tasks yet"
+        text="Each finished task earns stars to spend on rewards."
+      />
+    );
   }
 
   const openTasksButton = (

@@ -1,4 +1,5 @@
 import { listEnrolleeIds, type Task, type TaskBadge, type TaskListFilter } from '@tallystar/domain';
+import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -12,7 +13,7 @@ import { StarPill } from '../../components/StarPill/StarPill';
 import { formatCount, formatStars } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStyles } from '../../theme';
+import { useAppTheme, useStyles } from '../../theme';
 import { describeTaskBadge } from './describeTaskBadge';
 import { buildStyles } from './TaskListItem.styles';
 import { summarizeParticipation, summarizeSchedule } from './taskSummaries';
@@ -39,6 +40,7 @@ export const TaskListItem = memo(function TaskListItem({
   now,
   getMember,
 }: TaskListItemProps): ReactElement {
+  const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const enrolleeIds = listEnrolleeIds(task);
@@ -75,6 +77,7 @@ export const TaskListItem = memo(function TaskListItem({
         trailing={<StarPill stars={task.stars} />}
       />
       <View style={styles.statusRow}>
+        {enrolleeIds.length === 0 && <Users size={sizes.iconSmall} color={colors.textSecondary} />}
         <AvatarStack
           members={enrolleeIds.slice(0, MAX_AVATAR_COUNT).map(getMember)}
           totalCount={enrolleeIds.length}

@@ -75,12 +75,12 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
     if (setup.isLoading) {
       return <ListSkeleton />;
     }
-    // The setup checklist in the header is the empty state of a new group.
-    return setupProgress ? null : (
+    return (
       <TaskListEmptyState
         filter={filter}
         hasSearchText={!!searchText?.trim()}
         isAdmin={isAdmin}
+        isNewGroup={setupProgress?.hasTask === false}
         onAddTask={openEditor}
         onOpenChat={() => navigation.navigate('GroupHome', { groupId, screen: 'Chat' })}
         onFilterChange={setSelectedFilter}

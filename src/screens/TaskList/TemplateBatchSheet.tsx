@@ -67,7 +67,7 @@ export function TemplateBatchSheet({
     <BottomSheet
       isVisible
       title={`Pick your first ${subject}s`}
-      subtitle="Tick any you like. You can edit them later."
+      subtitle="Tick a few now, and edit them later."
       hasList
       onClose={onClose}
       footer={

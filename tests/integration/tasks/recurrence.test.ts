@@ -48,6 +48,15 @@ describe('createTaskOccurrences', () => {
     expect(await listOccurrences(fixture)).toHaveLength(1);
   });
 
+  it('gives every occurrence the id of the first as its seriesId', async () => {
+    const firstFixture = await createTaskFixture(DAILY_FIELDS);
+
+    await advanceSeries(await advanceSeries(firstFixture, DEADLINE), DEADLINE + DAY_MS);
+
+    const seriesIds = (await listOccurrences(firstFixture)).map(({ seriesId }) => seriesId);
+    expect(seriesIds).toEqual(Array(3).fill(firstFixture.taskId));
+  });
+
   it('copies a finished occurrence without its enrollees', async () => {
     const fields = { title: 'Dishes', emoji: '🍳', stars: 5 };
     const fixture = await createApprovedFixture({ ...DAILY_FIELDS, ...fields });

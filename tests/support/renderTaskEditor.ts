@@ -1,0 +1,34 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildCurrentTasksQuery } from '../../src/queries/taskQueries';
+import { TaskEditorScreen } from '../../src/screens/TaskEditor/TaskEditorScreen';
+import { createGroupServices } from './createGroupServices';
+import { renderScreen } from './renderScreen';
+
+/** Edits `task`, duplicates `sourceTask`, or with neither starts a new task. */
+export async function renderTaskEditor({ task, sourceTask, currentTasks = [] } = {}) {
+  const services = createGroupServices({ role: 'creator' });
+  const { runCommand } = services.commands;
+  runCommand.mockResolvedValue({ taskId: 'new-task' });
+  services.database.setQueryResult(buildCurrentTasksQuery('group-1', 'user-1'), currentTasks);
+  if (task ?? sourceTask) {
+    services.database.setDocument('tasks', task ?? sourceTask);
+  }
+  const params = { groupId: 'group-1', taskId: task?.id, sourceTaskId: sourceTask?.id };
+
+  return {
+    ...(await renderScreen(TaskEditorScreen, { services, params })),
+    runCommand,
+    getSavedInput: () => runCommand.mock.lastCall[1],
+    updateStoredTask: changes =>
+      act(async () => services.database.setDocument('tasks', { ...task, ...changes })),
+  };
+}
+
+// The form validates asynchronously after each of these events.
+
+export const pressText = text => act(async () => fireEvent.press(screen.getByText(text)));
+export const pressLabel = label => act(async () => fireEvent.press(screen.getByLabelText(label)));
+export const pressEnter = label =>
+  act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
+export const enterText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
