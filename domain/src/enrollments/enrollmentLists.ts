@@ -11,9 +11,8 @@ export interface TaskHistoryEvent extends EnrollmentEvent {
   userId: string;
 }
 
-/** True while the submission is pending, and once it is approved. */
-export function hasCurrentSubmission(enrollment: Enrollment): enrollment is SubmittedEnrollment {
-  return enrollment.state === 'submitted' || enrollment.state === 'approved';
+function isSubmitted(enrollment: Enrollment): enrollment is SubmittedEnrollment {
+  return enrollment.state === 'submitted';
 }
 
 export function getSubmissionId({ id, submissionNumber }: SubmittedEnrollment): string {
@@ -22,7 +21,7 @@ export function getSubmissionId({ id, submissionNumber }: SubmittedEnrollment): 
 
 export function listSubmissionsOldestFirst(enrollments: Enrollment[]): SubmittedEnrollment[] {
   return enrollments
-    .filter(hasCurrentSubmission)
+    .filter(isSubmitted)
     .sort((first, second) => first.submittedAt - second.submittedAt);
 }
 

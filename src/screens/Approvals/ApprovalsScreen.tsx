@@ -16,7 +16,7 @@ import { SubmissionList } from './SubmissionList';
 
 export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approvals'>): ReactElement {
   const { groupId } = route.params;
-  const { group, isAdmin, ...groupState } = useGroup(groupId);
+  const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
   const query = useQuery(buildPendingSubmissionsQuery(groupId));
   const enrollments = useMemo(() => listSubmissionsOldestFirst(query.documents), [query.documents]);
@@ -27,7 +27,7 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
     if (!group) {
       return <LoadFallback state={groupState} hasGutter />;
     }
-    if (!isAdmin) {
+    if (membership && !isAdmin) {
       return (
         <EmptyState
           emoji="🔑"

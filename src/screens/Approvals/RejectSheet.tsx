@@ -65,7 +65,7 @@ export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): 
         subtitle={
           isFormerMember
             ? 'They have left the group, so this ends their work without stars.'
-            : `${tasker.name} keeps the ticks and photos, and can submit again.`
+            : `${tasker.name} keeps the ticks and can submit again.`
         }
         onClose={requestClose}
         footer={

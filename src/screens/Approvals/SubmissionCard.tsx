@@ -1,5 +1,6 @@
 import { getSubmissionId, listRejections, type SubmittedEnrollment } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Badge } from '../../components/Badge/Badge';
 import { Card } from '../../components/Card/Card';
@@ -9,8 +10,10 @@ import { TapGuard } from '../../components/TapGuard/TapGuard';
 import { formatTimeAgo } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStyles } from '../../theme';
 import { DecisionButtons } from './DecisionButtons';
 import { ProofGrid } from './ProofGrid';
+import { buildStyles } from './SubmissionCard.styles';
 import { SubmissionFacts } from './SubmissionFacts';
 
 interface SubmissionCardProps extends Pick<MembersState, 'getMember'> {
@@ -35,6 +38,7 @@ export const SubmissionCard = memo(function SubmissionCard({
   getMember,
   onReject,
 }: SubmissionCardProps): ReactElement {
+  const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const { groupId, taskId, submission } = enrollment;
   const tasker = getMember(enrollment.userId);
@@ -52,10 +56,10 @@ export const SubmissionCard = memo(function SubmissionCard({
         }
         leading={<Avatar name={tasker.name} colorIndex={tasker.colorIndex} size="large" />}
         trailing={
-          <>
+          <View style={styles.pills}>
             {submission.isLate && <Badge label="Late" tone="danger" />}
             <StarPill stars={submission.stars} />
-          </>
+          </View>
         }
         onPress={() => navigation.navigate('TaskDetail', { groupId, taskId })}
       />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   findDecisionError,
   getSubmissionId,
@@ -6,17 +5,14 @@ import {
   type SubmittedEnrollment,
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
+import { CardList } from '../../components/CardList/CardList';
 import { TAP_GUARD_DURATION_MS } from '../../components/TapGuard/TapGuard';
 import { describeError } from '../../errors/errorMessages';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useHasRecentlyChanged } from '../../hooks/useHasRecentlyChanged';
 import { useNow } from '../../hooks/useNow';
-import { useStyles } from '../../theme';
 import { SubmissionCard } from './SubmissionCard';
-import { buildStyles } from './SubmissionList.styles';
 
 interface SubmissionListProps extends Pick<MembersState, 'getMember'> {
   group: Group;
@@ -30,8 +26,6 @@ export function SubmissionList({
   getMember,
   onReject,
 }: SubmissionListProps): ReactElement {
-  const styles = useStyles(buildStyles);
-  const paddingBottom = useBottomPadding();
   const adminId = useUserId();
   const now = useNow();
   // Any admin's decision moves the next card under a finger that was aimed at the previous one.
@@ -43,25 +37,16 @@ export function SubmissionList({
   function renderCard(enrollment: SubmittedEnrollment): ReactElement {
     const error = findDecisionError(enrollment, enrollment.submissionNumber, adminId, group);
     return (
-      <View style={styles.item}>
-        <SubmissionCard
-          enrollment={enrollment}
-          now={now}
-          forbiddenReason={error ? describeError(error) : undefined}
-          isTapGuardActive={hasListChanged}
-          getMember={getMember}
-          onReject={onReject}
-        />
-      </View>
+      <SubmissionCard
+        enrollment={enrollment}
+        now={now}
+        forbiddenReason={error ? describeError(error) : undefined}
+        isTapGuardActive={hasListChanged}
+        getMember={getMember}
+        onReject={onReject}
+      />
     );
   }
 
-  return (
-    <FlashList
-      data={enrollments}
-      keyExtractor={getSubmissionId}
-      renderItem={({ item }) => renderCard(item)}
-      contentContainerStyle={{ paddingBottom }}
-    />
-  );
+  return <CardList data={enrollments} renderItem={({ item }) => renderCard(item)} />;
 }

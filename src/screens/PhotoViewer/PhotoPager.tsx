@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { RootStackParams } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { PhotoPage } from './PhotoPage';
@@ -26,7 +25,7 @@ export function PhotoPager({
   onDismiss,
 }: PhotoPagerProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const viewport = useSafeAreaFrame();
+  const viewport = useWindowDimensions();
   const [sizesByIndex, setSizesByIndex] = useState<Record<number, Size>>({});
   const zoom = useZoomGesture({
     photoIndex,

@@ -1,10 +1,12 @@
-import type { Enrollment } from '@tallystar/domain';
+import { findDecisionError, type Enrollment } from '@tallystar/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice/Notice';
-import { formatInlineDayAndTime, formatStars } from '../../format';
+import { formatInlineDayAndTime } from '../../format';
+import { useGroup } from '../../hooks/groups/useGroup';
 import { useMembers } from '../../hooks/groups/useMembers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ApprovedCard } from './ApprovedCard';
 
 interface EnrollmentStatusProps {
@@ -12,11 +14,11 @@ interface EnrollmentStatusProps {
   now: number;
 }
 
-/** Where the user's latest submission stands. */
-export function EnrollmentStatus({
-  enrollment: { groupId, history, submission },
-  now,
-}: EnrollmentStatusProps): ReactElement | null {
+/** The state of the user's latest submission. */
+export function EnrollmentStatus({ enrollment, now }: EnrollmentStatusProps): ReactElement | null {
+  const { groupId, userId, history, submission, submissionNumber } = enrollment;
+  const navigation = useAppNavigation();
+  const { group, isAdmin } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
   const event = history.at(-1);
   // Retracting and enrolling again both clear the submission, and keep the history.
@@ -41,11 +43,16 @@ export function EnrollmentStatus({
       />
     );
   }
+
+  const canDecide =
+    isAdmin && group && !findDecisionError(enrollment, submissionNumber, userId, group);
+  const openApprovals = (): void => navigation.navigate('Approvals', { groupId }, { pop: true });
   return (
     <Notice
       icon={Clock}
-      title={submission.isLate ? 'Waiting for approval · Late' : 'Waiting for approval'}
-      text={`Submitted ${time}, for ${formatStars(submission.stars)}`}
+      title="Waiting for approval"
+      text={submission.isLate ? `Submitted ${time} · Late` : `Submitted ${time}`}
+      action={canDecide ? { label: 'Review', onPress: openApprovals } : undefined}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
+import { TargetActions } from '../../components/TargetActions/TargetActions';
 import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useStyles } from '../../theme';
@@ -30,6 +31,10 @@ export function TaskContent({ task, now }: TaskProps): ReactElement {
       {myEnrollment && <EnrollmentStatus enrollment={myEnrollment} now={now} />}
       {task.description !== '' && <AppText selectable>{task.description}</AppText>}
       <EnrolleeSummary task={task} />
+      <TargetActions
+        target={{ groupId, targetType: 'taskDeadline', targetId: task.id }}
+        variant="buttons"
+      />
       {failedWrites.map(write => (
         <FailedWriteCard key={write.id} task={task} write={write} />
       ))}

@@ -1,9 +1,8 @@
 import type { Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { useMembers } from '../../hooks/groups/useMembers';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useUserId } from '../../hooks/session/useUserId';
 import { discardProgressWrites } from '../../redux/writeQueue/discardWrite';
 import { useQueueDispatch } from './useQueueDispatch';
@@ -20,7 +19,6 @@ export function WithdrawSheet({ task, enrolleeId, onClose }: WithdrawSheetProps)
   const isLeaving = enrolleeId === useUserId();
   const { name } = useMembers(groupId).getMember(enrolleeId);
   const withdrawal = useCommand('withdrawEnrollment', { errorDisplay: 'inline' });
-  const offlineReason = useOfflineReason();
   const updateQueue = useQueueDispatch();
   const spotConsequence =
     task.status === 'open'
@@ -39,15 +37,12 @@ export function WithdrawSheet({ task, enrolleeId, onClose }: WithdrawSheetProps)
   }
 
   return (
-    <ConfirmSheet
-      isVisible
+    <CommandConfirmSheet
+      command={withdrawal}
       title={isLeaving ? 'Leave this task?' : `Release ${name}?`}
       message={`${isLeaving ? 'Your' : 'Their'} ticks and photos will be cleared. ${spotConsequence}`}
       confirmLabel={isLeaving ? 'Leave' : 'Release'}
       isDestructive
-      isLoading={withdrawal.isRunning}
-      isConfirmDisabled={!!offlineReason}
-      error={offlineReason ?? withdrawal.errorMessage}
       onConfirm={withdrawEnrollee}
       onClose={onClose}
     />

@@ -24,7 +24,7 @@ export function EnrolleeSection({ task }: { task: Task }): ReactElement | null {
 
   function openApprovals(): void {
     dismissSheets();
-    navigation.navigate('Approvals', { groupId });
+    navigation.navigate('Approvals', { groupId }, { pop: true });
   }
 
   function renderAction({ id, name, state, photos }: Enrollee): ReactElement | undefined {
@@ -65,22 +65,22 @@ export function EnrolleeSection({ task }: { task: Task }): ReactElement | null {
   }
 
   // The rest of the screen already shows the user's own work.
-  if (enrollees.every(({ id }) => id === userId)) {
-    return null;
-  }
+  const hasOtherEnrollees = enrollees.some(({ id }) => id !== userId);
   return (
     <>
-      <ListSection
-        title="Who's on it"
-        items={enrollees}
-        renderRow={enrollee => (
-          <EnrolleeRow
-            enrollee={enrollee}
-            subtaskCount={task.subtasks.length}
-            action={renderAction(enrollee)}
-          />
-        )}
-      />
+      {hasOtherEnrollees && (
+        <ListSection
+          title="Who's on it"
+          items={enrollees}
+          renderRow={enrollee => (
+            <EnrolleeRow
+              enrollee={enrollee}
+              subtaskCount={task.subtasks.length}
+              action={renderAction(enrollee)}
+            />
+          )}
+        />
+      )}
       {enrolleeIdToRelease !== null && (
         <WithdrawSheet
           task={task}

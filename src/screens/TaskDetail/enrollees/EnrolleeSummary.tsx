@@ -9,6 +9,7 @@ import { useStyles } from '../../../theme';
 import { buildStyles } from './EnrolleeSummary.styles';
 
 const MAX_NAMED_ENROLLEES = 2;
+const MAX_AVATARS = 4;
 
 function describeEnrollees(enrollees: MemberIdentity[]): string {
   if (enrollees.length === 0) {
@@ -31,7 +32,7 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement {
   const names = describeEnrollees(enrollees);
   return (
     <View style={styles.row}>
-      {enrollees.length > 0 && <AvatarStack members={enrollees} />}
+      {enrollees.length > 0 && <AvatarStack members={enrollees.slice(0, MAX_AVATARS)} />}
       <AppText variant="caption" tone="secondary" style={styles.text}>
         {task.status === 'open' ? `${names} · ${describeCapacity(task)}` : names}
       </AppText>

@@ -1,10 +1,7 @@
 import type { DomainError, Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../../components/ConfirmSheet/ConfirmSheet';
-import {
-  isPlanLimitError,
-  PlanLimitNotice,
-} from '../../../components/PlanLimitNotice/PlanLimitNotice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice/SaveErrorNotice';
 import { showToast } from '../../../components/Toast/showToast';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { useOfflineReason } from '../../../hooks/session/useConnectivity';
@@ -35,7 +32,7 @@ export function StatusChangeSheet({
   const { verb, successTitle } = COMMAND_TEXTS[commandName];
   const command = useCommand(commandName, { errorDisplay: 'inline' });
   const offlineReason = useOfflineReason();
-  const limitError = isPlanLimitError(command.error) ? command.error : knownLimitError;
+  const error = command.error ?? knownLimitError;
 
   async function changeStatus(): Promise<void> {
     const outcome = await command.run({ groupId, taskId });
@@ -54,11 +51,11 @@ export function StatusChangeSheet({
       isDestructive={commandName === 'archiveTask'}
       isLoading={command.isRunning}
       isConfirmDisabled={!!offlineReason || !!knownLimitError}
-      error={limitError ? null : (offlineReason ?? command.errorMessage)}
+      error={offlineReason}
       onConfirm={changeStatus}
       onClose={onClose}
     >
-      {limitError && <PlanLimitNotice groupId={groupId} error={limitError} onNavigate={onClose} />}
+      {error && <SaveErrorNotice groupId={groupId} error={error} onNavigate={onClose} />}
     </ConfirmSheet>
   );
 }

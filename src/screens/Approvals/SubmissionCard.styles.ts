@@ -1,5 +1,5 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  item: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  pills: { alignItems: 'flex-end', gap: spacing.xs },
 }));
