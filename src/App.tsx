@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
-import { AppProviders } from './AppProviders';
-import { useSession } from './hooks/session/useSession';
-import { SignedInRoot } from './navigation/SignedInRoot';
-import { SignedOutRoot } from './navigation/SignedOutRoot';
+import { ErrorBoundary } from 'react-error-boundary';
+import { usePendingSignInLink } from './hooks/account/usePendingSignInLink';
+import { SessionRoot } from './navigation/SessionRoot';
+import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
 import type { Services } from './services/Services';
 
-export function App({ services }: { services: Services }): ReactElement | null {
-  const session = useSession(services);
+export function App({ services }: { services: Services }): ReactElement {
+  // Outside the boundary, so that a recovery does not handle the launch URL a second time.
+  const signInLink = usePendingSignInLink();
   return (
-    session && (
-      <AppProviders services={services} store={session.store} signOut={session.signOut}>
-        {session.user ? <SignedInRoot key={session.user.id} /> : <SignedOutRoot />}
-      </AppProviders>
-    )
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <RecoveryScreen services={services} onRestart={resetErrorBoundary} />
+      )}
+    >
+      <SessionRoot services={services} signInLink={signInLink} />
+    </ErrorBoundary>
   );
 }

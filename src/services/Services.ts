@@ -1,3 +1,4 @@
+import type { AppearanceMode } from '../theme';
 import type { AuthService } from './auth/AuthService';
 import type { CommandService } from './backend/CommandService';
 import type { BillingService } from './billing/BillingService';
@@ -34,6 +35,8 @@ export interface DeviceServices {
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Applies `mode` to what the system draws for the app, such as pickers and the share sheet. */
+  setNativeAppearance(mode: AppearanceMode): void;
 }
 
 export interface ExternalLinks {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { deviceCalendar } from './calendar/deviceCalendar';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
@@ -21,5 +21,7 @@ export function createDeviceServices(): DeviceServices {
     storage: AsyncStorage,
     openSystemSettings: () => Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
+    setNativeAppearance: mode =>
+      Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
   };
 }

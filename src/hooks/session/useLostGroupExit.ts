@@ -27,8 +27,8 @@ export function useLostGroupExit(navigation: RootContainer): void {
       observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
         for (const { groupId, role } of listLostMemberships(previousMemberships, memberships)) {
           closeGroupScreens(navigation, groupId);
-          // A creator loses a group only by deleting it, which has its own confirmation.
-          if (role !== 'creator') {
+          // A creator loses a group only by deleting it. Both deletions have their own confirmation.
+          if (role !== 'creator' && navigation.getCurrentRoute()?.name !== 'DeleteAccount') {
             showToast({ tone: 'info', title: "You're no longer in that group" });
           }
         }

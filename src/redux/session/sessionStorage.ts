@@ -2,13 +2,19 @@ import * as z from 'zod/mini';
 import type { SessionUser } from '../../services/auth/AuthService';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { openRecordStorage, type RecordStorage } from '../../services/storage/recordStorage';
-import { openUserStorage, type UserStorage } from '../../services/storage/userStorage';
+import {
+  eraseRecords,
+  openUserStorage,
+  type UserStorage,
+} from '../../services/storage/userStorage';
 import { queryCacheAdapter, queryCacheSlice, type QueryResult } from '../slices/queryCacheSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import { starTransfersAdapter, type StarTransfer } from '../slices/starTransfersSlice';
 import { writeQueueAdapter } from '../slices/writeQueueSlice';
 import type { RootState } from '../store';
 import type { QueuedWrite } from '../writeQueue/queuedWrite';
+
+const QUERY_RESULTS_NAME = 'queryResults';
 
 export interface SessionStorage {
   user: UserStorage;
@@ -48,10 +54,15 @@ export function openSessionStorage(storage: KeyValueStorage, userId: string): Se
   const user = openUserStorage(storage, userId);
   return {
     user,
-    queryResults: openRecordStorage(user, 'queryResults', queryResultSchema),
+    queryResults: openRecordStorage(user, QUERY_RESULTS_NAME, queryResultSchema),
     queuedWrites: openRecordStorage(user, 'queuedWrites', queuedWriteSchema),
     starTransfers: openRecordStorage(user, 'starTransfers', starTransferSchema),
   };
+}
+
+/** Keeps the queued writes and the star transfers, which exist only on this device. */
+export function eraseQueryCache(storage: KeyValueStorage): Promise<void> {
+  return eraseRecords(storage, QUERY_RESULTS_NAME);
 }
 
 export async function loadStoredState(

@@ -17,6 +17,8 @@ export interface AuthService {
   onUserChange(listener: (user: SessionUser | null) => void): () => void;
   /** Rejects with UNAUTHENTICATED while signed out. */
   getIdToken(): Promise<string>;
+  /** Signs out and rejects if the server has deleted the login. */
+  verifyLogin(): Promise<void>;
 
   signInWithPassword(email: string, password: string): Promise<void>;
   /** Creates the login and signs in. The caller creates the `users` document. */

@@ -12,6 +12,7 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  reload,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -77,6 +78,12 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
         // Cached screens can request photos before the stored session has been restored.
         await auth.authStateReady();
         return getCurrentUser().getIdToken();
+      }),
+
+    verifyLogin: () =>
+      runAuthRequest(async () => {
+        await auth.authStateReady();
+        await reload(getCurrentUser());
       }),
 
     signInWithPassword: (email, password) =>

@@ -40,18 +40,29 @@ export function openUserStorage(storage: KeyValueStorage, userId: string): UserS
   };
 }
 
-/** Erases the keys of every user but `retainedUserId`. Resolves to the number of keys erased. */
-export async function eraseUserStorage(
+async function eraseKeys(
   storage: KeyValueStorage,
-  retainedUserId: string | null,
+  shouldErase: (userId: string | undefined, recordName: string | undefined) => boolean,
 ): Promise<number> {
-  const keys = (await storage.getAllKeys()).filter(
-    key =>
-      key.startsWith(USERS_PREFIX) &&
-      key.slice(USERS_PREFIX.length).split('/')[0] !== retainedUserId,
-  );
+  const keys = (await storage.getAllKeys()).filter(key => {
+    const [userId, recordName] = key.slice(USERS_PREFIX.length).split('/');
+    return key.startsWith(USERS_PREFIX) && shouldErase(userId, recordName);
+  });
   if (keys.length > 0) {
     await storage.multiRemove(keys);
   }
   return keys.length;
+}
+
+/** Erases the keys of every user but `retainedUserId`. Resolves to the number of keys erased. */
+export function eraseUserStorage(
+  storage: KeyValueStorage,
+  retainedUserId: string | null,
+): Promise<number> {
+  return eraseKeys(storage, userId => userId !== retainedUserId);
+}
+
+/** Erases every user's records of the `openRecordStorage` called `name`, without reading them. */
+export async function eraseRecords(storage: KeyValueStorage, name: string): Promise<void> {
+  await eraseKeys(storage, (_userId, recordName) => recordName === name);
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useSignOut } from '../../hooks/session/useSignOut';
+import { useServices } from '../../hooks/useServices';
+import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
+import { showToast } from '../Toast/showToast';
+
+interface DeleteAccountSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function DeleteAccountSheet(props: DeleteAccountSheetProps): ReactElement {
+  const { commands } = useServices();
+  const signOut = useSignOut();
+
+  async function deleteAccount(): Promise<void> {
+    await commands.runCommand('deleteAccount', {});
+    await signOut();
+    showToast({ tone: 'success', title: 'Your account has been deleted' });
+  }
+
+  return (
+    <ReauthenticationSheet
+      {...props}
+      title="Delete your account?"
+      message="Your login, photos and stars will be gone for good. This can't be undone."
+      confirmLabel="Delete account"
+      isDestructive
+      action={deleteAccount}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { currentPasswordSchema, formatMagicLinkCode, hasErrorCode } from '@tallystar/domain';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useCodeForm } from '../../hooks/account/useCodeForm';
+import { useHasKnownPassword } from '../../hooks/account/useHasKnownPassword';
+import { useSignInLinkHandler } from '../../hooks/account/useSignInLinkHandler';
+import { useUserEmail } from '../../hooks/account/useUserEmail';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+
+/**
+ * In `confirmed`, a retry sends no credential: a code works only once, and a deleted login has no
+ * password left to check.
+ */
+type ReauthenticationStep = 'password' | 'linkRequest' | 'code' | 'confirmed';
+
+export interface Reauthentication {
+  step: ReauthenticationStep;
+  hasKnownPassword: boolean;
+  passwordForm: UseFormReturn<{ password: string }>;
+  codeForm: UseFormReturn<{ code: string }>;
+  isRunning: boolean;
+  errorMessage: string | undefined;
+  /** Also clears the typed credentials and the error. */
+  openStep(step: ReauthenticationStep): void;
+  submitStep(): void;
+}
+
+const passwordFormSchema = z.object({ password: currentPasswordSchema });
+
+/** Runs `action` after a new sign-in by password or link. It accepts a link only while `isActive`. */
+export function useReauthentication(
+  action: () => Promise<void>,
+  isActive: boolean,
+): Reauthentication {
+  const { auth } = useServices();
+  const email = useUserEmail();
+  const hasKnownPassword = useHasKnownPassword();
+  const [selectedStep, setSelectedStep] = useState<ReauthenticationStep | null>(null);
+  const step = selectedStep ?? (hasKnownPassword ? 'password' : 'linkRequest');
+  const codeForm = useCodeForm();
+  const passwordForm = useForm({
+    resolver: createSchemaResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const request = useAsyncAction((sendRequest: () => Promise<void>) => sendRequest(), {
+    errorDisplay: 'inline',
+    requiresConnection: true,
+  });
+
+  function openStep(nextStep: ReauthenticationStep): void {
+    setSelectedStep(nextStep);
+    passwordForm.reset();
+    codeForm.reset();
+    request.clearError();
+  }
+
+  async function runAction(): Promise<void> {
+    try {
+      await action();
+    } catch (error) {
+      passwordForm.reset();
+      setSelectedStep(hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED') ? null : 'confirmed');
+      throw error;
+    }
+  }
+
+  const stepRequests: Record<ReauthenticationStep, () => Promise<void>> = {
+    password: passwordForm.handleSubmit(async ({ password }) => {
+      await auth.reauthenticateWithPassword(password);
+      await runAction();
+    }),
+    linkRequest: async () => {
+      await auth.sendMagicLink(email);
+      openStep('code');
+    },
+    code: codeForm.handleSubmit(async ({ code }) => {
+      await auth.reauthenticateWithMagicLink(code);
+      await runAction();
+    }),
+    confirmed: runAction,
+  };
+
+  // A link only fills the field, so that opening an email never runs `action` by itself.
+  useSignInLinkHandler(code => {
+    openStep('code');
+    codeForm.setValue('code', formatMagicLinkCode(code));
+  }, isActive);
+
+  return {
+    step,
+    hasKnownPassword,
+    passwordForm,
+    codeForm,
+    isRunning: request.isRunning,
+    // The shared message also names the email, which this form does not ask for.
+    errorMessage:
+      request.error?.code === 'INVALID_CREDENTIALS' ? 'Wrong password.' : request.errorMessage,
+    openStep,
+    submitStep: () => request.run(stepRequests[step]),
+  };
+}

@@ -1,0 +1,17 @@
+import { defineStyles } from '../../theme';
+
+export const buildStyles = defineStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  statusBarBackground: { backgroundColor: colors.tint },
+  content: { paddingTop: 0 },
+  backButton: { position: 'absolute', top: spacing.lg, left: spacing.gutter },
+  introduction: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.gutter,
+  },
+  title: { marginTop: spacing.sm },
+  text: { alignSelf: 'stretch' },
+  form: { gap: spacing.md, paddingTop: spacing.md },
+}));

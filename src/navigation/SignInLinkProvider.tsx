@@ -1,0 +1,66 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { showToast } from '../components/Toast/showToast';
+import type { PendingSignInLink } from '../hooks/account/usePendingSignInLink';
+import {
+  SignInLinkHandlerContext,
+  type SignInLinkHandler,
+} from '../hooks/account/useSignInLinkHandler';
+import { useUserEmail } from '../hooks/account/useUserEmail';
+import { useUserId } from '../hooks/session/useUserId';
+import { useServices } from '../hooks/useServices';
+
+interface SignInLinkProviderProps {
+  link: PendingSignInLink;
+  isSignInPending: boolean;
+  children: ReactNode;
+}
+
+/** A launch opens the last user's session before Firebase Auth has reported who is signed in. */
+function useIsSessionConfirmed(): boolean {
+  const { auth } = useServices();
+  const [reportedUserId, setReportedUserId] = useState<string | null>(null);
+  useEffect(() => auth.onUserChange(user => setReportedUserId(user?.id ?? '')), [auth]);
+  return reportedUserId === useUserId();
+}
+
+/**
+ * Passes `link` once to the enabled `useSignInLinkHandler`: the Sign-in screen's, or an open
+ * reauthentication prompt's. Any other link is dropped, so that it cannot switch accounts.
+ */
+export function SignInLinkProvider({
+  link,
+  isSignInPending,
+  children,
+}: SignInLinkProviderProps): ReactElement {
+  const handlerRef = useRef<SignInLinkHandler | null>(null);
+  const email = useUserEmail();
+  const canDeliver = useIsSessionConfirmed() && !isSignInPending;
+
+  const deliverCode = useEffectEvent((code: string) => {
+    link.clearCode();
+    if (handlerRef.current) {
+      handlerRef.current(code);
+    } else {
+      showToast({
+        tone: 'warning',
+        title: `You're already signed in as ${email}`,
+        message: 'To use another account, sign out and open the link again.',
+      });
+    }
+  });
+
+  useEffect(() => {
+    if (link.code !== null && canDeliver) {
+      deliverCode(link.code);
+    }
+  }, [canDeliver, link.code]);
+
+  return <SignInLinkHandlerContext value={handlerRef}>{children}</SignInLinkHandlerContext>;
+}

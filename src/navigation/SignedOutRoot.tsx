@@ -1,0 +1,30 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { CheckEmailScreen } from '../screens/CheckEmail/CheckEmailScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SignInLinkScreen } from '../screens/SignInLink/SignInLinkScreen';
+import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
+import type { SignedOutParams } from './signedOutRoutes';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<SignedOutParams>();
+
+export function SignedOutRoot(): ReactElement {
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
+        <Stack.Screen
+          name="SignInLink"
+          component={SignInLinkScreen}
+          options={{ animation: 'fade' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** `email` carries what the user has typed to the next screen. */
+export type SignedOutParams = {
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string };
+  ForgotPassword: { email: string };
+  CheckEmail: { email: string };
+  SignInLink: { code: string };
+};
+
+export type SignedOutScreenProps<Name extends keyof SignedOutParams> = NativeStackScreenProps<
+  SignedOutParams,
+  Name
+>;

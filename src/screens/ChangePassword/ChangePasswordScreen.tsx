@@ -1,0 +1,99 @@
+import { hasErrorCode, newPasswordSchema } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { NEW_PASSWORD_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
+import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
+import { ReauthenticationSheet } from '../../components/Reauthentication/ReauthenticationSheet';
+import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { FormTextField } from '../../components/TextField/FormTextField';
+import { showToast } from '../../components/Toast/showToast';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useHasKnownPassword } from '../../hooks/account/useHasKnownPassword';
+import { useUserEmail } from '../../hooks/account/useUserEmail';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../navigation/routes';
+
+const passwordChangeSchema = z.object({ newPassword: newPasswordSchema });
+
+export function ChangePasswordScreen({
+  navigation,
+}: RootScreenProps<'ChangePassword'>): ReactElement {
+  const { auth } = useServices();
+  const email = useUserEmail();
+  const isOnline = useIsOnline();
+  const hasKnownPassword = useHasKnownPassword();
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const form = useForm({
+    resolver: createSchemaResolver(passwordChangeSchema),
+    defaultValues: { newPassword: '' },
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  async function savePassword(): Promise<void> {
+    await auth.changePassword(form.getValues('newPassword'));
+    setIsPromptVisible(false);
+    showToast({ tone: 'success', title: 'Password saved' });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  // A user who has just signed in by link should not have to wait for a second email.
+  const saveOrPrompt = useAsyncAction(
+    async () => {
+      try {
+        await savePassword();
+      } catch (error) {
+        if (!hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED')) {
+          throw error;
+        }
+        setIsPromptVisible(true);
+      }
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const submitForm = form.handleSubmit(() =>
+    hasKnownPassword ? setIsPromptVisible(true) : saveOrPrompt.run(),
+  );
+
+  const title = hasKnownPassword ? 'Change password' : 'Set a password';
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+      <FormScrollView>
+        <AppText tone="secondary">
+          {`Choose a password for ${email}. Your other devices will have to sign in again.`}
+        </AppText>
+        <FormTextField
+          {...NEW_PASSWORD_FIELD_PROPS}
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          onSubmitEditing={submitForm}
+        />
+        <RequestNotice errorMessage={saveOrPrompt.errorMessage} />
+        <Button
+          label="Save password"
+          isLoading={saveOrPrompt.isRunning}
+          disabled={!isOnline}
+          onPress={submitForm}
+        />
+      </FormScrollView>
+      <ReauthenticationSheet
+        isVisible={isPromptVisible}
+        title="Confirm it's you"
+        message="One more step before we save your new password."
+        confirmLabel="Confirm and save"
+        action={savePassword}
+        onClose={() => setIsPromptVisible(false)}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { CODE_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { ResendLinkButton } from '../../components/ResendLinkButton/ResendLinkButton';
+import { FormTextField } from '../../components/TextField/FormTextField';
+import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
+import { useCodeForm } from '../../hooks/account/useCodeForm';
+import { useSignInActions } from '../../hooks/account/useSignInFlow';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
+
+export function CheckEmailScreen({
+  navigation,
+  route,
+}: SignedOutScreenProps<'CheckEmail'>): ReactElement {
+  const { email } = route.params;
+  const isOnline = useIsOnline();
+  const form = useCodeForm();
+  const signIn = useAsyncAction(useSignInActions().signInWithCode, {
+    errorDisplay: 'inline',
+    requiresConnection: true,
+  });
+  const submitForm = form.handleSubmit(({ code }) => signIn.run(code));
+
+  function clearAttempt(): void {
+    form.reset();
+    signIn.clearError();
+  }
+
+  return (
+    <WelcomeLayout
+      title="Check your email"
+      text={`We sent a sign-in link to ${email}. Open it on this phone, or paste its code below.`}
+      onBack={navigation.goBack}
+    >
+      <FormTextField
+        {...CODE_FIELD_PROPS}
+        control={form.control}
+        name="code"
+        hint={`It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`}
+        onSubmitEditing={submitForm}
+      />
+      <RequestNotice errorMessage={signIn.errorMessage} />
+      <Button
+        label="Sign in"
+        isLoading={signIn.isRunning}
+        disabled={!isOnline}
+        onPress={submitForm}
+      />
+      <ResendLinkButton email={email} onSent={clearAttempt} />
+      <AppText variant="caption" tone="secondary" isCentered>
+        No email after a minute? Look in your spam folder.
+      </AppText>
+    </WelcomeLayout>
+  );
+}

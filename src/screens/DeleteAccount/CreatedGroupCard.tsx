@@ -1,0 +1,50 @@
+import { DEFAULT_GROUP_EMOJI } from '@tallystar/domain';
+import { memo, type ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { Card } from '../../components/Card/Card';
+import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { formatCount } from '../../format';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export const CreatedGroupCard = memo(function CreatedGroupCard({
+  groupId,
+}: {
+  groupId: string;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { group } = useGroup(groupId);
+  const name = group?.name ?? 'Your group';
+  const memberCount = group?.memberIds.length ?? 0;
+
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        leading={<EmojiTile emoji={group?.emoji ?? DEFAULT_GROUP_EMOJI} size="small" />}
+        title={name}
+        subtitle={group ? formatCount(memberCount, 'member') : undefined}
+      />
+      <ButtonRow>
+        {memberCount > 1 && (
+          <Button
+            label="Transfer"
+            accessibilityLabel={`Transfer ${name}`}
+            variant="tint"
+            size="small"
+            onPress={() => navigation.navigate('Members', { groupId })}
+          />
+        )}
+        <Button
+          label="Delete group"
+          accessibilityLabel={`Delete group ${name}`}
+          variant="dangerOutline"
+          size="small"
+          onPress={() => navigation.navigate('GroupSettings', { groupId })}
+        />
+      </ButtonRow>
+    </Card>
+  );
+});

@@ -1,0 +1,28 @@
+import { isEntitlementActive } from '@tallystar/domain';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { describeRenewal } from '../Plan/billingText';
+import { useDocument } from '../../hooks/data/useDocument';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useNow } from '../../hooks/useNow';
+
+export function SubscriptionRow({ onPress }: { onPress(): void }): ReactElement {
+  const now = useNow();
+  const { document: entitlement, status } = useDocument('entitlements', useUserId(), null);
+  const description =
+    entitlement && isEntitlementActive(entitlement, now)
+      ? `Premium · ${describeRenewal(entitlement, now)}`
+      : 'Free · See what Premium adds';
+
+  return (
+    <ListRow
+      leading={<IconTile icon={Sparkles} tone="warning" />}
+      title="Subscription"
+      subtitle={status === 'ready' ? description : 'Plans and billing'}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}

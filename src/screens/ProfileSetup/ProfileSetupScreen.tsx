@@ -1,0 +1,82 @@
+import { setDisplayNameSchema } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
+import { Button } from '../../components/Button/Button';
+import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
+import { DeleteAccountSheet } from '../../components/DeleteAccountSheet/DeleteAccountSheet';
+import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { FormTextField } from '../../components/TextField/FormTextField';
+import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useUserEmail } from '../../hooks/account/useUserEmail';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import { useSignOut } from '../../hooks/session/useSignOut';
+import { useUserId } from '../../hooks/session/useUserId';
+import { useServices } from '../../hooks/useServices';
+
+/**
+ * For a login without a profile. That is a new user, an interrupted sign-up or an interrupted
+ * deletion, so the user chooses between creating the profile and deleting the login.
+ */
+export function ProfileSetupScreen({ initialName }: { initialName: string }): ReactElement {
+  const { auth, database } = useServices();
+  const userId = useUserId();
+  const email = useUserEmail();
+  const isOnline = useIsOnline();
+  const [isProfileCreated, setIsProfileCreated] = useState(false);
+  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+  const form = useForm({
+    resolver: createSchemaResolver(setDisplayNameSchema),
+    defaultValues: { displayName: initialName },
+  });
+  const signOut = useAsyncAction(useSignOut());
+  const createProfile = useAsyncAction(
+    async (displayName: string) => {
+      // The ID token of a login that another device deleted stays valid for up to an hour.
+      await auth.verifyLogin();
+      await database.createProfile({ id: userId, email, displayName });
+      setIsProfileCreated(true);
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const submitForm = form.handleSubmit(({ displayName }) => createProfile.run(displayName));
+
+  return (
+    <WelcomeLayout title="What's your name?" text={`You're signed in as ${email}.`}>
+      <FormTextField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        control={form.control}
+        name="displayName"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <RequestNotice errorMessage={createProfile.errorMessage} />
+      <Button
+        label="Continue"
+        // The screen closes only when the listener delivers the profile.
+        isLoading={createProfile.isRunning || isProfileCreated}
+        disabled={!isOnline}
+        onPress={submitForm}
+      />
+      <ButtonRow>
+        <Button
+          label="Sign out"
+          variant="text"
+          isLoading={signOut.isRunning}
+          onPress={signOut.run}
+        />
+        <Button
+          label="Delete account"
+          variant="text"
+          onPress={() => setIsDeleteSheetVisible(true)}
+        />
+      </ButtonRow>
+      <DeleteAccountSheet
+        isVisible={isDeleteSheetVisible}
+        onClose={() => setIsDeleteSheetVisible(false)}
+      />
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button/Button';
+import { Notice } from '../../components/Notice/Notice';
+import { UiProviders } from '../../components/UiProviders/UiProviders';
+import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
+import { eraseQueryCache } from '../../redux/session/sessionStorage';
+import type { Services } from '../../services/Services';
+import { AppThemeProvider, DEFAULT_ACCENT } from '../../theme';
+
+interface RecoveryScreenProps {
+  services: Services;
+  onRestart(): void;
+}
+
+/** Replaces the whole app after a render error, so it has its own providers and reads no store. */
+export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): ReactElement {
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  async function restartApp(): Promise<void> {
+    setIsRestarting(true);
+    // A corrupt cached document would repeat the error. A failed erasure must not block the restart.
+    await Promise.allSettled([eraseQueryCache(services.storage)]);
+    onRestart();
+  }
+
+  return (
+    <AppThemeProvider appearance="system" accent={DEFAULT_ACCENT}>
+      <UiProviders>
+        <WelcomeLayout
+          title="Something went wrong"
+          text="Sorry about that. A restart usually fixes it."
+        >
+          <Notice
+            tone="success"
+            title="Your stars are safe"
+            text="So is anything waiting to be sent. Your lists will download again once you're online."
+          />
+          <Button label="Restart Tallystar" isLoading={isRestarting} onPress={restartApp} />
+          <Button
+            label="Contact support"
+            variant="text"
+            onPress={() => services.openUrl(services.links.supportUrl)}
+          />
+        </WelcomeLayout>
+      </UiProviders>
+    </AppThemeProvider>
+  );
+}

@@ -1,0 +1,92 @@
+import { displayNameSchema, emailSchema, newPasswordSchema } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import {
+  DISPLAY_NAME_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '../../components/AccountFields/accountFieldProps';
+import { AppText } from '../../components/AppText/AppText';
+import { Button } from '../../components/Button/Button';
+import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
+import { LegalLinks } from '../Plan/LegalLinks';
+import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { FormTextField } from '../../components/TextField/FormTextField';
+import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useSignInActions } from '../../hooks/account/useSignInFlow';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../hooks/session/useConnectivity';
+import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
+
+const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp'>): ReactElement {
+  const isOnline = useIsOnline();
+  const form = useForm({
+    resolver: createSchemaResolver(registrationSchema),
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
+  });
+  const registerAccount = useAsyncAction(useSignInActions().registerAccount, {
+    errorDisplay: 'inline',
+    requiresConnection: true,
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const submitForm = form.handleSubmit(values => registerAccount.run(values));
+
+  function returnToSignIn(): void {
+    allowLeaving();
+    navigation.popTo('SignIn', { email: form.getValues('email') });
+  }
+
+  return (
+    <WelcomeLayout
+      title="Create your account"
+      text="Then start a group, or join one with a code."
+      onBack={navigation.goBack}
+    >
+      <FormTextField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="displayName"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...NEW_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={submitForm}
+      />
+      <RequestNotice errorMessage={registerAccount.errorMessage} />
+      <Button
+        label="Create account"
+        isLoading={registerAccount.isRunning}
+        disabled={!isOnline}
+        onPress={submitForm}
+      />
+      {registerAccount.error?.code === 'EMAIL_IN_USE' && (
+        <Button label="Sign in instead" variant="tint" onPress={returnToSignIn} />
+      )}
+      <AppText variant="caption" tone="secondary" isCentered>
+        By creating an account, you accept the terms of use.
+      </AppText>
+      <LegalLinks />
+      {discardSheet}
+    </WelcomeLayout>
+  );
+}
