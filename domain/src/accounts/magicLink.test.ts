@@ -6,7 +6,7 @@ describe('magicLinkCodeSchema', () => {
     'abcd-2345-efgh-6789',
     ' ABCD 2345\u00A0EFGH 6789\n',
     'ABCD\u20132345\u2011EFGH\u200B6789',
-    'https://example.com/serveLinkPage?code=ABCD2345EFGH6789',
+    'https://example.com/serveLinkPage#code=ABCD2345EFGH6789',
     '<https://example.com/?source=mail&code=ABCD2345EFGH6789&medium=email>',
     'tallystar://sign-in?code=abcd-2345-efgh-6789',
   ])('parses %j', text => {

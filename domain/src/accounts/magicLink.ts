@@ -9,7 +9,7 @@ export const MAGIC_LINK_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const MAGIC_LINK_CODE_LENGTH = 16;
 
 const CODE_PATTERN = new RegExp(`^[${MAGIC_LINK_CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}}$`);
-const CODE_PARAMETER_PATTERN = /[?&]code=([a-z\d-]+)/i;
+const CODE_PARAMETER_PATTERN = /[?&#]code=([a-z\d-]+)/i;
 // Includes the zero-width characters and typographic dashes that mail clients and keyboards insert.
 const SEPARATOR_PATTERN = /[\s\u200B-\u2015-]/g;
 

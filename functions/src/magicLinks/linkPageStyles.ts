@@ -19,8 +19,10 @@ body {
   background: var(--background); color: var(--text);
   font: 500 0.9375rem/1.5 system-ui, sans-serif; text-align: center;
 }
+main, section { display: grid; gap: 12px; }
+[hidden] { display: none; }
 main {
-  display: grid; gap: 12px; width: 100%; max-width: 400px; padding: 32px 20px;
+  width: 100%; max-width: 400px; padding: 32px 20px;
   border: 1px solid var(--border); border-radius: 32px; background: var(--surface);
 }
 svg {

@@ -13,7 +13,8 @@ const FOOTER =
 
 export function renderSignInEmail(linkPageUrl: string, code: string): EmailContent {
   const link = new URL(linkPageUrl);
-  link.searchParams.set('code', code);
+  // A browser does not send the fragment, so the code reaches no request log.
+  link.hash = `code=${code}`;
   const formattedCode = formatMagicLinkCode(code);
 
   const text = `Open this link on your phone to sign in to Tallystar:

@@ -38,7 +38,7 @@ describe('signInWithMagicLink', () => {
     const email = createEmailAddress();
     const { service } = createClient();
 
-    await service.signInWithMagicLink(`https://example.com/?code=${await requestCode(email)}`);
+    await service.signInWithMagicLink(`https://example.com/#code=${await requestCode(email)}`);
 
     expect(await getReportedUser(service)).toMatchObject({ email });
   });
@@ -46,8 +46,8 @@ describe('signInWithMagicLink', () => {
   it('accepts a code whose link page has been fetched', async () => {
     const email = createEmailAddress();
     const code = await requestCode(email);
-    const response = await fetch(`${LINK_PAGE_URL}?code=${code}`);
-    expect(await response.text()).toContain(`tallystar://sign-in?code=${code}`);
+    const response = await fetch(`${LINK_PAGE_URL}#code=${code}`);
+    expect(await response.text()).toContain('Open Tallystar');
     const { service } = createClient();
 
     await service.signInWithMagicLink(code);

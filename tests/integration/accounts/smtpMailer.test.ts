@@ -31,7 +31,7 @@ it('sends from the configured address to the recipient', async () => {
 it.each(['text', 'html'])('puts the link and the code in the %s part', async part => {
   const email = await sendSignInEmail();
 
-  expect(email[part]).toContain('https://example.com/serveLinkPage?code=ABCD2345EFGH6789');
+  expect(email[part]).toContain('https://example.com/serveLinkPage#code=ABCD2345EFGH6789');
   expect(email[part]).toContain('ABCD-2345-EFGH-6789');
 });
 
