@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './dev/scripts/prerequisites';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -15,6 +15,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
 });

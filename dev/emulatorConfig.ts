@@ -14,7 +14,8 @@ export const DEV_PORTS = {
   metro: 8081,
 };
 
-export const PREVIEW_URL = `http://${DEV_HOST}:${DEV_PORTS.metro}/preview/`;
+export const METRO_URL = `http://${DEV_HOST}:${DEV_PORTS.metro}`;
+export const PREVIEW_URL = `${METRO_URL}/preview/`;
 export const AUTH_EMULATOR_URL = `http://${DEV_HOST}:${DEV_PORTS.auth}`;
 export const FUNCTIONS_EMULATOR_URL = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`;
 

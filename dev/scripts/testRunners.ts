@@ -1,0 +1,56 @@
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import type { JSONReport } from '@playwright/test/reporter';
+import { runProcess } from './processes';
+
+const REPORT_PATH = path.resolve('build/test-report.json');
+
+/** The workers share one Firestore emulator, so more of them only wait for it. */
+const MAX_JEST_WORKERS = 4;
+
+export interface TestCounts {
+  passedCount: number;
+  failedCount: number;
+}
+
+interface JestReport {
+  numPassedTests: number;
+  numFailedTests: number;
+  numRuntimeErrorTestSuites: number;
+}
+
+/** `command` writes its report to `REPORT_PATH`. A failure outside any test counts as one. */
+async function runTestCommand<Report>(
+  command: string,
+  countTests: (report: Report) => TestCounts,
+  environment?: Record<string, string>,
+): Promise<TestCounts> {
+  mkdirSync(path.dirname(REPORT_PATH), { recursive: true });
+  rmSync(REPORT_PATH, { force: true });
+  const exitCode = await runProcess(command, { environment });
+  if (!existsSync(REPORT_PATH)) {
+    return { passedCount: 0, failedCount: 1 };
+  }
+  const { passedCount, failedCount } = countTests(JSON.parse(readFileSync(REPORT_PATH, 'utf8')));
+  return { passedCount, failedCount: exitCode === 0 ? failedCount : Math.max(failedCount, 1) };
+}
+
+export function runJest(projectNames: string[]): Promise<TestCounts> {
+  const workerCount = Math.min(availableParallelism(), MAX_JEST_WORKERS);
+  return runTestCommand<JestReport>(
+    `jest --selectProjects ${projectNames.join(' ')} --maxWorkers ${workerCount} --json --outputFile "${REPORT_PATH}"`,
+    report => ({
+      passedCount: report.numPassedTests,
+      failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
+    }),
+  );
+}
+
+export function runPlaywright(): Promise<TestCounts> {
+  return runTestCommand<JSONReport>(
+    'playwright test --reporter list,json',
+    ({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }),
+    { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH },
+  );
+}
