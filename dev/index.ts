@@ -3,7 +3,7 @@ import { createDeviceServices } from '../src/services/createDeviceServices';
 import { sendBlobUtilRequest } from '../src/services/media/sendBlobUtilRequest';
 import { registerDevApp } from './app/registerDevApp';
 
-registerDevApp({
+void registerDevApp({
   deviceServices: createDeviceServices(),
   authPersistence: deviceAuthPersistence,
   mediaTransport: sendBlobUtilRequest,

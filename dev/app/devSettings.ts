@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const STORAGE_KEY = 'dev/settings';
 
-export type Permission = 'camera' | 'library' | 'notifications' | 'calendar';
+export const PERMISSIONS = ['camera', 'library', 'notifications', 'calendar'] as const;
+export type Permission = (typeof PERMISSIONS)[number];
 
 interface DevSettings {
   isOffline: boolean;

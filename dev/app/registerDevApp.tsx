@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import { rootNavigationRef } from '../../src/navigation/navigationRef';
 import { createDevServices, type DevPlatform, type DevServices } from './createDevServices';
 import { loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
+import { DevMenuOverlay } from './menu/DevMenuOverlay';
 
 async function startServices(platform: DevPlatform): Promise<DevServices> {
   await loadDevSettings();
@@ -15,16 +16,23 @@ async function startServices(platform: DevPlatform): Promise<DevServices> {
   return services;
 }
 
-/** Runs the app against the emulators. */
-export function registerDevApp(platform: DevPlatform): void {
+/** Runs the app against the emulators, and resolves to its services. */
+export function registerDevApp(platform: DevPlatform): Promise<DevServices> {
   const servicesPromise = startServices(platform);
 
   // A phone needs its root component registered synchronously, before the services exist.
   function DevRoot(): ReactElement | null {
     const [services, setServices] = useState<DevServices | null>(null);
     useEffect(() => void servicesPromise.then(setServices), []);
-    return services && <App services={services} />;
+    return (
+      services && (
+        <DevMenuOverlay services={services}>
+          <App services={services} />
+        </DevMenuOverlay>
+      )
+    );
   }
 
   registerRootComponent(DevRoot);
+  return servicesPromise;
 }

@@ -9,7 +9,8 @@ import type {
 
 const BILLING_PERIOD_MS = 30 * DAY_MS;
 
-type ScriptedOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
+export const SCRIPTED_OUTCOMES = ['purchased', 'cancelled', 'pending', 'failed'] as const;
+type ScriptedOutcome = (typeof SCRIPTED_OUTCOMES)[number];
 
 export interface FakeBillingService extends BillingService {
   /** Replaces the signed-in user's subscription, and resolves when the server has stored it. */

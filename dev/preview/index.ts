@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { showToast } from '../../src/components/Toast/showToast';
 import { subscribeToDevSetting } from '../app/devSettings';
 import { registerDevApp } from '../app/registerDevApp';
+import { mountSideMenu } from './mountSideMenu';
 import { browserClipboard } from './services/browserClipboard';
 import { browserConnectivity } from './services/browserConnectivity';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
@@ -18,7 +19,7 @@ subscribeToDevSetting('deniedPermissions', () =>
   document.dispatchEvent(new Event('visibilitychange')),
 );
 
-registerDevApp({
+void registerDevApp({
   deviceServices: {
     calendar: createBrowserCalendar(),
     clipboard: browserClipboard,
@@ -28,10 +29,13 @@ registerDevApp({
     photoPicker: createBrowserPhotoPicker(),
     share: browserShare,
     storage: AsyncStorage,
+    setNativeAppearance(mode) {
+      document.documentElement.style.colorScheme = mode === 'system' ? 'light dark' : mode;
+    },
     openUrl: url => Linking.openURL(url),
     openSystemSettings: async () =>
       showToast({ tone: 'info', title: 'A phone opens its settings here' }),
   },
   authPersistence: browserLocalPersistence,
   mediaTransport: sendFetchRequest,
-});
+}).then(mountSideMenu);

@@ -19,10 +19,46 @@
       textarea {
         field-sizing: content;
       }
+      #side-menu {
+        display: none;
+      }
+      @media (min-width: 900px) {
+        body {
+          display: flex;
+          align-items: center;
+          justify-content: center;
+          gap: 40px;
+          background: #dde3e0;
+        }
+        #root,
+        #side-menu {
+          display: flex;
+          height: min(844px, 100% - 40px);
+          overflow: clip;
+        }
+        #root {
+          width: 390px;
+          border-radius: 32px;
+          box-shadow: 0 0 0 8px #111827;
+        }
+        #side-menu {
+          width: min(560px, 100% - 480px);
+          border-radius: 24px;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <aside id="side-menu"></aside>
+    <script>
+      // React Native Web takes its window size from visualViewport, which must be the frame's size.
+      const frame = document.getElementById('root');
+      Object.defineProperties(visualViewport, {
+        width: { get: () => frame.clientWidth / visualViewport.scale },
+        height: { get: () => frame.clientHeight / visualViewport.scale },
+      });
+    </script>
     <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>

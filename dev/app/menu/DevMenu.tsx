@@ -1,0 +1,84 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../../src/components/AppText/AppText';
+import { IconButton } from '../../../src/components/IconButton/IconButton';
+import { ListCard } from '../../../src/components/ListCard/ListCard';
+import { SwitchRow } from '../../../src/components/SwitchRow/SwitchRow';
+import { useStyles } from '../../../src/theme';
+import type { DevServices } from '../createDevServices';
+import { getDevSettings, setOffline, subscribeToDevSettings } from '../devSettings';
+import { ActionChips } from './ActionChips';
+import { emitTestPush } from './devActions';
+import { buildStyles } from './DevMenu.styles';
+import {
+  listJobActions,
+  listLoginActions,
+  listPermissionActions,
+  listPurchaseActions,
+  listSubscriptionActions,
+} from './listMenuActions';
+
+interface DevMenuProps {
+  services: DevServices;
+  /** Given when the menu covers the app. Actions call it too, so that their effect is visible. */
+  onClose?(): void;
+}
+
+export function DevMenu({ services, onClose }: DevMenuProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { isOffline, deniedPermissions } = useSyncExternalStore(
+    subscribeToDevSettings,
+    getDevSettings,
+  );
+  const [userId, setUserId] = useState<string>();
+  useEffect(() => services.auth.onUserChange(user => setUserId(user?.id)), [services]);
+
+  return (
+    <ScrollView style={styles.menu} contentContainerStyle={styles.content}>
+      <View style={styles.header}>
+        <AppText variant="title">Dev menu</AppText>
+        {onClose && <IconButton icon={X} label="Close dev menu" onPress={onClose} />}
+      </View>
+      <ActionChips
+        title="Sign in as"
+        role="radio"
+        actions={listLoginActions(services, userId)}
+        onActionStart={onClose}
+      />
+      <ListCard>
+        <SwitchRow
+          title="Offline"
+          subtitle="Disconnects the app from the emulators"
+          value={isOffline}
+          onValueChange={setOffline}
+        />
+      </ListCard>
+      <ActionChips
+        title="Deny a permission"
+        role="checkbox"
+        actions={listPermissionActions(deniedPermissions)}
+      />
+      <ActionChips title="Run a scheduled job" actions={listJobActions()} onActionStart={onClose} />
+      {userId !== undefined && (
+        <>
+          <ActionChips
+            title="Set the subscription"
+            actions={listSubscriptionActions(services)}
+            onActionStart={onClose}
+          />
+          <ActionChips
+            title="Script the next purchase"
+            actions={listPurchaseActions(services)}
+            onActionStart={onClose}
+          />
+          <ActionChips
+            title="Push"
+            actions={[{ label: 'Emit a test message', run: () => emitTestPush(services, userId) }]}
+            onActionStart={onClose}
+          />
+        </>
+      )}
+    </ScrollView>
+  );
+}
