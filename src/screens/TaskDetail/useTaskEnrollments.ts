@@ -3,7 +3,7 @@ import { useQuery, type QueryState } from '../../hooks/data/useQuery';
 import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
 import { buildTaskEnrollmentsQuery } from '../../queries/enrollmentQueries';
 
-export interface TaskEnrollments extends QueryState<Enrollment> {
+interface TaskEnrollments extends QueryState<Enrollment> {
   /** Undefined until a copy has arrived whose state agrees with the task. */
   getEnrollment(userId: string): Enrollment | undefined;
 }

@@ -7,6 +7,7 @@ import { LoadFallback } from '../../../components/LoadFallback/LoadFallback';
 import { usePhotoPrompt } from '../../../components/PhotoPrompt/usePhotoPrompt';
 import { useMyProgress } from '../../../hooks/enrollments/useMyProgress';
 import { useProofViewer } from '../../../hooks/enrollments/useProofViewer';
+import { useIsOnline } from '../../../hooks/session/useConnectivity';
 import { AddPhotoButton } from './AddPhotoButton';
 import { AttachedPhoto } from './AttachedPhoto';
 import {
@@ -20,6 +21,7 @@ import { TaskPhotoRow } from './TaskPhotoRow';
 import { useProgressWriter } from './useProgressWriter';
 
 export function EditableChecklist({ task }: { task: Task }): ReactElement {
+  const isOnline = useIsOnline();
   const myProgress = useMyProgress(task.groupId);
   const progress = myProgress.getProgress(task.id);
   const writes = myProgress.getQueuedWrites(task.id);
@@ -106,8 +108,12 @@ export function EditableChecklist({ task }: { task: Task }): ReactElement {
   return (
     <>
       <ListCard>
-        {task.subtasks.map(subtask => renderSubtask(buildChecklistItem(subtask, progress, writes)))}
-        {renderTaskPhoto(buildChecklistItem(getTaskPhotoRequirement(task), progress, writes))}
+        {task.subtasks.map(subtask =>
+          renderSubtask(buildChecklistItem(subtask, progress, writes, isOnline)),
+        )}
+        {renderTaskPhoto(
+          buildChecklistItem(getTaskPhotoRequirement(task), progress, writes, isOnline),
+        )}
       </ListCard>
       {promptSheet}
     </>

@@ -1,5 +1,5 @@
 import { DomainError, parseStorageKey, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildSubtaskProgress } from '../../../../tests/support/buildEnrollment';
 import { pressControl } from '../../../../tests/support/pressControl';
 import {
@@ -112,6 +112,16 @@ describe('adding a photo', () => {
     expect(screen.getByTestId('photo-thumbnail')).toHaveProp('source', [
       { uri: 'file:///photos/photo.jpg' },
     ]);
+  });
+
+  it('shows an upload as waiting once the connection is lost', async () => {
+    const { services } = await renderChecklist([MOP_PHOTO_SUBTASK]);
+    services.mediaStore.upload.mockReturnValue(new Promise(() => {}));
+    await tickWithPhoto();
+
+    act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
   });
 
   it('keeps Submit disabled during the upload', async () => {

@@ -9,7 +9,7 @@ import { TASK_PHOTO_LABEL } from '../../../hooks/enrollments/useProofViewer';
 import { getWritePhoto, type WriteStatus } from '../../../redux/writeQueue/queuedWrite';
 import type { TextTone } from '../../../theme';
 
-export type UploadStatus = 'waiting' | 'uploading' | 'failed';
+type UploadStatus = 'waiting' | 'uploading' | 'failed';
 
 type Requirement = Pick<Subtask, 'id' | 'title' | 'photoRequired'>;
 
@@ -28,20 +28,22 @@ interface ItemHint {
   tone: TextTone;
 }
 
-const UPLOAD_STATUSES: Record<WriteStatus, UploadStatus | null> = {
-  storing: 'waiting',
-  waiting: 'waiting',
-  delayed: 'waiting',
-  sending: 'uploading',
-  failed: 'failed',
-  sent: null,
-};
-
 const UPLOAD_HINTS: Record<UploadStatus, ItemHint> = {
   waiting: { text: 'Waiting to upload', tone: 'secondary' },
   uploading: { text: 'Uploading…', tone: 'secondary' },
   failed: { text: 'Upload failed', tone: 'danger' },
 };
+
+function getUploadStatus(status: WriteStatus, isOnline: boolean): UploadStatus | null {
+  if (status === 'sent') {
+    return null;
+  }
+  if (status === 'failed') {
+    return 'failed';
+  }
+  // A request that was in flight at a disconnect stays `sending` until it times out.
+  return status === 'sending' && isOnline ? 'uploading' : 'waiting';
+}
 
 export function getTaskPhotoRequirement({ photoRequired }: Task): Requirement {
   return { id: TASK_PHOTO_SUBTASK_ID, title: TASK_PHOTO_LABEL, photoRequired };
@@ -51,12 +53,13 @@ export function buildChecklistItem(
   requirement: Requirement,
   progress: ProgressEntries,
   taskWrites: ProgressWrite[],
+  isOnline: boolean,
 ): ChecklistItem {
   const entry = progress.find(({ subtaskId }) => subtaskId === requirement.id);
   const writes = taskWrites.filter(({ content }) => content.target.subtaskId === requirement.id);
   const photoWrite = writes.filter(({ content }) => content.type === 'proofPhoto').at(-1);
   const queuedPhoto = photoWrite && getWritePhoto(photoWrite.content);
-  const uploadStatus = queuedPhoto ? UPLOAD_STATUSES[photoWrite.status] : null;
+  const uploadStatus = queuedPhoto ? getUploadStatus(photoWrite.status, isOnline) : null;
   return {
     ...requirement,
     done: entry?.done ?? false,
