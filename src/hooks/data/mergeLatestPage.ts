@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 export interface LoadedPages<Document> {
   /** Newest first, and without a gap. */
   documents: Document[];
@@ -30,4 +32,17 @@ export function appendOlderDocuments<Document extends { id: string }>(
 ): Document[] {
   const loadedIds = new Set(documents.map(({ id }) => id));
   return [...documents, ...olderDocuments.filter(({ id }) => !loadedIds.has(id))];
+}
+
+/** Replaces each loaded document that differs from its copy in `freshDocuments`. */
+export function refreshDocuments<Document extends { id: string }>(
+  pages: LoadedPages<Document>,
+  freshDocuments: Document[],
+): LoadedPages<Document> {
+  const freshById = new Map(freshDocuments.map(document => [document.id, document]));
+  const documents = pages.documents.map(document => {
+    const freshDocument = freshById.get(document.id);
+    return freshDocument && !isDeepEqual(freshDocument, document) ? freshDocument : document;
+  });
+  return isDeepEqual(documents, pages.documents) ? pages : { ...pages, documents };
 }

@@ -1,10 +1,21 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { observeStore } from '../../redux/observeStore';
+import {
+  selectQueryDocuments,
+  selectQueryResults,
+} from '../../redux/queryCache/queryCacheSelectors';
 import { getQueryKey } from '../../redux/slices/queryCacheSlice';
 import type { PagedQuery } from '../../services/database/DocumentQuery';
 import { useAsyncAction } from '../actions/useAsyncAction';
+import { useAppStore } from '../storeHooks';
 import { useServices } from '../useServices';
-import { appendOlderDocuments, mergeLatestPage, type LoadedPages } from './mergeLatestPage';
+import {
+  appendOlderDocuments,
+  mergeLatestPage,
+  refreshDocuments,
+  type LoadedPages,
+} from './mergeLatestPage';
 import { useQuery, type QueryState } from './useQuery';
 
 const NO_PAGES = { documents: [], hasMore: false };
@@ -27,6 +38,7 @@ export function usePagedQuery<Name extends CollectionName>(
   query: PagedQuery<Name>,
 ): QueryState<Documents[Name]> & PagingState {
   const { database } = useServices();
+  const store = useAppStore();
   const queryKey = getQueryKey(query);
   const { documents: latestPage, ...loadState } = useQuery<Name>(query);
   const [pages, setPages] = useState<PagesState<Documents[Name]>>(NO_PAGES);
@@ -35,6 +47,22 @@ export function usePagedQuery<Name extends CollectionName>(
     const previousPages = pages.queryKey === queryKey ? pages : NO_PAGES;
     setPages({ ...mergeLatestPage(previousPages, latestPage, query.limit), queryKey, latestPage });
   }
+
+  // Older pages have no listener, so they take their changes from others, such as a detail screen's.
+  useEffect(
+    () =>
+      observeStore(
+        store,
+        state => selectQueryResults(state)[0],
+        newestResult => {
+          if (newestResult?.query.collection === query.collection) {
+            const documents = selectQueryDocuments<Name>(store.getState(), newestResult.id) ?? [];
+            setPages(current => refreshDocuments(current, documents));
+          }
+        },
+      ),
+    [query.collection, store],
+  );
 
   const nextPage = useAsyncAction(
     async (lastDocument: Documents[Name]) => {
