@@ -65,9 +65,8 @@ function LoadedTargetActions({
   const reminderControl = {
     label: 'Add reminder',
     icon: AlarmClock,
-    variant: 'surface',
     onPress: () => navigation.navigate('ReminderEditor', target),
-  } as const;
+  };
   const calendarControl = {
     label: isInCalendar ? 'In your calendar' : 'Add to calendar',
     icon: isInCalendar ? CalendarCheck : CalendarPlus,
@@ -88,7 +87,7 @@ function LoadedTargetActions({
       ) : (
         <>
           <ButtonRow>
-            {isPending && <Button {...reminderControl} size="small" />}
+            {isPending && <Button {...reminderControl} size="small" variant="surface" />}
             {hasCalendarControl && (
               <Button
                 {...calendarControl}

@@ -9,11 +9,10 @@ import { selectCalendarLink, selectTargetSnapshot } from './reminderSelectors';
 
 /** Runs `operation` and then the reconciler, which releases a reservation left without an event. */
 function changeCalendar(operation: AppThunk<Promise<void>>): AppThunk<Promise<void>> {
-  return dispatch => {
-    const result = enqueueDeviceOperation(() => dispatch(operation));
-    void dispatch(reconcileDevice());
-    return result;
-  };
+  return dispatch =>
+    enqueueDeviceOperation(() => dispatch(operation)).finally(() => {
+      void dispatch(reconcileDevice());
+    });
 }
 
 /** Creates the event of `target` at `time`, or updates the existing one. It needs the permission. */

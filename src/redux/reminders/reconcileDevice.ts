@@ -1,13 +1,16 @@
 import { areRemindersObsolete } from '@tallystar/domain';
 import { createSerialQueue } from '../../services/createSerialQueue';
 import { selectIsOnline } from '../slices/sessionSlice';
-import type { AppThunk } from '../store';
+import type { AppThunk, ThunkContext } from '../store';
 import { reconcileCalendar } from './reconcileCalendar';
 import { reconcileNotifications } from './reconcileNotifications';
 import { selectReminderEntries } from './reminderSelectors';
 
 /** One queue for all sessions, since the device has one set of notifications and one calendar. */
 export const enqueueDeviceOperation = createSerialQueue();
+
+/** A run reads the store when it starts, so a queued one covers every change until then. */
+const sessionsWithQueuedRun = new WeakSet<ThunkContext>();
 
 function deleteObsoleteReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services: { database } }) => {
@@ -30,9 +33,14 @@ function deleteObsoleteReminders(): AppThunk<Promise<void>> {
  * events that were deleted in the calendar app.
  */
 export function reconcileDevice({ isFullRun = false } = {}): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { signal }) =>
-    enqueueDeviceOperation(async () => {
-      if (!signal.aborted) {
+  return async (dispatch, _getState, context) => {
+    if (sessionsWithQueuedRun.has(context) && !isFullRun) {
+      return;
+    }
+    sessionsWithQueuedRun.add(context);
+    await enqueueDeviceOperation(async () => {
+      sessionsWithQueuedRun.delete(context);
+      if (!context.signal.aborted) {
         await Promise.allSettled([
           dispatch(reconcileNotifications(isFullRun)),
           dispatch(reconcileCalendar(isFullRun)),
@@ -40,4 +48,5 @@ export function reconcileDevice({ isFullRun = false } = {}): AppThunk<Promise<vo
         ]);
       }
     });
+  };
 }

@@ -52,8 +52,8 @@ it('previews the next three times of a daily reminder', async () => {
 
   expect(screen.getAllByText(/5:00 PM$/).map(({ props }) => props.children)).toEqual([
     'Tomorrow, 5:00 PM',
-    'Wednesday, 5:00 PM',
-    'Thursday, 5:00 PM',
+    'Then Wednesday, 5:00 PM',
+    'Then Thursday, 5:00 PM',
   ]);
 });
 

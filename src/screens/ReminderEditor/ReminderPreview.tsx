@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { Notice } from '../../components/Notice/Notice';
-import { formatDayAndTime } from '../../format';
+import { formatDayAndTime, formatInlineDayAndTime } from '../../format';
 import { useAppTheme, useStyles } from '../../theme';
 import { buildStyles } from './ReminderPreview.styles';
 
@@ -92,7 +92,7 @@ export function ReminderPreview({
         <Card variant="onTint" contentStyle={styles.laterTimes}>
           {laterTimes.map(time => (
             <AppText key={time} variant="bodyStrong" tone="onTint">
-              {formatDayAndTime(time, now)}
+              {`Then ${formatInlineDayAndTime(time, now)}`}
             </AppText>
           ))}
           <AppText variant="caption" tone="onTint">

@@ -44,5 +44,8 @@ export function listReminderRows(
     .sort((first, second) => (first.nextAt ?? 0) - (second.nextAt ?? 0));
   const upcomingRows = rows.filter(({ nextAt }) => nextAt !== undefined);
   const inactiveRows = rows.filter(({ nextAt }) => nextAt === undefined);
-  return [...buildSection('Coming up', upcomingRows), ...buildSection('Not ringing', inactiveRows)];
+  return [
+    ...buildSection('Coming up', upcomingRows),
+    ...buildSection('Past and paused', inactiveRows),
+  ];
 }
