@@ -18,8 +18,8 @@ import { buildStyles } from './ChannelChat.styles';
 import { MessageList } from './MessageList';
 
 const EMPTY_TEXTS: Record<Channel['channelType'], string> = {
-  group: 'Say hello, share a photo or cheer someone on.',
-  task: 'Ask a question about this task, or show how it’s going.',
+  group: 'Say hello, or share a photo.',
+  task: "Ask a question about this task, or show how it's going.",
 };
 
 interface ChannelChatProps extends Channel {

@@ -77,6 +77,8 @@ export function MessageList({
 
   function scrollToEnd(): void {
     listRef.current?.scrollToEnd({ animated: false });
+    // A list that has become too short to scroll emits no scroll event.
+    onAtEndChange(true);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

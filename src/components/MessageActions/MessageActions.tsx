@@ -25,6 +25,8 @@ import {
   type ModerationSheetProps,
 } from './ModerationSheets';
 
+const EXCERPT_LENGTH = 80;
+
 interface MessageActionsProps {
   groupId: string;
   /** The selected message. The menu is closed without one. */
@@ -35,6 +37,12 @@ interface MessageActionsProps {
 interface Confirmation {
   Sheet: ComponentType<ModerationSheetProps>;
   message: OutgoingMessage;
+}
+
+function getExcerpt(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, EXCERPT_LENGTH).join('') + ellipsis;
 }
 
 /** The long press menu of a message, and the confirmations that follow it. */
@@ -109,6 +117,7 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
               ? 'Your message'
               : `Message from ${getMember(entry.message.senderId).name}`
           }
+          subtitle={getExcerpt(entry.message.text)}
           actions={listActions(entry)}
           onClose={onClose}
         />

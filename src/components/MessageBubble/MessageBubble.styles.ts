@@ -1,5 +1,7 @@
 import { defineStyles } from '../../theme';
 
+const MIN_WIDTH = 80;
+const MAX_WIDTH = '78%';
 const PHOTO_WIDTH = 204;
 const TAIL_RADIUS = 6;
 
@@ -7,7 +9,12 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) =>
   container: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   ownRow: { justifyContent: 'flex-end' },
-  bubble: { maxWidth: '78%', borderRadius: radii.card, boxShadow: shadows.card },
+  bubble: {
+    minWidth: MIN_WIDTH,
+    maxWidth: MAX_WIDTH,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
   ownBubble: { borderBottomRightRadius: TAIL_RADIUS, backgroundColor: colors.primary },
   otherBubble: { borderBottomLeftRadius: TAIL_RADIUS, backgroundColor: colors.surface },
   removedBubble: {
@@ -27,6 +34,6 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) =>
   removedText: { fontStyle: 'italic' },
   status: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: spacing.xs },
   failure: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.sm },
-  failureReason: { maxWidth: '78%', textAlign: 'right' },
+  failureReason: { maxWidth: MAX_WIDTH, textAlign: 'right' },
   failureButtons: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -26,7 +26,7 @@ export function AttachedPhoto({ fileName, onRemove }: AttachedPhotoProps): React
     <ListRow
       isCompact
       title="Photo attached"
-      subtitle="Add a few words, or just send it."
+      subtitle="A caption is optional."
       leading={<Image source={uri} style={styles.thumbnail} />}
       action={<IconButton icon={X} label="Remove photo" variant="plain" onPress={onRemove} />}
     />

@@ -1,6 +1,7 @@
 import { defineStyles } from '../../theme';
 
-const INPUT_MAX_HEIGHT = 120;
+/** Four lines, which still fit above the keyboard of a small phone. */
+const INPUT_MAX_HEIGHT = 102;
 
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   panel: {
@@ -29,8 +30,8 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
   focusedInput: { borderColor: colors.primary },
   invalidInput: { borderColor: colors.onDanger },
   thumbnail: {
-    width: sizes.row,
-    height: sizes.row,
+    width: sizes.control,
+    height: sizes.control,
     borderRadius: radii.control,
     backgroundColor: colors.border,
   },

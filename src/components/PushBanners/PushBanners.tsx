@@ -1,4 +1,5 @@
 import { getMembershipId, NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
+import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useDocument } from '../../hooks/data/useDocument';
 import { NOTIFICATION_PRESENTATIONS } from '../../hooks/notifications/notificationPresentations';
@@ -6,11 +7,19 @@ import { useOpenNotification } from '../../hooks/notifications/useOpenNotificati
 import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useServices } from '../../hooks/useServices';
+import { rootNavigationRef } from '../../navigation/navigationRef';
 import { showToast } from '../Toast/showToast';
 
 interface PendingBannerProps {
   notification: UserNotification;
   onShown(): void;
+}
+
+function isAnnouncedByCurrentScreen(notification: UserNotification): boolean {
+  const { getDestination, isAnnouncedByDestination = false } =
+    NOTIFICATION_PRESENTATIONS[notification.type];
+  const { name, params } = rootNavigationRef.getCurrentRoute() ?? {};
+  return isAnnouncedByDestination && isDeepEqual({ name, params }, getDestination(notification));
 }
 
 /** Waits for the actor's membership, which a new member's notification can overtake. */
@@ -58,7 +67,8 @@ export function PushBanners(): ReactElement | null {
   useEffect(
     () =>
       push.onMessage(message => {
-        if (!mutedCategories?.includes(NOTIFICATION_CATEGORIES[message.type])) {
+        const isMuted = mutedCategories?.includes(NOTIFICATION_CATEGORIES[message.type]);
+        if (!isMuted && !isAnnouncedByCurrentScreen(message)) {
           setNotification(message);
         }
       }),

@@ -32,6 +32,8 @@ interface NotificationPresentation {
   /** A second line. */
   getDetail?(notification: UserNotification): string | undefined;
   getDestination: DestinationGetter;
+  /** The destination screen announces this event itself, so it needs no banner there. */
+  isAnnouncedByDestination?: boolean;
 }
 
 const ROLE_PHRASES: Record<string, string> = {
@@ -68,6 +70,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     getSentence: (actorName, { title }) => `${actorName} approved “${title}”`,
     getDetail: ({ stars = 0 }) => `You earned ${formatStars(stars)}.`,
     getDestination: getTaskDestination,
+    isAnnouncedByDestination: true,
   },
   submissionRejected: {
     icon: Undo2,
@@ -75,6 +78,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     getSentence: (actorName, { title }) => `${actorName} sent back “${title}”`,
     getDetail: quoteNote,
     getDestination: getTaskDestination,
+    isAnnouncedByDestination: true,
   },
   taskStarsChanged: {
     icon: Star,

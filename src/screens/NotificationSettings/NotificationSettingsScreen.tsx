@@ -22,20 +22,20 @@ const CATEGORIES: CategoryDescription[] = [
     category: 'approvals',
     icon: ClipboardCheck,
     title: 'Approvals',
-    subtitle: 'Work to review, and decisions on yours',
+    subtitle: 'Submissions and decisions',
   },
   { category: 'tasks', icon: ListChecks, title: 'Tasks', subtitle: "Changes to tasks you're in" },
   {
     category: 'rewards',
     icon: Gift,
     title: 'Rewards',
-    subtitle: 'Funded, redeemed, fulfilled or refunded',
+    subtitle: 'Funded, fulfilled or refunded',
   },
   {
     category: 'members',
     icon: Users,
     title: 'Members',
-    subtitle: 'New members, roles and reported messages',
+    subtitle: 'Joins, roles and reports',
   },
 ];
 

@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../tests/support/buildMembership';
+import { buildNotification } from '../../../tests/support/buildNotification';
+import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { renderScreen } from '../../../tests/support/renderScreen';
+import { rootNavigationRef } from '../../navigation/navigationRef';
+import { PushBanners } from './PushBanners';
+
+let services;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  services = createGroupServices();
+  services.database.setDocument(
+    'memberships',
+    buildMembership({ userId: 'user-2', displayName: 'Leo' }),
+  );
+});
+
+async function renderBanner(overrides) {
+  const result = await renderScreen(PushBanners, { services });
+  await act(async () => services.push.emitMessage(buildNotification(overrides)));
+  return result;
+}
+
+it('shows a banner for a new notification', async () => {
+  await renderBanner({ type: 'submissionApproved', title: 'Dishes', stars: 20 });
+
+  expect(screen.getByTestId('toast')).toHaveTextContent(
+    'Leo approved “Dishes”You earned 20 stars.',
+  );
+});
+
+it('shows no banner for a muted category', async () => {
+  services.database.setDocument('users', { id: 'user-1', mutedCategories: ['approvals'] });
+
+  await renderBanner({ type: 'submissionApproved' });
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it('shows no banner for the approval of the task on screen', async () => {
+  jest
+    .spyOn(rootNavigationRef, 'getCurrentRoute')
+    .mockReturnValueOnce({ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } });
+
+  await renderBanner({ type: 'submissionApproved', subjectId: 'task-1' });
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it("waits for a new member's name", async () => {
+  await renderBanner({ type: 'memberJoined', actorId: 'user-3', title: 'Home' });
+
+  act(() =>
+    services.database.setDocument(
+      'memberships',
+      buildMembership({ userId: 'user-3', displayName: 'Noor' }),
+    ),
+  );
+
+  expect(screen.getByTestId('toast')).toHaveTextContent('Noor joined Home');
+});
+
+it('opens the subject of a tapped banner and marks it read', async () => {
+  const { navigationActions } = await renderBanner({ id: 'id-1', subjectId: 'task-1' });
+
+  fireEvent.press(screen.getByTestId('toast'));
+
+  expect(navigationActions[0].payload).toMatchObject({
+    name: 'TaskDetail',
+    params: { taskId: 'task-1' },
+  });
+  expect(services.database.markNotificationsRead).toHaveBeenCalledWith(['id-1']);
+});
+
+it('registers the device once an offline launch reconnects', async () => {
+  services.connectivity.setOnline(false);
+  await renderScreen(PushBanners, { services });
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(services.push.getToken()).not.toBeNull();
+});

@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@tallystar/domain';
+import { backend, expect, getVisibleText, openScreen, setOffline, test } from './support/fixtures';
+
+/** A task channel that Maya (`creatorId`) and Leo (`memberId`) share. */
+async function createChannel() {
+  const group = await backend.createTestGroup();
+  return {
+    ...group,
+    memberId: await backend.addMember(group),
+    taskId: await backend.addTask(group),
+  };
+}
+
+async function openChat(page, { groupId, taskId }) {
+  await openScreen(page, 'TaskChat', { groupId, taskId });
+  await expect(page.getByRole('heading', { name: 'Clean the kitchen' })).toBeVisible();
+  return page;
+}
+
+function buildTexts(firstNumber, lastNumber) {
+  return Array.from(
+    { length: lastNumber - firstNumber + 1 },
+    (_, index) => `Text ${firstNumber + index}`,
+  );
+}
+
+/** Stores `texts` as Maya's messages, in one commit. */
+async function storeMessages(
+  { groupId, taskId, creatorId },
+  texts,
+  firstSentAt = Date.now() - HOUR_MS,
+) {
+  const { messages } = backend.database;
+  const batch = messages.firestore.batch();
+  texts.forEach((text, index) =>
+    batch.set(messages.doc(randomUUID()), {
+      groupId,
+      channelType: 'task',
+      channelId: taskId,
+      senderId: creatorId,
+      text,
+      imageKey: null,
+      sentAt: firstSentAt + index,
+    }),
+  );
+  await batch.commit();
+}
+
+async function submitText(page, text) {
+  const input = page.getByRole('textbox', { name: 'Message' });
+  await input.fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(input).toHaveValue('');
+}
+
+function getMessage(page, text) {
+  return getVisibleText(page, text, { exact: true });
+}
+
+/** The texts from top to bottom. The list recycles rows, so the document's order is arbitrary. */
+function listRenderedTexts(page) {
+  return page
+    .getByTestId('message')
+    .evaluateAll(elements =>
+      elements
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map(element => element.ariaLabel.match(/: (.*), /)[1]),
+    );
+}
+
+function scrollListUp(page, distance) {
+  return page
+    .getByTestId('message-list')
+    .evaluate((list, pixels) => (list.scrollTop -= pixels), distance);
+}
+
+/** Scrolls up until `oldestText` is rendered. Returns every text that was seen, oldest first. */
+async function collectTextsUpTo(page, oldestText) {
+  let texts = [];
+  await expect(async () => {
+    const renderedTexts = await listRenderedTexts(page);
+    texts = [...renderedTexts.filter(text => !texts.includes(text)), ...texts];
+    await scrollListUp(page, 400);
+    expect(texts[0]).toBe(oldestText);
+  }).toPass({ intervals: [50] });
+  return texts;
+}
+
+test('acceptance 12: two messages sent offline arrive in order after reconnecting', async ({
+  openApp,
+}) => {
+  const channel = await createChannel();
+  const senderPage = await openChat(await openApp(channel.memberId), channel);
+  const readerPage = await openChat(await openApp(channel.creatorId), channel);
+  await senderPage.context().setOffline(true);
+  await submitText(senderPage, 'First');
+  await submitText(senderPage, 'Second');
+  await expect(getVisibleText(senderPage, 'Offline · 2 messages will send later')).toBeVisible();
+
+  await senderPage.context().setOffline(false);
+
+  await expect.poll(() => listRenderedTexts(readerPage)).toEqual(['First', 'Second']);
+});
+
+test('messages queued offline survive a restart and arrive once, in order', async ({ openApp }) => {
+  const channel = await createChannel();
+  const page = await openChat(await openApp(channel.memberId), channel);
+  await setOffline(page, true);
+  await submitText(page, 'First');
+  await submitText(page, 'Second');
+  await page.reload();
+  await openScreen(page, 'TaskChat', { groupId: channel.groupId, taskId: channel.taskId });
+  await expect(getVisibleText(page, 'Waiting')).toHaveCount(2);
+
+  await setOffline(page, false);
+
+  await expect(getVisibleText(page, 'Waiting')).toHaveCount(0);
+  const messages = await backend.listDocuments('messages', { channelId: channel.taskId });
+  messages.sort((first, second) => first.sentAt - second.sentAt);
+  expect(messages.map(({ text }) => text)).toEqual(['First', 'Second']);
+});
+
+test('60 messages and a sent one page back as 61 in order after a restart', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, buildTexts(1, 60));
+  const page = await openChat(await openApp(channel.memberId), channel);
+  await submitText(page, 'Text 61');
+  await expect(page.getByLabel(/^You: Text 61, \d/)).toBeInViewport();
+
+  await page.reload();
+  await openChat(page, channel);
+
+  await expect(getMessage(page, 'Text 61')).toBeInViewport();
+  expect(await collectTextsUpTo(page, 'Text 1')).toEqual(buildTexts(1, 61));
+});
+
+test('paging leaves no gap after 120 messages arrive while offline', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, buildTexts(1, 10));
+  const page = await openChat(await openApp(channel.memberId), channel);
+  await expect(getMessage(page, 'Text 10')).toBeInViewport();
+  await setOffline(page, true);
+  await storeMessages(channel, buildTexts(11, 130));
+
+  await setOffline(page, false);
+
+  await expect(getMessage(page, 'Text 130')).toBeInViewport();
+  expect(await collectTextsUpTo(page, 'Text 1')).toEqual(buildTexts(1, 130));
+});
+
+test('an older page does not move the visible messages', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, buildTexts(1, 80));
+  const page = await openChat(await openApp(channel.memberId), channel);
+  await expect(getMessage(page, 'Text 80')).toBeInViewport();
+  const heldRoutes = [];
+  await page.route('**/Listen/channel?*', route => heldRoutes.push(route));
+  await collectTextsUpTo(page, 'Text 31');
+  await scrollListUp(page, 2000);
+  await expect(page.getByRole('button', { name: 'Show older' })).toBeInViewport({ ratio: 1 });
+  const expectedBox = await getMessage(page, 'Text 33').boundingBox();
+
+  await Promise.all(heldRoutes.map(route => route.continue()));
+  await page.unrouteAll();
+
+  await expect(getMessage(page, 'Text 30')).toBeVisible();
+  await expect.poll(() => getMessage(page, 'Text 33').boundingBox()).toEqual(expectedBox);
+});
+
+test('a message whose acknowledgement is lost is stored once and shown as sent', async ({
+  openApp,
+}) => {
+  const channel = await createChannel();
+  const page = await openChat(await openApp(channel.memberId), channel);
+  let commitCount = 0;
+  await page.route('**/documents:commit*', async route => {
+    if (route.request().postData()?.includes('On it!') && ++commitCount === 1) {
+      await route.fetch();
+      await route.abort();
+    } else {
+      await route.continue();
+    }
+  });
+  // The refused retry reads the message to learn that it is stored.
+  const retryCompletion = page.waitForResponse('**/documents:batchGet*');
+
+  await submitText(page, 'On it!');
+  await retryCompletion;
+
+  await expect(page.getByTestId('message')).toHaveAccessibleName(/^You: On it!, \d/);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('queuedWrites');
+  expect(await backend.listDocuments('messages', { channelId: channel.taskId })).toHaveLength(1);
+});
+
+test("a sender's clock that is an hour behind does not affect the order", async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, ['Question'], Date.now());
+  const page = await openChat(await openApp(channel.memberId), channel);
+  await page.clock.setSystemTime(Date.now() - HOUR_MS);
+
+  await submitText(page, 'Answer');
+
+  const readerPage = await openChat(await openApp(channel.creatorId), channel);
+  await expect.poll(() => listRenderedTexts(readerPage)).toEqual(['Question', 'Answer']);
+  expect(await listRenderedTexts(page)).toEqual(['Question', 'Answer']);
+});
