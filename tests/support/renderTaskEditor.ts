@@ -27,7 +27,6 @@ export async function renderTaskEditor({ task, sourceTask, currentTasks = [] } =
 // The form validates asynchronously after each of these events.
 
 export const pressText = text => act(async () => fireEvent.press(screen.getByText(text)));
-export const pressLabel = label => act(async () => fireEvent.press(screen.getByLabelText(label)));
 export const pressEnter = label =>
   act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
 export const enterText = (label, text) =>

@@ -1,14 +1,18 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useStyles } from '../../theme';
+import { IconButton } from '../IconButton/IconButton';
 import { clampTranslation, findTargetIndex, getShiftDirection } from './dragGeometry';
 import { buildStyles } from './SortableList.styles';
 import { SortableRow } from './SortableRow';
 
 interface SortableListProps {
-  rows: { key: string; handle: ReactNode; content: ReactNode }[];
+  rows: { key: string; handleLabel: string; content: ReactNode }[];
   onMove: (sourceIndex: number, targetIndex: number) => void;
+  /** A tap on a handle, which should offer the moves to those who cannot drag. */
+  onHandlePress: (index: number) => void;
 }
 
 interface Drag {
@@ -25,9 +29,10 @@ const DRAG_THRESHOLD = 4;
  * Rows of a `ListCard` that are reordered by dragging their handles. The drag is React state, not a
  * shared value, so that the drop applies the new order and clears the offsets in the same commit.
  */
-export function SortableList({ rows, onMove }: SortableListProps): ReactElement {
+export function SortableList({ rows, onMove, onHandlePress }: SortableListProps): ReactElement {
   const styles = useStyles(buildStyles);
   const heightsByKeyRef = useRef(new Map<string, number>());
+  const isDroppingRef = useRef(false);
   const [drag, setDrag] = useState<Drag | null>(null);
 
   function computeDrag(sourceIndex: number, translationY: number): Drag {
@@ -40,13 +45,28 @@ export function SortableList({ rows, onMove }: SortableListProps): ReactElement 
     };
   }
 
+  function endDrag(): void {
+    setDrag(null);
+    // The handle follows the pointer, so the release that ends a drag can also press it.
+    isDroppingRef.current = true;
+    setTimeout(() => {
+      isDroppingRef.current = false;
+    }, 0);
+  }
+
+  function pressHandle(index: number): void {
+    if (!isDroppingRef.current) {
+      onHandlePress(index);
+    }
+  }
+
   function createDragGesture(index: number): PanGesture {
     return Gesture.Pan()
       .runOnJS(true)
       .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(({ translationY }) => setDrag(computeDrag(index, translationY)))
       .onEnd(({ translationY }, isCompleted) => {
-        setDrag(null);
+        endDrag();
         if (isCompleted) {
           onMove(index, computeDrag(index, translationY).targetIndex);
         }
@@ -64,10 +84,18 @@ export function SortableList({ rows, onMove }: SortableListProps): ReactElement 
 
   return (
     <View style={styles.list}>
-      {rows.map(({ key, handle, content }, index) => (
+      {rows.map(({ key, handleLabel, content }, index) => (
         <SortableRow
           key={key}
-          handle={handle}
+          handle={
+            <IconButton
+              icon={GripVertical}
+              label={handleLabel}
+              variant="plain"
+              disabled={rows.length === 1}
+              onPress={() => pressHandle(index)}
+            />
+          }
           gesture={createDragGesture(index)}
           offsetY={getRowOffset(index)}
           isDragged={drag?.sourceIndex === index}

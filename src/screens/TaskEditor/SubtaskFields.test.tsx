@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
+import { pressLabel } from '../../../tests/support/pressLabel';
 import {
   enterText,
   pressEnter,
-  pressLabel,
   pressText,
   renderTaskEditor,
 } from '../../../tests/support/renderTaskEditor';

@@ -1,12 +1,12 @@
 import { MAX_SUBTASKS } from '@tallystar/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { SortableList } from '../../components/SortableList/SortableList';
-import { SubtaskHandle } from './SubtaskHandle';
 import { SubtaskInput } from './SubtaskInput';
+import { SubtaskMoveSheet } from './SubtaskMoveSheet';
 import type { TaskFormApi } from './taskFormValues';
 import type { SubtaskArray } from './useSubtaskArray';
 
@@ -17,16 +17,10 @@ interface SubtaskFieldsProps {
 
 export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElement {
   const { rowKeys, isFull, insertSubtask, submitSubtask, moveSubtask, removeSubtask } = subtasks;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const rows = rowKeys.map((key, index) => ({
     key,
-    handle: (
-      <SubtaskHandle
-        form={form}
-        index={index}
-        rowCount={rowKeys.length}
-        onMove={targetIndex => moveSubtask(index, targetIndex)}
-      />
-    ),
+    handleLabel: `Reorder subtask ${index + 1}`,
     content: (
       <SubtaskInput
         form={form}
@@ -41,7 +35,9 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
     <>
       <SectionTitle variant="overline" title="Subtasks" />
       <ListCard>
-        {rows.length > 0 && <SortableList rows={rows} onMove={moveSubtask} />}
+        {rows.length > 0 && (
+          <SortableList rows={rows} onMove={moveSubtask} onHandlePress={setSelectedIndex} />
+        )}
         <ListRow
           icon={Plus}
           title="Add a subtask"
@@ -51,6 +47,15 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
           onPress={() => insertSubtask(rows.length)}
         />
       </ListCard>
+      {selectedIndex !== null && (
+        <SubtaskMoveSheet
+          subtaskTitle={form.getValues(`subtasks.${selectedIndex}.title`)}
+          index={selectedIndex}
+          rowCount={rows.length}
+          onMove={moveSubtask}
+          onClose={() => setSelectedIndex(null)}
+        />
+      )}
     </>
   );
 }

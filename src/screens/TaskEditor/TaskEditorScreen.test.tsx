@@ -1,12 +1,8 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
-import {
-  enterText,
-  pressLabel,
-  pressText,
-  renderTaskEditor,
-} from '../../../tests/support/renderTaskEditor';
+import { pressLabel } from '../../../tests/support/pressLabel';
+import { enterText, pressText, renderTaskEditor } from '../../../tests/support/renderTaskEditor';
 
 describe('a new task', () => {
   it('sends the typed and stepped fields', async () => {
@@ -41,6 +37,16 @@ describe('a new task', () => {
     expect(navigationActions).toMatchObject([
       { type: 'REPLACE', payload: { name: 'TaskDetail', params: { taskId: 'new-task' } } },
     ]);
+  });
+
+  it('ignores a second tap after the reply', async () => {
+    const { runCommand } = await renderTaskEditor();
+    await enterText('Title', 'Dishes');
+
+    await pressText('Save task');
+    await pressText('Save task');
+
+    expect(runCommand).toHaveBeenCalledTimes(1);
   });
 
   it.each([

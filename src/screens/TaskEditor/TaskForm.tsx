@@ -55,6 +55,8 @@ export function TaskForm({ title, groupId, task, defaultFields }: TaskFormProps)
   const navigation = useAppNavigation();
   const now = useNow();
   const [initialFields] = useState(defaultFields);
+  // The editor stays on screen during the transition, where a tap would add the task again.
+  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     mode: 'onChange',
     defaultValues: convertToFormValues(initialFields),
@@ -75,6 +77,7 @@ export function TaskForm({ title, groupId, task, defaultFields }: TaskFormProps)
     if (taskId === null) {
       return;
     }
+    setIsSaved(true);
     allowLeaving();
     if (!navigation.isFocused()) {
       // The user left the editor during the request.
@@ -162,7 +165,7 @@ export function TaskForm({ title, groupId, task, defaultFields }: TaskFormProps)
         <Button
           label="Save task"
           isLoading={isSaving}
-          disabled={!!disabledReason}
+          disabled={isSaved || !!disabledReason}
           onPress={submitForm}
         />
       </BottomActionBar>

@@ -1,11 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
-import {
-  enterText,
-  pressLabel,
-  pressText,
-  renderTaskEditor,
-} from '../../../tests/support/renderTaskEditor';
+import { pressLabel } from '../../../tests/support/pressLabel';
+import { enterText, pressText, renderTaskEditor } from '../../../tests/support/renderTaskEditor';
 import { buildNewestOccurrenceQuery } from '../../queries/taskQueries';
 
 const FRIDAY_NOON = Date.parse('2027-01-08T12:00');

@@ -45,7 +45,7 @@ export const TaskListItem = memo(function TaskListItem({
   const navigation = useAppNavigation();
   const enrolleeIds = listEnrolleeIds(task);
   const schedule = summarizeSchedule(task, filter, now);
-  const participation = summarizeParticipation(task, filter, tickedCount);
+  const participation = summarizeParticipation(task, filter, tickedCount, getMember);
   const badgeAppearance = badge && describeTaskBadge(badge, task, now);
   const accessibilityLabel = [
     task.title,
@@ -78,11 +78,8 @@ export const TaskListItem = memo(function TaskListItem({
       />
       <View style={styles.statusRow}>
         {enrolleeIds.length === 0 && <Users size={sizes.iconSmall} color={colors.textSecondary} />}
-        <AvatarStack
-          members={enrolleeIds.slice(0, MAX_AVATAR_COUNT).map(getMember)}
-          totalCount={enrolleeIds.length}
-        />
-        <AppText variant="caption" tone="secondary" style={styles.participation}>
+        <AvatarStack members={enrolleeIds.slice(0, MAX_AVATAR_COUNT).map(getMember)} />
+        <AppText variant="caption" tone="secondary" numberOfLines={2} style={styles.participation}>
           {participation}
         </AppText>
         {badgeAppearance && <Badge {...badgeAppearance} />}

@@ -1,7 +1,5 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-  item: { paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -136,6 +136,16 @@ describe('the filters', () => {
     expect(screen.getByText('Missed')).toBeOnTheScreen();
   });
 
+  it('names who finished a done task', async () => {
+    await renderList({
+      doneTasks: [buildTask({ status: 'closed', finishedAt: 1, approvedUserIds: ['user-2'] })],
+    });
+
+    await selectFilter('Done');
+
+    expect(screen.getByText('Done by Leo')).toBeOnTheScreen();
+  });
+
   it('requests the next page of Done after the 20th task', async () => {
     const doneTasks = Array.from({ length: 20 }, (_, index) =>
       buildTask({ id: `task-${index}`, status: 'closed', finishedAt: 100 - index }),

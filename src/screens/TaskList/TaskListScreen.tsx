@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   countTickedSubtasks,
   getEnrolleeState,
@@ -8,8 +8,8 @@ import {
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CardList } from '../../components/CardList/CardList';
 import { FloatingActionButton } from '../../components/FloatingActionButton/FloatingActionButton';
-import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
 import { ListSkeleton } from '../../components/ListSkeleton/ListSkeleton';
 import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../components/PagingIndicator/PagingIndicator';
@@ -39,7 +39,6 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   const myProgress = useMyProgress(groupId);
   const { countsByChannelId } = useUnreadCounts(groupId);
   const setup = useGroupSetup(groupId, now);
-  const paddingBottom = useBottomPadding({ hasTabBar: true, hasFloatingButton: isAdmin });
 
   const [selectedFilter, setSelectedFilter] = useState<TaskListFilter>('open');
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -55,19 +54,17 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
     const hasProgress =
       myProgress.status === 'ready' && getEnrolleeState(task, userId) === 'enrolled';
     return (
-      <View style={styles.item}>
-        <TaskListItem
-          task={task}
-          filter={filter}
-          badge={getTaskBadge(task, userId, myProgress.getEnrollment(task.id), now)}
-          tickedCount={
-            hasProgress ? countTickedSubtasks(task, myProgress.getProgress(task.id)) : null
-          }
-          unreadCount={countsByChannelId[task.id] ?? 0}
-          now={now}
-          getMember={getMember}
-        />
-      </View>
+      <TaskListItem
+        task={task}
+        filter={filter}
+        badge={getTaskBadge(task, userId, myProgress.getEnrollment(task.id), now)}
+        tickedCount={
+          hasProgress ? countTickedSubtasks(task, myProgress.getProgress(task.id)) : null
+        }
+        unreadCount={countsByChannelId[task.id] ?? 0}
+        now={now}
+        getMember={getMember}
+      />
     );
   }
 
@@ -90,9 +87,10 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
 
   return (
     <>
-      <FlashList
+      <CardList
+        hasTabBar
+        hasFloatingButton={isAdmin}
         data={tasks}
-        keyExtractor={task => task.id}
         renderItem={renderTask}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -108,11 +106,7 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
         ListEmptyComponent={<LoadFallback state={loadState}>{renderEmptyState()}</LoadFallback>}
         ListFooterComponent={paging && <PagingIndicator paging={paging} />}
         onEndReached={paging?.loadMore}
-        // Anchoring a row that two filters share would scroll the toolbar away at each switch.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
       />
       {isAdmin && <FloatingActionButton label="New task" onPress={openEditor} />}
     </>

@@ -5,6 +5,7 @@ import {
   formatDayAndTime,
   formatInlineDayLabel,
 } from '../../format';
+import type { MembersState } from '../../hooks/groups/useMembers';
 
 /** The line below a task's title. */
 export function summarizeSchedule(task: Task, filter: TaskListFilter, now: number): string {
@@ -23,11 +24,25 @@ export function summarizeSchedule(task: Task, filter: TaskListFilter, now: numbe
     : deadlineText;
 }
 
+function summarizeApprovals(
+  approvedUserIds: string[],
+  getMember: MembersState['getMember'],
+): string {
+  const [firstUserId] = approvedUserIds;
+  if (firstUserId === undefined) {
+    return 'No stars earned';
+  }
+  return approvedUserIds.length === 1
+    ? `Done by ${getMember(firstUserId).name}`
+    : `Done by ${approvedUserIds.length} people`;
+}
+
 /** The line beside the avatars. `tickedCount` is null unless the user's own work is in progress. */
 export function summarizeParticipation(
   task: Task,
   filter: TaskListFilter,
   tickedCount: number | null,
+  getMember: MembersState['getMember'],
 ): string {
   const { approvedUserIds, submittedUserIds, subtasks, maxEnrollees } = task;
   const enrolleeCount = listEnrolleeIds(task).length;
@@ -38,9 +53,7 @@ export function summarizeParticipation(
     return `${tickedCount} of ${subtasks.length} done`;
   }
   if (filter === 'done') {
-    return approvedUserIds.length > 0
-      ? `${formatCount(approvedUserIds.length, 'person', 'people')} earned stars`
-      : 'No stars earned';
+    return summarizeApprovals(approvedUserIds, getMember);
   }
   return enrolleeCount === 0
     ? `${formatCount(maxEnrollees, 'spot')} free`

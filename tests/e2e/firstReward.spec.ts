@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { expect, getVisibleText, test, TEST_PASSWORD } from './support/fixtures';
+
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+async function createAccount(page, displayName) {
+  await getButton(page, 'Create an account').click();
+  await getField(page, 'Name').fill(displayName);
+  await getField(page, 'Email').fill(`${randomUUID()}@example.com`);
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await getButton(page, 'Create account').click();
+  await expect(page.getByText('No groups yet')).toBeVisible();
+}
+
+test('two new users get from sign-up to a redeemed reward', async ({ openApp }) => {
+  const creatorPage = await openApp();
+  const memberPage = await openApp();
+
+  await test.step('both sign up', async () => {
+    await createAccount(creatorPage, 'Maya');
+    await createAccount(memberPage, 'Leo');
+  });
+
+  await test.step('the creator makes a group', async () => {
+    await getButton(creatorPage, 'Create group').click();
+    await getField(creatorPage, 'Group name').fill('Home');
+    await getButton(creatorPage.getByRole('dialog'), 'Create group').click();
+    await getButton(creatorPage, /^Home, /).click();
+  });
+
+  await test.step('the creator adds a 20-star task with two subtasks', async () => {
+    await getButton(creatorPage, 'New task').click();
+    await getField(creatorPage, 'Title').fill('Paint the fence');
+    await getField(creatorPage, 'Stars').fill('20');
+    await getButton(creatorPage, 'Add a subtask').click();
+    await creatorPage.keyboard.type('Sand it\nPaint it');
+    await getButton(creatorPage, 'Save task').click();
+    await expect(creatorPage.getByRole('heading', { name: 'Paint the fence' })).toBeVisible();
+    await getButton(creatorPage, 'Back').click();
+  });
+
+  await test.step('the creator adds a 15-star reward', async () => {
+    await creatorPage.getByRole('tab', { name: 'Rewards' }).click();
+    await getButton(creatorPage, 'New reward').click();
+    await getField(creatorPage, 'Title').fill('Pancakes');
+    await getField(creatorPage, 'Cost').fill('15');
+    await getButton(creatorPage, 'Save reward').click();
+    await expect(creatorPage.getByRole('heading', { name: 'Pancakes' })).toBeVisible();
+    await getButton(creatorPage, 'Back').click();
+  });
+
+  await test.step('the member joins by code', async () => {
+    await getButton(creatorPage, 'Members').click();
+    const inviteCode = await getVisibleText(creatorPage, /^[A-Z\d]{4}\W?[A-Z\d]{4}$/).innerText();
+    await getButton(memberPage, 'Join by code').click();
+    await getField(memberPage, 'Invite code').fill(inviteCode);
+    await getButton(memberPage, 'Join group').click();
+    await getButton(memberPage, /^Home, /).click();
+  });
+
+  await test.step('the member enrolls, ticks and submits', async () => {
+    await getButton(memberPage, /^Paint the fence, /).click();
+    await getButton(memberPage, 'Enroll').click();
+    await memberPage.getByRole('checkbox', { name: 'Sand it' }).click();
+    await memberPage.getByRole('checkbox', { name: 'Paint it' }).click();
+    await getButton(memberPage, 'Submit').click();
+    await getButton(memberPage, 'Back').click();
+    await expect(getButton(memberPage, /^Paint the fence, 20 stars, Submitted/)).toBeVisible();
+    await expect(getButton(memberPage, '0 stars, Star history')).toBeVisible();
+  });
+
+  await test.step("the approval raises the member's balance without a reload", async () => {
+    await getButton(creatorPage, 'Back').click();
+    await getButton(creatorPage, 'Approvals, 1 waiting').click();
+    await getButton(creatorPage, 'Approve · 20 stars').click();
+    await expect(getButton(memberPage, '20 stars, Star history')).toBeVisible();
+  });
+
+  await test.step('the member redeems the reward', async () => {
+    await memberPage.getByRole('tab', { name: 'Rewards' }).click();
+    await getButton(memberPage, 'Redeem Pancakes').click();
+    await getButton(memberPage, 'Redeem for 15 stars').click();
+    await expect(getButton(memberPage, '5 stars, Star history')).toBeVisible();
+  });
+});
