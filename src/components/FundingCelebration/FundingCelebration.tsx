@@ -23,7 +23,7 @@ export function FundingCelebration({ rewards }: { rewards: Reward[] }): ReactEle
         key={celebratedReward.id}
         emoji={celebratedReward.emoji}
         title="Fully funded!"
-        message={`You did it together: ${celebratedReward.title}`}
+        message={`“${celebratedReward.title}” is on.`}
         onFinish={() => setCelebratedReward(null)}
       />
     )

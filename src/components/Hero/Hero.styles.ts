@@ -1,9 +1,9 @@
 import { defineStyles } from '../../theme';
 
-const BACKDROP_OVERHANG = 240;
+const BACKDROP_OVERHANG = 160;
 
 export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
-  bar: { marginBottom: -spacing.md },
+  bar: { marginBottom: -spacing.lg },
   // Fills the gap that the Offline banner or an overscroll opens between the bar and the panel.
   backdrop: {
     position: 'absolute',
@@ -17,6 +17,7 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     gap: spacing.lg,
     marginHorizontal: -spacing.gutter,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.gutter,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

@@ -23,6 +23,8 @@ interface RedemptionCardProps {
   redemption: Redemption;
   getMember: MembersState['getMember'];
   now: number;
+  /** Controls at the end of the row of badges. */
+  iconActions?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export const RedemptionCard = memo(function RedemptionCard({
   redemption,
   getMember,
   now,
+  iconActions,
   footer,
 }: RedemptionCardProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -44,9 +47,35 @@ export const RedemptionCard = memo(function RedemptionCard({
   const { groupId, rewardId, userId, state, cashAmount, note, settledAt, settledBy } = redemption;
   const recipient = userId === null ? 'Everyone' : getMember(userId).label;
 
+  const details = (
+    <>
+      <View style={styles.details}>
+        <View style={styles.badges}>
+          <AvatarStack members={redemption.payerIds.map(getMember)} />
+          {cashAmount !== null && (
+            <Badge icon={Banknote} label={formatRewardCash(cashAmount, redemption.currency)} />
+          )}
+          <Badge {...STATE_BADGES[state]} />
+          {settledAt !== null && settledBy !== null && (
+            <AppText variant="caption" tone="secondary">
+              {`by ${getMember(settledBy).name} · ${formatCalendarDate(settledAt, now)}`}
+            </AppText>
+          )}
+        </View>
+        {iconActions}
+      </View>
+      {note !== null && (
+        <View style={styles.note}>
+          <AppText>{`“${note}”`}</AppText>
+        </View>
+      )}
+      {footer}
+    </>
+  );
+
   return (
     <Card
-      footer={footer}
+      footer={details}
       onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
     >
       <ListRow
@@ -57,23 +86,6 @@ export const RedemptionCard = memo(function RedemptionCard({
         subtitle={`${recipient} · ${formatTimeAgo(redemption.redeemedAt, now)}`}
         trailing={<StarPill stars={redemption.stars} />}
       />
-      <View style={styles.details}>
-        <AvatarStack members={redemption.payerIds.map(getMember)} />
-        <Badge {...STATE_BADGES[state]} />
-        {cashAmount !== null && (
-          <Badge icon={Banknote} label={formatRewardCash(cashAmount, redemption.currency)} />
-        )}
-        {settledAt !== null && settledBy !== null && (
-          <AppText variant="caption" tone="secondary">
-            {`by ${getMember(settledBy).name} · ${formatCalendarDate(settledAt, now)}`}
-          </AppText>
-        )}
-      </View>
-      {note !== null && (
-        <View style={styles.note}>
-          <AppText>{`“${note}”`}</AppText>
-        </View>
-      )}
     </Card>
   );
 });

@@ -1,7 +1,6 @@
 import type { DomainError, Reward } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { formatStars } from '../../format';
-import { Notice } from '../Notice/Notice';
 import { showToast } from '../Toast/showToast';
 import { PaymentSummary } from './PaymentSummary';
 import { StarTransferSheet } from './StarTransferSheet';
@@ -18,6 +17,9 @@ export interface ContributionDraft {
 interface ContributeSheetProps extends ContributionDraft {
   onClose(): void;
 }
+
+const TERMS =
+  "Contributions can't be withdrawn. Your stars come back only if this reward expires or is called off.";
 
 /** States the terms of a contribution, and sends it. */
 export function ContributeSheet({
@@ -51,7 +53,11 @@ export function ContributeSheet({
       input={{ groupId: reward.groupId, rewardId: reward.id, stars }}
       subject={reward}
       title={`Chip in ${formatStars(stars)}?`}
-      message="Contributions can't be withdrawn. Your stars come back only if this reward expires or is called off."
+      message={
+        stars === typedStars
+          ? TERMS
+          : `Someone else chipped in first, so nothing was taken. ${TERMS}`
+      }
       confirmLabel={`Contribute ${formatStars(stars)}`}
       successToast={{ title: `You chipped in ${formatStars(stars)}` }}
       onSent={onSent}
@@ -59,9 +65,6 @@ export function ContributeSheet({
       onClose={onClose}
     >
       <PaymentSummary reward={reward} stars={stars} starBalance={starBalance} />
-      {stars !== typedStars && (
-        <Notice text="Someone else chipped in first, so nothing was taken." />
-      )}
     </StarTransferSheet>
   );
 }

@@ -32,12 +32,14 @@ export const PendingRedemptionCard = memo(function PendingRedemptionCard({
   return (
     <RedemptionCard
       {...cardProps}
+      iconActions={
+        <TargetActions
+          variant="icons"
+          target={{ groupId, targetType: 'fulfillment', targetId: id }}
+        />
+      }
       footer={
         <>
-          <TargetActions
-            variant="buttons"
-            target={{ groupId, targetType: 'fulfillment', targetId: id }}
-          />
           <ButtonRow isLastWide>
             <Button
               size="small"

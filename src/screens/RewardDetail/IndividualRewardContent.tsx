@@ -8,7 +8,9 @@ import { Button } from '../../components/Button/Button';
 import { useListContentStyle } from '../../components/CardList/useListContentStyle';
 import { RedeemSheet, type RedemptionDraft } from '../../components/RewardSheets/RedeemSheet';
 import { SegmentedProgressBar } from '../../components/SegmentedProgressBar/SegmentedProgressBar';
+import { StarPill } from '../../components/StarPill/StarPill';
 import { formatNumber, formatStars } from '../../format';
+import { describeRewardStatus } from '../../format/formatRewards';
 import { useStarTransfer } from '../../hooks/actions/useStarTransfer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStyles } from '../../theme';
@@ -37,16 +39,18 @@ export function IndividualRewardContent({
   const status = getRewardStatus(reward, now);
   const isAvailable = status === 'available';
   const missingStars = cost - starBalance;
-  const caption =
-    isAvailable && missingStars > 0
-      ? `${formatStars(cost)} · ${formatNumber(missingStars)} more to go`
-      : formatStars(cost);
+  const savingProgress =
+    missingStars > 0 ? `${formatNumber(missingStars)} more to go` : 'You have enough stars';
+  const caption = isAvailable ? savingProgress : describeRewardStatus(reward, now);
 
   return (
     <>
       <ScrollView contentContainerStyle={contentStyle}>
         <RewardHero reward={reward} status={status} caption={caption}>
-          {isAvailable && (
+          <View style={styles.centered}>
+            <StarPill size="large" stars={cost} accessibilityLabel={`Costs ${formatStars(cost)}`} />
+          </View>
+          {isAvailable && missingStars > 0 && (
             <SegmentedProgressBar
               isOnTint
               label={`Your stars toward ${title}`}

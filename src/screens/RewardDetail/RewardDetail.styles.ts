@@ -2,6 +2,6 @@ import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
   sections: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
-  identity: { alignItems: 'center', gap: spacing.sm },
+  centered: { alignItems: 'center', gap: spacing.sm },
   titles: { alignSelf: 'stretch' },
 }));

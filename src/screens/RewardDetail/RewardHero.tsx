@@ -20,7 +20,7 @@ export function RewardHero({ reward, status, caption, children }: RewardHeroProp
   const { isDimmed } = REWARD_APPEARANCES[status];
   return (
     <HeroPanel>
-      <View style={styles.identity}>
+      <View style={styles.centered}>
         <EmojiTile emoji={reward.emoji} size="large" variant="surface" isDimmed={isDimmed} />
         <View style={styles.titles}>
           <AppText role="heading" variant="title" tone="onTint" isCentered>

@@ -1,6 +1,6 @@
 import { MAX_REWARD_COST } from '@tallystar/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Coins from 'lucide-react-native/icons/coins';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -27,7 +27,7 @@ const COST_STEP = 5;
 export function PriceFields({ control, lockMessage }: PriceFieldsProps): ReactElement {
   const styles = useStyles(buildStyles);
   const cost = useController({ control, name: 'cost' });
-  const isCash = useController({ control, name: 'isCash' }).field;
+  const isCash = useController({ control, name: 'isCash', rules: { deps: 'cashAmount' } }).field;
   const currency = useController({ control, name: 'currency' }).field;
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
   const isLocked = !!lockMessage;
@@ -54,25 +54,25 @@ export function PriceFields({ control, lockMessage }: PriceFieldsProps): ReactEl
           disabled={isLocked}
         />
         {isCash.value && (
-          <View style={[styles.row, styles.cashFields]}>
-            <FormTextField
-              control={control}
-              name="cashAmount"
-              label="Amount"
-              isLabelHidden
-              inputMode="decimal"
-              disabled={isLocked}
-              style={styles.wideField}
-            />
-            <Button
-              variant="tint"
-              icon={Coins}
-              label={currency.value ?? 'Currency'}
-              accessibilityLabel={`Currency: ${currency.value ?? 'none'}`}
-              disabled={isLocked}
-              onPress={() => setIsCurrencySheetOpen(true)}
-            />
-          </View>
+          <FormTextField
+            control={control}
+            name="cashAmount"
+            label="Amount"
+            inputMode="decimal"
+            disabled={isLocked}
+            style={styles.cashField}
+            trailing={
+              <Button
+                variant="tint"
+                size="small"
+                icon={ChevronDown}
+                label={currency.value ?? 'Currency'}
+                accessibilityLabel={`Currency: ${currency.value ?? 'none'}`}
+                disabled={isLocked}
+                onPress={() => setIsCurrencySheetOpen(true)}
+              />
+            }
+          />
         )}
       </ListCard>
       <FieldMessage hint={lockMessage} />

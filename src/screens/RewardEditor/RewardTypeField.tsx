@@ -27,7 +27,7 @@ const TYPE_HINTS = {
 
 export function RewardTypeField({ control, lockMessage }: RewardTypeFieldProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const { field } = useController({ control, name: 'type' });
+  const { field } = useController({ control, name: 'type', rules: { deps: 'stock' } });
   return (
     <View style={styles.fieldGroup}>
       <ChipGroup

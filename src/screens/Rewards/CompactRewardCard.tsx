@@ -107,7 +107,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
             describeRewardStatus(reward, now)
           )
         }
-        trailing={!isAvailable && <Badge label={label} tone={tone} />}
+        trailing={!isAvailable && status !== 'expired' && <Badge label={label} tone={tone} />}
       />
     </Card>
   );

@@ -6,7 +6,6 @@ export const buildStyles = defineStyles(({ spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.sm,
   },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
   total: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },

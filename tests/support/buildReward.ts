@@ -1,0 +1,25 @@
+export function buildReward({ shares = [], ...overrides } = {}) {
+  return {
+    id: 'reward-1',
+    groupId: 'group-1',
+    type: 'individual',
+    title: 'Movie night',
+    description: '',
+    emoji: '🍿',
+    cost: 30,
+    expiresAt: null,
+    stock: null,
+    isCash: false,
+    cashAmount: null,
+    currency: null,
+    state: 'active',
+    shares,
+    contributedStars: shares.reduce((sum, { stars }) => sum + stars, 0),
+    redemptionId: null,
+    fulfilledAt: null,
+    refundCause: null,
+    createdAt: 0,
+    endedAt: null,
+    ...overrides,
+  };
+}
