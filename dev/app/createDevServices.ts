@@ -25,6 +25,7 @@ import {
   guardMediaStore,
 } from './offlineSwitch';
 import { guardCalendar, guardPhotoPicker, guardScheduler } from './permissionSwitches';
+import { trackListeners, type TrackedDatabase } from './trackListeners';
 
 export interface DevPlatform {
   deviceServices: DeviceServices;
@@ -34,10 +35,14 @@ export interface DevPlatform {
 
 export interface DevServices extends Services {
   billing: FakeBillingService;
+  database: TrackedDatabase;
   push: PushService & Pick<FakePushService, 'emitMessage'>;
 }
 
-function createEmulatorServices({ authPersistence, mediaTransport }: DevPlatform): BackendServices {
+function createEmulatorServices({
+  authPersistence,
+  mediaTransport,
+}: DevPlatform): Pick<DevServices, keyof BackendServices> {
   guardGlobalFetch();
   const clients = initializeFirebase(
     { projectId: DEV_PROJECT_ID, apiKey: 'emulator' },
@@ -50,7 +55,10 @@ function createEmulatorServices({ authPersistence, mediaTransport }: DevPlatform
   const services = createBackendServices(clients, FUNCTIONS_EMULATOR_URL, mediaTransport);
   return {
     ...services,
-    database: guardDatabase(services.database, clients.firestore),
+    database: trackListeners(
+      guardDatabase(services.database, clients.firestore),
+      clients.firestore,
+    ),
     mediaStore: guardMediaStore(services.mediaStore),
   };
 }

@@ -24,6 +24,16 @@ async function isolateFromMetro(context) {
   });
 }
 
+async function closeContext(context) {
+  // A page whose app failed to load has no listeners, and its error is already reported.
+  await Promise.allSettled(
+    context
+      .pages()
+      .map(page => page.evaluate(() => globalThis.tallystar.services.database.stopListeners())),
+  );
+  await context.close();
+}
+
 /** Gives a user of `backend.createUser` a login, and returns its email. */
 export async function createLogin(userId) {
   const email = `${userId}@example.com`;
@@ -92,7 +102,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(consoleProblems).toEqual([]);
   },
 });
