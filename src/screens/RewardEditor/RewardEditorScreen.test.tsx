@@ -127,6 +127,28 @@ describe('a new reward', () => {
   });
 });
 
+describe('a template', () => {
+  it('fills an empty editor at once', async () => {
+    await renderEditor();
+
+    await pressControl('Templates');
+    await pressControl(/Pick the movie/);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pick the movie');
+  });
+
+  it('asks before it replaces a typed title', async () => {
+    await renderEditor();
+
+    await fillField('Title', 'Zoo');
+    await pressControl('Templates');
+    await pressControl(/Pick the movie/);
+    await pressControl('Keep mine');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Zoo');
+  });
+});
+
 describe('an edit', () => {
   it('sends only the changed title, although a redemption lowered the stock', async () => {
     const { services } = await renderEditor({ reward: buildReward({ stock: 3 }) });

@@ -11,7 +11,7 @@ import {
   type RewardFieldName,
   type RewardFields,
 } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
@@ -22,7 +22,7 @@ import { Notice } from '../../components/Notice/Notice';
 import { PlanLimitNotice } from '../../components/PlanLimitNotice/PlanLimitNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
-import { TemplateSheet } from '../../components/TemplateSheet/TemplateSheet';
+import { TemplatePicker } from '../../components/TemplatePicker/TemplatePicker';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { describeError } from '../../errors/errorMessages';
 import { useOfflineReason } from '../../hooks/session/useConnectivity';
@@ -56,7 +56,6 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
   const { control } = form;
   const emoji = useController({ control, name: 'emoji' }).field;
   const isGroupReward = useWatch({ control, name: 'type' }) === 'group';
-  const [isTemplateSheetOpen, setIsTemplateSheetOpen] = useState(false);
 
   const planError = !reward && isGroupReward ? findGroupRewardPlanError(group, now) : null;
   const blockingError = reward ? findEditRewardError(reward, {}, now) : planError;
@@ -66,11 +65,16 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
     Object.keys(form.formState.errors).length > 0 ? 'Check the fields marked in red.' : null;
 
   function applyTemplate(fields: RewardFields): void {
-    form.reset(convertToFormValues(fields), { keepDefaultValues: true });
+    const expiresAt = form.getValues('expiresAt');
+    form.reset(convertToFormValues({ ...fields, expiresAt }), { keepDefaultValues: true });
   }
 
-  const templatesButton = (
-    <Button variant="text" label="Templates" onPress={() => setIsTemplateSheetOpen(true)} />
+  const templatePicker = (
+    <TemplatePicker
+      templates={listRewardTemplates(isPremiumGroup(group, now))}
+      getTexts={() => form.getValues()}
+      onApply={applyTemplate}
+    />
   );
 
   return (
@@ -79,7 +83,7 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
         <ScreenHeader
           title={reward ? 'Edit reward' : 'New reward'}
           onBack={navigation.goBack}
-          actions={!reward && templatesButton}
+          actions={!reward && templatePicker}
         />
       }
     >
@@ -117,12 +121,6 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
           onPress={saveReward}
         />
       </BottomActionBar>
-      <TemplateSheet
-        isVisible={isTemplateSheetOpen}
-        templates={listRewardTemplates(isPremiumGroup(group, now))}
-        onSelect={applyTemplate}
-        onClose={() => setIsTemplateSheetOpen(false)}
-      />
       {discardSheet}
     </Screen>
   );
