@@ -9,7 +9,7 @@ import {
   type Group,
   type Reward,
   type RewardFieldName,
-  type RewardFields,
+  type RewardTemplateFields,
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -64,7 +64,7 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
   const validationHint =
     Object.keys(form.formState.errors).length > 0 ? 'Check the fields marked in red.' : null;
 
-  function applyTemplate(fields: RewardFields): void {
+  function applyTemplate(fields: RewardTemplateFields): void {
     const expiresAt = form.getValues('expiresAt');
     form.reset(convertToFormValues({ ...fields, expiresAt }), { keepDefaultValues: true });
   }
