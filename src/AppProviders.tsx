@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { UiProviders } from './components/UiProviders/UiProviders';
 import { SignOutContext } from './hooks/session/useSignOut';
 import { useAppSelector } from './hooks/storeHooks';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { selectAppearance } from './redux/slices/appearanceSlice';
 import type { AppStore } from './redux/store';
 import type { Services } from './services/Services';
@@ -18,6 +18,8 @@ interface AppProvidersProps {
 
 function StoredThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { mode, accent } = useAppSelector(selectAppearance);
+  const { setNativeAppearance } = useServices();
+  useEffect(() => setNativeAppearance(mode), [mode, setNativeAppearance]);
   return (
     <AppThemeProvider appearance={mode} accent={accent}>
       {children}

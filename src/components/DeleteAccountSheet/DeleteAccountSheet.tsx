@@ -23,7 +23,7 @@ export function DeleteAccountSheet(props: DeleteAccountSheetProps): ReactElement
     <ReauthenticationSheet
       {...props}
       title="Delete your account?"
-      message="Your login, photos and stars will be gone for good. This can't be undone."
+      message="This can't be undone. If you have Premium, the store keeps billing you until you cancel it there."
       confirmLabel="Delete account"
       isDestructive
       action={deleteAccount}

@@ -12,6 +12,7 @@ import type { Reauthentication } from './useReauthentication';
 export function ReauthenticationFields({
   step,
   hasKnownPassword,
+  isPasswordInvalidated,
   passwordForm,
   codeForm,
   isRunning,
@@ -73,6 +74,8 @@ export function ReauthenticationFields({
         </>
       );
     case 'confirmed':
-      return null;
+      return isPasswordInvalidated ? (
+        <Notice text="Confirming your email turned off your old password. Until you set a new one, sign in with a link." />
+      ) : null;
   }
 }

@@ -19,6 +19,8 @@ type ReauthenticationStep = 'password' | 'linkRequest' | 'code' | 'confirmed';
 export interface Reauthentication {
   step: ReauthenticationStep;
   hasKnownPassword: boolean;
+  /** True after an account's first sign-in by link. The user must learn of it if `action` fails. */
+  isPasswordInvalidated: boolean;
   passwordForm: UseFormReturn<{ password: string }>;
   codeForm: UseFormReturn<{ code: string }>;
   isRunning: boolean;
@@ -39,6 +41,7 @@ export function useReauthentication(
   const email = useUserEmail();
   const hasKnownPassword = useHasKnownPassword();
   const [selectedStep, setSelectedStep] = useState<ReauthenticationStep | null>(null);
+  const [isPasswordInvalidated, setIsPasswordInvalidated] = useState(false);
   const step = selectedStep ?? (hasKnownPassword ? 'password' : 'linkRequest');
   const codeForm = useCodeForm();
   const passwordForm = useForm({
@@ -77,7 +80,8 @@ export function useReauthentication(
       openStep('code');
     },
     code: codeForm.handleSubmit(async ({ code }) => {
-      await auth.reauthenticateWithMagicLink(code);
+      const { shouldOfferNewPassword } = await auth.reauthenticateWithMagicLink(code);
+      setIsPasswordInvalidated(shouldOfferNewPassword);
       await runAction();
     }),
     confirmed: runAction,
@@ -92,6 +96,7 @@ export function useReauthentication(
   return {
     step,
     hasKnownPassword,
+    isPasswordInvalidated,
     passwordForm,
     codeForm,
     isRunning: request.isRunning,

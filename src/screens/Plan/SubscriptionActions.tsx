@@ -6,13 +6,13 @@ import { ActivityIndicator } from 'react-native';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { showToast } from '../../components/Toast/showToast';
+import { describeRenewal } from '../../format/formatRenewal';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
 import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useServices } from '../../hooks/useServices';
-import type { RestoreOutcome } from '../../services/billing/BillingService';
 import { useAppTheme } from '../../theme';
-import { describeRenewal, PENDING_PURCHASE_MESSAGE, STORE_NAMES } from './billingText';
+import { STORE_NAMES } from './billingText';
+import { useRestorePurchases } from './useRestorePurchases';
 
 interface SubscriptionActionsProps {
   /** Null for a user who has never subscribed. */
@@ -20,30 +20,12 @@ interface SubscriptionActionsProps {
   now: number;
 }
 
-const RESTORE_TOASTS: Record<
-  Exclude<RestoreOutcome, 'cancelled'>,
-  Parameters<typeof showToast>[0]
-> = {
-  restored: { tone: 'success', title: 'Premium restored' },
-  pending: { tone: 'info', ...PENDING_PURCHASE_MESSAGE },
-  nothingToRestore: {
-    tone: 'info',
-    title: 'Nothing to restore',
-    message: "This phone's store account has no active subscription.",
-  },
-};
-
 export function SubscriptionActions({ entitlement, now }: SubscriptionActionsProps): ReactElement {
   const { colors } = useAppTheme();
   const { billing, openUrl } = useServices();
   const offlineReason = useOfflineReason();
   const openLink = useAsyncAction(openUrl);
-  const restorePurchases = useAsyncAction(async () => {
-    const outcome = await billing.restore();
-    if (outcome !== 'cancelled') {
-      showToast(RESTORE_TOASTS[outcome]);
-    }
-  });
+  const restorePurchases = useRestorePurchases();
 
   return (
     <ListCard>

@@ -1,5 +1,5 @@
-import { isEntitlementActive, type BillingStore, type Entitlement } from '@tallystar/domain';
-import { formatCalendarDate, formatCount } from '../../format';
+import type { BillingStore } from '@tallystar/domain';
+import { formatCount } from '../../format';
 import type { PremiumProduct } from '../../services/billing/BillingService';
 
 export const STORE_NAMES: Record<BillingStore, string> = {
@@ -28,17 +28,4 @@ export function describeRenewalTerms(product: PremiumProduct): string {
     `${STORE_NAMES[product.billingStore]} account. It renews automatically unless you cancel there ` +
     'at least 24 hours before the period ends. When it ends, nobody is removed and nothing is deleted.'
   );
-}
-
-/** `expiresAt` includes a margin while the subscription is set to renew, so `renewsAt` comes first. */
-export function describeRenewal(entitlement: Entitlement, now: number): string {
-  const { renewsAt, expiresAt } = entitlement;
-  if (!isEntitlementActive(entitlement, now)) {
-    return 'Not active';
-  }
-  if (renewsAt !== null) {
-    const date = formatCalendarDate(renewsAt, now);
-    return renewsAt > now ? `Renews on ${date}` : `Confirming the renewal of ${date}`;
-  }
-  return expiresAt === null ? 'Active' : `Ends on ${formatCalendarDate(expiresAt, now)}`;
 }

@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { describeRenewal } from '../Plan/billingText';
+import { describeRenewal } from '../../format/formatRenewal';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useNow } from '../../hooks/useNow';

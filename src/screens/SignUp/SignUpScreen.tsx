@@ -11,7 +11,7 @@ import {
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
-import { LegalLinks } from '../Plan/LegalLinks';
+import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
 import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
@@ -48,7 +48,7 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
   return (
     <WelcomeLayout
       title="Create your account"
-      text="Then start a group, or join one with a code."
+      text="Then start a group, or join one."
       onBack={navigation.goBack}
     >
       <FormTextField

@@ -80,3 +80,11 @@ describe('reauthentication', () => {
     expect(await getReportedUser(service)).toEqual(user);
   });
 });
+
+it('signs out when verifyLogin finds that the login was deleted', async () => {
+  const { service, user } = await createRegisteredClient();
+  await backend.auth.deleteUser(user.id);
+
+  await expect(service.verifyLogin()).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  expect(await getReportedUser(service)).toBeNull();
+});

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button/Button';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../theme';
+import { Button } from '../Button/Button';
 import { buildStyles } from './LegalLinks.styles';
 
 export function LegalLinks(): ReactElement {

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../tests/support/pressControl';
+import { createAccountServices, renderApp, TEST_PROFILE } from '../tests/support/renderApp';
+import { TEST_USER } from '../tests/support/testServices';
+import { buildMessageWrite } from '../tests/support/writeContents';
+import { openSessionStorage } from './redux/session/sessionStorage';
+import { getQueryKey } from './redux/slices/queryCacheSlice';
+
+const PROFILE_QUERY = { collection: 'users', groupId: null, documentId: TEST_USER.id };
+
+describe('with a cached profile that throws when rendered', () => {
+  let services;
+  let storage;
+  let consoleErrorSpy;
+
+  beforeEach(async () => {
+    // React logs each error that a boundary catches.
+    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+    services = createAccountServices(TEST_USER);
+    services.connectivity.setOnline(false);
+    storage = openSessionStorage(services.storage, TEST_USER.id);
+    await storage.queryResults.saveRecord({
+      id: getQueryKey(PROFILE_QUERY),
+      query: PROFILE_QUERY,
+      documents: [{ ...TEST_PROFILE, displayName: { isCorrupt: true } }],
+      receivedAt: 1,
+    });
+  });
+
+  afterEach(() => consoleErrorSpy.mockRestore());
+
+  it('shows the recovery screen', async () => {
+    await renderApp(services);
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('opens Groups after the restart', async () => {
+    await renderApp(services);
+
+    await pressControl('Restart Tallystar');
+
+    expect(screen.getByText('No groups yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'queuedWrites',
+      { id: 'write-1', sequence: 1, status: 'waiting', content: buildMessageWrite('Hello') },
+    ],
+    [
+      'starTransfers',
+      {
+        id: 'request-1',
+        name: 'redeemReward',
+        input: { groupId: 'group-1' },
+        status: 'unconfirmed',
+      },
+    ],
+  ])('keeps the stored %s through the restart', async (storageName, record) => {
+    await storage[storageName].saveRecord(record);
+    await renderApp(services);
+
+    await pressControl('Restart Tallystar');
+
+    expect((await storage[storageName].loadRecords()).records).toEqual([record]);
+  });
+});
