@@ -40,7 +40,7 @@ export function PlanLimitNotice({
       title={describeError(error)}
       text={
         isCreator
-          ? 'One subscription covers the whole group.'
+          ? 'Upgrade once, and the whole group gets Premium.'
           : `${creatorName} can upgrade this group to Premium.`
       }
       action={isCreator ? { label: 'See Premium', onPress: openPlan } : undefined}

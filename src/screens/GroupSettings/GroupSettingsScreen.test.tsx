@@ -76,7 +76,7 @@ describe('Delete group', () => {
     });
 
     expect(screen.getByText('50 unspent stars')).toBeOnTheScreen();
-    expect(screen.getByText('Leo 45, Former member 5')).toBeOnTheScreen();
+    expect(screen.getByText('Leo (45), Former member (5)')).toBeOnTheScreen();
   });
 
   it('lists the redemptions that are still owed', async () => {

@@ -29,7 +29,9 @@ function summarizeBalances(
     title: formatCount(totalStars, 'unspent star'),
     labels: [...memberships]
       .sort((first, second) => second.starBalance - first.starBalance)
-      .map(({ userId, starBalance }) => `${getMember(userId).label} ${formatNumber(starBalance)}`),
+      .map(
+        ({ userId, starBalance }) => `${getMember(userId).label} (${formatNumber(starBalance)})`,
+      ),
   };
 }
 

@@ -45,7 +45,10 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
         <AppText variant="heading" tone="onTint" numberOfLines={2}>
           {task.title}
         </AppText>
-        <AppText tone="onTint">{`${group.name} · ${describeDeadline(task, now)}`}</AppText>
+        <View style={styles.subtitle}>
+          <AppText tone="onTint" numberOfLines={1}>{`${group.name} ·`}</AppText>
+          <AppText tone="onTint">{describeDeadline(task, now)}</AppText>
+        </View>
         <Button
           label="Continue"
           accessibilityLabel={`Continue ${task.title}`}

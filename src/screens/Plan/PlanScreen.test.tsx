@@ -151,6 +151,17 @@ describe('Subscribe', () => {
     },
   );
 
+  it('checks an unconfirmed payment again by restoring it', async () => {
+    const { services } = await renderPlan();
+    services.billing.purchase.mockResolvedValue('unconfirmed');
+    services.billing.restore.mockResolvedValue('restored');
+    await pressLabel(SUBSCRIBE_LABEL);
+
+    await pressLabel('Check again');
+
+    expect(screen.getByText('Premium restored')).toBeOnTheScreen();
+  });
+
   it('stays available after a cancelled purchase', async () => {
     const { services } = await renderPlan();
     services.billing.purchase.mockResolvedValue('cancelled');

@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import type { PurchaseOutcome } from '../../services/billing/BillingService';
 import { formatProductPrice, PENDING_PURCHASE_MESSAGE } from './billingText';
 import type { ProductState } from './usePremiumProduct';
+import { useRestorePurchases } from './useRestorePurchases';
 
 interface SubscribeBarProps {
   productState: ProductState;
@@ -20,6 +21,7 @@ export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): 
   const { product } = productState;
   const { billing } = useServices();
   const offlineReason = useOfflineReason();
+  const restorePurchases = useRestorePurchases();
   const [lastOutcome, setLastOutcome] = useState<PurchaseOutcome | null>(null);
   const purchase = useAsyncAction(
     async () => {
@@ -42,11 +44,18 @@ export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): 
 
   if (lastOutcome === 'unconfirmed') {
     return (
-      <BottomActionBar>
+      <BottomActionBar hint={offlineReason}>
         <Notice
           tone="warning"
           title="We're still confirming your payment"
-          text="Premium starts once that's done, so don't pay again. Restore purchases checks right now."
+          text="Premium starts once that's done, so don't pay again."
+        />
+        <Button
+          label="Check again"
+          variant="tint"
+          isLoading={restorePurchases.isRunning}
+          disabled={!!offlineReason}
+          onPress={restorePurchases.run}
         />
       </BottomActionBar>
     );
