@@ -14,13 +14,14 @@ export interface GroupState extends LoadState {
 
 export function useGroup(groupId: string): GroupState {
   const { document: group, status, retry } = useDocument('groups', groupId, groupId);
-  const membership = useMyMemberships().documents.find(candidate => candidate.groupId === groupId);
+  const memberships = useMyMemberships();
+  const membership = memberships.documents.find(candidate => candidate.groupId === groupId);
   return {
     group,
     membership,
     isAdmin: hasRole(membership, 'admin'),
     isCreator: hasRole(membership, 'creator'),
-    status,
+    status: memberships.status === 'ready' ? status : memberships.status,
     retry,
   };
 }
