@@ -25,7 +25,7 @@ const MAX_SUBTASK_ID_LENGTH = 40;
 /** The form of an IANA name. The server checks that the zone exists. */
 const TIME_ZONE_PATTERN = /^[A-Za-z][\w+/-]{0,63}$/;
 
-export const subtaskSchema = z.object({
+const subtaskSchema = z.object({
   id: idSchema.check(
     z.maxLength(MAX_SUBTASK_ID_LENGTH),
     z.refine(id => id !== TASK_PHOTO_SUBTASK_ID),

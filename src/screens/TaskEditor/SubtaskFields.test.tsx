@@ -33,6 +33,16 @@ it('inserts the next subtask on Enter', async () => {
   ]);
 });
 
+it('turns each line of a pasted list into a subtask', async () => {
+  const { getSavedInput } = await renderWithSubtasks([]);
+
+  await pressText('Add a subtask');
+  await enterText('Subtask 1', 'wash\r\n\r\ndry\n');
+  await pressText('Save task');
+
+  expect(getSavedInput().subtasks).toMatchObject([{ title: 'wash' }, { title: 'dry' }]);
+});
+
 it('drops a new row that was left empty', async () => {
   const { getSavedInput } = await renderWithSubtasks(['wash']);
 
@@ -82,4 +92,12 @@ it('offers no 31st subtask', async () => {
 
   expect(screen.queryByLabelText('Subtask 31')).toBeNull();
   expect(screen.getByText('Add a subtask')).toBeDisabled();
+});
+
+it('keeps the pasted lines past the limit in the 30th subtask', async () => {
+  await renderWithSubtasks(Array.from({ length: 29 }, (_, index) => `step-${index}`));
+
+  await enterText('Subtask 29', 'wash\ndry\nstore');
+
+  expect(screen.getByLabelText('Subtask 30')).toHaveDisplayValue('dry store');
 });

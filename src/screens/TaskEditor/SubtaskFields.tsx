@@ -16,7 +16,15 @@ interface SubtaskFieldsProps {
 }
 
 export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElement {
-  const { rowKeys, isFull, insertSubtask, submitSubtask, moveSubtask, removeSubtask } = subtasks;
+  const {
+    rowKeys,
+    isFull,
+    appendSubtask,
+    setSubtaskText,
+    submitSubtask,
+    moveSubtask,
+    removeSubtask,
+  } = subtasks;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const rows = rowKeys.map((key, index) => ({
     key,
@@ -25,6 +33,7 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
       <SubtaskInput
         form={form}
         index={index}
+        onChangeText={text => setSubtaskText(index, text)}
         onSubmit={() => submitSubtask(index)}
         onRemove={() => removeSubtask(index)}
       />
@@ -44,7 +53,7 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
           titleTone="primary"
           subtitle={isFull ? `A task can have up to ${MAX_SUBTASKS}.` : undefined}
           disabled={isFull}
-          onPress={() => insertSubtask(rows.length)}
+          onPress={appendSubtask}
         />
       </ListCard>
       {selectedIndex !== null && (

@@ -14,6 +14,7 @@ import type { TaskFormApi } from './taskFormValues';
 interface SubtaskInputProps {
   form: TaskFormApi;
   index: number;
+  onChangeText: (text: string) => void;
   onSubmit: () => void;
   onRemove: () => void;
 }
@@ -21,6 +22,7 @@ interface SubtaskInputProps {
 export function SubtaskInput({
   form: { control },
   index,
+  onChangeText,
   onSubmit,
   onRemove,
 }: SubtaskInputProps): ReactElement {
@@ -40,7 +42,8 @@ export function SubtaskInput({
           aria-label={`Subtask ${rowNumber}`}
           placeholder="What needs doing?"
           value={titleField.value}
-          onChangeText={titleField.onChange}
+          onChangeText={onChangeText}
+          multiline
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={onSubmit}

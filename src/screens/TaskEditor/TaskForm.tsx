@@ -1,8 +1,10 @@
 import {
   MAX_TASK_DESCRIPTION_LENGTH,
   MAX_TASK_TITLE_LENGTH,
+  TASK_TEMPLATE_CATALOG,
   type Task,
   type TaskFields,
+  type TaskTemplateFields,
 } from '@tallystar/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
@@ -20,6 +22,7 @@ import { SaveErrorNotice } from '../../components/SaveErrorNotice/SaveErrorNotic
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
+import { TemplatePicker } from '../../components/TemplatePicker/TemplatePicker';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { showToast } from '../../components/Toast/showToast';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
@@ -37,7 +40,6 @@ import {
   convertToFormValues,
   type EditableTaskFields,
 } from './taskFormValues';
-import { TemplateButton } from './TemplateButton';
 import { useSubtaskArray } from './useSubtaskArray';
 import { useTaskSave } from './useTaskSave';
 
@@ -72,6 +74,12 @@ export function TaskForm({ title, groupId, task, defaultFields }: TaskFormProps)
     useTaskSave({ groupId, task, initialFields, form, now });
   const hasInvalidFields = isSubmitted && Object.keys(errors).length > 0;
 
+  function applyTemplate(fields: TaskTemplateFields): void {
+    const { deadline, recurrence } = form.getValues();
+    const values = convertToFormValues({ ...fields, deadline, recurrence });
+    form.reset(values, { keepDefaultValues: true });
+  }
+
   async function saveAndOpenTask(fields: TaskFields): Promise<void> {
     const taskId = await saveFields(fields);
     if (taskId === null) {
@@ -100,7 +108,15 @@ export function TaskForm({ title, groupId, task, defaultFields }: TaskFormProps)
         <ScreenHeader
           title={title}
           onBack={navigation.goBack}
-          actions={!task && <TemplateButton form={form} />}
+          actions={
+            !task && (
+              <TemplatePicker
+                templates={TASK_TEMPLATE_CATALOG}
+                getTexts={() => form.getValues()}
+                onApply={applyTemplate}
+              />
+            )
+          }
         />
       }
     >

@@ -8,13 +8,22 @@ export interface SubtaskArray {
   /** One for each row. A key moves with its row. */
   rowKeys: string[];
   isFull: boolean;
-  /** Inserts an empty row and focuses it. */
-  insertSubtask(index: number): void;
+  /** Adds an empty row and focuses it. */
+  appendSubtask(): void;
+  /** Each further line of `text`, as in a pasted list, becomes a row of its own. */
+  setSubtaskText(index: number, text: string): void;
   /** The Enter key: starts the next row, or ends the entry when the row at `index` is unused. */
   submitSubtask(index: number): void;
   moveSubtask(sourceIndex: number, targetIndex: number): void;
   removeSubtask(index: number): void;
   removeUnusedSubtasks(): void;
+}
+
+/** The lines past `maxLineCount` are joined to the last one, so that no text is lost. */
+function splitLines(text: string, maxLineCount: number): string[] {
+  const lines = text.split(/\s*\n\s*/);
+  const lastIndex = Math.min(lines.length, maxLineCount) - 1;
+  return [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(' ')];
 }
 
 export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): SubtaskArray {
@@ -29,12 +38,20 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): 
     return title.trim() === '' && !storedSubtaskIds.includes(id);
   }
 
-  function insertSubtask(index: number): void {
+  function insertSubtasks(index: number, titles: string[]): void {
     insert(
       index,
-      { id: createClientId(), title: '', photoRequired: false },
-      { focusName: `subtasks.${index}.title` },
+      titles.map(title => ({ id: createClientId(), title, photoRequired: false })),
+      { focusName: `subtasks.${index + titles.length - 1}.title` },
     );
+  }
+
+  function setSubtaskText(index: number, text: string): void {
+    const [title = '', ...nextTitles] = splitLines(text, MAX_SUBTASKS - fields.length + 1);
+    form.setValue(`subtasks.${index}.title`, title, { shouldDirty: true, shouldValidate: true });
+    if (nextTitles.length > 0) {
+      insertSubtasks(index + 1, nextTitles);
+    }
   }
 
   function submitSubtask(index: number): void {
@@ -43,7 +60,7 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): 
     } else if (isFull) {
       Keyboard.dismiss();
     } else {
-      insertSubtask(index + 1);
+      insertSubtasks(index + 1, ['']);
     }
   }
 
@@ -58,7 +75,8 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): 
   return {
     rowKeys: fields.map(({ id }) => id),
     isFull,
-    insertSubtask,
+    appendSubtask: () => insertSubtasks(fields.length, ['']),
+    setSubtaskText,
     submitSubtask,
     moveSubtask: move,
     removeSubtask: remove,

@@ -29,11 +29,7 @@ export function TaskListEmptyState({
   }
   if (isNewGroup) {
     return (
-      <EmptyState
-        emoji="🌱"
-        title="No tasks yet"
-        text="Each finished task earns stars to spend on rewards."
-      />
+      <EmptyState emoji="🌱" title="No tasks yet" text="Tasks earn stars. Stars buy rewards." />
     );
   }
 
