@@ -4,7 +4,7 @@ import { isMessageRemoved } from './messageRules';
 /** Only this many of a group's newest messages can be unread. */
 export const RECENT_MESSAGE_COUNT = 100;
 
-export interface ReadMark {
+interface ReadMark {
   channelId: string;
   /** The server time of the newest message that was read. */
   sentAt: number;
