@@ -1,10 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { createDatabase } from '../../functions/src/database/database';
 import type { MailSettings } from '../../functions/src/magicLinks/mailSettings';
 import { createSmtpMailer } from '../../functions/src/magicLinks/smtpMailer';
+import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { DEV_HOST, DEV_PORTS, FUNCTIONS_EMULATOR_URL } from '../emulatorConfig';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
 
@@ -21,7 +20,7 @@ const app = initializeApp();
 
 module.exports = createFunctions(
   {
-    database: createDatabase(getFirestore(app)),
+    database: createEmulatorDatabase(app),
     auth: getAuth(app),
     mailer: createSmtpMailer(() => MAIL_SETTINGS),
     purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { CommandInput, CommandName, CommandResult } from '@tallystar/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { executeCommand } from '../../functions/src/commands/executeCommand';
-import { createDatabase } from '../../functions/src/database/database';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
@@ -31,7 +30,7 @@ export function connectEmulatorBackend(projectId: string): EmulatorBackend {
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   const app = initializeApp({ projectId }, randomUUID());
   const dependencies: Dependencies = {
-    database: createDatabase(getFirestore(app)),
+    database: createEmulatorDatabase(app),
     auth: getAuth(app),
     mailer: createFakeMailer(),
     purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
