@@ -15,8 +15,18 @@ service cloud.firestore {
       return request.auth != null;
     }
 
+    // An ID token stays valid for up to an hour after its session is revoked or its account is
+    // deleted. `document` is the caller's revocation, or a membership, which holds a copy.
+    function isSessionValid(document) {
+      return !('sessionsRevokedAt' in document)
+        || request.auth.token.auth_time * 1000 >= document.sessionsRevokedAt.toMillis();
+    }
+
     function isCaller(userId) {
-      return isSignedIn() && request.auth.uid == userId;
+      return isSignedIn()
+        && request.auth.uid == userId
+        && (!exists(/databases/$(database)/documents/sessionRevocations/$(request.auth.uid))
+          || isSessionValid(getDocument('sessionRevocations', request.auth.uid)));
     }
 
     function getMembership(groupId) {
@@ -24,7 +34,9 @@ service cloud.firestore {
     }
 
     function isMember(groupId) {
-      return isSignedIn() && getMembership(groupId).status == 'active';
+      return isSignedIn()
+        && getMembership(groupId).status == 'active'
+        && isSessionValid(getMembership(groupId));
     }
 
     function isAdmin(groupId) {
@@ -61,10 +73,6 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
-    function isBlank(text) {
-      return text.trim() == '';
-    }
-
     function isInGroup(collectionName, documentId, groupId) {
       return isId(documentId) && getDocument(collectionName, documentId).groupId == groupId;
     }
@@ -99,12 +107,16 @@ service cloud.firestore {
           && isCategoryList(user.get('mutedCategories', []));
       }
 
+      function isInvisible(text) {
+        return text.matches('[\\p{Z}\\p{Cc}\\p{Cf}\\x{2800}\\x{3164}]*');
+      }
+
       function isValidNewUser(user) {
         return user.keys().hasOnly([
             'displayName', 'email', 'createdAt', 'pushToken', 'blockedUserIds', 'mutedCategories'
           ])
           && isText(user.displayName, 40)
-          && !isBlank(user.displayName)
+          && !isInvisible(user.displayName)
           && user.email == request.auth.token.email
           && user.createdAt == request.time
           && hasValidSettings(user);
@@ -205,7 +217,7 @@ service cloud.firestore {
 
       function hasValidContent(message) {
         return isText(message.text, 1000) && (message.imageKey == null
-          ? !isBlank(message.text)
+          ? message.text.trim() != ''
           : isStorageKey(message.imageKey, ['chat', message.groupId, message.senderId]));
       }
 

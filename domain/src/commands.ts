@@ -77,10 +77,3 @@ interface CommandContracts {
 export type CommandName = keyof CommandContracts;
 export type CommandInput<Name extends CommandName> = CommandContracts[Name]['input'];
 export type CommandResult<Name extends CommandName> = CommandContracts[Name]['result'];
-
-export interface CommandRequest<Name extends CommandName = CommandName> {
-  name: Name;
-  /** Chosen by the client. A repeated id returns the first result and changes nothing. */
-  requestId: string;
-  input: CommandInput<Name>;
-}

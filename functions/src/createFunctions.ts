@@ -1,5 +1,5 @@
 import { FUNCTIONS_REGION } from '@tallystar/domain';
-import { onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import {
@@ -9,7 +9,6 @@ import {
 } from 'firebase-functions/scheduler';
 import { refreshEntitlements } from './billing/refreshEntitlements';
 import { throwHttpsError } from './callableErrors';
-import type { Caller } from './commands/commandContext';
 import { executeCommand } from './commands/executeCommand';
 import type { Dependencies } from './dependencies';
 import type { JobSummary } from './jobs/processDocuments';
@@ -21,6 +20,7 @@ import { deleteOrphanedPhotos } from './media/deleteOrphanedPhotos';
 import { handleMediaRequest } from './media/handleMediaRequest';
 import { getClientAddress } from './rateLimits/getClientAddress';
 import { expireRewards } from './rewards/expireRewards';
+import { getCaller } from './sessions/caller';
 import { closeOverdueTasks } from './tasks/closeOverdueTasks';
 import { createTaskOccurrences } from './tasks/createTaskOccurrences';
 
@@ -28,10 +28,6 @@ const JOB_TIMEOUT_SECONDS = 1800;
 
 /** Each function can read only the secrets that are bound to it. */
 type FunctionSecrets = Record<'billing' | 'mail', GlobalOptions['secrets']>;
-
-function getCaller({ auth }: CallableRequest): Caller | undefined {
-  return auth && { userId: auth.uid, authenticatedAt: auth.token.auth_time * 1000 };
-}
 
 function scheduleJob(
   options: ScheduleOptions,
@@ -53,8 +49,8 @@ export function createFunctions(
   return {
     runCommand: onCall(
       { maxInstances: 50, timeoutSeconds: 540, secrets: secrets.billing },
-      request =>
-        executeCommand(dependencies, getCaller(request), request.data, Date.now()).catch(
+      ({ auth, data }) =>
+        executeCommand(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
           throwHttpsError,
         ),
     ),

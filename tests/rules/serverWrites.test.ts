@@ -24,6 +24,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'purchases',
   'rateLimits',
   'receipts',
+  'sessionRevocations',
 ];
 
 // The id and the fields all name the caller, who also has the highest role.

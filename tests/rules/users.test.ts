@@ -26,6 +26,7 @@ describe('creating a profile', () => {
 
   it.each([
     ['the required fields', {}],
+    ['a name of one emoji', { displayName: '🦁' }],
     ['the longest name', { displayName: 'x'.repeat(MAX_DISPLAY_NAME_LENGTH) }],
     ['settings', { pushToken: 'token', blockedUserIds: [], mutedCategories: [] }],
   ])('allows %s', (_, fields) =>
@@ -40,6 +41,7 @@ describe('creating a profile', () => {
 
   it.each([
     ['a blank name', { displayName: '  ' }],
+    ['an invisible name', { displayName: '\u200b\u00a0\u3164' }],
     ['an oversized name', { displayName: 'x'.repeat(MAX_DISPLAY_NAME_LENGTH + 1) }],
     ['a name that is not a string', { displayName: ['Leo'] }],
     ["an email other than the token's", { email: 'admin@example.com' }],

@@ -20,6 +20,6 @@ export async function storePhoto(
     .toBuffer();
   const keyFields = { ...target, groupId, userId, photoId: randomUUID() };
   const storageKey = buildStorageKey(keyFields);
-  await uploadPhoto({ database, userId, storageKey, keyFields, now }, jpeg);
+  await uploadPhoto({ database, userId, authenticatedAt: now, storageKey, keyFields, now }, jpeg);
   return storageKey;
 }

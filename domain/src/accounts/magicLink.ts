@@ -1,28 +1,25 @@
 import * as z from 'zod/mini';
 import { idSchema } from '../common';
+import { CODE_ALPHABET, normalizeCode } from '../common/codes';
 import { emailSchema } from './credentials';
 
 export const MAGIC_LINK_LIFETIME_MINUTES = 15;
 
-/** Omits the look-alike characters 0, O, 1, I and L. A code has 79 bits of entropy. */
-export const MAGIC_LINK_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+/** Gives 79 bits of entropy. */
 export const MAGIC_LINK_CODE_LENGTH = 16;
 
-const CODE_PATTERN = new RegExp(`^[${MAGIC_LINK_CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}}$`);
+const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}}$`);
 const CODE_PARAMETER_PATTERN = /[?&#]code=([a-z\d-]+)/i;
-// Includes the zero-width characters and typographic dashes that mail clients and keyboards insert.
-const SEPARATOR_PATTERN = /[\s\u200B-\u2015-]/g;
 
-function normalizeCode(text: string): string {
-  const code = CODE_PARAMETER_PATTERN.exec(text)?.[1] ?? text;
-  return code.replace(SEPARATOR_PATTERN, '').toUpperCase();
+function extractCode(text: string): string {
+  return normalizeCode(CODE_PARAMETER_PATTERN.exec(text)?.[1] ?? text);
 }
 
 /** Accepts a code in any case, with spaces or hyphens, or a whole link that contains one. */
 export const magicLinkCodeSchema = z
   .string()
   .check(
-    z.overwrite(normalizeCode),
+    z.overwrite(extractCode),
     z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
   );
 

@@ -5,21 +5,24 @@ import * as z from 'zod/mini';
 const MAX_TIME_MS = Date.UTC(2200, 0, 1);
 const MAX_EMOJI_LENGTH = 32;
 
+/** Half of an emoji. It has no UTF-8 encoding, so Firestore cannot store it. */
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
+/** Excludes spaces, control and zero-width characters, fillers and the blank Braille pattern. */
+const VISIBLE_CHARACTER = /[^\p{Z}\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** A document id. Firestore treats `/` as a path separator and reserves ids that start with `__`. */
 export const idSchema = z.string().check(z.regex(/^(?!__)[\w-]{1,200}$/));
 
 /** Epoch milliseconds. */
 export const timeSchema = z.int().check(z.gte(0), z.lte(MAX_TIME_MS, 'Choose an earlier date.'));
 
-export const emojiSchema = z
-  .string()
-  .check(z.trim(), z.minLength(1), z.maxLength(MAX_EMOJI_LENGTH));
-
 /** Trimmed text. Length is in UTF-16 units, as in the Firestore rules. */
 export function buildTextSchema(maxLength: number): z.ZodMiniString<string> {
   return z.string().check(
     z.trim(),
     z.refine(text => text.length <= maxLength, `Use ${maxLength} characters or fewer.`),
+    z.refine(text => !LONE_SURROGATE.test(text), 'Remove the broken emoji or symbol.'),
   );
 }
 
@@ -27,8 +30,10 @@ export function buildRequiredTextSchema(
   maxLength: number,
   emptyMessage: string,
 ): z.ZodMiniString<string> {
-  return buildTextSchema(maxLength).check(z.minLength(1, emptyMessage));
+  return buildTextSchema(maxLength).check(z.regex(VISIBLE_CHARACTER, emptyMessage));
 }
+
+export const emojiSchema = buildRequiredTextSchema(MAX_EMOJI_LENGTH, 'Choose an emoji.');
 
 export function buildIntegerSchema(min: number, max: number): z.ZodMiniNumberFormat {
   const message = `Enter a whole number from ${min} to ${max}.`;

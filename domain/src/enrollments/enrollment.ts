@@ -1,7 +1,7 @@
 import type { Subtask } from '../tasks/task';
 
 export const MAX_REJECT_REASON_LENGTH = 500;
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
 /** The `subtaskId` of the progress document that holds the task-level photo. */
 export const TASK_PHOTO_SUBTASK_ID = 'task-photo';

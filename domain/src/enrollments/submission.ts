@@ -9,7 +9,7 @@ import {
 /** One enrollment's ticks and photos. Entries for removed subtasks are ignored. */
 export type ProgressEntries = Pick<SubtaskProgress, 'subtaskId' | 'done' | 'photoKey'>[];
 
-export interface MissingRequirements {
+interface MissingRequirements {
   untickedCount: number;
   /** Includes `TASK_PHOTO_SUBTASK_ID` when the task-level photo is missing. */
   missingPhotoSubtaskIds: string[];

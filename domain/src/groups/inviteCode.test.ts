@@ -1,7 +1,8 @@
-import { extractInviteCode, INVITE_CODE_ALPHABET, inviteCodeSchema } from './inviteCode';
+import { CODE_ALPHABET } from '../common/codes';
+import { extractInviteCode, inviteCodeSchema } from './inviteCode';
 
 it('has no look-alike characters in the alphabet', () => {
-  expect(INVITE_CODE_ALPHABET).not.toMatch(/[0O1IL]/);
+  expect(CODE_ALPHABET).not.toMatch(/[0O1IL]/);
 });
 
 it.each([

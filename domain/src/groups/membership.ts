@@ -18,6 +18,8 @@ export interface Membership {
   /** Paid toward group rewards, less refunds. */
   contributedStars: number;
   ledgerEntryCount: number;
+  /** Sessions that started earlier have no access. A copy, so that the check costs no read. */
+  sessionsRevokedAt?: number;
 }
 
 const ROLE_RANKS: Record<Role, number> = { member: 0, admin: 1, creator: 2 };

@@ -1,6 +1,6 @@
 import { DomainError } from '../common';
 
-export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
 export const PHOTO_SIZES = ['thumbnail', 'full'] as const;

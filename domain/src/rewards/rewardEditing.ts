@@ -5,7 +5,7 @@ import type { RewardChanges, RewardFields } from './rewardSchemas';
 import { findRewardEndedError } from './rewardStatus';
 
 export type RewardFieldName = keyof RewardFields;
-export type RewardLockReason = 'fixedAtCreation' | 'hasContributions';
+type RewardLockReason = 'fixedAtCreation' | 'hasContributions';
 
 const PRICE_FIELDS: RewardFieldName[] = ['cost', 'isCash', 'cashAmount', 'currency'];
 

@@ -13,6 +13,7 @@ import { readDocuments, readQuery, updateDocument } from '../database/documents'
 import { endMembership } from '../groups/endMembership';
 import { openMagicLinks } from '../magicLinks/magicLinkDocuments';
 import { deleteUserPhotos } from '../media/deletePhotos';
+import { revokeSessions } from '../sessions/sessionRevocations';
 import { ignoreAuthError } from './ignoreAuthError';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
@@ -80,9 +81,9 @@ function deleteProfile({ database, userId }: CommandContext): Promise<void> {
   });
 }
 
-/** Every step is idempotent and the login goes last, so a retry finishes an interrupted deletion. */
+/** Each step is idempotent and the login outlasts the data, so a retry finishes the deletion. */
 export async function deleteAccount(context: CommandContext): Promise<void> {
-  const { database, auth, userId } = context;
+  const { database, auth, userId, now } = context;
   const login = await ignoreAuthError('auth/user-not-found', auth.getUser(userId));
   // A caller without a login is retrying after a lost reply, and cannot sign in again.
   if (login) {
@@ -103,4 +104,6 @@ export async function deleteAccount(context: CommandContext): Promise<void> {
   // After the profile, without which `syncEntitlement` binds no new purchase.
   await deleteBillingData(database, userId);
   await ignoreAuthError('auth/user-not-found', auth.deleteUser(userId));
+  // Otherwise another device could still create a profile and groups with its ID token.
+  await revokeSessions(database, userId, now);
 }

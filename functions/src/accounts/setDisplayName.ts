@@ -8,10 +8,11 @@ export async function setDisplayName(
   { displayName }: SetDisplayNameInput,
 ): Promise<void> {
   const { database, transaction, userId } = context;
-  const [user, memberships] = await Promise.all([
-    readCallerProfile(context),
-    readQuery(transaction, database.memberships.where('userId', '==', userId)),
-  ]);
+  const user = await readCallerProfile(context);
+  const memberships = await readQuery(
+    transaction,
+    database.memberships.where('userId', '==', userId),
+  );
 
   updateDocument(transaction, database.users.doc(user.id), { displayName });
   for (const membership of memberships) {

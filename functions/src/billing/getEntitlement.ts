@@ -4,14 +4,17 @@ import {
   type EntitlementStatus,
 } from '@tallystar/domain';
 import type { CommandContext } from '../commands/commandContext';
+import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 
 /** `active` is judged by the server's clock, so a wrong clock on the phone cannot change it. */
-export async function getEntitlement({
-  database,
-  userId,
-  now,
-}: CommandContext): Promise<EntitlementStatus> {
-  const snapshot = await database.entitlements.doc(userId).get();
-  const status = copyEntitlementStatus(snapshot.data());
+export async function getEntitlement(context: CommandContext): Promise<EntitlementStatus> {
+  const { database, userId, now } = context;
+  const [entitlement, revocation] = await Promise.all([
+    database.entitlements.doc(userId).get(),
+    getRevocationReference(database, userId).get(),
+  ]);
+  assertSessionNotRevoked(context, revocation.data());
+
+  const status = copyEntitlementStatus(entitlement.data());
   return { ...status, active: isEntitlementActive(status, now) };
 }

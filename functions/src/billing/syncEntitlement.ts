@@ -18,7 +18,7 @@ export async function syncEntitlement(
   const purchase = await purchaseVerifiers[billingStore].verifyPurchase({ userId, purchaseToken });
 
   await runUserTransaction(commandContext, async context => {
-    // An ID token outlives its account, and a purchase bound to a deleted user is not restorable.
+    // The account may be in deletion, and a purchase bound to a deleted user is not restorable.
     await readCallerProfile(context);
     const { previousRecord, ownerId = userId } = await readPurchaseOwnership(context, purchase);
     if (ownerId !== userId) {

@@ -6,15 +6,15 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { updateDocument } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
 import { deletePhoto } from '../media/deletePhotos';
-import { readMessage } from './readMessage';
 
 export async function removeMessage(
   context: GroupCommandContext,
   { messageId }: MessageInput,
 ): Promise<void> {
   const { database, transaction, membership, now } = context;
-  const message = await readMessage(context, messageId);
+  const message = await readGroupDocument(context, database.messages.doc(messageId));
   throwIfError(findRemoveMessageError(message, membership));
   if (isMessageRemoved(message)) {
     return;

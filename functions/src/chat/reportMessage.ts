@@ -1,15 +1,15 @@
 import { isMessageRemoved, type MessageInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { readReferences } from '../database/readReferences';
+import { readReferences } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
 import { notifyMembers } from '../notifications/notifyMembers';
-import { readMessage } from './readMessage';
 
 export async function reportMessage(
   context: GroupCommandContext,
   { messageId }: MessageInput,
 ): Promise<void> {
   const { database, transaction, group, userId } = context;
-  const message = await readMessage(context, messageId);
+  const message = await readGroupDocument(context, database.messages.doc(messageId));
   const earlierReports = await readReferences(
     transaction,
     database.notifications

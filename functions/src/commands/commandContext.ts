@@ -2,12 +2,7 @@ import type { Group, Membership } from '@tallystar/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
-
-export interface Caller {
-  userId: string;
-  /** When the caller last proved their identity. */
-  authenticatedAt: number;
-}
+import type { Caller } from '../sessions/caller';
 
 export interface CommandContext extends Dependencies, Caller {
   now: number;

@@ -1,7 +1,7 @@
 import { DomainError, idSchema, type CommandName } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import type { Dependencies } from '../dependencies';
-import type { Caller } from './commandContext';
+import type { Caller } from '../sessions/caller';
 import { COMMAND_TABLE } from './commandTable';
 import { parseInput } from './parseInput';
 

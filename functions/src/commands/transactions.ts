@@ -1,5 +1,6 @@
 import { DomainError, getMembershipId, hasRole, type Role } from '@tallystar/domain';
 import { readDocuments } from '../database/documents';
+import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
 import { executeOnce, getReceiptReference } from './receipts';
 
@@ -8,9 +9,15 @@ export function runUserTransaction<Result>(
   commandContext: CommandContext,
   execute: (context: UserCommandContext) => Promise<Result>,
 ): Promise<Result> {
-  return commandContext.database.firestore.runTransaction(async transaction => {
+  const { database, userId } = commandContext;
+  return database.firestore.runTransaction(async transaction => {
     const context = { ...commandContext, transaction };
-    const [receipt] = await readDocuments(transaction, getReceiptReference(context));
+    const [receipt, revocation] = await readDocuments(
+      transaction,
+      getReceiptReference(context),
+      getRevocationReference(database, userId),
+    );
+    assertSessionNotRevoked(context, revocation);
     return executeOnce(context, receipt, () => execute(context));
   });
 }
@@ -31,7 +38,8 @@ export function runGroupTransaction<Result>(
       database.groups.doc(groupId),
       database.memberships.doc(getMembershipId(groupId, userId)),
     );
-    // The receipt comes first: a caller who has lost the role since must still learn the outcome.
+    assertSessionNotRevoked(context, membership);
+    // The receipt precedes the role check: a caller who has lost the role still learns the outcome.
     return executeOnce(context, receipt, () => {
       if (!group || !membership || !hasRole(membership, requiredRole)) {
         throw new DomainError(

@@ -29,6 +29,15 @@ export async function readQuery<Document>(
   return snapshot.docs.map(document => document.data());
 }
 
+/** The references of the results of `query`, without their fields. */
+export async function readReferences(
+  transaction: Transaction,
+  query: Query,
+): Promise<DocumentReference[]> {
+  const snapshot = await transaction.get(query.select());
+  return snapshot.docs.map(document => document.ref);
+}
+
 /** Use in place of `transaction.update`, which bypasses the converter that encodes times. */
 export function updateDocument<Document extends object>(
   transaction: Transaction,

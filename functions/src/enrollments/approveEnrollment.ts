@@ -13,7 +13,7 @@ import {
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup, deleteDocuments, readDocuments } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { closeTaskIfOpen, updateTask } from '../tasks/taskDocuments';
 import { buildDecisionFields, updateEnrollment } from './enrollmentDocuments';

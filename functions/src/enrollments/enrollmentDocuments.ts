@@ -14,6 +14,10 @@ import type {
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
 
+// An enrollment needs one document per subtask and one for the task photo. Clients create them, so
+// without a limit a member could make the transaction that removes them too large to commit.
+const MAX_PROGRESS_DOCUMENTS = 100;
+
 /** `enrollment` is undefined when `userId` has never enrolled in the task. */
 export async function readTaskAndEnrollment(
   { database, transaction, group }: GroupTransactionContext,
@@ -34,7 +38,9 @@ export function queryProgress(
   taskId: string,
   userId: string,
 ): Query<SubtaskProgress> {
-  return database.progress.where('enrollmentId', '==', getEnrollmentId(taskId, userId));
+  return database.progress
+    .where('enrollmentId', '==', getEnrollmentId(taskId, userId))
+    .limit(MAX_PROGRESS_DOCUMENTS);
 }
 
 export function updateEnrollment(

@@ -1,8 +1,7 @@
 import { findWithdrawError, throwIfError, type EnrollmentInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deleteDocuments } from '../database/documents';
-import { readReferences } from '../database/readReferences';
-import { queryMemberReminders } from '../groups/queryMemberReminders';
+import { deleteDocuments, readReferences } from '../database/documents';
+import { queryMemberReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { readTask } from '../tasks/taskDocuments';
 import { readWithdrawal, writeWithdrawal } from './withdrawal';

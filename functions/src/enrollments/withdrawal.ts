@@ -1,12 +1,12 @@
 import { getEnrollmentId, moveEnrollees, type Task } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import type { TransactionContext } from '../commands/commandContext';
-import { deleteDocuments } from '../database/documents';
+import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
+import { deleteDocuments, readQuery, readReferences } from '../database/documents';
 import { updateTask } from '../tasks/taskDocuments';
 import { queryProgress, updateEnrollment } from './enrollmentDocuments';
 
 /** The result of the read step. A transaction must finish all reads before its first write. */
-export interface Withdrawal {
+interface Withdrawal {
   task: Task;
   userIds: string[];
   progressReferences: DocumentReference[];
@@ -17,11 +17,25 @@ export async function readWithdrawal(
   task: Task,
   userIds: string[],
 ): Promise<Withdrawal> {
-  const snapshots = await Promise.all(
-    userIds.map(userId => transaction.get(queryProgress(database, task.id, userId))),
+  const referenceLists = await Promise.all(
+    userIds.map(userId => readReferences(transaction, queryProgress(database, task.id, userId))),
   );
-  const progressReferences = snapshots.flatMap(({ docs }) => docs.map(document => document.ref));
-  return { task, userIds, progressReferences };
+  return { task, userIds, progressReferences: referenceLists.flat() };
+}
+
+/** One withdrawal for each enrollment of `userId` in state `enrolled`. */
+export async function readMemberWithdrawals(
+  context: GroupTransactionContext,
+  userId: string,
+): Promise<Withdrawal[]> {
+  const { database, transaction, group } = context;
+  const tasks = await readQuery(
+    transaction,
+    database.tasks
+      .where('groupId', '==', group.id)
+      .where('enrolledUserIds', 'array-contains', userId),
+  );
+  return Promise.all(tasks.map(task => readWithdrawal(context, task, [userId])));
 }
 
 /** Frees the capacity and deletes the progress, so that enrolling again starts without any. */

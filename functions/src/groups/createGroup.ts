@@ -8,7 +8,7 @@ import {
 import type { UserCommandContext } from '../commands/commandContext';
 import { readDocuments } from '../database/documents';
 import { createInviteCode, findUnusedInviteCode } from './inviteCodes';
-import { buildMembership, readCallerProfile } from './memberships';
+import { buildMembership, readCallerFields } from './memberships';
 
 const CREATOR_COLOR_INDEX = 0;
 
@@ -18,8 +18,8 @@ export async function createGroup(
 ): Promise<CommandResult<'createGroup'>> {
   const { database, transaction, userId, now } = context;
   const groupReference = database.groups.doc();
-  const [user, [entitlement], inviteCode] = await Promise.all([
-    readCallerProfile(context),
+  const userFields = await readCallerFields(context);
+  const [[entitlement], inviteCode] = await Promise.all([
     readDocuments(transaction, database.entitlements.doc(userId)),
     findUnusedInviteCode(context),
   ]);
@@ -36,7 +36,7 @@ export async function createGroup(
     nextColorIndex: CREATOR_COLOR_INDEX + 1,
     isDeleting: false,
   };
-  const membership = buildMembership(group, user, CREATOR_COLOR_INDEX, now);
+  const membership = buildMembership(group, userFields, CREATOR_COLOR_INDEX, now);
   transaction.create(groupReference, group);
   transaction.create(database.memberships.doc(membership.id), membership);
   createInviteCode(context, group.id, inviteCode);

@@ -11,6 +11,7 @@ import type { Database } from '../database/database';
 import { deleteQueryResults } from '../database/deleteQueryResults';
 import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
 import { deleteGroupPhotos } from '../media/deletePhotos';
+import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import { readInviteCodes } from './inviteCodes';
 
 const GROUP_DATA_COLLECTIONS: CollectionName[] = [
@@ -28,12 +29,15 @@ const GROUP_DATA_COLLECTIONS: CollectionName[] = [
 ];
 
 /** Ends the other memberships and the invite code. No document is added to the group after this. */
-function markGroupDeleting(
-  { database, userId, now }: CommandContext,
-  groupId: string,
-): Promise<void> {
+function markGroupDeleting(context: CommandContext, groupId: string): Promise<void> {
+  const { database, userId, now } = context;
   return database.firestore.runTransaction(async transaction => {
-    const [group] = await readDocuments(transaction, database.groups.doc(groupId));
+    const [group, revocation] = await readDocuments(
+      transaction,
+      database.groups.doc(groupId),
+      getRevocationReference(database, userId),
+    );
+    assertSessionNotRevoked(context, revocation);
     if (group?.creatorId !== userId) {
       throw new DomainError(
         'FORBIDDEN',

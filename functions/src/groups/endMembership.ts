@@ -1,10 +1,9 @@
 import type { Membership } from '@tallystar/domain';
 import { removeExporter } from '../calendar/calendarExports';
 import type { GroupTransactionContext } from '../commands/commandContext';
-import { deleteDocuments, readQuery, updateDocument } from '../database/documents';
-import { readReferences } from '../database/readReferences';
-import { readEnrolledWork, withdrawEnrolledWork } from '../enrollments/enrolledWork';
-import { queryMemberReminders } from './queryMemberReminders';
+import { deleteDocuments, readQuery, readReferences, updateDocument } from '../database/documents';
+import { readMemberWithdrawals, writeWithdrawal } from '../enrollments/withdrawal';
+import { queryMemberReminders } from '../reminders/reminderQueries';
 
 // Keeps the commit within Firestore's size limit. The TTL policy deletes any older notifications.
 const MAX_DELETED_NOTIFICATIONS = 1000;
@@ -19,8 +18,8 @@ export async function endMembership(
 ): Promise<void> {
   const { database, transaction, group } = context;
   const { userId } = membership;
-  const [enrolledWork, reminders, notifications, calendarExports] = await Promise.all([
-    readEnrolledWork(context, userId),
+  const [withdrawals, reminders, notifications, calendarExports] = await Promise.all([
+    readMemberWithdrawals(context, userId),
     readReferences(transaction, queryMemberReminders(database, membership)),
     readReferences(
       transaction,
@@ -46,7 +45,7 @@ export async function endMembership(
     memberIds: group.memberIds.filter(id => id !== userId),
     adminIds: group.adminIds.filter(id => id !== userId),
   });
-  withdrawEnrolledWork(context, enrolledWork);
+  withdrawals.forEach(withdrawal => writeWithdrawal(context, withdrawal));
   deleteDocuments(transaction, [...reminders, ...notifications]);
   calendarExports.forEach(calendarExport => removeExporter(context, calendarExport, userId));
 }

@@ -1,9 +1,8 @@
-import { randomInt } from 'node:crypto';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@tallystar/domain';
+import { INVITE_CODE_LENGTH } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { TransactionContext } from '../commands/commandContext';
-import { deleteDocuments, readDocuments } from '../database/documents';
-import { readReferences } from '../database/readReferences';
+import { deleteDocuments, readDocuments, readReferences } from '../database/documents';
+import { generateRandomCode } from '../generateRandomCode';
 
 interface InviteCodeRotation {
   groupId: string;
@@ -11,15 +10,9 @@ interface InviteCodeRotation {
   previousCodes: DocumentReference[];
 }
 
-function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
-}
-
 export async function findUnusedInviteCode(context: TransactionContext): Promise<string> {
   const { database, transaction } = context;
-  const code = generateInviteCode();
+  const code = generateRandomCode(INVITE_CODE_LENGTH);
   const [existingCode] = await readDocuments(transaction, database.inviteCodes.doc(code));
   return existingCode ? findUnusedInviteCode(context) : code;
 }

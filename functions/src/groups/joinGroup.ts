@@ -14,7 +14,7 @@ import type { CommandContext, UserCommandContext } from '../commands/commandCont
 import { runUserTransaction } from '../commands/transactions';
 import { readDocuments, updateDocument } from '../database/documents';
 import { readWithRateLimit, type RateLimit } from '../rateLimits/rateLimits';
-import { buildMembership, readCallerProfile } from './memberships';
+import { buildMembership, readCallerFields } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
 import { notifyJoinRefused } from './notifyJoinRefused';
 
@@ -46,27 +46,21 @@ async function addCallerToGroup(
 ): Promise<JoinResult> {
   const { database, transaction, userId, now } = context;
   const group = await readInvitingGroup(context, inviteCode);
-  const user = await readCallerProfile(context);
+  const userFields = await readCallerFields(context);
   const membershipReference = database.memberships.doc(getMembershipId(group.id, userId));
-  const [previous] = await readDocuments(transaction, membershipReference);
-  if (previous?.status === 'active') {
+  const [storedMembership] = await readDocuments(transaction, membershipReference);
+  if (storedMembership?.status === 'active') {
     return { groupId: group.id };
   }
   throwIfError(findGroupFullError(group, now));
 
-  const membership: Membership = previous
-    ? {
-        ...previous,
-        status: 'active',
-        role: 'member',
-        displayName: user.displayName,
-        joinedAt: now,
-      }
-    : buildMembership(group, user, group.nextColorIndex, now);
+  const membership: Membership = storedMembership
+    ? { ...storedMembership, ...userFields, status: 'active', role: 'member', joinedAt: now }
+    : buildMembership(group, userFields, group.nextColorIndex, now);
   transaction.set(membershipReference, membership);
   updateDocument(transaction, database.groups.doc(group.id), {
     memberIds: [...group.memberIds, userId],
-    nextColorIndex: previous ? group.nextColorIndex : group.nextColorIndex + 1,
+    nextColorIndex: storedMembership ? group.nextColorIndex : group.nextColorIndex + 1,
   });
   notifyGroupEvent({ ...context, group }, group.adminIds, {
     type: 'memberJoined',

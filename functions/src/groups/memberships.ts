@@ -9,8 +9,11 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext, UserCommandContext } from '../commands/commandContext';
 import { assertInGroup, readDocuments } from '../database/documents';
+import { getRevocationReference } from '../sessions/sessionRevocations';
 
-/** The caller's profile, which a membership copies its display name from. */
+/** The fields of a membership that are copies of the user's own data. */
+type UserFields = Pick<Membership, 'userId' | 'displayName' | 'sessionsRevokedAt'>;
+
 export async function readCallerProfile({
   database,
   transaction,
@@ -21,6 +24,15 @@ export async function readCallerProfile({
     throw new DomainError('PROFILE_REQUIRED', `userId=${userId} has no users document`);
   }
   return user;
+}
+
+export async function readCallerFields(context: UserCommandContext): Promise<UserFields> {
+  const { database, transaction, userId } = context;
+  const { displayName } = await readCallerProfile(context);
+  const [revocation] = await readDocuments(transaction, getRevocationReference(database, userId));
+  return revocation
+    ? { userId, displayName, sessionsRevokedAt: revocation.sessionsRevokedAt }
+    : { userId, displayName };
 }
 
 /** The membership of `userId`, after checking that the caller may manage it. */
@@ -40,17 +52,16 @@ export async function readManagedMembership(
 /** The membership of a user who has never been in `group`. */
 export function buildMembership(
   group: Group,
-  user: User,
+  userFields: UserFields,
   colorIndex: number,
   now: number,
 ): Membership {
   return {
-    id: getMembershipId(group.id, user.id),
+    ...userFields,
+    id: getMembershipId(group.id, userFields.userId),
     groupId: group.id,
-    userId: user.id,
-    role: user.id === group.creatorId ? 'creator' : 'member',
+    role: userFields.userId === group.creatorId ? 'creator' : 'member',
     status: 'active',
-    displayName: user.displayName,
     colorIndex,
     joinedAt: now,
     starBalance: 0,

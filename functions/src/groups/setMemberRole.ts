@@ -1,10 +1,9 @@
 import type { SetMemberRoleInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deleteDocuments, updateDocument } from '../database/documents';
-import { readReferences } from '../database/readReferences';
+import { deleteDocuments, readReferences, updateDocument } from '../database/documents';
+import { queryMemberReminders } from '../reminders/reminderQueries';
 import { readManagedMembership } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
-import { queryMemberReminders } from './queryMemberReminders';
 
 export async function setMemberRole(
   context: GroupCommandContext,

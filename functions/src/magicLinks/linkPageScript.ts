@@ -1,9 +1,9 @@
-import { MAGIC_LINK_CODE_ALPHABET, MAGIC_LINK_CODE_LENGTH } from '@tallystar/domain';
+import { CODE_ALPHABET, MAGIC_LINK_CODE_LENGTH } from '@tallystar/domain';
 
 /** Runs in the browser. A second link in the same tab changes the fragment without a page load. */
 export const LINK_PAGE_SCRIPT = `
 function showCode() {
-  const match = /^#code=([${MAGIC_LINK_CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}})$/.exec(location.hash);
+  const match = /^#code=([${CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}})$/.exec(location.hash);
   document.getElementById('sign-in').hidden = !match;
   document.getElementById('fallback').hidden = !!match;
   if (match) {

@@ -1,8 +1,6 @@
-import { randomInt } from 'node:crypto';
 import {
   DAY_MS,
   HOUR_MS,
-  MAGIC_LINK_CODE_ALPHABET,
   MAGIC_LINK_CODE_LENGTH,
   MAGIC_LINK_LIFETIME_MINUTES,
   MINUTE_MS,
@@ -10,6 +8,7 @@ import {
 } from '@tallystar/domain';
 import { parseInput } from '../commands/parseInput';
 import type { Dependencies } from '../dependencies';
+import { generateRandomCode } from '../generateRandomCode';
 import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { getMagicLinkReference } from './magicLinkDocuments';
 
@@ -28,12 +27,6 @@ const SEND_LIMIT_PER_EMAIL: RateLimit = {
   windowMs: MAGIC_LINK_LIFETIME_MINUTES * MINUTE_MS,
 };
 
-function generateCode(): string {
-  return Array.from({ length: MAGIC_LINK_CODE_LENGTH }, () =>
-    MAGIC_LINK_CODE_ALPHABET.charAt(randomInt(MAGIC_LINK_CODE_ALPHABET.length)),
-  ).join('');
-}
-
 /** Never looks the account up, so neither the reply nor its timing reveals whether one exists. */
 export async function sendMagicLink(
   { database, mailer }: Dependencies,
@@ -45,7 +38,7 @@ export async function sendMagicLink(
   await countAttempt({ database, now }, SEND_LIMIT_PER_CLIENT, clientAddress);
   await countAttempt({ database, now }, SEND_LIMIT_PER_EMAIL, email);
 
-  const code = generateCode();
+  const code = generateRandomCode(MAGIC_LINK_CODE_LENGTH);
   const reference = getMagicLinkReference(database, code);
   await reference.create({
     id: reference.id,

@@ -6,6 +6,17 @@ import { renderSignInEmail } from './renderSignInEmail';
 // Nodemailer's defaults are up to 10 minutes, and the app stops waiting after 15 seconds.
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** A callable logs its error, and a mail server's reply can quote the link or the recipient. */
+function throwRedactedError({
+  code,
+  responseCode,
+}: {
+  code?: string;
+  responseCode?: number;
+}): never {
+  throw new Error(`sendMail failed with code=${code} responseCode=${responseCode}`);
+}
+
 export function createSmtpMailer(readSettings: () => MailSettings): Mailer {
   return {
     async sendSignInEmail(email, code) {
@@ -17,11 +28,13 @@ export function createSmtpMailer(readSettings: () => MailSettings): Mailer {
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       });
-      await transport.sendMail({
-        from: { name: 'Tallystar', address: senderAddress },
-        to: email,
-        ...renderSignInEmail(linkPageUrl, code),
-      });
+      await transport
+        .sendMail({
+          from: { name: 'Tallystar', address: senderAddress },
+          to: email,
+          ...renderSignInEmail(linkPageUrl, code),
+        })
+        .catch(throwRedactedError);
     },
   };
 }

@@ -45,11 +45,12 @@ function consumeMagicLink(reference: DocumentReference<MagicLink>, now: number):
 }
 
 export async function verifyMagicLink(
-  { database, auth }: Dependencies,
+  dependencies: Dependencies,
   rawInput: unknown,
   clientAddress: string,
   now: number,
 ): Promise<VerifyMagicLinkResult> {
+  const { database, auth } = dependencies;
   const { code, expectedUserId } = parseInput(verifyMagicLinkSchema, rawInput);
   const reference = getMagicLinkReference(database, code);
   const link = await readWithRateLimit(
@@ -67,7 +68,7 @@ export async function verifyMagicLink(
 
   await consumeMagicLink(reference, now);
   try {
-    return await signInEmailOwner(auth, link.email);
+    return await signInEmailOwner(dependencies, link.email);
   } catch (error) {
     // The caller received no token, so the same code may be retried.
     await reference.update({ isUsed: false });

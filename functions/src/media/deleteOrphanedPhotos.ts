@@ -10,7 +10,7 @@ import { listPhotoReferences, openPhotoChunks, openPhotos } from './photoCollect
 /** A phone can go offline between an upload and the write that refers to it. */
 export const ORPHAN_GRACE_PERIOD_MS = 30 * DAY_MS;
 
-type Referrer = 'message' | 'submission' | 'progress';
+type Referrer = 'message' | 'approvedWork' | 'unapprovedWork';
 
 async function findReferrer(
   { database, transaction }: TransactionContext,
@@ -26,15 +26,16 @@ async function findReferrer(
   }
 
   const { taskId, userId, subtaskId } = keyFields;
-  const [proofPhoto, progress] = await readDocuments(
+  const enrollmentId = getEnrollmentId(taskId, userId);
+  const [enrollment, progress] = await readDocuments(
     transaction,
-    database.proofPhotos.doc(storageKey),
-    database.progress.doc(getProgressId(getEnrollmentId(taskId, userId), subtaskId)),
+    database.enrollments.doc(enrollmentId),
+    database.progress.doc(getProgressId(enrollmentId, subtaskId)),
   );
-  if (proofPhoto?.isSubmitted) {
-    return 'submission';
+  if (enrollment?.submission?.photos.some(photo => photo.storageKey === storageKey)) {
+    return enrollment.state === 'approved' ? 'approvedWork' : 'unapprovedWork';
   }
-  return progress?.photoKey === storageKey ? 'progress' : null;
+  return progress?.photoKey === storageKey ? 'unapprovedWork' : null;
 }
 
 async function deletePhotoIfOrphaned(
@@ -53,9 +54,9 @@ async function deletePhotoIfOrphaned(
     deleteDocuments(transaction, listPhotoReferences(database, photo));
     return;
   }
-  // Only progress needs another check: submitted proof stays, and removeMessage deletes its image.
+  // Approved work is final and removeMessage deletes its image, so neither needs another check.
   updateDocument(transaction, reference, {
-    orphanCheckAt: referrer === 'progress' ? now + ORPHAN_GRACE_PERIOD_MS : null,
+    orphanCheckAt: referrer === 'unapprovedWork' ? now + ORPHAN_GRACE_PERIOD_MS : null,
   });
 }
 

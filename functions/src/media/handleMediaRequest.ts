@@ -6,16 +6,17 @@ import * as z from 'zod/mini';
 import { throwHttpsError } from '../callableErrors';
 import { parseInput } from '../commands/parseInput';
 import type { Dependencies } from '../dependencies';
+import { getCaller, type Caller } from '../sessions/caller';
 import { deleteOwnPhoto } from './deleteOwnPhoto';
 import { downloadPhoto } from './downloadPhoto';
 import { uploadPhoto } from './uploadPhoto';
 
 const downloadQuerySchema = z.object({ size: z.enum(PHOTO_SIZES) });
 
-async function verifyUserId(auth: Auth, request: Request): Promise<string> {
+async function verifyCaller(auth: Auth, request: Request): Promise<Caller> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
   try {
-    return (await auth.verifyIdToken(idToken)).uid;
+    return getCaller(await auth.verifyIdToken(idToken));
   } catch (error) {
     throw error instanceof FirebaseAuthError
       ? new DomainError('UNAUTHENTICATED', `ID token was refused with code=${error.code}`)
@@ -38,9 +39,9 @@ async function routeRequest(
   response: Response,
   now: number,
 ): Promise<void> {
-  const userId = await verifyUserId(auth, request);
+  const caller = await verifyCaller(auth, request);
   const storageKey = request.path.slice(1);
-  const context = { database, userId, storageKey, keyFields: parseStorageKey(storageKey), now };
+  const context = { ...caller, database, storageKey, keyFields: parseStorageKey(storageKey), now };
 
   if (request.method === 'GET') {
     const { size } = parseInput(downloadQuerySchema, request.query);

@@ -1,11 +1,10 @@
 import type { StorageKeyFields } from '@tallystar/domain';
 import type { Database } from '../database/database';
+import type { Caller } from '../sessions/caller';
 
-/** An authenticated request for one photo. */
-export interface MediaContext {
+/** An authenticated request for one photo. The caller is not necessarily the uploader. */
+export interface MediaContext extends Caller {
   database: Database;
-  /** The caller, who is not necessarily the uploader. */
-  userId: string;
   storageKey: string;
   keyFields: StorageKeyFields;
   now: number;

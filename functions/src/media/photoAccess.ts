@@ -1,19 +1,23 @@
 import { DomainError, getMembershipId, hasRole } from '@tallystar/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readDocuments } from '../database/documents';
+import { assertSessionNotRevoked } from '../sessions/sessionRevocations';
 import type { MediaContext } from './mediaContext';
 import { openPhotos, type StoredPhoto } from './photoCollections';
 
 /** Reads the photo's metadata. Refuses a caller who is not an active member of its group. */
 export async function readPhotoAsMember(
-  { database, userId, storageKey, keyFields: { groupId } }: MediaContext,
+  context: MediaContext,
   transaction: Transaction,
 ): Promise<StoredPhoto | undefined> {
+  const { database, userId, storageKey } = context;
+  const { groupId } = context.keyFields;
   const [membership, photo] = await readDocuments(
     transaction,
     database.memberships.doc(getMembershipId(groupId, userId)),
     openPhotos(database).doc(storageKey),
   );
+  assertSessionNotRevoked(context, membership);
   if (!hasRole(membership, 'member')) {
     throw new DomainError('FORBIDDEN', `userId=${userId} is not a member of groupId=${groupId}`);
   }

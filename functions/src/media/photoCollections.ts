@@ -19,7 +19,7 @@ export interface StoredPhoto {
 }
 
 /** A part of the full-size JPEG. */
-export interface PhotoChunk {
+interface PhotoChunk {
   id: string;
   groupId: string;
   userId: string;

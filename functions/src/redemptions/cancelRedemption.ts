@@ -5,28 +5,22 @@ import {
   type RedemptionInput,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import {
-  assertInGroup,
-  deleteDocuments,
-  readDocuments,
-  updateDocument,
-} from '../database/documents';
+import { deleteDocuments, updateDocument } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
 import { refundShares } from '../ledger/refundShares';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 
 export async function cancelRedemption(
   context: GroupCommandContext,
-  { groupId, redemptionId }: RedemptionInput,
+  { redemptionId }: RedemptionInput,
 ): Promise<void> {
   const { database, transaction, userId, now } = context;
   const reference = database.redemptions.doc(redemptionId);
-  const [redemption] = await readDocuments(transaction, reference);
-  assertInGroup(redemption, groupId, 'redemptionId');
+  const redemption = await readGroupDocument(context, reference);
   throwIfError(findSettleRedemptionError(redemption));
 
   const rewardReference = database.rewards.doc(redemption.rewardId);
-  const [reward] = await readDocuments(transaction, rewardReference);
-  assertInGroup(reward, groupId, 'rewardId');
+  const reward = await readGroupDocument(context, rewardReference);
   const reminders = await readTargetReminders(context, redemptionId);
 
   const isGroupRedemption = redemption.userId === null;

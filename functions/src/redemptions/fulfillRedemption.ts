@@ -4,25 +4,20 @@ import {
   type FulfillRedemptionInput,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import {
-  assertInGroup,
-  deleteDocuments,
-  readDocuments,
-  updateDocument,
-} from '../database/documents';
+import { deleteDocuments, updateDocument } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
 import { notifyMembers } from '../notifications/notifyMembers';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 
 export async function fulfillRedemption(
   context: GroupCommandContext,
-  { groupId, redemptionId, note }: FulfillRedemptionInput,
+  { redemptionId, note }: FulfillRedemptionInput,
 ): Promise<void> {
   const { database, transaction, userId, now } = context;
   const reference = database.redemptions.doc(redemptionId);
-  const [redemption] = await readDocuments(transaction, reference);
+  const redemption = await readGroupDocument(context, reference);
   const reminders = await readTargetReminders(context, redemptionId);
 
-  assertInGroup(redemption, groupId, 'redemptionId');
   throwIfError(findSettleRedemptionError(redemption));
 
   updateDocument(transaction, reference, {

@@ -16,7 +16,7 @@ import {
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { notifyMembers } from '../notifications/notifyMembers';
 import { createRedemption } from '../redemptions/createRedemption';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 import { assertSamePayment } from './assertSamePayment';
 
 export async function contributeStars(
@@ -37,7 +37,7 @@ export async function contributeStars(
     assertSamePayment(existingContribution, input, requestId);
     return;
   }
-  assertInGroup(reward, groupId, 'rewardId');
+  assertInGroup(reward, groupId, `rewardId=${rewardId}`);
   const { starBalance } = membership;
   throwIfError(findContributeError({ group, reward, stars, starBalance, now }));
 

@@ -7,13 +7,9 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { parseInput } from '../commands/parseInput';
-import {
-  assertInGroup,
-  deleteDocuments,
-  readDocuments,
-  updateDocument,
-} from '../database/documents';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { deleteDocuments, updateDocument } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
+import { readTargetReminders } from '../reminders/reminderQueries';
 
 export async function editReward(
   context: GroupCommandContext,
@@ -21,10 +17,9 @@ export async function editReward(
 ): Promise<void> {
   const { database, transaction, now } = context;
   const reference = database.rewards.doc(rewardId);
-  const [reward] = await readDocuments(transaction, reference);
+  const reward = await readGroupDocument(context, reference);
   const reminders = changes.expiresAt === null ? await readTargetReminders(context, rewardId) : [];
 
-  assertInGroup(reward, groupId, 'rewardId');
   throwIfError(findEditRewardError(reward, changes, now));
   const fields = parseInput(buildRewardSchema(now), { ...reward, ...changes });
 

@@ -2,7 +2,7 @@ import { getRefundableShares, isRewardExpired, type Reward } from '@tallystar/do
 import type { GroupTransactionContext } from '../commands/commandContext';
 import { deleteDocuments, updateDocument } from '../database/documents';
 import { refundShares } from '../ledger/refundShares';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 
 /** Moves `reward` to `state`, refunds the stars that it still holds and deletes its reminders. */
 export async function endReward(

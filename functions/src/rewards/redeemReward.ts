@@ -23,7 +23,7 @@ export async function redeemReward(
     assertSamePayment(existingRedemption, { groupId, rewardId, stars: expectedCost }, requestId);
     return { redemptionId };
   }
-  assertInGroup(reward, groupId, 'rewardId');
+  assertInGroup(reward, groupId, `rewardId=${rewardId}`);
   throwIfError(findRedeemError({ reward, expectedCost, starBalance: membership.starBalance, now }));
 
   appendLedgerEntry(context, membership, {

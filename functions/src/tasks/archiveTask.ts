@@ -2,7 +2,7 @@ import { findPendingSubmissionsError, throwIfError, type TaskInput } from '@tall
 import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments } from '../database/documents';
 import { readWithdrawal, writeWithdrawal } from '../enrollments/withdrawal';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from './notifyAboutTask';
 import { readTask, updateTask } from './taskDocuments';
 import { NO_SERIES_FIELDS } from './taskFields';

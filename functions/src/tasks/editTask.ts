@@ -7,8 +7,8 @@ import {
 } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deleteDocuments } from '../database/documents';
-import { readTargetReminders } from '../reminders/readTargetReminders';
+import { deleteDocuments, readReferences } from '../database/documents';
+import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from './notifyAboutTask';
 import { closeTaskIfOpen, readTask, updateTask } from './taskDocuments';
 import { buildEditableFields } from './taskFields';
@@ -24,10 +24,10 @@ async function readRemovedSubtaskProgress(
     return [];
   }
   // An `in` filter takes up to 30 values, which is MAX_SUBTASKS.
-  const snapshot = await transaction.get(
+  return readReferences(
+    transaction,
     database.progress.where('taskId', '==', task.id).where('subtaskId', 'in', removedIds),
   );
-  return snapshot.docs.map(document => document.ref);
 }
 
 function notifyEnrollees(context: GroupCommandContext, task: Task, editedTask: Task): void {

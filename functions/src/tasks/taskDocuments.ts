@@ -2,15 +2,11 @@ import { getPlanLimits, type Task } from '@tallystar/domain';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
-import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+import { updateDocument } from '../database/documents';
+import { readGroupDocument } from '../groups/readGroupDocument';
 
-export async function readTask(
-  { database, transaction, group }: GroupTransactionContext,
-  taskId: string,
-): Promise<Task> {
-  const [task] = await readDocuments(transaction, database.tasks.doc(taskId));
-  assertInGroup(task, group.id, `taskId=${taskId}`);
-  return task;
+export function readTask(context: GroupTransactionContext, taskId: string): Promise<Task> {
+  return readGroupDocument(context, context.database.tasks.doc(taskId));
 }
 
 /**

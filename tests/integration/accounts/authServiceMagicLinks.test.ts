@@ -85,7 +85,6 @@ describe('the first magic link sign-in to an unverified account', () => {
   it('revokes the earlier session', async () => {
     const { service, user } = await createRegisteredClient();
     const idToken = await service.getIdToken();
-    await waitForNextSecond();
 
     await createMagicLinkClient(user.email);
 

@@ -1,6 +1,6 @@
-import { buildStorageKey, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
-import sharp from 'sharp';
-import { uploadPhoto } from '../../../functions/src/media/uploadPhoto';
+import { TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
+import { buildProofKey, storePhoto } from '../media/support/photoScenarios';
+import { addReminder } from '../support/clientWrites';
 import {
   addMember,
   addTask,
@@ -29,24 +29,6 @@ const PERSONAL_COLLECTIONS = [
 
 const { requestCode } = createMagicLinkFixtures(backend);
 
-async function uploadProofPhoto(groupId, taskId, userId) {
-  const keyFields = {
-    kind: 'proof',
-    groupId,
-    userId,
-    taskId,
-    subtaskId: TASK_PHOTO_SUBTASK_ID,
-    photoId: 'photo',
-  };
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
-    .jpeg()
-    .toBuffer();
-  await uploadPhoto(
-    { database, userId, keyFields, storageKey: buildStorageKey(keyFields), now: Date.now() },
-    jpeg,
-  );
-}
-
 async function addMemberWithPersonalData(group, displayName) {
   const { groupId } = group;
   // The promotion writes a notification.
@@ -57,8 +39,8 @@ async function addMemberWithPersonalData(group, displayName) {
   await setSubscription(userId);
   const taskId = await addTask(group);
   await runCommand(userId, 'enrollInTask', { groupId, taskId });
-  await uploadProofPhoto(groupId, taskId, userId);
-  await database.reminders.add({ userId, groupId, targetType: 'taskDeadline', targetId: taskId });
+  await storePhoto(buildProofKey({ groupId, taskId, userId }, TASK_PHOTO_SUBTASK_ID));
+  await addReminder({ groupId, userId }, 'taskDeadline', taskId);
   return userId;
 }
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { inspect } from 'node:util';
 import { createSmtpServer } from '../../../dev/mail/createSmtpServer';
 import { createSmtpMailer } from '../../../functions/src/magicLinks/smtpMailer';
 
@@ -36,7 +37,18 @@ it.each(['text', 'html'])('puts the link and the code in the %s part', async par
 });
 
 it('sends nothing to a server without TLS when requireTls=true', async () => {
-  await expect(sendSignInEmail({ requireTls: true })).rejects.toMatchObject({ code: 'ETLS' });
+  await expect(sendSignInEmail({ requireTls: true })).rejects.toThrow('code=ETLS');
 
   expect(onEmail).not.toHaveBeenCalled();
+});
+
+it("keeps the server's reply, which can quote the link and the recipient, out of its error", async () => {
+  jest.spyOn(smtpServer, 'onRcptTo').mockImplementationOnce((_address, _session, sendReply) => {
+    sendReply(new Error('Blocked #code=ABCD2345EFGH6789 for sam@example.com'));
+  });
+
+  const output = inspect(await sendSignInEmail().catch(error => error));
+
+  expect(output).not.toMatch(/ABCD2345EFGH6789|sam@example.com/);
+  expect(output).toContain('responseCode=550');
 });

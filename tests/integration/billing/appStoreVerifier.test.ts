@@ -1,11 +1,12 @@
 import { DAY_MS } from '@tallystar/domain';
+import { YESTERDAY } from '../support/times';
+import { PERIOD_END } from './support/billingPeriods';
 import {
   APP_STORE_STATUS,
   appStore,
   appStoreSandbox,
   connectAppStoreVerifier,
 } from './support/mockAppStore';
-import { PERIOD_END, YESTERDAY } from './support/times';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,6 +1,7 @@
 import { createFakeBillingService } from '../../../dev/fakes/fakeBillingService';
 import { createUser, runCommand } from '../support/testBackend';
-import { PERIOD_END, YESTERDAY } from './support/times';
+import { YESTERDAY } from '../support/times';
+import { PERIOD_END } from './support/billingPeriods';
 
 async function createSignedInBilling() {
   const userId = await createUser();

@@ -2,8 +2,8 @@ import { inspect } from 'node:util';
 import { DAY_MS } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 import { loadPlayStoreApi } from '../../../functions/src/billing/playStore/playStoreApi';
+import { PERIOD_END } from './support/billingPeriods';
 import { buildPlayErrorReply, connectPlayStoreVerifier, playStore } from './support/mockPlayStore';
-import { PERIOD_END } from './support/times';
 
 jest.mock('firebase-functions/logger');
 

@@ -28,13 +28,17 @@ async function createSubscriber() {
   return { userId, purchase };
 }
 
-it('returns the same UUID as the account token on every call', async () => {
-  const userId = await createUser();
-
-  const accountToken = await getAccountToken(userId);
+it('returns a UUID as the account token', async () => {
+  const accountToken = await getAccountToken(await createUser());
 
   expect(accountToken).toMatch(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
-  expect(await getAccountToken(userId)).toBe(accountToken);
+});
+
+it('returns the same account token on every call', async () => {
+  const userId = await createUser();
+  const expectedToken = await getAccountToken(userId);
+
+  expect(await getAccountToken(userId)).toBe(expectedToken);
 });
 
 it("refuses a purchase with another user's account token, in any letter case", async () => {
@@ -116,7 +120,7 @@ describe("after the buyer's account is deleted", () => {
     );
   });
 
-  it('refuses a late call from the deleted account', async () => {
+  it('binds no purchase to the deleted account', async () => {
     await expect(syncEntitlement(buyer.userId, buyer.purchase)).rejects.toMatchObject({
       code: 'PROFILE_REQUIRED',
     });

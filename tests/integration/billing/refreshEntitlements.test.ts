@@ -8,15 +8,16 @@ import {
   getDocument,
   runCommand,
 } from '../support/testBackend';
+import { YESTERDAY } from '../support/times';
 import {
   getGroupEntitlement,
   purchaseVerifiers,
   runRefreshJob,
   syncEntitlement,
 } from './support/billingBackend';
+import { NEXT_PERIOD_END, PERIOD_END } from './support/billingPeriods';
 import { APP_STORE_STATUS, appStore } from './support/mockAppStore';
 import { buildPlayErrorReply, playStore } from './support/mockPlayStore';
-import { NEXT_PERIOD_END, PERIOD_END, YESTERDAY } from './support/times';
 
 jest.mock('firebase-functions/logger');
 

@@ -7,10 +7,11 @@ import {
   runCommand,
   setSubscription,
 } from '../support/testBackend';
+import { YESTERDAY } from '../support/times';
 import { getGroupEntitlement, hasPremium, syncEntitlement } from './support/billingBackend';
+import { NEXT_PERIOD_END, PERIOD_END } from './support/billingPeriods';
 import { APP_STORE_STATUS, appStore } from './support/mockAppStore';
 import { playStore } from './support/mockPlayStore';
-import { NEXT_PERIOD_END, PERIOD_END, YESTERDAY } from './support/times';
 
 jest.mock('firebase-functions/logger');
 

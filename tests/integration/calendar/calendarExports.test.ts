@@ -12,8 +12,8 @@ import {
   runCommand,
   setSubscription,
 } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 
-const TOMORROW = Date.now() + DAY_MS;
 const NEXT_WEEK = Date.now() + 7 * DAY_MS;
 
 let group, groupId, creatorId;

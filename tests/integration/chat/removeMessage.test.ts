@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { addMessage } from '../groups/groupFixtures';
 import { buildChatKey, countPhotoDocuments, storePhoto } from '../media/support/photoScenarios';
+import { addMessage } from '../support/clientWrites';
 import {
   addMember,
   auth,

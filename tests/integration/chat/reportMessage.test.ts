@@ -1,4 +1,4 @@
-import { addMessage } from '../groups/groupFixtures';
+import { addMessage } from '../support/clientWrites';
 import { addMember, createTestGroup, listDocuments, runCommand } from '../support/testBackend';
 
 let group, senderId, reporterId, adminId, input;

@@ -1,11 +1,6 @@
-import { DAY_MS } from '@tallystar/domain';
 import { COMMAND_TABLE } from '../../../functions/src/commands/commandTable';
-import {
-  addMessage,
-  addRedemption,
-  joinWithCurrentCode,
-  readAllDocuments,
-} from '../groups/groupFixtures';
+import { addRedemption, joinWithCurrentCode, readAllDocuments } from '../groups/groupFixtures';
+import { addMessage } from '../support/clientWrites';
 import {
   addMember,
   addReward,
@@ -15,13 +10,14 @@ import {
   enrollAndSubmit,
   runCommand,
 } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import { buildCommandCases } from './commandCases';
 
 /** A group with a member, `userId`, who has a submission, a redemption and a message. */
 async function createPopulatedGroup() {
   const group = await createTestGroup({ isPremium: true });
   const userId = await addMember(group, { starBalance: 50 });
-  const taskId = await addTask(group, { maxEnrollees: 5, deadline: Date.now() + DAY_MS });
+  const taskId = await addTask(group, { maxEnrollees: 5, deadline: TOMORROW });
   await enrollAndSubmit(group, taskId, userId);
   return {
     ...group,

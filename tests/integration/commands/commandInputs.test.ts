@@ -15,12 +15,15 @@ import {
 import { collectOutcomes, runCommand } from '../support/testBackend';
 import { buildCommandCases, RECURRENCE, SUBTASK } from './commandCases';
 
+/** The first half of an emoji, which has no UTF-8 encoding. */
+const LONE_SURROGATE = '\ud83d';
+
 function listInvalidTexts(maxLength) {
-  return [7, ['text'], 'x'.repeat(maxLength + 1)];
+  return [7, ['text'], 'x'.repeat(maxLength + 1), `text ${LONE_SURROGATE}`];
 }
 
 function listInvalidRequiredTexts(maxLength) {
-  return [...listInvalidTexts(maxLength), null, '  '];
+  return [...listInvalidTexts(maxLength), null, '  ', '\u200b \u3164'];
 }
 
 function listInvalidIntegers(min, max) {
@@ -49,7 +52,7 @@ const INVALID_VALUES = {
   emoji: listInvalidRequiredTexts(32),
   description: listInvalidTexts(MAX_TASK_DESCRIPTION_LENGTH),
   note: listInvalidTexts(MAX_FULFILLMENT_NOTE_LENGTH),
-  purchaseToken: [null, 7, '', 'x'.repeat(100_000)],
+  purchaseToken: [null, 7, '', 'x'.repeat(4097), LONE_SURROGATE],
   cashAmount: [2.5, '-1', '0', '1.2345', 'two', '9'.repeat(1000)],
   currency: [978, 'EURO', '€'],
   stars: listInvalidIntegers(1, MAX_TASK_STARS),

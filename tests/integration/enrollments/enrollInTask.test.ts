@@ -1,4 +1,5 @@
 import { DAY_MS } from '@tallystar/domain';
+import { addMembers } from '../groups/groupFixtures';
 import {
   addMember,
   collectOutcomes,
@@ -67,10 +68,7 @@ it('counts submitted and approved work toward maxEnrollees', async () => {
 it('enrolls exactly 3 of 20 simultaneous members in a task for 3', async () => {
   const fixture = await createTaskFixture({ maxEnrollees: 3 });
   await setSubscription(fixture.creatorId);
-  const userIds = [];
-  while (userIds.length < 20) {
-    userIds.push(await addMember(fixture));
-  }
+  const userIds = await addMembers(fixture, 20);
 
   const outcomes = await collectOutcomes(
     userIds.map(userId => runCommand(userId, 'enrollInTask', fixture)),

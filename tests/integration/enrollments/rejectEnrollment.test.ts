@@ -1,12 +1,12 @@
+import { tickSubtask } from '../support/clientWrites';
 import {
   createEnrolledFixture,
   createSubmittedFixture,
   getEnrollment,
-  listNotifications,
+  listGroupNotifications,
   listProgress,
   rejectWork,
   submitWork,
-  tickSubtask,
   WIPE_SUBTASK,
 } from '../tasks/taskFixtures';
 
@@ -34,7 +34,7 @@ it('notifies the tasker of the reason', async () => {
 
   await rejectWork(fixture, 'blurry');
 
-  expect(await listNotifications(fixture, 'submissionRejected')).toMatchObject([
+  expect(await listGroupNotifications(fixture, 'submissionRejected')).toMatchObject([
     { userId: fixture.userId, note: 'blurry' },
   ]);
 });

@@ -1,4 +1,5 @@
 import { DAY_MS, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
+import { tickSubtask } from '../support/clientWrites';
 import { addMember, getDocument } from '../support/testBackend';
 import {
   createApprovedFixture,
@@ -8,12 +9,11 @@ import {
   getEnrollment,
   getTask,
   insertProofPhoto,
-  listNotifications,
+  listGroupNotifications,
   MOP_PHOTO_SUBTASK,
   rejectWork,
   runAsMember,
   submitWork,
-  tickSubtask,
   WIPE_SUBTASK,
 } from '../tasks/taskFixtures';
 
@@ -62,7 +62,7 @@ describe('submitEnrollment', () => {
 
     await submitWork(fixture);
 
-    expect(await listNotifications(fixture, 'submissionReceived')).toMatchObject([
+    expect(await listGroupNotifications(fixture, 'submissionReceived')).toMatchObject([
       { userId: fixture.creatorId, actorId: fixture.userId, subjectId: fixture.taskId },
     ]);
   });

@@ -1,19 +1,21 @@
+import { listReminders, tickSubtask } from '../support/clientWrites';
 import { addMember, runCommand } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
+  addDeadlineReminder,
   createApprovedFixture,
   createEnrolledFixture,
   createSubmittedFixture,
   getEnrollment,
   getTask,
   insertProofPhoto,
-  listNotifications,
+  listGroupNotifications,
   listProgress,
   MOP_PHOTO_SUBTASK,
   rejectWork,
   runAsCreator,
   runAsMember,
   submitWork,
-  tickSubtask,
   WIPE_SUBTASK,
 } from '../tasks/taskFixtures';
 
@@ -34,7 +36,7 @@ it('notifies a released tasker', async () => {
 
   await runAsCreator(fixture, 'withdrawEnrollment');
 
-  expect(await listNotifications(fixture, 'enrollmentReleased')).toMatchObject([
+  expect(await listGroupNotifications(fixture, 'enrollmentReleased')).toMatchObject([
     { userId: fixture.userId, actorId: fixture.creatorId },
   ]);
 });
@@ -90,4 +92,14 @@ it('continues submissionNumber after enrolling again', async () => {
   await runAsMember(fixture, 'enrollInTask');
 
   expect(await submitWork(fixture)).toMatchObject({ submissionNumber: 2 });
+});
+
+it("deletes only the withdrawn member's reminders for the task", async () => {
+  const fixture = await createEnrolledFixture({ deadline: TOMORROW });
+  await addDeadlineReminder(fixture, fixture.userId);
+  await addDeadlineReminder(fixture, fixture.creatorId);
+
+  await runAsMember(fixture, 'withdrawEnrollment');
+
+  expect(await listReminders(fixture.taskId)).toMatchObject([{ userId: fixture.creatorId }]);
 });

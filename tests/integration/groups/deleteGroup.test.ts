@@ -1,5 +1,6 @@
-import { DAY_MS } from '@tallystar/domain';
 import { buildProofKey, storePhoto } from '../media/support/photoScenarios';
+import { addMessage, addReminder, tickSubtask } from '../support/clientWrites';
+import { insertDocuments } from '../support/insertDocuments';
 import {
   addMember,
   addReward,
@@ -11,15 +12,8 @@ import {
   listDocuments,
   runCommand,
 } from '../support/testBackend';
-import { tickSubtask } from '../tasks/taskFixtures';
-import {
-  addMessage,
-  addRedemption,
-  addReminder,
-  getMembership,
-  joinAsNewUser,
-  readAllDocuments,
-} from './groupFixtures';
+import { TOMORROW } from '../support/times';
+import { addRedemption, getMembership, joinAsNewUser, readAllDocuments } from './groupFixtures';
 
 /** A group with a document in every collection that holds group data. */
 async function createPopulatedGroup() {
@@ -27,7 +21,7 @@ async function createPopulatedGroup() {
   const { groupId } = group;
   const userId = await addMember(group, { starBalance: 50 });
   const subtask = { id: 'subtask1', title: 'Clean the sink', photoRequired: true };
-  const taskId = await addTask(group, { deadline: Date.now() + DAY_MS, subtasks: [subtask] });
+  const taskId = await addTask(group, { deadline: TOMORROW, subtasks: [subtask] });
   const rewardId = await addReward(group, { type: 'group', cost: 100 });
   await runCommand(userId, 'enrollInTask', { groupId, taskId });
   await tickSubtask({ groupId, taskId, userId }, subtask.id);
@@ -41,7 +35,7 @@ async function createPopulatedGroup() {
   });
   await addRedemption(group, userId);
   await addMessage(group, userId);
-  await addReminder(group, userId);
+  await addReminder({ groupId, userId }, 'taskDeadline', 'target1');
   return group;
 }
 
@@ -96,11 +90,7 @@ it("keeps another group's documents", async () => {
 it('deletes more documents than fit in one page', async () => {
   const group = await createTestGroup();
   const { groupId } = group;
-  const batch = database.firestore.batch();
-  for (let index = 0; index < 201; index += 1) {
-    batch.set(database.messages.doc(), { groupId });
-  }
-  await batch.commit();
+  await insertDocuments('messages', 201, { groupId });
 
   await deleteGroup(group);
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getMembershipId } from '@tallystar/domain';
 import {
   addMember,
@@ -36,42 +35,6 @@ export async function addRedemption(group, userId) {
   const rewardId = await addReward(group, { cost: 10 });
   const input = { groupId: group.groupId, rewardId, expectedCost: 10 };
   return (await runCommand(userId, 'redeemReward', input)).redemptionId;
-}
-
-/** Writes a message as the sender's client does. */
-export async function addMessage({ groupId }, senderId, fields = {}) {
-  const id = randomUUID();
-  await database.messages
-    .doc(id)
-    .set({
-      id,
-      groupId,
-      channelType: 'group',
-      channelId: groupId,
-      senderId,
-      text: 'Hello',
-      imageKey: null,
-      sentAt: Date.now(),
-      ...fields,
-    });
-  return id;
-}
-
-/** Writes a reminder as the owner's client does. */
-export async function addReminder({ groupId }, userId, targetType = 'taskDeadline') {
-  const id = randomUUID();
-  await database.reminders
-    .doc(id)
-    .set({
-      id,
-      groupId,
-      userId,
-      targetType,
-      targetId: 'target1',
-      offsetMinutes: 60,
-      repeat: 'none',
-    });
-  return id;
 }
 
 /** Every document of every collection, server-only ones included, keyed by path. */

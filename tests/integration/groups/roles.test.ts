@@ -1,3 +1,4 @@
+import { addReminder } from '../support/clientWrites';
 import {
   addMember,
   createTestGroup,
@@ -6,7 +7,7 @@ import {
   runCommand,
   setSubscription,
 } from '../support/testBackend';
-import { addReminder, getMembership } from './groupFixtures';
+import { getMembership } from './groupFixtures';
 
 let group, groupId, creatorId, userId;
 
@@ -52,10 +53,10 @@ describe('setMemberRole', () => {
 
   it('deletes only the fulfillment reminders of a demoted admin', async () => {
     await setRole('admin');
-    await addReminder(group, userId, 'fulfillment');
+    await addReminder({ groupId, userId }, 'fulfillment', 'target1');
     const expectedIds = [
-      await addReminder(group, userId, 'taskDeadline'),
-      await addReminder(group, creatorId, 'fulfillment'),
+      await addReminder({ groupId, userId }, 'taskDeadline', 'target1'),
+      await addReminder({ groupId, userId: creatorId }, 'fulfillment', 'target1'),
     ];
 
     await setRole('member');

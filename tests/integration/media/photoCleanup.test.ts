@@ -2,6 +2,8 @@ import { DAY_MS } from '@tallystar/domain';
 import { deleteOrphanedPhotos } from '../../../functions/src/media/deleteOrphanedPhotos';
 import { deleteGroupPhotos, deleteUserPhotos } from '../../../functions/src/media/deletePhotos';
 import { openPhotos } from '../../../functions/src/media/photoCollections';
+import { TASK_DEFAULTS } from '../../support/scenarios';
+import { addMessage } from '../support/clientWrites';
 import { database, runCommand } from '../support/testBackend';
 import { createJpeg } from './support/images';
 import { getPhoto, putPhoto } from './support/mediaServer';
@@ -65,7 +67,7 @@ describe('deleteOrphanedPhotos', () => {
 
   it("keeps a message's photo", async () => {
     const imageKey = await storePhoto(buildChatKey(enrollment));
-    await database.messages.add({ groupId: enrollment.groupId, imageKey });
+    await addMessage(enrollment, enrollment.userId, { imageKey });
 
     await runJobAfterDays(30);
 
@@ -93,23 +95,47 @@ describe('deleteOrphanedPhotos', () => {
     expect(await countPhotoDocuments(enrollment)).toEqual(NO_DOCUMENTS);
   });
 
-  it('keeps approved proof', async () => {
-    const { groupId, taskId, userId, creatorId } = enrollment;
-    const storageKey = await attachProof(enrollment);
-    const { submissionNumber } = await submitEnrollment(enrollment);
-    await runCommand(creatorId, 'approveEnrollment', { groupId, taskId, userId, submissionNumber });
+  describe('with submitted proof', () => {
+    let storageKey, decision;
 
-    await runJobAfterDays(30);
+    beforeEach(async () => {
+      storageKey = await attachProof(enrollment);
+      decision = { ...enrollment, ...(await submitEnrollment(enrollment)), reason: 'Blurry' };
+    });
 
-    expect(await isServed(storageKey)).toBe(true);
-  });
+    it('keeps it while it is pending, even after its subtask is removed', async () => {
+      await runCommand(enrollment.creatorId, 'editTask', { ...enrollment, ...TASK_DEFAULTS });
 
-  it('examines submitted proof only once', async () => {
-    await attachProof(enrollment);
-    await submitEnrollment(enrollment);
-    await runJobAfterDays(30);
+      await runJobAfterDays(30);
 
-    expect(await runJobAfterDays(365)).toEqual({ processedCount: 0, failedCount: 0 });
+      expect(await isServed(storageKey)).toBe(true);
+    });
+
+    it('keeps it once it is approved', async () => {
+      await runCommand(enrollment.creatorId, 'approveEnrollment', decision);
+
+      await runJobAfterDays(30);
+
+      expect(await isServed(storageKey)).toBe(true);
+    });
+
+    it('examines it only once after its approval', async () => {
+      await runCommand(enrollment.creatorId, 'approveEnrollment', decision);
+      await runJobAfterDays(30);
+
+      expect(await runJobAfterDays(365)).toEqual({ processedCount: 0, failedCount: 0 });
+    });
+
+    it('deletes it once a later submission has replaced it', async () => {
+      await runJobAfterDays(30);
+      await runCommand(enrollment.creatorId, 'rejectEnrollment', decision);
+      await attachProof(enrollment);
+      await submitEnrollment(enrollment);
+
+      await runJobAfterDays(60);
+
+      expect(await isServed(storageKey)).toBe(false);
+    });
   });
 
   it('keeps an uncommitted chunk whose upload could still be running', async () => {

@@ -1,6 +1,7 @@
 import { REWARD_DEFAULTS } from '../../support/scenarios';
 import { addReward, createTestGroup } from '../support/testBackend';
-import { createPremiumGroup, getReward, runAs, TOMORROW } from './rewardFixtures';
+import { TOMORROW } from '../support/times';
+import { createPremiumGroup, getReward, runAs } from './rewardFixtures';
 
 describe('addReward', () => {
   let group, admin;

@@ -1,7 +1,8 @@
 import { expireRewards } from '../../../functions/src/rewards/expireRewards';
+import { addReminder, listReminders } from '../support/clientWrites';
 import { database, getDocument } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
   contributeStars,
   createRewardFixture,
   fundReward,
@@ -9,10 +10,8 @@ import {
   listLedgerDeltas,
   listLedgerEntries,
   listNotifications,
-  listReminders,
   redeemReward,
   runAs,
-  TOMORROW,
 } from './rewardFixtures';
 
 describe('cancelRedemption', () => {

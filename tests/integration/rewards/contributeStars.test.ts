@@ -1,14 +1,13 @@
+import { addReminder, listReminders } from '../support/clientWrites';
 import { listDocuments } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
   contributeStars,
   createRewardFixture,
   getBalance,
   getReward,
   listLedgerDeltas,
   listNotifications,
-  listReminders,
-  TOMORROW,
 } from './rewardFixtures';
 
 describe('contributeStars', () => {
@@ -138,6 +137,14 @@ describe('contributeStars', () => {
 
     await expect(contributeStars(fixture.member, fixture.rewardId, 21)).rejects.toMatchObject({
       code: 'INSUFFICIENT_STARS',
+    });
+  });
+
+  it('refuses an individual reward', async () => {
+    const fixture = await createRewardFixture({ starBalances: [20], type: 'individual' });
+
+    await expect(contributeStars(fixture.member, fixture.rewardId, 10)).rejects.toMatchObject({
+      code: 'INVALID_INPUT',
     });
   });
 });

@@ -1,13 +1,12 @@
 import { DAY_MS, getRewardChanges, rewardFieldsSchema } from '@tallystar/domain';
+import { addReminder, listReminders } from '../support/clientWrites';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
   contributeStars,
   createRewardFixture,
   getReward,
-  listReminders,
   redeemReward,
   runAs,
-  TOMORROW,
 } from './rewardFixtures';
 
 /** Saves an editor that was opened on `initialReward`, as the app does. */

@@ -1,8 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 import { expireRewards } from '../../../functions/src/rewards/expireRewards';
+import { addReminder, listReminders } from '../support/clientWrites';
 import { addReward, database, getDocument } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
   contributeStars,
   createRewardFixture,
   fundReward,
@@ -12,9 +13,7 @@ import {
   listLedgerDeltas,
   listLedgerEntries,
   listNotifications,
-  listReminders,
   redeemReward,
-  TOMORROW,
 } from './rewardFixtures';
 
 jest.mock('firebase-functions/logger');
@@ -43,7 +42,7 @@ describe('expireRewards, after a member with 100 stars gave 40 to a 60-star rewa
     expect(await getBalance(member)).toBe(100);
   });
 
-  it('explains the refund to the contributor', async () => {
+  it('records the expiry as the cause of the refund', async () => {
     await expireRewards(database, TOMORROW);
 
     expect((await listLedgerEntries(member)).at(-1)).toMatchObject({
@@ -51,6 +50,11 @@ describe('expireRewards, after a member with 100 stars gave 40 to a 60-star rewa
       refundCause: 'expired',
       actorId: null,
     });
+  });
+
+  it('notifies the contributor of the refund', async () => {
+    await expireRewards(database, TOMORROW);
+
     expect(await listNotifications(member, 'starsRefunded')).toMatchObject([{ stars: 40 }]);
   });
 

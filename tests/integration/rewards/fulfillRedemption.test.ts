@@ -1,15 +1,14 @@
+import { addReminder, listReminders } from '../support/clientWrites';
 import { addMember, getDocument } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
   createRewardFixture,
   fundReward,
   getBalance,
   getReward,
   listNotifications,
-  listReminders,
   redeemReward,
   runAs,
-  TOMORROW,
 } from './rewardFixtures';
 
 describe('fulfillRedemption', () => {

@@ -1,6 +1,7 @@
 import { expireRewards } from '../../../functions/src/rewards/expireRewards';
 import { expectInvariants } from '../ledger/expectInvariants';
 import { collectOutcomes, database } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
   appendTestEntry,
   contributeStars,
@@ -10,7 +11,6 @@ import {
   listLedgerDeltas,
   redeemReward,
   runAs,
-  TOMORROW,
 } from './rewardFixtures';
 
 // A lock collision takes seconds in the emulator, so these tests overlap, each in its own group.

@@ -1,4 +1,5 @@
 import { getDocument } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
   createRewardFixture,
   getBalance,
@@ -7,7 +8,6 @@ import {
   listNotifications,
   redeemReward,
   runAs,
-  TOMORROW,
 } from './rewardFixtures';
 
 describe('redeemReward', () => {
@@ -103,6 +103,18 @@ describe('redeemReward', () => {
 
     await expect(redeemReward(member, rewardId, 30)).rejects.toMatchObject({
       code: 'REWARD_ARCHIVED',
+    });
+  });
+
+  it('refuses a group reward', async () => {
+    const { member, rewardId } = await createRewardFixture({
+      starBalances: [30],
+      type: 'group',
+      cost: 30,
+    });
+
+    await expect(redeemReward(member, rewardId, 30)).rejects.toMatchObject({
+      code: 'INVALID_INPUT',
     });
   });
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, getMembershipId } from '@tallystar/domain';
+import { getMembershipId } from '@tallystar/domain';
 import { getReceiptReference } from '../../../functions/src/commands/receipts';
 import { appendLedgerEntry } from '../../../functions/src/ledger/appendLedgerEntry';
 import {
@@ -14,8 +14,6 @@ import {
 } from '../support/testBackend';
 
 // A `member` or `admin` in these tests is `{ groupId, userId }`.
-
-export const TOMORROW = Date.now() + DAY_MS;
 
 export function getMembershipReference({ groupId, userId }) {
   return database.memberships.doc(getMembershipId(groupId, userId));
@@ -94,17 +92,6 @@ export async function listLedgerDeltas(member) {
 
 export function listNotifications(member, type) {
   return listDocuments('notifications', { ...member, type });
-}
-
-export async function addReminder(member, targetType, targetId) {
-  const id = randomUUID();
-  await database.reminders
-    .doc(id)
-    .set({ ...member, id, targetType, targetId, offsetMinutes: 60, repeat: 'none' });
-}
-
-export function listReminders(targetId) {
-  return listDocuments('reminders', { targetId });
 }
 
 /** Does what the TTL policy does to an expired receipt. */

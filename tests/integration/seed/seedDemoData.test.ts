@@ -115,7 +115,14 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
     const { storageKey } = submission.photos[0];
 
     const bytes = await downloadPhoto(
-      { database, userId: 'maya', storageKey, keyFields: parseStorageKey(storageKey), now: NOW },
+      {
+        database,
+        userId: 'maya',
+        authenticatedAt: NOW,
+        storageKey,
+        keyFields: parseStorageKey(storageKey),
+        now: NOW,
+      },
       'full',
     );
 

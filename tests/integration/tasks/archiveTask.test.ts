@@ -1,8 +1,9 @@
-import { DAY_MS } from '@tallystar/domain';
 import { TASK_DEFAULTS } from '../../support/scenarios';
+import { listReminders } from '../support/clientWrites';
 import { listDocuments } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
+  addDeadlineReminder,
   createApprovedFixture,
   createEnrolledFixture,
   createMemberFixture,
@@ -10,8 +11,7 @@ import {
   createTaskFixture,
   getEnrollment,
   getTask,
-  listNotifications,
-  listReminders,
+  listGroupNotifications,
   runAsCreator,
 } from './taskFixtures';
 
@@ -42,7 +42,7 @@ it('notifies a withdrawn member', async () => {
 
   await runAsCreator(fixture, 'archiveTask');
 
-  expect(await listNotifications(fixture, 'taskArchived')).toMatchObject([
+  expect(await listGroupNotifications(fixture, 'taskArchived')).toMatchObject([
     { userId: fixture.userId },
   ]);
 });
@@ -59,12 +59,12 @@ it('keeps approved work with its history', async () => {
 });
 
 it("deletes another user's reminder", async () => {
-  const fixture = await createMemberFixture({ deadline: Date.now() + DAY_MS });
-  await addReminder(fixture, fixture.userId);
+  const fixture = await createMemberFixture({ deadline: TOMORROW });
+  await addDeadlineReminder(fixture, fixture.userId);
 
   await runAsCreator(fixture, 'archiveTask');
 
-  expect(await listReminders(fixture)).toEqual([]);
+  expect(await listReminders(fixture.taskId)).toEqual([]);
 });
 
 it.each(['editTask', 'closeTask', 'reopenTask'])('refuses %s afterwards', async name => {

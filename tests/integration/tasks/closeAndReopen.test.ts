@@ -1,6 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
+import { HOUR_MS, MINUTE_MS } from '@tallystar/domain';
 import { closeOverdueTasks } from '../../../functions/src/tasks/closeOverdueTasks';
 import { database, getStarBalance } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
   createApprovedFixture,
   createEnrolledFixture,
@@ -13,8 +14,6 @@ import {
   runAsMember,
   submitWork,
 } from './taskFixtures';
-
-const TOMORROW = Date.now() + DAY_MS;
 
 describe('closeTask', () => {
   it('blocks new enrollments', async () => {

@@ -1,7 +1,9 @@
 import { DAY_MS } from '@tallystar/domain';
+import { listReminders, tickSubtask } from '../support/clientWrites';
 import { getStarBalance, listDocuments } from '../support/testBackend';
+import { TOMORROW } from '../support/times';
 import {
-  addReminder,
+  addDeadlineReminder,
   createApprovedFixture,
   createEnrolledFixture,
   createMemberFixture,
@@ -11,15 +13,11 @@ import {
   getEnrollment,
   getTask,
   listProgress,
-  listReminders,
   MOP_PHOTO_SUBTASK,
   runAsCreator,
   submitWork,
-  tickSubtask,
   WIPE_SUBTASK,
 } from './taskFixtures';
-
-const TOMORROW = Date.now() + DAY_MS;
 
 it('keeps the emoji when the input omits it', async () => {
   const fixture = await createTaskFixture({ emoji: '🍳' });
@@ -103,28 +101,28 @@ it.each([
 
 it("deletes every user's reminders when the deadline is removed", async () => {
   const fixture = await createMemberFixture({ deadline: TOMORROW });
-  await addReminder(fixture, fixture.creatorId);
-  await addReminder(fixture, fixture.userId);
+  await addDeadlineReminder(fixture, fixture.creatorId);
+  await addDeadlineReminder(fixture, fixture.userId);
 
   await editTask(fixture, { deadline: null });
 
-  expect(await listReminders(fixture)).toEqual([]);
+  expect(await listReminders(fixture.taskId)).toEqual([]);
 });
 
 it('deletes the reminders when maxEnrollees is lowered to the approvals', async () => {
   const fixture = await createApprovedFixture({ maxEnrollees: 2, deadline: TOMORROW });
-  await addReminder(fixture, fixture.creatorId);
+  await addDeadlineReminder(fixture, fixture.creatorId);
 
   await editTask(fixture, { maxEnrollees: 1, deadline: TOMORROW });
 
-  expect(await listReminders(fixture)).toEqual([]);
+  expect(await listReminders(fixture.taskId)).toEqual([]);
 });
 
 it('keeps reminders when the deadline moves', async () => {
   const fixture = await createTaskFixture({ deadline: TOMORROW });
-  await addReminder(fixture, fixture.creatorId);
+  await addDeadlineReminder(fixture, fixture.creatorId);
 
   await editTask(fixture, { deadline: TOMORROW + DAY_MS });
 
-  expect(await listReminders(fixture)).toHaveLength(1);
+  expect(await listReminders(fixture.taskId)).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ import {
   deleteAllTasks,
   getTask,
   insertOpenTasks,
-  listNotifications,
+  listGroupNotifications,
   listOpenTasks,
   runAsCreator,
 } from './taskFixtures';
@@ -38,7 +38,7 @@ it('notifies only the admins of a paused series, once', async () => {
   await createTaskOccurrences(database, DEADLINE);
   await createTaskOccurrences(database, DEADLINE + DAY_MS);
 
-  expect(await listNotifications(fixture, 'seriesPaused')).toMatchObject([
+  expect(await listGroupNotifications(fixture, 'seriesPaused')).toMatchObject([
     { userId: fixture.creatorId, subjectId: fixture.taskId },
   ]);
 });

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import {
-  buildStorageKey,
-  getEnrollmentId,
-  getProgressId,
-  TASK_PHOTO_SUBTASK_ID,
-} from '@tallystar/domain';
+import { buildStorageKey, getEnrollmentId, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
 import { buildTask } from '../../support/buildTask';
 import { TASK_DEFAULTS } from '../../support/scenarios';
+import { addReminder } from '../support/clientWrites';
+import { insertDocuments } from '../support/insertDocuments';
 import {
   addMember,
   addTask,
@@ -71,27 +68,13 @@ export function editTask(fixture, fields) {
   return runAsCreator({ ...fixture, ...TASK_DEFAULTS, ...fields }, 'editTask');
 }
 
-/** Writes in one batch, which is faster than `count` commands. */
-export async function insertOpenTasks({ groupId }, count, fields = {}) {
-  const batch = database.firestore.batch();
-  for (let index = 0; index < count; index += 1) {
-    batch.create(database.tasks.doc(), buildTask({ groupId, ...fields }));
-  }
-  await batch.commit();
+export function insertOpenTasks({ groupId }, count, fields = {}) {
+  return insertDocuments('tasks', count, buildTask({ groupId, ...fields }));
 }
 
 /** A job processes every group, so it would otherwise continue the series of earlier tests. */
 export function deleteAllTasks() {
   return database.firestore.recursiveDelete(database.tasks);
-}
-
-/** Writes the progress document as the app does. */
-export async function tickSubtask({ groupId, taskId, userId }, subtaskId, photoKey = null) {
-  const enrollmentId = getEnrollmentId(taskId, userId);
-  const id = getProgressId(enrollmentId, subtaskId);
-  await database.progress
-    .doc(id)
-    .set({ id, groupId, taskId, userId, enrollmentId, subtaskId, done: true, photoKey });
 }
 
 /** Writes the document that a finished upload leaves, and returns its key. */
@@ -117,22 +100,26 @@ export async function insertProofPhoto({ groupId, taskId, userId }, subtaskId) {
   return storageKey;
 }
 
-export async function addReminder({ groupId, taskId }, userId) {
-  await database.reminders.add({
-    groupId,
-    userId,
-    targetType: 'taskDeadline',
-    targetId: taskId,
-    offsetMinutes: 60,
-    repeat: 'none',
-  });
+export function addDeadlineReminder({ groupId, taskId }, userId) {
+  return addReminder({ groupId, userId }, 'taskDeadline', taskId);
 }
 
-export const getTask = ({ taskId }) => getDocument('tasks', taskId);
-export const getEnrollment = ({ taskId, userId }) =>
-  getDocument('enrollments', getEnrollmentId(taskId, userId));
-export const listOpenTasks = ({ groupId }) => listDocuments('tasks', { groupId, status: 'open' });
-export const listProgress = ({ taskId }) => listDocuments('progress', { taskId });
-export const listReminders = ({ taskId }) => listDocuments('reminders', { targetId: taskId });
-export const listNotifications = ({ groupId }, type) =>
-  listDocuments('notifications', { groupId, type });
+export function getTask({ taskId }) {
+  return getDocument('tasks', taskId);
+}
+
+export function getEnrollment({ taskId, userId }) {
+  return getDocument('enrollments', getEnrollmentId(taskId, userId));
+}
+
+export function listOpenTasks({ groupId }) {
+  return listDocuments('tasks', { groupId, status: 'open' });
+}
+
+export function listProgress({ taskId }) {
+  return listDocuments('progress', { taskId });
+}
+
+export function listGroupNotifications({ groupId }, type) {
+  return listDocuments('notifications', { groupId, type });
+}

@@ -15,6 +15,9 @@ import {
 } from 'firebase/firestore';
 import { DEV_HOST, DEV_PORTS } from '../../../dev/emulatorConfig';
 
+/** When every signed-in client's session started. */
+export const SIGNED_IN_AT = Date.UTC(2027, 0, 1);
+
 const RULES_PATH = join(__dirname, '../../../firestore.rules');
 
 function buildMembership(groupId, userId, role, status = 'active') {
@@ -50,10 +53,13 @@ let serverClient;
 const clients = new Map();
 
 /** A Firestore client for `userId`, or a signed-out one for null. */
-export function getClient(userId) {
+function getClient(userId) {
   if (!clients.has(userId)) {
     const context = userId
-      ? environment.authenticatedContext(userId, { email: `${userId}@example.com` })
+      ? environment.authenticatedContext(userId, {
+          email: `${userId}@example.com`,
+          auth_time: SIGNED_IN_AT / 1000,
+        })
       : environment.unauthenticatedContext();
     clients.set(userId, context.firestore());
   }

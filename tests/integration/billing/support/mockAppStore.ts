@@ -1,8 +1,8 @@
 import { generateKeyPairSync, randomInt } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { createAppStoreVerifier } from '../../../../functions/src/billing/appStore/appStoreVerifier';
+import { PERIOD_END } from './billingPeriods';
 import { createMockServer } from './mockServer';
-import { PERIOD_END } from './times';
 
 // Replies follow https://developer.apple.com/documentation/appstoreserverapi/statusresponse
 

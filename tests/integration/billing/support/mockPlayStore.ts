@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { createPlayStoreVerifier } from '../../../../functions/src/billing/playStore/playStoreVerifier';
+import { PERIOD_END } from './billingPeriods';
 import { createMockServer } from './mockServer';
-import { PERIOD_END } from './times';
 
 // Replies follow https://developers.google.com/android-publisher/api-ref/rest/v3/purchases.subscriptionsv2
 

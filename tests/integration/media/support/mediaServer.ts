@@ -32,11 +32,13 @@ export function getBaseUrl() {
 /** An unsigned ID token, as the Auth emulator issues them. */
 export function createIdToken(userId, { lifetimeSeconds = 3600 } = {}) {
   const { projectId } = auth.app.options;
+  const nowSeconds = Math.floor(Date.now() / 1000);
   const claims = {
     iss: `https://securetoken.google.com/${projectId}`,
     aud: projectId,
     sub: userId,
-    exp: Math.floor(Date.now() / 1000) + lifetimeSeconds,
+    auth_time: nowSeconds,
+    exp: nowSeconds + lifetimeSeconds,
   };
   const encodePart = part => Buffer.from(JSON.stringify(part)).toString('base64url');
   return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart(claims)}.`;

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  buildStorageKey,
-  getEnrollmentId,
-  getProgressId,
-  parseStorageKey,
-} from '@tallystar/domain';
+import { buildStorageKey, parseStorageKey } from '@tallystar/domain';
+import { tickSubtask } from '../../support/clientWrites';
 import {
   addMember,
   addTask,
@@ -52,12 +48,8 @@ export async function storePhoto(storageKey) {
 
 /** Uploads proof and ticks its subtask as the app does. Returns the key. */
 export async function attachProof(enrollment) {
-  const { groupId, userId, taskId } = enrollment;
   const photoKey = await storePhoto(buildProofKey(enrollment));
-  const enrollmentId = getEnrollmentId(taskId, userId);
-  await database.progress
-    .doc(getProgressId(enrollmentId, 'sink'))
-    .set({ groupId, taskId, userId, enrollmentId, subtaskId: 'sink', done: true, photoKey });
+  await tickSubtask(enrollment, 'sink', photoKey);
   return photoKey;
 }
 

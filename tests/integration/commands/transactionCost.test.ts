@@ -1,0 +1,57 @@
+import { Transaction } from 'firebase-admin/firestore';
+import { contributeStars, createRewardFixture, redeemReward } from '../rewards/rewardFixtures';
+import { database } from '../support/testBackend';
+import { createSubmittedFixture, runAsCreator } from '../tasks/taskFixtures';
+
+/** A round begins with a transactional read that starts while no other read is pending. */
+async function countReadRounds(runOperation) {
+  let roundCount = 0;
+  let pendingCount = 0;
+  for (const methodName of ['get', 'getAll'] as const) {
+    const originalMethod = Transaction.prototype[methodName];
+    jest.spyOn(Transaction.prototype, methodName).mockImplementation(function (...parameters) {
+      roundCount += pendingCount === 0 ? 1 : 0;
+      pendingCount += 1;
+      return originalMethod.apply(this, parameters).finally(() => (pendingCount -= 1));
+    });
+  }
+  await runOperation();
+  return roundCount;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+async function prepareApproval() {
+  const fixture = await createSubmittedFixture();
+  return {
+    groupId: fixture.groupId,
+    sendCommand: () => runAsCreator(fixture, 'approveEnrollment'),
+  };
+}
+
+async function prepareFullPayment(type, sendPayment) {
+  const { member, rewardId } = await createRewardFixture({ starBalances: [30], type, cost: 30 });
+  return { groupId: member.groupId, sendCommand: () => sendPayment(member, rewardId, 30) };
+}
+
+describe.each([
+  ['approveEnrollment', prepareApproval],
+  ['redeemReward', () => prepareFullPayment('individual', redeemReward)],
+  ['contributeStars', () => prepareFullPayment('group', contributeStars)],
+])('%s', (_, prepareCommand) => {
+  it('takes two rounds of reads', async () => {
+    const { sendCommand } = await prepareCommand();
+
+    expect(await countReadRounds(sendCommand)).toBe(2);
+  });
+
+  it('leaves the group document unchanged', async () => {
+    const { groupId, sendCommand } = await prepareCommand();
+    const groupReference = database.groups.doc(groupId);
+    const { updateTime } = await groupReference.get();
+
+    await sendCommand();
+
+    expect((await groupReference.get()).updateTime).toEqual(updateTime);
+  });
+});
