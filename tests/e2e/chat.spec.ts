@@ -58,15 +58,21 @@ function getMessage(page, text) {
   return getVisibleText(page, text, { exact: true });
 }
 
-/** The texts from top to bottom. The list recycles rows, so the document's order is arbitrary. */
-function listRenderedTexts(page) {
-  return page
-    .getByTestId('message')
-    .evaluateAll(elements =>
-      elements
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map(element => element.ariaLabel.match(/: (.*), /)[1]),
-    );
+/** The rows on screen, from top to bottom. Recycled rows are in the document in any order. */
+function listVisibleRows(page) {
+  return page.getByTestId('message').evaluateAll(elements =>
+    elements
+      .map(element => ({
+        text: element.ariaLabel.match(/: (.*), /)[1],
+        y: element.getBoundingClientRect().y,
+      }))
+      .filter(({ y }) => y >= 0 && y < window.innerHeight)
+      .sort((first, second) => first.y - second.y),
+  );
+}
+
+async function listVisibleTexts(page) {
+  return (await listVisibleRows(page)).map(({ text }) => text);
 }
 
 function scrollListUp(page, distance) {
@@ -75,15 +81,16 @@ function scrollListUp(page, distance) {
     .evaluate((list, pixels) => (list.scrollTop -= pixels), distance);
 }
 
-/** Scrolls up until `oldestText` is rendered. Returns every text that was seen, oldest first. */
+/** Scrolls up until `oldestText` is on screen. Returns every text that was seen, oldest first. */
 async function collectTextsUpTo(page, oldestText) {
   let texts = [];
   await expect(async () => {
-    const renderedTexts = await listRenderedTexts(page);
-    texts = [...renderedTexts.filter(text => !texts.includes(text)), ...texts];
-    await scrollListUp(page, 400);
+    const rows = await listVisibleRows(page);
+    texts = [...rows.map(({ text }) => text).filter(text => !texts.includes(text)), ...texts];
+    // The top row stays on screen, so a slow render cannot make the scroll skip a row.
+    await scrollListUp(page, page.viewportSize().height * 0.7 - rows[0].y);
     expect(texts[0]).toBe(oldestText);
-  }).toPass({ intervals: [50] });
+  }).toPass({ intervals: [150] });
   return texts;
 }
 
@@ -100,7 +107,7 @@ test('acceptance 12: two messages sent offline arrive in order after reconnectin
 
   await senderPage.context().setOffline(false);
 
-  await expect.poll(() => listRenderedTexts(readerPage)).toEqual(['First', 'Second']);
+  await expect.poll(() => listVisibleTexts(readerPage)).toEqual(['First', 'Second']);
 });
 
 test('messages queued offline survive a restart and arrive once, in order', async ({ openApp }) => {
@@ -204,6 +211,6 @@ test("a sender's clock that is an hour behind does not affect the order", async 
   await submitText(page, 'Answer');
 
   const readerPage = await openChat(await openApp(channel.creatorId), channel);
-  await expect.poll(() => listRenderedTexts(readerPage)).toEqual(['Question', 'Answer']);
-  expect(await listRenderedTexts(page)).toEqual(['Question', 'Answer']);
+  await expect.poll(() => listVisibleTexts(readerPage)).toEqual(['Question', 'Answer']);
+  expect(await listVisibleTexts(page)).toEqual(['Question', 'Answer']);
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildChannelMessagesQuery } from '../../src/queries/chatQueries';
 import { GroupChatScreen } from '../../src/screens/GroupChat/GroupChatScreen';
 import { createGroupServices } from './createGroupServices';
+import { pressControl } from './pressControl';
 import { renderScreen } from './renderScreen';
 
 export const GROUP_CHANNEL_QUERY = buildChannelMessagesQuery('group-1', 'group-1');
@@ -12,11 +13,7 @@ export function renderGroupChat(messages, services = createGroupServices()) {
   return renderScreen(() => <GroupChatScreen groupId="group-1" />, { services });
 }
 
-export async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 export async function submitText(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressControl('Send');
 }

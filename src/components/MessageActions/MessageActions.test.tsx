@@ -2,7 +2,8 @@ import { DomainError, MAX_BLOCKED_USERS } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMessage } from '../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressButton, renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
+import { pressControl } from '../../../tests/support/pressControl';
+import { renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
 
 const ACTION_LABELS = ['Copy', 'Delete', 'Report to admins', 'Remove for everyone', 'Block Leo'];
 const COMMAND_INPUT = { groupId: 'group-1', messageId: 'id-Hello' };
@@ -41,7 +42,7 @@ it('opens from the accessibility action', async () => {
 it('copies the text', async () => {
   const { clipboard } = await openMenu();
 
-  await pressButton('Copy');
+  await pressControl('Copy');
 
   expect(clipboard.copyText).toHaveBeenCalledWith('Hello');
 });
@@ -49,8 +50,8 @@ it('copies the text', async () => {
 it("deletes the user's own message after a confirmation", async () => {
   const { commands } = await openMenu({ senderId: 'user-1' });
 
-  await pressButton('Delete');
-  await pressButton('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   expect(commands.runCommand.mock.calls).toEqual([
     ['removeMessage', COMMAND_INPUT, expect.any(String)],
@@ -60,8 +61,8 @@ it("deletes the user's own message after a confirmation", async () => {
 it('reports a message after a confirmation', async () => {
   const { commands } = await openMenu();
 
-  await pressButton('Report to admins');
-  await pressButton('Report');
+  await pressControl('Report to admins');
+  await pressControl('Report');
 
   expect(commands.runCommand.mock.calls).toEqual([
     ['reportMessage', COMMAND_INPUT, expect.any(String)],
@@ -72,8 +73,8 @@ it('shows why a report failed', async () => {
   const { commands } = await openMenu();
   commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No route'));
 
-  await pressButton('Report to admins');
-  await pressButton('Report');
+  await pressControl('Report to admins');
+  await pressControl('Report');
 
   expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
 });
@@ -81,8 +82,8 @@ it('shows why a report failed', async () => {
 it('blocks the sender after a confirmation', async () => {
   const { database } = await openMenu();
 
-  await pressButton('Block Leo');
-  await pressButton('Block');
+  await pressControl('Block Leo');
+  await pressControl('Block');
 
   expect(database.updateProfileList).toHaveBeenCalledWith(
     'user-1',
@@ -118,7 +119,7 @@ it('withdraws a waiting message', async () => {
   await submitText('Oops');
   fireEvent(screen.getByText('Oops'), 'longPress');
 
-  await pressButton("Don't send");
+  await pressControl("Don't send");
   await act(async () => services.connectivity.setOnline(true));
 
   expect(services.database.createMessage).not.toHaveBeenCalled();

@@ -2,7 +2,8 @@ import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressButton, renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
+import { pressControl } from '../../../tests/support/pressControl';
+import { renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { TaskChatScreen } from '../../screens/TaskChat/TaskChatScreen';
 
@@ -13,8 +14,8 @@ function getInput() {
 }
 
 async function attachPhoto() {
-  await pressButton('Add a photo');
-  await pressButton('Choose from library');
+  await pressControl('Add a photo');
+  await pressControl('Choose from library');
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
@@ -153,7 +154,7 @@ describe('an attached photo', () => {
     const { services } = await renderGroupChat([]);
     await attachPhoto();
 
-    await pressButton('Send');
+    await pressControl('Send');
 
     const [{ imageKey }] = services.database.createMessage.mock.lastCall;
     expect(imageKey).toMatch(/^chat\.group-1\.user-1\./);
@@ -164,7 +165,7 @@ describe('an attached photo', () => {
     const { services } = await renderGroupChat([]);
     await attachPhoto();
 
-    await pressButton('Remove photo');
+    await pressControl('Remove photo');
 
     expect(services.photoPicker.deleteFile).toHaveBeenCalledWith('photo.jpg');
   });
@@ -184,14 +185,14 @@ describe('a refused message', () => {
   });
 
   it('is sent again under its id by Retry', async () => {
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     const [firstCall, secondCall] = services.database.createMessage.mock.calls;
     expect(secondCall).toEqual(firstCall);
   });
 
   it('is dropped by Discard', async () => {
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     expect(screen.queryByText('On it!')).toBeNull();
   });

@@ -4,11 +4,8 @@ import { AppState } from 'react-native';
 import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import {
-  GROUP_CHANNEL_QUERY,
-  pressButton,
-  renderGroupChat,
-} from '../../../tests/support/renderGroupChat';
+import { pressControl } from '../../../tests/support/pressControl';
+import { GROUP_CHANNEL_QUERY, renderGroupChat } from '../../../tests/support/renderGroupChat';
 import * as avatarModule from '../../components/Avatar/Avatar';
 import { buildRecentMessagesQuery, buildRemovedMessagesQuery } from '../../queries/chatQueries';
 import { selectReadMarks } from '../../redux/slices/channelsSlice';
@@ -69,7 +66,7 @@ it('applies a removal to an older page', async () => {
   );
   services.database.fetchNextPage.mockResolvedValue([olderMessage]);
   await renderGroupChat(latestPage, services);
-  await pressButton('Show older');
+  await pressControl('Show older');
 
   act(() =>
     services.database.setQueryResult(buildRemovedMessagesQuery('group-1'), [
@@ -97,7 +94,7 @@ it('renders only the new row when a message arrives', async () => {
 it('opens a photo at full size', async () => {
   const { navigationActions } = await renderGroupChat([buildMessage({ imageKey: 'key-1' })]);
 
-  await pressButton('Photo from Leo');
+  await pressControl('Photo from Leo');
 
   expect(navigationActions[0].payload).toMatchObject({
     name: 'PhotoViewer',
@@ -111,7 +108,7 @@ it('links to a task chat that has unread messages', async () => {
   services.database.setQueryResult(RECENT_QUERY, [buildMessage({ channelId: 'task-1' })]);
   const { navigationActions } = await renderGroupChat([], services);
 
-  await pressButton('Dishes chat, 1 new');
+  await pressControl('Dishes chat, 1 new');
 
   expect(navigationActions[0].payload).toMatchObject({
     name: 'TaskChat',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressButton } from '../../../tests/support/renderGroupChat';
+import { pressControl } from '../../../tests/support/pressControl';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { ReportedMessageScreen } from './ReportedMessageScreen';
 
@@ -26,8 +26,8 @@ it('shows the message and its sender', async () => {
 it('removes the message after a confirmation', async () => {
   const { services } = await renderReport(MESSAGE);
 
-  await pressButton('Remove');
-  await pressButton('Remove');
+  await pressControl('Remove');
+  await pressControl('Remove');
 
   expect(services.commands.runCommand.mock.calls).toEqual([
     ['removeMessage', PARAMS, expect.any(String)],
@@ -37,7 +37,7 @@ it('removes the message after a confirmation', async () => {
 it("opens the message's chat", async () => {
   const { navigationActions } = await renderReport(MESSAGE);
 
-  await pressButton('Open the chat');
+  await pressControl('Open the chat');
 
   expect(navigationActions[0].payload).toMatchObject({
     name: 'TaskChat',
