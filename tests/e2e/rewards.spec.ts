@@ -65,8 +65,8 @@ test('acceptance 7: contributing 20 at 90 of 100 caps at 10 and funds the reward
   const adminPage = await openRewards(openApp, group, group.creatorId);
   const memberPage = await openRewards(openApp, group, memberId);
 
-  await memberPage.getByLabel('Stars for Zoo').fill('2');
-  await memberPage.keyboard.type('0');
+  await memberPage.getByLabel('Stars for Zoo').clear();
+  await memberPage.getByLabel('Stars for Zoo').fill('20');
   await expect(memberPage.getByLabel('Stars for Zoo')).toHaveValue('10');
   await getButton(memberPage, 'Contribute to Zoo').click();
   await getButton(memberPage, 'Contribute 10 stars').click();

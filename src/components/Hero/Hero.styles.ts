@@ -3,7 +3,7 @@ import { defineStyles } from '../../theme';
 const BACKDROP_OVERHANG = 160;
 
 export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
-  bar: { marginBottom: -spacing.lg },
+  bar: { marginBottom: -spacing.md },
   // Fills the gap that the Offline banner or an overscroll opens between the bar and the panel.
   backdrop: {
     position: 'absolute',
