@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../tests/support/pressControl';
+import { pressControl } from '../tests/support/interactions';
 import { createAccountServices, renderApp, TEST_PROFILE } from '../tests/support/renderApp';
 import { TEST_USER } from '../tests/support/testServices';
 import { buildMessageWrite } from '../tests/support/writeContents';

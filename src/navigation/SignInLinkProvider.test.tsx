@@ -1,6 +1,6 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
-import { pressControl } from '../../tests/support/pressControl';
+import { pressControl } from '../../tests/support/interactions';
 import {
   createAccountServices,
   renderApp,

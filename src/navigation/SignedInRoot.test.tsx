@@ -1,7 +1,6 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
-import { fillFields } from '../../tests/support/fillFields';
-import { pressControl } from '../../tests/support/pressControl';
+import { fillFields, pressControl } from '../../tests/support/interactions';
 import {
   createAccountServices,
   renderApp,

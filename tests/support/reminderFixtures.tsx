@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { ReminderSync } from '../../src/components/ReminderSync/ReminderSync';
 import { buildMyRemindersQuery } from '../../src/queries/reminderQueries';
@@ -88,11 +88,6 @@ export function enterForeground() {
   return act(async () => {
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
   });
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await act(async () => {});
 }
 
 export function listTriggerTimes({ notificationScheduler }) {

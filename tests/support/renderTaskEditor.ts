@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { buildCurrentTasksQuery } from '../../src/queries/taskQueries';
 import { TaskEditorScreen } from '../../src/screens/TaskEditor/TaskEditorScreen';
 import { createGroupServices } from './createGroupServices';
@@ -23,11 +23,3 @@ export async function renderTaskEditor({ task, sourceTask, currentTasks = [] } =
       act(async () => services.database.setDocument('tasks', { ...task, ...changes })),
   };
 }
-
-// The form validates asynchronously after each of these events.
-
-export const pressText = text => act(async () => fireEvent.press(screen.getByText(text)));
-export const pressEnter = label =>
-  act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
-export const enterText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -2,7 +2,7 @@ import { DomainError, MAX_BLOCKED_USERS } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMessage } from '../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
 
 const ACTION_LABELS = ['Copy', 'Delete', 'Report to admins', 'Remove for everyone', 'Block Leo'];

@@ -2,7 +2,7 @@ import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderGroupChat, submitText } from '../../../tests/support/renderGroupChat';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { TaskChatScreen } from '../../screens/TaskChat/TaskChatScreen';

@@ -1,12 +1,12 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../../../tests/support/interactions';
 import {
   createReminderServices,
   enterForeground,
   FULFILLMENT_TARGET,
   listEventTimes,
   NOW,
-  pressControl,
   renderWithReminderSync,
   REWARD,
   REWARD_TARGET,

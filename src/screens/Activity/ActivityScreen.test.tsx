@@ -2,6 +2,7 @@ import { DAY_MS } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildNotification } from '../../../tests/support/buildNotification';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { pressText } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import {
   buildNotificationsQuery,
@@ -20,10 +21,6 @@ function renderActivity(notifications, services = createGroupServices()) {
     notifications.filter(({ read }) => !read),
   );
   return renderScreen(ActivityScreen, { services });
-}
-
-async function pressText(text) {
-  await act(async () => fireEvent.press(screen.getByText(text)));
 }
 
 it('explains an empty list', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { getThemeColors } from '../../theme';
 import { AppearanceScreen } from './AppearanceScreen';

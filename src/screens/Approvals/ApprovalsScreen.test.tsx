@@ -5,7 +5,7 @@ import {
   buildSubmittedEnrollment,
 } from '../../../tests/support/buildEnrollment';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { TAP_GUARD_DURATION_MS } from '../../components/TapGuard/TapGuard';
 import { buildPendingSubmissionsQuery } from '../../queries/enrollmentQueries';

@@ -1,7 +1,6 @@
 import { DomainError } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
-import { fillFields } from '../../../tests/support/fillFields';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillFields, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { createTestServices } from '../../../tests/support/testServices';
 import { ChangePasswordScreen } from './ChangePasswordScreen';

@@ -1,14 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRedemption } from '../../../tests/support/buildRedemption';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillField, getButton, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import {
-  fillField,
-  getButton,
-  listSentCommands,
-  rejectNextCommand,
-} from '../../../tests/support/rewardInteractions';
+import { listSentCommands, rejectNextCommand } from '../../../tests/support/commandStubs';
 import { buildPendingRedemptionsQuery } from '../../queries/rewardQueries';
 import { FulfillmentScreen } from './FulfillmentScreen';
 

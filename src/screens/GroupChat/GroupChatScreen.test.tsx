@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { GROUP_CHANNEL_QUERY, renderGroupChat } from '../../../tests/support/renderGroupChat';
 import * as avatarModule from '../../components/Avatar/Avatar';
 import { buildRecentMessagesQuery, buildRemovedMessagesQuery } from '../../queries/chatQueries';

@@ -3,7 +3,7 @@ import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildSubmittedEnrollment } from '../../../tests/support/buildEnrollment';
 import { buildMessage } from '../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { rootNavigationRef } from '../../navigation/navigationRef';
 import { buildRecentMessagesQuery } from '../../queries/chatQueries';
@@ -25,7 +25,7 @@ function renderGroupHome(services, tabName) {
 it('opens Star history from the balance', async () => {
   const { navigationActions } = await renderGroupHome(createGroupServices({ starBalance: 85 }));
 
-  await pressLabel('85 stars, Star history');
+  await pressControl('85 stars, Star history');
 
   expect(navigationActions).toMatchObject([
     { payload: { name: 'StarHistory', params: { groupId: 'group-1', userId: 'user-1' } } },
@@ -74,7 +74,7 @@ it('shows the unread count on the Chat tab', async () => {
 
 it('passes the system back action to the stack, not to the previous tab', async () => {
   const { navigationActions } = await renderGroupHome(createGroupServices());
-  await pressLabel('Rewards');
+  await pressControl('Rewards', 'tab');
 
   act(() => rootNavigationRef.goBack());
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildPositiveBalancesQuery } from '../../queries/groupQueries';
 import {
@@ -18,7 +18,7 @@ it('lets an admin rename the group', async () => {
   const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
   fireEvent.changeText(screen.getByLabelText('Group name'), ' Flat 4 ');
 
-  await pressLabel('Save changes');
+  await pressControl('Save changes');
 
   expect(services.commands.runCommand).toHaveBeenCalledWith(
     'editGroup',
@@ -40,7 +40,7 @@ it('leaves after a confirmation that names the balance', async () => {
   fireEvent.press(screen.getByText('Leave group'));
   expect(screen.getByText(/You get your 45 stars back if you join again/)).toBeOnTheScreen();
 
-  await pressLabel('Leave group');
+  await pressControl('Leave group');
 
   expect(services.commands.runCommand).toHaveBeenCalledWith(
     'leaveGroup',
@@ -98,7 +98,7 @@ describe('Delete group', () => {
     const services = await openDeleteSheet();
     fireEvent.changeText(screen.getByLabelText('Type the group name to confirm'), 'Home');
 
-    await pressLabel('Delete group');
+    await pressControl('Delete group');
 
     expect(services.commands.runCommand).toHaveBeenCalledWith(
       'deleteGroup',

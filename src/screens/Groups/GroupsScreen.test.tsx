@@ -8,7 +8,7 @@ import { buildMembership } from '../../../tests/support/buildMembership';
 import { buildMessage } from '../../../tests/support/buildMessage';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildRecentMessagesQuery } from '../../queries/chatQueries';
 import {
@@ -70,7 +70,7 @@ it('continues with the task that is due soonest across all groups', async () => 
   ]);
   const { navigationActions } = await renderScreen(GroupsScreen, { services });
 
-  await pressLabel(/^Continue/);
+  await pressControl(/^Continue/);
 
   expect(navigationActions).toMatchObject([
     { payload: { name: 'TaskDetail', params: { groupId: 'group-2', taskId: 'sooner' } } },
@@ -103,7 +103,7 @@ it('lets the creator finish an interrupted deletion', async () => {
   services.database.setDocument('groups', buildGroup({ isDeleting: true }));
   await renderScreen(GroupsScreen, { services });
 
-  await pressLabel('Finish deleting Home');
+  await pressControl('Finish deleting Home');
 
   expect(services.commands.runCommand).toHaveBeenCalledWith(
     'deleteGroup',

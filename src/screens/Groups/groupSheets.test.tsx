@@ -2,7 +2,7 @@ import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { GroupsScreen } from './GroupsScreen';
@@ -10,7 +10,7 @@ import { GroupsScreen } from './GroupsScreen';
 async function fillSheet(buttonLabel, fieldLabel, text) {
   const { services } = await renderScreen(GroupsScreen, { services: createGroupServices() });
   services.commands.runCommand.mockResolvedValue({ groupId: 'group-2' });
-  await pressLabel(buttonLabel);
+  await pressControl(buttonLabel);
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
   return services;
 }
@@ -21,7 +21,7 @@ describe('Create group', () => {
   it('refuses a blank name beside the field', async () => {
     const services = await enterName('  ');
 
-    await pressLabel('Create group');
+    await pressControl('Create group');
 
     expect(screen.getByText('Give the group a name.')).toBeOnTheScreen();
     expect(services.commands.runCommand).not.toHaveBeenCalled();
@@ -31,7 +31,7 @@ describe('Create group', () => {
     const services = await enterName('Flat 4');
     services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No reply'));
 
-    await pressLabel('Create group');
+    await pressControl('Create group');
 
     expect(screen.getByText(/We can't reach Tallystar/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Flat 4')).toBeOnTheScreen();
@@ -39,7 +39,7 @@ describe('Create group', () => {
 
   it('ignores the return key between the reply and the listener update', async () => {
     const services = await enterName('Flat 4');
-    await pressLabel('Create group');
+    await pressControl('Create group');
 
     await act(async () => fireEvent(screen.getByLabelText('Group name'), 'submitEditing'));
 
@@ -48,7 +48,7 @@ describe('Create group', () => {
 
   it('closes when the new group is listed', async () => {
     const services = await enterName('Flat 4');
-    await pressLabel('Create group');
+    await pressControl('Create group');
     expect(screen.getByLabelText('Create group')).toBeBusy();
 
     await act(async () =>
@@ -80,7 +80,7 @@ describe('Join by code', () => {
       new DomainError('INVALID_INVITE_CODE', 'inviteCode matches no group'),
     );
 
-    await pressLabel('Join group');
+    await pressControl('Join group');
 
     expect(screen.getByText(/That code isn't valid/)).toBeOnTheScreen();
     expect(screen.queryByText(/offline/i, { includeHiddenElements: true })).toBeNull();
@@ -91,7 +91,7 @@ describe('Join by code', () => {
     async text => {
       const services = await enterCode(text);
 
-      await pressLabel('Join group');
+      await pressControl('Join group');
 
       expect(services.commands.runCommand).toHaveBeenCalledWith(
         'joinGroup',
@@ -104,7 +104,7 @@ describe('Join by code', () => {
   it('refuses a code of 7 characters without a request', async () => {
     const services = await enterCode('ABCD234');
 
-    await pressLabel('Join group');
+    await pressControl('Join group');
 
     expect(screen.getByText('An invite code has 8 characters.')).toBeOnTheScreen();
     expect(services.commands.runCommand).not.toHaveBeenCalled();
@@ -114,7 +114,7 @@ describe('Join by code', () => {
     const services = await enterCode('ABCD2345');
     services.commands.runCommand.mockResolvedValue({ groupId: 'group-1' });
 
-    await pressLabel('Join group');
+    await pressControl('Join group');
 
     expect(screen.getByText("You're already in that group")).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildActiveMembersQuery, buildLeaderboardQuery } from '../../queries/groupQueries';
 import { Leaderboard } from './Leaderboard';
@@ -33,7 +33,7 @@ it('ranks the whole month under This month', async () => {
     { userId: 'user-2', delta: 30, at: MONTH_START },
   ]);
 
-  await pressLabel('This month');
+  await pressControl('This month', 'radio');
 
   expect(listRowLabels()).toEqual(['Rank 1, Leo, 30 stars earned', 'Rank 2, You, 10 stars earned']);
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildActiveMembersQuery, buildInviteCodeQuery } from '../../queries/groupQueries';
 import { MembersScreen } from './MembersScreen';
@@ -16,14 +16,14 @@ function renderMembers(services) {
 }
 
 async function openConfirmation(actionLabel) {
-  await pressLabel('Manage Leo');
+  await pressControl('Manage Leo');
   fireEvent.press(screen.getByText(actionLabel));
 }
 
 it("opens a member's Star history from their row", async () => {
   const { navigationActions } = await renderMembers(createGroupServices());
 
-  await pressLabel('Leo, Creator, 0 stars');
+  await pressControl('Leo, Creator, 0 stars');
 
   expect(navigationActions).toMatchObject([
     { payload: { name: 'StarHistory', params: { groupId: 'group-1', userId: 'user-2' } } },
@@ -48,7 +48,7 @@ describe('invite code', () => {
   it('copies the code alone', async () => {
     const { services } = await renderMembers(createGroupServices({ role: 'admin' }));
 
-    await pressLabel('Copy code');
+    await pressControl('Copy code');
 
     expect(services.clipboard.copyText).toHaveBeenCalledWith('ABCD2345');
   });
@@ -56,7 +56,7 @@ describe('invite code', () => {
   it('shares an invitation that can be pasted into Join by code', async () => {
     const { services } = await renderMembers(createGroupServices({ role: 'admin' }));
 
-    await pressLabel('Share code');
+    await pressControl('Share code');
 
     const [invitation] = services.share.shareText.mock.lastCall;
     expect(extractInviteCode(invitation)).toBe('ABCD2345');
@@ -64,9 +64,9 @@ describe('invite code', () => {
 
   it('hides the old code when the reply to regenerating precedes the listener update', async () => {
     await renderMembers(createGroupServices({ role: 'admin' }));
-    await pressLabel('Regenerate code');
+    await pressControl('Regenerate code');
 
-    await pressLabel('Regenerate');
+    await pressControl('Regenerate');
 
     expect(screen.queryByText('ABCD2345')).toBeNull();
     expect(screen.getByLabelText('Copy code')).toBeDisabled();
@@ -100,7 +100,7 @@ describe('member menu', () => {
       await renderMembers(services);
       await openConfirmation(actionLabel);
 
-      await pressLabel(actionLabel);
+      await pressControl(actionLabel);
 
       expect(services.commands.runCommand.mock.calls).toEqual([
         [
@@ -125,7 +125,7 @@ describe('member menu', () => {
     services.commands.runCommand.mockRejectedValue(new DomainError('NOT_FOUND', 'status=former'));
     await openConfirmation('Promote to admin');
 
-    await pressLabel('Promote to admin');
+    await pressControl('Promote to admin');
 
     expect(screen.getByLabelText('Make Leo an admin?')).toHaveTextContent(/isn't here any more/);
   });

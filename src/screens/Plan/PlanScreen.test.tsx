@@ -1,9 +1,9 @@
 import { DomainError } from '@tallystar/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressLabel } from '../../../tests/support/pressLabel';
+import { pressControl, pressText } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildGroupExportsQuery } from '../../queries/groupQueries';
 import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
@@ -35,10 +35,6 @@ function createPlanServices(role = 'creator') {
 
 function renderPlan(services = createPlanServices(), params = { groupId: 'group-1' }) {
   return renderScreen(PlanScreen, { services, params });
-}
-
-async function pressRow(title) {
-  await act(async () => fireEvent.press(screen.getByText(title)));
 }
 
 it('tells a member who can upgrade, in place of Subscribe', async () => {
@@ -99,7 +95,7 @@ it('manages a subscription in the store that sold it', async () => {
   services.billing.getManagementUrl.mockImplementation(store => `https://example.com/${store}`);
   await renderPlan(services);
 
-  await pressRow('Manage subscription');
+  await pressText('Manage subscription');
 
   expect(services.openUrl).toHaveBeenCalledWith('https://example.com/playStore');
 });
@@ -107,7 +103,7 @@ it('manages a subscription in the store that sold it', async () => {
 it('opens the configured terms link', async () => {
   const { services } = await renderPlan();
 
-  await pressLabel('Terms of use');
+  await pressControl('Terms of use');
 
   expect(services.openUrl).toHaveBeenCalledWith('https://example.com/terms');
 });
@@ -120,7 +116,7 @@ describe('Subscribe', () => {
     );
     await renderPlan(services);
 
-    await pressLabel('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeEnabled();
   });
@@ -134,7 +130,7 @@ describe('Subscribe', () => {
     const { services } = await renderPlan();
     services.billing.purchase.mockResolvedValue(outcome);
 
-    await pressLabel(SUBSCRIBE_LABEL);
+    await pressControl(SUBSCRIBE_LABEL);
 
     expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -145,7 +141,7 @@ describe('Subscribe', () => {
       const { services } = await renderPlan();
       services.billing.purchase.mockResolvedValue(outcome);
 
-      await pressLabel(SUBSCRIBE_LABEL);
+      await pressControl(SUBSCRIBE_LABEL);
 
       expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL, disabled: false })).toBeNull();
     },
@@ -155,9 +151,9 @@ describe('Subscribe', () => {
     const { services } = await renderPlan();
     services.billing.purchase.mockResolvedValue('unconfirmed');
     services.billing.restore.mockResolvedValue('restored');
-    await pressLabel(SUBSCRIBE_LABEL);
+    await pressControl(SUBSCRIBE_LABEL);
 
-    await pressLabel('Check again');
+    await pressControl('Check again');
 
     expect(screen.getByText('Premium restored')).toBeOnTheScreen();
   });
@@ -166,7 +162,7 @@ describe('Subscribe', () => {
     const { services } = await renderPlan();
     services.billing.purchase.mockResolvedValue('cancelled');
 
-    await pressLabel(SUBSCRIBE_LABEL);
+    await pressControl(SUBSCRIBE_LABEL);
 
     expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeEnabled();
   });
@@ -177,7 +173,7 @@ describe('Subscribe', () => {
       new DomainError('PURCHASE_OWNED_BY_OTHER_USER', 'ownerId=user-2'),
     );
 
-    await pressLabel(SUBSCRIBE_LABEL);
+    await pressControl(SUBSCRIBE_LABEL);
 
     expect(screen.getByText(/belongs to another Tallystar account/)).toBeOnTheScreen();
   });
@@ -199,7 +195,7 @@ it.each([
   const { services } = await renderPlan();
   services.billing.restore.mockResolvedValue(outcome);
 
-  await pressRow('Restore purchases');
+  await pressText('Restore purchases');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

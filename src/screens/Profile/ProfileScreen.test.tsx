@@ -1,8 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { fillFields } from '../../../tests/support/fillFields';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillFields, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildMessageWrite } from '../../../tests/support/writeContents';
 import { transferAdded } from '../../redux/slices/starTransfersSlice';

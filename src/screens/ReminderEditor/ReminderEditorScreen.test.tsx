@@ -1,10 +1,10 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
+import { pressControl } from '../../../tests/support/interactions';
 import {
   buildReminder,
   createReminderServices,
-  pressControl,
   REDEMPTION,
   renderWithReminderSync,
   REWARD,

@@ -1,12 +1,12 @@
 import { DomainError } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { pressControl } from '../../../tests/support/interactions';
 import {
   buildReminder,
   createReminderServices,
   enterForeground,
   FULFILLMENT_TARGET,
-  pressControl,
   REMINDERS_QUERY,
   renderWithReminderSync,
 } from '../../../tests/support/reminderFixtures';

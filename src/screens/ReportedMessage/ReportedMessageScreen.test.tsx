@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { ReportedMessageScreen } from './ReportedMessageScreen';
 

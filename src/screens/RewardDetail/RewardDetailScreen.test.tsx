@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { buildRedemption } from '../../../tests/support/buildRedemption';
 import { buildReward } from '../../../tests/support/buildReward';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillField, getButton, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import { fillField, getButton, listSentCommands } from '../../../tests/support/rewardInteractions';
+import { listSentCommands } from '../../../tests/support/commandStubs';
 import { buildContributionsQuery } from '../../queries/rewardQueries';
 import { RewardDetailScreen } from './RewardDetailScreen';
 

@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildReward } from '../../../tests/support/buildReward';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillField, getButton, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import {
-  fillField,
-  getButton,
-  listSentCommands,
-  rejectNextCommand,
-} from '../../../tests/support/rewardInteractions';
+import { listSentCommands, rejectNextCommand } from '../../../tests/support/commandStubs';
 import { RewardEditorScreen } from './RewardEditorScreen';
 
 const REWARD_INPUT = { groupId: 'group-1', rewardId: 'reward-1' };

@@ -2,14 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { buildReward } from '../../../tests/support/buildReward';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { fillField, getButton, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import {
-  fillField,
-  getButton,
-  listSentCommands,
-  rejectNextCommand,
-} from '../../../tests/support/rewardInteractions';
+import { listSentCommands, rejectNextCommand } from '../../../tests/support/commandStubs';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { buildCurrentRewardsQuery, buildEndedRewardsQuery } from '../../queries/rewardQueries';
 import { RewardsScreen } from './RewardsScreen';

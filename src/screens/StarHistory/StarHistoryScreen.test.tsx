@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { buildRedemption } from '../../../tests/support/buildRedemption';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { getButton, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import { getButton } from '../../../tests/support/rewardInteractions';
 import { buildMemberLedgerQuery, buildMemberRedemptionsQuery } from '../../queries/rewardQueries';
 import { StarHistoryScreen } from './StarHistoryScreen';
 

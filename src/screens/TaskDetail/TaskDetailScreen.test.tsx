@@ -6,7 +6,7 @@ import {
 } from '../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import {
   MOP_PHOTO_SUBTASK,

@@ -2,7 +2,7 @@ import { DomainError } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
 import { buildSubtaskProgress } from '../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../tests/support/buildTask';
-import { pressControl } from '../../../tests/support/pressControl';
+import { pressControl } from '../../../tests/support/interactions';
 import {
   MOP_PHOTO_SUBTASK,
   renderTaskDetail,

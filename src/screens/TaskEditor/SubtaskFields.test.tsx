@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
-import { pressLabel } from '../../../tests/support/pressLabel';
 import {
-  enterText,
+  fillField,
+  pressControl,
   pressEnter,
   pressText,
-  renderTaskEditor,
-} from '../../../tests/support/renderTaskEditor';
+} from '../../../tests/support/interactions';
+import { renderTaskEditor } from '../../../tests/support/renderTaskEditor';
 
 /** Each subtask's title is its id. */
 function renderWithSubtasks(subtaskIds) {
@@ -23,7 +23,7 @@ it('inserts the next subtask on Enter', async () => {
   const { getSavedInput } = await renderWithSubtasks(['wash', 'store']);
 
   await pressEnter('Subtask 1');
-  await enterText('Subtask 2', 'dry');
+  await fillField('Subtask 2', 'dry');
   await pressText('Save task');
 
   expect(getSavedInput().subtasks).toMatchObject([
@@ -37,7 +37,7 @@ it('turns each line of a pasted list into a subtask', async () => {
   const { getSavedInput } = await renderWithSubtasks([]);
 
   await pressText('Add a subtask');
-  await enterText('Subtask 1', 'wash\r\n\r\ndry\n');
+  await fillField('Subtask 1', 'wash\r\n\r\ndry\n');
   await pressText('Save task');
 
   expect(getSavedInput().subtasks).toMatchObject([{ title: 'wash' }, { title: 'dry' }]);
@@ -55,7 +55,7 @@ it('drops a new row that was left empty', async () => {
 it('refuses a stored subtask whose title was cleared', async () => {
   await renderWithSubtasks(['wash']);
 
-  await enterText('Subtask 1', '');
+  await fillField('Subtask 1', '');
   await pressText('Save task');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Name this subtask, or remove it.');
@@ -64,7 +64,7 @@ it('refuses a stored subtask whose title was cleared', async () => {
 it('removes a subtask', async () => {
   const { getSavedInput } = await renderWithSubtasks(['wash', 'dry']);
 
-  await pressLabel('Remove subtask 1');
+  await pressControl('Remove subtask 1');
   await pressText('Save task');
 
   expect(getSavedInput().subtasks).toEqual([{ id: 'dry', title: 'dry', photoRequired: false }]);
@@ -72,9 +72,9 @@ it('removes a subtask', async () => {
 
 it('moves a subtask with its id and photo toggle through the menu', async () => {
   const { getSavedInput } = await renderWithSubtasks(['wash', 'dry']);
-  await pressLabel('Photo required for subtask 2');
+  await pressControl('Photo required for subtask 2', 'switch');
 
-  await pressLabel('Reorder subtask 2');
+  await pressControl('Reorder subtask 2');
   await pressText('Move up');
   await screen.findByText('Save task');
   await pressText('Save task');
@@ -97,7 +97,7 @@ it('offers no 31st subtask', async () => {
 it('keeps the pasted lines past the limit in the 30th subtask', async () => {
   await renderWithSubtasks(Array.from({ length: 29 }, (_, index) => `step-${index}`));
 
-  await enterText('Subtask 29', 'wash\ndry\nstore');
+  await fillField('Subtask 29', 'wash\ndry\nstore');
 
   expect(screen.getByLabelText('Subtask 30')).toHaveDisplayValue('dry store');
 });

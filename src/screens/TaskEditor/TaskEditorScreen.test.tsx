@@ -1,16 +1,16 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
-import { pressLabel } from '../../../tests/support/pressLabel';
-import { enterText, pressText, renderTaskEditor } from '../../../tests/support/renderTaskEditor';
+import { fillField, pressControl, pressText } from '../../../tests/support/interactions';
+import { renderTaskEditor } from '../../../tests/support/renderTaskEditor';
 
 describe('a new task', () => {
   it('sends the typed and stepped fields', async () => {
     const { getSavedInput } = await renderTaskEditor();
 
-    await enterText('Title', '  Paint the fence ');
-    await enterText('Stars', '1,000');
-    await pressLabel('Increase Spots');
+    await fillField('Title', '  Paint the fence ');
+    await fillField('Stars', '1,000');
+    await pressControl('Increase Spots');
     await pressText('Photo proof required');
     await pressText('Save task');
 
@@ -31,7 +31,7 @@ describe('a new task', () => {
   it('replaces the editor with the detail of the saved task', async () => {
     const { navigationActions } = await renderTaskEditor();
 
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
     await pressText('Save task');
 
     expect(navigationActions).toMatchObject([
@@ -41,7 +41,7 @@ describe('a new task', () => {
 
   it('ignores a second tap after the reply', async () => {
     const { runCommand } = await renderTaskEditor();
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
 
     await pressText('Save task');
     await pressText('Save task');
@@ -57,9 +57,9 @@ describe('a new task', () => {
     { label: 'Spots', text: '51', message: 'Enter a whole number from 1 to 50.' },
   ])('refuses $label with $message', async ({ label, text, message }) => {
     const { runCommand } = await renderTaskEditor();
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
 
-    await enterText(label, text);
+    await fillField(label, text);
     await pressText('Save task');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('a new task', () => {
     const { runCommand } = await renderTaskEditor();
     runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No route'));
 
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
     await pressText('Save task');
 
     expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('a new task', () => {
       new DomainError('OPEN_TASK_LIMIT', 'At the limit', { maxOpenTasks: 10 }),
     );
 
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
     await pressText('Save task');
 
     expect(screen.getByText('See Premium')).toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe('templates', () => {
 
   it('asks before replacing typed text', async () => {
     await renderTaskEditor();
-    await enterText('Title', 'Paint the fence');
+    await fillField('Title', 'Paint the fence');
 
     await pressText('Templates');
     await pressText('Take out the trash');
@@ -152,7 +152,7 @@ describe('editing', () => {
       task: buildTask({ stars: 20 }),
     });
 
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
     await updateStoredTask({ stars: 35 });
     await pressText('Save task');
 
@@ -171,7 +171,7 @@ describe('editing', () => {
       task: buildTask({ stars: 15 }),
     });
 
-    await enterText('Stars', '1');
+    await fillField('Stars', '1');
     await updateStoredTask({ submittedUserIds: ['user-2'], hasSubmissions: true });
     await pressText('Save task');
 
@@ -185,7 +185,7 @@ describe('editing', () => {
       task: buildTask({ maxEnrollees: 3, enrolledUserIds: ['user-1', 'user-2'] }),
     });
 
-    await enterText('Spots', '1');
+    await fillField('Spots', '1');
     await pressText('Save task');
 
     expect(screen.getByRole('alert')).toHaveTextContent('2 spots are already taken.');

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../tests/support/buildTask';
-import { pressLabel } from '../../../tests/support/pressLabel';
-import { enterText, pressText, renderTaskEditor } from '../../../tests/support/renderTaskEditor';
+import { fillField, pressControl, pressText } from '../../../tests/support/interactions';
+import { renderTaskEditor } from '../../../tests/support/renderTaskEditor';
 import { buildNewestOccurrenceQuery } from '../../queries/taskQueries';
 
 const FRIDAY_NOON = Date.parse('2027-01-08T12:00');
@@ -46,7 +46,7 @@ describe('Deadline', () => {
     const deadline = Date.parse('2027-01-01T18:00');
     const { getSavedInput } = await renderTaskEditor({ task: buildTask({ deadline }) });
 
-    await enterText('Title', 'Dishes');
+    await fillField('Title', 'Dishes');
     await pressText('Save task');
 
     expect(getSavedInput()).toMatchObject({ title: 'Dishes', deadline });
@@ -67,8 +67,8 @@ describe('Repeat', () => {
     const { getSavedInput } = await renderTaskEditor({ task: buildTask({ deadline: null }) });
 
     await pressText('Repeat');
-    await pressLabel('Saturday');
-    await pressLabel('Tuesday');
+    await pressControl('Saturday', 'checkbox');
+    await pressControl('Tuesday', 'checkbox');
     await closeSheetWith('Done');
     await pressText('Save task');
 
@@ -82,7 +82,7 @@ describe('Repeat', () => {
     const { getSavedInput } = await renderTaskEditor({ task: DAILY_TASK });
 
     await pressText('Repeat');
-    await enterText('Days apart', '3');
+    await fillField('Days apart', '3');
     await closeSheetWith('Done');
     await pressText('Save task');
 
@@ -93,7 +93,7 @@ describe('Repeat', () => {
     await renderTaskEditor();
 
     await pressText('Repeat');
-    await pressLabel('Saturday');
+    await pressControl('Saturday', 'checkbox');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
     expect(screen.getByText('Done')).toBeDisabled();

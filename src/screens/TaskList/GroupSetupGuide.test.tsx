@@ -1,8 +1,9 @@
 import { DomainError } from '@tallystar/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { pressText } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildAnyRewardQuery, buildAnyTaskQuery } from '../../queries/setupQueries';
 import { TaskListScreen } from './TaskListScreen';
@@ -20,7 +21,7 @@ async function renderNewGroup({ hasTask = false, hasReward = false, hasMember = 
 
 async function pressTexts(...texts) {
   for (const text of texts) {
-    await act(async () => fireEvent.press(screen.getByText(text)));
+    await pressText(text);
   }
 }
 

@@ -1,7 +1,7 @@
 import { DomainError, parseStorageKey, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildSubtaskProgress } from '../../../../tests/support/buildEnrollment';
-import { pressControl } from '../../../../tests/support/pressControl';
+import { pressControl } from '../../../../tests/support/interactions';
 import {
   MOP_PHOTO_SUBTASK,
   renderTaskDetail,

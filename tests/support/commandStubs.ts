@@ -1,13 +1,4 @@
 import { DomainError } from '@tallystar/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-export async function fillField(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 export function rejectNextCommand(services, code, details) {
   services.commands.runCommand.mockRejectedValueOnce(new DomainError(code, code, details));
