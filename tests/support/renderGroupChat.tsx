@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildChannelMessagesQuery } from '../../src/queries/chatQueries';
 import { GroupChatScreen } from '../../src/screens/GroupChat/GroupChatScreen';
 import { createGroupServices } from './createGroupServices';
-import { pressControl } from './pressControl';
+import { pressControl } from './interactions';
 import { renderScreen } from './renderScreen';
 
 export const GROUP_CHANNEL_QUERY = buildChannelMessagesQuery('group-1', 'group-1');
