@@ -12,12 +12,12 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
-  reload,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
+  updateProfile,
   type Auth,
   type User,
 } from 'firebase/auth';
@@ -83,7 +83,8 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
     verifyLogin: () =>
       runAuthRequest(async () => {
         await auth.authStateReady();
-        await reload(getCurrentUser());
+        // Writes a field that the app never reads. `reload` would restart every Firestore listener.
+        await updateProfile(getCurrentUser(), { displayName: '' });
       }),
 
     signInWithPassword: (email, password) =>
