@@ -14,25 +14,29 @@ import { getRevocationReference } from '../sessions/sessionRevocations';
 /** The fields of a membership that are copies of the user's own data. */
 type UserFields = Pick<Membership, 'userId' | 'displayName' | 'sessionsRevokedAt'>;
 
-export async function readCallerProfile({
-  database,
-  transaction,
-  userId,
-}: UserCommandContext): Promise<User> {
-  const [user] = await readDocuments(transaction, database.users.doc(userId));
+function assertProfileExists(user: User | undefined, userId: string): asserts user is User {
   if (!user) {
     throw new DomainError('PROFILE_REQUIRED', `userId=${userId} has no users document`);
   }
+}
+
+export async function readCallerProfile(context: UserCommandContext): Promise<User> {
+  const { database, transaction, userId } = context;
+  const [user] = await readDocuments(transaction, database.users.doc(userId));
+  assertProfileExists(user, userId);
   return user;
 }
 
 export async function readCallerFields(context: UserCommandContext): Promise<UserFields> {
   const { database, transaction, userId } = context;
-  const { displayName } = await readCallerProfile(context);
-  const [revocation] = await readDocuments(transaction, getRevocationReference(database, userId));
-  return revocation
-    ? { userId, displayName, sessionsRevokedAt: revocation.sessionsRevokedAt }
-    : { userId, displayName };
+  const [user, revocation] = await readDocuments(
+    transaction,
+    database.users.doc(userId),
+    getRevocationReference(database, userId),
+  );
+  assertProfileExists(user, userId);
+  const fields = { userId, displayName: user.displayName };
+  return revocation ? { ...fields, sessionsRevokedAt: revocation.sessionsRevokedAt } : fields;
 }
 
 /** The membership of `userId`, after checking that the caller may manage it. */
