@@ -80,6 +80,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
     `Not enough stars. You need ${formatNumber(Number(missingStars))} more.`,
   COST_CHANGED: ({ cost }) =>
     `This reward now costs ${formatStars(Number(cost))}. Nothing was spent.`,
+  REWARD_CHANGED: 'An admin just changed this reward. Nothing was spent.',
   STOCK_CHANGED: 'The stock changed while you were editing. Check it and save again.',
   OUT_OF_STOCK: 'This reward is sold out.',
   EXCEEDS_REMAINING_COST: ({ remainingCost }) =>

@@ -55,6 +55,7 @@ export type ErrorCode =
   // Rewards
   | 'INSUFFICIENT_STARS'
   | 'COST_CHANGED'
+  | 'REWARD_CHANGED'
   | 'STOCK_CHANGED'
   | 'OUT_OF_STOCK'
   | 'EXCEEDS_REMAINING_COST'

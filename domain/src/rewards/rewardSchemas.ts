@@ -66,10 +66,22 @@ export const editRewardSchema = z.extend(rewardInputSchema, {
 export type EditRewardInput = z.infer<typeof editRewardSchema>;
 export type RewardChanges = Omit<EditRewardInput, keyof RewardInput>;
 
-export const redeemRewardSchema = z.extend(rewardInputSchema, { expectedCost: starAmountSchema });
+const rewardTermsSchema = z.object({
+  cost: starAmountSchema,
+  cashAmount: z.nullable(cashAmountSchema),
+  currency: z.nullable(currencySchema),
+});
+export type RewardTerms = z.infer<typeof rewardTermsSchema>;
+
+const paymentInputSchema = z.extend(rewardInputSchema, {
+  /** The terms that were on the payer's screen. */
+  expectedTerms: z.optional(rewardTermsSchema),
+});
+
+export const redeemRewardSchema = z.extend(paymentInputSchema, { expectedCost: starAmountSchema });
 export type RedeemRewardInput = z.infer<typeof redeemRewardSchema>;
 
-export const contributeStarsSchema = z.extend(rewardInputSchema, { stars: starAmountSchema });
+export const contributeStarsSchema = z.extend(paymentInputSchema, { stars: starAmountSchema });
 export type ContributeStarsInput = z.infer<typeof contributeStarsSchema>;
 
 export const redemptionInputSchema = z.extend(groupInputSchema, { redemptionId: idSchema });

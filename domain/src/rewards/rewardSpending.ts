@@ -2,12 +2,20 @@ import { DomainError } from '../common';
 import type { Group } from '../groups';
 import { isPremiumGroup } from '../plans';
 import type { ContributorShare, Reward } from './reward';
+import type { RewardTerms } from './rewardSchemas';
 import { findRewardEndedError } from './rewardStatus';
 
 interface SpendingAttempt {
   reward: Reward;
+  expectedTerms?: RewardTerms;
   starBalance: number;
   now: number;
+}
+
+const TERM_FIELDS: (keyof RewardTerms)[] = ['cost', 'cashAmount', 'currency'];
+
+export function getRewardTerms({ cost, cashAmount, currency }: Reward): RewardTerms {
+  return { cost, cashAmount, currency };
 }
 
 export function getRemainingCost(reward: Reward): number {
@@ -59,6 +67,15 @@ function findCostChangedError({ cost }: Reward, expectedCost: number): DomainErr
   return new DomainError('COST_CHANGED', message, { cost });
 }
 
+function findTermsChangedError(reward: Reward, expectedTerms?: RewardTerms): DomainError | null {
+  const field = TERM_FIELDS.find(name => expectedTerms && expectedTerms[name] !== reward[name]);
+  if (field === undefined) {
+    return null;
+  }
+  const message = `expectedTerms.${field} differs from ${field}=${reward[field]}`;
+  return new DomainError('REWARD_CHANGED', message);
+}
+
 function findRemainingCostError(reward: Reward, stars: number): DomainError | null {
   const remainingCost = getRemainingCost(reward);
   if (stars <= remainingCost) {
@@ -80,6 +97,7 @@ function findBalanceError(starBalance: number, stars: number): DomainError | nul
 export function findRedeemError({
   reward,
   expectedCost,
+  expectedTerms,
   starBalance,
   now,
 }: SpendingAttempt & { expectedCost: number }): DomainError | null {
@@ -88,6 +106,7 @@ export function findRedeemError({
     findRewardEndedError(reward, now) ??
     findOutOfStockError(reward) ??
     findCostChangedError(reward, expectedCost) ??
+    findTermsChangedError(reward, expectedTerms) ??
     findBalanceError(starBalance, reward.cost)
   );
 }
@@ -97,6 +116,7 @@ export function findContributeError({
   group,
   reward,
   stars,
+  expectedTerms,
   starBalance,
   now,
 }: SpendingAttempt & { group: Group; stars: number }): DomainError | null {
@@ -104,6 +124,7 @@ export function findContributeError({
     findTypeError(reward, 'group') ??
     findRewardEndedError(reward, now) ??
     findGroupRewardPlanError(group, now) ??
+    findTermsChangedError(reward, expectedTerms) ??
     findRemainingCostError(reward, stars) ??
     findBalanceError(starBalance, stars)
   );

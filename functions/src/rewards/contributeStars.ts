@@ -21,7 +21,7 @@ import { assertSamePayment } from './assertSamePayment';
 
 export async function contributeStars(
   context: GroupCommandContext,
-  input: ContributeStarsInput,
+  { expectedTerms, ...input }: ContributeStarsInput,
 ): Promise<void> {
   const { database, transaction, group, membership, userId, requestId, now } = context;
   const { groupId, rewardId, stars } = input;
@@ -39,7 +39,7 @@ export async function contributeStars(
   }
   assertInGroup(reward, groupId, `rewardId=${rewardId}`);
   const { starBalance } = membership;
-  throwIfError(findContributeError({ group, reward, stars, starBalance, now }));
+  throwIfError(findContributeError({ group, reward, stars, expectedTerms, starBalance, now }));
 
   const { id } = contributionReference;
   const subject = { subjectId: rewardId, title: reward.title, emoji: reward.emoji };

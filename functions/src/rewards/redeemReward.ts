@@ -8,7 +8,7 @@ import { assertSamePayment } from './assertSamePayment';
 
 export async function redeemReward(
   context: GroupCommandContext,
-  { groupId, rewardId, expectedCost }: RedeemRewardInput,
+  { groupId, rewardId, expectedCost, expectedTerms }: RedeemRewardInput,
 ): Promise<{ redemptionId: string }> {
   const { database, transaction, membership, userId, requestId, now } = context;
   const redemptionId = deriveId(userId, requestId);
@@ -24,7 +24,15 @@ export async function redeemReward(
     return { redemptionId };
   }
   assertInGroup(reward, groupId, `rewardId=${rewardId}`);
-  throwIfError(findRedeemError({ reward, expectedCost, starBalance: membership.starBalance, now }));
+  throwIfError(
+    findRedeemError({
+      reward,
+      expectedCost,
+      expectedTerms,
+      starBalance: membership.starBalance,
+      now,
+    }),
+  );
 
   appendLedgerEntry(context, membership, {
     delta: -reward.cost,

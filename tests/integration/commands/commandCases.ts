@@ -30,6 +30,7 @@ const REWARD_FIELDS = {
  */
 export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptionId, messageId }) {
   const decision = { groupId, taskId, userId, submissionNumber: 1 };
+  const expectedTerms = { cost: 30, cashAmount: null, currency: null };
   const target = { groupId, targetType: 'taskDeadline', targetId: taskId };
   return [
     ['createGroup', null, GROUP_FIELDS],
@@ -72,8 +73,8 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['enrollInTask', 'member', { groupId, taskId }],
     ['submitEnrollment', 'member', { groupId, taskId }],
     ['retractSubmission', 'member', { groupId, taskId }],
-    ['redeemReward', 'member', { groupId, rewardId, expectedCost: 30 }],
-    ['contributeStars', 'member', { groupId, rewardId, stars: 10 }],
+    ['redeemReward', 'member', { groupId, rewardId, expectedCost: 30, expectedTerms }],
+    ['contributeStars', 'member', { groupId, rewardId, stars: 10, expectedTerms }],
     ['reportMessage', 'member', { groupId, messageId }],
     ['reserveCalendarExport', 'member', target],
     ['releaseCalendarExport', 'member', target],

@@ -59,6 +59,7 @@ const INVALID_VALUES = {
   'contributeStars.stars': listInvalidIntegers(1, MAX_REWARD_COST),
   cost: listInvalidIntegers(1, MAX_REWARD_COST),
   expectedCost: listInvalidIntegers(1, MAX_REWARD_COST),
+  expectedTerms: [30, { cost: 30 }, { cost: 0, cashAmount: null, currency: null }],
   stock: listInvalidIntegers(0, MAX_REWARD_STOCK),
   expectedStock: listInvalidIntegers(0, MAX_REWARD_STOCK),
   maxEnrollees: listInvalidIntegers(1, MAX_ENROLLEES),
