@@ -4,6 +4,7 @@ import { UiProviders } from './components/UiProviders/UiProviders';
 import { SignOutContext } from './hooks/session/useSignOut';
 import { useAppSelector } from './hooks/storeHooks';
 import { ServicesContext, useServices } from './hooks/useServices';
+import type { SignOut } from './redux/session/sessionManager';
 import { selectAppearance } from './redux/slices/appearanceSlice';
 import type { AppStore } from './redux/store';
 import type { Services } from './services/Services';
@@ -12,7 +13,7 @@ import { AppThemeProvider } from './theme';
 interface AppProvidersProps {
   services: Services;
   store: AppStore;
-  signOut(): Promise<void>;
+  signOut: SignOut;
   children: ReactNode;
 }
 

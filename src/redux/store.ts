@@ -11,6 +11,7 @@ import { STORAGE_VERSION } from '../services/storage/userStorage';
 import { persistSlice } from './persistSlice';
 import type { QuerySubscription } from './queryCache/querySubscriptions';
 import type { SessionStorage, StoredState } from './session/sessionStorage';
+import type { TimerStarter } from './session/timers';
 import { appearanceSchema, appearanceSlice } from './slices/appearanceSlice';
 import { channelsSchema, channelsSlice } from './slices/channelsSlice';
 import { queryCacheSlice } from './slices/queryCacheSlice';
@@ -39,6 +40,8 @@ export interface ThunkContext {
   subscriptions: Map<string, QuerySubscription>;
   /** Aborted when the session closes. */
   signal: AbortSignal;
+  /** Its timers end when the session closes. */
+  startTimer: TimerStarter;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

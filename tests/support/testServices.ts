@@ -65,6 +65,7 @@ function createStubDatabase() {
       'saveReminder',
       'deleteReminder',
       'markNotificationsRead',
+      'reconnectListeners',
     ),
     updateProgress: jest.fn().mockResolvedValue({ done: false, photoKey: null }),
     fetchNextPage: jest.fn().mockResolvedValue([]),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSignOut } from '../../hooks/session/useSignOut';
+import { useUserId } from '../../hooks/session/useUserId';
 import { useServices } from '../../hooks/useServices';
 import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
 import { showToast } from '../Toast/showToast';
@@ -12,10 +13,11 @@ interface DeleteAccountSheetProps {
 export function DeleteAccountSheet(props: DeleteAccountSheetProps): ReactElement {
   const { commands } = useServices();
   const signOut = useSignOut();
+  const userId = useUserId();
 
   async function deleteAccount(): Promise<void> {
     await commands.runCommand('deleteAccount', {});
-    await signOut();
+    await signOut({ deletedUserId: userId });
     showToast({ tone: 'success', title: 'Your account has been deleted' });
   }
 

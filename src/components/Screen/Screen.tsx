@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../format';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { selectIsServerUnreachable } from '../../redux/queryCache/queryCacheSelectors';
+import { selectIsOnline } from '../../redux/slices/sessionSlice';
 import type { RootState } from '../../redux/store';
 import { selectQueuedWrites } from '../../redux/writeQueue/writeQueueSelectors';
 import { useStyles } from '../../theme';
@@ -24,15 +25,21 @@ function selectOfflineMessage(state: RootState): string {
     : `Offline · ${formatCount(writes.length, noun)} will send later`;
 }
 
+function selectBannerMessage(state: RootState): string | null {
+  if (!selectIsOnline(state)) {
+    return selectOfflineMessage(state);
+  }
+  return selectIsServerUnreachable(state) ? "Can't connect · This may be out of date" : null;
+}
+
 /** The root of every screen: its background, its header and the Offline banner. */
 export function Screen({ header, children }: ScreenProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const isOnline = useIsOnline();
-  const offlineMessage = useAppSelector(selectOfflineMessage);
+  const bannerMessage = useAppSelector(selectBannerMessage);
   return (
     <View style={styles.screen}>
       {header}
-      {!isOnline && <OfflineBanner message={offlineMessage} />}
+      {bannerMessage !== null && <OfflineBanner message={bannerMessage} />}
       {children}
     </View>
   );

@@ -12,6 +12,6 @@ export function selectLoadStatus(state: RootState, queryKeys: string[]): LoadSta
   if (!selectIsOnline(state)) {
     return 'offline';
   }
-  const { listenerStates } = state.queryCache;
-  return missingKeys.some(queryKey => listenerStates[queryKey] === 'failed') ? 'failed' : 'loading';
+  const states = missingKeys.map(queryKey => state.queryCache.listenerStates[queryKey]);
+  return states.includes('refused') || states.includes('unreachable') ? 'failed' : 'loading';
 }

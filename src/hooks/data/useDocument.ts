@@ -15,7 +15,7 @@ export function useDocument<Name extends CollectionName>(
   documentId: string | null,
   groupId: string | null,
 ): DocumentState<Documents[Name]> {
-  const { status, isLive, retry } = useQuery(
+  const { status, retry } = useQuery(
     documentId === null ? null : { collection, groupId, documentId },
   );
   const document = useAppSelector(
@@ -25,7 +25,6 @@ export function useDocument<Name extends CollectionName>(
   return {
     document: document ?? null,
     status: document === undefined ? status : 'ready',
-    isLive,
     retry,
   };
 }

@@ -21,8 +21,6 @@ export interface LoadState {
 export interface QueryState<Document> extends LoadState {
   /** Keeps its identity, and each document's, until the data changes. */
   documents: Document[];
-  /** Whether the server has confirmed the data since its listener started. */
-  isLive: boolean;
 }
 
 /** Returns the cached result of `query` at once, and keeps it current. A null query is empty. */
@@ -34,9 +32,6 @@ export function useQuery<Name extends CollectionName>(
   const documents = useAppSelector(state =>
     queryKey ? selectQueryDocuments<Name>(state, queryKey) : NO_DOCUMENTS,
   );
-  const listenerState = useAppSelector(state =>
-    queryKey ? state.queryCache.listenerStates[queryKey] : 'live',
-  );
   const status = useAppSelector(state => selectLoadStatus(state, queryKey ? [queryKey] : []));
   const retry = useCallback(() => dispatch(restartFailedListeners()), [dispatch]);
 
@@ -46,10 +41,5 @@ export function useQuery<Name extends CollectionName>(
     [dispatch, queryKey],
   );
 
-  return {
-    documents: documents ?? NO_DOCUMENTS,
-    status,
-    isLive: listenerState === 'live',
-    retry,
-  };
+  return { documents: documents ?? NO_DOCUMENTS, status, retry };
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { showToast } from '../../components/Toast/showToast';
 import type { RootStackParams } from '../../navigation/routes';
 import { observeStore } from '../../redux/observeStore';
+import { selectCachedDocument } from '../../redux/queryCache/queryCacheSelectors';
 import { listLostMemberships, selectMyMemberships } from '../../redux/session/membershipSelectors';
 import { useAppStore } from '../storeHooks';
 
@@ -24,15 +25,28 @@ export function useLostGroupExit(navigation: RootContainer): void {
 
   useEffect(
     () =>
-      observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
-        for (const { groupId, role } of listLostMemberships(previousMemberships, memberships)) {
-          closeGroupScreens(navigation, groupId);
-          // A creator loses a group only by deleting it. Both deletions have their own confirmation.
-          if (role !== 'creator' && navigation.getCurrentRoute()?.name !== 'DeleteAccount') {
-            showToast({ tone: 'info', title: "You're no longer in that group" });
+      // The session erases a lost group's cache at once, so its name comes from the previous state.
+      observeStore(
+        store,
+        state => state,
+        (state, previousState) => {
+          const lostMemberships = listLostMemberships(
+            selectMyMemberships(previousState),
+            selectMyMemberships(state),
+          );
+          for (const { groupId, role } of lostMemberships) {
+            closeGroupScreens(navigation, groupId);
+            // A creator loses a group only by deleting it. Both deletions have their own confirmation.
+            if (role !== 'creator' && navigation.getCurrentRoute()?.name !== 'DeleteAccount') {
+              const group = selectCachedDocument(previousState, 'groups', groupId);
+              showToast({
+                tone: 'info',
+                title: `You're no longer in ${group?.name ?? 'that group'}`,
+              });
+            }
           }
-        }
-      }),
+        },
+      ),
     [navigation, store],
   );
 }

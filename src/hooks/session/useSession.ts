@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { Session } from '../../redux/session/openSession';
-import { startSessionManager } from '../../redux/session/sessionManager';
+import { startSessionManager, type SignOut } from '../../redux/session/sessionManager';
 import type { Services } from '../../services/Services';
 
 interface ManagedSession extends Session {
-  signOut(): Promise<void>;
+  signOut: SignOut;
 }
 
 /** Null until the device's storage is read. A failure to read it goes to the error boundary. */

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
+import type { SignOut } from '../../redux/session/sessionManager';
 
-export const SignOutContext = createContext<(() => Promise<void>) | null>(null);
+export const SignOutContext = createContext<SignOut | null>(null);
 
-/** Signs out, and erases the user's cache, queue and images from the device. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): SignOut {
   const signOut = useContext(SignOutContext);
   if (!signOut) {
     throw new Error('useSignOut requires a SignOutContext ancestor');

@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
 import { showToast } from '../../components/Toast/showToast';
 import { describeError } from '../../errors/errorMessages';
-import {
-  selectStarTransfers,
-  transferRemoved,
-  type StarCommandName,
-} from '../../redux/slices/starTransfersSlice';
+import { selectStarTransfers, type StarCommandName } from '../../redux/slices/starTransfersSlice';
+import { removeTransfer } from '../../redux/starTransfers/starTransferThunks';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useIsInForeground } from '../useIsInForeground';
 
 /** A toast replaces the one before it, so several outcomes are shown in turn. */
 const ANNOUNCEMENT_DURATION_MS = 4000;
@@ -22,12 +20,13 @@ const TRANSFER_NOUNS: Record<StarCommandName, string> = {
 /** Tells the user the outcome of each star transfer that a retry has resolved. */
 export function useTransferAnnouncements(): void {
   const dispatch = useAppDispatch();
+  const isInForeground = useIsInForeground();
   const transfer = useAppSelector(state =>
     selectStarTransfers(state).find(({ status }) => status === 'resolved'),
   );
 
   useEffect(() => {
-    if (!transfer) {
+    if (!transfer || !isInForeground) {
       return;
     }
     const subject = `${TRANSFER_NOUNS[transfer.name]} “${transfer.title}”`;
@@ -40,10 +39,7 @@ export function useTransferAnnouncements(): void {
           }
         : { tone: 'success', title: `${subject} went through` },
     );
-    const timer = setTimeout(
-      () => dispatch(transferRemoved(transfer.id)),
-      ANNOUNCEMENT_DURATION_MS,
-    );
+    const timer = setTimeout(() => dispatch(removeTransfer(transfer.id)), ANNOUNCEMENT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, transfer]);
+  }, [dispatch, isInForeground, transfer]);
 }

@@ -1,5 +1,4 @@
 import { observeStore } from '../observeStore';
-import { startTimer } from '../session/timers';
 import { queryResultsRemoved, type QueryResult } from '../slices/queryCacheSlice';
 import type { AppStore, ThunkContext } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
@@ -29,7 +28,7 @@ function truncateResult(result: QueryResult): { record: QueryResult; byteCount: 
  */
 export function persistQueryCache(
   store: AppStore,
-  { storage, subscriptions, signal }: ThunkContext,
+  { storage, subscriptions, startTimer }: ThunkContext,
 ): void {
   const truncations = new WeakMap<QueryResult, ReturnType<typeof truncateResult>>();
   let savedResults = new Map(
@@ -74,7 +73,7 @@ export function persistQueryCache(
   observeStore(store, selectQueryResults, () => {
     if (!isSaveScheduled) {
       isSaveScheduled = true;
-      startTimer(signal, CACHE_SAVE_DELAY_MS, saveChanges);
+      startTimer(CACHE_SAVE_DELAY_MS, saveChanges);
     }
   });
 }

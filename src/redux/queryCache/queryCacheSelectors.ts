@@ -41,3 +41,9 @@ export function selectCachedDocument<Name extends CollectionName>(
   }
   return undefined;
 }
+
+/** True while any listener gets no answer, so that cached results may be stale. */
+export const selectIsServerUnreachable = createSelector(
+  (state: RootState) => state.queryCache.listenerStates,
+  listenerStates => Object.values(listenerStates).includes('unreachable'),
+);

@@ -8,6 +8,7 @@ import { LISTENER_IDLE_TIMEOUT_MS, subscribeToQuery } from './querySubscriptions
 const LIST_QUERY = { collection: 'tasks', groupId: 'group-1' };
 const DETAIL_QUERY = { ...LIST_QUERY, documentId: 'task-1' };
 
+let auth;
 let database;
 let store;
 
@@ -16,7 +17,7 @@ const listDocuments = () => selectQueryDocuments(store.getState(), getQueryKey(L
 beforeEach(async () => {
   jest.useFakeTimers();
   const services = createTestServices();
-  ({ database } = services);
+  ({ auth, database } = services);
   ({ store } = await openTestSession(services));
 });
 
@@ -88,4 +89,31 @@ it('reports a deleted document as null although an older list holds it', () => {
   database.setQueryResult(DETAIL_QUERY, []);
 
   expect(selectCachedDocument(store.getState(), 'tasks', 'task-1')).toBeNull();
+});
+
+describe('when the rules refuse every listener', () => {
+  const PROFILE_QUERY = { collection: 'users', groupId: null, documentId: 'user-1' };
+
+  beforeEach(() => {
+    database.listenToQuery.mockImplementation((_query, _onResult, onError) => {
+      Promise.resolve(new DomainError('FORBIDDEN', 'denied')).then(onError);
+      return jest.fn();
+    });
+  });
+
+  it("verifies the login once the user's own data has been refused for 15 s", async () => {
+    store.dispatch(subscribeToQuery(PROFILE_QUERY));
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(auth.verifyLogin).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not verify the login for a group's data", async () => {
+    store.dispatch(subscribeToQuery(LIST_QUERY));
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(auth.verifyLogin).not.toHaveBeenCalled();
+  });
 });

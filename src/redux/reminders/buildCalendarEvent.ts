@@ -6,6 +6,7 @@ import {
 } from '@tallystar/domain';
 import dayjs from 'dayjs';
 import type { CalendarEvent } from '../../services/calendar/CalendarService';
+import type { EventReference } from '../slices/reminderDeviceSlice';
 
 const EVENT_DURATION_MS = 30 * MINUTE_MS;
 
@@ -27,4 +28,15 @@ export function buildCalendarEvent(
     // An event that crossed midnight would also appear on the following day.
     endAt: Math.min(startAt + EVENT_DURATION_MS, getEndOfLocalDay(startAt)),
   };
+}
+
+/** The 32-bit FNV-1a hash of the UTF-16 code units. */
+function computeChecksum(text: string): number {
+  return text
+    .split('')
+    .reduce((hash, unit) => Math.imul(hash ^ unit.charCodeAt(0), 0x01000193), 0x811c9dc5);
+}
+
+export function buildEventReference(id: string, { title, startAt }: CalendarEvent): EventReference {
+  return { id, startAt, titleChecksum: computeChecksum(title) };
 }

@@ -3,7 +3,7 @@ import { prependGroupName } from '../../format';
 import { calendarLinkSaved } from '../slices/reminderDeviceSlice';
 import { selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
-import { buildCalendarEvent } from './buildCalendarEvent';
+import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
 import { enqueueDeviceOperation, reconcileDevice } from './reconcileDevice';
 import { selectCalendarLink, selectTargetSnapshot } from './reminderSelectors';
 
@@ -34,7 +34,7 @@ export function exportToCalendar(
       savedEvent && (await calendar.updateEvent(savedEvent.id, fields))
         ? savedEvent.id
         : await calendar.createEvent(fields, prependGroupName(groupName, 'Added by Tallystar'));
-    dispatch(calendarLinkSaved({ userId, target, event: { id, ...fields } }));
+    dispatch(calendarLinkSaved({ userId, target, event: buildEventReference(id, fields) }));
   });
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../slices/reminderDeviceSlice';
 import { selectIsOnline } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
-import { buildCalendarEvent } from './buildCalendarEvent';
+import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
 import {
   selectMyCalendarLinks,
   selectTargetSnapshot,
@@ -39,12 +39,12 @@ async function applyTargetToEvent(
     await calendar.deleteEvent(event.id);
     return null;
   }
-  const { id, ...savedFields } = event;
-  const expectedFields = buildCalendarEvent(target.targetType, document, time);
-  if (isDeepEqual(expectedFields, savedFields)) {
+  const fields = buildCalendarEvent(target.targetType, document, time);
+  const expectedEvent = buildEventReference(event.id, fields);
+  if (isDeepEqual(expectedEvent, event)) {
     return event;
   }
-  return (await calendar.updateEvent(id, expectedFields)) ? { id, ...expectedFields } : null;
+  return (await calendar.updateEvent(event.id, fields)) ? expectedEvent : null;
 }
 
 function reconcileEvent(link: CalendarLink, isFullRun: boolean): AppThunk<Promise<void>> {
@@ -60,7 +60,7 @@ function reconcileEvent(link: CalendarLink, isFullRun: boolean): AppThunk<Promis
 }
 
 function releaseReservation(link: CalendarLink): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { commands }, signal }) => {
+  return async (dispatch, _getState, { services: { commands } }) => {
     try {
       await commands.runCommand('releaseCalendarExport', link.target);
     } catch (error) {
@@ -69,10 +69,7 @@ function releaseReservation(link: CalendarLink): AppThunk<Promise<void>> {
         throw error;
       }
     }
-    // A closed session's store would persist its links over those of the next session.
-    if (!signal.aborted) {
-      dispatch(calendarLinkRemoved(link));
-    }
+    dispatch(calendarLinkRemoved(link));
   };
 }
 

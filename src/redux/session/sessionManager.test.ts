@@ -1,3 +1,4 @@
+import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
 import { createTestServices, TEST_USER } from '../../../tests/support/testServices';
 import { buildMessageWrite, buildProofPhotoWrite } from '../../../tests/support/writeContents';
@@ -5,7 +6,9 @@ import { buildActiveMembersQuery, buildMyMembershipsQuery } from '../../queries/
 import { CACHE_SAVE_DELAY_MS } from '../queryCache/persistQueryCache';
 import { selectQueryResults } from '../queryCache/queryCacheSelectors';
 import { subscribeToQuery } from '../queryCache/querySubscriptions';
+import { exportToCalendar } from '../reminders/calendarExportThunks';
 import { appearanceChanged, selectAppearance } from '../slices/appearanceSlice';
+import { draftChanged, selectDraftText } from '../slices/channelsSlice';
 import { selectCorruptItemCount } from '../slices/sessionSlice';
 import { enqueueWrite } from '../writeQueue/enqueueWrite';
 import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
@@ -129,4 +132,47 @@ it("erases a group's cache and queue when the membership ends", async () => {
   await waitForStorage();
 
   expect([...listKeys('group-1'), ...listKeys('queuedWrites')]).toEqual([]);
+});
+
+it('keeps a draft that was typed just before the login expired', async () => {
+  session.store.dispatch(draftChanged({ groupId: 'group-1', channelId: 'task-1', text: 'Hi' }));
+
+  await reportUser(null);
+  await reportUser(TEST_USER);
+
+  expect(selectDraftText(session.store.getState(), 'task-1')).toBe('Hi');
+});
+
+it("keeps a closed session from overwriting the device's settings", async () => {
+  const closedStore = session.store;
+  await manager.signOut();
+
+  closedStore.dispatch(appearanceChanged({ mode: 'dark' }));
+  await waitForStorage();
+  await restartApp();
+
+  expect(selectAppearance(session.store.getState()).mode).toBe('system');
+});
+
+describe('with a task in the calendar', () => {
+  const getStoredText = () => JSON.stringify([...services.storage.items]);
+
+  beforeEach(async () => {
+    const task = buildTask({ id: 'task-1', title: 'Dentist visit' });
+    const target = { groupId: 'group-1', targetType: 'taskDeadline', targetId: task.id };
+    await session.store.dispatch(exportToCalendar(target, task, Date.now()));
+    await waitForStorage();
+  });
+
+  it('keeps no task title after a sign-out', async () => {
+    await manager.signOut();
+
+    expect(getStoredText()).not.toContain('Dentist');
+  });
+
+  it("keeps none of the user's ids after the account is deleted", async () => {
+    await manager.signOut({ deletedUserId: TEST_USER.id });
+
+    expect(getStoredText()).not.toMatch(/user-1|group-1|task-1|event-1/);
+  });
 });

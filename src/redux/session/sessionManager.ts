@@ -3,6 +3,7 @@ import type { SessionUser } from '../../services/auth/AuthService';
 import type { Services } from '../../services/Services';
 import { parseStoredValue } from '../../services/storage/parseStoredValue';
 import { eraseUserStorage, STORAGE_VERSION } from '../../services/storage/userStorage';
+import { accountDeleted } from '../slices/reminderDeviceSlice';
 import { getWritePhoto } from '../writeQueue/queuedWrite';
 import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
 import { openSession, type Session } from './openSession';
@@ -11,9 +12,14 @@ const LAST_USER_KEY = `${STORAGE_VERSION}/lastUser`;
 
 const sessionUserSchema = z.object({ id: z.string(), email: z.string() });
 
-export interface SessionManager {
-  /** Signs out, and erases the user's cache, queue and images from the device. */
-  signOut(): Promise<void>;
+/**
+ * Signs out, and erases the user's cache, queue and images from the device. The calendar links stay
+ * for their next sign-in, except those of `deletedUserId`.
+ */
+export type SignOut = (options?: { deletedUserId: string }) => Promise<void>;
+
+interface SessionManager {
+  signOut: SignOut;
   stop(): void;
 }
 
@@ -75,10 +81,17 @@ export function startSessionManager(
   );
 
   return {
-    async signOut() {
+    async signOut(options) {
       await services.push.unregister();
       await services.auth.signOut();
-      await enqueueTransition(async () => eraseOtherUsersData(services, await switchUser(null)));
+      await enqueueTransition(async () => {
+        const signedOutSession = await switchUser(null);
+        if (options) {
+          signedOutSession.store.dispatch(accountDeleted(options.deletedUserId));
+          await signedOutSession.flushSlices();
+        }
+        await eraseOtherUsersData(services, signedOutSession);
+      });
     },
     stop() {
       unsubscribeFromAuth();

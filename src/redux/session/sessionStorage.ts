@@ -47,7 +47,7 @@ const queuedWriteSchema = z.extend(identifiedSchema, {
 const starTransferSchema = z.extend(identifiedSchema, {
   name: z.string(),
   input: groupScopedSchema,
-  status: z.literal('unconfirmed'),
+  status: z.enum(['unconfirmed', 'resolved']),
 });
 
 export function openSessionStorage(storage: KeyValueStorage, userId: string): SessionStorage {

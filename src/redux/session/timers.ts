@@ -6,21 +6,29 @@ export function getRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
 
-/** A `setTimeout` that `signal` cancels. Returns a function that also cancels it. */
-export function startTimer(signal: AbortSignal, delayMs: number, callback: () => void): () => void {
-  const timer = setTimeout(() => {
-    cancelTimer();
-    callback();
-  }, delayMs);
+/** Returns a function that cancels the timer. */
+export type TimerStarter = (delayMs: number, callback: () => void) => () => void;
 
-  function cancelTimer(): void {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', cancelTimer);
-  }
+/** Returns a `setTimeout` whose timers all end when `signal` aborts. */
+export function createTimerStarter(signal: AbortSignal): TimerStarter {
+  const timers = new Set<ReturnType<typeof setTimeout>>();
+  signal.addEventListener('abort', () => timers.forEach(timer => clearTimeout(timer)));
 
-  signal.addEventListener('abort', cancelTimer);
-  if (signal.aborted) {
-    cancelTimer();
-  }
-  return cancelTimer;
+  return (delayMs, callback) => {
+    const timer = setTimeout(() => {
+      cancelTimer();
+      callback();
+    }, delayMs);
+
+    function cancelTimer(): void {
+      clearTimeout(timer);
+      timers.delete(timer);
+    }
+
+    timers.add(timer);
+    if (signal.aborted) {
+      cancelTimer();
+    }
+    return cancelTimer;
+  };
 }

@@ -16,8 +16,10 @@ export function getQueryKey(query: QueryDefinition): string {
 
 export const queryCacheAdapter = createEntityAdapter<QueryResult>();
 
+type ListenerFailure = 'refused' | 'unreachable';
+
 /** By query key. A listener without an entry is connecting or closed. It is not persisted. */
-const listenerStates: Record<string, 'live' | 'failed' | undefined> = {};
+const listenerStates: Record<string, 'live' | ListenerFailure | undefined> = {};
 
 export const queryCacheSlice = createSlice({
   name: 'queryCache',
@@ -27,8 +29,11 @@ export const queryCacheSlice = createSlice({
       queryCacheAdapter.setOne(state, result);
       state.listenerStates[result.id] = 'live';
     },
-    listenerFailed(state, { payload: queryKey }: PayloadAction<string>) {
-      state.listenerStates[queryKey] = 'failed';
+    listenerFailed(
+      state,
+      { payload }: PayloadAction<{ queryKey: string; failure: ListenerFailure }>,
+    ) {
+      state.listenerStates[payload.queryKey] = payload.failure;
     },
     listenerReset(state, { payload: queryKey }: PayloadAction<string>) {
       state.listenerStates[queryKey] = undefined;

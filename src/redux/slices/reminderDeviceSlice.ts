@@ -3,13 +3,20 @@ import { reminderTargetSchema } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import type { NotificationAccess } from '../../services/notifications/NotificationScheduler';
 
+/** A link outlives a sign-out, so it holds a checksum of the event's text and never the text. */
+const eventReferenceSchema = z.object({
+  id: z.string(),
+  startAt: z.number(),
+  titleChecksum: z.number(),
+});
+
+export type EventReference = z.infer<typeof eventReferenceSchema>;
+
 const calendarLinkSchema = z.object({
   userId: z.string(),
   target: reminderTargetSchema,
   /** As last written to the calendar. Null while only a reservation is left to release. */
-  event: z.nullable(
-    z.object({ id: z.string(), title: z.string(), startAt: z.number(), endAt: z.number() }),
-  ),
+  event: z.nullable(eventReferenceSchema),
 });
 
 /** Ties a target to its event in this device's calendar and to its share of the group's quota. */
@@ -53,6 +60,9 @@ export const reminderDeviceSlice = createSlice({
     calendarLinkRemoved(state, { payload: link }: PayloadAction<CalendarLink>) {
       state.calendarLinks = omitLink(state.calendarLinks, link);
     },
+    accountDeleted(state, { payload: userId }: PayloadAction<string>) {
+      state.calendarLinks = state.calendarLinks.filter(link => link.userId !== userId);
+    },
   },
   selectors: {
     selectNotificationPermission: state => state.notificationPermission,
@@ -60,6 +70,6 @@ export const reminderDeviceSlice = createSlice({
   },
 });
 
-export const { notificationAccessRead, calendarLinkSaved, calendarLinkRemoved } =
+export const { notificationAccessRead, calendarLinkSaved, calendarLinkRemoved, accountDeleted } =
   reminderDeviceSlice.actions;
 export const { selectNotificationPermission, selectHasExactAlarms } = reminderDeviceSlice.selectors;

@@ -41,7 +41,7 @@ it('does not start a transfer while offline, nor later on reconnect', async () =
 });
 
 it('does not send a transfer whose requestId could not be stored', async () => {
-  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+  services.storage.setItem.mockRejectedValueOnce(new Error('disk full'));
 
   expect(await redeemReward()).toMatchObject({ status: 'refused' });
   expect(listRequestIds()).toEqual([]);
@@ -102,4 +102,24 @@ it('uses a new requestId for a second purchase of the same reward', async () => 
   await redeemReward();
 
   expect(new Set(listRequestIds()).size).toBe(2);
+});
+
+it('keeps an outcome that the user has not been told through a restart', async () => {
+  services.commands.runCommand
+    .mockRejectedValueOnce(TIMEOUT_ERROR)
+    .mockRejectedValueOnce(new DomainError('OUT_OF_STOCK', 'stock=0'));
+  await redeemReward();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await restartApp();
+
+  expect(selectStarTransfers(session.store.getState())).toMatchObject([
+    { status: 'resolved', error: { code: 'OUT_OF_STOCK' } },
+  ]);
+});
+
+it('reports a success although its record cannot be deleted', async () => {
+  services.storage.removeItem = () => Promise.reject(new Error('disk full'));
+
+  expect(await redeemReward()).toEqual({ status: 'succeeded' });
 });

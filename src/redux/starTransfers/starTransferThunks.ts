@@ -1,7 +1,7 @@
 import { DomainError, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
 import { createClientId } from '../../services/createClientId';
-import { getRetryDelayMs, startTimer } from '../session/timers';
+import { getRetryDelayMs } from '../session/timers';
 import { selectIsOnline } from '../slices/sessionSlice';
 import {
   selectStarTransfers,
@@ -36,7 +36,7 @@ function sendTransfer({
   input,
   failureCount,
 }: StarTransfer): AppThunk<Promise<TransferOutcome>> {
-  return async (dispatch, _getState, { services, storage, signal }) => {
+  return async (dispatch, _getState, { services, startTimer }) => {
     const error = await services.commands
       .runCommand(name, input, id)
       .then(() => null, convertToDomainError);
@@ -44,16 +44,15 @@ function sendTransfer({
       dispatch(
         transferUpdated({ id, changes: { status: 'unconfirmed', failureCount: failureCount + 1 } }),
       );
-      startTimer(signal, getRetryDelayMs(failureCount + 1), () => dispatch(retryTransfer(id)));
+      startTimer(getRetryDelayMs(failureCount + 1), () => dispatch(retryTransfer(id)));
       return { status: 'unconfirmed' };
     }
-    await storage.starTransfers.deleteRecord(id);
     return error ? { status: 'refused', error } : { status: 'succeeded' };
   };
 }
 
 function retryTransfer(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { storage }) => {
     const transfer = getState().starTransfers.entities[id];
     if (transfer?.status !== 'unconfirmed' || !selectIsOnline(getState())) {
       return;
@@ -65,8 +64,19 @@ function retryTransfer(id: string): AppThunk<Promise<void>> {
         outcome.status === 'refused'
           ? { code: outcome.error.code, details: outcome.error.details }
           : null;
-      dispatch(transferUpdated({ id, changes: { status: 'resolved', error } }));
+      const changes = { status: 'resolved', error } as const;
+      // A record that stays `unconfirmed` is resolved again after a restart.
+      await Promise.allSettled([storage.starTransfers.saveRecord({ ...transfer, ...changes })]);
+      dispatch(transferUpdated({ id, changes }));
     }
+  };
+}
+
+/** For a transfer whose outcome the user is told. Never rejects. */
+export function removeTransfer(id: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    await Promise.allSettled([storage.starTransfers.deleteRecord(id)]);
+    dispatch(transferRemoved(id));
   };
 }
 
@@ -110,7 +120,7 @@ export function startStarTransfer(
 
     const outcome = await dispatch(sendTransfer(transfer));
     if (outcome.status !== 'unconfirmed') {
-      dispatch(transferRemoved(transfer.id));
+      await dispatch(removeTransfer(transfer.id));
     }
     return outcome;
   };

@@ -1,6 +1,7 @@
 import { isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
-import { getRetryDelayMs, startTimer } from '../session/timers';
+import { selectIsServerUnreachable } from '../queryCache/queryCacheSelectors';
+import { getRetryDelayMs } from '../session/timers';
 import { selectIsOnline } from '../slices/sessionSlice';
 import { writeRemoved, writeUpdated } from '../slices/writeQueueSlice';
 import type { AppThunk } from '../store';
@@ -13,8 +14,8 @@ import {
   selectSendableWrites,
 } from './writeQueueSelectors';
 
-/** How long a sent write waits for a listener to deliver its document. */
-const SENT_WRITE_TIMEOUT_MS = 10_000;
+/** How long a sent write waits for its document. A disconnected listener times out sooner. */
+const SENT_WRITE_TIMEOUT_MS = 15_000;
 
 export function removeCachedWrites(): AppThunk {
   return (dispatch, getState) => {
@@ -26,8 +27,22 @@ export function removeCachedWrites(): AppThunk {
   };
 }
 
+/** Without a listener's copy, a removed write would look lost and invite a duplicate. */
+function expireSentWrite(id: string): AppThunk {
+  return (dispatch, getState, { startTimer }) => {
+    startTimer(SENT_WRITE_TIMEOUT_MS, () => {
+      const canListen = selectIsOnline(getState()) && !selectIsServerUnreachable(getState());
+      if (canListen) {
+        dispatch(writeRemoved(id));
+      } else {
+        dispatch(expireSentWrite(id));
+      }
+    });
+  };
+}
+
 function completeWrite(write: QueuedWrite): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { signal }) => {
+  return async (dispatch, getState) => {
     // The record goes before the next write starts, so a restart cannot replay them out of order.
     await dispatch(deleteStoredWrite(write));
     for (const { id, status, content } of selectQueuedWrites(getState())) {
@@ -37,14 +52,14 @@ function completeWrite(write: QueuedWrite): AppThunk<Promise<void>> {
     }
     dispatch(writeUpdated({ id: write.id, changes: { status: 'sent' } }));
     dispatch(removeCachedWrites());
-    startTimer(signal, SENT_WRITE_TIMEOUT_MS, () => dispatch(writeRemoved(write.id)));
+    dispatch(expireSentWrite(write.id));
   };
 }
 
 function delayWrite({ id, failureCount }: QueuedWrite): AppThunk {
-  return (dispatch, getState, { signal }) => {
+  return (dispatch, getState, { startTimer }) => {
     dispatch(writeUpdated({ id, changes: { status: 'delayed', failureCount: failureCount + 1 } }));
-    startTimer(signal, getRetryDelayMs(failureCount + 1), () => {
+    startTimer(getRetryDelayMs(failureCount + 1), () => {
       if (getState().writeQueue.entities[id]?.status === 'delayed') {
         dispatch(writeUpdated({ id, changes: { status: 'waiting' } }));
         dispatch(flushWriteQueue());
@@ -65,7 +80,8 @@ function failWrite(write: QueuedWrite, error: unknown): AppThunk<Promise<void>> 
     }
     const changes = { status: 'failed', errorCode: convertToDomainError(error).code } as const;
     dispatch(writeUpdated({ id: write.id, changes }));
-    await storage.queuedWrites.saveRecord({ ...write, ...changes });
+    // A record that stays `waiting` is refused again after a restart.
+    await Promise.allSettled([storage.queuedWrites.saveRecord({ ...write, ...changes })]);
   };
 }
 

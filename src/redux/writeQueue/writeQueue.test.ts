@@ -37,7 +37,7 @@ beforeEach(async () => {
 });
 
 it('sends nothing that it could not store', async () => {
-  services.storage.setItem.mockRejectedValue(new Error('disk full'));
+  services.storage.setItem.mockRejectedValueOnce(new Error('disk full'));
 
   await expect(enqueueMessage('first')).rejects.toThrow('disk full');
 
@@ -194,4 +194,22 @@ it.each([
   services.database.setQueryResult(query, [{ id: getWriteDocumentId(content), done: true }]);
 
   expect(listWrites()).toHaveLength(expectedCount);
+});
+
+it('keeps a sent message while offline, where no listener can deliver it', async () => {
+  await enqueueMessage('first');
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.connectivity.setOnline(false);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(listWrites()).toMatchObject([{ status: 'sent' }]);
+});
+
+it('drops a sent message after 15 s when its channel has no listener', async () => {
+  await enqueueMessage('first');
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(listWrites()).toEqual([]);
 });

@@ -14,12 +14,18 @@ export type ProgressTarget = Pick<SubtaskProgress, 'groupId' | 'taskId' | 'userI
 export type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
 
 export interface DatabaseReader {
-  /** Reports only results that the server has confirmed. An error ends the listener. */
+  /**
+   * Reports only results that the server has confirmed. An error ends the listener. After
+   * `onDisconnect` it reconnects by itself, and then reports a result.
+   */
   listenToQuery(
     query: QueryDefinition,
     onResult: (documents: Documents[CollectionName][]) => void,
     onError: (error: DomainError) => void,
+    onDisconnect?: () => void,
   ): () => void;
+  /** Makes the disconnected listeners reconnect now. */
+  reconnectListeners(): Promise<void>;
   fetchNextPage<Name extends CollectionName>(
     query: PagedQuery<Name>,
     lastDocument: Documents[Name],

@@ -6,6 +6,7 @@ jest.mock('./buildFirestoreQuery');
 
 function emitEmptySnapshot(metadata) {
   const onResult = jest.fn();
+  const onDisconnect = jest.fn();
   onSnapshot.mockImplementation((_query, _options, observer) =>
     observer.next({ docs: [], metadata }),
   );
@@ -13,14 +14,19 @@ function emitEmptySnapshot(metadata) {
     { collection: 'tasks', groupId: 'group-1' },
     onResult,
     jest.fn(),
+    onDisconnect,
   );
-  return onResult;
+  return { onResult, onDisconnect };
 }
 
 it("ignores an offline listener's empty snapshot, which would erase the cached list", () => {
-  expect(emitEmptySnapshot({ fromCache: true })).not.toHaveBeenCalled();
+  expect(emitEmptySnapshot({ fromCache: true }).onResult).not.toHaveBeenCalled();
 });
 
 it('reports an empty result that the server confirmed', () => {
-  expect(emitEmptySnapshot({ fromCache: false })).toHaveBeenCalledWith([]);
+  expect(emitEmptySnapshot({ fromCache: false }).onResult).toHaveBeenCalledWith([]);
+});
+
+it('reports a snapshot from the cache as a disconnect', () => {
+  expect(emitEmptySnapshot({ fromCache: true }).onDisconnect).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,8 @@
 import { decodeTimeFields } from '@tallystar/domain';
 import {
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocsFromServer,
   onSnapshot,
   query,
@@ -29,11 +31,13 @@ function decodeSnapshot<Document>(snapshot: Snapshot): Document[] {
 
 export function createFirestoreReader(firestore: Firestore): DatabaseReader {
   return {
-    listenToQuery(source, onResult, onError) {
+    listenToQuery(source, onResult, onError, onDisconnect) {
       const observer = {
         next: (snapshot: Snapshot): void => {
           // An offline listener emits an empty fromCache snapshot, which would erase the stored list.
-          if (!snapshot.metadata.fromCache) {
+          if (snapshot.metadata.fromCache) {
+            onDisconnect?.();
+          } else {
             onResult(decodeSnapshot(snapshot));
           }
         },
@@ -46,6 +50,12 @@ export function createFirestoreReader(firestore: Firestore): DatabaseReader {
             LISTENER_OPTIONS,
             observer,
           );
+    },
+
+    // On React Native the SDK does not monitor the network, and backs off for up to 90 s.
+    async reconnectListeners() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
     },
 
     async fetchNextPage(source, lastDocument) {

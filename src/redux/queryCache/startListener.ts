@@ -1,0 +1,85 @@
+import { isTransientError, type DomainError } from '@tallystar/domain';
+import type { QueryDefinition } from '../../services/database/DocumentQuery';
+import { getRetryDelayMs } from '../session/timers';
+import { getQueryKey, listenerFailed, queryResultReceived } from '../slices/queryCacheSlice';
+import type { AppThunk } from '../store';
+import { selectQueryResults } from './queryCacheSelectors';
+import type { QuerySubscription } from './querySubscriptions';
+import { reuseUnchangedDocuments } from './reuseUnchangedDocuments';
+
+/** Firestore retries without ever failing, so a listener counts as unreachable after this long. */
+const RESULT_TIMEOUT_MS = 10_000;
+/** Their backoff totals 15 s, which outlasts a sign-in that replaces a revoked session. */
+const FAILURES_BEFORE_LOGIN_CHECK = 5;
+
+function storeQueryResult(query: QueryDefinition, documents: { id: string }[]): AppThunk {
+  return (dispatch, getState) => {
+    const id = getQueryKey(query);
+    const previousDocuments = getState().queryCache.entities[id]?.documents ?? [];
+    const latestReceivedAt = selectQueryResults(getState())[0]?.receivedAt ?? 0;
+    dispatch(
+      queryResultReceived({
+        id,
+        query,
+        documents: reuseUnchangedDocuments(previousDocuments, documents),
+        // Strictly increasing, so that a clock set back cannot make an old result the newest.
+        receivedAt: Math.max(Date.now(), latestReceivedAt + 1),
+      }),
+    );
+  };
+}
+
+/** Starts or restarts the listener of `subscription`. After an error it restarts with backoff. */
+export function startListener(subscription: QuerySubscription): AppThunk {
+  return (dispatch, _getState, { services, startTimer }) => {
+    const { query } = subscription;
+    const queryKey = getQueryKey(query);
+    let cancelTimeout: (() => void) | undefined;
+
+    function startTimeout(): void {
+      cancelTimeout ??= startTimer(RESULT_TIMEOUT_MS, () =>
+        dispatch(listenerFailed({ queryKey, failure: 'unreachable' })),
+      );
+    }
+
+    function stopTimeout(): void {
+      cancelTimeout?.();
+      cancelTimeout = undefined;
+    }
+
+    function handleResult(documents: { id: string }[]): void {
+      stopTimeout();
+      subscription.failureCount = 0;
+      dispatch(storeQueryResult(query, documents));
+    }
+
+    function handleError(error: DomainError): void {
+      stopTimeout();
+      subscription.failureCount += 1;
+      subscription.stopListener = startTimer(getRetryDelayMs(subscription.failureCount), () =>
+        dispatch(startListener(subscription)),
+      );
+      const failure = isTransientError(error) ? 'unreachable' : 'refused';
+      dispatch(listenerFailed({ queryKey, failure }));
+
+      // The rules refuse a user's own data only to a revoked session, which this check signs out.
+      const isOwnDataRefused = failure === 'refused' && query.groupId === null;
+      if (isOwnDataRefused && subscription.failureCount >= FAILURES_BEFORE_LOGIN_CHECK) {
+        void Promise.allSettled([services.auth.verifyLogin()]);
+      }
+    }
+
+    subscription.stopListener?.();
+    startTimeout();
+    const unsubscribe = services.database.listenToQuery(
+      query,
+      handleResult,
+      handleError,
+      startTimeout,
+    );
+    subscription.stopListener = () => {
+      stopTimeout();
+      unsubscribe();
+    };
+  };
+}
