@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useAppTheme, useStyles } from '../../theme';
 import { MAX_BODY_FONT_SCALE } from '../AppText/AppText';
@@ -42,7 +42,10 @@ export function AppTextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primaryBright}
+      // Android draws this color opaque behind the selected text. iOS also uses it for the caret.
+      selectionColor={Platform.OS === 'android' ? colors.tint : colors.primaryBright}
+      cursorColor={colors.primaryBright}
+      selectionHandleColor={colors.primaryBright}
       style={[styles.input, style]}
       {...inputProps}
     />

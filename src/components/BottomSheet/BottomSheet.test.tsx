@@ -128,3 +128,14 @@ describe('on Android', () => {
     expect(onCloseLower).not.toHaveBeenCalled();
   });
 });
+
+it.each([
+  ['blocks', 499, 1],
+  ['accepts', 500, 0],
+])('%s taps %i ms after it opens', (_, elapsedMs, expectedGuardCount) => {
+  render(<TestSheet />, { wrapper: UiProviders });
+
+  act(() => jest.advanceTimersByTime(elapsedMs));
+
+  expect(screen.queryAllByTestId('sheet-tap-guard')).toHaveLength(expectedGuardCount);
+});

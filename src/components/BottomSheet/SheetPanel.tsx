@@ -14,6 +14,7 @@ import { useAppTheme, useStyles } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { OverlayOpenContext } from '../OverlayHost/overlayContexts';
+import { OpeningTapGuard } from './OpeningTapGuard';
 import { buildStyles } from './SheetPanel.styles';
 
 export interface SheetPanelProps {
@@ -105,6 +106,7 @@ export function SheetPanel({
         )}
         {!!footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
+      <OpeningTapGuard />
     </View>
   );
 }

@@ -34,6 +34,8 @@ export function CardList<Item extends { id: string }>({
   return (
     <FlashList
       keyExtractor={item => item.id}
+      // The numeric keypad of iOS has no key that closes it.
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}

@@ -9,8 +9,21 @@ interface DiscardGuard {
   allowLeaving(): void;
 }
 
+const UNSAVED_TEXTS = {
+  title: 'Discard changes?',
+  message: "What you changed here won't be saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+const SAVING_TEXTS = {
+  title: 'Still saving',
+  message: 'If you leave now and it fails, your changes are lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Wait',
+};
+
 /** Asks before a screen with unsaved edits closes, by any back button or gesture. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+export function useDiscardGuard(isDirty: boolean, isSaving = false): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowedRef = useRef(false);
@@ -28,10 +41,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     discardSheet: (
       <ConfirmSheet
         isVisible={blockedAction !== null}
-        title="Discard changes?"
-        message="What you changed here won't be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
+        {...(isSaving ? SAVING_TEXTS : UNSAVED_TEXTS)}
         isDestructive
         onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
