@@ -1,12 +1,9 @@
-import { buildRequiredTextSchema } from '../common';
+import { buildSingleLineSchema } from '../common';
 import type { NotificationCategory } from '../notifications';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
-export const displayNameSchema = buildRequiredTextSchema(
-  MAX_DISPLAY_NAME_LENGTH,
-  'Enter your name.',
-);
+export const displayNameSchema = buildSingleLineSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.');
 
 export interface User {
   id: string;

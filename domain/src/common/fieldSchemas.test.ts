@@ -1,6 +1,6 @@
-import { buildRequiredTextSchema } from './fieldSchemas';
+import { buildSingleLineSchema } from './fieldSchemas';
 
-const titleSchema = buildRequiredTextSchema(80, 'Enter a title.');
+const titleSchema = buildSingleLineSchema(80, 'Enter a title.');
 
 function getErrorMessage(text) {
   return titleSchema.safeParse(text).error.issues[0].message;
@@ -24,4 +24,8 @@ it.each([
 
 it.each(['Party \ud83c', '\udf89 Party'])('refuses half of an emoji in %j', title => {
   expect(getErrorMessage(title)).toBe('Remove the broken emoji or symbol.');
+});
+
+it('collapses the spaces and line breaks in a title', () => {
+  expect(titleSchema.parse(' Clean   the\r\nkitchen ')).toBe('Clean the kitchen');
 });

@@ -33,6 +33,16 @@ export function buildRequiredTextSchema(
   return buildTextSchema(maxLength).check(z.regex(VISIBLE_CHARACTER, emptyMessage));
 }
 
+/** A name or a title. Each run of spaces and line breaks becomes one space. */
+export function buildSingleLineSchema(
+  maxLength: number,
+  emptyMessage: string,
+): z.ZodMiniString<string> {
+  return buildRequiredTextSchema(maxLength, emptyMessage).check(
+    z.overwrite(text => text.replace(/\s+/g, ' ')),
+  );
+}
+
 export const emojiSchema = buildRequiredTextSchema(MAX_EMOJI_LENGTH, 'Choose an emoji.');
 
 export function buildIntegerSchema(min: number, max: number): z.ZodMiniNumberFormat {

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { buildRequiredTextSchema, emojiSchema, groupInputSchema, idSchema } from '../common';
+import { buildSingleLineSchema, emojiSchema, groupInputSchema, idSchema } from '../common';
 import { MAX_GROUP_NAME_LENGTH } from './group';
 import { inviteCodeSchema } from './inviteCode';
 
 export const createGroupSchema = z.object({
-  name: buildRequiredTextSchema(MAX_GROUP_NAME_LENGTH, 'Give the group a name.'),
+  name: buildSingleLineSchema(MAX_GROUP_NAME_LENGTH, 'Give the group a name.'),
   emoji: z.optional(emojiSchema),
 });
 export type CreateGroupInput = z.infer<typeof createGroupSchema>;

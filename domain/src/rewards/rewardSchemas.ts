@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {
   buildIntegerSchema,
-  buildRequiredTextSchema,
+  buildSingleLineSchema,
   buildTextSchema,
   emojiSchema,
   groupInputSchema,
@@ -22,7 +22,7 @@ const stockSchema = z.nullable(buildIntegerSchema(0, MAX_REWARD_STOCK));
 
 export const rewardFieldsSchema = z.object({
   type: z.enum(['individual', 'group']),
-  title: buildRequiredTextSchema(MAX_REWARD_TITLE_LENGTH, 'Give the reward a title.'),
+  title: buildSingleLineSchema(MAX_REWARD_TITLE_LENGTH, 'Give the reward a title.'),
   description: buildTextSchema(MAX_REWARD_DESCRIPTION_LENGTH),
   emoji: z.optional(emojiSchema),
   cost: starAmountSchema,

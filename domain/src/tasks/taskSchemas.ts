@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {
   buildIntegerSchema,
-  buildRequiredTextSchema,
+  buildSingleLineSchema,
   buildTextSchema,
   emojiSchema,
   groupInputSchema,
@@ -30,7 +30,7 @@ const subtaskSchema = z.object({
     z.maxLength(MAX_SUBTASK_ID_LENGTH),
     z.refine(id => id !== TASK_PHOTO_SUBTASK_ID),
   ),
-  title: buildRequiredTextSchema(MAX_TASK_TITLE_LENGTH, 'Name this subtask, or remove it.'),
+  title: buildSingleLineSchema(MAX_TASK_TITLE_LENGTH, 'Name this subtask, or remove it.'),
   photoRequired: z.boolean(),
 });
 
@@ -50,7 +50,7 @@ export const recurrenceSchema = z
 export type RecurrenceInput = z.infer<typeof recurrenceSchema>;
 
 const taskFieldsShape = {
-  title: buildRequiredTextSchema(MAX_TASK_TITLE_LENGTH, 'Give the task a title.'),
+  title: buildSingleLineSchema(MAX_TASK_TITLE_LENGTH, 'Give the task a title.'),
   description: buildTextSchema(MAX_TASK_DESCRIPTION_LENGTH),
   emoji: z.optional(emojiSchema),
   stars: buildIntegerSchema(1, MAX_TASK_STARS),
