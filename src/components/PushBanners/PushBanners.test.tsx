@@ -40,11 +40,18 @@ it('shows no banner for a muted category', async () => {
 });
 
 it('shows no banner for the approval of the task on screen', async () => {
+  await renderScreen(PushBanners, { services });
   jest
-    .spyOn(rootNavigationRef, 'getCurrentRoute')
-    .mockReturnValueOnce({ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } });
+    .spyOn(rootNavigationRef, 'getRootState')
+    .mockReturnValueOnce({
+      routes: [{ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } }],
+    });
 
-  await renderBanner({ type: 'submissionApproved', subjectId: 'task-1' });
+  await act(async () =>
+    services.push.emitMessage(
+      buildNotification({ type: 'submissionApproved', subjectId: 'task-1' }),
+    ),
+  );
 
   expect(screen.queryByTestId('toast')).toBeNull();
 });

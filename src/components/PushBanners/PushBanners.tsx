@@ -1,5 +1,4 @@
 import { getMembershipId, NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
-import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useDocument } from '../../hooks/data/useDocument';
 import { NOTIFICATION_PRESENTATIONS } from '../../hooks/notifications/notificationPresentations';
@@ -7,7 +6,7 @@ import { useOpenNotification } from '../../hooks/notifications/useOpenNotificati
 import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useServices } from '../../hooks/useServices';
-import { rootNavigationRef } from '../../navigation/navigationRef';
+import { isTopRoute } from '../../navigation/pushRoute';
 import { showToast } from '../Toast/showToast';
 
 interface PendingBannerProps {
@@ -18,8 +17,7 @@ interface PendingBannerProps {
 function isAnnouncedByCurrentScreen(notification: UserNotification): boolean {
   const { getDestination, isAnnouncedByDestination = false } =
     NOTIFICATION_PRESENTATIONS[notification.type];
-  const { name, params } = rootNavigationRef.getCurrentRoute() ?? {};
-  return isAnnouncedByDestination && isDeepEqual({ name, params }, getDestination(notification));
+  return isAnnouncedByDestination && isTopRoute(getDestination(notification));
 }
 
 /** Waits for the actor's membership, which a new member's notification can overtake. */

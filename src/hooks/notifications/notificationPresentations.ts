@@ -16,14 +16,10 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { formatStars } from '../../format';
-import type { RootStackParams } from '../../navigation/routes';
+import type { RootRoute } from '../../navigation/pushRoute';
 import type { Tone } from '../../theme';
 
-type Destination = {
-  [Name in keyof RootStackParams]: { name: Name; params: RootStackParams[Name] };
-}[keyof RootStackParams];
-
-type DestinationGetter = (notification: UserNotification) => Destination;
+type DestinationGetter = (notification: UserNotification) => RootRoute;
 
 interface NotificationPresentation {
   icon: LucideIcon;
@@ -46,11 +42,11 @@ function quoteNote({ note }: UserNotification): string | undefined {
   return note && `“${note}”`;
 }
 
-function getTaskDestination({ groupId, subjectId }: UserNotification): Destination {
+function getTaskDestination({ groupId, subjectId }: UserNotification): RootRoute {
   return { name: 'TaskDetail', params: { groupId, taskId: subjectId } };
 }
 
-function routeToGroupScreen(
+function createGroupDestinationGetter(
   name: 'Approvals' | 'Fulfillment' | 'GroupHome' | 'Members' | 'MyRedemptions',
 ): DestinationGetter {
   return ({ groupId }) => ({ name, params: { groupId } });
@@ -62,7 +58,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     icon: ClipboardCheck,
     tone: 'info',
     getSentence: (actorName, { title }) => `${actorName} submitted “${title}”`,
-    getDestination: routeToGroupScreen('Approvals'),
+    getDestination: createGroupDestinationGetter('Approvals'),
   },
   submissionApproved: {
     icon: Star,
@@ -134,34 +130,34 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     tone: 'info',
     // The actor of a group reward's redemption is only its last contributor.
     getSentence: (_actorName, { title }) => `“${title}” is ready to be fulfilled`,
-    getDestination: routeToGroupScreen('Fulfillment'),
+    getDestination: createGroupDestinationGetter('Fulfillment'),
   },
   redemptionFulfilled: {
     icon: PackageCheck,
     tone: 'success',
     getSentence: (actorName, { title }) => `${actorName} fulfilled “${title}”`,
     getDetail: quoteNote,
-    getDestination: routeToGroupScreen('MyRedemptions'),
+    getDestination: createGroupDestinationGetter('MyRedemptions'),
   },
   memberJoined: {
     icon: UserPlus,
     tone: 'success',
     getSentence: (actorName, { title }) => `${actorName} joined ${title}`,
-    getDestination: routeToGroupScreen('Members'),
+    getDestination: createGroupDestinationGetter('Members'),
   },
   joinRefused: {
     icon: UserX,
     tone: 'warning',
     getSentence: (_actorName, { title }) => `Someone couldn't join ${title}`,
     getDetail: () => 'The group is full.',
-    getDestination: routeToGroupScreen('Members'),
+    getDestination: createGroupDestinationGetter('Members'),
   },
   roleChanged: {
     icon: ShieldCheck,
     tone: 'info',
     getSentence: (actorName, { title, note = 'member' }) =>
       `${actorName} made you ${ROLE_PHRASES[note]} of ${title}`,
-    getDestination: routeToGroupScreen('GroupHome'),
+    getDestination: createGroupDestinationGetter('GroupHome'),
   },
   messageReported: {
     icon: Flag,

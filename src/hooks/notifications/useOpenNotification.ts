@@ -1,7 +1,6 @@
-import { CommonActions } from '@react-navigation/native';
 import type { UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
-import { rootNavigationRef } from '../../navigation/navigationRef';
+import { pushRoute } from '../../navigation/pushRoute';
 import { useServices } from '../useServices';
 import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 
@@ -14,8 +13,7 @@ export function useOpenNotification(
   return useCallback(
     notification => {
       const { id, type, read } = notification;
-      const { name, params } = NOTIFICATION_PRESENTATIONS[type].getDestination(notification);
-      rootNavigationRef.dispatch(CommonActions.navigate(name, params));
+      pushRoute(NOTIFICATION_PRESENTATIONS[type].getDestination(notification));
       if (!read) {
         // After a failure the notification stays unread, which needs no error message.
         void Promise.allSettled([database.markNotificationsRead([id]).then(() => onRead?.([id]))]);
