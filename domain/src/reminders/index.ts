@@ -1,3 +1,4 @@
+export * from './isDuplicateReminder';
 export * from './reminder';
 export * from './reminderTimes';
 export * from './targetRules';

@@ -168,3 +168,12 @@ it('disables Add to calendar offline and says why', async () => {
   expect(screen.getByRole('button', { name: 'Add to calendar' })).toBeDisabled();
   expect(screen.getByText('Reconnect to add this to your calendar.')).toBeOnTheScreen();
 });
+
+it('gives the offline reason when the calendar icon is pressed', async () => {
+  const { services } = await renderActions({ variant: 'icons' });
+  await act(async () => services.connectivity.setOnline(false));
+
+  await pressControl('Add to calendar');
+
+  expect(screen.getByTestId('toast')).toHaveTextContent("You're offline. Reconnect to do this.");
+});

@@ -71,7 +71,8 @@ function LoadedTargetActions({
     label: isInCalendar ? 'In your calendar' : 'Add to calendar',
     icon: isInCalendar ? CalendarCheck : CalendarPlus,
     isLoading: flow.isRunning,
-    disabled: !isOnline && !isInCalendar,
+    // An icon has no room for the reason, so it stays enabled and a tap shows it.
+    disabled: variant === 'buttons' && !isOnline && !isInCalendar,
     onPress: isInCalendar ? () => flow.setSheet({ name: 'options' }) : flow.startExport,
   };
 

@@ -90,12 +90,14 @@ export function useCalendarExport(
     showToast({ tone: 'success', title: 'Removed from your calendar' });
   }
 
+  const firstStep = useAsyncAction(explainOrExport, { requiresConnection: true });
+
   return {
     eventAt,
     sheet,
-    isRunning,
+    isRunning: isRunning || firstStep.isRunning,
     setSheet,
-    startExport: () => runStep(explainOrExport),
+    startExport: firstStep.run,
     continueAfterExplanation() {
       setSheet(null);
       void runStep(() => runWithPermission(saveOrAskForDate));

@@ -116,6 +116,27 @@ it('edits a reminder under its id, and keeps its custom offset', async () => {
   expect(listSavedReminders(services)).toEqual([{ ...reminder, repeat: 'daily' }]);
 });
 
+it('refuses a copy of an existing reminder', async () => {
+  await renderEditor(
+    TASK_TARGET,
+    createReminderServices({ reminders: [buildReminder({ offsetMinutes: 60 })] }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
+  expect(screen.getByText('You already have this reminder')).toBeOnTheScreen();
+});
+
+it('allows a second reminder with another offset', async () => {
+  await renderEditor(
+    TASK_TARGET,
+    createReminderServices({ reminders: [buildReminder({ offsetMinutes: 60 })] }),
+  );
+
+  await pressControl('1 day', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Save reminder' })).toBeEnabled();
+});
+
 it('disables saving offline', async () => {
   const { services } = await renderEditor();
 

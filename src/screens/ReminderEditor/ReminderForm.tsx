@@ -1,4 +1,4 @@
-import { findReminderError, type ReminderRepeat } from '@tallystar/domain';
+import { findReminderError, isDuplicateReminder, type ReminderRepeat } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
@@ -12,13 +12,16 @@ import { NotificationAccessSheet } from '../../components/NotificationAccess/Not
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { describeError } from '../../errors/errorMessages';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
+import { useQuery } from '../../hooks/data/useQuery';
 import { useTargetSnapshot } from '../../hooks/reminders/useTargetSnapshot';
 import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
+import { buildMyRemindersQuery } from '../../queries/reminderQueries';
 import { selectNotificationPermission } from '../../redux/slices/reminderDeviceSlice';
+import { createClientId } from '../../services/createClientId';
 import { OffsetField } from './OffsetField';
 import { reminderFormSchema, type ReminderFormValues } from './reminderFormSchema';
 import { ReminderPreview } from './ReminderPreview';
@@ -47,29 +50,35 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
   const [isAccessSheetVisible, setIsAccessSheetVisible] = useState(false);
   const form = useForm({ defaultValues, resolver, mode: 'onChange' });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const save = useSaveReminder(reminderId);
+  const save = useSaveReminder();
+  const savedReminders = useQuery(buildMyRemindersQuery(userId)).documents;
+  // Saving again after a timeout reuses the id, so that it cannot create a second reminder.
+  const [id] = useState(() => reminderId ?? createClientId());
 
   const values = form.watch();
   const { target, repeat } = values;
   const snapshot = useTargetSnapshot(target);
   const { document } = snapshot;
   const offsetMinutes = reminderFormSchema.safeParse(values).data?.offsetMinutes;
-  const fields =
-    target && offsetMinutes !== undefined ? { ...target, userId, offsetMinutes, repeat } : null;
+  const reminder =
+    target && offsetMinutes !== undefined ? { ...target, id, userId, offsetMinutes, repeat } : null;
 
   function getInvalidReason(): string | undefined {
     if (!document) {
       return 'Choose what to be reminded about';
     }
-    if (!fields) {
+    if (!reminder) {
       return 'Enter the number of minutes';
     }
-    const error = findReminderError(fields, document, now);
+    if (isDuplicateReminder(reminder, savedReminders)) {
+      return 'You already have this reminder';
+    }
+    const error = findReminderError(reminder, document, now);
     return error ? describeError(error) : undefined;
   }
 
   async function saveAndClose(): Promise<void> {
-    const outcome = fields && document && (await save.run(fields, document));
+    const outcome = reminder && document && (await save.run(reminder, document));
     if (outcome?.isSuccess && navigation.isFocused()) {
       allowLeaving();
       navigation.goBack();
@@ -94,7 +103,9 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
           value={repeat}
           onChange={value => form.setValue('repeat', value, { shouldDirty: true })}
         />
-        {fields && document && <ReminderPreview timing={fields} document={document} now={now} />}
+        {reminder && document && (
+          <ReminderPreview timing={reminder} document={document} now={now} />
+        )}
         {!shouldAskPermission && <NotificationAccessNotice />}
       </FormScrollView>
       <BottomActionBar hint={disabledReason}>

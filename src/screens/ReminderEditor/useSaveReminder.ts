@@ -5,32 +5,27 @@ import {
   type Reminder,
   type TargetDocument,
 } from '@tallystar/domain';
-import { useState } from 'react';
 import { showToast } from '../../components/Toast/showToast';
 import { formatDayAndTime } from '../../format';
 import { useAsyncAction, type AsyncAction } from '../../hooks/actions/useAsyncAction';
 import { useAppStore } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
 import { selectNotificationPermission } from '../../redux/slices/reminderDeviceSlice';
-import { createClientId } from '../../services/createClientId';
 
-type ReminderFields = Omit<Reminder, 'id'>;
-
-export function useSaveReminder(
-  reminderId: string | undefined,
-): AsyncAction<[fields: ReminderFields, document: TargetDocument], void> {
+export function useSaveReminder(): AsyncAction<
+  [reminder: Reminder, document: TargetDocument],
+  void
+> {
   const { database } = useServices();
   const store = useAppStore();
-  // Saving again after a timeout reuses the id, so that it cannot create a second reminder.
-  const [id] = useState(() => reminderId ?? createClientId());
 
   return useAsyncAction(
-    async (fields: ReminderFields, document: TargetDocument) => {
+    async (reminder: Reminder, document: TargetDocument) => {
       const now = Date.now();
-      throwIfError(findReminderError(fields, document, now));
-      await database.saveReminder({ ...fields, id });
+      throwIfError(findReminderError(reminder, document, now));
+      await database.saveReminder(reminder);
 
-      const [nextAt = now] = listTargetReminderTimes(fields, document, now, 1);
+      const [nextAt = now] = listTargetReminderTimes(reminder, document, now, 1);
       showToast(
         selectNotificationPermission(store.getState()) === 'granted'
           ? { tone: 'success', title: 'Reminder set', message: formatDayAndTime(nextAt, now) }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useServices } from '../../hooks/useServices';
 import type { ReminderRow } from './listReminderRows';
 
@@ -12,7 +11,6 @@ interface DeleteReminderSheetProps {
 
 export function DeleteReminderSheet({ row, onClose }: DeleteReminderSheetProps): ReactElement {
   const { database } = useServices();
-  const offlineReason = useOfflineReason();
   const deletion = useAsyncAction(
     async () => {
       await database.deleteReminder(row.reminder.id);
@@ -22,15 +20,12 @@ export function DeleteReminderSheet({ row, onClose }: DeleteReminderSheetProps):
   );
 
   return (
-    <ConfirmSheet
-      isVisible
+    <CommandConfirmSheet
+      command={deletion}
       title="Delete reminder?"
       message={`This reminder for “${row.document.title}” won't ring again.`}
       confirmLabel="Delete"
       isDestructive
-      isLoading={deletion.isRunning}
-      isConfirmDisabled={offlineReason !== undefined}
-      error={offlineReason ?? deletion.errorMessage}
       onConfirm={deletion.run}
       onClose={onClose}
     />

@@ -1,8 +1,5 @@
 import { defineStyles } from '../../theme';
 
-/** Below this width the badge moves to its own line. */
-const MIN_TIMING_WIDTH = 112;
-
 export const buildStyles = defineStyles(({ sizes, spacing }) => ({
   summary: { paddingRight: sizes.touchTarget - spacing.sm },
   deleteButton: { position: 'absolute', top: spacing.gutter, right: spacing.sm },
@@ -13,12 +10,6 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  timing: {
-    flexGrow: 1,
-    flexBasis: MIN_TIMING_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  timingText: { flex: 1 },
+  timing: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  timingText: { flexShrink: 1 },
 }));

@@ -34,7 +34,9 @@ export function RemindersScreen(): ReactElement {
   const openEditor = (): void => navigation.navigate('ReminderEditor', {});
 
   return (
-    <Screen header={<ScreenHeader variant="large" title="Reminders" />}>
+    <Screen
+      header={<ScreenHeader variant="large" title="Reminders" subtitle="For tasks and rewards" />}
+    >
       <CardList
         hasTabBar
         hasFloatingButton={hasRows}
