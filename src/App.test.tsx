@@ -35,6 +35,15 @@ describe('with a cached profile that throws when rendered', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
+  it('says when the support page cannot be opened', async () => {
+    services.openUrl.mockRejectedValue(new Error('No app handles the URL'));
+    await renderApp(services);
+
+    await pressControl('Contact support');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/Your phone couldn't do that/);
+  });
+
   it('opens Groups after the restart', async () => {
     await renderApp(services);
 

@@ -1,32 +1,9 @@
+import { searchItems } from '../common/searchItems';
 import type { Task } from './task';
-
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-// iOS types a curly apostrophe where Android types a straight one.
-const APOSTROPHES = /['‘’]/g;
-
-/** Letters that Unicode normalization does not decompose. */
-const BASE_LETTERS: Record<string, string> = { Æ: 'AE', Đ: 'D', Ł: 'L', Ø: 'O', Œ: 'OE' };
-
-/** Converts to upper case, which also maps ß to SS and the dotless ı to I. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toUpperCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(APOSTROPHES, '')
-    .replace(/[ÆĐŁØŒ]/g, letter => BASE_LETTERS[letter] ?? letter);
-}
 
 /** The tasks that have every word of `query` in their title, description or subtasks. */
 export function searchTasks(tasks: Task[], query: string): Task[] {
-  const words = normalizeSearchText(query).match(/\S+/g);
-  if (!words) {
-    return tasks;
-  }
-  return tasks.filter(({ title, description, subtasks }) => {
-    const text = normalizeSearchText(
-      [title, description, ...subtasks.map(subtask => subtask.title)].join(' '),
-    );
-    return words.every(word => text.includes(word));
-  });
+  return searchItems(tasks, query, ({ title, description, subtasks }) =>
+    [title, description, ...subtasks.map(subtask => subtask.title)].join(' '),
+  );
 }

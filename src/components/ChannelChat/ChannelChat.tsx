@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Channel } from '@tallystar/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useBlockedUserIds } from '../../hooks/chat/useBlockedUserIds';
 import { useChannelMessages } from '../../hooks/chat/useChannelMessages';
 import { useReadMark } from '../../hooks/chat/useReadMark';
@@ -58,7 +58,11 @@ export function ChannelChat({ hasTabBar = false, ...channel }: ChannelChatProps)
           onSelectMessage={setSelectedMessageId}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.emptyContent} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={styles.emptyContent}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+        >
           <PagingIndicator paging={history} />
           <LoadFallback state={history}>
             <EmptyState emoji="💬" title="No messages yet" text={EMPTY_TEXTS[channelType]} />

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, type ReactElement, type RefObject } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { formatDayLabel } from '../../format';
 import { useUnreadCounts } from '../../hooks/chat/useUnreadCounts';
 import type { PagingState } from '../../hooks/data/usePagedQuery';
@@ -105,6 +105,7 @@ export function MessageList({
         ListHeaderComponentStyle={styles.listHeader}
         contentContainerStyle={styles.listContent}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
       />
       {!isAtEnd && (
         <IconButton

@@ -4,6 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import { truncateText } from '../../format/truncateText';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
 import { useBlockedUserIds } from '../../hooks/chat/useBlockedUserIds';
 import { useGroup } from '../../hooks/groups/useGroup';
@@ -37,12 +38,6 @@ interface MessageActionsProps {
 interface Confirmation {
   Sheet: ComponentType<ModerationSheetProps>;
   message: OutgoingMessage;
-}
-
-function getExcerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
-  return characters.slice(0, EXCERPT_LENGTH).join('') + ellipsis;
 }
 
 /** The long press menu of a message, and the confirmations that follow it. */
@@ -117,7 +112,7 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
               ? 'Your message'
               : `Message from ${getMember(entry.message.senderId).name}`
           }
-          subtitle={getExcerpt(entry.message.text)}
+          subtitle={truncateText(entry.message.text, EXCERPT_LENGTH)}
           actions={listActions(entry)}
           onClose={onClose}
         />

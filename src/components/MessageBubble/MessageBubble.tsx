@@ -17,6 +17,8 @@ import { buildStyles } from './MessageBubble.styles';
 import { MessagePhoto } from './MessagePhoto';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Message options' }];
+/** Shown in full, the line breaks of one message could fill dozens of screens. */
+const BLANK_LINES = /\n\s*\n/g;
 
 export interface MessageEntry {
   message: OutgoingMessage;
@@ -56,7 +58,7 @@ export const MessageBubble = memo(function MessageBubble({
   const styles = useStyles(buildStyles);
   const isOwn = useUserId() === message.senderId;
   const isRemoved = isMessageRemoved(message);
-  const text = isRemoved ? 'Message removed' : message.text;
+  const text = isRemoved ? 'Message removed' : message.text.replace(BLANK_LINES, '\n\n');
   const status = getDeliveryStatus(time, write);
   const textTone = isOwn ? 'onPrimary' : 'default';
   const statusTone = isOwn && !isRemoved ? 'onPrimary' : 'secondary';

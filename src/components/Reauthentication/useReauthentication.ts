@@ -60,6 +60,19 @@ export function useReauthentication(
     request.clearError();
   }
 
+  async function verifyPassword(password: string): Promise<boolean> {
+    try {
+      await auth.reauthenticateWithPassword(password);
+      return true;
+    } catch (error) {
+      if (!hasErrorCode(error, 'INVALID_CREDENTIALS')) {
+        throw error;
+      }
+      passwordForm.setError('password', { message: 'Wrong password.' });
+      return false;
+    }
+  }
+
   async function runAction(): Promise<void> {
     try {
       await action();
@@ -72,8 +85,9 @@ export function useReauthentication(
 
   const stepRequests: Record<ReauthenticationStep, () => Promise<void>> = {
     password: passwordForm.handleSubmit(async ({ password }) => {
-      await auth.reauthenticateWithPassword(password);
-      await runAction();
+      if (await verifyPassword(password)) {
+        await runAction();
+      }
     }),
     linkRequest: async () => {
       await auth.sendMagicLink(email);
@@ -100,9 +114,7 @@ export function useReauthentication(
     passwordForm,
     codeForm,
     isRunning: request.isRunning,
-    // The shared message also names the email, which this form does not ask for.
-    errorMessage:
-      request.error?.code === 'INVALID_CREDENTIALS' ? 'Wrong password.' : request.errorMessage,
+    errorMessage: request.errorMessage,
     openStep,
     submitStep: () => request.run(stepRequests[step]),
   };

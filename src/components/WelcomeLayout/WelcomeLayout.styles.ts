@@ -11,7 +11,9 @@ export const buildStyles = defineStyles(({ colors, spacing }) => ({
     gap: spacing.xs,
     paddingTop: spacing.gutter,
   },
-  title: { marginTop: spacing.sm },
+  heading: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.md },
+  inlineHeading: { flexDirection: 'row', justifyContent: 'center' },
+  title: { flexShrink: 1 },
   text: { alignSelf: 'stretch' },
   form: { gap: spacing.md, paddingTop: spacing.md },
 }));

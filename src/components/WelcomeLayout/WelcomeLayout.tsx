@@ -36,16 +36,18 @@ export function WelcomeLayout({ title, text, onBack, children }: WelcomeLayoutPr
       <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <HeroPanel>
           <View style={[styles.introduction, { minHeight }]}>
-            <AppLogo size={logoSize} />
-            <AppText
-              role="heading"
-              variant={isCompact ? 'title' : 'display'}
-              tone="onTint"
-              isCentered
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+            <View style={[styles.heading, isCompact && !onBack && styles.inlineHeading]}>
+              <AppLogo size={logoSize} />
+              <AppText
+                role="heading"
+                variant={isCompact ? 'title' : 'display'}
+                tone="onTint"
+                isCentered
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+            </View>
             <AppText tone="onTint" isCentered style={styles.text}>
               {text}
             </AppText>

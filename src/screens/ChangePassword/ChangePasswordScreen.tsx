@@ -4,20 +4,18 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
 import { AppText } from '../../components/AppText/AppText';
-import { Button } from '../../components/Button/Button';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
 import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
 import { ReauthenticationSheet } from '../../components/Reauthentication/ReauthenticationSheet';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { showToast } from '../../components/Toast/showToast';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useHasKnownPassword } from '../../hooks/account/useHasKnownPassword';
 import { useUserEmail } from '../../hooks/account/useUserEmail';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -28,7 +26,6 @@ export function ChangePasswordScreen({
 }: RootScreenProps<'ChangePassword'>): ReactElement {
   const { auth } = useServices();
   const email = useUserEmail();
-  const isOnline = useIsOnline();
   const hasKnownPassword = useHasKnownPassword();
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   const form = useForm({
@@ -42,7 +39,9 @@ export function ChangePasswordScreen({
     setIsPromptVisible(false);
     showToast({ tone: 'success', title: 'Password saved' });
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   // A user who has just signed in by link should not have to wait for a second email.
@@ -77,11 +76,10 @@ export function ChangePasswordScreen({
           label="New password"
           onSubmitEditing={submitForm}
         />
-        <RequestNotice errorMessage={saveOrPrompt.errorMessage} />
-        <Button
+        <SubmitButton
           label="Save password"
           isLoading={saveOrPrompt.isRunning}
-          disabled={!isOnline}
+          errorMessage={saveOrPrompt.errorMessage}
           onPress={submitForm}
         />
       </FormScrollView>

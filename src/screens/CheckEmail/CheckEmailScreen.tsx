@@ -2,15 +2,13 @@ import { MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { CODE_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
 import { AppText } from '../../components/AppText/AppText';
-import { Button } from '../../components/Button/Button';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
 import { ResendLinkButton } from '../../components/ResendLinkButton/ResendLinkButton';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { useCodeForm } from '../../hooks/account/useCodeForm';
 import { useSignInActions } from '../../hooks/account/useSignInFlow';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
 
 export function CheckEmailScreen({
@@ -18,7 +16,6 @@ export function CheckEmailScreen({
   route,
 }: SignedOutScreenProps<'CheckEmail'>): ReactElement {
   const { email } = route.params;
-  const isOnline = useIsOnline();
   const form = useCodeForm();
   const signIn = useAsyncAction(useSignInActions().signInWithCode, {
     errorDisplay: 'inline',
@@ -44,11 +41,10 @@ export function CheckEmailScreen({
         hint={`It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`}
         onSubmitEditing={submitForm}
       />
-      <RequestNotice errorMessage={signIn.errorMessage} />
-      <Button
+      <SubmitButton
         label="Sign in"
         isLoading={signIn.isRunning}
-        disabled={!isOnline}
+        errorMessage={signIn.errorMessage}
         onPress={submitForm}
       />
       <ResendLinkButton email={email} onSent={clearAttempt} />

@@ -1,10 +1,11 @@
 import { DEFAULT_GROUP_EMOJI } from '@tallystar/domain';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Card } from '../../components/Card/Card';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ListRow } from '../../components/ListRow/ListRow';
+import { TransferCreatorSheet } from '../../components/MemberSheets/TransferCreatorSheet';
 import { formatCount } from '../../format';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -16,6 +17,7 @@ export const CreatedGroupCard = memo(function CreatedGroupCard({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { group } = useGroup(groupId);
+  const [isTransferSheetVisible, setIsTransferSheetVisible] = useState(false);
   const name = group?.name ?? 'Your group';
   const memberCount = group?.memberIds.length ?? 0;
 
@@ -34,7 +36,7 @@ export const CreatedGroupCard = memo(function CreatedGroupCard({
             accessibilityLabel={`Transfer ${name}`}
             variant="tint"
             size="small"
-            onPress={() => navigation.navigate('Members', { groupId })}
+            onPress={() => setIsTransferSheetVisible(true)}
           />
         )}
         <Button
@@ -45,6 +47,9 @@ export const CreatedGroupCard = memo(function CreatedGroupCard({
           onPress={() => navigation.navigate('GroupSettings', { groupId })}
         />
       </ButtonRow>
+      {isTransferSheetVisible && (
+        <TransferCreatorSheet groupId={groupId} onClose={() => setIsTransferSheetVisible(false)} />
+      )}
     </Card>
   );
 });

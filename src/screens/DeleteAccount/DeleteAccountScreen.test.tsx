@@ -38,16 +38,21 @@ it('is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
 });
 
-it.each([
-  ['Transfer Home', 'Members'],
-  ['Delete group Home', 'GroupSettings'],
-])('leads from "%s" to %s', async (label, expectedRouteName) => {
+it('asks for the new creator of a group to transfer', async () => {
+  await renderDeleteAccount({ role: 'creator' });
+
+  await pressControl('Transfer Home');
+
+  expect(screen.getByLabelText('Choose the new creator')).toHaveTextContent(/Leo/);
+});
+
+it('leads to the settings of a group to delete', async () => {
   const { navigationActions } = await renderDeleteAccount({ role: 'creator' });
 
-  await pressControl(label);
+  await pressControl('Delete group Home');
 
   expect(navigationActions).toMatchObject([
-    { payload: { name: expectedRouteName, params: { groupId: 'group-1' } } },
+    { payload: { name: 'GroupSettings', params: { groupId: 'group-1' } } },
   ]);
 });
 

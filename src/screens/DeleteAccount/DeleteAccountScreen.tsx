@@ -45,7 +45,7 @@ export function DeleteAccountScreen({
     <Screen header={header}>
       <CardList
         data={blockingMemberships}
-        renderItem={({ item }) => <CreatedGroupCard groupId={item.groupId} />}
+        renderItem={({ item }) => <CreatedGroupCard key={item.id} groupId={item.groupId} />}
         ListHeaderComponent={
           isBlocked ? (
             <View style={styles.listHeader}>

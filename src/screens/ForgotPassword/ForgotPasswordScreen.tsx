@@ -5,12 +5,11 @@ import * as z from 'zod/mini';
 import { EMAIL_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
 import { Button } from '../../components/Button/Button';
 import { Notice } from '../../components/Notice/Notice';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useServices } from '../../hooks/useServices';
 import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
 
@@ -21,7 +20,6 @@ export function ForgotPasswordScreen({
   route,
 }: SignedOutScreenProps<'ForgotPassword'>): ReactElement {
   const { auth } = useServices();
-  const isOnline = useIsOnline();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useForm({
     resolver: createSchemaResolver(passwordResetSchema),
@@ -63,11 +61,10 @@ export function ForgotPasswordScreen({
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <RequestNotice errorMessage={sendReset.errorMessage} />
-      <Button
+      <SubmitButton
         label="Send reset link"
         isLoading={sendReset.isRunning}
-        disabled={!isOnline}
+        errorMessage={sendReset.errorMessage}
         onPress={submitForm}
       />
     </WelcomeLayout>

@@ -31,6 +31,12 @@ it('names a sender who has left "Former member"', async () => {
   expect(screen.getByText('Former member')).toBeOnTheScreen();
 });
 
+it('shows 900 line breaks as one blank line', async () => {
+  await renderGroupChat([buildMessage({ text: `A${'\n'.repeat(900)}B` })]);
+
+  expect(screen.getByText('A B').props.children).toBe('A\n\nB');
+});
+
 it('invites the first message of an empty channel', async () => {
   await renderGroupChat([]);
 

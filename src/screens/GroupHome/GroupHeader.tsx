@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '../../components/AppPressable/AppPressable';
 import { AppText } from '../../components/AppText/AppText';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -9,7 +10,10 @@ import { formatCount, formatStars } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { GroupTabParams } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { buildStyles } from './GroupHeader.styles';
 import { LapseLink } from './LapseLink';
 import { QueueLinks } from './QueueLinks';
 
@@ -18,14 +22,14 @@ interface GroupHeaderProps {
   tabName: keyof GroupTabParams | undefined;
 }
 
-// In a narrow window, a balance of this size leaves no room for the title in the top row.
-const NARROW_WINDOW_WIDTH = 360;
-const MIN_WIDE_BALANCE = 1000;
+/** In a narrow window, a balance of this size leaves no room for the title in the top row. */
+const MIN_WIDE_BALANCE = 10_000;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElement {
+  const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const { group, membership, isAdmin } = useGroup(groupId);
   if (!group || !membership) {
     return <ScreenHeader variant="tinted" onBack={navigation.goBack} />;
@@ -33,8 +37,12 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
 
   const { userId, role, starBalance } = membership;
   const memberCount = formatCount(group.memberIds.length, 'member').replace(' ', NO_BREAK_SPACE);
-  const titles = { title: group.name, subtitle: `${ROLE_LABELS[role]} · ${memberCount}` };
-  const hasTitleRow = width / fontScale < NARROW_WINDOW_WIDTH && starBalance >= MIN_WIDE_BALANCE;
+  const hasTitleRow = isNarrow && starBalance >= MIN_WIDE_BALANCE;
+  const roleLabel = ROLE_LABELS[role];
+  const titles = {
+    title: group.name,
+    subtitle: isNarrow && !hasTitleRow ? roleLabel : `${roleLabel} · ${memberCount}`,
+  };
   return (
     <ScreenHeader
       {...(!hasTitleRow && titles)}
@@ -42,12 +50,15 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
       onBack={navigation.goBack}
       actions={
         <>
-          <StarPill
-            size="large"
-            stars={starBalance}
-            accessibilityLabel={`${formatStars(starBalance)}, Star history`}
+          <AppPressable
+            aria-label={`${formatStars(starBalance)}, Star history`}
             onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
-          />
+            style={[styles.balance, isNarrow && styles.narrowBalance]}
+          >
+            <View aria-hidden>
+              <StarPill size={isNarrow ? 'small' : 'large'} stars={starBalance} />
+            </View>
+          </AppPressable>
           <IconButton
             icon={Users}
             label="Members"

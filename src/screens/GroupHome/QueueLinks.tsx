@@ -21,21 +21,25 @@ export function QueueLinks({ groupId }: { groupId: string }): ReactElement {
   const pendingSubmissions = useQuery(buildPendingSubmissionsQuery(groupId));
   const pendingRedemptions = useQuery(buildPendingRedemptionsQuery(groupId));
   const queues = [
-    { routeName: 'Approvals', count: pendingSubmissions.documents.length },
-    { routeName: 'Fulfillment', count: pendingRedemptions.documents.length },
+    { routeName: 'Approvals', ...pendingSubmissions },
+    { routeName: 'Fulfillment', ...pendingRedemptions },
   ] as const;
 
   return (
     <View style={styles.links}>
-      {queues.map(({ routeName, count }) => (
+      {queues.map(({ routeName, status, documents }) => (
         <AppPressable
           key={routeName}
-          aria-label={`${routeName}, ${formatNumber(count)} waiting`}
+          aria-label={
+            status === 'ready'
+              ? `${routeName}, ${formatNumber(documents.length)} waiting`
+              : routeName
+          }
           onPress={() => navigation.navigate(routeName, { groupId })}
           style={styles.link}
         >
           <AppText {...TEXT_PROPS} variant="title">
-            {formatNumber(count)}
+            {status === 'ready' ? formatNumber(documents.length) : '–'}
           </AppText>
           <AppText {...TEXT_PROPS} variant="label" style={styles.label}>
             {routeName}

@@ -1,11 +1,10 @@
-import type { Group } from '@tallystar/domain';
+import { matchesGroupName, type Group } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { useCommand } from '../../hooks/actions/useCommand';
-import { matchesGroupName } from './matchesGroupName';
 import { OutstandingItemList } from './OutstandingItemList';
 import { useOutstandingItems } from './useOutstandingItems';
 
@@ -44,11 +43,13 @@ export function DeleteGroupSheet({
       message={isPremium ? `${CONSEQUENCE} It doesn't cancel your subscription.` : CONSEQUENCE}
       confirmLabel="Delete group"
       isDestructive
-      isConfirmDisabled={outstandingItems === null || !matchesGroupName(typedName, group.name)}
+      isConfirmDisabled={
+        outstandingItems.status !== 'ready' || !matchesGroupName(typedName, group.name)
+      }
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      {!isKeyboardVisible && !group.isDeleting && <OutstandingItemList items={outstandingItems} />}
+      {!isKeyboardVisible && !group.isDeleting && <OutstandingItemList {...outstandingItems} />}
       <TextField
         label="Type the group name to confirm"
         placeholder={group.name}

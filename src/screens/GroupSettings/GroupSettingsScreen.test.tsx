@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildMembership } from '../../../tests/support/buildMembership';
+import { listSentCommands } from '../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/interactions';
+import { fillField, pressControl, pressText } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildPositiveBalancesQuery } from '../../queries/groupQueries';
 import {
@@ -9,6 +11,8 @@ import {
   buildPendingRedemptionsQuery,
 } from '../../queries/rewardQueries';
 import { GroupSettingsScreen } from './GroupSettingsScreen';
+
+jest.useFakeTimers();
 
 function renderSettings(services) {
   return renderScreen(GroupSettingsScreen, { services, params: { groupId: 'group-1' } });
@@ -25,6 +29,47 @@ it('lets an admin rename the group', async () => {
     { groupId: 'group-1', name: 'Flat 4', emoji: '🏡' },
     expect.any(String),
   );
+});
+
+it("shows another admin's rename", async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+
+  await act(async () => services.database.setDocument('groups', buildGroup({ name: 'Flat 5' })));
+
+  expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Flat 5');
+});
+
+it("saves the typed name together with another admin's newer emoji", async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+  await fillField('Group name', 'Flat 4');
+  await act(async () => services.database.setDocument('groups', buildGroup({ emoji: '🌱' })));
+
+  await pressControl('Save changes');
+
+  expect(listSentCommands(services)).toEqual([
+    ['editGroup', { groupId: 'group-1', name: 'Flat 4', emoji: '🌱' }],
+  ]);
+});
+
+it('hides Save changes after saving', async () => {
+  await renderSettings(createGroupServices({ role: 'admin' }));
+  await fillField('Group name', ' Flat 4 ');
+
+  await pressControl('Save changes');
+
+  expect(screen.queryByText('Save changes')).toBeNull();
+});
+
+it('transfers the creator role to the chosen member', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'creator' }));
+  await pressText('Transfer creator role');
+  await pressText('Leo');
+
+  await pressControl('Transfer creator role');
+
+  expect(listSentCommands(services)).toEqual([
+    ['transferCreatorRole', { groupId: 'group-1', userId: 'user-2' }],
+  ]);
 });
 
 it('is read-only for an ordinary member', async () => {
@@ -84,6 +129,15 @@ describe('Delete group', () => {
 
     expect(screen.getByText('1 reward not yet fulfilled')).toBeOnTheScreen();
     expect(screen.getByText('Movie night')).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the balances do not load', async () => {
+    await renderSettings(createGroupServices({ role: 'creator' }));
+    await pressText('Delete group');
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   it('stays disabled for another name', async () => {

@@ -1,4 +1,5 @@
 import { getPlanLimits, isPremiumGroup } from '@tallystar/domain';
+import Crown from 'lucide-react-native/icons/crown';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { LeaveGroupRow } from '../../components/LeaveGroupRow/LeaveGroupRow';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { TransferCreatorSheet } from '../../components/MemberSheets/TransferCreatorSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
@@ -26,7 +28,7 @@ export function GroupSettingsScreen({
   const { groupId } = route.params;
   const { group, membership, isAdmin, isCreator, ...loadState } = useGroup(groupId);
   const now = useNow();
-  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+  const [sheetName, setSheetName] = useState<'transfer' | 'delete' | null>(null);
   const header = <ScreenHeader title="Group settings" onBack={navigation.goBack} />;
 
   if (!group || !membership) {
@@ -73,6 +75,15 @@ export function GroupSettingsScreen({
 
         <SectionTitle variant="overline" title="Membership" />
         <ListCard>
+          {isCreator && group.memberIds.length > 1 && (
+            <ListRow
+              leading={<IconTile icon={Crown} />}
+              title="Transfer creator role"
+              subtitle="You stay on as an admin"
+              hasChevron
+              onPress={() => setSheetName('transfer')}
+            />
+          )}
           <LeaveGroupRow group={group} membership={membership} />
           {isCreator && (
             <ListRow
@@ -80,17 +91,16 @@ export function GroupSettingsScreen({
               title="Delete group"
               titleTone="danger"
               subtitle="Erases everything, for everyone"
-              onPress={() => setIsDeleteSheetVisible(true)}
+              onPress={() => setSheetName('delete')}
             />
           )}
         </ListCard>
       </FormScrollView>
-      {isDeleteSheetVisible && (
-        <DeleteGroupSheet
-          group={group}
-          isPremium={isPremium}
-          onClose={() => setIsDeleteSheetVisible(false)}
-        />
+      {sheetName === 'transfer' && (
+        <TransferCreatorSheet groupId={groupId} onClose={() => setSheetName(null)} />
+      )}
+      {sheetName === 'delete' && (
+        <DeleteGroupSheet group={group} isPremium={isPremium} onClose={() => setSheetName(null)} />
       )}
     </Screen>
   );

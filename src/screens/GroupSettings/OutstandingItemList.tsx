@@ -3,7 +3,7 @@ import { DividedList } from '../../components/DividedList/DividedList';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { Notice } from '../../components/Notice/Notice';
-import type { OutstandingItem } from './useOutstandingItems';
+import type { OutstandingItemsState } from './useOutstandingItems';
 
 const MAX_LISTED_LABELS = 5;
 
@@ -13,8 +13,25 @@ function formatLabels(labels: string[]): string {
   return omittedCount > 0 ? `${listedLabels} and ${omittedCount} more` : listedLabels;
 }
 
-export function OutstandingItemList({ items }: { items: OutstandingItem[] | null }): ReactElement {
-  if (items === null) {
+export function OutstandingItemList({
+  items,
+  status,
+  retry,
+}: OutstandingItemsState): ReactElement | null {
+  // The sheet's footer gives the offline reason.
+  if (status === 'offline') {
+    return null;
+  }
+  if (status === 'failed') {
+    return (
+      <Notice
+        tone="danger"
+        text="We couldn't check for unspent stars and owed rewards."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    );
+  }
+  if (status === 'loading') {
     return <Notice tone="neutral" text="Checking for unspent stars and owed rewards…" />;
   }
   if (items.length === 0) {

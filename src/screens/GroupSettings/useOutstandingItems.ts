@@ -4,7 +4,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import { formatCount, formatNumber } from '../../format';
-import { useQuery } from '../../hooks/data/useQuery';
+import { useQuery, type LoadState } from '../../hooks/data/useQuery';
 import { useMembers, type MembersState } from '../../hooks/groups/useMembers';
 import { buildPositiveBalancesQuery } from '../../queries/groupQueries';
 import {
@@ -12,11 +12,15 @@ import {
   buildPendingRedemptionsQuery,
 } from '../../queries/rewardQueries';
 
-export interface OutstandingItem {
+interface OutstandingItem {
   icon: LucideIcon;
   title: string;
   /** The members or rewards that make up the total in `title`. */
   labels: string[];
+}
+
+export interface OutstandingItemsState extends LoadState {
+  items: OutstandingItem[];
 }
 
 function summarizeBalances(
@@ -55,18 +59,18 @@ function summarizeRedemptions(redemptions: Redemption[]): OutstandingItem {
   };
 }
 
-/** What the group still owes its members. Null while loading. */
-export function useOutstandingItems(groupId: string): OutstandingItem[] | null {
+/** What the group still owes its members. */
+export function useOutstandingItems(groupId: string): OutstandingItemsState {
   const { getMember } = useMembers(groupId);
   const memberships = useQuery(buildPositiveBalancesQuery(groupId));
   const rewards = useQuery(buildCurrentRewardsQuery(groupId));
   const redemptions = useQuery(buildPendingRedemptionsQuery(groupId));
-  if ([memberships, rewards, redemptions].some(({ status }) => status !== 'ready')) {
-    return null;
-  }
-  return [
+  const { status, retry } =
+    [memberships, rewards].find(query => query.status !== 'ready') ?? redemptions;
+  const items = [
     summarizeBalances(memberships.documents, getMember),
     summarizeContributions(rewards.documents),
     summarizeRedemptions(redemptions.documents),
   ].filter(({ labels }) => labels.length > 0);
+  return { items, status, retry };
 }

@@ -2,13 +2,10 @@ import { createGroupSchema, DEFAULT_GROUP_EMOJI, type CreateGroupInput } from '@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from '../../components/AppText/AppText';
-import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
+import { CommandFormSheet } from '../../components/CommandFormSheet/CommandFormSheet';
 import { GroupFields } from '../../components/GroupFields/GroupFields';
-import { Notice } from '../../components/Notice/Notice';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useCommand } from '../../hooks/actions/useCommand';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useMembershipWait } from './useMembershipWait';
 
 interface CreateGroupSheetProps {
@@ -18,7 +15,6 @@ interface CreateGroupSheetProps {
 
 /** Stays mounted while closed, so that dismissing it keeps the typed name. */
 export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps): ReactElement {
-  const offlineReason = useOfflineReason();
   const createGroup = useCommand('createGroup', { errorDisplay: 'inline' });
   const form = useForm<CreateGroupInput>({
     resolver: createSchemaResolver(createGroupSchema),
@@ -40,32 +36,18 @@ export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps):
     }
   });
 
-  function closeUnlessRunning(): void {
-    if (!createGroup.isRunning) {
-      createGroup.clearError();
-      onClose();
-    }
-  }
-
-  const errorMessage = offlineReason ?? createGroup.errorMessage;
   return (
-    <BottomSheet
+    <CommandFormSheet
       isVisible={isVisible}
       title="New group"
-
-      onClose={closeUnlessRunning}
-      footer={
-        <Button
-          label="Create group"
-          isLoading={createGroup.isRunning || isWaiting}
-          disabled={!!offlineReason}
-          onPress={submitForm}
-        />
-      }
+      submitLabel="Create group"
+      command={createGroup}
+      isWaiting={isWaiting}
+      onSubmit={submitForm}
+      onClose={onClose}
     >
       <AppText tone="secondary">Give it a name and an emoji. You can invite people next.</AppText>
       <GroupFields control={form.control} autoFocus onSubmit={submitForm} />
-      {!!errorMessage && <Notice tone="danger" text={errorMessage} />}
-    </BottomSheet>
+    </CommandFormSheet>
   );
 }

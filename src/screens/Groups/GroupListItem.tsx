@@ -7,7 +7,6 @@ import { Card } from '../../components/Card/Card';
 import { CountBadge } from '../../components/CountBadge/CountBadge';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { ListSkeleton } from '../../components/ListSkeleton/ListSkeleton';
 import { StarPill } from '../../components/StarPill/StarPill';
 import { formatCount, formatNumber, formatStars } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
@@ -18,6 +17,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStyles } from '../../theme';
 import { buildStyles } from './GroupListItem.styles';
 import { UnfinishedDeletionCard } from './UnfinishedDeletionCard';
+import { UnloadedGroupCard } from './UnloadedGroupCard';
 import { useApprovalCount } from './useApprovalCount';
 
 interface GroupListItemProps {
@@ -31,13 +31,13 @@ export const GroupListItem = memo(function GroupListItem({
 }: GroupListItemProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const { group } = useGroup(groupId);
+  const { group, status, retry } = useGroup(groupId);
   const { members, getMember } = useMembers(groupId);
   const approvalCount = useApprovalCount(groupId);
   const unreadCount = useUnreadCounts(groupId).totalCount;
 
   if (!group) {
-    return <ListSkeleton rowCount={1} />;
+    return <UnloadedGroupCard status={status} retry={retry} />;
   }
   if (group.isDeleting) {
     return <UnfinishedDeletionCard key={groupId} group={group} />;

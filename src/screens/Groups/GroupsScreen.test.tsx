@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildSubmittedEnrollment,
   buildSubtaskProgress,
@@ -24,6 +24,18 @@ it('shows a skeleton, not the empty state, while the memberships load', async ()
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.queryByText('No groups yet')).toBeNull();
+});
+
+it('explains offline a group that is not cached', async () => {
+  const services = createGroupServices();
+  services.database.setQueryResult(buildMyMembershipsQuery('user-1'), [
+    buildMembership({ groupId: 'group-2' }),
+  ]);
+  await renderScreen(GroupsScreen, { services });
+
+  await act(async () => services.connectivity.setOnline(false));
+
+  expect(screen.getByText("It will load when you're back online.")).toBeOnTheScreen();
 });
 
 it('lists a group with its role, plan and balance', async () => {

@@ -7,15 +7,13 @@ import {
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
+import { CommandFormSheet } from '../../components/CommandFormSheet/CommandFormSheet';
 import { Notice } from '../../components/Notice/Notice';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { useMyMemberships } from '../../hooks/groups/useMyMemberships';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useStyles } from '../../theme';
 import { buildStyles } from './JoinGroupSheet.styles';
 import { useMembershipWait } from './useMembershipWait';
@@ -28,7 +26,6 @@ interface JoinGroupSheetProps {
 /** Stays mounted while closed, so that dismissing it keeps the typed code. */
 export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const offlineReason = useOfflineReason();
   const memberships = useMyMemberships().documents;
   const joinGroup = useCommand('joinGroup', { errorDisplay: 'inline' });
   const form = useForm<JoinGroupInput>({
@@ -58,27 +55,17 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
     field.onChange(extractInviteCode(text));
   }
 
-  function closeUnlessRunning(): void {
-    if (!joinGroup.isRunning) {
-      joinGroup.clearError();
-      onClose();
-    }
-  }
-
+  const isCodeRefused = hasErrorCode(joinGroup.error, 'INVALID_INVITE_CODE', 'GROUP_FULL');
   return (
-    <BottomSheet
+    <CommandFormSheet
       isVisible={isVisible}
       title="Join by code"
-
-      onClose={closeUnlessRunning}
-      footer={
-        <Button
-          label="Join group"
-          isLoading={joinGroup.isRunning || isWaiting}
-          disabled={!!offlineReason}
-          onPress={submitForm}
-        />
-      }
+      submitLabel="Join group"
+      command={joinGroup}
+      isWaiting={isWaiting}
+      isErrorHidden={isCodeRefused}
+      onSubmit={submitForm}
+      onClose={onClose}
     >
       <TextField
         ref={field.ref}
@@ -86,7 +73,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
         value={field.value}
         onChangeText={changeCode}
         hint={`Type the ${INVITE_CODE_LENGTH} characters an admin gave you, or paste their invitation.`}
-        error={fieldState.error?.message ?? offlineReason ?? joinGroup.errorMessage}
+        error={isCodeRefused ? joinGroup.errorMessage : fieldState.error?.message}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
@@ -98,6 +85,6 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
       {hasErrorCode(joinGroup.error, 'GROUP_FULL') && (
         <Notice text="Ask the group's creator to make room for you, then try again." />
       )}
-    </BottomSheet>
+    </CommandFormSheet>
   );
 }

@@ -3,6 +3,5 @@ import { defineStyles } from '../../theme';
 export const buildStyles = defineStyles(({ spacing }) => ({
   content: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1, gap: spacing.xxs },
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   button: { alignSelf: 'flex-start', marginTop: spacing.md },
 }));

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card/Card';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
 import { formatInlineDayAndTime } from '../../format';
+import { truncateText } from '../../format/truncateText';
 import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -17,6 +18,8 @@ interface UpNextCardProps {
   task: Task;
   now: number;
 }
+
+const MAX_NAME_LENGTH = 20;
 
 function describeDeadline(task: Task, now: number): string {
   if (task.deadline === null) {
@@ -45,10 +48,7 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
         <AppText variant="heading" tone="onTint" numberOfLines={2}>
           {task.title}
         </AppText>
-        <View style={styles.subtitle}>
-          <AppText tone="onTint" numberOfLines={1}>{`${group.name} ·`}</AppText>
-          <AppText tone="onTint">{describeDeadline(task, now)}</AppText>
-        </View>
+        <AppText tone="onTint">{`${truncateText(group.name, MAX_NAME_LENGTH)} · ${describeDeadline(task, now)}`}</AppText>
         <Button
           label="Continue"
           accessibilityLabel={`Continue ${task.title}`}

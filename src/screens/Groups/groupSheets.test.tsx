@@ -7,6 +7,8 @@ import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { GroupsScreen } from './GroupsScreen';
 
+jest.useFakeTimers();
+
 async function fillSheet(buttonLabel, fieldLabel, text) {
   const { services } = await renderScreen(GroupsScreen, { services: createGroupServices() });
   services.commands.runCommand.mockResolvedValue({ groupId: 'group-2' });
@@ -57,6 +59,15 @@ describe('Create group', () => {
         buildMembership({ groupId: 'group-2' }),
       ]),
     );
+
+    expect(screen.queryByLabelText('Group name')).toBeNull();
+  });
+
+  it('closes 5 seconds after the reply without a listener update', async () => {
+    await enterName('Flat 4');
+    await pressControl('Create group');
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
 
     expect(screen.queryByLabelText('Group name')).toBeNull();
   });

@@ -10,6 +10,7 @@ import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { Card } from '../../components/Card/Card';
 import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
+import { Notice } from '../../components/Notice/Notice';
 import { PlanLimitNotice } from '../../components/PlanLimitNotice/PlanLimitNotice';
 import { showToast } from '../../components/Toast/showToast';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
@@ -54,6 +55,15 @@ export function InviteCard({ group, now }: InviteCardProps): ReactElement {
     }
   }
 
+  if (inviteCodes.status === 'failed') {
+    return (
+      <Notice
+        tone="danger"
+        text="The invite code didn't load."
+        action={{ label: 'Try again', onPress: inviteCodes.retry }}
+      />
+    );
+  }
   return (
     <>
       <Card variant="tint">

@@ -53,3 +53,9 @@ it("collapses 8 members to the top 5 and the user's own row", async () => {
 
   expect(listRowLabels().slice(5)).toEqual(['Rank 8, You, 1 star earned']);
 });
+
+it('gives no rank to a member without stars', async () => {
+  await renderLeaderboard([{ userId: 'user-2', delta: 30, at: NOW }]);
+
+  expect(screen.getByLabelText('Unranked, You, 0 stars earned')).toBeOnTheScreen();
+});

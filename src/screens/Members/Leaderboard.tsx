@@ -10,7 +10,7 @@ import { Card } from '../../components/Card/Card';
 import { ChipGroup, type ChipOption } from '../../components/ChipGroup/ChipGroup';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ListSkeleton } from '../../components/ListSkeleton/ListSkeleton';
 import { Notice } from '../../components/Notice/Notice';
 import { useQuery } from '../../hooks/data/useQuery';
 import { useMembers } from '../../hooks/groups/useMembers';
@@ -48,12 +48,21 @@ export function Leaderboard({ groupId, now }: LeaderboardProps): ReactElement {
   );
   const maxStars = rows[0]?.stars ?? 0;
 
-  // The full-screen offline state would push the cached member list out of view.
+  // A full-screen state would push the cached member list out of view.
   if (approvals.status === 'offline') {
     return <Notice tone="neutral" text="The leaderboard will load when you're back online." />;
   }
-  if (approvals.status !== 'ready') {
-    return <LoadFallback state={approvals} />;
+  if (approvals.status === 'failed') {
+    return (
+      <Notice
+        tone="danger"
+        text="The leaderboard didn't load."
+        action={{ label: 'Try again', onPress: approvals.retry }}
+      />
+    );
+  }
+  if (approvals.status === 'loading') {
+    return <ListSkeleton rowCount={1} />;
   }
   return (
     <Card>

@@ -21,10 +21,12 @@ export function LeaderboardBar({ row, label, maxStars }: LeaderboardBarProps): R
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { userId, displayName, colorIndex } = row.membership;
+  const isRanked = row.stars > 0;
+  const rankLabel = isRanked ? `Rank ${row.rank}` : 'Unranked';
   return (
     <View
       accessible
-      aria-label={`Rank ${row.rank}, ${label}, ${formatStars(row.stars)} earned`}
+      aria-label={`${rankLabel}, ${label}, ${formatStars(row.stars)} earned`}
       style={styles.row}
     >
       <View style={styles.rank}>
@@ -32,7 +34,7 @@ export function LeaderboardBar({ row, label, maxStars }: LeaderboardBarProps): R
           <Trophy size={sizes.icon} color={colors.starOutline} />
         ) : (
           <AppText variant="label" tone="secondary">
-            {row.rank}
+            {isRanked ? row.rank : '–'}
           </AppText>
         )}
       </View>

@@ -1,17 +1,19 @@
 import {
   findLeaveGroupError,
   hasRole,
-  isPremiumGroup,
+  searchItems,
   type Group,
   type Membership,
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { CardList } from '../../components/CardList/CardList';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { LeaveGroupRow } from '../../components/LeaveGroupRow/LeaveGroupRow';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListCardCell } from '../../components/ListCard/ListCardCell';
 import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { sortMembers } from '../../components/MemberSheets/sortMembers';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { formatCount } from '../../format';
 import { useMembers } from '../../hooks/groups/useMembers';
@@ -27,48 +29,57 @@ interface MemberListProps {
   group: Group;
   /** The user's own. */
   membership: Membership;
+  /** Null while the search is closed. */
+  searchText: string | null;
 }
 
-export function MemberList({ group, membership }: MemberListProps): ReactElement {
+export function MemberList({ group, membership, searchText }: MemberListProps): ReactElement {
   const styles = useStyles(buildStyles);
   const now = useNow();
   const { members, ...loadState } = useMembers(group.id);
-  const [managedMember, setManagedMember] = useState<Membership | null>(null);
+  const [managedId, setManagedId] = useState<string | null>(null);
 
   if (loadState.status !== 'ready') {
     return <LoadFallback state={loadState} hasGutter />;
   }
+
+  const isSearching = searchText !== null;
+  const rows = searchItems(sortMembers(members), searchText ?? '', member => member.displayName);
   return (
     <>
       <CardList
+        // The key resets the scroll position when the search opens or closes.
+        key={String(isSearching)}
         isJoined
-        data={members}
+        data={rows}
+        onScrollBeginDrag={Keyboard.dismiss}
         renderItem={({ item, index }) => (
-          <ListCardCell isFirst={index === 0} isLast={index === members.length - 1}>
-            <MemberListItem member={item} myMembership={membership} onManage={setManagedMember} />
+          <ListCardCell isFirst={index === 0} isLast={index === rows.length - 1}>
+            <MemberListItem member={item} myMembership={membership} onManage={setManagedId} />
           </ListCardCell>
         )}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
-            {hasRole(membership, 'admin') && <InviteCard group={group} now={now} />}
-            <SectionTitle title="Leaderboard" />
-            <Leaderboard groupId={group.id} now={now} />
-            <SectionTitle title={formatCount(members.length, 'member')} />
-          </View>
+          isSearching ? (
+            <View style={styles.searchSpacer} />
+          ) : (
+            <View style={styles.listHeader}>
+              {hasRole(membership, 'admin') && <InviteCard group={group} now={now} />}
+              <SectionTitle title="Leaderboard" />
+              <Leaderboard groupId={group.id} now={now} />
+              <SectionTitle title={formatCount(members.length, 'member')} />
+            </View>
+          )
         }
+        ListEmptyComponent={<EmptyState emoji="🔍" title="Nobody by that name" />}
         ListFooterComponent={
-          findLeaveGroupError(membership) ? null : (
+          isSearching || findLeaveGroupError(membership) ? null : (
             <ListCard style={styles.listFooter}>
               <LeaveGroupRow group={group} membership={membership} />
             </ListCard>
           )
         }
       />
-      <MemberMenu
-        member={managedMember}
-        isPremium={isPremiumGroup(group, now)}
-        onClose={() => setManagedMember(null)}
-      />
+      <MemberMenu members={members} membershipId={managedId} onClose={() => setManagedId(null)} />
     </>
   );
 }

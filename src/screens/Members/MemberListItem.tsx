@@ -15,7 +15,7 @@ import { buildStyles } from './MemberListItem.styles';
 interface MemberListItemProps {
   member: Membership;
   myMembership: Membership;
-  onManage: (member: Membership) => void;
+  onManage: (membershipId: string) => void;
 }
 
 export const MemberListItem = memo(function MemberListItem({
@@ -45,7 +45,7 @@ export const MemberListItem = memo(function MemberListItem({
                 icon={EllipsisVertical}
                 label={`Manage ${displayName}`}
                 variant="plain"
-                onPress={() => onManage(member)}
+                onPress={() => onManage(member.id)}
               />
             )}
           </View>

@@ -6,19 +6,22 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet/ActionSheet';
+import {
+  describeMemberChange,
+  type MemberChange,
+} from '../../components/MemberSheets/describeMemberChange';
+import { MemberChangeSheet } from '../../components/MemberSheets/MemberChangeSheet';
 import { ROLE_LABELS } from '../../format/roleLabels';
-import { describeMemberChange, type MemberChange } from './describeMemberChange';
-import { MemberChangeSheet } from './MemberChangeSheet';
 
 interface MemberMenuProps {
+  members: Membership[];
   /** Null closes the menu. */
-  member: Membership | null;
-  isPremium: boolean;
+  membershipId: string | null;
   onClose: () => void;
 }
 
 interface MenuSelection {
-  member: Membership;
+  membershipId: string;
   change: MemberChange;
 }
 
@@ -33,9 +36,12 @@ function listChanges({ role }: Membership): MemberChange[] {
   return [role === 'admin' ? 'demote' : 'promote', 'transfer', 'remove'];
 }
 
-/** The creator's actions on a member, each followed by its confirmation. */
-export function MemberMenu({ member, isPremium, onClose }: MemberMenuProps): ReactElement {
+/** The creator's menu for a member, and its confirmation. Both close if the member leaves. */
+export function MemberMenu({ members, membershipId, onClose }: MemberMenuProps): ReactElement {
   const [selection, setSelection] = useState<MenuSelection | null>(null);
+  const member = members.find(({ id }) => id === membershipId);
+  const selectedMember = members.find(({ id }) => id === selection?.membershipId);
+
   return (
     <>
       {member && (
@@ -48,14 +54,14 @@ export function MemberMenu({ member, isPremium, onClose }: MemberMenuProps): Rea
             label: describeMemberChange(change, member).label,
             icon: CHANGE_ICONS[change],
             isDestructive: change === 'remove',
-            onPress: () => setSelection({ member, change }),
+            onPress: () => setSelection({ membershipId: member.id, change }),
           }))}
         />
       )}
-      {selection && (
+      {selection && selectedMember && (
         <MemberChangeSheet
-          {...selection}
-          isPremium={isPremium}
+          member={selectedMember}
+          change={selection.change}
           onClose={() => setSelection(null)}
         />
       )}

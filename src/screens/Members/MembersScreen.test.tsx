@@ -3,10 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
-import { pressControl } from '../../../tests/support/interactions';
+import { fillField, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildActiveMembersQuery, buildInviteCodeQuery } from '../../queries/groupQueries';
 import { MembersScreen } from './MembersScreen';
+
+jest.useFakeTimers();
 
 function renderMembers(services) {
   services.database.setQueryResult(buildInviteCodeQuery('group-1'), [
@@ -44,6 +46,47 @@ it('shows an admin the invite code, but no member menu', async () => {
   expect(screen.queryByLabelText(/^Manage/)).toBeNull();
 });
 
+describe('with 10 members', () => {
+  function renderLargeGroup() {
+    const services = createGroupServices();
+    const members = ['Zoë', 'Ben', 'Sam', 'Ada', 'Eve', 'Dev', 'Gus', 'Ida', 'Jo', 'Kim'].map(
+      displayName =>
+        buildMembership({
+          userId: displayName,
+          displayName,
+          role: displayName === 'Sam' ? 'admin' : 'member',
+        }),
+    );
+    services.database.setDocument(
+      'groups',
+      buildGroup({ memberIds: members.map(({ userId }) => userId) }),
+    );
+    services.database.setQueryResult(buildActiveMembersQuery('group-1'), members);
+    return renderMembers(services);
+  }
+
+  function listMemberNames() {
+    return screen
+      .getAllByLabelText(/, 0 stars$/)
+      .map(({ props }) => props.accessibilityLabel.split(',')[0]);
+  }
+
+  it('lists admins first, and then members by name', async () => {
+    await renderLargeGroup();
+
+    expect(listMemberNames().slice(0, 3)).toEqual(['Sam', 'Ada', 'Ben']);
+  });
+
+  it('finds Zoë by " zoe"', async () => {
+    await renderLargeGroup();
+    await pressControl('Search');
+
+    await fillField('Search members', ' zoe');
+
+    expect(listMemberNames()).toEqual(['Zoë']);
+  });
+});
+
 describe('invite code', () => {
   it('copies the code alone', async () => {
     const { services } = await renderMembers(createGroupServices({ role: 'admin' }));
@@ -70,6 +113,15 @@ describe('invite code', () => {
 
     expect(screen.queryByText('ABCD2345')).toBeNull();
     expect(screen.getByLabelText('Copy code')).toBeDisabled();
+  });
+
+  it('says when the code does not load', async () => {
+    const services = createGroupServices({ role: 'admin' });
+    await renderScreen(MembersScreen, { services, params: { groupId: 'group-1' } });
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByText("The invite code didn't load.")).toBeOnTheScreen();
   });
 
   it('offers Premium to the creator of a full free group', async () => {
@@ -118,6 +170,19 @@ describe('member menu', () => {
     await openConfirmation('Transfer creator role');
 
     expect(screen.getByText('This group may lose Premium')).toBeOnTheScreen();
+  });
+
+  it('closes a confirmation when its member leaves', async () => {
+    const { services } = await renderMembers(createGroupServices({ role: 'creator' }));
+    await openConfirmation('Promote to admin');
+
+    await act(async () =>
+      services.database.setQueryResult(buildActiveMembersQuery('group-1'), [
+        buildMembership({ role: 'creator' }),
+      ]),
+    );
+
+    expect(screen.queryByText('Make Leo an admin?')).toBeNull();
   });
 
   it('shows a refusal in the confirmation', async () => {

@@ -3,18 +3,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/AccountFields/accountFieldProps';
-import { BottomSheet } from '../../components/BottomSheet/BottomSheet';
-import { Button } from '../../components/Button/Button';
+import { CommandFormSheet } from '../../components/CommandFormSheet/CommandFormSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useCommand } from '../../hooks/actions/useCommand';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 
 /** The form outlives its sheet, so that dismissing the sheet keeps the typed name. */
 export function EditNameButton({ displayName }: { displayName: string }): ReactElement {
-  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const setDisplayName = useCommand('setDisplayName', { errorDisplay: 'inline' });
   const form = useForm({
@@ -29,28 +25,16 @@ export function EditNameButton({ displayName }: { displayName: string }): ReactE
     }
   });
 
-  function closeUnlessRunning(): void {
-    if (!setDisplayName.isRunning) {
-      setDisplayName.clearError();
-      setIsSheetVisible(false);
-    }
-  }
-
   return (
     <>
       <IconButton icon={Pencil} label="Edit name" onPress={() => setIsSheetVisible(true)} />
-      <BottomSheet
+      <CommandFormSheet
         isVisible={isSheetVisible}
         title="Edit name"
-        onClose={closeUnlessRunning}
-        footer={
-          <Button
-            label="Save"
-            isLoading={setDisplayName.isRunning}
-            disabled={!isOnline}
-            onPress={submitForm}
-          />
-        }
+        submitLabel="Save"
+        command={setDisplayName}
+        onSubmit={submitForm}
+        onClose={() => setIsSheetVisible(false)}
       >
         <FormTextField
           {...DISPLAY_NAME_FIELD_PROPS}
@@ -60,8 +44,7 @@ export function EditNameButton({ displayName }: { displayName: string }): ReactE
           enterKeyHint="done"
           onSubmitEditing={submitForm}
         />
-        <RequestNotice errorMessage={setDisplayName.errorMessage} />
-      </BottomSheet>
+      </CommandFormSheet>
     </>
   );
 }

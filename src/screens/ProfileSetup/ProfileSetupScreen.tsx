@@ -5,13 +5,12 @@ import { DISPLAY_NAME_FIELD_PROPS } from '../../components/AccountFields/account
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { DeleteAccountSheet } from '../../components/DeleteAccountSheet/DeleteAccountSheet';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useUserEmail } from '../../hooks/account/useUserEmail';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useServices } from '../../hooks/useServices';
@@ -24,7 +23,6 @@ export function ProfileSetupScreen({ initialName }: { initialName: string }): Re
   const { auth, database } = useServices();
   const userId = useUserId();
   const email = useUserEmail();
-  const isOnline = useIsOnline();
   const [isProfileCreated, setIsProfileCreated] = useState(false);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
   const form = useForm({
@@ -52,12 +50,11 @@ export function ProfileSetupScreen({ initialName }: { initialName: string }): Re
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <RequestNotice errorMessage={createProfile.errorMessage} />
-      <Button
+      <SubmitButton
         label="Continue"
         // The screen closes only when the listener delivers the profile.
         isLoading={createProfile.isRunning || isProfileCreated}
-        disabled={!isOnline}
+        errorMessage={createProfile.errorMessage}
         onPress={submitForm}
       />
       <ButtonRow>

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { Notice } from '../../components/Notice/Notice';
+import { showToast } from '../../components/Toast/showToast';
 import { UiProviders } from '../../components/UiProviders/UiProviders';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
+import { convertToDomainError } from '../../errors/convertToDomainError';
+import { describeError } from '../../errors/errorMessages';
 import { eraseQueryCache } from '../../redux/session/sessionStorage';
 import type { Services } from '../../services/Services';
 import { AppThemeProvider, DEFAULT_ACCENT } from '../../theme';
@@ -23,6 +26,14 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
     onRestart();
   }
 
+  async function openSupportPage(): Promise<void> {
+    try {
+      await services.openUrl(services.links.supportUrl);
+    } catch (error) {
+      showToast({ tone: 'danger', title: describeError(convertToDomainError(error)) });
+    }
+  }
+
   return (
     <AppThemeProvider appearance="system" accent={DEFAULT_ACCENT}>
       <UiProviders>
@@ -36,11 +47,7 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
             text="So is anything waiting to be sent. Your lists will download again once you're online."
           />
           <Button label="Restart Tallystar" isLoading={isRestarting} onPress={restartApp} />
-          <Button
-            label="Contact support"
-            variant="text"
-            onPress={() => services.openUrl(services.links.supportUrl)}
-          />
+          <Button label="Contact support" variant="text" onPress={openSupportPage} />
         </WelcomeLayout>
       </UiProviders>
     </AppThemeProvider>

@@ -11,7 +11,7 @@ import {
 } from '../../components/AccountFields/accountFieldProps';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
@@ -92,11 +92,10 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
         style={styles.forgotPassword}
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
       />
-      <RequestNotice errorMessage={signIn.errorMessage} />
-      <Button
+      <SubmitButton
         label="Sign in"
         isLoading={runningMethod === 'password'}
-        disabled={!isOnline}
+        errorMessage={signIn.errorMessage}
         onPress={() => submitForm('password')}
       />
       <Button

@@ -12,13 +12,12 @@ import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { useDiscardGuard } from '../../components/DiscardGuard/useDiscardGuard';
 import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
-import { RequestNotice } from '../../components/RequestNotice/RequestNotice';
+import { SubmitButton } from '../../components/SubmitButton/SubmitButton';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useSignInActions } from '../../hooks/account/useSignInFlow';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useIsOnline } from '../../hooks/session/useConnectivity';
 import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
 
 const registrationSchema = z.object({
@@ -28,7 +27,6 @@ const registrationSchema = z.object({
 });
 
 export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp'>): ReactElement {
-  const isOnline = useIsOnline();
   const form = useForm({
     resolver: createSchemaResolver(registrationSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
@@ -72,11 +70,10 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
         label="Password"
         onSubmitEditing={submitForm}
       />
-      <RequestNotice errorMessage={registerAccount.errorMessage} />
-      <Button
+      <SubmitButton
         label="Create account"
         isLoading={registerAccount.isRunning}
-        disabled={!isOnline}
+        errorMessage={registerAccount.errorMessage}
         onPress={submitForm}
       />
       {registerAccount.error?.code === 'EMAIL_IN_USE' && (

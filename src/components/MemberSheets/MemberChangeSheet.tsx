@@ -1,15 +1,16 @@
-import { FREE_PLAN_LIMITS, type Membership } from '@tallystar/domain';
+import { FREE_PLAN_LIMITS, isPremiumGroup, type Membership } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { CommandConfirmSheet } from '../../components/CommandConfirmSheet/CommandConfirmSheet';
-import { Notice } from '../../components/Notice/Notice';
-import { showToast } from '../../components/Toast/showToast';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useNow } from '../../hooks/useNow';
+import { CommandConfirmSheet } from '../CommandConfirmSheet/CommandConfirmSheet';
+import { Notice } from '../Notice/Notice';
+import { showToast } from '../Toast/showToast';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { describeMemberChange, type MemberChange } from './describeMemberChange';
 
 interface MemberChangeSheetProps {
   member: Membership;
   change: MemberChange;
-  isPremium: boolean;
   onClose: () => void;
 }
 
@@ -32,9 +33,11 @@ function DowngradeNotice({ displayName }: { displayName: string }): ReactElement
 export function MemberChangeSheet({
   member,
   change,
-  isPremium,
   onClose,
 }: MemberChangeSheetProps): ReactElement {
+  const now = useNow();
+  const { group } = useGroup(member.groupId);
+  const isPremium = group !== null && isPremiumGroup(group, now);
   const setMemberRole = useCommand('setMemberRole', { errorDisplay: 'inline' });
   const transferCreatorRole = useCommand('transferCreatorRole', { errorDisplay: 'inline' });
   const removeMember = useCommand('removeMember', { errorDisplay: 'inline' });
