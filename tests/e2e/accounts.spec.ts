@@ -10,14 +10,7 @@ import {
   test,
   TEST_PASSWORD,
 } from './support/fixtures';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-function getField(scope, name) {
-  return scope.getByRole('textbox', { name, exact: true });
-}
+import { getButton, getField, readDeviceStorage } from './support/interactions';
 
 test('a new user signs up by magic link and is asked for a name', async ({ openApp }) => {
   const email = `${randomUUID()}@example.com`;
@@ -42,16 +35,17 @@ test("the next user of a device gets none of the previous user's lists or queued
 }) => {
   const { creatorId, groupId } = await backend.createTestGroup({
     name: 'Garden club',
-    creatorName: 'Maya',
+    creatorName: 'Maya Lund',
   });
   const nextGroup = await backend.createTestGroup({ name: 'Flat 4', creatorName: 'Sam' });
-  const previousUserPattern = /Garden club|Maya|Queued text/;
+  const previousUserPattern = /Garden club|Maya Lund|Queued text/;
   const page = await openApp(creatorId);
   await openScreen(page, 'GroupHome', { groupId, screen: 'Chat' });
   await expect(page.getByRole('heading', { name: 'Garden club' })).toBeVisible();
   await getField(page, 'Message').fill('Queued text');
   await setOffline(page, true);
   await getButton(page, 'Send').click();
+  await expect(getVisibleText(page, 'Waiting')).toBeVisible();
   await getButton(page, 'Back').click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -67,7 +61,7 @@ test("the next user of a device gets none of the previous user's lists or queued
 
   await expect(page.getByRole('status').getByText('Offline', { exact: true })).toBeVisible();
   await expect(page.getByText(previousUserPattern)).toHaveCount(0);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(previousUserPattern);
+  expect(await readDeviceStorage(page)).not.toMatch(previousUserPattern);
   expect(await backend.listDocuments('messages', { groupId })).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@tallystar/domain';
 import { backend, expect, getVisibleText, openScreen, setOffline, test } from './support/fixtures';
+import { getButton, getField } from './support/interactions';
 
 /** A task channel that Maya (`creatorId`) and Leo (`memberId`) share. */
 async function createChannel() {
@@ -48,9 +49,9 @@ async function storeMessages(
 }
 
 async function submitText(page, text) {
-  const input = page.getByRole('textbox', { name: 'Message' });
+  const input = getField(page, 'Message');
   await input.fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   await expect(input).toHaveValue('');
 }
 
@@ -100,6 +101,7 @@ test('acceptance 12: two messages sent offline arrive in order after reconnectin
   const channel = await createChannel();
   const senderPage = await openChat(await openApp(channel.memberId), channel);
   const readerPage = await openChat(await openApp(channel.creatorId), channel);
+  await expect(getVisibleText(readerPage, 'No messages yet')).toBeVisible();
   await senderPage.context().setOffline(true);
   await submitText(senderPage, 'First');
   await submitText(senderPage, 'Second');
@@ -161,14 +163,14 @@ test('an older page does not move the visible messages', async ({ openApp }) => 
   await storeMessages(channel, buildTexts(1, 80));
   const page = await openChat(await openApp(channel.memberId), channel);
   await expect(getMessage(page, 'Text 80')).toBeInViewport();
-  const heldRoutes = [];
-  await page.route('**/Listen/channel?*', route => heldRoutes.push(route));
+  const pausedRoutes = [];
+  await page.route('**/Listen/channel?*', route => pausedRoutes.push(route));
   await collectTextsUpTo(page, 'Text 31');
   await scrollListUp(page, 2000);
   await expect(page.getByRole('button', { name: 'Show older' })).toBeInViewport({ ratio: 1 });
   const expectedBox = await getMessage(page, 'Text 33').boundingBox();
 
-  await Promise.all(heldRoutes.map(route => route.continue()));
+  await Promise.all(pausedRoutes.map(route => route.continue()));
   await page.unrouteAll();
 
   await expect(getMessage(page, 'Text 30')).toBeVisible();

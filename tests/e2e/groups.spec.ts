@@ -1,20 +1,17 @@
 import { backend, expect, getVisibleText, openScreen, test } from './support/fixtures';
+import { createAccount, getButton, getField, readDeviceStorage } from './support/interactions';
 
 function getGroupCard(page) {
   return page.getByRole('button', { name: /^Home, / });
 }
 
-function readDeviceStorage(page) {
-  return page.evaluate(() => JSON.stringify(globalThis.localStorage));
-}
-
 test('acceptance 1: a new group is listed with role creator and 0 stars', async ({ openApp }) => {
-  const page = await openApp(await backend.createUser('Maya'));
-  await expect(page.getByText('No groups yet')).toBeVisible();
+  const page = await openApp();
+  await createAccount(page, 'Maya');
 
-  await page.getByRole('button', { name: 'Create group' }).click();
-  await page.getByLabel('Group name').fill('Home');
-  await page.getByRole('dialog').getByRole('button', { name: 'Create group' }).click();
+  await getButton(page, 'Create group').click();
+  await getField(page, 'Group name').fill('Home');
+  await getButton(page.getByRole('dialog'), 'Create group').click();
 
   await expect(getGroupCard(page)).toHaveAccessibleName('Home, Creator, 0 stars');
 });
@@ -26,9 +23,9 @@ test('acceptance 2: a 6th user cannot join a free group', async ({ openApp }) =>
   }
   const page = await openApp(await backend.createUser('Zoe'));
 
-  await page.getByRole('button', { name: 'Join by code' }).click();
-  await page.getByLabel('Invite code').fill(group.inviteCode);
-  await page.getByRole('button', { name: 'Join group' }).click();
+  await getButton(page, 'Join by code').click();
+  await getField(page, 'Invite code').fill(group.inviteCode);
+  await getButton(page, 'Join group').click();
 
   await expect(page.getByText('Group is full', { exact: true })).toBeVisible();
   expect((await backend.getDocument('groups', group.groupId)).memberIds).toHaveLength(5);
@@ -43,7 +40,7 @@ test("a removed member's screens close and the group leaves their device storage
   await backend.addTask(group, { title: 'Clean the kitchen' });
   const page = await openApp(userId);
   await getGroupCard(page).click();
-  await page.getByRole('button', { name: 'Members', exact: true }).click();
+  await getButton(page, 'Members').click();
   await expect.poll(() => readDeviceStorage(page)).toContain('Clean the kitchen');
 
   await backend.runCommand(creatorId, 'removeMember', { groupId, userId });
@@ -59,7 +56,7 @@ test('subscribing makes the group Premium for another member', async ({ openApp 
   const creatorPage = await openApp(group.creatorId);
   await openScreen(creatorPage, 'Plan', { groupId: group.groupId });
 
-  await creatorPage.getByRole('button', { name: 'Subscribe · $3.99 a month' }).click();
+  await getButton(creatorPage, 'Subscribe · $3.99 a month').click();
 
   await expect(getVisibleText(creatorPage, /^Renews on/)).toBeVisible();
   await expect(getGroupCard(memberPage)).toHaveAccessibleName('Home, Member · Premium, 0 stars');
