@@ -35,7 +35,7 @@ import { releaseCalendarExport } from '../calendar/releaseCalendarExport';
 import { reserveCalendarExport } from '../calendar/reserveCalendarExport';
 import { removeMessage } from '../chat/removeMessage';
 import { reportMessage } from '../chat/reportMessage';
-import { approveEnrollment } from '../enrollments/approveEnrollment';
+import { approveEnrollment, listApprovalReferences } from '../enrollments/approveEnrollment';
 import { enrollInTask } from '../enrollments/enrollInTask';
 import { rejectEnrollment } from '../enrollments/rejectEnrollment';
 import { retractSubmission } from '../enrollments/retractSubmission';
@@ -54,9 +54,9 @@ import { cancelRedemption } from '../redemptions/cancelRedemption';
 import { fulfillRedemption } from '../redemptions/fulfillRedemption';
 import { addReward } from '../rewards/addReward';
 import { archiveReward } from '../rewards/archiveReward';
-import { contributeStars } from '../rewards/contributeStars';
 import { editReward } from '../rewards/editReward';
-import { redeemReward } from '../rewards/redeemReward';
+import { enqueueContribution } from '../rewards/enqueueContribution';
+import { listRedemptionReferences, redeemReward } from '../rewards/redeemReward';
 import { addTask } from '../tasks/addTask';
 import { archiveTask } from '../tasks/archiveTask';
 import { closeTask } from '../tasks/closeTask';
@@ -65,6 +65,7 @@ import { reopenTask } from '../tasks/reopenTask';
 import {
   defineCommand,
   defineGroupCommand,
+  definePrefetchingCommand,
   defineUserCommand,
   type Command,
 } from './defineCommand';
@@ -97,14 +98,24 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   withdrawEnrollment: defineGroupCommand(enrollmentInputSchema, 'member', withdrawEnrollment),
   submitEnrollment: defineGroupCommand(taskInputSchema, 'member', submitEnrollment),
   retractSubmission: defineGroupCommand(taskInputSchema, 'member', retractSubmission),
-  approveEnrollment: defineGroupCommand(decisionInputSchema, 'admin', approveEnrollment),
+  approveEnrollment: definePrefetchingCommand(
+    decisionInputSchema,
+    'admin',
+    listApprovalReferences,
+    approveEnrollment,
+  ),
   rejectEnrollment: defineGroupCommand(rejectEnrollmentSchema, 'admin', rejectEnrollment),
 
   addReward: defineGroupCommand(addRewardSchema, 'admin', addReward),
   editReward: defineGroupCommand(editRewardSchema, 'admin', editReward),
   archiveReward: defineGroupCommand(rewardInputSchema, 'admin', archiveReward),
-  redeemReward: defineGroupCommand(redeemRewardSchema, 'member', redeemReward),
-  contributeStars: defineGroupCommand(contributeStarsSchema, 'member', contributeStars),
+  redeemReward: definePrefetchingCommand(
+    redeemRewardSchema,
+    'member',
+    listRedemptionReferences,
+    redeemReward,
+  ),
+  contributeStars: defineCommand(contributeStarsSchema, enqueueContribution),
 
   fulfillRedemption: defineGroupCommand(fulfillRedemptionSchema, 'admin', fulfillRedemption),
   cancelRedemption: defineGroupCommand(redemptionInputSchema, 'admin', cancelRedemption),

@@ -1,6 +1,8 @@
 import type { CommandName, GroupInput, Role } from '@tallystar/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type * as z from 'zod/mini';
 import { deriveId } from '../database/deriveId';
+import type { DocumentsOf } from '../database/documents';
 import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
 import { parseInput } from './parseInput';
 import { runGroupTransaction, runUserTransaction } from './transactions';
@@ -39,8 +41,34 @@ export function defineGroupCommand<Input extends GroupInput, Result>(
   handler: (context: GroupCommandContext, input: Input) => Promise<Result>,
 ): Command<Result> {
   return defineCommand(schema, (commandContext, input) =>
-    runGroupTransaction(commandContext, input.groupId, requiredRole, context =>
+    runGroupTransaction(commandContext, input.groupId, requiredRole, [], context =>
       handler(context, input),
+    ),
+  );
+}
+
+/** As `defineGroupCommand`, and saves a round trip by reading `handler`'s documents for it. */
+export function definePrefetchingCommand<
+  Input extends GroupInput,
+  References extends DocumentReference[],
+  Result,
+>(
+  schema: z.ZodMiniType<Input>,
+  requiredRole: Role,
+  listReferences: (context: CommandContext, input: Input) => References,
+  handler: (
+    context: GroupCommandContext,
+    input: Input,
+    documents: DocumentsOf<References>,
+  ) => Promise<Result>,
+): Command<Result> {
+  return defineCommand(schema, (commandContext, input) =>
+    runGroupTransaction(
+      commandContext,
+      input.groupId,
+      requiredRole,
+      listReferences(commandContext, input),
+      (context, documents) => handler(context, input, documents),
     ),
   );
 }

@@ -1,5 +1,6 @@
 import { DomainError, getMembershipId, hasRole, type Role } from '@tallystar/domain';
-import { readDocuments } from '../database/documents';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { readDocuments, type DocumentsOf } from '../database/documents';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
 import { executeOnce, getReceiptReference } from './receipts';
@@ -22,21 +23,26 @@ export function runUserTransaction<Result>(
   });
 }
 
-/** As `runUserTransaction`, for an active member of `groupId` who has `requiredRole`. */
-export function runGroupTransaction<Result>(
+/**
+ * As `runUserTransaction`, for an active member of `groupId` who has `requiredRole`. It reads
+ * `references` in the same round trip as the membership.
+ */
+export function runGroupTransaction<References extends DocumentReference[], Result>(
   commandContext: CommandContext,
   groupId: string,
   requiredRole: Role,
-  execute: (context: GroupCommandContext) => Promise<Result>,
+  references: References,
+  execute: (context: GroupCommandContext, documents: DocumentsOf<References>) => Promise<Result>,
 ): Promise<Result> {
   const { database, userId } = commandContext;
   return database.firestore.runTransaction(async transaction => {
     const context = { ...commandContext, transaction };
-    const [receipt, group, membership] = await readDocuments(
+    const [receipt, group, membership, ...documents] = await readDocuments(
       transaction,
       getReceiptReference(context),
       database.groups.doc(groupId),
       database.memberships.doc(getMembershipId(groupId, userId)),
+      ...references,
     );
     assertSessionNotRevoked(context, membership);
     // The receipt precedes the role check: a caller who has lost the role still learns the outcome.
@@ -50,7 +56,7 @@ export function runGroupTransaction<Result>(
       if (group.isDeleting) {
         throw new DomainError('GROUP_DELETING', `groupId=${groupId} is being deleted`);
       }
-      return execute({ ...context, group, membership });
+      return execute({ ...context, group, membership }, documents);
     });
   });
 }

@@ -6,7 +6,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-type DocumentsOf<References> = {
+export type DocumentsOf<References> = {
   [Index in keyof References]: References[Index] extends DocumentReference<infer Document>
     ? Document | undefined
     : never;

@@ -8,15 +8,35 @@ import {
   TASK_PHOTO_SUBTASK_ID,
   throwIfError,
   type DecisionInput,
+  type Enrollment,
+  type Membership,
   type Task,
 } from '@tallystar/domain';
-import type { GroupCommandContext } from '../commands/commandContext';
-import { assertInGroup, deleteDocuments, readDocuments } from '../database/documents';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
+import { assertInGroup, deleteDocuments, type DocumentsOf } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { closeTaskIfOpen, updateTask } from '../tasks/taskDocuments';
 import { buildDecisionFields, updateEnrollment } from './enrollmentDocuments';
+
+type ApprovalReferences = [
+  DocumentReference<Task>,
+  DocumentReference<Enrollment>,
+  DocumentReference<Membership>,
+];
+
+export function listApprovalReferences(
+  { database }: CommandContext,
+  { groupId, taskId, userId }: DecisionInput,
+): ApprovalReferences {
+  return [
+    database.tasks.doc(taskId),
+    database.enrollments.doc(getEnrollmentId(taskId, userId)),
+    database.memberships.doc(getMembershipId(groupId, userId)),
+  ];
+}
 
 /** The submission holds the photos from here on, and the app listens to all remaining progress. */
 function deleteProgress(
@@ -32,17 +52,9 @@ function deleteProgress(
 export async function approveEnrollment(
   context: GroupCommandContext,
   { taskId, userId, submissionNumber }: DecisionInput,
+  [task, enrollment, membership]: DocumentsOf<ApprovalReferences>,
 ): Promise<void> {
-  const { database, transaction, group, userId: adminId, now } = context;
-  const [[task, enrollment, membership], reminderReferences] = await Promise.all([
-    readDocuments(
-      transaction,
-      database.tasks.doc(taskId),
-      database.enrollments.doc(getEnrollmentId(taskId, userId)),
-      database.memberships.doc(getMembershipId(group.id, userId)),
-    ),
-    readTargetReminders(context, taskId),
-  ]);
+  const { transaction, group, userId: adminId, now } = context;
   assertInGroup(task, group.id, `taskId=${taskId}`);
   assertInGroup(membership, group.id, `userId=${userId}`);
   assertInGroup(enrollment, group.id, `The enrollment of userId=${userId}`);
@@ -50,6 +62,10 @@ export async function approveEnrollment(
     return;
   }
   throwIfError(findDecisionError(enrollment, submissionNumber, adminId, group));
+
+  const taskChanges = { ...moveEnrollees(task, [userId], 'approved'), finishedAt: now };
+  const isLastApproval = isFullyApproved({ ...task, ...taskChanges });
+  const reminderReferences = isLastApproval ? await readTargetReminders(context, taskId) : [];
 
   // `editTask` keeps `stars` fixed while a submission is pending.
   const { stars, title, emoji } = task;
@@ -69,9 +85,8 @@ export async function approveEnrollment(
   });
   deleteProgress(context, task, enrollment.id);
 
-  const taskChanges = { ...moveEnrollees(task, [userId], 'approved'), finishedAt: now };
   updateTask(context, task, taskChanges);
-  if (isFullyApproved({ ...task, ...taskChanges })) {
+  if (isLastApproval) {
     closeTaskIfOpen(context, task);
     deleteDocuments(transaction, reminderReferences);
   }

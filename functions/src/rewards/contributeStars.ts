@@ -4,14 +4,17 @@ import {
   getRemainingCost,
   throwIfError,
   type ContributeStarsInput,
+  type Contribution,
+  type Reward,
 } from '@tallystar/domain';
-import type { GroupCommandContext } from '../commands/commandContext';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
 import { deriveId } from '../database/deriveId';
 import {
   assertInGroup,
   deleteDocuments,
-  readDocuments,
   updateDocument,
+  type DocumentsOf,
 } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { notifyMembers } from '../notifications/notifyMembers';
@@ -19,19 +22,23 @@ import { createRedemption } from '../redemptions/createRedemption';
 import { readTargetReminders } from '../reminders/reminderQueries';
 import { assertSamePayment } from './assertSamePayment';
 
+type ContributionReferences = [DocumentReference<Reward>, DocumentReference<Contribution>];
+
+export function listContributionReferences(
+  { database, userId, requestId }: CommandContext,
+  { rewardId }: ContributeStarsInput,
+): ContributionReferences {
+  return [database.rewards.doc(rewardId), database.contributions.doc(deriveId(userId, requestId))];
+}
+
 export async function contributeStars(
   context: GroupCommandContext,
   { expectedTerms, ...input }: ContributeStarsInput,
+  [reward, existingContribution]: DocumentsOf<ContributionReferences>,
 ): Promise<void> {
-  const { database, transaction, group, membership, userId, requestId, now } = context;
+  const { transaction, group, membership, userId, requestId, now } = context;
   const { groupId, rewardId, stars } = input;
-  const rewardReference = database.rewards.doc(rewardId);
-  const contributionReference = database.contributions.doc(deriveId(userId, requestId));
-  // Only the last contribution deletes the reminders, but reading them now saves it a round trip.
-  const [[reward, existingContribution], expiryReminders] = await Promise.all([
-    readDocuments(transaction, rewardReference, contributionReference),
-    readTargetReminders(context, rewardId),
-  ]);
+  const [rewardReference, contributionReference] = listContributionReferences(context, input);
 
   if (existingContribution) {
     assertSamePayment(existingContribution, input, requestId);
@@ -40,6 +47,9 @@ export async function contributeStars(
   assertInGroup(reward, groupId, `rewardId=${rewardId}`);
   const { starBalance } = membership;
   throwIfError(findContributeError({ group, reward, stars, expectedTerms, starBalance, now }));
+
+  const isLastContribution = stars === getRemainingCost(reward);
+  const expiryReminders = isLastContribution ? await readTargetReminders(context, rewardId) : [];
 
   const { id } = contributionReference;
   const subject = { subjectId: rewardId, title: reward.title, emoji: reward.emoji };
@@ -55,7 +65,7 @@ export async function contributeStars(
 
   const shares = addContribution(reward.shares, userId, stars);
   const totals = { shares, contributedStars: reward.contributedStars + stars };
-  if (stars < getRemainingCost(reward)) {
+  if (!isLastContribution) {
     updateDocument(transaction, rewardReference, totals);
     return;
   }

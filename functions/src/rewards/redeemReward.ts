@@ -1,24 +1,39 @@
-import { findRedeemError, throwIfError, type RedeemRewardInput } from '@tallystar/domain';
-import type { GroupCommandContext } from '../commands/commandContext';
+import {
+  findRedeemError,
+  throwIfError,
+  type RedeemRewardInput,
+  type Redemption,
+  type Reward,
+} from '@tallystar/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
 import { deriveId } from '../database/deriveId';
-import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+import { assertInGroup, updateDocument, type DocumentsOf } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { createRedemption } from '../redemptions/createRedemption';
 import { assertSamePayment } from './assertSamePayment';
 
+type RedemptionReferences = [DocumentReference<Reward>, DocumentReference<Redemption>];
+
+function getRedemptionId({ userId, requestId }: CommandContext): string {
+  return deriveId(userId, requestId);
+}
+
+export function listRedemptionReferences(
+  context: CommandContext,
+  { rewardId }: RedeemRewardInput,
+): RedemptionReferences {
+  const { database } = context;
+  return [database.rewards.doc(rewardId), database.redemptions.doc(getRedemptionId(context))];
+}
+
 export async function redeemReward(
   context: GroupCommandContext,
   { groupId, rewardId, expectedCost, expectedTerms }: RedeemRewardInput,
+  [reward, existingRedemption]: DocumentsOf<RedemptionReferences>,
 ): Promise<{ redemptionId: string }> {
   const { database, transaction, membership, userId, requestId, now } = context;
-  const redemptionId = deriveId(userId, requestId);
-  const rewardReference = database.rewards.doc(rewardId);
-  const [reward, existingRedemption] = await readDocuments(
-    transaction,
-    rewardReference,
-    database.redemptions.doc(redemptionId),
-  );
-
+  const redemptionId = getRedemptionId(context);
   if (existingRedemption) {
     assertSamePayment(existingRedemption, { groupId, rewardId, stars: expectedCost }, requestId);
     return { redemptionId };
@@ -46,7 +61,7 @@ export async function redeemReward(
   });
   createRedemption(context, redemptionId, reward, [{ userId, stars: reward.cost }]);
   if (reward.stock !== null) {
-    updateDocument(transaction, rewardReference, { stock: reward.stock - 1 });
+    updateDocument(transaction, database.rewards.doc(rewardId), { stock: reward.stock - 1 });
   }
   return { redemptionId };
 }

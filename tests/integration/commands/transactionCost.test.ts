@@ -29,20 +29,22 @@ async function prepareApproval() {
   };
 }
 
-async function prepareFullPayment(type, sendPayment) {
+async function preparePayment(type, sendPayment, stars) {
   const { member, rewardId } = await createRewardFixture({ starBalances: [30], type, cost: 30 });
-  return { groupId: member.groupId, sendCommand: () => sendPayment(member, rewardId, 30) };
+  return { groupId: member.groupId, sendCommand: () => sendPayment(member, rewardId, stars) };
 }
 
 describe.each([
-  ['approveEnrollment', prepareApproval],
-  ['redeemReward', () => prepareFullPayment('individual', redeemReward)],
-  ['contributeStars', () => prepareFullPayment('group', contributeStars)],
-])('%s', (_, prepareCommand) => {
-  it('takes two rounds of reads', async () => {
+  ['a redemption', 1, () => preparePayment('individual', redeemReward, 30)],
+  ['a partial contribution', 1, () => preparePayment('group', contributeStars, 10)],
+  // The second round of these two reads the reminders that they delete.
+  ['the contribution that funds a reward', 2, () => preparePayment('group', contributeStars, 30)],
+  ['the approval that closes a task', 2, prepareApproval],
+])('%s', (_, expectedRoundCount, prepareCommand) => {
+  it(`has a read round count of ${expectedRoundCount}`, async () => {
     const { sendCommand } = await prepareCommand();
 
-    expect(await countReadRounds(sendCommand)).toBe(2);
+    expect(await countReadRounds(sendCommand)).toBe(expectedRoundCount);
   });
 
   it('leaves the group document unchanged', async () => {

@@ -1,3 +1,4 @@
+import { runContributionTransaction } from '../../../functions/src/rewards/enqueueContribution';
 import { expireRewards } from '../../../functions/src/rewards/expireRewards';
 import { expectInvariants } from '../ledger/expectInvariants';
 import { collectOutcomes, database } from '../support/testBackend';
@@ -64,6 +65,33 @@ describe('simultaneous commands', () => {
     const { contributions, redemptions } = await expectInvariants(group);
     expect(contributions).toHaveLength(3);
     expect(redemptions).toMatchObject([{ stars: 30 }]);
+  });
+
+  it.concurrent('accepts one of two full contributions that reach separate instances', async () => {
+    const { group, members, rewardId } = await createRewardFixture({
+      starBalances: [30, 30],
+      type: 'group',
+      cost: 30,
+    });
+
+    const outcomes = await collectOutcomes(
+      members.map(({ groupId, userId }) =>
+        runContributionTransaction(
+          {
+            database,
+            userId,
+            requestId: 'request',
+            requestHash: 'hash',
+            now: Date.now(),
+            authenticatedAt: Date.now(),
+          },
+          { groupId, rewardId, stars: 30 },
+        ),
+      ),
+    );
+
+    expect(outcomes.sort()).toEqual(['EXCEEDS_REMAINING_COST', 'OK']);
+    await expectInvariants(group);
   });
 
   it.concurrent.each([
