@@ -32,7 +32,8 @@ export type RootStackParams = {
   /** `taskId` edits a task, and `sourceTaskId` starts a new one as its copy. */
   TaskEditor: { groupId: string; taskId?: string; sourceTaskId?: string };
   TaskChat: { groupId: string; taskId: string };
-  Approvals: { groupId: string };
+  /** `enrollmentId` moves that submission to the top. */
+  Approvals: { groupId: string; enrollmentId?: string };
   PhotoViewer: {
     groupId: string;
     photos: { storageKey: string; label: string }[];

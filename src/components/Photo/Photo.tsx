@@ -41,7 +41,7 @@ function Thumbnail({
 
   function handlePress(): void {
     if (hasFailed) {
-      photo.retry();
+      photo.retryLoad();
     }
     if (!hasFailed || isCompact) {
       onPress();

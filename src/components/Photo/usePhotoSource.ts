@@ -14,7 +14,7 @@ interface PhotoSourceState {
   status: 'loading' | 'loaded' | 'failed';
   handleLoad(): void;
   handleError(): void;
-  retry(): void;
+  retryLoad(): void;
 }
 
 function selectLocalFileName(state: RootState, storageKey: string): string | undefined {
@@ -39,7 +39,7 @@ export function usePhotoSource(storageKey: string, size: PhotoSize): PhotoSource
     setStatus('failed');
   }
 
-  function retry(): void {
+  function retryLoad(): void {
     setStatus('loading');
     setRetryCount(retryCount + 1);
   }
@@ -58,12 +58,12 @@ export function usePhotoSource(storageKey: string, size: PhotoSize): PhotoSource
     };
   }, [fileName, mediaStore, photoPicker, retryCount, size, storageKey]);
 
-  const retryIfFailed = useEffectEvent(() => status === 'failed' && retry());
+  const retryIfFailed = useEffectEvent(() => status === 'failed' && retryLoad());
   useEffect(() => {
     if (isOnline) {
       retryIfFailed();
     }
   }, [isOnline]);
 
-  return { source, status, handleLoad: () => setStatus('loaded'), handleError, retry };
+  return { source, status, handleLoad: () => setStatus('loaded'), handleError, retryLoad };
 }

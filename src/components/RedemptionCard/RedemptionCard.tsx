@@ -9,6 +9,7 @@ import { formatCalendarDate, formatTimeAgo } from '../../format';
 import { formatRewardCash } from '../../format/formatRewards';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { AvatarStack } from '../AvatarStack/AvatarStack';
@@ -23,6 +24,8 @@ interface RedemptionCardProps {
   redemption: Redemption;
   getMember: MembersState['getMember'];
   now: number;
+  /** False in a list whose redemptions all have the same state. */
+  hasStateBadge?: boolean;
   /** Controls at the end of the row of badges. */
   iconActions?: ReactNode;
   footer?: ReactNode;
@@ -39,23 +42,26 @@ export const RedemptionCard = memo(function RedemptionCard({
   redemption,
   getMember,
   now,
+  hasStateBadge = true,
   iconActions,
   footer,
 }: RedemptionCardProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
   const navigation = useAppNavigation();
   const { groupId, rewardId, userId, state, cashAmount, note, settledAt, settledBy } = redemption;
   const recipient = userId === null ? 'Everyone' : getMember(userId).label;
+  const starPill = <StarPill stars={redemption.stars} />;
 
   const details = (
     <>
       <View style={styles.details}>
         <View style={styles.badges}>
-          <AvatarStack members={redemption.payerIds.map(getMember)} />
+          {isNarrow ? starPill : <AvatarStack members={redemption.payerIds.map(getMember)} />}
           {cashAmount !== null && (
             <Badge icon={Banknote} label={formatRewardCash(cashAmount, redemption.currency)} />
           )}
-          <Badge {...STATE_BADGES[state]} />
+          {hasStateBadge && <Badge {...STATE_BADGES[state]} />}
           {settledAt !== null && settledBy !== null && (
             <AppText variant="caption" tone="secondary">
               {`by ${getMember(settledBy).name} · ${formatCalendarDate(settledAt, now)}`}
@@ -84,7 +90,7 @@ export const RedemptionCard = memo(function RedemptionCard({
         title={redemption.title}
         titleLineCount={3}
         subtitle={`${recipient} · ${formatTimeAgo(redemption.redeemedAt, now)}`}
-        trailing={<StarPill stars={redemption.stars} />}
+        trailing={!isNarrow && starPill}
       />
     </Card>
   );

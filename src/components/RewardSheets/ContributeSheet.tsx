@@ -1,4 +1,4 @@
-import type { DomainError, Reward } from '@tallystar/domain';
+import { getRewardTerms, type DomainError, type Reward } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { formatStars } from '../../format';
 import { showToast } from '../Toast/showToast';
@@ -18,10 +18,10 @@ interface ContributeSheetProps extends ContributionDraft {
   onClose(): void;
 }
 
-const TERMS =
+const REFUND_NOTICE =
   "Contributions can't be withdrawn. Your stars come back only if this reward expires or is called off.";
 
-/** States the terms of a contribution, and sends it. */
+/** States when a contribution is refunded, and sends it. */
 export function ContributeSheet({
   reward,
   stars: typedStars,
@@ -50,13 +50,18 @@ export function ContributeSheet({
   return (
     <StarTransferSheet
       commandName="contributeStars"
-      input={{ groupId: reward.groupId, rewardId: reward.id, stars }}
+      input={{
+        groupId: reward.groupId,
+        rewardId: reward.id,
+        stars,
+        expectedTerms: getRewardTerms(reward),
+      }}
       subject={reward}
       title={`Chip in ${formatStars(stars)}?`}
       message={
         stars === typedStars
-          ? TERMS
-          : `Someone else chipped in first, so nothing was taken. ${TERMS}`
+          ? REFUND_NOTICE
+          : `Someone else chipped in first, so nothing was taken. ${REFUND_NOTICE}`
       }
       confirmLabel={`Contribute ${formatStars(stars)}`}
       successToast={{ title: `You chipped in ${formatStars(stars)}` }}

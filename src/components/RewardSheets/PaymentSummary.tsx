@@ -2,6 +2,8 @@ import type { Reward } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatNumber, formatStars } from '../../format';
+import { formatRewardCash } from '../../format/formatRewards';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { EmojiTile } from '../EmojiTile/EmojiTile';
 import { ListRow } from '../ListRow/ListRow';
@@ -17,19 +19,20 @@ interface PaymentSummaryProps {
 /** What the user is about to pay for, and what it leaves them. */
 export function PaymentSummary({ reward, stars, starBalance }: PaymentSummaryProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
+  const { title, cashAmount, currency } = reward;
   return (
     <View style={styles.summary}>
       <ListRow
         isCompact
         leading={<EmojiTile emoji={reward.emoji} variant="surface" />}
-        title={reward.title}
-        titleLineCount={3}
+        title={cashAmount === null ? title : `${title} · ${formatRewardCash(cashAmount, currency)}`}
         subtitle={
           stars > starBalance
             ? `You have ${formatStars(starBalance)}`
             : `You keep ${formatNumber(starBalance - stars)} of ${formatStars(starBalance)}`
         }
-        trailing={<StarPill stars={stars} />}
+        trailing={!isNarrow && <StarPill stars={stars} />}
       />
     </View>
   );

@@ -1,5 +1,5 @@
-import { findRedeemError, hasErrorCode, type DomainError, type Reward } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import { findRedeemError, getRewardTerms, hasErrorCode, type Reward } from '@tallystar/domain';
+import type { ReactElement } from 'react';
 import { describeError } from '../../errors/errorMessages';
 import { formatStars } from '../../format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -25,18 +25,11 @@ interface RedeemSheetProps extends RedemptionDraft {
 
 /** Confirms a redemption, or explains why it is refused. */
 export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps): ReactElement {
-  const { id: rewardId, groupId, title } = reward;
+  const { id: rewardId, groupId, title, cost } = reward;
   const navigation = useAppNavigation();
   const now = useNow();
-  const [cost, setCost] = useState(reward.cost);
-  const redeemError = findRedeemError({ reward, expectedCost: reward.cost, starBalance, now });
+  const redeemError = findRedeemError({ reward, expectedCost: cost, starBalance, now });
   const summary = <PaymentSummary reward={reward} stars={cost} starBalance={starBalance} />;
-
-  function offerChangedCost({ code, details }: DomainError): void {
-    if (code === 'COST_CHANGED') {
-      setCost(Number(details.cost));
-    }
-  }
 
   function openTasks(): void {
     onClose();
@@ -59,7 +52,7 @@ export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps):
   return (
     <StarTransferSheet
       commandName="redeemReward"
-      input={{ groupId, rewardId, expectedCost: cost }}
+      input={{ groupId, rewardId, expectedCost: cost, expectedTerms: getRewardTerms(reward) }}
       subject={reward}
       title="Redeem this reward?"
       message="You pay now, and an admin hands it over."
@@ -69,7 +62,6 @@ export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps):
         message: 'Follow it in My redemptions.',
         onPress: () => navigation.navigate('MyRedemptions', { groupId }),
       }}
-      onRefused={offerChangedCost}
       onClose={onClose}
     >
       {summary}

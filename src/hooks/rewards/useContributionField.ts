@@ -6,6 +6,7 @@ import {
   type Reward,
 } from '@tallystar/domain';
 import { useState } from 'react';
+import { useAnnouncement } from '../../components/Notice/useAnnouncement';
 import type { ContributionDraft } from '../../components/RewardSheets/ContributeSheet';
 import { formatNumber } from '../../format';
 import type { TextTone } from '../../theme';
@@ -62,12 +63,16 @@ export function useContributionField(reward: Reward, starBalance: number): Contr
       : null;
   }
 
+  const message = getMessage();
+  // Every card of a list would otherwise speak when it mounts.
+  useAnnouncement([storedText === SUGGESTED_AMOUNT ? null : message?.text]);
+
   return {
     text,
     setText: nextText => setStoredText(capAmount(nextText)),
     maxStars,
     isDisabled: !!disabledReason,
-    message: getMessage(),
+    message,
     draft:
       disabledReason || inputError
         ? null

@@ -23,10 +23,10 @@ function setSubmissions(enrollments) {
   services.database.setQueryResult(buildPendingSubmissionsQuery('group-1'), enrollments);
 }
 
-function renderApprovals(enrollments = [buildMemberSubmission()], role = 'creator') {
+function renderApprovals(enrollments = [buildMemberSubmission()], role = 'creator', params = {}) {
   services = createGroupServices({ role });
   setSubmissions(enrollments);
-  return renderScreen(ApprovalsScreen, { services, params: { groupId: 'group-1' } });
+  return renderScreen(ApprovalsScreen, { services, params: { groupId: 'group-1', ...params } });
 }
 
 async function typeReason(reason) {
@@ -46,7 +46,22 @@ describe('the list', () => {
   it('is hidden from an ordinary member', async () => {
     await renderApprovals([buildMemberSubmission()], 'member');
 
-    expect(screen.getByText('Only admins review work')).toBeOnTheScreen();
+    expect(screen.getByText('For admins only')).toBeOnTheScreen();
+  });
+
+  it('starts with the submission that Review was pressed for, ahead of an older one', async () => {
+    const older = buildMemberSubmission({ submittedAt: 1, submission: { stars: 5 } });
+    const newer = buildMemberSubmission({
+      taskId: 'task-2',
+      submittedAt: 2,
+      submission: { stars: 40 },
+    });
+
+    await renderApprovals([older, newer], 'creator', { enrollmentId: newer.id });
+
+    expect(screen.getAllByRole('button', { name: /^Approve/ })[0]).toHaveTextContent(
+      'Approve · 40 stars',
+    );
   });
 
   it('marks a late submission', async () => {
@@ -155,13 +170,34 @@ describe('Reject', () => {
     expect(getReasonField()).toHaveDisplayValue('Under the table\nMissed a spot');
   });
 
-  it('keeps the submissionNumber that the sheet was opened for', async () => {
+  it('sends the reason with the submissionNumber on screen', async () => {
     await typeReason('blurry');
-    act(() => setSubmissions([buildMemberSubmission({ submissionNumber: 2 })]));
 
     await pressControl('Reject');
 
     expect(listCommandInputs()).toMatchObject([{ submissionNumber: 1, reason: 'blurry' }]);
+  });
+
+  it.each([
+    ['decided by another admin', []],
+    ['replaced by a newer one', [buildMemberSubmission({ submissionNumber: 2 })]],
+  ])('is disabled once the submission is %s', async (_change, enrollments) => {
+    await typeReason('blurry');
+
+    act(() => setSubmissions(enrollments));
+
+    expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(/changed or was already decided/);
+  });
+
+  it('shows no conflict when its own rejection reaches the list before the reply', async () => {
+    services.commands.runCommand.mockReturnValue(new Promise(() => {}));
+    await typeReason('blurry');
+    await pressControl('Reject');
+
+    act(() => setSubmissions([]));
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('keeps the reason after a failure', async () => {

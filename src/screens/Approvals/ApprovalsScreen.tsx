@@ -1,5 +1,10 @@
-import { listSubmissionsOldestFirst, type SubmittedEnrollment } from '@tallystar/domain';
+import {
+  getSubmissionId,
+  listSubmissionsOldestFirst,
+  type SubmittedEnrollment,
+} from '@tallystar/domain';
 import { useMemo, useState, type ReactElement } from 'react';
+import { AdminOnlyState } from '../../components/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../components/Badge/Badge';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -15,27 +20,25 @@ import { RejectSheet } from './RejectSheet';
 import { SubmissionList } from './SubmissionList';
 
 export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approvals'>): ReactElement {
-  const { groupId } = route.params;
+  const { groupId, enrollmentId } = route.params;
   const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
   const query = useQuery(buildPendingSubmissionsQuery(groupId));
-  const enrollments = useMemo(() => listSubmissionsOldestFirst(query.documents), [query.documents]);
+  const enrollments = useMemo(() => {
+    const submissions = listSubmissionsOldestFirst(query.documents);
+    return [
+      ...submissions.filter(({ id }) => id === enrollmentId),
+      ...submissions.filter(({ id }) => id !== enrollmentId),
+    ];
+  }, [enrollmentId, query.documents]);
   const [enrollmentToReject, setEnrollmentToReject] = useState<SubmittedEnrollment | null>(null);
 
   function renderContent(): ReactElement {
-    const backButton = <Button label="Go back" variant="tint" onPress={navigation.goBack} />;
     if (!group) {
       return <LoadFallback state={groupState} hasGutter />;
     }
     if (membership && !isAdmin) {
-      return (
-        <EmptyState
-          emoji="🔑"
-          title="Only admins review work"
-          text="You aren't an admin of this group."
-          actions={backButton}
-        />
-      );
+      return <AdminOnlyState />;
     }
     if (enrollments.length === 0) {
       return (
@@ -44,13 +47,15 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
             emoji="🙌"
             title="All caught up"
             text="When someone submits a task, it waits here for you."
-            actions={backButton}
+            actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
           />
         </LoadFallback>
       );
     }
     return (
       <SubmissionList
+        // The key resets the scroll position when another submission moves to the top.
+        key={enrollmentId}
         group={group}
         enrollments={enrollments}
         getMember={getMember}
@@ -73,9 +78,10 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
       }
     >
       {renderContent()}
-      {enrollmentToReject && (
+      {isAdmin && enrollmentToReject && (
         <RejectSheet
           enrollment={enrollmentToReject}
+          isPending={enrollments.map(getSubmissionId).includes(getSubmissionId(enrollmentToReject))}
           tasker={getMember(enrollmentToReject.userId)}
           onClose={() => setEnrollmentToReject(null)}
         />

@@ -11,6 +11,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
 import { Notice } from '../../components/Notice/Notice';
 import { FormTextField } from '../../components/TextField/FormTextField';
 import { showToast } from '../../components/Toast/showToast';
+import { describeError } from '../../errors/errorMessages';
 import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useCommand } from '../../hooks/actions/useCommand';
 import type { MemberIdentity } from '../../hooks/groups/useMembers';
@@ -20,11 +21,18 @@ import { QuickReasons } from './QuickReasons';
 interface RejectSheetProps {
   /** As it was when the sheet opened, so that a newer submission is never rejected unseen. */
   enrollment: SubmittedEnrollment;
+  /** False once this submission is decided, retracted or replaced by a newer one. */
+  isPending: boolean;
   tasker: MemberIdentity;
   onClose(): void;
 }
 
-export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): ReactElement {
+export function RejectSheet({
+  enrollment,
+  isPending,
+  tasker,
+  onClose,
+}: RejectSheetProps): ReactElement {
   const { groupId, taskId, userId, submissionNumber, submission } = enrollment;
   const rejection = useCommand('rejectEnrollment', { errorDisplay: 'inline' });
   const offlineReason = useOfflineReason();
@@ -34,7 +42,10 @@ export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): 
     defaultValues: { groupId, taskId, userId, submissionNumber, reason: '' },
   });
   const reason = form.watch('reason');
-  const errorMessage = offlineReason ?? rejection.errorMessage;
+  // The listener can report this sheet's own rejection before its reply arrives.
+  const isStale = !isPending && !rejection.isRunning;
+  const disabledReason = isStale ? describeError({ code: 'STALE_SUBMISSION' }) : offlineReason;
+  const errorMessage = disabledReason ?? rejection.errorMessage;
   const isFormerMember = tasker.colorIndex === null;
 
   const rejectSubmission = form.handleSubmit(async input => {
@@ -50,7 +61,7 @@ export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): 
   });
 
   function requestClose(): void {
-    if (reason.trim() === '') {
+    if (isStale || reason.trim() === '') {
       onClose();
     } else if (!rejection.isRunning) {
       setIsDiscarding(true);
@@ -75,7 +86,7 @@ export function RejectSheet({ enrollment, tasker, onClose }: RejectSheetProps): 
               label="Reject"
               variant="danger"
               isLoading={rejection.isRunning}
-              disabled={!!offlineReason}
+              disabled={!!disabledReason}
               onPress={rejectSubmission}
             />
           </>

@@ -1,5 +1,5 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  pills: { alignItems: 'flex-end', gap: spacing.xs },
+  pills: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -10,6 +10,7 @@ import { TapGuard } from '../../components/TapGuard/TapGuard';
 import { formatTimeAgo } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { DecisionButtons } from './DecisionButtons';
 import { ProofGrid } from './ProofGrid';
@@ -39,6 +40,7 @@ export const SubmissionCard = memo(function SubmissionCard({
   onReject,
 }: SubmissionCardProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
   const navigation = useAppNavigation();
   const { groupId, taskId, submission } = enrollment;
   const tasker = getMember(enrollment.userId);
@@ -58,7 +60,7 @@ export const SubmissionCard = memo(function SubmissionCard({
         trailing={
           <View style={styles.pills}>
             {submission.isLate && <Badge label="Late" tone="danger" />}
-            <StarPill stars={submission.stars} />
+            {!isNarrow && <StarPill stars={submission.stars} />}
           </View>
         }
         onPress={() => navigation.navigate('TaskDetail', { groupId, taskId })}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StarTransferSheet } from '../../components/RewardSheets/StarTransferSheet';
 import { formatCount, formatStars } from '../../format';
 import { useMembers } from '../../hooks/groups/useMembers';
+import { useSettlementConflict } from './useSettlementConflict';
 
 interface CancelRedemptionSheetProps {
   redemption: Redemption;
@@ -15,6 +16,7 @@ export function CancelRedemptionSheet({
 }: CancelRedemptionSheetProps): ReactElement {
   const { id: redemptionId, groupId, userId, title, stars, shares } = redemption;
   const { getMember } = useMembers(groupId);
+  const conflictMessage = useSettlementConflict(redemption);
   const refund = formatCount(stars, 'star returns', 'stars return');
   const consequence =
     userId === null
@@ -27,6 +29,7 @@ export function CancelRedemptionSheet({
       input={{ groupId, redemptionId }}
       subject={redemption}
       isDestructive
+      blockingReason={conflictMessage}
       title="Cancel this redemption?"
       message={`${consequence} This can't be undone.`}
       confirmLabel="Cancel and refund"

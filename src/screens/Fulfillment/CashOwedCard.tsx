@@ -1,9 +1,10 @@
 import type { CashOwed } from '@tallystar/domain';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Avatar } from '../../components/Avatar/Avatar';
+import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { formatRewardCash } from '../../format/formatRewards';
 import type { MembersState } from '../../hooks/groups/useMembers';
@@ -15,15 +16,19 @@ interface CashOwedCardProps {
   getMember: MembersState['getMember'];
 }
 
+const COLLAPSED_TOTAL_COUNT = 4;
+
 export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactElement {
   const styles = useStyles(buildStyles);
   const { colors, sizes } = useAppTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTotals = isExpanded ? totals : totals.slice(0, COLLAPSED_TOTAL_COUNT);
   return (
     <Card variant="tint">
       <AppText role="heading" variant="overline" tone="onTint">
         Cash owed
       </AppText>
-      {totals.map(({ userId, currency, cashAmount }) => {
+      {visibleTotals.map(({ userId, currency, cashAmount }) => {
         const member = userId === null ? null : getMember(userId);
         const recipient = member?.label ?? 'Everyone';
         const amount = formatRewardCash(cashAmount, currency);
@@ -39,15 +44,25 @@ export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactEle
             ) : (
               <Users size={sizes.iconLarge} color={colors.onTint} />
             )}
-            <AppText variant="subheading" tone="onTint" numberOfLines={2} style={styles.recipient}>
-              {recipient}
-            </AppText>
+            <View style={styles.recipient}>
+              <AppText variant="subheading" tone="onTint" numberOfLines={2}>
+                {recipient}
+              </AppText>
+            </View>
             <AppText variant="heading" tone="onTint">
               {amount}
             </AppText>
           </View>
         );
       })}
+      {totals.length > COLLAPSED_TOTAL_COUNT && (
+        <Button
+          variant="surface"
+          size="small"
+          label={isExpanded ? 'Show fewer' : `Show all ${totals.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { useSettlementConflict } from './useSettlementConflict';
 
 interface FulfillSheetProps {
   redemption: Redemption;
@@ -25,7 +26,9 @@ const resolver = createSchemaResolver(
 export function FulfillSheet({ redemption, isVisible, onClose }: FulfillSheetProps): ReactElement {
   const { id: redemptionId, groupId, userId, title, cashAmount, currency } = redemption;
   const { getMember } = useMembers(groupId);
+  const conflictMessage = useSettlementConflict(redemption);
   const offlineReason = useOfflineReason();
+  const disabledReason = conflictMessage ?? offlineReason;
   const command = useCommand('fulfillRedemption', { errorDisplay: 'inline' });
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { note: '' } });
   const recipient = userId === null ? 'the group' : getMember(userId).name;
@@ -47,8 +50,8 @@ export function FulfillSheet({ redemption, isVisible, onClose }: FulfillSheetPro
       confirmLabel="Mark fulfilled"
       cancelLabel="Not yet"
       isLoading={command.isRunning}
-      isConfirmDisabled={!!offlineReason}
-      error={offlineReason ?? command.errorMessage}
+      isConfirmDisabled={!!disabledReason}
+      error={disabledReason ?? command.errorMessage}
       onConfirm={markFulfilled}
       onClose={onClose}
     >

@@ -27,6 +27,19 @@ describe('FulfillmentScreen', () => {
     expect(screen.getByLabelText('Leo: £1')).toBeOnTheScreen();
   });
 
+  it('shows the fifth cash total only after Show all', async () => {
+    await renderFulfillment(
+      ['CHF', 'EUR', 'GBP', 'SEK', 'USD'].map(currency =>
+        buildRedemption({ id: currency, cashAmount: '1.00', currency }),
+      ),
+    );
+    expect(screen.getAllByLabelText(/^Leo: /)).toHaveLength(4);
+
+    await pressControl('Show all 5');
+
+    expect(screen.getAllByLabelText(/^Leo: /)).toHaveLength(5);
+  });
+
   it('marks a redemption fulfilled with the trimmed note', async () => {
     const { services } = await renderFulfillment([buildRedemption()]);
 
@@ -81,6 +94,24 @@ describe('FulfillmentScreen', () => {
     expect(
       screen.getByText(/^100 stars return to 2 members, and “Movie night” is archived/),
     ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Mark fulfilled', 'cancelled'],
+    ['Cancel and refund', 'fulfilled'],
+  ])('disables an open %s sheet when another admin has %s the redemption', async (label, state) => {
+    const { services } = await renderFulfillment([buildRedemption()]);
+    await pressControl(label);
+
+    await act(async () =>
+      services.database.setDocument(
+        'redemptions',
+        buildRedemption({ state, settledAt: 1, settledBy: 'user-2' }),
+      ),
+    );
+
+    expect(getButton(label)).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(`Leo has already ${state} this.`);
   });
 
   it('shows the refusal for a redemption that has left the list', async () => {

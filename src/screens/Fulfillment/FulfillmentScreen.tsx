@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AdminOnlyState } from '../../components/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../components/Badge/Badge';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -42,7 +43,7 @@ export function FulfillmentScreen({
   if (membership && !isAdmin) {
     return (
       <Screen header={<ScreenHeader title="Fulfillment" onBack={navigation.goBack} />}>
-        <EmptyState emoji="🔒" title="For admins only" text="Admins hand over redeemed rewards." />
+        <AdminOnlyState />
       </Screen>
     );
   }

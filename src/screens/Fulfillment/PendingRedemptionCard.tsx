@@ -32,6 +32,7 @@ export const PendingRedemptionCard = memo(function PendingRedemptionCard({
   return (
     <RedemptionCard
       {...cardProps}
+      hasStateBadge={false}
       iconActions={
         <TargetActions
           variant="icons"

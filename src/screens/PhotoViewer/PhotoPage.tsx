@@ -55,7 +55,7 @@ export function PhotoPage({ storageKey, label, onLoad }: PhotoPageProps): ReactE
               ? "The full photo didn't load."
               : "The full photo will load when you're back online."}
           </AppText>
-          {isOnline && <Button label="Try again" size="small" onPress={photo.retry} />}
+          {isOnline && <Button label="Try again" size="small" onPress={photo.retryLoad} />}
         </View>
       )}
     </View>

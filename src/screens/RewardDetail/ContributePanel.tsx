@@ -49,7 +49,7 @@ export function ContributePanel({
         />
       )}
       {message && (
-        <AppText variant="captionStrong" tone={message.tone} aria-live="polite" isCentered>
+        <AppText variant="captionStrong" tone={message.tone} isCentered>
           {message.text}
         </AppText>
       )}

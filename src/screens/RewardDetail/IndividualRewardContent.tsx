@@ -9,7 +9,7 @@ import { useListContentStyle } from '../../components/CardList/useListContentSty
 import { RedeemSheet, type RedemptionDraft } from '../../components/RewardSheets/RedeemSheet';
 import { SegmentedProgressBar } from '../../components/SegmentedProgressBar/SegmentedProgressBar';
 import { StarPill } from '../../components/StarPill/StarPill';
-import { formatNumber, formatStars } from '../../format';
+import { formatStars } from '../../format';
 import { describeRewardStatus } from '../../format/formatRewards';
 import { useStarTransfer } from '../../hooks/actions/useStarTransfer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -40,7 +40,7 @@ export function IndividualRewardContent({
   const isAvailable = status === 'available';
   const missingStars = cost - starBalance;
   const savingProgress =
-    missingStars > 0 ? `${formatNumber(missingStars)} more to go` : 'You have enough stars';
+    missingStars > 0 ? `${formatStars(missingStars)} to go` : 'You have enough stars';
   const caption = isAvailable ? savingProgress : describeRewardStatus(reward, now);
 
   return (
@@ -55,7 +55,7 @@ export function IndividualRewardContent({
               isOnTint
               label={`Your stars toward ${title}`}
               total={cost}
-              segments={[{ id: userId, value: Math.min(starBalance, cost), colorIndex }]}
+              segments={[{ id: userId, value: starBalance, colorIndex }]}
             />
           )}
         </RewardHero>

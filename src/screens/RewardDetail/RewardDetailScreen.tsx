@@ -1,7 +1,7 @@
 import { isPremiumGroup } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { FallbackScreen } from '../../components/FallbackScreen/FallbackScreen';
 import { HeroBar } from '../../components/Hero/HeroBar';
-import { RewardFallbackScreen } from '../../components/RewardFallbackScreen/RewardFallbackScreen';
 import { Screen } from '../../components/Screen/Screen';
 import { TargetActions } from '../../components/TargetActions/TargetActions';
 import { useDocument } from '../../hooks/data/useDocument';
@@ -22,7 +22,7 @@ export function RewardDetailScreen({
   const { document: reward, ...rewardState } = useDocument('rewards', rewardId, groupId);
 
   if (!reward || !group || !membership) {
-    return <RewardFallbackScreen state={reward ? groupState : rewardState} />;
+    return <FallbackScreen subject="reward" state={reward ? groupState : rewardState} />;
   }
 
   const headerActions = (

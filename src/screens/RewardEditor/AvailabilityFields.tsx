@@ -6,12 +6,11 @@ import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge/Badge';
 import type { ChipOption } from '../../components/ChipGroup/ChipGroup';
 import { DateSheet } from '../../components/DateSheet/DateSheet';
+import { OptionalValueRow } from '../../components/Editor/OptionalValueRow';
 import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
 import { ListCard } from '../../components/ListCard/ListCard';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { NumberStepper } from '../../components/NumberStepper/NumberStepper';
 import { SwitchRow } from '../../components/SwitchRow/SwitchRow';
 import { formatDayLabel } from '../../format';
@@ -42,24 +41,18 @@ export function AvailabilityFields({ control, now }: AvailabilityFieldsProps): R
   const stock = useController({ control, name: 'stock' });
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const expiresAt = expiry.field.value;
-  const expiryError = expiry.fieldState.error?.message;
 
   return (
     <View style={styles.fieldGroup}>
       <ListCard>
-        <ListRow
+        <OptionalValueRow
           icon={Calendar}
           title="Expiry date"
-          subtitle={expiryError ?? (expiresAt === null ? undefined : 'At the end of that day')}
-          subtitleTone={expiryError ? 'danger' : 'secondary'}
+          valueText={expiresAt === null ? null : formatDayLabel(expiresAt, now)}
+          emptyText="None"
+          hint={expiresAt === null ? null : 'It lasts until the end of that day.'}
+          error={expiry.fieldState.error?.message}
           onPress={() => setIsDateSheetOpen(true)}
-          trailing={
-            expiresAt === null ? (
-              <Badge label="None" />
-            ) : (
-              <Badge tone="success" label={formatDayLabel(expiresAt, now)} />
-            )
-          }
         />
         {isIndividual && (
           <SwitchRow

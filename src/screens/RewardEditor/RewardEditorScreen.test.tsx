@@ -8,8 +8,13 @@ import { RewardEditorScreen } from './RewardEditorScreen';
 
 const REWARD_INPUT = { groupId: 'group-1', rewardId: 'reward-1' };
 
-function renderEditor({ reward, params = { rewardId: reward?.id }, isPremium = true } = {}) {
-  const services = createGroupServices({ role: 'admin', isPremium });
+function renderEditor({
+  reward,
+  params = { rewardId: reward?.id },
+  role = 'admin',
+  isPremium = true,
+} = {}) {
+  const services = createGroupServices({ role, isPremium });
   services.commands.runCommand.mockResolvedValue({ rewardId: 'reward-2' });
   if (reward) {
     services.database.setDocument('rewards', reward);
@@ -97,6 +102,23 @@ describe('a new reward', () => {
 
     expect(getButton('Save reward')).toBeDisabled();
     expect(screen.getByText(/^Leo can upgrade/)).toBeOnTheScreen();
+  });
+
+  it('is added once when Save is pressed again during the exit transition', async () => {
+    const { services } = await renderEditor();
+
+    await fillField('Title', 'Movie night');
+    await pressControl('Save reward');
+    await pressControl('Save reward');
+
+    expect(listSentCommands(services)).toHaveLength(1);
+  });
+
+  it('cannot be saved by a member', async () => {
+    await renderEditor({ role: 'member' });
+
+    expect(getButton('Save reward')).toBeDisabled();
+    expect(screen.getByText('Only admins can save rewards.')).toBeOnTheScreen();
   });
 
   it('keeps the typed title after a failed save', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RewardFallbackScreen } from '../../components/RewardFallbackScreen/RewardFallbackScreen';
+import { FallbackScreen } from '../../components/FallbackScreen/FallbackScreen';
 import { useDocument } from '../../hooks/data/useDocument';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useNow } from '../../hooks/useNow';
@@ -15,7 +15,7 @@ export function RewardEditorScreen({ route }: RootScreenProps<'RewardEditor'>): 
   const { document: reward, ...rewardState } = useDocument('rewards', storedRewardId, groupId);
 
   if (!group || (storedRewardId !== null && !reward)) {
-    return <RewardFallbackScreen state={group ? rewardState : groupState} />;
+    return <FallbackScreen subject="reward" state={group ? rewardState : groupState} />;
   }
   if (reward && rewardId) {
     return <RewardForm group={group} reward={reward} initialFields={reward} now={now} />;

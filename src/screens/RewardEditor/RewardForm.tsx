@@ -1,42 +1,40 @@
 import {
-  findEditRewardError,
-  findGroupRewardPlanError,
   getRewardLockReason,
   isPremiumGroup,
   listRewardTemplates,
-  MAX_REWARD_DESCRIPTION_LENGTH,
-  MAX_REWARD_TITLE_LENGTH,
   type Group,
   type Reward,
   type RewardFieldName,
+  type RewardFields,
   type RewardTemplateFields,
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBar';
-import { Button } from '../../components/Button/Button';
-import { EmojiPicker } from '../../components/EmojiPicker/EmojiPicker';
+import { FormProvider, useForm } from 'react-hook-form';
+import { EditorSaveBar } from '../../components/Editor/EditorSaveBar';
+import { EditorTextFields } from '../../components/Editor/EditorTextFields';
+import { useEditorExit } from '../../components/Editor/useEditorExit';
 import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
-import { Notice } from '../../components/Notice/Notice';
 import { PlanLimitNotice } from '../../components/PlanLimitNotice/PlanLimitNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { TemplatePicker } from '../../components/TemplatePicker/TemplatePicker';
-import { FormTextField } from '../../components/TextField/FormTextField';
 import { describeError } from '../../errors/errorMessages';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
+import { createSchemaResolver } from '../../forms/createSchemaResolver';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStyles } from '../../theme';
 import { AvailabilityFields } from './AvailabilityFields';
 import { PriceFields } from './PriceFields';
-import { buildStyles } from './RewardEditor.styles';
-import { convertToFormValues } from './rewardFormValues';
+import { buildRewardFormSchema, convertToFormValues } from './rewardFormValues';
 import { RewardTypeField } from './RewardTypeField';
-import { useRewardForm, type RewardFormOptions } from './useRewardForm';
+import { useLockedPriceReset } from './useLockedPriceReset';
+import { useRewardSave } from './useRewardSave';
 
-interface RewardFormProps extends Omit<RewardFormOptions, 'groupId'> {
+interface RewardFormProps {
   group: Group;
+  /** The current state of the reward being edited. Null for a new reward. */
+  reward: Reward | null;
+  /** Read once, when the form mounts. */
+  initialFields: RewardFields;
+  now: number;
 }
 
 function describeLock(reward: Reward | null, fieldName: RewardFieldName): string | undefined {
@@ -44,29 +42,33 @@ function describeLock(reward: Reward | null, fieldName: RewardFieldName): string
   return reason ? describeError({ code: 'REWARD_LOCKED', details: { reason } }) : undefined;
 }
 
-export function RewardForm({ group, ...options }: RewardFormProps): ReactElement {
-  const { reward, now } = options;
-  const styles = useStyles(buildStyles);
+export function RewardForm({ group, reward, initialFields, now }: RewardFormProps): ReactElement {
+  const groupId = group.id;
   const navigation = useAppNavigation();
-  const offlineReason = useOfflineReason();
-  const { form, saveReward, isSaving, saveError, discardSheet } = useRewardForm({
-    groupId: group.id,
-    ...options,
+  const form = useForm({
+    defaultValues: convertToFormValues(initialFields),
+    resolver: createSchemaResolver(buildRewardFormSchema(now)),
   });
   const { control } = form;
-  const emoji = useController({ control, name: 'emoji' }).field;
-  const isGroupReward = useWatch({ control, name: 'type' }) === 'group';
-
-  const planError = !reward && isGroupReward ? findGroupRewardPlanError(group, now) : null;
-  const blockingError = reward ? findEditRewardError(reward, {}, now) : planError;
-  const disabledReason = blockingError ? describeError(blockingError) : offlineReason;
-  // The invalid field can be scrolled out of view.
-  const validationHint =
-    Object.keys(form.formState.errors).length > 0 ? 'Check the fields marked in red.' : null;
+  const { saveFields, planLimitError, ...saveState } = useRewardSave({ group, reward, form, now });
+  const { discardSheet, isSaved, exitAfterSave } = useEditorExit(
+    form.formState.isDirty,
+    saveState.isSaving,
+  );
+  useLockedPriceReset(form, reward);
 
   function applyTemplate(fields: RewardTemplateFields): void {
     const expiresAt = form.getValues('expiresAt');
     form.reset(convertToFormValues({ ...fields, expiresAt }), { keepDefaultValues: true });
+  }
+
+  async function saveAndOpenReward(fields: RewardFields): Promise<void> {
+    const rewardId = await saveFields(fields);
+    if (rewardId !== null) {
+      exitAfterSave(fields.title, () =>
+        reward ? navigation.goBack() : navigation.replace('RewardDetail', { groupId, rewardId }),
+      );
+    }
   }
 
   const templatePicker = (
@@ -87,40 +89,22 @@ export function RewardForm({ group, ...options }: RewardFormProps): ReactElement
         />
       }
     >
-      <FormScrollView>
-        <View style={styles.row}>
-          <EmojiPicker subject="reward" value={emoji.value} onChange={emoji.onChange} />
-          <FormTextField
-            control={control}
-            name="title"
-            label="Title"
-            isLabelHidden
-            characterLimit={MAX_REWARD_TITLE_LENGTH}
-            style={styles.wideField}
-          />
-        </View>
-        <FormTextField
-          control={control}
-          name="description"
-          label="Description (optional)"
-          isLabelHidden
-          multiline
-          characterLimit={MAX_REWARD_DESCRIPTION_LENGTH}
+      <FormProvider {...form}>
+        <FormScrollView>
+          <EditorTextFields subject="reward" />
+          <RewardTypeField control={control} lockMessage={describeLock(reward, 'type')} />
+          {planLimitError && <PlanLimitNotice groupId={groupId} error={planLimitError} />}
+          <PriceFields control={control} lockMessage={describeLock(reward, 'cost')} />
+          <AvailabilityFields control={control} now={now} />
+        </FormScrollView>
+        <EditorSaveBar
+          groupId={groupId}
+          subject="reward"
+          state={saveState}
+          isSaved={isSaved}
+          onSave={form.handleSubmit(saveAndOpenReward)}
         />
-        <RewardTypeField control={control} lockMessage={describeLock(reward, 'type')} />
-        {planError && <PlanLimitNotice groupId={group.id} error={planError} />}
-        <PriceFields control={control} lockMessage={describeLock(reward, 'cost')} />
-        <AvailabilityFields control={control} now={now} />
-      </FormScrollView>
-      <BottomActionBar hint={disabledReason ?? validationHint}>
-        {saveError && !disabledReason && <Notice tone="danger" text={describeError(saveError)} />}
-        <Button
-          label="Save reward"
-          isLoading={isSaving}
-          disabled={!!disabledReason}
-          onPress={saveReward}
-        />
-      </BottomActionBar>
+      </FormProvider>
       {discardSheet}
     </Screen>
   );

@@ -5,7 +5,7 @@ import {
   type Reward,
   type RewardFields,
 } from '@tallystar/domain';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { getDeviceCurrency } from './currencies';
 
@@ -24,7 +24,8 @@ export interface RewardFormValues {
   currency: string | null;
 }
 
-export type RewardFormControl = Control<RewardFormValues, unknown, RewardFields>;
+export type RewardFormApi = UseFormReturn<RewardFormValues, unknown, RewardFields>;
+export type RewardFormControl = RewardFormApi['control'];
 
 const DEFAULT_COSTS = { individual: 30, group: 200 };
 const DEFAULT_STOCK = 1;

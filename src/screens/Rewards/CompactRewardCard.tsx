@@ -5,9 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
-import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
-import { ListRow } from '../../components/ListRow/ListRow';
 import type { RedemptionDraft } from '../../components/RewardSheets/RedeemSheet';
 import { REWARD_APPEARANCES } from '../../components/RewardStatusBadge/rewardAppearances';
 import { StarIcon } from '../../components/StarIcon/StarIcon';
@@ -18,6 +16,7 @@ import { useIsOnline } from '../../hooks/session/useConnectivity';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppTheme, useStyles } from '../../theme';
 import { buildStyles } from './CompactRewardCard.styles';
+import { RewardTitleRow } from './RewardTitleRow';
 
 interface RewardPriceProps {
   reward: Reward;
@@ -94,12 +93,9 @@ export const CompactRewardCard = memo(function CompactRewardCard({
       // Offline, the section's heading gives the reason once for every card.
       footer={isOnline && !!disabledReason && <FieldMessage hint={disabledReason} />}
     >
-      <ListRow
-        isCompact
-        leading={<EmojiTile emoji={reward.emoji} isDimmed={isDimmed} />}
-        title={title}
-        titleTone={isDimmed ? 'secondary' : 'default'}
-        titleLineCount={3}
+      <RewardTitleRow
+        reward={reward}
+        isDimmed={isDimmed}
         subtitle={
           isAvailable ? (
             <RewardPrice reward={reward} starBalance={starBalance} now={now} />

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
-import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
-import { ListRow } from '../../components/ListRow/ListRow';
 import { RewardProgressBar } from '../../components/RewardProgressBar/RewardProgressBar';
 import type { ContributionDraft } from '../../components/RewardSheets/ContributeSheet';
 import { REWARD_APPEARANCES } from '../../components/RewardStatusBadge/rewardAppearances';
@@ -18,6 +16,7 @@ import { useContributionField } from '../../hooks/rewards/useContributionField';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStyles } from '../../theme';
 import { buildStyles } from './GroupRewardCard.styles';
+import { RewardTitleRow } from './RewardTitleRow';
 import { ShareLegend } from './ShareLegend';
 
 interface GroupRewardCardProps {
@@ -71,7 +70,7 @@ export const GroupRewardCard = memo(function GroupRewardCard({
         />
       </View>
       {message && (
-        <AppText variant="caption" tone={message.tone} aria-live="polite">
+        <AppText variant="caption" tone={message.tone}>
           {message.text}
         </AppText>
       )}
@@ -84,12 +83,9 @@ export const GroupRewardCard = memo(function GroupRewardCard({
       onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
       footer={canContribute && contributeControls}
     >
-      <ListRow
-        isCompact
-        leading={<EmojiTile emoji={reward.emoji} isDimmed={isDimmed} />}
-        title={title}
-        titleTone={isDimmed ? 'secondary' : 'default'}
-        titleLineCount={3}
+      <RewardTitleRow
+        reward={reward}
+        isDimmed={isDimmed}
         subtitle={describeRewardStatus(reward, now)}
         trailing={
           <AppText variant="heading" tone={isDimmed ? 'secondary' : 'default'} style={styles.total}>

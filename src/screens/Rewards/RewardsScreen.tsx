@@ -43,7 +43,7 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
   const [contributionDraft, setContributionDraft] = useState<ContributionDraft | null>(null);
 
   if (!group || !membership || currentRewards.status !== 'ready') {
-    return <LoadFallback hasGutter state={group ? currentRewards : groupState} />;
+    return <LoadFallback hasGutter state={group && membership ? currentRewards : groupState} />;
   }
 
   const isPremium = isPremiumGroup(group, now);

@@ -50,12 +50,18 @@ export function buildRewardRows({
   const groupRewards = rewards.filter(({ type }) => type === 'group');
   const individualRewards = rewards.filter(({ type }) => type === 'individual');
 
-  return [
-    buildFixedRow('groupHeading'),
-    ...buildGroupRows(groupRewards, isPremium),
+  const groupSection = [buildFixedRow('groupHeading'), ...buildGroupRows(groupRewards, isPremium)];
+  const individualSection = [
     buildFixedRow('individualHeading'),
     ...(individualRewards.length === 0 ? [buildFixedRow('individualEmpty')] : []),
     ...individualRewards.map(buildRewardRow),
+  ];
+  const isGroupSectionLocked = !isPremium && groupRewards.length === 0;
+
+  return [
+    ...(isGroupSectionLocked
+      ? [...individualSection, ...groupSection]
+      : [...groupSection, ...individualSection]),
     ...(endedRewards.length > 0 ? [buildFixedRow('endedHeading')] : []),
     ...endedRewards.map(buildRewardRow),
   ];

@@ -46,7 +46,8 @@ export function EnrollmentStatus({ enrollment, now }: EnrollmentStatusProps): Re
 
   const canDecide =
     isAdmin && group && !findDecisionError(enrollment, submissionNumber, userId, group);
-  const openApprovals = (): void => navigation.navigate('Approvals', { groupId }, { pop: true });
+  const openApprovals = (): void =>
+    navigation.navigate('Approvals', { groupId, enrollmentId: enrollment.id }, { pop: true });
   return (
     <Notice
       icon={Clock}

@@ -5,6 +5,7 @@ import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPaddi
 import { TargetActions } from '../../components/TargetActions/TargetActions';
 import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
 import { useUserId } from '../../hooks/session/useUserId';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { FailedWriteCard } from './checklist/FailedWriteCard';
 import { TaskChecklist } from './checklist/TaskChecklist';
@@ -20,25 +21,31 @@ import { useTaskEnrollments } from './useTaskEnrollments';
 export function TaskContent({ task, now }: TaskProps): ReactElement {
   const { groupId } = task;
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
   const paddingBottom = useBottomPadding();
   const enrollments = useTaskEnrollments(task);
   const myEnrollment = enrollments.getEnrollment(useUserId());
   const writes = useMyProgress(groupId).getQueuedWrites(task.id);
   const failedWrites = writes.filter(({ status }) => status === 'failed');
+  // In a narrow window these buttons stack, and above the checklist they would push it out of view.
+  const deadlineActions = (
+    <TargetActions
+      target={{ groupId, targetType: 'taskDeadline', targetId: task.id }}
+      variant="buttons"
+    />
+  );
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       {myEnrollment && <EnrollmentStatus enrollment={myEnrollment} now={now} />}
       {task.description !== '' && <AppText selectable>{task.description}</AppText>}
       <EnrolleeSummary task={task} />
-      <TargetActions
-        target={{ groupId, targetType: 'taskDeadline', targetId: task.id }}
-        variant="buttons"
-      />
+      {!isNarrow && deadlineActions}
       {failedWrites.map(write => (
         <FailedWriteCard key={write.id} task={task} write={write} />
       ))}
       <TaskChecklist task={task} enrollment={myEnrollment} enrollmentLoadState={enrollments} />
+      {isNarrow && deadlineActions}
       <SeriesNotice task={task} />
       <EnrolleeSection task={task} />
       <HistorySection groupId={groupId} enrollments={enrollments.documents} now={now} />

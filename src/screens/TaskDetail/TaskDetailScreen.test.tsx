@@ -39,8 +39,6 @@ const APPROVED_WORK = {
   ],
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('Enroll', () => {
   it.each([
     ['All spots are taken.', { enrolledUserIds: ['user-2'] }],

@@ -1,7 +1,7 @@
 import { hasDeadlinePassed, type Task } from '@tallystar/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText/AppText';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -11,13 +11,13 @@ import { describeRecurrence, formatInlineDayAndTime } from '../../format';
 import { useUnreadCounts } from '../../hooks/chat/useUnreadCounts';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { TaskMenu } from './menu/TaskMenu';
 import { buildStyles } from './TaskHeader.styles';
 import type { TaskProps } from './TaskProps';
 
 const MAX_SHORT_TITLE_LENGTH = 30;
-const MIN_REGULAR_WIDTH = 360;
 
 function describeDeadline(task: Task, now: number): string {
   if (task.deadline === null) {
@@ -44,10 +44,10 @@ export function TaskHeader({ task, now }: TaskProps): ReactElement {
   const navigation = useAppNavigation();
   const { isAdmin } = useGroup(groupId);
   const { countsByChannelId } = useUnreadCounts(groupId);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const hasLongTitle = task.title.length > MAX_SHORT_TITLE_LENGTH;
   // The header does not scroll, so the star value moves up when the title needs its width.
-  const isCompact = hasLongTitle || width / fontScale < MIN_REGULAR_WIDTH;
+  const isCompact = hasLongTitle || isNarrow;
   const starPill = <StarPill size="large" stars={task.stars} />;
 
   return (

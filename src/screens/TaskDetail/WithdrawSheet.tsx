@@ -20,7 +20,7 @@ export function WithdrawSheet({ task, enrolleeId, onClose }: WithdrawSheetProps)
   const { name } = useMembers(groupId).getMember(enrolleeId);
   const withdrawal = useCommand('withdrawEnrollment', { errorDisplay: 'inline' });
   const updateQueue = useQueueDispatch();
-  const spotConsequence =
+  const capacityConsequence =
     task.status === 'open'
       ? 'The spot opens up for someone else.'
       : 'The task is closed, so nobody can enroll again.';
@@ -40,7 +40,7 @@ export function WithdrawSheet({ task, enrolleeId, onClose }: WithdrawSheetProps)
     <CommandConfirmSheet
       command={withdrawal}
       title={isLeaving ? 'Leave this task?' : `Release ${name}?`}
-      message={`${isLeaving ? 'Your' : 'Their'} ticks and photos will be cleared. ${spotConsequence}`}
+      message={`${isLeaving ? 'Your' : 'Their'} ticks and photos will be cleared. ${capacityConsequence}`}
       confirmLabel={isLeaving ? 'Leave' : 'Release'}
       isDestructive
       onConfirm={withdrawEnrollee}

@@ -22,8 +22,6 @@ async function openTaskMenu(task) {
   return view;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it("shows a member another enrollee's progress, without the admin actions", async () => {
   await renderTaskDetail({ role: 'member', ...OTHER_MEMBER_WORK });
 

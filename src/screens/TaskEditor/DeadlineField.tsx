@@ -3,8 +3,8 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DateSheet } from '../../components/DateSheet/DateSheet';
+import { OptionalValueRow } from '../../components/Editor/OptionalValueRow';
 import { formatDayAndTime } from '../../format';
-import { OptionalValueRow } from './OptionalValueRow';
 import type { TaskFormApi } from './taskFormValues';
 
 const SHORTCUT_LABELS: Record<DeadlineShortcut['name'], string> = {

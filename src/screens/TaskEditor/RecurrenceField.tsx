@@ -2,9 +2,9 @@ import type { Recurrence, Task } from '@tallystar/domain';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { OptionalValueRow } from '../../components/Editor/OptionalValueRow';
 import { describeRecurrence } from '../../format';
 import { NewestOccurrenceRow } from './NewestOccurrenceRow';
-import { OptionalValueRow } from './OptionalValueRow';
 import { RecurrenceSheet } from './RecurrenceSheet';
 import { getDeviceTimeZone, type TaskFormApi } from './taskFormValues';
 

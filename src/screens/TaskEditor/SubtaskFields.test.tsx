@@ -43,6 +43,18 @@ it('turns each line of a pasted list into a subtask', async () => {
   expect(getSavedInput().subtasks).toMatchObject([{ title: 'wash' }, { title: 'dry' }]);
 });
 
+it.each(['- wash\n- dry', '• wash\n• dry', '1. wash\n2) dry', '- [ ] wash\n- [x] dry'])(
+  'removes the list markers of the pasted text %j',
+  async text => {
+    await renderWithSubtasks(['step']);
+
+    await fillField('Subtask 1', text);
+
+    expect(screen.getByLabelText('Subtask 1')).toHaveDisplayValue('wash');
+    expect(screen.getByLabelText('Subtask 2')).toHaveDisplayValue('dry');
+  },
+);
+
 it('drops a new row that was left empty', async () => {
   const { getSavedInput } = await renderWithSubtasks(['wash']);
 

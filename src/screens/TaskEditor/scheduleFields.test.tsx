@@ -9,8 +9,7 @@ const SATURDAY_EVENING = Date.parse('2027-01-09T18:00');
 const DAILY_IN_TOKYO = { frequency: 'daily', interval: 1, weekdays: [], timeZone: 'Asia/Tokyo' };
 const DAILY_TASK = buildTask({ deadline: SATURDAY_EVENING, recurrence: DAILY_IN_TOKYO });
 
-beforeEach(() => jest.useFakeTimers({ now: FRIDAY_NOON, advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: FRIDAY_NOON }));
 
 async function closeSheetWith(buttonLabel) {
   await pressText(buttonLabel);

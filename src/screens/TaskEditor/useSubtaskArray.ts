@@ -19,9 +19,15 @@ export interface SubtaskArray {
   removeUnusedSubtasks(): void;
 }
 
+/** The bullet, number or checkbox at the start of a line in a pasted list. */
+const LIST_MARKER = /^\s*(?:[-*•–]|\d{1,2}[.)])\s+(?:\[[ x]\]\s+)?/;
+
 /** The lines past `maxLineCount` are joined to the last one, so that no text is lost. */
 function splitLines(text: string, maxLineCount: number): string[] {
-  const lines = text.split(/\s*\n\s*/);
+  if (!text.includes('\n')) {
+    return [text];
+  }
+  const lines = text.split(/\s*\n\s*/).map(line => line.replace(LIST_MARKER, ''));
   const lastIndex = Math.min(lines.length, maxLineCount) - 1;
   return [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(' ')];
 }

@@ -7,11 +7,11 @@ import {
   type Task,
   type TaskFields,
 } from '@tallystar/domain';
+import type { EditorSaveState } from '../../components/Editor/EditorSaveBar';
 import { describeError } from '../../errors/errorMessages';
 import { useCommand } from '../../hooks/actions/useCommand';
 import { useQuery } from '../../hooks/data/useQuery';
 import { useGroup } from '../../hooks/groups/useGroup';
-import { useOfflineReason } from '../../hooks/session/useConnectivity';
 import { useUserId } from '../../hooks/session/useUserId';
 import { buildCurrentTasksQuery } from '../../queries/taskQueries';
 import { mergeTaskEdits, type TaskFormApi, type TaskFormValues } from './taskFormValues';
@@ -25,15 +25,11 @@ interface TaskSaveOptions {
   now: number;
 }
 
-interface TaskSave {
+interface TaskSave extends EditorSaveState {
   /** Resolves to the task's id, or to null when it was not saved. */
   saveFields(fields: TaskFields): Promise<string | null>;
-  isSaving: boolean;
-  saveError: DomainError | null;
-  clearSaveError(): void;
   /** Set while the plan has no capacity for a new task. */
   planLimitError: DomainError | null;
-  disabledReason: string | undefined;
 }
 
 const FIELD_NAMES_BY_ERROR_CODE: Partial<Record<ErrorCode, keyof TaskFormValues>> = {
@@ -48,8 +44,7 @@ export function useTaskSave({
   form,
   now,
 }: TaskSaveOptions): TaskSave {
-  const { group, membership, isAdmin } = useGroup(groupId);
-  const offlineReason = useOfflineReason();
+  const { group } = useGroup(groupId);
   const { documents: currentTasks } = useQuery(buildCurrentTasksQuery(groupId, useUserId()));
   const addTask = useCommand('addTask', { errorDisplay: 'inline' });
   const editTask = useCommand('editTask', { errorDisplay: 'inline' });
@@ -62,15 +57,12 @@ export function useTaskSave({
   const planLimitError =
     isLimitChecked && group ? findOpenTaskLimitError(group, openTaskCount, now) : null;
 
-  function getDisabledReason(): string | undefined {
+  function getBlockingReason(): string | undefined {
     const archivedError = task && findTaskArchivedError(task);
     if (archivedError) {
       return describeError(archivedError);
     }
-    if (membership && !isAdmin) {
-      return 'Only admins can save tasks.';
-    }
-    return planLimitError ? 'Close another task first, or get Premium.' : offlineReason;
+    return planLimitError ? 'Close another task first, or get Premium.' : undefined;
   }
 
   async function saveNewTask(fields: TaskFields): Promise<string | null> {
@@ -96,6 +88,6 @@ export function useTaskSave({
     saveError: command.error,
     clearSaveError: command.clearError,
     planLimitError,
-    disabledReason: getDisabledReason(),
+    blockingReason: getBlockingReason(),
   };
 }

@@ -13,6 +13,7 @@ import { StarPill } from '../../components/StarPill/StarPill';
 import { formatCount, formatStars } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppTheme, useStyles } from '../../theme';
 import { describeTaskBadge } from './describeTaskBadge';
 import { buildStyles } from './TaskListItem.styles';
@@ -42,6 +43,7 @@ export const TaskListItem = memo(function TaskListItem({
 }: TaskListItemProps): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowWindow();
   const navigation = useAppNavigation();
   const enrolleeIds = listEnrolleeIds(task);
   const schedule = summarizeSchedule(task, filter, now);
@@ -67,12 +69,16 @@ export const TaskListItem = memo(function TaskListItem({
         isCompact
         leading={
           <View>
-            <EmojiTile emoji={task.emoji} isDimmed={badge === 'missed'} />
+            <EmojiTile
+              emoji={task.emoji}
+              size={isNarrow ? 'small' : 'medium'}
+              isDimmed={badge === 'missed'}
+            />
             <CountBadge count={unreadCount} style={styles.unreadCount} />
           </View>
         }
         title={task.title}
-        titleLineCount={2}
+        titleLineCount={3}
         subtitle={schedule}
         trailing={<StarPill stars={task.stars} />}
       />

@@ -106,7 +106,6 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
         ListEmptyComponent={<LoadFallback state={loadState}>{renderEmptyState()}</LoadFallback>}
         ListFooterComponent={paging && <PagingIndicator paging={paging} />}
         onEndReached={paging?.loadMore}
-        keyboardDismissMode="on-drag"
       />
       {isAdmin && <FloatingActionButton label="New task" onPress={openEditor} />}
     </>

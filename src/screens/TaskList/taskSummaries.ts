@@ -24,19 +24,6 @@ export function summarizeSchedule(task: Task, filter: TaskListFilter, now: numbe
     : deadlineText;
 }
 
-function summarizeApprovals(
-  approvedUserIds: string[],
-  getMember: MembersState['getMember'],
-): string {
-  const [firstUserId] = approvedUserIds;
-  if (firstUserId === undefined) {
-    return 'No stars earned';
-  }
-  return approvedUserIds.length === 1
-    ? `Done by ${getMember(firstUserId).name}`
-    : `Done by ${approvedUserIds.length} people`;
-}
-
 /** The line beside the avatars. `tickedCount` is null unless the user's own work is in progress. */
 export function summarizeParticipation(
   task: Task,
@@ -46,14 +33,27 @@ export function summarizeParticipation(
 ): string {
   const { approvedUserIds, submittedUserIds, subtasks, maxEnrollees } = task;
   const enrolleeCount = listEnrolleeIds(task).length;
+  const [firstApprovedId] = approvedUserIds;
+  const pendingSummary = `${submittedUserIds.length} waiting for approval`;
+
   if (filter === 'submitted') {
-    return `${submittedUserIds.length} waiting for approval`;
+    return pendingSummary;
   }
   if (tickedCount !== null && subtasks.length > 0) {
     return `${tickedCount} of ${subtasks.length} done`;
   }
   if (filter === 'done') {
-    return summarizeApprovals(approvedUserIds, getMember);
+    if (firstApprovedId !== undefined) {
+      return approvedUserIds.length === 1
+        ? `Done by ${getMember(firstApprovedId).name}`
+        : `Done by ${approvedUserIds.length} people`;
+    }
+    if (submittedUserIds.length > 0) {
+      return pendingSummary;
+    }
+    if (enrolleeCount === 0) {
+      return 'No stars earned';
+    }
   }
   return enrolleeCount === 0
     ? `${formatCount(maxEnrollees, 'spot')} free`

@@ -23,8 +23,6 @@ async function tickWithPhoto() {
   await pressControl('Take a photo');
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('ticks', () => {
   it('shows a tick at once, and keeps Submit disabled until the server has it', async () => {
     const { services } = await renderChecklist([WIPE_SUBTASK]);

@@ -1,4 +1,4 @@
-import { findWithdrawError, type Task } from '@tallystar/domain';
+import { findWithdrawError, getEnrollmentId, type Task } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { useOverlayRegistry } from '../../../components/OverlayHost/overlayContexts';
@@ -22,9 +22,13 @@ export function EnrolleeSection({ task }: { task: Task }): ReactElement | null {
   const viewPhotos = useProofViewer(groupId);
   const [enrolleeIdToRelease, setEnrolleeIdToRelease] = useState<string | null>(null);
 
-  function openApprovals(): void {
+  function openApprovals(enrolleeId: string): void {
     dismissSheets();
-    navigation.navigate('Approvals', { groupId }, { pop: true });
+    navigation.navigate(
+      'Approvals',
+      { groupId, enrollmentId: getEnrollmentId(task.id, enrolleeId) },
+      { pop: true },
+    );
   }
 
   function renderAction({ id, name, state, photos }: Enrollee): ReactElement | undefined {
@@ -48,7 +52,7 @@ export function EnrolleeSection({ task }: { task: Task }): ReactElement | null {
           accessibilityLabel={`Review ${name}'s work`}
           size="small"
           variant="tint"
-          onPress={openApprovals}
+          onPress={() => openApprovals(id)}
         />
       );
     }

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText/AppText';
-import { Badge } from '../../components/Badge/Badge';
-import { FieldMessage, type FieldMessageProps } from '../../components/FieldMessage/FieldMessage';
-import { ListRow } from '../../components/ListRow/ListRow';
+import { AppText } from '../AppText/AppText';
+import { Badge } from '../Badge/Badge';
+import { FieldMessage, type FieldMessageProps } from '../FieldMessage/FieldMessage';
+import { ListRow } from '../ListRow/ListRow';
 import { useStyles, type Tone } from '../../theme';
 import { buildStyles } from './OptionalValueRow.styles';
 
