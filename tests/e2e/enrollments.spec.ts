@@ -1,12 +1,12 @@
 import { getEnrollmentId } from '@tallystar/domain';
 import sharp from 'sharp';
 import { backend, expect, getVisibleText, openScreen, setOffline, test } from './support/fixtures';
+import { getButton } from './support/interactions';
 
 const WIPE_SUBTASK = { id: 'wipe', title: 'Wipe the counters', photoRequired: false };
 const MOP_PHOTO_SUBTASK = { id: 'mop', title: 'Mop the floor', photoRequired: true };
 const MEDIA_URL_PATTERN = '**/handleMediaRequest/**';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getCheckbox = (page, { title }) => page.getByRole('checkbox', { name: title });
 
 /** Leo has enrolled in a 20-star task of Maya's group, and has its screen open. */

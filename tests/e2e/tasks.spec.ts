@@ -1,4 +1,5 @@
 import { backend, expect, getVisibleText, openScreen, test } from './support/fixtures';
+import { getButton } from './support/interactions';
 
 test('a new group gets three tasks and a reward within 12 taps and without typing', async ({
   openApp,
@@ -31,23 +32,24 @@ test('the editor creates a weekly task with reordered subtasks', async ({ openAp
   const { groupId, creatorId } = await backend.createTestGroup();
   const page = await openApp(creatorId);
   await openScreen(page, 'GroupHome', { groupId });
-  const getButton = name => page.getByRole('button', { name, exact: true });
-  await getButton('New task').click();
+  await getButton(page, 'New task').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Water the plants');
 
-  await getButton('Deadline, None').click();
+  await getButton(page, 'Deadline, None').click();
   await page.getByRole('textbox', { name: 'Deadline' }).fill('2099-01-05T18:00'); // A Monday
-  await getButton('Done').click();
-  await getButton('Repeat, Never').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Repeat, Never').click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
-  await getButton('Done').click();
+  await getButton(page, 'Done').click();
 
-  await getButton('Add a subtask').click();
+  await getButton(page, 'Add a subtask').click();
   await page.keyboard.type('Balcony\nKitchen\nFill the can\n');
-  await getButton('Reorder subtask 3').dragTo(getButton('Reorder subtask 1'), { steps: 20 });
-  await getButton('Reorder subtask 2').click();
-  await getButton('Move down').click();
-  await getButton('Save task').click();
+  await getButton(page, 'Reorder subtask 3').dragTo(getButton(page, 'Reorder subtask 1'), {
+    steps: 20,
+  });
+  await getButton(page, 'Reorder subtask 2').click();
+  await getButton(page, 'Move down').click();
+  await getButton(page, 'Save task').click();
 
   await expect(page.getByRole('heading', { name: 'Water the plants' })).toBeVisible();
   expect(await backend.listDocuments('tasks', { groupId })).toMatchObject([
