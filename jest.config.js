@@ -18,6 +18,25 @@ const ES_MODULE_PACKAGES = [
   '@firebase',
 ];
 
+/** Large parts of those packages that need no transform. */
+const COMMONJS_PATHS = [
+  '/lib/commonjs/.+\\.js$',
+  '/Renderer/implementations/',
+  '/expo/virtual/streams',
+];
+
+function buildAppTransform(presetOptions) {
+  return [
+    'babel-jest',
+    {
+      configFile: false,
+      presets: [['babel-preset-expo', presetOptions]],
+      // As on a phone, the Hermes profile leaves most modern syntax alone.
+      caller: { name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes' },
+    },
+  ];
+}
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
@@ -48,9 +67,27 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver.js',
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/nativeLibraryMocks.js'],
+      transform: {
+        // Compiling the libraries' worklets is slow, and Jest has no UI runtime to run them on.
+        '/node_modules/.+\\.(m?js|tsx?)$': buildAppTransform({
+          worklets: false,
+          reanimated: false,
+        }),
+        '\\.[jt]sx?$': buildAppTransform({}),
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+        ...COMMONJS_PATHS,
+      ],
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['queueMicrotask'],
+        now: Date.parse('2027-01-08T12:00+01:00'),
+      },
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/nativeLibraryMocks.js',
+        '<rootDir>/tests/support/appTestSetup.js',
+      ],
     },
     { ...nodeProject, displayName: 'rules', testMatch: ['<rootDir>/tests/rules/**/*.test.ts'] },
     {

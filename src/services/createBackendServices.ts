@@ -11,7 +11,7 @@ import { createHttpMediaStore } from './media/createHttpMediaStore';
 import type { MediaTransport } from './media/MediaTransport';
 import type { BackendServices } from './Services';
 
-export interface FirebaseClients {
+interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;

@@ -12,7 +12,6 @@ interface AppThemeProviderProps {
   children: ReactNode;
 }
 
-// The default value serves the error boundary, which renders above the provider.
 const AppThemeContext = createContext(buildTheme('light', DEFAULT_ACCENT));
 
 export function AppThemeProvider({

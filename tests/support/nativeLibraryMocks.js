@@ -1,6 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
-require('react-native-reanimated').setUpTests();
 
 // With reduced motion, animated counts show their final value in the first render.
 jest.mock('react-native-reanimated', () => ({

@@ -1,7 +1,6 @@
-import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { ReminderSync } from '../../src/components/ReminderSync/ReminderSync';
 import { buildMyRemindersQuery } from '../../src/queries/reminderQueries';
+import { setAppState } from './appState';
 import { buildTask } from './buildTask';
 import { createGroupServices } from './createGroupServices';
 import { renderScreen } from './renderScreen';
@@ -45,10 +44,7 @@ export const FULFILLMENT_TARGET = {
   targetId: REDEMPTION.id,
 };
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
-  AppState.addEventListener.mockClear();
-});
+beforeEach(() => jest.setSystemTime(NOW));
 
 /** One hour before the deadline of `TASK`. */
 export function buildReminder(overrides = {}) {
@@ -85,9 +81,7 @@ export function renderWithReminderSync(Component, options) {
 }
 
 export function enterForeground() {
-  return act(async () => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
-  });
+  return setAppState('active');
 }
 
 export function listTriggerTimes({ notificationScheduler }) {

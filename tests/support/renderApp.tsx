@@ -32,8 +32,6 @@ export function createAccountServices(user) {
 
 /** Launches the whole app. The returned `emitUrl` opens a link while it is running. */
 export async function renderApp(services, { initialUrl = null } = {}) {
-  // The tab navigator starts a timer that would otherwise update its state outside act.
-  jest.useFakeTimers();
   const urlListeners = new Set();
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   Linking.addEventListener.mockImplementation((_eventName, listener) => {

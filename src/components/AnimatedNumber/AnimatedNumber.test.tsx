@@ -9,8 +9,6 @@ function changeValue({ startValue, endValue, isMotionReduced = false }) {
   screen.rerender(<AnimatedNumber value={endValue} />);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('shows intermediate values while counting from 0 to 100', () => {
   changeValue({ startValue: 0, endValue: 100 });
 

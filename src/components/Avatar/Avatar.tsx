@@ -10,7 +10,7 @@ const DIAMETERS = { tiny: 22, small: 26, medium: 32, large: 44, huge: 72 };
 const FONT_SIZE_RATIO = 0.44;
 const ICON_SIZE_RATIO = 0.58;
 
-export type AvatarSize = keyof typeof DIAMETERS;
+type AvatarSize = keyof typeof DIAMETERS;
 
 export interface AvatarIdentity {
   name: string;

@@ -8,20 +8,15 @@ import { buildStyles } from './AvatarStack.styles';
 
 interface AvatarStackProps {
   members: readonly AvatarIdentity[];
-  maxVisibleCount?: number;
-  /** The size of the full list, when `members` is only its beginning. */
-  totalCount?: number;
 }
 
-export function AvatarStack({
-  members,
-  maxVisibleCount = 4,
-  totalCount = members.length,
-}: AvatarStackProps): ReactElement | null {
+const MAX_VISIBLE_COUNT = 4;
+
+export function AvatarStack({ members }: AvatarStackProps): ReactElement | null {
   const styles = useStyles(buildStyles);
   if (members.length === 0) return null;
-  const visibleMembers = members.slice(0, maxVisibleCount);
-  const hiddenCount = totalCount - visibleMembers.length;
+  const visibleMembers = members.slice(0, MAX_VISIBLE_COUNT);
+  const hiddenCount = members.length - visibleMembers.length;
   const names = visibleMembers.map(member => member.name).join(', ');
   return (
     <View

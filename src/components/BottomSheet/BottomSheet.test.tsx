@@ -16,8 +16,6 @@ function TestSheet({ isVisible = true, onClose = jest.fn(), text = 'Sheet conten
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('renders no content while it is not visible', () => {
   render(<TestSheet isVisible={false} />, { wrapper: UiProviders });
 

@@ -4,8 +4,6 @@ import { Text } from 'react-native';
 import { UiProviders } from '../UiProviders/UiProviders';
 import { Celebration } from './Celebration';
 
-beforeEach(() => jest.useFakeTimers());
-
 it('does not restart its timer when onFinish changes', () => {
   const onFinish = jest.fn();
   render(<Celebration emoji="🎢" title="Funded!" onFinish={jest.fn()} />, { wrapper: UiProviders });

@@ -1,5 +1,5 @@
 import type { Message } from '@tallystar/domain';
-import { isSameDay } from '../../format/isSameDay';
+import { isSameLocalDay } from '../../format/isSameLocalDay';
 import type { QueuedWrite } from '../../redux/writeQueue/queuedWrite';
 import type { MessageEntry } from '../MessageBubble/MessageBubble';
 
@@ -46,7 +46,7 @@ export function buildChatRows(content: ChannelContent): ChatRow[] {
     const previousEntry = entries[index - 1];
     // The list anchors its scroll position to the top row, so an older page must not displace it.
     const startsDay = previousEntry
-      ? !isSameDay(previousEntry.time, entry.time)
+      ? !isSameLocalDay(previousEntry.time, entry.time)
       : !content.hasOlderMessages;
     return startsDay ? [{ type: 'day', key: `day/${row.key}`, time: entry.time }, row] : [row];
   });

@@ -2,8 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { DateSheet } from './DateSheet';
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00'), advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00') }));
 
 async function renderSheet(props) {
   const onConfirm = jest.fn();

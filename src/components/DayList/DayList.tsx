@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { formatDayLabel } from '../../format';
-import { isSameDay } from '../../format/isSameDay';
+import { isSameLocalDay } from '../../format/isSameLocalDay';
 import type { PagingState } from '../../hooks/data/usePagedQuery';
 import { useNow } from '../../hooks/useNow';
 import { useStyles } from '../../theme';
@@ -30,7 +30,7 @@ export function DayList<Item extends { id: string }>({
   const now = useNow();
 
   function sharesDay(item: Item, neighbor: Item | undefined): boolean {
-    return neighbor !== undefined && isSameDay(getTime(item), getTime(neighbor));
+    return neighbor !== undefined && isSameLocalDay(getTime(item), getTime(neighbor));
   }
 
   return (

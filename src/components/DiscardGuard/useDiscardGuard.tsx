@@ -23,7 +23,11 @@ const SAVING_TEXTS = {
 };
 
 /** Asks before a screen with unsaved edits closes, by any back button or gesture. */
-export function useDiscardGuard(isDirty: boolean, isSaving = false): DiscardGuard {
+export function useDiscardGuard(
+  isDirty: boolean,
+  isSaving = false,
+  texts?: { title: string; message: string },
+): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowedRef = useRef(false);
@@ -42,6 +46,7 @@ export function useDiscardGuard(isDirty: boolean, isSaving = false): DiscardGuar
       <ConfirmSheet
         isVisible={blockedAction !== null}
         {...(isSaving ? SAVING_TEXTS : UNSAVED_TEXTS)}
+        {...texts}
         isDestructive
         onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}

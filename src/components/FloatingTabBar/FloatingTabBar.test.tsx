@@ -26,8 +26,6 @@ function renderTabs({ isKeyboardVisible = false, chatBadgeCount = undefined } = 
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('navigates to the pressed tab', () => {
   renderTabs();
 

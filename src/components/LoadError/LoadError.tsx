@@ -4,22 +4,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 
-interface LoadErrorProps {
-  title?: string;
-  message?: string;
-  onRetry: () => void;
-}
-
-export function LoadError({
-  title = "Couldn't load this",
-  message = 'Check your connection and try again.',
-  onRetry,
-}: LoadErrorProps): ReactElement {
+export function LoadError({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
     <EmptyState
       emoji="📡"
-      title={title}
-      text={message}
+      title="Couldn't load this"
+      text="Check your connection and try again."
       actions={<Button label="Try again" icon={RotateCw} onPress={onRetry} />}
     />
   );

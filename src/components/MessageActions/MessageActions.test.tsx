@@ -8,8 +8,6 @@ import { renderGroupChat, submitText } from '../../../tests/support/renderGroupC
 const ACTION_LABELS = ['Copy', 'Delete', 'Report to admins', 'Remove for everyone', 'Block Leo'];
 const COMMAND_INPUT = { groupId: 'group-1', messageId: 'id-Hello' };
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openMenu({ senderId = 'user-2', services = createGroupServices() } = {}) {
   await renderGroupChat([buildMessage({ text: 'Hello', senderId })], services);
   fireEvent(screen.getByText('Hello'), 'longPress');

@@ -1,5 +1,6 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
 import { pressControl } from '../../../tests/support/interactions';
@@ -7,7 +8,7 @@ import { renderGroupChat, submitText } from '../../../tests/support/renderGroupC
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { TaskChatScreen } from '../../screens/TaskChat/TaskChatScreen';
 
-beforeEach(() => jest.useFakeTimers());
+setUpTests();
 
 function getInput() {
   return screen.getByLabelText('Message');

@@ -40,7 +40,10 @@ export function MessageComposer({
   const { requestPhoto, promptSheet } = usePhotoPrompt();
   const [isFocused, setIsFocused] = useState(false);
   const draft = useDraft(channel);
-  const { discardSheet } = useDiscardGuard(draft.photoFileName !== null);
+  const { discardSheet } = useDiscardGuard(draft.photoFileName !== null, draft.sending.isRunning, {
+    title: 'Discard the photo?',
+    message: "It hasn't been sent. Any text you typed is kept.",
+  });
   const lengthError = describeLengthError(draft.text);
 
   async function sendDraft(): Promise<void> {

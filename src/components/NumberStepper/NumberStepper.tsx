@@ -16,7 +16,6 @@ interface NumberStepperProps extends FieldMessageProps {
   /** The typed text. Only the step buttons clamp it to `min` and `max`. */
   value: string;
   onChange: (value: string) => void;
-  onBlur?: () => void;
   min: number;
   max: number;
   step?: number;
@@ -33,7 +32,6 @@ export function NumberStepper({
   label,
   value,
   onChange,
-  onBlur,
   min,
   max,
   step = 1,
@@ -93,7 +91,6 @@ export function NumberStepper({
               aria-label={label}
               value={value}
               onChangeText={onChange}
-              onBlur={onBlur}
               editable={!disabled}
               inputMode="numeric"
               placeholder="0"

@@ -6,7 +6,7 @@ import { useAppTheme, useStyles } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './OfflineBanner.styles';
 
-export function OfflineBanner({ message = 'Offline' }: { message?: string }): ReactElement {
+export function OfflineBanner({ message }: { message: string }): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   return (

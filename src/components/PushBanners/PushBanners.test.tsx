@@ -9,7 +9,6 @@ import { PushBanners } from './PushBanners';
 let services;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createGroupServices();
   services.database.setDocument(
     'memberships',
@@ -41,11 +40,9 @@ it('shows no banner for a muted category', async () => {
 
 it('shows no banner for the approval of the task on screen', async () => {
   await renderScreen(PushBanners, { services });
-  jest
-    .spyOn(rootNavigationRef, 'getRootState')
-    .mockReturnValueOnce({
-      routes: [{ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } }],
-    });
+  jest.spyOn(rootNavigationRef, 'getRootState').mockReturnValueOnce({
+    routes: [{ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } }],
+  });
 
   await act(async () =>
     services.push.emitMessage(

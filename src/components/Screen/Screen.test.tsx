@@ -34,7 +34,6 @@ function getListenerCallbacks() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({ services } = await renderScreen(ListScreen));
 });
 

@@ -6,7 +6,7 @@ import { useStyles } from '../../theme';
 import { ProgressBarSegment } from './ProgressBarSegment';
 import { buildStyles } from './SegmentedProgressBar.styles';
 
-export interface ProgressSegment {
+interface ProgressSegment {
   id: string;
   value: number;
   /** The member color; `null` for a former member. */

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { formatNumber, formatStars } from '../../format';
 import { useAppTheme, useStyles } from '../../theme';
 import { AnimatedNumber } from '../AnimatedNumber/AnimatedNumber';
-import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';
 import { StarIcon } from '../StarIcon/StarIcon';
 import { buildStyles } from './StarPill.styles';
@@ -13,7 +12,6 @@ interface StarPillProps {
   stars: number;
   /** Only `large` animates: `small` is for list rows, which are recycled for other items. */
   size?: 'small' | 'large';
-  onPress?: () => void;
   accessibilityLabel?: string;
 }
 
@@ -25,15 +23,18 @@ const COUNT_TEXT_PROPS = {
 export function StarPill({
   stars,
   size = 'small',
-  onPress,
   accessibilityLabel = formatStars(stars),
 }: StarPillProps): ReactElement {
-  const { sizes, spacing } = useAppTheme();
+  const { sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const isLarge = size === 'large';
-  const pillStyle = [styles.pill, isLarge && styles.largePill];
-  const content = (
-    <>
+
+  return (
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      style={[styles.pill, isLarge && styles.largePill]}
+    >
       <StarIcon size={isLarge ? sizes.icon : sizes.iconSmall} />
       {isLarge ? (
         <AnimatedNumber
@@ -47,24 +48,6 @@ export function StarPill({
           {formatNumber(stars)}
         </AppText>
       )}
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible aria-label={accessibilityLabel} style={pillStyle}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <AppPressable
-      aria-label={accessibilityLabel}
-      hitSlop={isLarge ? 0 : spacing.md}
-      onPress={() => onPress()}
-      style={pillStyle}
-    >
-      {content}
-    </AppPressable>
+    </View>
   );
 }

@@ -14,8 +14,6 @@ function showToastAboveSheet(content) {
   return { onCloseSheet };
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('announces the title and message to screen readers', () => {
   showToastAboveSheet({ title: 'Approved', message: 'You earned 20 stars' });
 

@@ -12,7 +12,7 @@ export interface ActionOptions {
 }
 
 /** `error` is null for a call that was ignored because the action was already running. */
-export type ActionOutcome<Result> =
+type ActionOutcome<Result> =
   { isSuccess: true; result: Result } | { isSuccess: false; error: DomainError | null };
 
 export interface AsyncAction<Arguments extends unknown[], Result> extends ActionErrorState {

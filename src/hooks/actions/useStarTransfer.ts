@@ -18,7 +18,7 @@ interface TransferOptions {
   errorDisplay?: ErrorDisplay;
 }
 
-export interface StarTransferAction<Name extends StarCommandName> extends ActionErrorState {
+interface StarTransferAction<Name extends StarCommandName> extends ActionErrorState {
   run(input: CommandInput<Name>): Promise<TransferOutcome>;
   isRunning: boolean;
   /** Why the control is disabled: no connection, or an earlier attempt is still unconfirmed. */

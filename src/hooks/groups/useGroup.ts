@@ -3,7 +3,7 @@ import { useDocument } from '../data/useDocument';
 import type { LoadState } from '../data/useQuery';
 import { useMyMemberships } from './useMyMemberships';
 
-export interface GroupState extends LoadState {
+interface GroupState extends LoadState {
   group: Group | null;
   /** The user's own, with their role and star balance. */
   membership: Membership | undefined;

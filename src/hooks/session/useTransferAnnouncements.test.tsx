@@ -33,7 +33,6 @@ async function renderRetriedTransfer() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await setAppState('active');
 });
 

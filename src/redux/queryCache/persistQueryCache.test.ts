@@ -22,7 +22,6 @@ async function loadResultsAfterRestart() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createTestServices();
   ({ store } = await openTestSession(services));
 });

@@ -3,7 +3,7 @@ import { queryResultsRemoved, type QueryResult } from '../slices/queryCacheSlice
 import type { AppStore, ThunkContext } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
 
-export const MAX_CACHE_BYTES = 2_500_000;
+const MAX_CACHE_BYTES = 2_500_000;
 export const MAX_RESULT_BYTES = 500_000;
 export const CACHE_SAVE_DELAY_MS = 500;
 

@@ -15,7 +15,6 @@ let store;
 const listDocuments = () => selectQueryDocuments(store.getState(), getQueryKey(LIST_QUERY));
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   const services = createTestServices();
   ({ auth, database } = services);
   ({ store } = await openTestSession(services));

@@ -42,7 +42,6 @@ async function reportUser(user) {
 
 // Each test starts offline, with a cached group and a queued message of TEST_USER.
 beforeEach(async () => {
-  jest.useFakeTimers();
   await startApp(createGroupServices());
   await reportUser(TEST_USER);
   session.store.dispatch(subscribeToQuery(buildMyMembershipsQuery(TEST_USER.id)));

@@ -3,7 +3,6 @@ import { createTimerStarter } from './timers';
 let controller;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   controller = new AbortController();
 });
 

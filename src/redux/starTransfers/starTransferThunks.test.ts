@@ -26,7 +26,6 @@ async function restartApp() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createTestServices();
   session = await openTestSession(services);
 });

@@ -16,7 +16,6 @@ const listProgressChanges = () =>
   services.database.updateProgress.mock.calls.map(([, changes]) => changes);
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   mediaStore = createFakeMediaStore();
   services = createTestServices({ mediaStore });
   // The fake store copies any existing file.

@@ -2,7 +2,7 @@ import { getEnrollmentId, getProgressId, type ErrorCode } from '@tallystar/domai
 import type { OutgoingMessage, ProgressTarget } from '../../services/database/DatabaseService';
 
 /** A picked photo that is uploaded before the document that refers to it is written. */
-export interface QueuedPhoto {
+interface QueuedPhoto {
   fileName: string;
   storageKey: string;
 }

@@ -31,7 +31,6 @@ async function enqueueRefusedMessage(text) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createTestServices();
   session = await openTestSession(services);
 });

@@ -3,8 +3,6 @@ import { createGroupServices } from '../../../tests/support/createGroupServices'
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 
-beforeEach(() => jest.useFakeTimers());
-
 function renderBlockedMembers(blockedUserIds) {
   const services = createGroupServices();
   services.database.setDocument('users', { id: 'user-1', blockedUserIds });

@@ -13,7 +13,6 @@ import { selectReadMarks } from '../../redux/slices/channelsSlice';
 const RECENT_QUERY = buildRecentMessagesQuery('group-1');
 
 beforeEach(() => {
-  jest.useFakeTimers();
   AppState.currentState = 'active';
 });
 

@@ -7,7 +7,6 @@ import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 let services;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createGroupServices();
   await renderScreen(NotificationSettingsScreen, { services });
 });

@@ -8,8 +8,6 @@ import { ReportedMessageScreen } from './ReportedMessageScreen';
 const MESSAGE = buildMessage({ text: 'Rude', channelType: 'task', channelId: 'task-1' });
 const PARAMS = { groupId: 'group-1', messageId: MESSAGE.id };
 
-beforeEach(() => jest.useFakeTimers());
-
 function renderReport(message, role = 'admin') {
   const services = createGroupServices({ role });
   services.database.setDocument('messages', message);

@@ -7,7 +7,6 @@ const { runCommand } = createCommandService({});
 let callable;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   callable = jest.fn().mockResolvedValue({ data: null });
   httpsCallable.mockReturnValue(callable);
 });

@@ -7,7 +7,7 @@ export interface StorePurchase {
   isPending: boolean;
 }
 
-export type PurchaseFlowResult =
+type PurchaseFlowResult =
   | { status: 'completed'; purchase: StorePurchase }
   /** `deferred` is Ask to Buy on the App Store. `alreadyOwned` comes from Google Play. */
   | { status: 'cancelled' | 'deferred' | 'alreadyOwned' };

@@ -59,7 +59,7 @@ export function createBillingService(
     throw new DomainError('PURCHASE_INVALID', 'The store returned a purchase that is not active');
   }
 
-  async function restore(): Promise<RestoreOutcome> {
+  async function restorePurchases(): Promise<RestoreOutcome> {
     const isSynced = await callStore(async () => store.syncPurchases?.());
     if (isSynced === false) {
       return 'cancelled';
@@ -82,7 +82,7 @@ export function createBillingService(
     return confirmPurchase(ownedPurchase);
   }
 
-  async function purchase(): Promise<PurchaseOutcome> {
+  async function purchasePremium(): Promise<PurchaseOutcome> {
     const [entitlement, { accountToken }] = await Promise.all([
       getEntitlement(),
       commands.runCommand('getAccountToken', {}),
@@ -110,8 +110,8 @@ export function createBillingService(
   return {
     getProduct: () => callStore(getProduct),
     getEntitlement,
-    purchase,
-    restore,
+    purchase: purchasePremium,
+    restore: restorePurchases,
     onChange,
     getManagementUrl: billingStore => MANAGEMENT_URLS[billingStore],
   };

@@ -11,7 +11,7 @@ import type { PagedQuery, QueryDefinition } from './DocumentQuery';
 
 export type OutgoingMessage = Omit<Message, 'sentAt'>;
 export type ProgressTarget = Pick<SubtaskProgress, 'groupId' | 'taskId' | 'userId' | 'subtaskId'>;
-export type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
+type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
 
 export interface DatabaseReader {
   /**

@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@tallystar/domain';
 
 /** The `source` prop of expo-image. */
-export interface PhotoUrl {
+interface PhotoUrl {
   uri: string;
   headers: Record<string, string>;
   cacheKey: string;

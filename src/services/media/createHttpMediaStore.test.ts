@@ -15,7 +15,6 @@ const getIdToken = jest.fn();
 const mediaStore = createHttpMediaStore({ baseUrl: 'https://media.test', getIdToken, transport });
 
 beforeEach(() => {
-  jest.useFakeTimers();
   transport.mockReset().mockResolvedValue({ status: 204, body: '' });
   getIdToken.mockReset().mockResolvedValue('id-token');
 });

@@ -17,7 +17,6 @@ function emitNotifications(creationTimes) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createTestServices();
   services.auth.setUser(TEST_USER);
   push = createPushService(services);

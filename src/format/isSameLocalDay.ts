@@ -1,4 +1,4 @@
 /** In the phone's time zone. */
-export function isSameDay(firstTime: number, secondTime: number): boolean {
+export function isSameLocalDay(firstTime: number, secondTime: number): boolean {
   return new Date(firstTime).toDateString() === new Date(secondTime).toDateString();
 }

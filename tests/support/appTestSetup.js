@@ -1,0 +1,15 @@
+const { format } = require('node:util');
+
+// React captures a stack for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
+const warnings = [];
+
+for (const methodName of ['error', 'warn']) {
+  console[methodName] = (...values) => warnings.push(format(...values));
+}
+
+// A new clock for each test drops the timers of the previous one.
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => expect(warnings.splice(0)).toEqual([]));
