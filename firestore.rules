@@ -132,6 +132,7 @@ service cloud.firestore {
 
     match /entitlements/{userId} {
       allow get: if isCaller(userId);
+      allow list: if isCaller(resource.data.userId);
     }
 
     match /notifications/{notificationId} {

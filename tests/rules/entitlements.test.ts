@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { getDoc } from 'firebase/firestore';
+import { getDoc, where } from 'firebase/firestore';
 import { getReference, runQuery, seedDocuments } from './support/rulesEnvironment';
 
 beforeEach(() => seedDocuments({ 'entitlements/creator': { userId: 'creator', active: true } }));
@@ -14,4 +14,10 @@ it.each(['admin', null])("denies the creator's entitlement to %s", userId =>
   assertFails(getDoc(getReference(userId, 'entitlements/creator'))),
 );
 
-it('denies listing entitlements', () => assertFails(runQuery('creator', 'entitlements')));
+it('allows a user to query for their entitlement', () =>
+  assertSucceeds(runQuery('creator', 'entitlements', where('userId', '==', 'creator'))));
+
+it("denies a query for another user's entitlement", () =>
+  assertFails(runQuery('admin', 'entitlements', where('userId', '==', 'creator'))));
+
+it('denies listing all entitlements', () => assertFails(runQuery('creator', 'entitlements')));
