@@ -18,7 +18,7 @@ import { assertInGroup, deleteDocuments, type DocumentsOf } from '../database/do
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
-import { closeTaskIfOpen, updateTask } from '../tasks/taskDocuments';
+import { closeTaskIfOpen, updateTaskDocument } from '../tasks/taskDocuments';
 import { buildDecisionFields, updateEnrollment } from './enrollmentDocuments';
 
 type ApprovalReferences = [
@@ -85,7 +85,7 @@ export async function approveEnrollment(
   });
   deleteProgress(context, task, enrollment.id);
 
-  updateTask(context, task, taskChanges);
+  updateTaskDocument(context, task, taskChanges);
   if (isLastApproval) {
     closeTaskIfOpen(context, task);
     deleteDocuments(transaction, reminderReferences);

@@ -6,7 +6,7 @@ import {
   type TaskInput,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { updateTask } from '../tasks/taskDocuments';
+import { updateTaskDocument } from '../tasks/taskDocuments';
 import { readTaskAndEnrollment } from './enrollmentDocuments';
 
 export async function enrollInTask(
@@ -37,5 +37,5 @@ export async function enrollInTask(
     decidedAt: null,
     history: enrollment?.history ?? [],
   });
-  updateTask(context, task, moveEnrollees(task, [userId], 'enrolled'));
+  updateTaskDocument(context, task, moveEnrollees(task, [userId], 'enrolled'));
 }

@@ -7,7 +7,7 @@ import {
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup } from '../database/documents';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
-import { updateTask } from '../tasks/taskDocuments';
+import { updateTaskDocument } from '../tasks/taskDocuments';
 import {
   buildDecisionFields,
   readTaskAndEnrollment,
@@ -26,7 +26,7 @@ export async function rejectEnrollment(
 
   if (group.memberIds.includes(userId)) {
     updateEnrollment(context, enrollment.id, { state: 'enrolled' });
-    updateTask(context, task, moveEnrollees(task, [userId], 'enrolled'));
+    updateTaskDocument(context, task, moveEnrollees(task, [userId], 'enrolled'));
   } else {
     // A former member cannot submit again, so the enrollment would hold its capacity forever.
     writeWithdrawal(context, await readWithdrawal(context, task, [userId]));

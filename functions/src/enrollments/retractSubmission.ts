@@ -7,7 +7,7 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup } from '../database/documents';
-import { updateTask } from '../tasks/taskDocuments';
+import { updateTaskDocument } from '../tasks/taskDocuments';
 import { readTaskAndEnrollment, updateEnrollment } from './enrollmentDocuments';
 
 export async function retractSubmission(
@@ -31,5 +31,5 @@ export async function retractSubmission(
       reason: null,
     }),
   });
-  updateTask(context, task, moveEnrollees(task, [userId], 'enrolled'));
+  updateTaskDocument(context, task, moveEnrollees(task, [userId], 'enrolled'));
 }

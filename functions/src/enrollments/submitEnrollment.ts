@@ -11,7 +11,7 @@ import {
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup, readQuery, updateDocument } from '../database/documents';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
-import { updateTask } from '../tasks/taskDocuments';
+import { updateTaskDocument } from '../tasks/taskDocuments';
 import { queryProgress, readTaskAndEnrollment, updateEnrollment } from './enrollmentDocuments';
 
 /** The client writes each `storageKey`, so it may name no upload, or one made for other work. */
@@ -71,7 +71,7 @@ export async function submitEnrollment(
       reason: null,
     }),
   });
-  updateTask(context, task, moveEnrollees(task, [userId], 'submitted'));
+  updateTaskDocument(context, task, moveEnrollees(task, [userId], 'submitted'));
   for (const { storageKey } of submission.photos) {
     updateDocument(transaction, database.proofPhotos.doc(storageKey), { isSubmitted: true });
   }

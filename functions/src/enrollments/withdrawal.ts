@@ -2,7 +2,7 @@ import { getEnrollmentId, moveEnrollees, type Task } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
 import { deleteDocuments, readQuery, readReferences } from '../database/documents';
-import { updateTask } from '../tasks/taskDocuments';
+import { updateTaskDocument } from '../tasks/taskDocuments';
 import { queryProgress, updateEnrollment } from './enrollmentDocuments';
 
 /** The result of the read step. A transaction must finish all reads before its first write. */
@@ -46,6 +46,6 @@ export function writeWithdrawal(
   for (const userId of userIds) {
     updateEnrollment(context, getEnrollmentId(task.id, userId), { state: 'withdrawn' });
   }
-  updateTask(context, task, moveEnrollees(task, userIds, 'withdrawn'));
+  updateTaskDocument(context, task, moveEnrollees(task, userIds, 'withdrawn'));
   deleteDocuments(context.transaction, progressReferences);
 }

@@ -4,7 +4,7 @@ import { deleteDocuments } from '../database/documents';
 import { readWithdrawal, writeWithdrawal } from '../enrollments/withdrawal';
 import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from './notifyAboutTask';
-import { readTask, updateTask } from './taskDocuments';
+import { readTask, updateTaskDocument } from './taskDocuments';
 import { NO_SERIES_FIELDS } from './taskFields';
 
 export async function archiveTask(
@@ -19,7 +19,7 @@ export async function archiveTask(
   ]);
 
   writeWithdrawal(context, withdrawal);
-  updateTask(context, task, { status: 'archived', ...NO_SERIES_FIELDS });
+  updateTaskDocument(context, task, { status: 'archived', ...NO_SERIES_FIELDS });
   deleteDocuments(context.transaction, reminderReferences);
   notifyAboutTask(context, task, task.enrolledUserIds, {
     type: 'taskArchived',

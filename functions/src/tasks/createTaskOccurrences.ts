@@ -17,7 +17,7 @@ import {
   closeTaskIfOpen,
   countLimitedOpenTasks,
   queryOverdueTasks,
-  updateTask,
+  updateTaskDocument,
 } from './taskDocuments';
 import { NEW_TASK_FIELDS, NO_SERIES_FIELDS } from './taskFields';
 
@@ -41,7 +41,7 @@ async function ensurePlanCapacity(context: GroupTransactionContext): Promise<boo
 
 function pauseSeries(context: GroupTransactionContext, task: Task): void {
   if (!task.isSeriesPaused) {
-    updateTask(context, task, { isSeriesPaused: true });
+    updateTaskDocument(context, task, { isSeriesPaused: true });
     notifyAboutTask(context, task, context.group.adminIds, { type: 'seriesPaused', actorId: null });
   }
 }
@@ -66,7 +66,7 @@ async function createNextOccurrence(context: GroupTransactionContext, task: Task
     deadline: getNextDeadline(recurrence, seriesStartAt, now),
     createdAt: now,
   });
-  updateTask(context, task, { ...NO_SERIES_FIELDS, nextOccurrenceId });
+  updateTaskDocument(context, task, { ...NO_SERIES_FIELDS, nextOccurrenceId });
   closeTaskIfOpen(context, task);
 }
 

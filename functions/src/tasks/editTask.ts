@@ -10,7 +10,7 @@ import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, readReferences } from '../database/documents';
 import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from './notifyAboutTask';
-import { closeTaskIfOpen, readTask, updateTask } from './taskDocuments';
+import { closeTaskIfOpen, readTask, updateTaskDocument } from './taskDocuments';
 import { buildEditableFields } from './taskFields';
 
 async function readRemovedSubtaskProgress(
@@ -55,7 +55,7 @@ export async function editTask(context: GroupCommandContext, input: EditTaskInpu
       : [];
   const progressReferences = await readRemovedSubtaskProgress(context, task, editedTask);
 
-  updateTask(context, task, changes);
+  updateTaskDocument(context, task, changes);
   if (isFullyApproved(editedTask)) {
     closeTaskIfOpen(context, task);
   }

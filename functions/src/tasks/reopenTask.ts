@@ -1,6 +1,6 @@
 import { findReopenTaskError, throwIfError, type TaskInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { countLimitedOpenTasks, readTask, updateTask } from './taskDocuments';
+import { countLimitedOpenTasks, readTask, updateTaskDocument } from './taskDocuments';
 
 export async function reopenTask(
   context: GroupCommandContext,
@@ -15,5 +15,5 @@ export async function reopenTask(
 
   // The task stays in the Done list of each approved member, which `finishedAt` orders.
   const finishedAt = task.approvedUserIds.length > 0 ? task.finishedAt : null;
-  updateTask(context, task, { status: 'open', finishedAt });
+  updateTaskDocument(context, task, { status: 'open', finishedAt });
 }

@@ -35,7 +35,7 @@ export function queryOverdueTasks(database: Database, now: number): Query<Task> 
     .orderBy('deadline');
 }
 
-export function updateTask(
+export function updateTaskDocument(
   { database, transaction }: TransactionContext,
   task: Task,
   changes: Partial<Task>,
@@ -45,6 +45,6 @@ export function updateTask(
 
 export function closeTaskIfOpen(context: TransactionContext, task: Task): void {
   if (task.status === 'open') {
-    updateTask(context, task, { status: 'closed', finishedAt: context.now });
+    updateTaskDocument(context, task, { status: 'closed', finishedAt: context.now });
   }
 }
