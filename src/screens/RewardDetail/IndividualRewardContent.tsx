@@ -1,4 +1,4 @@
-import { getRewardStatus, type Membership, type Reward } from '@tallystar/domain';
+import { getMissingStars, getRewardStatus, type Membership, type Reward } from '@tallystar/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -38,7 +38,7 @@ export function IndividualRewardContent({
   const [draft, setDraft] = useState<RedemptionDraft | null>(null);
   const status = getRewardStatus(reward, now);
   const isAvailable = status === 'available';
-  const missingStars = cost - starBalance;
+  const missingStars = getMissingStars(cost, starBalance);
   const savingProgress =
     missingStars > 0 ? `${formatStars(missingStars)} to go` : 'You have enough stars';
   const caption = isAvailable ? savingProgress : describeRewardStatus(reward, now);

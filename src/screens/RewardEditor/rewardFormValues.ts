@@ -10,7 +10,7 @@ import * as z from 'zod/mini';
 import { getDeviceCurrency } from './currencies';
 
 /** A hidden field keeps its text, so that turning its switch on again restores it. */
-export interface RewardFormValues {
+interface RewardFormValues {
   type: Reward['type'];
   title: string;
   description: string;

@@ -1,4 +1,4 @@
-import { getRewardStatus, type Reward } from '@tallystar/domain';
+import { getMissingStars, getRewardStatus, type Reward } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -32,9 +32,10 @@ function RewardPrice({ reward, starBalance, now }: RewardPriceProps): ReactEleme
   const styles = useStyles(buildStyles);
   const { sizes } = useAppTheme();
   const { cost, stock, cashAmount, currency, expiresAt } = reward;
+  const missingStars = getMissingStars(cost, starBalance);
   const details = [
     cashAmount !== null && formatRewardCash(cashAmount, currency),
-    cost > starBalance && `${formatNumber(cost - starBalance)} more to go`,
+    missingStars > 0 && `${formatNumber(missingStars)} more to go`,
     stock !== null && `${formatNumber(stock)} left`,
   ].filter(Boolean);
   return (
@@ -82,7 +83,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
         isAvailable && (
           <Button
             size="small"
-            variant={reward.cost > starBalance ? 'tint' : 'primary'}
+            variant={getMissingStars(reward.cost, starBalance) > 0 ? 'tint' : 'primary'}
             label="Redeem"
             accessibilityLabel={`Redeem ${title}`}
             disabled={!!disabledReason}

@@ -7,8 +7,6 @@ import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
 
 const REWARD_INPUT = { groupId: 'group-1', rewardId: 'reward-1' };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('Contribute', () => {
   it.each([
     { starBalance: 45, contributedStars: 90, expectedText: '10' },
