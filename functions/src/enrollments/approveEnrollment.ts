@@ -65,7 +65,8 @@ export async function approveEnrollment(
 
   const taskChanges = { ...moveEnrollees(task, [userId], 'approved'), finishedAt: now };
   const isLastApproval = isFullyApproved({ ...task, ...taskChanges });
-  const reminderReferences = isLastApproval ? await readTargetReminders(context, taskId) : [];
+  const reminderReferences =
+    isLastApproval && task.deadline !== null ? await readTargetReminders(context, taskId) : [];
 
   // `editTask` keeps `stars` fixed while a submission is pending.
   const { stars, title, emoji } = task;
