@@ -7,6 +7,7 @@ import { useCommand } from '../../hooks/actions/useCommand';
 import { CommandConfirmSheet } from '../CommandConfirmSheet/CommandConfirmSheet';
 import { IconTile } from '../IconTile/IconTile';
 import { ListRow } from '../ListRow/ListRow';
+import { showToast } from '../Toast/showToast';
 
 interface LeaveGroupRowProps {
   group: Group;
@@ -30,6 +31,7 @@ export function LeaveGroupRow({ group, membership }: LeaveGroupRowProps): ReactE
     const outcome = await leaveGroup.run({ groupId: group.id });
     if (outcome.isSuccess) {
       setIsConfirming(false);
+      showToast({ tone: 'success', title: `You left ${group.name}` });
     }
   }
 

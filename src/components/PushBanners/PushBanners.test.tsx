@@ -66,8 +66,8 @@ it("waits for a new member's name", async () => {
   expect(screen.getByTestId('toast')).toHaveTextContent('Noor joined Home');
 });
 
-it('opens the subject of a tapped banner and marks it read', async () => {
-  const { navigationActions } = await renderBanner({ id: 'id-1', subjectId: 'task-1' });
+it('opens the subject of a tapped banner', async () => {
+  const { navigationActions } = await renderBanner({ subjectId: 'task-1' });
 
   fireEvent.press(screen.getByTestId('toast'));
 
@@ -75,6 +75,13 @@ it('opens the subject of a tapped banner and marks it read', async () => {
     name: 'TaskDetail',
     params: { taskId: 'task-1' },
   });
+});
+
+it('marks a tapped banner as read', async () => {
+  await renderBanner({ id: 'id-1' });
+
+  fireEvent.press(screen.getByTestId('toast'));
+
   expect(services.database.markNotificationsRead).toHaveBeenCalledWith(['id-1']);
 });
 

@@ -1,8 +1,10 @@
 import { DomainError } from '@tallystar/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillFields, pressControl } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { createTestServices } from '../../../tests/support/testServices';
+import { rootNavigationRef } from '../../navigation/navigationRef';
+import { pushRoute } from '../../navigation/pushRoute';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 async function submitNewPassword(services, password) {
@@ -47,4 +49,17 @@ it('asks a user without a password for a link when their sign-in is too old', as
   await submitNewPassword(services, 'new secret');
 
   expect(screen.getByRole('button', { name: 'Email me a link' })).toBeOnTheScreen();
+});
+
+it('does not close a screen that opened while the password was being saved', async () => {
+  const services = createTestServices();
+  let resolveSave;
+  services.auth.hasKnownPassword.mockResolvedValue(false);
+  services.auth.changePassword.mockReturnValue(new Promise(resolve => (resolveSave = resolve)));
+  await submitNewPassword(services, 'new secret');
+  await act(async () => pushRoute({ name: 'ScreenUnderTest', params: { taskId: 'task-1' } }));
+
+  await act(async () => resolveSave());
+
+  expect(rootNavigationRef.getCurrentRoute().params).toEqual({ taskId: 'task-1' });
 });

@@ -12,8 +12,7 @@ import { Notice } from '../../components/Notice/Notice';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { formatCount, formatStars } from '../../format';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction';
-import { useDocument } from '../../hooks/data/useDocument';
-import { useUserId } from '../../hooks/session/useUserId';
+import { useEntitlement } from '../../hooks/plans/useEntitlement';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../theme';
 import { buildStyles } from './DeleteAccountScreen.styles';
@@ -21,7 +20,7 @@ import { buildStyles } from './DeleteAccountScreen.styles';
 /** Shown without an entitlement too, since the store can hold a purchase that never reached us. */
 function BillingNotice(): ReactElement {
   const { billing, openUrl } = useServices();
-  const { document: entitlement } = useDocument('entitlements', useUserId(), null);
+  const { entitlement } = useEntitlement();
   const openLink = useAsyncAction(openUrl);
   const manageAction = entitlement && {
     label: 'Manage subscription',

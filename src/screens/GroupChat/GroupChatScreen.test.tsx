@@ -1,6 +1,6 @@
 import { MESSAGE_PAGE_SIZE } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
@@ -34,6 +34,15 @@ it('shows 900 line breaks as one blank line', async () => {
   await renderGroupChat([buildMessage({ text: `A${'\n'.repeat(900)}B` })]);
 
   expect(screen.getByText('A B').props.children).toBe('A\n\nB');
+});
+
+it('dismisses the keyboard when the messages are dragged', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await renderGroupChat([buildMessage()]);
+
+  fireEvent(screen.getByTestId('message-list'), 'scrollBeginDrag');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
 
 it('invites the first message of an empty channel', async () => {

@@ -80,10 +80,17 @@ it('is read-only for an ordinary member', async () => {
   expect(screen.queryByText('Delete group')).toBeNull();
 });
 
-it('leaves after a confirmation that names the balance', async () => {
-  const { services } = await renderSettings(createGroupServices({ starBalance: 45 }));
-  fireEvent.press(screen.getByText('Leave group'));
+it('names the balance before leaving', async () => {
+  await renderSettings(createGroupServices({ starBalance: 45 }));
+
+  await pressText('Leave group');
+
   expect(screen.getByText(/You get your 45 stars back if you join again/)).toBeOnTheScreen();
+});
+
+it('leaves after a confirmation', async () => {
+  const { services } = await renderSettings(createGroupServices());
+  await pressText('Leave group');
 
   await pressControl('Leave group');
 
@@ -92,6 +99,15 @@ it('leaves after a confirmation that names the balance', async () => {
     { groupId: 'group-1' },
     expect.any(String),
   );
+});
+
+it('confirms leaving before the listener update closes the screen', async () => {
+  await renderSettings(createGroupServices());
+  await pressText('Leave group');
+
+  await pressControl('Leave group');
+
+  expect(screen.getByTestId('toast')).toHaveTextContent('You left Home');
 });
 
 it('tells the creator why they cannot leave', async () => {

@@ -6,6 +6,7 @@ import { createGroupServices } from '../../../tests/support/createGroupServices'
 import { pressControl, pressText } from '../../../tests/support/interactions';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { buildGroupExportsQuery } from '../../queries/groupQueries';
+import { buildEntitlementQuery } from '../../queries/planQueries';
 import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../queries/taskQueries';
 import { PlanScreen } from './PlanScreen';
@@ -22,7 +23,7 @@ const ENTITLEMENT = {
 /** A free group whose signed-in user has never subscribed. */
 function createPlanServices(role = 'creator') {
   const services = createGroupServices({ role });
-  services.database.setQueryResult({ collection: 'entitlements', documentId: 'user-1' }, []);
+  services.database.setQueryResult(buildEntitlementQuery('user-1'), []);
   services.database.setQueryResult(buildCurrentTasksQuery('group-1', 'user-1'), []);
   services.database.setQueryResult(buildCurrentRewardsQuery('group-1'), []);
   services.billing.getProduct.mockResolvedValue({
@@ -82,7 +83,7 @@ it('lists joining, but not adding tasks, as paused after a lapse with 8 members 
 
 it('shows the renewal date, not the expiry with its margin', async () => {
   const services = createPlanServices();
-  services.database.setDocument('entitlements', ENTITLEMENT);
+  services.database.setQueryResult(buildEntitlementQuery('user-1'), [ENTITLEMENT]);
 
   await renderPlan(services);
 
@@ -91,7 +92,7 @@ it('shows the renewal date, not the expiry with its margin', async () => {
 
 it('manages a subscription in the store that sold it', async () => {
   const services = createPlanServices();
-  services.database.setDocument('entitlements', ENTITLEMENT);
+  services.database.setQueryResult(buildEntitlementQuery('user-1'), [ENTITLEMENT]);
   services.billing.getManagementUrl.mockImplementation(store => `https://example.com/${store}`);
   await renderPlan(services);
 

@@ -8,6 +8,7 @@ import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useDocument } from '../../hooks/data/useDocument';
+import { useEntitlement } from '../../hooks/plans/useEntitlement';
 import { useUserId } from '../../hooks/session/useUserId';
 import { useNow } from '../../hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -23,7 +24,7 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
   const now = useNow();
   const userId = useUserId();
   const { document: group, ...groupState } = useDocument('groups', groupId, groupId);
-  const { document: entitlement, ...entitlementState } = useDocument('entitlements', userId, null);
+  const { entitlement, ...entitlementState } = useEntitlement();
   const [isCelebrating, setIsCelebrating] = useState(false);
 
   // Another member's subscription would not upgrade this group.

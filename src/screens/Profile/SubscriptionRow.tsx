@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { describeRenewal } from '../../format/formatRenewal';
-import { useDocument } from '../../hooks/data/useDocument';
-import { useUserId } from '../../hooks/session/useUserId';
+import { useEntitlement } from '../../hooks/plans/useEntitlement';
 import { useNow } from '../../hooks/useNow';
 
 export function SubscriptionRow({ onPress }: { onPress(): void }): ReactElement {
   const now = useNow();
-  const { document: entitlement, status } = useDocument('entitlements', useUserId(), null);
+  const { entitlement, status } = useEntitlement();
   const description =
     entitlement && isEntitlementActive(entitlement, now)
       ? `Premium · ${describeRenewal(entitlement, now)}`
