@@ -4,6 +4,7 @@ import { ReminderSync } from '../components/ReminderSync/ReminderSync';
 import { useMyMemberships } from '../hooks/groups/useMyMemberships';
 import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
+import { useForegroundReconnect } from '../hooks/session/useForegroundReconnect';
 import { useLostGroupExit } from '../hooks/session/useLostGroupExit';
 import { useTransferAnnouncements } from '../hooks/session/useTransferAnnouncements';
 import { rootNavigationRef } from './navigationRef';
@@ -11,6 +12,7 @@ import { rootNavigationRef } from './navigationRef';
 /** The work that runs while a user is signed in, whichever screen is open. */
 export function SessionEffects(): ReactElement {
   useMyMemberships();
+  useForegroundReconnect();
   useLostGroupExit(rootNavigationRef);
   useTransferAnnouncements();
   useCorruptItemAnnouncement();

@@ -8,7 +8,7 @@ import { LoadFallback } from '../LoadFallback/LoadFallback';
 import { Screen } from './Screen';
 
 const QUERY = { collection: 'tasks', groupId: 'group-1' };
-const STALE_DATA_TEXT = /may be out of date/;
+const STALE_DATA_TEXT = /May be out of date/;
 
 let services;
 

@@ -29,7 +29,7 @@ function selectBannerMessage(state: RootState): string | null {
   if (!selectIsOnline(state)) {
     return selectOfflineMessage(state);
   }
-  return selectIsServerUnreachable(state) ? "Can't connect · This may be out of date" : null;
+  return selectIsServerUnreachable(state) ? "Can't connect · May be out of date" : null;
 }
 
 /** The root of every screen: its background, its header and the Offline banner. */
