@@ -14,6 +14,7 @@ import { endMembership } from '../groups/endMembership';
 import { openMagicLinks } from '../magicLinks/magicLinkDocuments';
 import { deleteUserPhotos } from '../media/deletePhotos';
 import { revokeSessions } from '../sessions/sessionRevocations';
+import { detachUserPhotos } from './detachUserPhotos';
 import { ignoreAuthError } from './ignoreAuthError';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
@@ -92,6 +93,7 @@ export async function deleteAccount(context: CommandContext): Promise<void> {
 
   await leaveAllGroups(context);
   await Promise.all([
+    detachUserPhotos(database, userId, now),
     deleteUserPhotos(database, userId),
     deleteQueryResults(database.reminders.where('userId', '==', userId)),
     deleteQueryResults(database.notifications.where('userId', '==', userId)),

@@ -4,6 +4,7 @@ import {
   findPhotoSizeError,
   getEnrollmentId,
   HOUR_MS,
+  MINUTE_MS,
   TASK_PHOTO_SUBTASK_ID,
   throwIfError,
   type ProofKeyFields,
@@ -11,6 +12,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { ORPHAN_GRACE_PERIOD_MS } from './deleteOrphanedPhotos';
 import type { MediaContext } from './mediaContext';
 import { assertNotSubmitted, assertUploader, readPhotoAsMember } from './photoAccess';
@@ -21,6 +23,11 @@ import { transcodePhoto } from './transcodePhoto';
 const CHUNK_BYTES = 1_000_000;
 /** Far longer than the function's timeout, so the chunks of a running upload never expire. */
 const UNCOMMITTED_CHUNK_LIFETIME_MS = HOUR_MS;
+const UPLOAD_RATE_LIMIT: RateLimit = {
+  name: 'uploadPhoto',
+  maxAttempts: 60,
+  windowMs: 10 * MINUTE_MS,
+};
 
 async function assertProofAllowed(
   database: Database,
@@ -123,6 +130,7 @@ export async function uploadPhoto(context: MediaContext, body: Buffer): Promise<
     return;
   }
 
+  await countAttempt(context, UPLOAD_RATE_LIMIT, userId);
   const { full, thumbnail } = await transcodePhoto(body);
   const photo: StoredPhoto = {
     id: storageKey,
