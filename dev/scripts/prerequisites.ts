@@ -26,7 +26,7 @@ export function findChromium(): string | undefined {
 export const JAVA: Prerequisite = {
   // macOS has a `java` executable even when no runtime is installed.
   isInstalled: () => spawnSync('java', ['-version']).status === 0,
-  missingMessage: 'Java was not found. The Firestore emulator needs it: install JDK 21 or later.',
+  missingMessage: 'Java was not found. The Firestore emulator needs it: install JDK 17 or later.',
 };
 
 export const FIREBASE_CLI: Prerequisite = {
