@@ -12,7 +12,7 @@ export const buildStyles = defineStyles(({ colors, spacing }) => ({
     paddingTop: spacing.gutter,
   },
   heading: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.md },
-  inlineHeading: { flexDirection: 'row', justifyContent: 'center' },
+  inlineHeading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   title: { flexShrink: 1 },
   text: { alignSelf: 'stretch' },
   form: { gap: spacing.md, paddingTop: spacing.md },
