@@ -18,6 +18,7 @@ import {
 } from '../emulatorConfig';
 import { createFakeBillingService, type FakeBillingService } from '../fakes/fakeBillingService';
 import { createFakePushService, type FakePushService } from '../fakes/fakePushService';
+import { flushAfterListenerErrors } from './flushAfterListenerErrors';
 import {
   guardConnectivity,
   guardDatabase,
@@ -56,7 +57,7 @@ function createEmulatorServices({
   return {
     ...services,
     database: trackListeners(
-      guardDatabase(services.database, clients.firestore),
+      guardDatabase(flushAfterListenerErrors(services.database, clients), clients.firestore),
       clients.firestore,
     ),
     mediaStore: guardMediaStore(services.mediaStore),
