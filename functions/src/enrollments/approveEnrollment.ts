@@ -14,9 +14,8 @@ import {
 } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
-import { assertInGroup, deleteDocuments, type DocumentsOf } from '../database/documents';
+import { assertInGroup, type DocumentsOf } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
-import { readTargetReminders } from '../reminders/reminderQueries';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { closeTaskIfOpen, updateTaskDocument } from '../tasks/taskDocuments';
 import { buildDecisionFields, updateEnrollment } from './enrollmentDocuments';
@@ -54,7 +53,7 @@ export async function approveEnrollment(
   { taskId, userId, submissionNumber }: DecisionInput,
   [task, enrollment, membership]: DocumentsOf<ApprovalReferences>,
 ): Promise<void> {
-  const { transaction, group, userId: adminId, now } = context;
+  const { group, userId: adminId, now } = context;
   assertInGroup(task, group.id, `taskId=${taskId}`);
   assertInGroup(membership, group.id, `userId=${userId}`);
   assertInGroup(enrollment, group.id, `The enrollment of userId=${userId}`);
@@ -62,11 +61,6 @@ export async function approveEnrollment(
     return;
   }
   throwIfError(findDecisionError(enrollment, submissionNumber, adminId, group));
-
-  const taskChanges = { ...moveEnrollees(task, [userId], 'approved'), finishedAt: now };
-  const isLastApproval = isFullyApproved({ ...task, ...taskChanges });
-  const reminderReferences =
-    isLastApproval && task.deadline !== null ? await readTargetReminders(context, taskId) : [];
 
   // `editTask` keeps `stars` fixed while a submission is pending.
   const { stars, title, emoji } = task;
@@ -86,10 +80,10 @@ export async function approveEnrollment(
   });
   deleteProgress(context, task, enrollment.id);
 
+  const taskChanges = { ...moveEnrollees(task, [userId], 'approved'), finishedAt: now };
   updateTaskDocument(context, task, taskChanges);
-  if (isLastApproval) {
+  if (isFullyApproved({ ...task, ...taskChanges })) {
     closeTaskIfOpen(context, task);
-    deleteDocuments(transaction, reminderReferences);
   }
   notifyAboutTask(context, task, [userId], { type: 'submissionApproved', actorId: adminId, stars });
 }
