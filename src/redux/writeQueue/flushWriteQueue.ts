@@ -1,4 +1,4 @@
-import { isTransientError } from '@tallystar/domain';
+import { hasErrorCode, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
 import { selectIsServerUnreachable } from '../queryCache/queryCacheSelectors';
 import { getRetryDelayMs } from '../session/timers';
@@ -92,7 +92,7 @@ function sendWrite(write: QueuedWrite): AppThunk<Promise<void>> {
       await executeWrite(services, write.content);
       await dispatch(completeWrite(write));
     } catch (error) {
-      if (isTransientError(error)) {
+      if (isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED')) {
         dispatch(delayWrite(write));
       } else {
         await dispatch(failWrite(write, error));

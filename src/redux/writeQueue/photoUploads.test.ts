@@ -69,6 +69,15 @@ it('attaches the photo once when the reply to its upload is lost', async () => {
   expect(listProgressChanges()).toEqual([{ photoKey: 'key-1' }]);
 });
 
+it('retries a rate-limited upload by itself', async () => {
+  mediaStore.failNextRequest('RATE_LIMITED');
+
+  await enqueuePhoto('key-1');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(mediaStore.listStorageKeys()).toEqual(['key-1']);
+});
+
 it('sends a tick that follows a refused photo', async () => {
   mediaStore.failNextRequest('PHOTO_INVALID');
 
