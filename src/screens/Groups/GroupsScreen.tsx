@@ -4,7 +4,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable/AppPressable';
-import { Avatar } from '../../components/Avatar/Avatar';
+import { UserAvatar } from '../../components/UserAvatar/UserAvatar';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { CardList } from '../../components/CardList/CardList';
@@ -73,7 +73,7 @@ export function GroupsScreen(): ReactElement {
               aria-label="Your profile"
               onPress={() => navigation.navigate('MainTabs', { screen: 'Profile' })}
             >
-              <Avatar name={displayName ?? ''} colorIndex={displayName ? 0 : null} size="large" />
+              <UserAvatar size="large" />
             </AppPressable>
           }
         />

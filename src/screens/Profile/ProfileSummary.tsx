@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
-import { Avatar } from '../../components/Avatar/Avatar';
+import { UserAvatar } from '../../components/UserAvatar/UserAvatar';
 import { Card } from '../../components/Card/Card';
 import { HeroPanel } from '../../components/Hero/HeroPanel';
 import { formatNumber } from '../../format';
@@ -40,7 +40,7 @@ export function ProfileSummary({ displayName }: { displayName?: string }): React
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        <Avatar name={displayName ?? ''} colorIndex={displayName ? 0 : null} size="huge" />
+        <UserAvatar size="huge" />
         <AppText variant="title" tone="onTint" isCentered style={styles.name}>
           {displayName ?? 'Your account'}
         </AppText>
