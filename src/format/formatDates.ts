@@ -36,9 +36,9 @@ function getDayOffset(time: number, now: number): number {
   );
 }
 
-/** "18:00" or "6:00 PM". */
+/** "18:00" or "6:00 PM", with a no-break space. */
 export function formatClockTime(time: number): string {
-  return formatLocalTime(time, 'clockTime');
+  return formatLocalTime(time, 'clockTime').replace(/\s/g, '\u00a0');
 }
 
 /** "20 Jan", with the year when it differs from the year of `now`. */

@@ -34,7 +34,7 @@ async function simulateSignOut({ services: { storage, calendar }, close }) {
   return createTestServices({ storage, calendar });
 }
 
-function updateTask(services, changes) {
+function emitTaskChange(services, changes) {
   return act(async () => services.database.setDocument('tasks', { ...TASK, ...changes }));
 }
 
@@ -46,7 +46,7 @@ describe('events', () => {
   it('moves the event with the deadline', async () => {
     const { services } = await renderExportedTask();
 
-    await updateTask(services, { deadline: MOVED_DEADLINE });
+    await emitTaskChange(services, { deadline: MOVED_DEADLINE });
 
     expect(listEventTimes(services)).toEqual([MOVED_DEADLINE]);
   });
@@ -57,7 +57,7 @@ describe('events', () => {
   ])('deletes the event when %s', async (_, changes) => {
     const { services } = await renderExportedTask();
 
-    await updateTask(services, changes);
+    await emitTaskChange(services, changes);
 
     expect(listEventTimes(services)).toEqual([]);
   });
@@ -74,7 +74,7 @@ describe('events', () => {
     const { services } = await renderExportedTask();
     jest.setSystemTime(TASK.deadline + DAY_MS);
 
-    await updateTask(services, { status: 'closed', enrolledUserIds: [] });
+    await emitTaskChange(services, { status: 'closed', enrolledUserIds: [] });
 
     expect(listEventTimes(services)).toEqual([TASK.deadline]);
   });
@@ -102,7 +102,7 @@ describe('events', () => {
   it('applies a change that came while the permission was revoked', async () => {
     const { services } = await renderExportedTask();
     services.calendar.getPermission.mockResolvedValue('denied');
-    await updateTask(services, { deadline: MOVED_DEADLINE });
+    await emitTaskChange(services, { deadline: MOVED_DEADLINE });
     expect(listEventTimes(services)).toEqual([TASK.deadline]);
 
     services.calendar.getPermission.mockResolvedValue('granted');
@@ -126,7 +126,7 @@ describe('a later session', () => {
     const services = { ...createReminderServices(), storage, calendar };
     await renderScreen(ReminderSync, { services });
 
-    await updateTask(services, { deadline: MOVED_DEADLINE });
+    await emitTaskChange(services, { deadline: MOVED_DEADLINE });
 
     expect(listEventTimes(services)).toEqual([MOVED_DEADLINE]);
   });

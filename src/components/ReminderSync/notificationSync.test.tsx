@@ -25,7 +25,7 @@ const NOTIFICATION = {
   id: `task-1@${TRIGGER_AT}`,
   triggerAt: TRIGGER_AT,
   title: '🍳 Clean the kitchen',
-  body: 'Home · Due today, 6:00 PM',
+  body: 'Home · Due today, 6:00\u00a0PM',
   target: TASK_TARGET,
 };
 
@@ -33,7 +33,7 @@ function renderSync(reminders = [buildReminder()]) {
   return renderScreen(ReminderSync, { services: createReminderServices({ reminders }) });
 }
 
-function updateTask(services, changes) {
+function emitTaskChange(services, changes) {
   return act(async () => services.database.setDocument('tasks', { ...TASK, ...changes }));
 }
 
@@ -57,7 +57,7 @@ describe('changed data', () => {
   it('moves the notification with the deadline', async () => {
     const { services } = await renderSync();
 
-    await updateTask(services, { deadline: Date.parse('2027-02-05T12:00') });
+    await emitTaskChange(services, { deadline: Date.parse('2027-02-05T12:00') });
 
     expect(listTriggerTimes(services)).toEqual([Date.parse('2027-02-05T11:00')]);
   });
@@ -65,7 +65,7 @@ describe('changed data', () => {
   it('follows a changed title', async () => {
     const { services } = await renderSync();
 
-    await updateTask(services, { title: 'Mop' });
+    await emitTaskChange(services, { title: 'Mop' });
 
     expect(services.notificationScheduler.notifications.get(NOTIFICATION.id).title).toBe('🍳 Mop');
   });
@@ -74,7 +74,7 @@ describe('changed data', () => {
     const { services } = await renderSync([buildReminder({ offsetMinutes: 31 * 60 })]);
     expect(listTriggerTimes(services)).toEqual([Date.parse('2027-02-01T11:00')]);
 
-    await updateTask(services, { enrolledUserIds: [], approvedUserIds: ['user-1'] });
+    await emitTaskChange(services, { enrolledUserIds: [], approvedUserIds: ['user-1'] });
 
     expect(listTriggerTimes(services)).toEqual([]);
   });
@@ -103,7 +103,7 @@ describe('changed data', () => {
   it('deletes the reminder of a task that closed at its deadline a week ago', async () => {
     const { services } = await renderSync();
 
-    await updateTask(services, {
+    await emitTaskChange(services, {
       status: 'closed',
       enrolledUserIds: [],
       deadline: NOW - 7 * DAY_MS,
@@ -120,8 +120,8 @@ describe('changed data', () => {
       scheduler.notifications.set(notification.id, notification);
     });
 
-    await updateTask(services, { deadline: Date.parse('2027-02-05T12:00') });
-    await updateTask(services, { deadline: Date.parse('2027-02-06T12:00') });
+    await emitTaskChange(services, { deadline: Date.parse('2027-02-05T12:00') });
+    await emitTaskChange(services, { deadline: Date.parse('2027-02-06T12:00') });
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(listTriggerTimes(services)).toEqual([Date.parse('2027-02-06T11:00')]);

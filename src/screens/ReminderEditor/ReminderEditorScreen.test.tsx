@@ -51,9 +51,9 @@ it('previews the next three times of a daily reminder', async () => {
   await pressControl('Daily', 'radio');
 
   expect(screen.getAllByText(/5:00 PM$/).map(({ props }) => props.children)).toEqual([
-    'Tomorrow, 5:00 PM',
-    'Then Wednesday, 5:00 PM',
-    'Then Thursday, 5:00 PM',
+    'Tomorrow, 5:00\u00a0PM',
+    'Then Wednesday, 5:00\u00a0PM',
+    'Then Thursday, 5:00\u00a0PM',
   ]);
 });
 
