@@ -50,7 +50,8 @@ export function runJest(projectNames: string[]): Promise<TestCounts> {
 export function runPlaywright(): Promise<TestCounts> {
   return runTestCommand<JSONReport>(
     'playwright test --reporter list,json',
-    ({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }),
+    // Playwright's own summary lists each flaky test by name.
+    ({ stats }) => ({ passedCount: stats.expected + stats.flaky, failedCount: stats.unexpected }),
     { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH },
   );
 }

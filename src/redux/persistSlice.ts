@@ -1,6 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type Storage } from 'redux-persist';
-import type { PersistPartial } from 'redux-persist/es/persistReducer';
+import { persistReducer, type PersistState, type Storage } from 'redux-persist';
 import type * as z from 'zod/mini';
 
 /** Persists a small slice under one key. A stored value that fails `schema` is ignored. */
@@ -9,7 +8,7 @@ export function persistSlice<State extends object>(
   schema: z.ZodMiniType<State>,
   storage: Storage,
   keyPrefix = '',
-): Reducer<State & PersistPartial> {
+): Reducer<State & { _persist: PersistState }> {
   return persistReducer<State>(
     {
       key: slice.name,

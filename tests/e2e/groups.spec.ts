@@ -31,9 +31,8 @@ test('acceptance 2: a 6th user cannot join a free group', async ({ openApp }) =>
   expect((await backend.getDocument('groups', group.groupId)).memberIds).toHaveLength(5);
 });
 
-test("a removed member's screens close and the group leaves their device storage", async ({
-  openApp,
-}) => {
+/** Returns the page of a member who has just been removed while looking at Members. */
+async function removeActiveMember(openApp) {
   const group = await backend.createTestGroup();
   const { groupId, creatorId } = group;
   const userId = await backend.addMember(group);
@@ -44,8 +43,18 @@ test("a removed member's screens close and the group leaves their device storage
   await expect.poll(() => readDeviceStorage(page)).toContain('Clean the kitchen');
 
   await backend.runCommand(creatorId, 'removeMember', { groupId, userId });
+  return { page, groupId };
+}
+
+test("a removed member's screens close", async ({ openApp }) => {
+  const { page } = await removeActiveMember(openApp);
 
   await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
+});
+
+test("a removed member's device erases the group", async ({ openApp }) => {
+  const { page, groupId } = await removeActiveMember(openApp);
+
   await expect.poll(() => readDeviceStorage(page)).not.toContain(groupId);
 });
 

@@ -121,9 +121,8 @@ test('acceptance 11: a denied calendar permission is explained and creates no ev
   expect(await backend.listDocuments('calendarExports', { groupId })).toEqual([]);
 });
 
-test('the notification and the event follow a deadline while another group is open', async ({
-  openApp,
-}) => {
+/** A member has a reminder and an event for a task, and is looking at another group. */
+async function openOtherGroupAfterScheduling(openApp) {
   const { page, groupId, creatorId, userId, taskId } = await openTaskAsMember(openApp);
   const setDeadline = deadline =>
     backend.runCommand(creatorId, 'editTask', { ...TASK_DEFAULTS, groupId, taskId, deadline });
@@ -137,12 +136,27 @@ test('the notification and the event follow a deadline while another group is op
   await openScreen(page, 'GroupHome', { groupId: otherGroup.groupId });
   // The emulator can lose a write that commits while a listener is being added.
   await expect(getButton(page, 'Fulfillment, 0 waiting')).toBeVisible();
+  return { page, setDeadline };
+}
+
+test('moving a deadline moves its notification and event while another group is open', async ({
+  openApp,
+}) => {
+  const { page, setDeadline } = await openOtherGroupAfterScheduling(openApp);
 
   await setDeadline(DEADLINE + DAY_MS);
+
   await expect.poll(() => listTriggerTimes(page)).toEqual([DEADLINE + DAY_MS - HOUR_MS]);
   await expect.poll(() => listEventTimes(page)).toEqual([DEADLINE + DAY_MS]);
+});
+
+test('removing a deadline deletes its notification and event while another group is open', async ({
+  openApp,
+}) => {
+  const { page, setDeadline } = await openOtherGroupAfterScheduling(openApp);
 
   await setDeadline(null);
+
   await expect.poll(() => listTriggerTimes(page)).toEqual([]);
   await expect.poll(() => listEventTimes(page)).toEqual([]);
 });

@@ -52,9 +52,10 @@ test('acceptance 7: contributing 20 at 90 of 100 caps at 10 and funds the reward
   openApp,
 }) => {
   const group = await backend.createTestGroup({ isPremium: true });
-  const memberId = await backend.addMember(group, { role: 'admin', starBalance: 130 });
+  const memberId = await backend.addMember(group, { starBalance: 40 });
+  const otherMemberId = await backend.addMember(group, { displayName: 'Noor', starBalance: 90 });
   const rewardId = await backend.addReward(group, { type: 'group', title: 'Zoo', cost: 100 });
-  await backend.runCommand(memberId, 'contributeStars', {
+  await backend.runCommand(otherMemberId, 'contributeStars', {
     groupId: group.groupId,
     rewardId,
     stars: 90,
@@ -69,8 +70,9 @@ test('acceptance 7: contributing 20 at 90 of 100 caps at 10 and funds the reward
 
   await expect(getVisibleText(page, 'Funded', { exact: true })).toBeVisible();
   await expectStarBalance(page, 30);
-  await getButton(page, 'Fulfillment, 1 waiting').click();
-  await expect(getButton(page, 'Mark fulfilled')).toHaveCount(1);
+  const adminPage = await openRewards(openApp, group, group.creatorId);
+  await getButton(adminPage, 'Fulfillment, 1 waiting').click();
+  await expect(getButton(adminPage, 'Mark fulfilled')).toHaveCount(1);
   expect(await backend.listDocuments('redemptions', { rewardId })).toMatchObject([
     { userId: null, stars: 100 },
   ]);
@@ -128,6 +130,22 @@ test('a redemption of 10 whose first response is dropped is paid once, and the u
   await expectStarBalance(page, 90);
   expect(requestIds).toEqual([requestIds[0], requestIds[0]]);
   expect(await backend.listDocuments('redemptions', { rewardId })).toHaveLength(1);
+});
+
+test('a contribution of 10 whose first response is dropped is paid once', async ({ openApp }) => {
+  const group = await backend.createTestGroup({ isPremium: true });
+  const memberId = await backend.addMember(group, { starBalance: 100 });
+  const rewardId = await backend.addReward(group, { type: 'group', title: 'Zoo', cost: 100 });
+  const page = await openRewards(openApp, group, memberId);
+  await dropResponses(page, 'contributeStars', attemptNumber => attemptNumber === 1);
+
+  await page.getByLabel('Stars for Zoo').fill('10');
+  await getButton(page, 'Contribute to Zoo').click();
+  await getButton(page, 'Contribute 10 stars').click();
+
+  await expect(getVisibleText(page, 'Your contribution to “Zoo” went through')).toBeVisible();
+  await expectStarBalance(page, 90);
+  expect(await backend.listDocuments('contributions', { rewardId })).toHaveLength(1);
 });
 
 test('a contribution of 10 without a response is resolved after a restart, and paid once', async ({

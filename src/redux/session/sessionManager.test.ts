@@ -35,7 +35,7 @@ async function restartApp() {
   await startApp(createTestServices({ storage: services.storage }));
 }
 
-async function reportUser(user) {
+async function emitAuthUser(user) {
   services.auth.setUser(user);
   await waitForStorage();
 }
@@ -43,7 +43,7 @@ async function reportUser(user) {
 // Each test starts offline, with a cached group and a queued message of TEST_USER.
 beforeEach(async () => {
   await startApp(createGroupServices());
-  await reportUser(TEST_USER);
+  await emitAuthUser(TEST_USER);
   session.store.dispatch(subscribeToQuery(buildMyMembershipsQuery(TEST_USER.id)));
   session.store.dispatch(subscribeToQuery(buildActiveMembersQuery('group-1')));
   await session.store.dispatch(enqueueWrite(buildMessageWrite('unsent')));
@@ -70,22 +70,22 @@ it("erases the user's keys, images and photo files at sign-out", async () => {
 it("shows the next user none of the first user's lists or queued messages", async () => {
   await manager.signOut();
 
-  await reportUser(OTHER_USER);
+  await emitAuthUser(OTHER_USER);
 
   expect(selectQueryResults(session.store.getState())).toEqual([]);
   expect(selectQueuedWrites(session.store.getState())).toEqual([]);
 });
 
 it('keeps unsent items through an expired login of the same user', async () => {
-  await reportUser(null);
-  await reportUser(TEST_USER);
+  await emitAuthUser(null);
+  await emitAuthUser(TEST_USER);
 
   expect(selectQueuedWrites(session.store.getState())).toHaveLength(1);
 });
 
 it("erases an expired login's data when another user signs in", async () => {
-  await reportUser(null);
-  await reportUser(OTHER_USER);
+  await emitAuthUser(null);
+  await emitAuthUser(OTHER_USER);
 
   expect(listKeys(TEST_USER.id)).toEqual([]);
 });
@@ -136,8 +136,8 @@ it("erases a group's cache and queue when the membership ends", async () => {
 it('keeps a draft that was typed just before the login expired', async () => {
   session.store.dispatch(draftChanged({ groupId: 'group-1', channelId: 'task-1', text: 'Hi' }));
 
-  await reportUser(null);
-  await reportUser(TEST_USER);
+  await emitAuthUser(null);
+  await emitAuthUser(TEST_USER);
 
   expect(selectDraftText(session.store.getState(), 'task-1')).toBe('Hi');
 });

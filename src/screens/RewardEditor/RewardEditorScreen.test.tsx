@@ -179,13 +179,22 @@ describe('an edit', () => {
     ]);
   });
 
-  it('shows the current stock after STOCK_CHANGED, and expects it in the next save', async () => {
+  it('shows the current stock after STOCK_CHANGED', async () => {
     const { services } = await renderEditor({ reward: buildReward({ stock: 3 }) });
     rejectNextCommand(services, 'STOCK_CHANGED', { stock: 2 });
 
     await fillField('Stock', '5');
     await pressControl('Save reward');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/^The stock changed to 2/);
+  });
+
+  it('expects the current stock in the save that follows STOCK_CHANGED', async () => {
+    const { services } = await renderEditor({ reward: buildReward({ stock: 3 }) });
+    rejectNextCommand(services, 'STOCK_CHANGED', { stock: 2 });
+
+    await fillField('Stock', '5');
+    await pressControl('Save reward');
     await pressControl('Save reward');
 
     expect(getLastInput(services)).toEqual({ ...REWARD_INPUT, stock: 5, expectedStock: 2 });

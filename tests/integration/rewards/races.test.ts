@@ -67,9 +67,9 @@ describe('simultaneous commands', () => {
     expect(redemptions).toMatchObject([{ stars: 30 }]);
   });
 
-  it.concurrent('accepts one of two full contributions that reach separate instances', async () => {
+  it.concurrent('accepts 2 of 8 half contributions that reach separate instances', async () => {
     const { group, members, rewardId } = await createRewardFixture({
-      starBalances: [30, 30],
+      starBalances: Array(8).fill(15),
       type: 'group',
       cost: 30,
     });
@@ -85,12 +85,12 @@ describe('simultaneous commands', () => {
             now: Date.now(),
             authenticatedAt: Date.now(),
           },
-          { groupId, rewardId, stars: 30 },
+          { groupId, rewardId, stars: 15 },
         ),
       ),
     );
 
-    expect(outcomes.sort()).toEqual(['EXCEEDS_REMAINING_COST', 'OK']);
+    expect(outcomes.sort()).toEqual([...Array(6).fill('EXCEEDS_REMAINING_COST'), 'OK', 'OK']);
     await expectInvariants(group);
   });
 
