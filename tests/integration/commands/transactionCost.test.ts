@@ -22,8 +22,8 @@ async function countReadRounds(runOperation) {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function prepareApproval(deadline) {
-  const fixture = await createSubmittedFixture({ deadline });
+async function prepareApproval() {
+  const fixture = await createSubmittedFixture({ deadline: Date.now() + DAY_MS });
   return {
     groupId: fixture.groupId,
     sendCommand: () => runAsCreator(fixture, 'approveEnrollment'),
@@ -38,14 +38,9 @@ async function preparePayment(type, sendPayment, stars) {
 describe.each([
   ['a redemption', 1, () => preparePayment('individual', redeemReward, 30)],
   ['a partial contribution', 1, () => preparePayment('group', contributeStars, 10)],
-  ['an approval of a task without a deadline', 1, () => prepareApproval(null)],
-  // The second round of these two reads the reminders that they delete.
+  ['an approval that closes its task', 1, prepareApproval],
+  // The second round reads the reminders that it deletes.
   ['the contribution that funds a reward', 2, () => preparePayment('group', contributeStars, 30)],
-  [
-    'the approval that closes a task with a deadline',
-    2,
-    () => prepareApproval(Date.now() + DAY_MS),
-  ],
 ])('%s', (_, expectedRoundCount, prepareCommand) => {
   it(`has a read round count of ${expectedRoundCount}`, async () => {
     const { sendCommand } = await prepareCommand();
