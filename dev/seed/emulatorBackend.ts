@@ -3,6 +3,7 @@ import type { CommandInput, CommandName, CommandResult } from '@tallystar/domain
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { executeCommand } from '../../functions/src/commands/executeCommand';
+import { createKeyedQueue, type KeyedQueue } from '../../functions/src/database/createKeyedQueue';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';
@@ -13,6 +14,11 @@ export interface CommandOptions {
   now?: number;
   requestId?: string;
   authenticatedAt?: number;
+  /**
+   * Commands that share a queue run as on one function instance. By default each has its own, so
+   * the transactions of simultaneous commands collide in Firestore.
+   */
+  enqueue?: KeyedQueue;
 }
 
 export interface EmulatorBackend extends Dependencies {
@@ -39,9 +45,14 @@ export function connectEmulatorBackend(projectId: string): EmulatorBackend {
   return {
     ...dependencies,
     async runCommand(userId, name, input, options = {}) {
-      const { now = Date.now(), requestId = randomUUID(), authenticatedAt = now } = options;
+      const {
+        now = Date.now(),
+        requestId = randomUUID(),
+        authenticatedAt = now,
+        enqueue = createKeyedQueue(),
+      } = options;
       const result = await executeCommand(
-        dependencies,
+        { ...dependencies, database: { ...dependencies.database, enqueue } },
         { userId, authenticatedAt },
         { name, requestId, input },
         now,

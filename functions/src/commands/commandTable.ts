@@ -54,8 +54,8 @@ import { cancelRedemption } from '../redemptions/cancelRedemption';
 import { fulfillRedemption } from '../redemptions/fulfillRedemption';
 import { addReward } from '../rewards/addReward';
 import { archiveReward } from '../rewards/archiveReward';
+import { contributeStars, listContributionReferences } from '../rewards/contributeStars';
 import { editReward } from '../rewards/editReward';
-import { enqueueContribution } from '../rewards/enqueueContribution';
 import { listRedemptionReferences, redeemReward } from '../rewards/redeemReward';
 import { addTask } from '../tasks/addTask';
 import { archiveTask } from '../tasks/archiveTask';
@@ -115,7 +115,12 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
     listRedemptionReferences,
     redeemReward,
   ),
-  contributeStars: defineCommand(contributeStarsSchema, enqueueContribution),
+  contributeStars: definePrefetchingCommand(
+    contributeStarsSchema,
+    'member',
+    listContributionReferences,
+    contributeStars,
+  ),
 
   fulfillRedemption: defineGroupCommand(fulfillRedemptionSchema, 'admin', fulfillRedemption),
   cancelRedemption: defineGroupCommand(redemptionInputSchema, 'admin', cancelRedemption),

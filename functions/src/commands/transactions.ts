@@ -1,6 +1,7 @@
 import { DomainError, getMembershipId, hasRole, type Role } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { readDocuments, type DocumentsOf } from '../database/documents';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
 import { executeOnce, getReceiptReference } from './receipts';
@@ -9,9 +10,10 @@ import { executeOnce, getReceiptReference } from './receipts';
 export function runUserTransaction<Result>(
   commandContext: CommandContext,
   execute: (context: UserCommandContext) => Promise<Result>,
+  queueKey: string = commandContext.userId,
 ): Promise<Result> {
   const { database, userId } = commandContext;
-  return database.firestore.runTransaction(async transaction => {
+  return runQueuedTransaction(database, queueKey, async transaction => {
     const context = { ...commandContext, transaction };
     const [receipt, revocation] = await readDocuments(
       transaction,
@@ -35,7 +37,7 @@ export function runGroupTransaction<References extends DocumentReference[], Resu
   execute: (context: GroupCommandContext, documents: DocumentsOf<References>) => Promise<Result>,
 ): Promise<Result> {
   const { database, userId } = commandContext;
-  return database.firestore.runTransaction(async transaction => {
+  return runQueuedTransaction(database, groupId, async transaction => {
     const context = { ...commandContext, transaction };
     const [receipt, group, membership, ...documents] = await readDocuments(
       transaction,

@@ -5,11 +5,16 @@ import {
   type Documents,
 } from '@tallystar/domain';
 import { Timestamp, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
+import { createKeyedQueue, type KeyedQueue } from './createKeyedQueue';
 
-/** Typed collections. Their documents carry an `id`, and times in epoch milliseconds. */
-export type Database = { firestore: Firestore } & {
-  [Name in CollectionName]: CollectionReference<Documents[Name]>;
-};
+/** Their documents carry an `id`, and times in epoch milliseconds. */
+type Collections = { [Name in CollectionName]: CollectionReference<Documents[Name]> };
+
+export interface Database extends Collections {
+  firestore: Firestore;
+  /** This instance's queue for `runQueuedTransaction`. */
+  enqueue: KeyedQueue;
+}
 
 /** Also opens the server-only collections, whose types live beside their code. */
 export function openCollection<Document extends { id: string }>(
@@ -26,6 +31,7 @@ export function openCollection<Document extends { id: string }>(
 export function createDatabase(firestore: Firestore): Database {
   return {
     firestore,
+    enqueue: createKeyedQueue(),
     users: openCollection(firestore, 'users'),
     entitlements: openCollection(firestore, 'entitlements'),
     groups: openCollection(firestore, 'groups'),

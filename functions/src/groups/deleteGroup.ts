@@ -10,6 +10,7 @@ import { runUserTransaction } from '../commands/transactions';
 import type { Database } from '../database/database';
 import { deleteQueryResults } from '../database/deleteQueryResults';
 import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { deleteGroupPhotos } from '../media/deletePhotos';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import { readInviteCodes } from './inviteCodes';
@@ -31,7 +32,7 @@ const GROUP_DATA_COLLECTIONS: CollectionName[] = [
 /** Ends the other memberships and the invite code. No document is added to the group after this. */
 function markGroupDeleting(context: CommandContext, groupId: string): Promise<void> {
   const { database, userId, now } = context;
-  return database.firestore.runTransaction(async transaction => {
+  return runQueuedTransaction(database, groupId, async transaction => {
     const [group, revocation] = await readDocuments(
       transaction,
       database.groups.doc(groupId),

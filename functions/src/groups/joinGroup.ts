@@ -83,8 +83,10 @@ export async function joinGroup(
   );
   try {
     // Runs for an unknown code too: a retried join has a receipt even if the code has changed since.
-    return await runUserTransaction(commandContext, context =>
-      addCallerToGroup(context, inviteCode),
+    return await runUserTransaction(
+      commandContext,
+      context => addCallerToGroup(context, inviteCode),
+      invite?.groupId,
     );
   } catch (error) {
     if (invite && hasErrorCode(error, 'GROUP_FULL')) {

@@ -1,6 +1,7 @@
 import { hasErrorCode, HOUR_MS } from '@tallystar/domain';
 import type { CommandContext } from '../commands/commandContext';
 import { readDocuments } from '../database/documents';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { notifyGroupEvent } from './notifyGroupEvent';
 
@@ -18,7 +19,7 @@ export async function notifyJoinRefused(context: CommandContext, groupId: string
     throw error;
   }
 
-  await database.firestore.runTransaction(async transaction => {
+  await runQueuedTransaction(database, groupId, async transaction => {
     const [group] = await readDocuments(transaction, database.groups.doc(groupId));
     if (group && !group.isDeleting) {
       notifyGroupEvent({ database, transaction, group, now }, group.adminIds, {

@@ -1,8 +1,9 @@
 import { DomainError, MINUTE_MS } from '@tallystar/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { openCollection, type Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
-import { readDocuments, updateDocument } from '../database/documents';
+import { readDocuments } from '../database/documents';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 
 /** At most `maxAttempts` per key in a fixed window, which starts at the key's first attempt. */
 export interface RateLimit {
@@ -24,58 +25,62 @@ interface Counter {
   expiresAt: number;
 }
 
-function getCounterReference(database: Database, counterId: string): DocumentReference<Counter> {
-  return openCollection<Counter>(database.firestore, 'rateLimits').doc(counterId);
+function getCounterReference(
+  database: Database,
+  { name }: RateLimit,
+  key: string,
+): DocumentReference<Counter> {
+  return openCollection<Counter>(database.firestore, 'rateLimits').doc(deriveId(name, key));
+}
+
+/** Returns the counter of the current window, or throws RATE_LIMITED if no attempt remains. */
+async function readCounter(
+  transaction: Transaction,
+  reference: DocumentReference<Counter>,
+  { name, maxAttempts, windowMs }: RateLimit,
+  now: number,
+): Promise<Counter> {
+  const [stored] = await readDocuments(transaction, reference);
+  if (!stored || stored.expiresAt <= now) {
+    return { id: reference.id, attemptCount: 0, expiresAt: now + windowMs };
+  }
+  if (stored.attemptCount >= maxAttempts) {
+    throw new DomainError('RATE_LIMITED', `limit=${name} reached maxAttempts=${maxAttempts}`, {
+      retryAfterMinutes: Math.ceil((stored.expiresAt - now) / MINUTE_MS),
+    });
+  }
+  return stored;
 }
 
 /** Counts one attempt for `key` in its own transaction, or throws RATE_LIMITED. */
 export function countAttempt(
   { database, now }: RateLimitContext,
-  { name, maxAttempts, windowMs }: RateLimit,
+  rateLimit: RateLimit,
   key: string,
 ): Promise<Counter> {
-  const reference = getCounterReference(database, deriveId(name, key));
-  return database.firestore.runTransaction(async transaction => {
-    const [stored] = await readDocuments(transaction, reference);
-    const { attemptCount, expiresAt } =
-      stored && stored.expiresAt > now ? stored : { attemptCount: 0, expiresAt: now + windowMs };
-    if (attemptCount >= maxAttempts) {
-      throw new DomainError('RATE_LIMITED', `limit=${name} reached maxAttempts=${maxAttempts}`, {
-        retryAfterMinutes: Math.ceil((expiresAt - now) / MINUTE_MS),
-      });
-    }
-
-    const counter = { id: reference.id, attemptCount: attemptCount + 1, expiresAt };
+  const reference = getCounterReference(database, rateLimit, key);
+  return runQueuedTransaction(database, reference.id, async transaction => {
+    const stored = await readCounter(transaction, reference, rateLimit, now);
+    const counter = { ...stored, attemptCount: stored.attemptCount + 1 };
     transaction.set(reference, counter);
     return counter;
   });
 }
 
-function revertAttempt(database: Database, { id, expiresAt }: Counter): Promise<void> {
-  const reference = getCounterReference(database, id);
-  return database.firestore.runTransaction(async transaction => {
-    const [stored] = await readDocuments(transaction, reference);
-    if (stored?.expiresAt === expiresAt) {
-      updateDocument(transaction, reference, { attemptCount: stored.attemptCount - 1 });
-    }
-  });
-}
-
-/**
- * Reads a document whose id is a secret, and counts the read against `rateLimit` if the document
- * is missing. The attempt is counted first and reverted on success, so parallel guesses cannot
- * all pass the check before any of them is counted.
- */
-export async function readWithRateLimit<Document>(
-  context: RateLimitContext,
+/** Reads a document whose id is a secret, and counts an attempt for `key` if it is missing. */
+export function readWithRateLimit<Document>(
+  { database, now }: RateLimitContext,
   rateLimit: RateLimit,
   key: string,
-  reference: DocumentReference<Document>,
+  documentReference: DocumentReference<Document>,
 ): Promise<Document | undefined> {
-  const counter = await countAttempt(context, rateLimit, key);
-  const snapshot = await reference.get();
-  if (snapshot.exists) {
-    await revertAttempt(context.database, counter);
-  }
-  return snapshot.data();
+  const reference = getCounterReference(database, rateLimit, key);
+  return runQueuedTransaction(database, reference.id, async transaction => {
+    const stored = await readCounter(transaction, reference, rateLimit, now);
+    const document = (await transaction.get(documentReference)).data();
+    // A correct guess writes the counter too, or it would commit ahead of any parallel wrong ones.
+    const attemptCount = document ? stored.attemptCount : stored.attemptCount + 1;
+    transaction.set(reference, { ...stored, attemptCount });
+    return document;
+  });
 }

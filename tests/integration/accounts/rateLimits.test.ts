@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tallystar/domain';
+import { createKeyedQueue } from '../../../functions/src/database/createKeyedQueue';
 import { countAttempt, readWithRateLimit } from '../../../functions/src/rateLimits/rateLimits';
 import { collectOutcomes, createUser, database } from '../support/testBackend';
 
@@ -10,8 +11,9 @@ function countAttemptAt(now, key) {
   return countAttempt({ database, now }, RATE_LIMIT, key);
 }
 
-function readUser(key, userId) {
-  return readWithRateLimit({ database, now: NOW }, RATE_LIMIT, key, database.users.doc(userId));
+function readUser(key, userId, enqueue = database.enqueue) {
+  const context = { database: { ...database, enqueue }, now: NOW };
+  return readWithRateLimit(context, RATE_LIMIT, key, database.users.doc(userId));
 }
 
 async function createExhaustedKey() {
@@ -41,6 +43,16 @@ describe('countAttempt', () => {
     await createExhaustedKey();
 
     expect(await countAttemptAt(NOW, randomUUID())).toMatchObject({ attemptCount: 1 });
+  });
+
+  it('allows 2 of 50 simultaneous attempts', async () => {
+    const key = randomUUID();
+
+    const outcomes = await collectOutcomes(
+      Array.from({ length: 50 }, () => countAttemptAt(NOW, key)),
+    );
+
+    expect(outcomes.sort()).toEqual(['OK', 'OK', ...Array(48).fill('RATE_LIMITED')]);
   });
 
   it('stores only a digest, a count and a Timestamp for the TTL policy', async () => {
@@ -75,10 +87,21 @@ describe('readWithRateLimit', () => {
     await expect(readUser(key, userId)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
   });
 
-  it('allows two of three parallel misses', async () => {
+  it('allows 50 simultaneous reads that find the document', async () => {
+    const key = randomUUID();
+    const userId = await createUser();
+
+    const outcomes = await collectOutcomes(Array.from({ length: 50 }, () => readUser(key, userId)));
+
+    expect(outcomes).toEqual(Array(50).fill('OK'));
+  });
+
+  it('allows two of three simultaneous misses that reach separate instances', async () => {
     const key = randomUUID();
 
-    const outcomes = await collectOutcomes(['a', 'b', 'c'].map(userId => readUser(key, userId)));
+    const outcomes = await collectOutcomes(
+      ['a', 'b', 'c'].map(userId => readUser(key, userId, createKeyedQueue())),
+    );
 
     expect(outcomes.sort()).toEqual(['OK', 'OK', 'RATE_LIMITED']);
   });

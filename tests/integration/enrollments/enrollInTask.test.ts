@@ -5,6 +5,7 @@ import {
   collectOutcomes,
   enrollAndSubmit,
   listDocuments,
+  ON_ONE_INSTANCE,
   runCommand,
   setSubscription,
 } from '../support/testBackend';
@@ -71,9 +72,20 @@ it('enrolls exactly 3 of 20 simultaneous members in a task for 3', async () => {
   const userIds = await addMembers(fixture, 20);
 
   const outcomes = await collectOutcomes(
-    userIds.map(userId => runCommand(userId, 'enrollInTask', fixture)),
+    userIds.map(userId => runCommand(userId, 'enrollInTask', fixture, ON_ONE_INSTANCE)),
   );
 
   expect(outcomes.sort()).toEqual([...Array(3).fill('OK'), ...Array(17).fill('TASK_FULL')]);
   expect(await listDocuments('enrollments', { taskId: fixture.taskId })).toHaveLength(3);
+});
+
+it('enrolls one of two members who reach separate instances in a task for 1', async () => {
+  const fixture = await createTaskFixture({ maxEnrollees: 1 });
+  const userIds = await addMembers(fixture, 2);
+
+  const outcomes = await collectOutcomes(
+    userIds.map(userId => runCommand(userId, 'enrollInTask', fixture)),
+  );
+
+  expect(outcomes.sort()).toEqual(['OK', 'TASK_FULL']);
 });

@@ -5,6 +5,7 @@ import {
   createUser,
   getDocument,
   listDocuments,
+  ON_ONE_INSTANCE,
   runCommand,
   setSubscription,
 } from '../support/testBackend';
@@ -74,11 +75,32 @@ it('ends with 5 members when 20 users join a free group at once', async () => {
   const group = await createTestGroup();
   const { groupId } = group;
 
-  const outcomes = await collectOutcomes(Array.from({ length: 20 }, () => joinAsNewUser(group)));
+  const outcomes = await collectOutcomes(
+    Array.from({ length: 20 }, () => joinAsNewUser(group, ON_ONE_INSTANCE)),
+  );
 
   expect(outcomes.sort()).toEqual([...Array(16).fill('GROUP_FULL'), ...Array(4).fill('OK')]);
   expect(await listDocuments('memberships', { groupId })).toHaveLength(5);
   expect((await getDocument('groups', groupId)).memberIds).toHaveLength(5);
+});
+
+it('accepts one of two users who reach separate instances as the fifth member', async () => {
+  const group = await createTestGroup();
+  await addMembers(group, 3);
+
+  const outcomes = await collectOutcomes([joinAsNewUser(group), joinAsNewUser(group)]);
+
+  expect(outcomes.sort()).toEqual(['GROUP_FULL', 'OK']);
+});
+
+it('accepts all 49 users who join a premium group at once', async () => {
+  const group = await createTestGroup({ isPremium: true });
+
+  const outcomes = await collectOutcomes(
+    Array.from({ length: 49 }, () => joinAsNewUser(group, ON_ONE_INSTANCE)),
+  );
+
+  expect(outcomes).toEqual(Array(49).fill('OK'));
 });
 
 it('stops a premium group at 50 members', async () => {

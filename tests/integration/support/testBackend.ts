@@ -21,6 +21,9 @@ export const {
   listDocuments,
 } = createScenarios(backend);
 
+/** Options for commands that reach the same function instance. */
+export const ON_ONE_INSTANCE = { enqueue: database.enqueue };
+
 /** Awaits commands that run at once. Each outcome is 'OK' or the command's error code. */
 export async function collectOutcomes(commands) {
   const results = await Promise.allSettled(commands);

@@ -1,4 +1,4 @@
-type KeyedQueue = <Result>(key: string, operation: () => Promise<Result>) => Promise<Result>;
+export type KeyedQueue = <Result>(key: string, operation: () => Promise<Result>) => Promise<Result>;
 
 /** Runs the operations of one key in order, each after the previous one has settled. */
 export function createKeyedQueue(): KeyedQueue {
