@@ -27,3 +27,14 @@ export function listLostMemberships(
     ({ id }) => !memberships.some(membership => membership.id === id),
   );
 }
+
+export function listDemotedMemberships(
+  previousMemberships: Membership[],
+  memberships: Membership[],
+): Membership[] {
+  return memberships.filter(
+    ({ id, role }) =>
+      role === 'member' &&
+      previousMemberships.some(previous => previous.id === id && previous.role !== 'member'),
+  );
+}

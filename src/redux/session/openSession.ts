@@ -9,8 +9,12 @@ import { connectivityChanged, selectIsOnline } from '../slices/sessionSlice';
 import { retryUnconfirmedTransfers } from '../starTransfers/starTransferThunks';
 import { createAppStore, type AppStore, type ThunkContext } from '../store';
 import { flushWriteQueue, removeCachedWrites } from '../writeQueue/flushWriteQueue';
-import { clearGroupData } from './clearGroupData';
-import { listLostMemberships, selectMyMemberships } from './membershipSelectors';
+import { clearAdminData, clearGroupData } from './clearGroupData';
+import {
+  listDemotedMemberships,
+  listLostMemberships,
+  selectMyMemberships,
+} from './membershipSelectors';
 import { loadStoredState, openSessionStorage } from './sessionStorage';
 import { createTimerStarter } from './timers';
 
@@ -51,6 +55,9 @@ export async function openSession(services: Services, user: SessionUser | null):
   observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
     for (const { groupId } of listLostMemberships(previousMemberships, memberships)) {
       void Promise.allSettled([store.dispatch(clearGroupData(groupId))]);
+    }
+    for (const { groupId } of listDemotedMemberships(previousMemberships, memberships)) {
+      store.dispatch(clearAdminData(groupId));
     }
   });
   const unsubscribeFromConnectivity = services.connectivity.onChange(isOnline => {

@@ -1,8 +1,13 @@
+import { buildMembership } from '../../../tests/support/buildMembership';
 import { buildTask } from '../../../tests/support/buildTask';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
 import { createTestServices, TEST_USER } from '../../../tests/support/testServices';
 import { buildMessageWrite, buildProofPhotoWrite } from '../../../tests/support/writeContents';
-import { buildActiveMembersQuery, buildMyMembershipsQuery } from '../../queries/groupQueries';
+import {
+  buildActiveMembersQuery,
+  buildInviteCodeQuery,
+  buildMyMembershipsQuery,
+} from '../../queries/groupQueries';
 import { CACHE_SAVE_DELAY_MS } from '../queryCache/persistQueryCache';
 import { selectQueryResults } from '../queryCache/queryCacheSelectors';
 import { subscribeToQuery } from '../queryCache/querySubscriptions';
@@ -48,6 +53,7 @@ beforeEach(async () => {
   session.store.dispatch(subscribeToQuery(buildActiveMembersQuery('group-1')));
   await session.store.dispatch(enqueueWrite(buildMessageWrite('unsent')));
   await waitForStorage();
+  services.mediaStore.clearCache.mockClear();
 });
 
 afterEach(() => manager.stop());
@@ -81,6 +87,13 @@ it('keeps unsent items through an expired login of the same user', async () => {
   await emitAuthUser(TEST_USER);
 
   expect(selectQueuedWrites(session.store.getState())).toHaveLength(1);
+});
+
+it('erases the cached lists and images when the server ends the login', async () => {
+  await emitAuthUser(null);
+
+  expect(listKeys('queryResults')).toEqual([]);
+  expect(services.mediaStore.clearCache).toHaveBeenCalled();
 });
 
 it("erases an expired login's data when another user signs in", async () => {
@@ -131,6 +144,32 @@ it("erases a group's cache and queue when the membership ends", async () => {
   await waitForStorage();
 
   expect([...listKeys('group-1'), ...listKeys('queuedWrites')]).toEqual([]);
+});
+
+describe('with the invite code cached by a creator', () => {
+  async function setRole(role) {
+    const membership = buildMembership({ groupId: 'group-1', userId: TEST_USER.id, role });
+    services.database.setQueryResult(buildMyMembershipsQuery(TEST_USER.id), [membership]);
+    await waitForStorage();
+  }
+
+  beforeEach(async () => {
+    services.database.setQueryResult(buildInviteCodeQuery('group-1'), [{ id: 'ABCD2345' }]);
+    session.store.dispatch(subscribeToQuery(buildInviteCodeQuery('group-1')));
+    await setRole('creator');
+  });
+
+  it('keeps the code when they become an admin', async () => {
+    await setRole('admin');
+
+    expect(listKeys('inviteCodes')).toHaveLength(1);
+  });
+
+  it('erases the code when they become a member', async () => {
+    await setRole('member');
+
+    expect(listKeys('inviteCodes')).toEqual([]);
+  });
 });
 
 it('keeps a draft that was typed just before the login expired', async () => {

@@ -7,6 +7,7 @@ import { accountDeleted } from '../slices/reminderDeviceSlice';
 import { getWritePhoto } from '../writeQueue/queuedWrite';
 import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
 import { openSession, type Session } from './openSession';
+import { eraseQueryCache } from './sessionStorage';
 
 const LAST_USER_KEY = `${STORAGE_VERSION}/lastUser`;
 
@@ -36,8 +37,8 @@ async function eraseOtherUsersData(services: Services, { user, store }: Session)
 }
 
 /**
- * Opens a session for each user that signs in. When a login merely expires, its unsent items stay on
- * the device until the next sign-in: the same user sends them, and another user erases them.
+ * Opens a session for each user that signs in. When the server ends a login, only its unsent items
+ * stay on the device, until the next sign-in: the same user sends them, and another erases them.
  */
 export function startSessionManager(
   services: Services,
@@ -52,7 +53,11 @@ export function startSessionManager(
     }
     session?.close();
     if (session?.user) {
-      await Promise.allSettled([services.notificationScheduler.cancelAll()]);
+      await Promise.allSettled([
+        services.notificationScheduler.cancelAll(),
+        eraseQueryCache(services.storage),
+        services.mediaStore.clearCache(),
+      ]);
     }
     session = await openSession(services, user);
     if (user) {
