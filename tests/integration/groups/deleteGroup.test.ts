@@ -61,7 +61,7 @@ async function interruptDeletion(group) {
 }
 
 it('is tested on a group with documents in every collection', async () => {
-  const { firestore, users, entitlements, ...groupCollections } = database;
+  const { firestore, enqueue, users, entitlements, ...groupCollections } = database;
 
   const paths = await listPathsOfGroup(await createPopulatedGroup());
 
