@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme, useStyles } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
-import { OverlayOpenContext } from '../OverlayHost/overlayContexts';
+import { OverlayLayoutContext, OverlayOpenContext } from '../OverlayHost/overlayContexts';
 import { OpeningTapGuard } from './OpeningTapGuard';
 import { buildStyles } from './SheetPanel.styles';
 
@@ -40,6 +40,7 @@ export function SheetPanel({
   const styles = useStyles(buildStyles);
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const isOpen = useContext(OverlayOpenContext);
+  const { toastHeight } = useContext(OverlayLayoutContext);
   // The library reports the keyboard height as a negative translation.
   const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
   const progress = useSharedValue(0);
@@ -51,6 +52,11 @@ export function SheetPanel({
     });
   }, [durationsMs, isOpen, progress]);
 
+  // A tall sheet shrinks while a toast is visible, which would otherwise cover its title and Close.
+  const minPanelTop = topInset + toastHeight + spacing.xl;
+  const containerStyle = useAnimatedStyle(() => ({
+    paddingTop: withTiming(minPanelTop, { duration: durationsMs.normal }),
+  }));
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   const panelStyle = useAnimatedStyle(() => ({
     paddingBottom: Math.max(bottomInset, -keyboardTranslation.value),
@@ -58,7 +64,7 @@ export function SheetPanel({
   }));
 
   return (
-    <View style={[styles.container, { paddingTop: topInset + spacing.xl }]}>
+    <Animated.View testID="sheet-container" style={[styles.container, containerStyle]}>
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable
           testID="sheet-backdrop"
@@ -107,6 +113,6 @@ export function SheetPanel({
         {!!footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
       <OpeningTapGuard />
-    </View>
+    </Animated.View>
   );
 }

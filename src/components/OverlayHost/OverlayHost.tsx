@@ -2,7 +2,12 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState
 import { BackHandler, Platform, View } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { type Overlay, type OverlayRegistry, OverlayRegistryContext } from './overlayContexts';
+import {
+  type Overlay,
+  OverlayLayoutContext,
+  type OverlayRegistry,
+  OverlayRegistryContext,
+} from './overlayContexts';
 import { buildStyles } from './OverlayHost.styles';
 import { OverlayLayer } from './OverlayLayer';
 
@@ -24,6 +29,8 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
   const openModals = overlays.filter(overlay => overlay.isOpen && overlay.onRequestClose);
   const hasOpenModal = openModals.length > 0;
   const coveredModals = openModals.slice(0, -1);
+  const [toastHeight, setToastHeight] = useState(0);
+  const layout = useMemo(() => ({ hasOpenModal, toastHeight }), [hasOpenModal, toastHeight]);
 
   const openModalsRef = useRef(openModals);
   useEffect(() => {
@@ -46,6 +53,7 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
         ),
       removeOverlay: id => setOverlays(current => current.filter(entry => entry.id !== id)),
       dismissSheets: () => openModalsRef.current.forEach(modal => modal.onRequestClose?.()),
+      setToastHeight,
     }),
     [],
   );
@@ -65,18 +73,20 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
       <View aria-hidden={hasOpenModal} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {overlays.map(overlay => (
-        <OverlayLayer
-          key={overlay.id}
-          id={overlay.id}
-          isOpen={overlay.isOpen}
-          isModal={!!overlay.onRequestClose}
-          isCovered={coveredModals.includes(overlay)}
-        >
-          {overlay.content}
-        </OverlayLayer>
-      ))}
-      {topLayer}
+      <OverlayLayoutContext value={layout}>
+        {overlays.map(overlay => (
+          <OverlayLayer
+            key={overlay.id}
+            id={overlay.id}
+            isOpen={overlay.isOpen}
+            isModal={!!overlay.onRequestClose}
+            isCovered={coveredModals.includes(overlay)}
+          >
+            {overlay.content}
+          </OverlayLayer>
+        ))}
+        {topLayer}
+      </OverlayLayoutContext>
     </OverlayRegistryContext>
   );
 }

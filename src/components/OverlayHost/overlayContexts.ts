@@ -14,9 +14,22 @@ export interface OverlayRegistry {
   removeOverlay: (id: string) => void;
   /** Asks every open sheet to close. Call it before navigating from outside a screen. */
   dismissSheets: () => void;
+  setToastHeight: (height: number) => void;
+}
+
+/** What the toast and the sheets need to know of each other in order not to overlap. */
+interface OverlayLayout {
+  hasOpenModal: boolean;
+  /** 0 while no toast is visible. */
+  toastHeight: number;
 }
 
 export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
+
+export const OverlayLayoutContext = createContext<OverlayLayout>({
+  hasOpenModal: false,
+  toastHeight: 0,
+});
 
 /** False while the enclosing overlay runs its exit transition. */
 export const OverlayOpenContext = createContext(true);

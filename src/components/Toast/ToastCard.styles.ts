@@ -1,7 +1,9 @@
 import { defineStyles } from '../../theme';
 
-export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
+export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   container: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
+  // Keeps Back and the header actions reachable. Above a sheet, the backdrop covers them anyway.
+  belowHeader: { marginTop: sizes.touchTarget + spacing.lg },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

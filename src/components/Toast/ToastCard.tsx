@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppTheme, useStyles } from '../../theme';
@@ -8,7 +8,7 @@ import { AppText } from '../AppText/AppText';
 import { IconTile } from '../IconTile/IconTile';
 import { TONE_ICONS } from '../Notice/toneIcons';
 import { useAnnouncement } from '../Notice/useAnnouncement';
-import { useOverlayRegistry } from '../OverlayHost/overlayContexts';
+import { OverlayLayoutContext, useOverlayRegistry } from '../OverlayHost/overlayContexts';
 import type { ToastContent } from './showToast';
 import { buildStyles } from './ToastCard.styles';
 
@@ -27,8 +27,14 @@ export function ToastCard({
 }: ToastCardProps): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
-  const { dismissSheets } = useOverlayRegistry();
+  const { dismissSheets, setToastHeight } = useOverlayRegistry();
+  const { hasOpenModal } = useContext(OverlayLayoutContext);
+  const [cardHeight, setCardHeight] = useState(0);
   useAnnouncement(isVisible ? [title, message] : []);
+
+  useEffect(() => {
+    setToastHeight(isVisible ? cardHeight : 0);
+  }, [cardHeight, isVisible, setToastHeight]);
 
   function handlePress(): void {
     onHide();
@@ -39,7 +45,11 @@ export function ToastCard({
   }
 
   return (
-    <View aria-hidden={!isVisible} style={styles.container}>
+    <View
+      aria-hidden={!isVisible}
+      onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, !hasOpenModal && styles.belowHeader]}
+    >
       <AppPressable
         testID="toast"
         role={onPress ? 'button' : 'alert'}

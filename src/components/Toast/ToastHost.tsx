@@ -16,14 +16,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { durationsMs, sizes, spacing } = useAppTheme();
+  const { durationsMs, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
-      // Below the header's first row, so that Back and the header actions stay reachable.
-      topOffset={insets.top + sizes.touchTarget + spacing.xl}
+      topOffset={insets.top + spacing.sm}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.normal }}
     />
   );

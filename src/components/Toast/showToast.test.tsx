@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { UiProviders } from '../UiProviders/UiProviders';
@@ -47,4 +48,24 @@ it('leaves sheets open when a toast without onPress is pressed', () => {
   fireEvent.press(screen.getByText('Saved'));
 
   expect(onCloseSheet).not.toHaveBeenCalled();
+});
+
+describe('a 66 pt toast above a sheet', () => {
+  beforeEach(() => {
+    showToastAboveSheet({ title: 'Saved' });
+    fireEvent(screen.getByTestId('toast'), 'layout', { nativeEvent: { layout: { height: 66 } } });
+  });
+
+  it("adds its height to the sheet's 24 pt top margin", () => {
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(getAnimatedStyle(screen.getByTestId('sheet-container')).paddingTop).toBe(90);
+  });
+
+  it('gives the sheet its full height back when it hides', () => {
+    fireEvent.press(screen.getByText('Saved'));
+    act(() => jest.advanceTimersByTime(1000));
+
+    expect(getAnimatedStyle(screen.getByTestId('sheet-container')).paddingTop).toBe(24);
+  });
 });
