@@ -26,9 +26,9 @@ describe('formatDayLabel', () => {
     ['2027-01-09T00:00', 'Tomorrow'],
     ['2027-01-04T12:00', 'Monday'],
     ['2027-01-14T12:00', 'Thursday'],
-    ['2027-01-15T12:00', '15 Jan'],
-    ['2027-01-01T12:00', '1 Jan'],
-    ['2026-12-20T12:00', '20 Dec 2026'],
+    ['2027-01-15T12:00', '15\u00a0Jan'],
+    ['2027-01-01T12:00', '1\u00a0Jan'],
+    ['2026-12-20T12:00', '20\u00a0Dec\u00a02026'],
   ])('formats %s as "%s" on Friday 2027-01-08', (localTime, expectedLabel) => {
     expect(formatDayLabel(Date.parse(localTime), NOW)).toBe(expectedLabel);
   });
@@ -66,7 +66,7 @@ describe('formatTimeAgo', () => {
     [HOUR_MS, '1 h ago'],
     [DAY_MS, '1 day ago'],
     [6 * DAY_MS, '6 days ago'],
-    [7 * DAY_MS, '1 Jan'],
+    [7 * DAY_MS, '1\u00a0Jan'],
   ])('formats %d elapsed ms as "%s"', (elapsedMs, expectedText) => {
     expect(formatTimeAgo(NOW - elapsedMs, NOW)).toBe(expectedText);
   });

@@ -26,7 +26,8 @@ function formatLocalTime(time: number, formatName: keyof typeof FORMAT_OPTIONS):
   const formatter =
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(undefined, FORMAT_OPTIONS[formatName]);
   formatterCache.set(cacheKey, formatter);
-  return formatter.format(time);
+  // No-break spaces keep "6:00 PM" and "Jan 20" on one line.
+  return formatter.format(time).replace(/\s/g, '\u00a0');
 }
 
 /** Calendar days from `now` to `time`. Rounding absorbs the 23 and 25 hour days of DST changes. */
@@ -36,9 +37,9 @@ function getDayOffset(time: number, now: number): number {
   );
 }
 
-/** "18:00" or "6:00 PM", with a no-break space. */
+/** "18:00" or "6:00 PM". */
 export function formatClockTime(time: number): string {
-  return formatLocalTime(time, 'clockTime').replace(/\s/g, '\u00a0');
+  return formatLocalTime(time, 'clockTime');
 }
 
 /** "20 Jan", with the year when it differs from the year of `now`. */

@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCalendarDate, formatTimeAgo } from '../../format';
+import { formatCalendarDate, formatTimeAgo, joinDetails } from '../../format';
 import { formatRewardCash } from '../../format/formatRewards';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -64,7 +64,7 @@ export const RedemptionCard = memo(function RedemptionCard({
           {hasStateBadge && <Badge {...STATE_BADGES[state]} />}
           {settledAt !== null && settledBy !== null && (
             <AppText variant="caption" tone="secondary">
-              {`by ${getMember(settledBy).name} · ${formatCalendarDate(settledAt, now)}`}
+              {joinDetails(`by ${getMember(settledBy).name}`, formatCalendarDate(settledAt, now))}
             </AppText>
           )}
         </View>
@@ -89,7 +89,7 @@ export const RedemptionCard = memo(function RedemptionCard({
         leading={<EmojiTile emoji={redemption.emoji} isDimmed={state === 'cancelled'} />}
         title={redemption.title}
         titleLineCount={3}
-        subtitle={`${recipient} · ${formatTimeAgo(redemption.redeemedAt, now)}`}
+        subtitle={joinDetails(recipient, formatTimeAgo(redemption.redeemedAt, now))}
         trailing={!isNarrow && starPill}
       />
     </Card>

@@ -1,6 +1,6 @@
 import type { TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../format';
+import { formatCount, joinDetails } from '../../format';
 import { CheckIndicator } from '../Checkbox/CheckIndicator';
 import { EmojiTile } from '../EmojiTile/EmojiTile';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
@@ -16,8 +16,10 @@ function summarizeTemplate(fields: TemplateFields): string {
   if ('cost' in fields) {
     return fields.type === 'group' ? 'Everyone chips in' : 'For one person';
   }
-  const subtaskCount = formatCount(fields.subtasks.length, 'subtask');
-  return fields.photoRequired ? `${subtaskCount} · photo` : subtaskCount;
+  return joinDetails(
+    formatCount(fields.subtasks.length, 'subtask'),
+    fields.photoRequired && 'photo',
+  );
 }
 
 export function TemplateRow({

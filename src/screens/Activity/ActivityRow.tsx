@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable/AppPressable';
 import { AppText } from '../../components/AppText/AppText';
 import { IconTile } from '../../components/IconTile/IconTile';
-import { formatClockTime } from '../../format';
+import { formatClockTime, joinDetails } from '../../format';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { NOTIFICATION_PRESENTATIONS } from '../../hooks/notifications/notificationPresentations';
@@ -29,7 +29,7 @@ export const ActivityRow = memo(function ActivityRow({
   const { icon, tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[type];
   const sentence = getSentence(actor.name, notification);
   const detail = getDetail?.(notification);
-  const caption = [formatClockTime(createdAt), group?.name].filter(Boolean).join(' · ');
+  const caption = joinDetails(formatClockTime(createdAt), group?.name);
 
   return (
     <AppPressable

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card/Card';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { StarPill } from '../../components/StarPill/StarPill';
 import { TapGuard } from '../../components/TapGuard/TapGuard';
-import { formatTimeAgo } from '../../format';
+import { formatTimeAgo, joinDetails } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -45,7 +45,11 @@ export const SubmissionCard = memo(function SubmissionCard({
   const { groupId, taskId, submission } = enrollment;
   const tasker = getMember(enrollment.userId);
   const rejections = listRejections(enrollment);
-  const byline = `${tasker.label} · ${formatTimeAgo(enrollment.submittedAt, now)}`;
+  const byline = joinDetails(
+    tasker.label,
+    formatTimeAgo(enrollment.submittedAt, now),
+    rejections.length > 0 && describeRetry(rejections.length),
+  );
 
   return (
     <Card>
@@ -53,9 +57,7 @@ export const SubmissionCard = memo(function SubmissionCard({
         isCompact
         title={submission.taskTitle}
         titleLineCount={3}
-        subtitle={
-          rejections.length > 0 ? `${byline} · ${describeRetry(rejections.length)}` : byline
-        }
+        subtitle={byline}
         leading={<Avatar name={tasker.name} colorIndex={tasker.colorIndex} size="large" />}
         trailing={
           <View style={styles.pills}>

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { StarPill } from '../../components/StarPill/StarPill';
-import { formatCount, formatStars } from '../../format';
+import { formatCount, formatStars, joinDetails } from '../../format';
 import { ROLE_LABELS } from '../../format/roleLabels';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -24,7 +24,6 @@ interface GroupHeaderProps {
 
 /** In a narrow window, a balance of this size leaves no room for the title in the top row. */
 const MIN_WIDE_BALANCE = 10_000;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -36,12 +35,12 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
   }
 
   const { userId, role, starBalance } = membership;
-  const memberCount = formatCount(group.memberIds.length, 'member').replace(' ', NO_BREAK_SPACE);
+  const memberCount = formatCount(group.memberIds.length, 'member');
   const hasTitleRow = isNarrow && starBalance >= MIN_WIDE_BALANCE;
   const roleLabel = ROLE_LABELS[role];
   const titles = {
     title: group.name,
-    subtitle: isNarrow && !hasTitleRow ? roleLabel : `${roleLabel} · ${memberCount}`,
+    subtitle: isNarrow && !hasTitleRow ? roleLabel : joinDetails(roleLabel, memberCount),
   };
   return (
     <ScreenHeader

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ProgressRing } from '../../components/ProgressRing/ProgressRing';
-import { formatInlineDayAndTime } from '../../format';
+import { formatInlineDayAndTime, joinDetails } from '../../format';
 import { truncateText } from '../../format/truncateText';
 import { useMyProgress } from '../../hooks/enrollments/useMyProgress';
 import { useGroup } from '../../hooks/groups/useGroup';
@@ -48,7 +48,9 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
         <AppText variant="heading" tone="onTint" numberOfLines={2}>
           {task.title}
         </AppText>
-        <AppText tone="onTint">{`${truncateText(group.name, MAX_NAME_LENGTH)} · ${describeDeadline(task, now)}`}</AppText>
+        <AppText tone="onTint">
+          {joinDetails(truncateText(group.name, MAX_NAME_LENGTH), describeDeadline(task, now))}
+        </AppText>
         <Button
           label="Continue"
           accessibilityLabel={`Continue ${task.title}`}

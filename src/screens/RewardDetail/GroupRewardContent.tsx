@@ -17,7 +17,7 @@ import {
 } from '../../components/RewardSheets/ContributeSheet';
 import { REWARD_APPEARANCES } from '../../components/RewardStatusBadge/rewardAppearances';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
-import { formatInlineDayLabel, formatNumber, formatStars } from '../../format';
+import { formatInlineDayLabel, formatNumber, formatStars, joinDetails } from '../../format';
 import { usePagedQuery } from '../../hooks/data/usePagedQuery';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { useContributionField } from '../../hooks/rewards/useContributionField';
@@ -42,10 +42,10 @@ function describeProgress(reward: Reward, now: number): string {
   if (getRewardStatus(reward, now) !== 'available') {
     return `Reached ${formatNumber(reward.contributedStars)} of ${formatStars(reward.cost)}`;
   }
-  const remainder = `${formatStars(getRemainingCost(reward))} to go`;
-  return reward.expiresAt === null
-    ? remainder
-    : `${remainder} · ends ${formatInlineDayLabel(reward.expiresAt, now)}`;
+  return joinDetails(
+    `${formatStars(getRemainingCost(reward))} to go`,
+    reward.expiresAt !== null && `ends ${formatInlineDayLabel(reward.expiresAt, now)}`,
+  );
 }
 
 export function GroupRewardContent({

@@ -9,7 +9,7 @@ import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
 import type { RedemptionDraft } from '../../components/RewardSheets/RedeemSheet';
 import { REWARD_APPEARANCES } from '../../components/RewardStatusBadge/rewardAppearances';
 import { StarIcon } from '../../components/StarIcon/StarIcon';
-import { formatNumber, formatStars } from '../../format';
+import { formatNumber, formatStars, joinDetails } from '../../format';
 import { describeRewardStatus, formatRewardCash } from '../../format/formatRewards';
 import { useStarTransfer } from '../../hooks/actions/useStarTransfer';
 import { useIsOnline } from '../../hooks/session/useConnectivity';
@@ -48,7 +48,7 @@ function RewardPrice({ reward, starBalance, now }: RewardPriceProps): ReactEleme
           aria-label={[formatStars(cost), ...details].join(', ')}
           style={styles.priceText}
         >
-          {[formatNumber(cost), ...details].join(' · ')}
+          {joinDetails(formatNumber(cost), ...details)}
         </AppText>
       </View>
       {expiresAt !== null && (

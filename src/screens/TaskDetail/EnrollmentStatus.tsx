@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice/Notice';
-import { formatInlineDayAndTime } from '../../format';
+import { formatInlineDayAndTime, joinDetails } from '../../format';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMembers } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -52,7 +52,7 @@ export function EnrollmentStatus({ enrollment, now }: EnrollmentStatusProps): Re
     <Notice
       icon={Clock}
       title="Waiting for approval"
-      text={submission.isLate ? `Submitted ${time} · Late` : `Submitted ${time}`}
+      text={joinDetails(`Submitted ${time}`, submission.isLate && 'Late')}
       action={canDecide ? { label: 'Review', onPress: openApprovals } : undefined}
     />
   );

@@ -7,7 +7,7 @@ import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { StarPill } from '../../components/StarPill/StarPill';
-import { describeRecurrence, formatInlineDayAndTime } from '../../format';
+import { describeRecurrence, formatInlineDayAndTime, joinDetails } from '../../format';
 import { useUnreadCounts } from '../../hooks/chat/useUnreadCounts';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -28,14 +28,12 @@ function describeDeadline(task: Task, now: number): string {
 }
 
 function describeSchedule(task: Task, now: number): string {
-  return [
+  return joinDetails(
     task.status === 'closed' && 'Closed',
     task.status === 'archived' && 'Archived',
     describeDeadline(task, now),
     task.recurrence && describeRecurrence(task.recurrence),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function TaskHeader({ task, now }: TaskProps): ReactElement {

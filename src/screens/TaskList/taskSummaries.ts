@@ -4,6 +4,7 @@ import {
   formatCount,
   formatDayAndTime,
   formatInlineDayLabel,
+  joinDetails,
 } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 
@@ -17,11 +18,9 @@ export function summarizeSchedule(task: Task, filter: TaskListFilter, now: numbe
 
   const deadlineText = deadline === null ? 'No deadline' : formatDayAndTime(deadline, now);
   if (recurrence) {
-    return `${deadlineText} · ${describeRecurrence(recurrence)}`;
+    return joinDetails(deadlineText, describeRecurrence(recurrence));
   }
-  return subtasks.length > 0
-    ? `${deadlineText} · ${formatCount(subtasks.length, 'subtask')}`
-    : deadlineText;
+  return joinDetails(deadlineText, subtasks.length > 0 && formatCount(subtasks.length, 'subtask'));
 }
 
 /** The line beside the avatars. `tickedCount` is null unless the user's own work is in progress. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { AvatarStack } from '../../../components/AvatarStack/AvatarStack';
-import { formatCount } from '../../../format';
+import { formatCount, joinDetails } from '../../../format';
 import { useMembers, type MemberIdentity } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './EnrolleeSummary.styles';
@@ -34,7 +34,7 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement {
     <View style={styles.row}>
       {enrollees.length > 0 && <AvatarStack members={enrollees.slice(0, MAX_AVATARS)} />}
       <AppText variant="caption" tone="secondary" style={styles.text}>
-        {task.status === 'open' ? `${names} · ${describeCapacity(task)}` : names}
+        {joinDetails(names, task.status === 'open' && describeCapacity(task))}
       </AppText>
     </View>
   );

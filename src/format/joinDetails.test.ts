@@ -1,0 +1,13 @@
+import { joinDetails } from './joinDetails';
+
+it('keeps a count on the same line as its noun', () => {
+  expect(joinDetails('3 subtasks')).toBe('3\u00a0subtasks');
+});
+
+it('allows a line break only after the separator', () => {
+  expect(joinDetails('Creator', 'Premium')).toBe('Creator\u00a0· Premium');
+});
+
+it('omits falsy details', () => {
+  expect(joinDetails(false, 'No deadline', null, undefined, '')).toBe('No deadline');
+});
