@@ -6,11 +6,15 @@ it.each([
   ['1,000', 1000],
   ['1.000', 1000],
   ['100 000', 100000],
+  ['1’000’000', 1000000],
   ['２０', 20],
 ])('reads %j as %d', (text, expectedValue) => {
   expect(parseInteger(text)).toBe(expectedValue);
 });
 
-it.each(['', 'abc', '2,5', '2.50', '0.500', '-3', '1e3', '12 stars'])('rejects %j', text => {
-  expect(parseInteger(text)).toBeNaN();
-});
+it.each(['', 'abc', '2,5', '2.50', '0.500', '1 234,500', '-3', '1e3', '12 stars'])(
+  'rejects %j',
+  text => {
+    expect(parseInteger(text)).toBeNaN();
+  },
+);

@@ -28,6 +28,8 @@ describe('cashAmountSchema', () => {
     ['2.505', 'two ways'],
     ['0.505', 'up to 2 decimals'],
     ['1234,567', 'up to 2 decimals'],
+    ['1 234,500', 'up to 2 decimals'],
+    ['1 234.500', 'up to 2 decimals'],
     ['', 'above 0'],
     ['0,00', 'above 0'],
     ['-5', 'just the number'],

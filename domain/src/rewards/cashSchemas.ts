@@ -8,9 +8,9 @@ const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** "2", "2.5", "2,50" or ".50". */
 const PLAIN_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
 /** "1,234.50", "1'234.50" or "1 234". */
-const GROUPED_WITH_DECIMAL_POINT = /^([1-9]\d{0,2}(?:[,'’ ]\d{3})+)(?:\.(\d*))?$/;
+const GROUPED_WITH_DECIMAL_POINT = /^([1-9]\d{0,2}(?:(?:,\d{3})+|(?:['’ ]\d{3})+))(?:\.(\d*))?$/;
 /** "1.234,50" or "1 234,50". */
-const GROUPED_WITH_DECIMAL_COMMA = /^([1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d*))?$/;
+const GROUPED_WITH_DECIMAL_COMMA = /^([1-9]\d{0,2}(?:(?:\.\d{3})+|(?:['’ ]\d{3})+))(?:,(\d*))?$/;
 
 type ParseResult = { cashAmount: string } | { message: string };
 
