@@ -49,10 +49,7 @@ export async function editTask(context: GroupCommandContext, input: EditTaskInpu
   const changes = buildEditableFields(input, task);
   const editedTask = { ...task, ...changes };
   const isDeadlineRemoved = task.deadline !== null && editedTask.deadline === null;
-  const reminderReferences =
-    isDeadlineRemoved || isFullyApproved(editedTask)
-      ? await readTargetReminders(context, task.id)
-      : [];
+  const reminderReferences = isDeadlineRemoved ? await readTargetReminders(context, task.id) : [];
   const progressReferences = await readRemovedSubtaskProgress(context, task, editedTask);
 
   updateTaskDocument(context, task, changes);

@@ -109,13 +109,13 @@ it("deletes every user's reminders when the deadline is removed", async () => {
   expect(await listReminders(fixture.taskId)).toEqual([]);
 });
 
-it('deletes the reminders when maxEnrollees is lowered to the approvals', async () => {
+it('keeps the reminders of a fully approved task, which may be reopened', async () => {
   const fixture = await createApprovedFixture({ maxEnrollees: 2, deadline: TOMORROW });
   await addDeadlineReminder(fixture, fixture.creatorId);
 
   await editTask(fixture, { maxEnrollees: 1, deadline: TOMORROW });
 
-  expect(await listReminders(fixture.taskId)).toEqual([]);
+  expect(await listReminders(fixture.taskId)).toHaveLength(1);
 });
 
 it('keeps reminders when the deadline moves', async () => {
