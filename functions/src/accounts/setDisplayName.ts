@@ -11,7 +11,7 @@ export async function setDisplayName(
   const user = await readCallerProfile(context);
   const memberships = await readQuery(
     transaction,
-    database.memberships.where('userId', '==', userId),
+    database.memberships.where('userId', '==', userId).where('status', '==', 'active'),
   );
 
   updateDocument(transaction, database.users.doc(user.id), { displayName });

@@ -20,15 +20,34 @@ it('saves the trimmed name in the profile', async () => {
   expect(await getDocument('users', userId)).toMatchObject({ displayName: 'Léo 🦁' });
 });
 
-it('renames active and former memberships', async () => {
-  const group = await createTestGroup();
-  const userId = await addMember(group, { displayName: 'Leo' });
-  await runCommand(userId, 'leaveGroup', { groupId: group.groupId });
+it('renames the user in each of their groups', async () => {
+  const userId = await addMember(await createTestGroup(), { displayName: 'Leo' });
   await runCommand(userId, 'createGroup', { name: 'Club' });
 
   await runCommand(userId, 'setDisplayName', { displayName: 'Leon' });
 
   expect(await listMembershipNames({ userId })).toEqual(['Leon', 'Leon']);
+});
+
+describe('after leaving a group as Leo and renaming to Leon', () => {
+  let group, userId;
+
+  beforeEach(async () => {
+    group = await createTestGroup();
+    userId = await addMember(group, { displayName: 'Leo' });
+    await runCommand(userId, 'leaveGroup', { groupId: group.groupId });
+    await runCommand(userId, 'setDisplayName', { displayName: 'Leon' });
+  });
+
+  it('keeps the new name from that group', async () => {
+    expect(await listMembershipNames({ userId })).toEqual(['Leo']);
+  });
+
+  it('rejoins under the new name', async () => {
+    await runCommand(userId, 'joinGroup', { inviteCode: group.inviteCode });
+
+    expect(await listMembershipNames({ userId })).toEqual(['Leon']);
+  });
 });
 
 it('renames no other member', async () => {
