@@ -1,10 +1,11 @@
 import {
   TARGET_COLLECTIONS,
   type CalendarExport,
+  type Membership,
   type ReminderTarget,
   type TargetDocument,
 } from '@tallystar/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import type { TransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
@@ -21,6 +22,15 @@ export function getExportReference(
   { targetType, targetId }: ReminderTarget,
 ): DocumentReference<CalendarExport> {
   return database.calendarExports.doc(`${targetType}_${targetId}`);
+}
+
+export function queryMemberExports(
+  database: Database,
+  { groupId, userId }: Membership,
+): Query<CalendarExport> {
+  return database.calendarExports
+    .where('groupId', '==', groupId)
+    .where('userIds', 'array-contains', userId);
 }
 
 /** Refuses a target of another group. `calendarExport` is undefined until a member exports it. */

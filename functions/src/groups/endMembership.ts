@@ -1,5 +1,5 @@
 import type { Membership } from '@tallystar/domain';
-import { removeExporter } from '../calendar/calendarExports';
+import { queryMemberExports, removeExporter } from '../calendar/calendarExports';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import { deleteDocuments, readQuery, readReferences, updateDocument } from '../database/documents';
 import { readMemberWithdrawals, writeWithdrawal } from '../enrollments/withdrawal';
@@ -29,12 +29,7 @@ export async function endMembership(
         .orderBy('createdAt', 'desc')
         .limit(MAX_DELETED_NOTIFICATIONS),
     ),
-    readQuery(
-      transaction,
-      database.calendarExports
-        .where('groupId', '==', group.id)
-        .where('userIds', 'array-contains', userId),
-    ),
+    readQuery(transaction, queryMemberExports(database, membership)),
   ]);
 
   updateDocument(transaction, database.memberships.doc(membership.id), {

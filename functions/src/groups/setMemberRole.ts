@@ -1,6 +1,7 @@
 import type { SetMemberRoleInput } from '@tallystar/domain';
+import { queryMemberExports, removeExporter } from '../calendar/calendarExports';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deleteDocuments, readReferences, updateDocument } from '../database/documents';
+import { deleteDocuments, readQuery, readReferences, updateDocument } from '../database/documents';
 import { queryMemberReminders } from '../reminders/reminderQueries';
 import { readManagedMembership } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
@@ -14,10 +15,16 @@ export async function setMemberRole(
   if (target.role === role) {
     return;
   }
-  // Only admins have these, so the list is empty for a promotion.
-  const fulfillmentReminders = await readReferences(
-    transaction,
-    queryMemberReminders(database, target).where('targetType', '==', 'fulfillment'),
+  // Only admins have fulfillment reminders and exports, so a promotion finds none.
+  const [fulfillmentReminders, calendarExports] = await Promise.all([
+    readReferences(
+      transaction,
+      queryMemberReminders(database, target).where('targetType', '==', 'fulfillment'),
+    ),
+    readQuery(transaction, queryMemberExports(database, target)),
+  ]);
+  const fulfillmentExports = calendarExports.filter(
+    ({ targetType }) => targetType === 'fulfillment',
   );
 
   const adminIds =
@@ -25,5 +32,6 @@ export async function setMemberRole(
   updateDocument(transaction, database.memberships.doc(target.id), { role });
   updateDocument(transaction, database.groups.doc(group.id), { adminIds });
   deleteDocuments(transaction, fulfillmentReminders);
+  fulfillmentExports.forEach(calendarExport => removeExporter(context, calendarExport, userId));
   notifyGroupEvent(context, [userId], { type: 'roleChanged', actorId: context.userId, note: role });
 }

@@ -1,13 +1,16 @@
 import { addReminder } from '../support/clientWrites';
 import {
   addMember,
+  addTask,
   createTestGroup,
+  earnStars,
   getDocument,
   listDocuments,
   runCommand,
   setSubscription,
 } from '../support/testBackend';
-import { getMembership } from './groupFixtures';
+import { TOMORROW } from '../support/times';
+import { addRedemption, getMembership } from './groupFixtures';
 
 let group, groupId, creatorId, userId;
 
@@ -63,6 +66,24 @@ describe('setMemberRole', () => {
 
     const reminders = await listDocuments('reminders', { groupId });
     expect(reminders.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
+  });
+
+  it('releases only the fulfillment exports of a demoted admin', async () => {
+    await setRole('admin');
+    await earnStars(group, userId, 10);
+    const targets = [
+      { targetType: 'fulfillment', targetId: await addRedemption(group, userId) },
+      { targetType: 'taskDeadline', targetId: await addTask(group, { deadline: TOMORROW }) },
+    ];
+    for (const target of targets) {
+      await runCommand(userId, 'reserveCalendarExport', { groupId, ...target });
+    }
+
+    await setRole('member');
+
+    expect(await listDocuments('calendarExports', { groupId })).toMatchObject([
+      { targetType: 'taskDeadline' },
+    ]);
   });
 });
 
