@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { FallbackScrollView } from '../LoadFallback/FallbackScrollView';
 
 /** Replaces the content of an admin screen after a demotion. */
 export function AdminOnlyState(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <EmptyState
-      emoji="🔑"
-      title="For admins only"
-      text="You aren't an admin of this group."
-      actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
-    />
+    <FallbackScrollView>
+      <EmptyState
+        emoji="🔑"
+        title="For admins only"
+        text="You aren't an admin of this group."
+        actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
+      />
+    </FallbackScrollView>
   );
 }

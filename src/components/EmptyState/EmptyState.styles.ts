@@ -1,7 +1,8 @@
 import { defineStyles } from '../../theme';
 
 const ILLUSTRATION_SIZE = 104;
-const MAX_CONTENT_WIDTH = 320;
+const COMPACT_ILLUSTRATION_SIZE = 64;
+const MAX_CONTENT_WIDTH = 288;
 
 export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   container: {
@@ -11,7 +12,6 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
   illustration: {
@@ -26,4 +26,12 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   },
   emoji: { fontWeight: '400', letterSpacing: 0 },
   actions: { gap: spacing.md, marginTop: spacing.lg },
+  compactContainer: { paddingVertical: spacing.sm },
+  compactIllustration: {
+    width: COMPACT_ILLUSTRATION_SIZE,
+    height: COMPACT_ILLUSTRATION_SIZE,
+    marginBottom: 0,
+    borderRadius: radii.card,
+  },
+  compactActions: { marginTop: spacing.sm },
 }));

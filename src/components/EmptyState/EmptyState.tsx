@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { AppText } from '../AppText/AppText';
@@ -12,12 +12,21 @@ interface EmptyStateProps {
   actions?: ReactNode;
 }
 
+/** In a shorter window, the full-size illustration pushes the actions behind the tab bar. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export function EmptyState({ emoji, title, text, actions }: EmptyStateProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <AppText variant="hero" allowFontScaling={false} style={styles.emoji}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View aria-hidden style={[styles.illustration, isCompact && styles.compactIllustration]}>
+        <AppText
+          variant={isCompact ? 'display' : 'hero'}
+          allowFontScaling={false}
+          style={styles.emoji}
+        >
           {emoji}
         </AppText>
       </View>
@@ -29,7 +38,9 @@ export function EmptyState({ emoji, title, text, actions }: EmptyStateProps): Re
           {text}
         </AppText>
       )}
-      {!!actions && <View style={styles.actions}>{actions}</View>}
+      {!!actions && (
+        <View style={[styles.actions, isCompact && styles.compactActions]}>{actions}</View>
+      )}
     </View>
   );
 }

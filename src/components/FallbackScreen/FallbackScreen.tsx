@@ -3,7 +3,7 @@ import type { LoadState } from '../../hooks/data/useQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
-import { LoadFallback } from '../LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../LoadFallback/LoadFallback';
 import { Screen } from '../Screen/Screen';
 import { ScreenHeader } from '../ScreenHeader/ScreenHeader';
 
@@ -19,13 +19,13 @@ export function FallbackScreen({ subject, state }: FallbackScreenProps): ReactEl
   const navigation = useAppNavigation();
   return (
     <Screen header={<ScreenHeader title={TITLES[subject]} onBack={navigation.goBack} />}>
-      <LoadFallback hasGutter state={state}>
+      <ScrollableLoadFallback state={state}>
         <EmptyState
           emoji="🔍"
           title={`This ${subject} isn't here any more`}
           actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
         />
-      </LoadFallback>
+      </ScrollableLoadFallback>
     </Screen>
   );
 }

@@ -1,36 +1,27 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import type { LoadState } from '../../hooks/data/useQuery';
-import { useStyles } from '../../theme';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { ListSkeleton } from '../ListSkeleton/ListSkeleton';
 import { LoadError } from '../LoadError/LoadError';
-import { buildStyles } from './LoadFallback.styles';
+import { FallbackScrollView } from './FallbackScrollView';
 
 interface LoadFallbackProps {
   state: LoadState;
-  /** Set it outside a list, whose content container has the gutter already. */
-  hasGutter?: boolean;
   /** Shown when the data has loaded, and is empty. */
   children?: ReactNode;
 }
 
-/** What a screen shows in place of data that it does not have. */
-export function LoadFallback({ state, hasGutter, children }: LoadFallbackProps): ReactNode {
-  const styles = useStyles(buildStyles);
+/** What a screen shows in place of data that it does not have, inside its list or scroll view. */
+export function LoadFallback({ state, children }: LoadFallbackProps): ReactNode {
   switch (state.status) {
     case 'loading':
-      return (
-        <View style={hasGutter && styles.gutter}>
-          <ListSkeleton />
-        </View>
-      );
+      return <ListSkeleton />;
     case 'offline':
       return (
         <EmptyState
           emoji="📡"
           title="Not on this phone yet"
-          text="This will load as soon as you're back online."
+          text="It will load when you're back online."
         />
       );
     case 'failed':
@@ -38,4 +29,16 @@ export function LoadFallback({ state, hasGutter, children }: LoadFallbackProps):
     case 'ready':
       return children;
   }
+}
+
+/** A `LoadFallback` that replaces the screen's list or scroll view. */
+export function ScrollableLoadFallback({
+  hasTabBar,
+  ...fallbackProps
+}: LoadFallbackProps & { hasTabBar?: boolean }): ReactElement {
+  return (
+    <FallbackScrollView hasTabBar={hasTabBar}>
+      <LoadFallback {...fallbackProps} />
+    </FallbackScrollView>
+  );
 }

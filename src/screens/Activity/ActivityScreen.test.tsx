@@ -97,6 +97,16 @@ it('disables Mark all read offline, with the reason', async () => {
   expect(screen.getByText('Reconnect to mark read')).toBeOnTheScreen();
 });
 
+it('offers older activity when a full page belongs to a group that the user has left', async () => {
+  await renderActivity(
+    Array.from({ length: 30 }, (_, index) =>
+      buildNotification({ id: `id-${index}`, groupId: 'group-2' }),
+    ),
+  );
+
+  expect(screen.getByRole('button', { name: 'Show older' })).toBeOnTheScreen();
+});
+
 it('omits the notifications of a group that the user has left', async () => {
   await renderActivity([buildNotification({ groupId: 'group-2' })]);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { DayList } from '../../components/DayList/DayList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useIsOnline } from '../../hooks/session/useConnectivity';
@@ -14,6 +14,8 @@ export function ActivityScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { notifications, hasUnread, isUnread, openNotification, markingAllRead } = useActivity();
+  // The newest page is empty when all of it belongs to groups that the user has left.
+  const hasList = notifications.documents.length > 0 || notifications.hasMore;
 
   return (
     <Screen
@@ -37,34 +39,35 @@ export function ActivityScreen(): ReactElement {
         />
       }
     >
-      <DayList
-        hasTabBar
-        pages={notifications}
-        getTime={({ createdAt }) => createdAt}
-        renderRow={notification => (
-          <ActivityRow
-            notification={notification}
-            isUnread={isUnread(notification)}
-            onOpen={openNotification}
-          />
-        )}
-        ListEmptyComponent={
-          <LoadFallback state={notifications}>
-            <EmptyState
-              emoji="📬"
-              title="No activity yet"
-              text="Approvals, rewards and news from your groups will show up here."
-              actions={
-                <Button
-                  label="Go to your groups"
-                  variant="tint"
-                  onPress={() => navigation.navigate('MainTabs', { screen: 'Groups' })}
-                />
-              }
+      {hasList ? (
+        <DayList
+          hasTabBar
+          pages={notifications}
+          getTime={({ createdAt }) => createdAt}
+          renderRow={notification => (
+            <ActivityRow
+              notification={notification}
+              isUnread={isUnread(notification)}
+              onOpen={openNotification}
             />
-          </LoadFallback>
-        }
-      />
+          )}
+        />
+      ) : (
+        <ScrollableLoadFallback hasTabBar state={notifications}>
+          <EmptyState
+            emoji="📬"
+            title="No activity yet"
+            text="Approvals, rewards and news from your groups will show up here."
+            actions={
+              <Button
+                label="Go to your groups"
+                variant="tint"
+                onPress={() => navigation.navigate('MainTabs', { screen: 'Groups' })}
+              />
+            }
+          />
+        </ScrollableLoadFallback>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { AdminOnlyState } from '../../components/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../components/Badge/Badge';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useQuery } from '../../hooks/data/useQuery';
@@ -35,21 +35,21 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
 
   function renderContent(): ReactElement {
     if (!group) {
-      return <LoadFallback state={groupState} hasGutter />;
+      return <ScrollableLoadFallback state={groupState} />;
     }
     if (membership && !isAdmin) {
       return <AdminOnlyState />;
     }
     if (enrollments.length === 0) {
       return (
-        <LoadFallback state={query} hasGutter>
+        <ScrollableLoadFallback state={query}>
           <EmptyState
             emoji="🙌"
             title="All caught up"
             text="When someone submits a task, it waits here for you."
             actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
           />
-        </LoadFallback>
+        </ScrollableLoadFallback>
       );
     }
     return (

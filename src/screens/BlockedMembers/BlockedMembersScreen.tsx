@@ -3,7 +3,7 @@ import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FieldMessage } from '../../components/FieldMessage/FieldMessage';
 import { ListCardCell } from '../../components/ListCard/ListCardCell';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useBlockedUserIds } from '../../hooks/chat/useBlockedUserIds';
@@ -49,13 +49,13 @@ export function BlockedMembersScreen({
           ListHeaderComponentStyle={styles.header}
         />
       ) : (
-        <LoadFallback state={profile} hasGutter>
+        <ScrollableLoadFallback state={profile}>
           <EmptyState
             emoji="🤝"
             title="Nobody is blocked"
             text="To stop seeing someone's messages, press and hold one of them and choose Block."
           />
-        </LoadFallback>
+        </ScrollableLoadFallback>
       )}
     </Screen>
   );

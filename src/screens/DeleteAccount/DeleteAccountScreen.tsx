@@ -5,7 +5,7 @@ import { BottomActionBar } from '../../components/BottomActionBar/BottomActionBa
 import { Button } from '../../components/Button/Button';
 import { CardList } from '../../components/CardList/CardList';
 import { DeleteAccountSheet } from '../../components/DeleteAccountSheet/DeleteAccountSheet';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -30,7 +30,7 @@ export function DeleteAccountScreen({
   if (loadState.status !== 'ready') {
     return (
       <Screen header={header}>
-        <LoadFallback state={loadState} hasGutter />
+        <ScrollableLoadFallback state={loadState} />
       </Screen>
     );
   }

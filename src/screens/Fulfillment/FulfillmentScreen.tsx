@@ -3,7 +3,7 @@ import { AdminOnlyState } from '../../components/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../components/Badge/Badge';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../components/PagingIndicator/PagingIndicator';
 import { RedemptionCard } from '../../components/RedemptionCard/RedemptionCard';
 import { Screen } from '../../components/Screen/Screen';
@@ -95,7 +95,7 @@ export function FulfillmentScreen({
         />
       }
     >
-      <LoadFallback hasGutter state={queue}>
+      {queue.status === 'ready' ? (
         <CardList
           data={buildFulfillmentRows(queue.documents, history.documents)}
           getItemType={row => row.type}
@@ -103,7 +103,9 @@ export function FulfillmentScreen({
           ListFooterComponent={<PagingIndicator paging={history} />}
           onEndReached={history.loadMore}
         />
-      </LoadFallback>
+      ) : (
+        <ScrollableLoadFallback state={queue} />
+      )}
       {selection && (
         <FulfillSheet
           key={selection.redemption.id}

@@ -10,7 +10,7 @@ import { IconTile } from '../../components/IconTile/IconTile';
 import { LeaveGroupRow } from '../../components/LeaveGroupRow/LeaveGroupRow';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { TransferCreatorSheet } from '../../components/MemberSheets/TransferCreatorSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -34,7 +34,7 @@ export function GroupSettingsScreen({
   if (!group || !membership) {
     return (
       <Screen header={header}>
-        <LoadFallback state={loadState} hasGutter />
+        <ScrollableLoadFallback state={loadState} />
       </Screen>
     );
   }

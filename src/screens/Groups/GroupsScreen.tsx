@@ -2,15 +2,14 @@ import { findNextTask } from '@tallystar/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable/AppPressable';
 import { UserAvatar } from '../../components/UserAvatar/UserAvatar';
 import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { useBottomPadding } from '../../components/FloatingTabBar/useBottomPadding';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
@@ -31,7 +30,6 @@ import { UpNextCard } from './UpNextCard';
 
 export function GroupsScreen(): ReactElement {
   const styles = useStyles(buildStyles);
-  const paddingBottom = useBottomPadding({ hasTabBar: true });
   const navigation = useAppNavigation();
   const now = useNow();
   const userId = useUserId();
@@ -93,16 +91,14 @@ export function GroupsScreen(): ReactElement {
           ListFooterComponent={<View style={styles.listFooter}>{groupActions}</View>}
         />
       ) : (
-        <ScrollView contentContainerStyle={[styles.emptyContent, { paddingBottom }]}>
-          <LoadFallback state={membershipsQuery} hasGutter>
-            <EmptyState
-              emoji="🏡"
-              title="No groups yet"
-              text="Start one for your family, flat or club, or join one with a code."
-              actions={groupActions}
-            />
-          </LoadFallback>
-        </ScrollView>
+        <ScrollableLoadFallback state={membershipsQuery} hasTabBar>
+          <EmptyState
+            emoji="🏡"
+            title="No groups yet"
+            text="Start one for your family, flat or club, or join one with a code."
+            actions={groupActions}
+          />
+        </ScrollableLoadFallback>
       )}
       <CreateGroupSheet
         isVisible={isCreateSheetVisible}

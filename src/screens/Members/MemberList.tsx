@@ -12,7 +12,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { LeaveGroupRow } from '../../components/LeaveGroupRow/LeaveGroupRow';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { ListCardCell } from '../../components/ListCard/ListCardCell';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { sortMembers } from '../../components/MemberSheets/sortMembers';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { formatCount } from '../../format';
@@ -40,7 +40,7 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
   const [managedId, setManagedId] = useState<string | null>(null);
 
   if (loadState.status !== 'ready') {
-    return <LoadFallback state={loadState} hasGutter />;
+    return <ScrollableLoadFallback state={loadState} />;
   }
 
   const isSearching = searchText !== null;

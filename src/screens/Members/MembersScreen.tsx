@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
@@ -58,7 +58,7 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
       {group && membership ? (
         <MemberList key={groupId} group={group} membership={membership} searchText={searchText} />
       ) : (
-        <LoadFallback state={loadState} hasGutter />
+        <ScrollableLoadFallback state={loadState} />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button/Button';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../components/PagingIndicator/PagingIndicator';
 import { RedemptionCard } from '../../components/RedemptionCard/RedemptionCard';
 import { Screen } from '../../components/Screen/Screen';
@@ -25,29 +25,30 @@ export function MyRedemptionsScreen({
 
   return (
     <Screen header={<ScreenHeader title="My redemptions" onBack={navigation.goBack} />}>
-      <CardList
-        data={redemptions.documents}
-        renderItem={({ item }) => (
-          <RedemptionCard redemption={item} getMember={getMember} now={now} />
-        )}
-        ListEmptyComponent={
-          <LoadFallback state={redemptions}>
-            <EmptyState
-              emoji="🎟️"
-              title="Nothing redeemed yet"
-              text="Rewards that you redeem or help to fund show up here."
-              actions={
-                <Button
-                  label="See rewards"
-                  onPress={() => navigation.popTo('GroupHome', { groupId, screen: 'Rewards' })}
-                />
-              }
-            />
-          </LoadFallback>
-        }
-        ListFooterComponent={<PagingIndicator paging={redemptions} />}
-        onEndReached={redemptions.loadMore}
-      />
+      {redemptions.documents.length > 0 ? (
+        <CardList
+          data={redemptions.documents}
+          renderItem={({ item }) => (
+            <RedemptionCard redemption={item} getMember={getMember} now={now} />
+          )}
+          ListFooterComponent={<PagingIndicator paging={redemptions} />}
+          onEndReached={redemptions.loadMore}
+        />
+      ) : (
+        <ScrollableLoadFallback state={redemptions}>
+          <EmptyState
+            emoji="🎟️"
+            title="Nothing redeemed yet"
+            text="Rewards that you redeem or help to fund show up here."
+            actions={
+              <Button
+                label="See rewards"
+                onPress={() => navigation.popTo('GroupHome', { groupId, screen: 'Rewards' })}
+              />
+            }
+          />
+        </ScrollableLoadFallback>
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Celebration } from '../../components/Celebration/Celebration';
 import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
 import { LegalLinks } from '../../components/LegalLinks/LegalLinks';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { LoadFallback, ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useDocument } from '../../hooks/data/useDocument';
@@ -25,6 +25,7 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
   const userId = useUserId();
   const { document: group, ...groupState } = useDocument('groups', groupId, groupId);
   const { entitlement, ...entitlementState } = useEntitlement();
+  const loadState = groupId === null ? entitlementState : groupState;
   const [isCelebrating, setIsCelebrating] = useState(false);
 
   // Another member's subscription would not upgrade this group.
@@ -43,8 +44,8 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
         />
       }
     >
-      <FormScrollView>
-        <LoadFallback state={groupId === null ? entitlementState : groupState}>
+      {loadState.status === 'ready' ? (
+        <FormScrollView>
           {group ? (
             <GroupPlanOverview group={group} isCreator={isPlanOwner} now={now} />
           ) : (
@@ -61,8 +62,10 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>): Reac
             </AppText>
           )}
           <LegalLinks />
-        </LoadFallback>
-      </FormScrollView>
+        </FormScrollView>
+      ) : (
+        <ScrollableLoadFallback state={loadState} />
+      )}
       {canSubscribe && (
         <SubscribeBar productState={productState} onPurchased={() => setIsCelebrating(true)} />
       )}

@@ -1,7 +1,7 @@
 import { reminderTargetSchema, type Reminder } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useQuery } from '../../hooks/data/useQuery';
@@ -35,9 +35,9 @@ export function ReminderEditorScreen({
   return (
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
       {reminderId && !reminder ? (
-        <LoadFallback state={reminders} hasGutter>
+        <ScrollableLoadFallback state={reminders}>
           <EmptyState emoji="⏰" title="This reminder was deleted" />
-        </LoadFallback>
+        </ScrollableLoadFallback>
       ) : (
         <ReminderForm
           reminderId={reminderId}

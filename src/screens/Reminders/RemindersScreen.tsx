@@ -5,7 +5,7 @@ import { Button } from '../../components/Button/Button';
 import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FloatingActionButton } from '../../components/FloatingActionButton/FloatingActionButton';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { LoadFallback, ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { NotificationAccessNotice } from '../../components/NotificationAccess/NotificationAccessNotice';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -37,38 +37,40 @@ export function RemindersScreen(): ReactElement {
     <Screen
       header={<ScreenHeader variant="large" title="Reminders" subtitle="For tasks and rewards" />}
     >
-      <CardList
-        hasTabBar
-        hasFloatingButton={hasRows}
-        data={rows}
-        getItemType={row => ('heading' in row ? 'heading' : 'reminder')}
-        renderItem={({ item: row }) =>
-          'heading' in row ? (
-            <SectionTitle variant="overline" title={row.heading} style={styles.heading} />
-          ) : (
-            <ReminderListItem row={row} isOff={isOff} now={now} onDelete={setRowToDelete} />
-          )
-        }
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
-            {hasRows && <NotificationAccessNotice style={styles.notice} />}
-          </View>
-        }
-        ListFooterComponent={
-          <View style={hasRows && styles.listFooter}>
-            <LoadFallback state={reminders}>
-              {!hasRows && (
-                <EmptyState
-                  emoji="⏰"
-                  title="No reminders yet"
-                  text="Get a nudge before a task is due or a reward expires."
-                  actions={<Button icon={Plus} label="Add reminder" onPress={openEditor} />}
-                />
-              )}
-            </LoadFallback>
-          </View>
-        }
-      />
+      {hasRows ? (
+        <CardList
+          hasTabBar
+          hasFloatingButton
+          data={rows}
+          getItemType={row => ('heading' in row ? 'heading' : 'reminder')}
+          renderItem={({ item: row }) =>
+            'heading' in row ? (
+              <SectionTitle variant="overline" title={row.heading} style={styles.heading} />
+            ) : (
+              <ReminderListItem row={row} isOff={isOff} now={now} onDelete={setRowToDelete} />
+            )
+          }
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              <NotificationAccessNotice style={styles.notice} />
+            </View>
+          }
+          ListFooterComponent={
+            <View style={styles.listFooter}>
+              <LoadFallback state={reminders} />
+            </View>
+          }
+        />
+      ) : (
+        <ScrollableLoadFallback hasTabBar state={reminders}>
+          <EmptyState
+            emoji="⏰"
+            title="No reminders yet"
+            text="Get a nudge before a task is due or a reward expires."
+            actions={<Button icon={Plus} label="Add reminder" onPress={openEditor} />}
+          />
+        </ScrollableLoadFallback>
+      )}
       {hasRows && <FloatingActionButton label="Add reminder" onPress={openEditor} />}
       {rowToDelete && (
         <DeleteReminderSheet row={rowToDelete} onClose={() => setRowToDelete(null)} />

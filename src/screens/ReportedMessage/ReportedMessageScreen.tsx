@@ -6,7 +6,7 @@ import { Button } from '../../components/Button/Button';
 import { ButtonRow } from '../../components/ButtonRow/ButtonRow';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { FormScrollView } from '../../components/FormScrollView/FormScrollView';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { RemoveMessageSheet } from '../../components/MessageActions/ModerationSheets';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -66,14 +66,14 @@ export function ReportedMessageScreen({
           </BottomActionBar>
         </>
       ) : (
-        <LoadFallback state={messageState} hasGutter>
+        <ScrollableLoadFallback state={messageState}>
           <EmptyState
             emoji="🧹"
             title="This message was removed"
             text="Nobody in the group can see it any more."
             actions={<Button label="Done" variant="tint" onPress={navigation.goBack} />}
           />
-        </LoadFallback>
+        </ScrollableLoadFallback>
       )}
       {messageToRemove && (
         <RemoveMessageSheet message={messageToRemove} onClose={() => setMessageToRemove(null)} />

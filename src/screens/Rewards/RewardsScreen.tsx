@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CardList } from '../../components/CardList/CardList';
 import { FloatingActionButton } from '../../components/FloatingActionButton/FloatingActionButton';
 import { FundingCelebration } from '../../components/FundingCelebration/FundingCelebration';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { LockedRewardsCard } from '../../components/LockedRewardsCard/LockedRewardsCard';
 import { PagingIndicator } from '../../components/PagingIndicator/PagingIndicator';
 import {
@@ -43,7 +43,9 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
   const [contributionDraft, setContributionDraft] = useState<ContributionDraft | null>(null);
 
   if (!group || !membership || currentRewards.status !== 'ready') {
-    return <LoadFallback hasGutter state={group && membership ? currentRewards : groupState} />;
+    return (
+      <ScrollableLoadFallback hasTabBar state={group && membership ? currentRewards : groupState} />
+    );
   }
 
   const isPremium = isPremiumGroup(group, now);

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button/Button';
 import { DayList } from '../../components/DayList/DayList';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { HeroBar } from '../../components/Hero/HeroBar';
-import { LoadFallback } from '../../components/LoadFallback/LoadFallback';
+import { LoadFallback, ScrollableLoadFallback } from '../../components/LoadFallback/LoadFallback';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useDocument } from '../../hooks/data/useDocument';
@@ -55,9 +55,7 @@ export function StarHistoryScreen({
   if (!membership.document) {
     return (
       <Screen header={<ScreenHeader variant="tinted" {...headerProps} />}>
-        <LoadFallback hasGutter state={membership}>
-          {emptyState}
-        </LoadFallback>
+        <ScrollableLoadFallback state={membership}>{emptyState}</ScrollableLoadFallback>
       </Screen>
     );
   }

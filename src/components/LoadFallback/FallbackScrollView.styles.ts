@@ -1,5 +1,5 @@
 import { defineStyles } from '../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  gutter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  content: { flexGrow: 1, paddingTop: spacing.lg },
 }));
