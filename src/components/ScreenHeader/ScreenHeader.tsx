@@ -12,6 +12,8 @@ export interface ScreenHeaderProps {
   /** `large` is a plain header with the display title of a top-level tab. */
   variant?: 'tinted' | 'plain' | 'large';
   title?: string;
+  /** Smaller and on up to two lines, for a title that the actions leave little room for. */
+  isTitleCompact?: boolean;
   /** Shown below the title, or above it in the `large` variant. */
   subtitle?: string;
   onBack?: () => void;
@@ -22,6 +24,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   variant = 'plain',
   title,
+  isTitleCompact = false,
   subtitle,
   onBack,
   actions,
@@ -32,6 +35,7 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const isTinted = variant === 'tinted';
   const isLarge = variant === 'large';
+  const regularTitleVariant = isLarge ? 'display' : 'title';
   return (
     <View
       style={[
@@ -46,9 +50,9 @@ export function ScreenHeader({
           {!!title && (
             <AppText
               role="heading"
-              variant={isLarge ? 'display' : 'title'}
+              variant={isTitleCompact ? 'subheading' : regularTitleVariant}
               tone={isTinted ? 'onTint' : 'default'}
-              numberOfLines={subtitle ? 1 : 2}
+              numberOfLines={subtitle && !isTitleCompact ? 1 : 2}
             >
               {title}
             </AppText>

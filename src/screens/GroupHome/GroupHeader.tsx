@@ -24,6 +24,8 @@ interface GroupHeaderProps {
 
 /** In a narrow window, a balance of this size leaves no room for the title in the top row. */
 const MIN_WIDE_BALANCE = 10_000;
+/** The longest group name that fits beside the balance at the regular title size. */
+const MAX_TITLE_LENGTHS = { narrow: 8, regular: 12 };
 
 export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -31,7 +33,7 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
   const isNarrow = useIsNarrowWindow();
   const { group, membership, isAdmin } = useGroup(groupId);
   if (!group || !membership) {
-    return <ScreenHeader variant="tinted" onBack={navigation.goBack} />;
+    return <ScreenHeader variant="tinted" title="Group" onBack={navigation.goBack} />;
   }
 
   const { userId, role, starBalance } = membership;
@@ -40,6 +42,7 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
   const roleLabel = ROLE_LABELS[role];
   const titles = {
     title: group.name,
+    isTitleCompact: group.name.length > MAX_TITLE_LENGTHS[isNarrow ? 'narrow' : 'regular'],
     subtitle: isNarrow && !hasTitleRow ? roleLabel : joinDetails(roleLabel, memberCount),
   };
   return (

@@ -32,6 +32,15 @@ it('opens Star history from the balance', async () => {
   ]);
 });
 
+it('wraps a long group name instead of truncating it', async () => {
+  const services = createGroupServices();
+  services.database.setDocument('groups', buildGroup({ name: 'The Raman family' }));
+
+  await renderGroupHome(services);
+
+  expect(screen.getByRole('heading', { name: 'The Raman family' })).toHaveProp('numberOfLines', 2);
+});
+
 it('shows an admin the number of pending submissions', async () => {
   const services = createGroupServices({ role: 'admin' });
   services.database.setQueryResult(buildPendingSubmissionsQuery('group-1'), [

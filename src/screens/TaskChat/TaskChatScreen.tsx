@@ -13,8 +13,8 @@ export function TaskChatScreen({ navigation, route }: RootScreenProps<'TaskChat'
       header={
         <ScreenHeader
           variant="tinted"
-          title={task?.title}
-          subtitle="Task chat"
+          title={task?.title ?? 'Task chat'}
+          subtitle={task ? 'Task chat' : undefined}
           onBack={navigation.goBack}
         />
       }
