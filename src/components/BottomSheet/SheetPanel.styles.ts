@@ -18,6 +18,7 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     paddingBottom: spacing.xs,
   },
   titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  subtitle: { marginBottom: spacing.sm },
   // ScrollView grows by default, which would stretch a short sheet to the full height.
   scrollView: { flexGrow: 0 },
   content: {

@@ -85,7 +85,7 @@ export function SheetPanel({
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText variant="caption" tone="secondary">
+              <AppText variant="caption" tone="secondary" style={styles.subtitle}>
                 {subtitle}
               </AppText>
             )}

@@ -9,6 +9,9 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    // Separates it from a button of the same color that scrolls beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },

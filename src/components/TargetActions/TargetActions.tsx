@@ -27,10 +27,12 @@ import { useCalendarExport } from './useCalendarExport';
 interface TargetActionsProps {
   target: ReminderTarget;
   variant: 'buttons' | 'icons';
+  /** The look of the `icons` variant: `surface` in a header, `subtle` on a card. */
+  iconVariant?: 'surface' | 'subtle';
 }
 
 /** Add reminder and Add to calendar. It renders nothing when neither applies to `target`. */
-export function TargetActions({ target, variant }: TargetActionsProps): ReactElement | null {
+export function TargetActions({ target, ...variants }: TargetActionsProps): ReactElement | null {
   const { document } = useTargetSnapshot(target);
   const { isAdmin } = useGroup(target.groupId);
   if (!document || (target.targetType === 'fulfillment' && !isAdmin)) {
@@ -38,7 +40,7 @@ export function TargetActions({ target, variant }: TargetActionsProps): ReactEle
   }
   // The key resets the state when a list recycles the row for another target.
   return (
-    <LoadedTargetActions key={document.id} target={target} document={document} variant={variant} />
+    <LoadedTargetActions key={document.id} target={target} document={document} {...variants} />
   );
 }
 
@@ -46,6 +48,7 @@ function LoadedTargetActions({
   target,
   document,
   variant,
+  iconVariant = 'surface',
 }: TargetActionsProps & { document: TargetDocument }): ReactElement | null {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
@@ -80,9 +83,9 @@ function LoadedTargetActions({
     <View style={styles[variant]}>
       {variant === 'icons' ? (
         <>
-          {isPending && <IconButton {...reminderControl} />}
+          {isPending && <IconButton {...reminderControl} variant={iconVariant} />}
           {hasCalendarControl && (
-            <IconButton {...calendarControl} variant={isInCalendar ? 'primary' : 'surface'} />
+            <IconButton {...calendarControl} variant={isInCalendar ? 'primary' : iconVariant} />
           )}
         </>
       ) : (

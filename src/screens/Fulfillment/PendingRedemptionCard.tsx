@@ -36,6 +36,7 @@ export const PendingRedemptionCard = memo(function PendingRedemptionCard({
       iconActions={
         <TargetActions
           variant="icons"
+          iconVariant="subtle"
           target={{ groupId, targetType: 'fulfillment', targetId: id }}
         />
       }
