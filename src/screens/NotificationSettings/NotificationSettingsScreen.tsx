@@ -65,7 +65,7 @@ export function NotificationSettingsScreen({
         <FieldMessage hint={offlineReason ?? 'Whatever you turn off still appears in Activity.'} />
         <Notice
           title="When Tallystar is closed"
-          text="Activity doesn't wake a closed app, so it waits for you in the Activity tab. Reminders ring even when the app is closed."
+          text="You get no banners. What you missed waits in Activity, and reminders still ring."
         />
         <NotificationAccessNotice />
       </FormScrollView>
