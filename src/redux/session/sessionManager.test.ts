@@ -65,6 +65,20 @@ it("opens the last user's cache before the auth service reports", async () => {
   expect(selectQueryResults(session.store.getState())).toHaveLength(2);
 });
 
+it('launches without an error when the storage is full', async () => {
+  // redux-persist logs each save that fails.
+  const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const onError = jest.fn();
+  manager.stop();
+  services.storage.setItem.mockRejectedValue(new Error('SQLITE_FULL'));
+
+  manager = startSessionManager(services, () => {}, onError);
+  await emitAuthUser(TEST_USER);
+  consoleErrorSpy.mockRestore();
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
 it("erases the user's keys, images and photo files at sign-out", async () => {
   await manager.signOut();
 

@@ -80,7 +80,11 @@ export function startSessionManager(
 
   const unsubscribeFromAuth = services.auth.onUserChange(user =>
     enqueueTransition(async () => {
-      await services.storage.setItem(LAST_USER_KEY, JSON.stringify(user));
+      const text = JSON.stringify(user);
+      // Writing the same value again would fail each launch on a phone with full storage.
+      if ((await services.storage.getItem(LAST_USER_KEY)) !== text) {
+        await services.storage.setItem(LAST_USER_KEY, text);
+      }
       await switchUser(user);
     }),
   );
