@@ -1,7 +1,7 @@
 import { buildTask } from '../../../tests/support/buildTask';
 import { DAY_MS, HOUR_MS } from '../common';
 import {
-  areRemindersObsolete,
+  isTargetObsolete,
   findReminderError,
   listReminderTimes,
   listTargetReminderTimes,
@@ -152,7 +152,7 @@ describe('findReminderError', () => {
   });
 });
 
-describe('areRemindersObsolete', () => {
+describe('isTargetObsolete', () => {
   it.each([
     [false, 6, []],
     [true, 7, []],
@@ -162,7 +162,7 @@ describe('areRemindersObsolete', () => {
     (isObsolete, dayCount, enrolledUserIds) => {
       const task = buildTask({ deadline: DEADLINE, status: 'closed', enrolledUserIds });
 
-      expect(areRemindersObsolete(task, DEADLINE + dayCount * DAY_MS)).toBe(isObsolete);
+      expect(isTargetObsolete(task, DEADLINE + dayCount * DAY_MS)).toBe(isObsolete);
     },
   );
 });

@@ -10,7 +10,7 @@ import {
 } from './targetRules';
 
 const REPEAT_INTERVAL_DAYS = { daily: 1, weekly: 7 };
-const FINISHED_REMINDER_RETENTION_MS = 7 * DAY_MS;
+const FINISHED_TARGET_RETENTION_MS = 7 * DAY_MS;
 
 export type ReminderTiming = Pick<Reminder, 'targetType' | 'offsetMinutes' | 'repeat'>;
 export type UserReminderTiming = ReminderTiming & Pick<Reminder, 'userId'>;
@@ -91,11 +91,11 @@ export function findReminderError(
   return null;
 }
 
-/** A closed task keeps its reminders for a week past its deadline, since it may be reopened. */
-export function areRemindersObsolete(target: TargetDocument, now: number): boolean {
+/** Reminders and calendar events follow a finished target for a week, since it may be reopened. */
+export function isTargetObsolete(target: TargetDocument, now: number): boolean {
   const targetAt = getTargetTime(target);
   return (
     targetAt === null ||
-    (isTargetFinished(target, now) && targetAt + FINISHED_REMINDER_RETENTION_MS <= now)
+    (isTargetFinished(target, now) && targetAt + FINISHED_TARGET_RETENTION_MS <= now)
   );
 }

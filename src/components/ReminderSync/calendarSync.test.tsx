@@ -79,6 +79,16 @@ describe('events', () => {
     expect(listEventTimes(services)).toEqual([TASK.deadline]);
   });
 
+  it('moves the past event of a closed task that is reopened', async () => {
+    const { services } = await renderExportedTask();
+    jest.setSystemTime(TASK.deadline + DAY_MS);
+    await emitTaskChange(services, { status: 'closed', enrolledUserIds: [] });
+
+    await emitTaskChange(services, { status: 'open', deadline: TASK.deadline + 3 * DAY_MS });
+
+    expect(listEventTimes(services)).toEqual([TASK.deadline + 3 * DAY_MS]);
+  });
+
   it('updates the event when the target is exported again', async () => {
     const { services, store } = await renderExportedTask();
 

@@ -56,12 +56,14 @@ export function subscribeToQuery(query: QueryDefinition): AppThunk<() => void> {
   };
 }
 
+/** Also reconnects the other listeners. None is live until the server has confirmed its result. */
 export function restartFailedListeners(): AppThunk {
   return (dispatch, getState, { services, subscriptions }) => {
     void Promise.allSettled([services.database.reconnectListeners()]);
     for (const [queryKey, subscription] of subscriptions) {
-      if (getState().queryCache.listenerStates[queryKey] !== 'live') {
-        dispatch(listenerReset(queryKey));
+      const wasLive = getState().queryCache.listenerStates[queryKey] === 'live';
+      dispatch(listenerReset(queryKey));
+      if (!wasLive) {
         dispatch(startListener(subscription));
       }
     }

@@ -1,4 +1,9 @@
-import { getTargetTime, isTargetFinished, isTransientError } from '@tallystar/domain';
+import {
+  getTargetTime,
+  isTargetFinished,
+  isTargetObsolete,
+  isTransientError,
+} from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import type { CalendarService } from '../../services/calendar/CalendarService';
 import {
@@ -26,11 +31,12 @@ async function applyTargetToEvent(
   }
   const now = Date.now();
   if (document === null || isTargetFinished(document, now)) {
-    // A past event stays in the calendar as history.
     if (event.startAt > now) {
       await calendar.deleteEvent(event.id);
+      return null;
     }
-    return null;
+    // A past event stays in the calendar as history.
+    return document === null || isTargetObsolete(document, now) ? null : event;
   }
 
   // The date of a fulfillment is the admin's own choice.

@@ -1,4 +1,4 @@
-import { areRemindersObsolete } from '@tallystar/domain';
+import { isTargetObsolete } from '@tallystar/domain';
 import { createSerialQueue } from '../../services/createSerialQueue';
 import { selectIsOnline } from '../slices/sessionSlice';
 import type { AppThunk, ThunkContext } from '../store';
@@ -18,7 +18,7 @@ function deleteObsoleteReminders(): AppThunk<Promise<void>> {
       return;
     }
     const entries = selectReminderEntries(getState()).filter(
-      ({ document, isLive }) => isLive && document && areRemindersObsolete(document, Date.now()),
+      ({ document, isLive }) => isLive && document && isTargetObsolete(document, Date.now()),
     );
     await Promise.all(entries.map(({ reminder }) => database.deleteReminder(reminder.id)));
   };
