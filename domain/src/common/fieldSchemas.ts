@@ -21,7 +21,9 @@ export const timeSchema = z.int().check(z.gte(0), z.lte(MAX_TIME_MS, 'Choose an 
 export function buildTextSchema(maxLength: number): z.ZodMiniString<string> {
   return z.string().check(
     z.trim(),
-    z.refine(text => text.length <= maxLength, `Use ${maxLength} characters or fewer.`),
+    z.refine(text => text.length <= maxLength, {
+      error: () => `Use ${maxLength.toLocaleString()} characters or fewer.`,
+    }),
     z.refine(text => !LONE_SURROGATE.test(text), 'Remove the broken emoji or symbol.'),
   );
 }
@@ -46,6 +48,8 @@ export function buildSingleLineSchema(
 export const emojiSchema = buildRequiredTextSchema(MAX_EMOJI_LENGTH, 'Choose an emoji.');
 
 export function buildIntegerSchema(min: number, max: number): z.ZodMiniNumberFormat {
-  const message = `Enter a whole number from ${min} to ${max}.`;
-  return z.int(message).check(z.gte(min, message), z.lte(max, message));
+  const params = {
+    error: (): string => `Enter a whole number from ${min} to ${max.toLocaleString()}.`,
+  };
+  return z.int(params).check(z.gte(min, params), z.lte(max, params));
 }

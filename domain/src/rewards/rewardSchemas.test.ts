@@ -16,7 +16,7 @@ const FIELDS = {
 describe('buildRewardSchema', () => {
   it.each([
     ['title', { title: '  ' }, 'Give the reward a title.'],
-    ['cost', { cost: parseInteger('abc') }, 'Enter a whole number from 1 to 100000.'],
+    ['cost', { cost: parseInteger('abc') }, 'Enter a whole number from 1 to 100,000.'],
     ['expiresAt', { expiresAt: NOW }, 'Choose a date that has not passed.'],
     ['stock', { type: 'group', stock: 1 }, 'Only individual rewards have stock.'],
     ['cashAmount', { isCash: true }, 'Enter the cash amount.'],
