@@ -44,6 +44,8 @@ export function runJest(projectNames: string[]): Promise<TestCounts> {
       passedCount: report.numPassedTests,
       failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
     }),
+    // Node reads its locale at startup, so jest.config.js cannot set it as it does the time zone.
+    { LC_ALL: 'en_US.UTF-8' },
   );
 }
 

@@ -6,7 +6,7 @@ import { createTestCalendar, createTestScheduler } from './reminderServices';
 
 export const TEST_USER = { id: 'user-1', email: 'maya@example.com' };
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const items = new Map();
   return {
     items,
@@ -20,7 +20,7 @@ export function createMemoryStorage() {
 }
 
 /** An object whose named methods are mocks that resolve to undefined. */
-export function mockAsyncMethods(...methodNames) {
+function mockAsyncMethods(...methodNames) {
   return Object.fromEntries(
     methodNames.map(name => [name, jest.fn().mockResolvedValue(undefined)]),
   );
