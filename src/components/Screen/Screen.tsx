@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCount } from '../../format';
+import { formatCount, joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsServerUnreachable } from '../../redux/queryCache/queryCacheSelectors';
 import { selectIsOnline } from '../../redux/slices/sessionSlice';
@@ -22,7 +22,7 @@ function selectOfflineMessage(state: RootState): string {
   const noun = writes.every(({ content }) => content.type === 'message') ? 'message' : 'change';
   return writes.length === 0
     ? 'Offline'
-    : `Offline · ${formatCount(writes.length, noun)} will send later`;
+    : joinDetails('Offline', `${formatCount(writes.length, noun)} will send later`);
 }
 
 function selectBannerMessage(state: RootState): string | null {

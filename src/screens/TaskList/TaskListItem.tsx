@@ -10,7 +10,7 @@ import { CountBadge } from '../../components/CountBadge/CountBadge';
 import { EmojiTile } from '../../components/EmojiTile/EmojiTile';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { StarPill } from '../../components/StarPill/StarPill';
-import { formatCount, formatStars } from '../../format';
+import { formatCount, formatStars, preventBreaksAfterNumbers } from '../../format';
 import type { MembersState } from '../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -86,7 +86,7 @@ export const TaskListItem = memo(function TaskListItem({
         {enrolleeIds.length === 0 && <Users size={sizes.iconSmall} color={colors.textSecondary} />}
         <AvatarStack members={enrolleeIds.slice(0, MAX_AVATAR_COUNT).map(getMember)} />
         <AppText variant="caption" tone="secondary" numberOfLines={2} style={styles.participation}>
-          {participation}
+          {preventBreaksAfterNumbers(participation)}
         </AppText>
         {badgeAppearance && <Badge {...badgeAppearance} />}
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '../../../components/AppText/AppText';
 import { Avatar } from '../../../components/Avatar/Avatar';
 import { ListRow } from '../../../components/ListRow/ListRow';
-import { formatStars } from '../../../format';
+import { formatStars, preventBreaksAfterNumbers } from '../../../format';
 import type { TextTone } from '../../../theme';
 import type { Enrollee } from './useEnrollees';
 
@@ -50,7 +50,7 @@ export function EnrolleeRow({ enrollee, subtaskCount, action }: EnrolleeRowProps
           <AppText variant="captionStrong" tone={stateLabel.tone}>
             {stateLabel.text}
           </AppText>
-          {progress !== null && ` · ${progress}`}
+          {progress !== null && ` · ${preventBreaksAfterNumbers(progress)}`}
         </AppText>
       }
       leading={<Avatar name={enrollee.name} colorIndex={enrollee.colorIndex} />}
