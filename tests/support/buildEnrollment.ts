@@ -41,6 +41,7 @@ export function buildSubmittedEnrollment({
       stars: 20,
       subtasks: [],
       photos: [],
+      hasDeadline: true,
       isLate: false,
       ...submission,
     },

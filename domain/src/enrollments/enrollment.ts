@@ -22,6 +22,7 @@ export interface Submission {
   stars: number;
   subtasks: Pick<Subtask, 'id' | 'title'>[];
   photos: SubmittedPhoto[];
+  hasDeadline: boolean;
   isLate: boolean;
 }
 

@@ -55,6 +55,7 @@ export function buildSubmission(task: Task, progress: ProgressEntries, now: numb
     stars: task.stars,
     subtasks: task.subtasks.map(({ id, title }) => ({ id, title })),
     photos: listAttachedPhotos(task, progress),
+    hasDeadline: task.deadline !== null,
     isLate: hasDeadlinePassed(task, now),
   };
 }

@@ -70,6 +70,16 @@ describe('the list', () => {
     expect(screen.getByText('Late')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Subtask done, on time', true],
+    ['Subtask done', false],
+  ])('says "%s" when hasDeadline is %s', async (expectedText, hasDeadline) => {
+    const subtasks = [{ id: 'subtask-1', title: 'Mop' }];
+    await renderApprovals([buildMemberSubmission({ submission: { subtasks, hasDeadline } })]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('shows the earlier rejection of a second try', async () => {
     const history = [buildEnrollmentEvent('rejected', { reason: 'blurry' })];
     await renderApprovals([buildMemberSubmission({ history })]);

@@ -23,9 +23,9 @@ interface FactProps {
   text: string;
 }
 
-function describeSubtasks({ subtasks, isLate }: Submission): string {
+function describeSubtasks({ subtasks, hasDeadline, isLate }: Submission): string {
   const summary = subtasks.length === 1 ? 'Subtask done' : `All ${subtasks.length} subtasks done`;
-  return isLate ? summary : `${summary}, on time`;
+  return hasDeadline && !isLate ? `${summary}, on time` : summary;
 }
 
 export function SubmissionFacts({ submission, rejections }: SubmissionFactsProps): ReactElement {
