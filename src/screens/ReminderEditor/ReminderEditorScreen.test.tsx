@@ -45,6 +45,13 @@ it('saves the chosen offset and repeat for the preset target', async () => {
   ]);
 });
 
+it('says that a preset target is loading', async () => {
+  await renderEditor({ ...TASK_TARGET, targetId: 'uncached-task' });
+
+  expect(screen.getByText('Loading…')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for its date to load')).toBeOnTheScreen();
+});
+
 it('previews the next three times of a daily reminder', async () => {
   await renderEditor();
 

@@ -64,6 +64,9 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
     target && offsetMinutes !== undefined ? { ...target, id, userId, offsetMinutes, repeat } : null;
 
   function getInvalidReason(): string | undefined {
+    if (target && document === undefined) {
+      return 'Waiting for its date to load';
+    }
     if (!document) {
       return 'Choose what to be reminded about';
     }

@@ -16,6 +16,9 @@ interface TargetFieldProps {
   onChange: (target: ReminderTarget) => void;
 }
 
+const PROMPT_TEXTS = { title: 'Choose a task or reward', subtitle: 'From any of your groups' };
+const LOADING_TEXTS = { title: 'Loading…', subtitle: 'Tap to choose something else' };
+
 export function TargetField({
   target,
   snapshot: { document, groupName },
@@ -35,8 +38,7 @@ export function TargetField({
         }
       : {
           leading: <IconTile icon={ListChecks} />,
-          title: 'Choose a task or reward',
-          subtitle: 'From any of your groups',
+          ...(target && document === undefined ? LOADING_TEXTS : PROMPT_TEXTS),
         };
 
   return (
