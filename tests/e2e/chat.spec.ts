@@ -61,8 +61,9 @@ function getMessage(page, text) {
 
 /** The rows on screen, from top to bottom. Recycled rows are in the document in any order. */
 function listVisibleRows(page) {
-  return page.getByTestId('message').evaluateAll(elements =>
-    elements
+  // `evaluateAll` queries and measures in two steps, and a row unmounted between them has y = 0.
+  return page.getByTestId('message-list').evaluate(list =>
+    [...list.querySelectorAll('[data-testid="message"]')]
       .map(element => ({
         text: element.ariaLabel.match(/: (.*), /)[1],
         y: element.getBoundingClientRect().y,
