@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { usePendingSignInLink } from './hooks/account/usePendingSignInLink';
+import { usePendingSignInLink } from './hooks/accounts/usePendingSignInLink';
 import { SessionRoot } from './navigation/SessionRoot';
-import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
+import { RecoveryScreen } from './screens/Session/Recovery/RecoveryScreen';
 import type { Services } from './services/Services';
 
 export function App({ services }: { services: Services }): ReactElement {

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '../../src/App';
-import { rootNavigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigationRef } from '../../src/routes/navigationRef';
 import { createDevServices, type DevPlatform, type DevServices } from './createDevServices';
 import { loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
 import { DevMenuOverlay } from './menu/DevMenuOverlay';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Linking } from 'react-native';
-import { showToast } from '../../src/components/Toast/showToast';
+import { showToast } from '../../src/toast/showToast';
 import { subscribeToDevSetting } from '../app/devSettings';
 import { registerDevApp } from '../app/registerDevApp';
 import { mountSideMenu } from './mountSideMenu';

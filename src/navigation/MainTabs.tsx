@@ -4,13 +4,13 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { FloatingTabBar } from '../components/FloatingTabBar/FloatingTabBar';
+import { FloatingTabBar } from '../components/ui/FloatingTabBar/FloatingTabBar';
 import { useUnreadNotifications } from '../hooks/notifications/useUnreadNotifications';
-import { ActivityScreen } from '../screens/Activity/ActivityScreen';
-import { GroupsScreen } from '../screens/Groups/GroupsScreen';
-import { ProfileScreen } from '../screens/Profile/ProfileScreen';
-import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
-import type { MainTabParams } from './routes';
+import { ActivityScreen } from '../screens/Notifications/Activity/ActivityScreen';
+import { GroupsScreen } from '../screens/Groups/Groups/GroupsScreen';
+import { ProfileScreen } from '../screens/Accounts/Profile/ProfileScreen';
+import { RemindersScreen } from '../screens/Reminders/Reminders/RemindersScreen';
+import type { MainTabParams } from '../routes/routes';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { PushBanners } from '../components/PushBanners/PushBanners';
-import { ReminderSync } from '../components/ReminderSync/ReminderSync';
+import { PushBanners } from '../components/notifications/PushBanners/PushBanners';
+import { ReminderSync } from '../components/reminders/ReminderSync/ReminderSync';
 import { useMyMemberships } from '../hooks/groups/useMyMemberships';
 import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
 import { useForegroundReconnect } from '../hooks/session/useForegroundReconnect';
 import { useLostGroupExit } from '../hooks/session/useLostGroupExit';
 import { useTransferAnnouncements } from '../hooks/session/useTransferAnnouncements';
-import { rootNavigationRef } from './navigationRef';
+import { rootNavigationRef } from '../routes/navigationRef';
 
 /** The work that runs while a user is signed in, whichever screen is open. */
 export function SessionEffects(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppProviders } from '../AppProviders';
-import type { PendingSignInLink } from '../hooks/account/usePendingSignInLink';
-import { SignInActionsContext, useSignInFlow } from '../hooks/account/useSignInFlow';
+import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
+import { SignInActionsContext, useSignInFlow } from '../hooks/accounts/useSignInFlow';
 import { useSession } from '../hooks/session/useSession';
 import type { Services } from '../services/Services';
 import { SignedInRoot } from './SignedInRoot';

@@ -8,7 +8,7 @@ import {
   TEST_PROFILE,
 } from '../../tests/support/renderApp';
 import { TEST_USER } from '../../tests/support/testServices';
-import { rootNavigationRef } from './navigationRef';
+import { rootNavigationRef } from '../routes/navigationRef';
 
 const SIGN_IN_URL = 'tallystar://sign-in?code=ABCD2345EFGH6789';
 

@@ -6,15 +6,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { showToast } from '../components/Toast/showToast';
-import type { PendingSignInLink } from '../hooks/account/usePendingSignInLink';
+import { showToast } from '../toast/showToast';
+import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
 import {
   SignInLinkHandlerContext,
   type SignInLinkHandler,
-} from '../hooks/account/useSignInLinkHandler';
-import { useUserEmail } from '../hooks/account/useUserEmail';
-import { useUserId } from '../hooks/session/useUserId';
-import { useServices } from '../hooks/useServices';
+} from '../hooks/accounts/useSignInLinkHandler';
+import { useUserEmail } from '../hooks/accounts/useUserEmail';
+import { useUserId } from '../hooks/common/useUserId';
+import { useServices } from '../hooks/common/useServices';
 
 interface SignInLinkProviderProps {
   link: PendingSignInLink;

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { NewPasswordOffer } from '../components/NewPasswordOffer/NewPasswordOffer';
-import { rootNavigationRef } from './navigationRef';
+import { NewPasswordOffer } from '../components/accounts/NewPasswordOffer/NewPasswordOffer';
+import { rootNavigationRef } from '../routes/navigationRef';
 import { RootStack } from './RootStack';
 import { SessionEffects } from './SessionEffects';
 import { useNavigationTheme } from './useNavigationTheme';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { SignInProgress } from '../components/SignInProgress/SignInProgress';
-import type { SignInOutcome } from '../hooks/account/useSignInFlow';
+import { SignInProgress } from '../components/accounts/SignInProgress/SignInProgress';
+import type { SignInOutcome } from '../hooks/accounts/useSignInFlow';
 import { useProfile } from '../hooks/session/useProfile';
-import { ProfileSetupScreen } from '../screens/ProfileSetup/ProfileSetupScreen';
+import { ProfileSetupScreen } from '../screens/Accounts/ProfileSetup/ProfileSetupScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 
 interface SignedInRootProps {

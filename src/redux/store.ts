@@ -10,15 +10,15 @@ import type { Services } from '../services/Services';
 import { STORAGE_VERSION } from '../services/storage/userStorage';
 import { persistSlice } from './persistSlice';
 import type { QuerySubscription } from './queryCache/querySubscriptions';
-import type { SessionStorage, StoredState } from './session/sessionStorage';
-import type { TimerStarter } from './session/timers';
-import { appearanceSchema, appearanceSlice } from './slices/appearanceSlice';
-import { channelsSchema, channelsSlice } from './slices/channelsSlice';
-import { queryCacheSlice } from './slices/queryCacheSlice';
-import { reminderDeviceSchema, reminderDeviceSlice } from './slices/reminderDeviceSlice';
-import { sessionSlice } from './slices/sessionSlice';
-import { starTransfersSlice } from './slices/starTransfersSlice';
-import { writeQueueSlice } from './slices/writeQueueSlice';
+import type { SessionStorage, StoredState } from './sessionStorage';
+import type { TimerStarter } from './common/timers';
+import { appearanceSchema, appearanceSlice } from './appearance/appearanceSlice';
+import { channelsSchema, channelsSlice } from './chat/channelsSlice';
+import { queryCacheSlice } from './queryCache/queryCacheSlice';
+import { reminderDeviceSchema, reminderDeviceSlice } from './reminders/reminderDeviceSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { starTransfersSlice } from './starTransfers/starTransfersSlice';
+import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 const DEVICE_KEY_PREFIX = `${STORAGE_VERSION}/`;
 

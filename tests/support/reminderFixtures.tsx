@@ -1,4 +1,4 @@
-import { ReminderSync } from '../../src/components/ReminderSync/ReminderSync';
+import { ReminderSync } from '../../src/components/reminders/ReminderSync/ReminderSync';
 import { buildMyRemindersQuery } from '../../src/queries/reminderQueries';
 import { setAppState } from './appState';
 import { buildTask } from './buildTask';

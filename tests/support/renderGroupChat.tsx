@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildChannelMessagesQuery } from '../../src/queries/chatQueries';
-import { GroupChatScreen } from '../../src/screens/GroupChat/GroupChatScreen';
+import { GroupChatScreen } from '../../src/screens/Chat/GroupChat/GroupChatScreen';
 import { createGroupServices } from './createGroupServices';
 import { pressControl } from './interactions';
 import { renderScreen } from './renderScreen';

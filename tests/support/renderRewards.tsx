@@ -1,5 +1,5 @@
 import { buildCurrentRewardsQuery, buildEndedRewardsQuery } from '../../src/queries/rewardQueries';
-import { RewardsScreen } from '../../src/screens/Rewards/RewardsScreen';
+import { RewardsScreen } from '../../src/screens/Rewards/Rewards/RewardsScreen';
 import { buildReward } from './buildReward';
 import { createGroupServices } from './createGroupServices';
 import { renderScreen } from './renderScreen';

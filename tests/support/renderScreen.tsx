@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { AppProviders } from '../../src/AppProviders';
-import { rootNavigationRef } from '../../src/navigation/navigationRef';
+import { rootNavigationRef } from '../../src/routes/navigationRef';
 import { createTestServices, TEST_USER } from './testServices';
 import { openTestSession } from './testSession';
 

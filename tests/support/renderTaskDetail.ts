@@ -3,7 +3,7 @@ import {
   buildTaskEnrollmentsQuery,
   buildTaskProgressQuery,
 } from '../../src/queries/enrollmentQueries';
-import { TaskDetailScreen } from '../../src/screens/TaskDetail/TaskDetailScreen';
+import { TaskDetailScreen } from '../../src/screens/Tasks/TaskDetail/TaskDetailScreen';
 import { buildTask } from './buildTask';
 import { createGroupServices } from './createGroupServices';
 import { renderScreen } from './renderScreen';

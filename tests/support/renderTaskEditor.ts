@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { buildCurrentTasksQuery } from '../../src/queries/taskQueries';
-import { TaskEditorScreen } from '../../src/screens/TaskEditor/TaskEditorScreen';
+import { TaskEditorScreen } from '../../src/screens/Tasks/TaskEditor/TaskEditorScreen';
 import { createGroupServices } from './createGroupServices';
 import { renderScreen } from './renderScreen';
 

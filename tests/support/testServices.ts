@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 import { createElement } from 'react';
 import { createFakePushService } from '../../dev/fakes/fakePushService';
-import { getQueryKey } from '../../src/redux/slices/queryCacheSlice';
+import { getQueryKey } from '../../src/redux/queryCache/queryCacheSlice';
 import { createTestCalendar, createTestScheduler } from './reminderServices';
 
 export const TEST_USER = { id: 'user-1', email: 'maya@example.com' };

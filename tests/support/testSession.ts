@@ -1,4 +1,4 @@
-import { openSession } from '../../src/redux/session/openSession';
+import { openSession } from '../../src/redux/openSession';
 import { TEST_USER } from './testServices';
 
 const openSessions = [];

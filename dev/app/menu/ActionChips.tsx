@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../src/components/Chip/Chip';
-import { SectionTitle } from '../../../src/components/SectionTitle/SectionTitle';
-import { showToast } from '../../../src/components/Toast/showToast';
+import { Chip } from '../../../src/components/ui/Chip/Chip';
+import { SectionTitle } from '../../../src/components/ui/SectionTitle/SectionTitle';
+import { showToast } from '../../../src/toast/showToast';
 import { useStyles } from '../../../src/theme';
 import { buildStyles } from './DevMenu.styles';
 

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../src/components/AppText/AppText';
-import { IconButton } from '../../../src/components/IconButton/IconButton';
-import { ListCard } from '../../../src/components/ListCard/ListCard';
-import { SwitchRow } from '../../../src/components/SwitchRow/SwitchRow';
+import { AppText } from '../../../src/components/ui/AppText/AppText';
+import { IconButton } from '../../../src/components/ui/IconButton/IconButton';
+import { ListCard } from '../../../src/components/ui/ListCard/ListCard';
+import { SwitchRow } from '../../../src/components/ui/SwitchRow/SwitchRow';
 import { useStyles } from '../../../src/theme';
 import type { DevServices } from '../createDevServices';
 import { getDevSettings, setOffline, subscribeToDevSettings } from '../devSettings';

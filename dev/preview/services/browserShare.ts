@@ -1,4 +1,4 @@
-import { showToast } from '../../../src/components/Toast/showToast';
+import { showToast } from '../../../src/toast/showToast';
 import type { ShareService } from '../../../src/services/share/ShareService';
 import { browserClipboard } from './browserClipboard';
 

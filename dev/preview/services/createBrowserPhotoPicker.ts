@@ -9,7 +9,7 @@ import {
   PHOTO_JPEG_QUALITY,
   type PhotoPicker,
 } from '../../../src/services/photoPicker/PhotoPicker';
-import { runWithErrorCode } from '../../../src/services/runWithErrorCode';
+import { runWithErrorCode } from '../../../src/services/common/runWithErrorCode';
 
 /** Cache Storage keeps the files across a reload, each under the URL `/{fileName}`. */
 function openFileCache(): Promise<Cache> {

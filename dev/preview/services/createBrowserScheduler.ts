@@ -1,5 +1,5 @@
 import type { ReminderTarget } from '@tallystar/domain';
-import { showToast } from '../../../src/components/Toast/showToast';
+import { showToast } from '../../../src/toast/showToast';
 import type {
   NotificationAccess,
   NotificationScheduler,

@@ -1,6 +1,6 @@
 import type { DomainError } from '@tallystar/domain';
 import { useEffect, useRef, useState } from 'react';
-import { showToast } from '../../components/Toast/showToast';
+import { showToast } from '../../toast/showToast';
 import { describeError } from '../../errors/errorMessages';
 
 /** With `inline`, the caller shows `errorMessage` itself. */

@@ -1,8 +1,8 @@
 import { DomainError } from '@tallystar/domain';
 import { useRef, useState } from 'react';
 import { convertToDomainError } from '../../errors/convertToDomainError';
-import { selectIsOnline } from '../../redux/slices/sessionSlice';
-import { useAppStore } from '../storeHooks';
+import { selectIsOnline } from '../../redux/session/sessionSlice';
+import { useAppStore } from '../common/storeHooks';
 import { useActionError, type ActionErrorState, type ErrorDisplay } from './useActionError';
 
 export interface ActionOptions {

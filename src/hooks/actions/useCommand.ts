@@ -6,9 +6,9 @@ import {
 } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { useRef } from 'react';
-import type { StarCommandName } from '../../redux/slices/starTransfersSlice';
-import { createClientId } from '../../services/createClientId';
-import { useServices } from '../useServices';
+import type { StarCommandName } from '../../redux/starTransfers/starTransfersSlice';
+import { createClientId } from '../../services/common/createClientId';
+import { useServices } from '../common/useServices';
 import { useAsyncAction, type ActionOptions, type AsyncAction } from './useAsyncAction';
 
 // Repeating one of these under a new id would create a duplicate. The other commands set a state,

@@ -1,13 +1,13 @@
 import type { CommandInput } from '@tallystar/domain';
-import { showToast } from '../../components/Toast/showToast';
-import type { StarCommandName } from '../../redux/slices/starTransfersSlice';
+import { showToast } from '../../toast/showToast';
+import type { StarCommandName } from '../../redux/starTransfers/starTransfersSlice';
 import {
   selectUnresolvedTransfer,
   startStarTransfer,
   type TransferOutcome,
 } from '../../redux/starTransfers/starTransferThunks';
-import { useOfflineReason } from '../session/useConnectivity';
-import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useOfflineReason } from '../common/useConnectivity';
+import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { useActionError, type ActionErrorState, type ErrorDisplay } from './useActionError';
 
 interface TransferOptions {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Message } from '@tallystar/domain';
 import { useEffect } from 'react';
-import { channelRead } from '../../redux/slices/channelsSlice';
-import { useAppDispatch } from '../storeHooks';
-import { useIsInForeground } from '../useIsInForeground';
+import { channelRead } from '../../redux/chat/channelsSlice';
+import { useAppDispatch } from '../common/storeHooks';
+import { useIsInForeground } from '../common/useIsInForeground';
 
 /** Marks a channel as read up to `message`, while the user can see the screen. */
 export function useReadMark(message: Message | undefined): void {

@@ -1,11 +1,11 @@
 import { countUnreadMessages, type UnreadCounts } from '@tallystar/domain';
 import { useMemo } from 'react';
 import { buildRecentMessagesQuery } from '../../queries/chatQueries';
-import { selectReadMarks } from '../../redux/slices/channelsSlice';
+import { selectReadMarks } from '../../redux/chat/channelsSlice';
 import { useQuery } from '../data/useQuery';
 import { useGroup } from '../groups/useGroup';
-import { useUserId } from '../session/useUserId';
-import { useAppSelector } from '../storeHooks';
+import { useUserId } from '../common/useUserId';
+import { useAppSelector } from '../common/storeHooks';
 import { useBlockedUserIds } from './useBlockedUserIds';
 
 /** The unread messages of the group's own channel and of its tasks' channels. */

@@ -1,5 +1,5 @@
 import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
-import { selectIsOnline } from '../../redux/slices/sessionSlice';
+import { selectIsOnline } from '../../redux/session/sessionSlice';
 import type { RootState } from '../../redux/store';
 import type { LoadState } from './useQuery';
 

@@ -1,7 +1,7 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { selectCachedDocument } from '../../redux/queryCache/queryCacheSelectors';
-import { useAppSelector } from '../storeHooks';
+import { useAppSelector } from '../common/storeHooks';
 import { useQuery, type QueryState } from './useQuery';
 
 export interface DocumentState<Document> extends Omit<QueryState<Document>, 'documents'> {

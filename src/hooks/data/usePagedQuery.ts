@@ -5,11 +5,11 @@ import {
   selectQueryDocuments,
   selectQueryResults,
 } from '../../redux/queryCache/queryCacheSelectors';
-import { getQueryKey } from '../../redux/slices/queryCacheSlice';
+import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import type { PagedQuery } from '../../services/database/DocumentQuery';
 import { useAsyncAction } from '../actions/useAsyncAction';
-import { useAppStore } from '../storeHooks';
-import { useServices } from '../useServices';
+import { useAppStore } from '../common/storeHooks';
+import { useServices } from '../common/useServices';
 import {
   appendOlderDocuments,
   mergeLatestPage,

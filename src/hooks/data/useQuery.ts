@@ -5,9 +5,9 @@ import {
   restartFailedListeners,
   subscribeToQuery,
 } from '../../redux/queryCache/querySubscriptions';
-import { getQueryKey } from '../../redux/slices/queryCacheSlice';
+import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import type { DocumentQuery } from '../../services/database/DocumentQuery';
-import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { selectLoadStatus } from './selectLoadStatus';
 
 const NO_DOCUMENTS: never[] = [];

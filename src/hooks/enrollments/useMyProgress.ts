@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { buildMyEnrollmentsQuery, buildMyProgressQuery } from '../../queries/enrollmentQueries';
 import { useQuery, type LoadState } from '../data/useQuery';
-import { useUserId } from '../session/useUserId';
-import { useAppSelector } from '../storeHooks';
+import { useUserId } from '../common/useUserId';
+import { useAppSelector } from '../common/storeHooks';
 import {
   applyProgressWrites,
   filterTaskWrites,

@@ -1,6 +1,6 @@
 import type { SubmittedPhoto } from '@tallystar/domain';
-import { useOverlayRegistry } from '../../components/OverlayHost/overlayContexts';
-import { useAppNavigation } from '../useAppNavigation';
+import { useOverlayRegistry } from '../ui/overlayContexts';
+import { useAppNavigation } from '../common/useAppNavigation';
 
 export const TASK_PHOTO_LABEL = 'The whole task';
 

@@ -16,7 +16,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { formatStars } from '../../format';
-import type { RootRoute } from '../../navigation/pushRoute';
+import type { RootRoute } from '../../routes/pushRoute';
 import type { Tone } from '../../theme';
 
 type DestinationGetter = (notification: UserNotification) => RootRoute;

@@ -1,7 +1,7 @@
 import type { UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
-import { pushRoute } from '../../navigation/pushRoute';
-import { useServices } from '../useServices';
+import { pushRoute } from '../../routes/pushRoute';
+import { useServices } from '../common/useServices';
 import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 
 /** Opens a notification's subject and marks it as read. `onRead` follows the server's reply. */

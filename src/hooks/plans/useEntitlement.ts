@@ -1,7 +1,7 @@
 import type { Entitlement } from '@tallystar/domain';
 import { buildEntitlementQuery } from '../../queries/planQueries';
 import { useQuery, type LoadState } from '../data/useQuery';
-import { useUserId } from '../session/useUserId';
+import { useUserId } from '../common/useUserId';
 
 interface EntitlementState extends LoadState {
   /** Null for a user who has never subscribed. */

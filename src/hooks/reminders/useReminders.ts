@@ -2,8 +2,8 @@ import isDeepEqual from 'fast-deep-equal';
 import { buildMyRemindersQuery } from '../../queries/reminderQueries';
 import { selectReminderEntries, type ReminderEntry } from '../../redux/reminders/reminderSelectors';
 import { useQuery, type LoadState } from '../data/useQuery';
-import { useUserId } from '../session/useUserId';
-import { useAppSelector } from '../storeHooks';
+import { useUserId } from '../common/useUserId';
+import { useAppSelector } from '../common/storeHooks';
 import { useTargetListeners } from './useTargetListeners';
 
 /** The user's reminders in all of their groups, each with its current target. */

@@ -1,7 +1,7 @@
 import type { ReminderTarget } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { selectTargetSnapshot, type TargetSnapshot } from '../../redux/reminders/reminderSelectors';
-import { useAppSelector } from '../storeHooks';
+import { useAppSelector } from '../common/storeHooks';
 import { useTargetListeners } from './useTargetListeners';
 
 const EMPTY_SNAPSHOT: TargetSnapshot = { document: undefined, groupName: undefined, isLive: false };

@@ -6,8 +6,8 @@ import {
   type Reward,
 } from '@tallystar/domain';
 import { useState } from 'react';
-import { useAnnouncement } from '../../components/Notice/useAnnouncement';
-import type { ContributionDraft } from '../../components/RewardSheets/ContributeSheet';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import type { ContributionDraft } from '../../components/rewards/RewardSheets/ContributeSheet';
 import { formatNumber } from '../../format';
 import type { TextTone } from '../../theme';
 import { useStarTransfer } from '../actions/useStarTransfer';

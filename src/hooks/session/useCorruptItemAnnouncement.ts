@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { showToast } from '../../components/Toast/showToast';
+import { showToast } from '../../toast/showToast';
 import { formatCount } from '../../format';
-import { selectCorruptItemCount } from '../../redux/slices/sessionSlice';
-import { useAppSelector } from '../storeHooks';
+import { selectCorruptItemCount } from '../../redux/session/sessionSlice';
+import { useAppSelector } from '../common/storeHooks';
 
 export function useCorruptItemAnnouncement(): void {
   const corruptItemCount = useAppSelector(selectCorruptItemCount);

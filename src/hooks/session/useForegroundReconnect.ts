@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { restartFailedListeners } from '../../redux/queryCache/querySubscriptions';
-import { useAppDispatch } from '../storeHooks';
+import { useAppDispatch } from '../common/storeHooks';
 
 /** Firestore needs most of a minute to notice a connection that died in the background. */
 export function useForegroundReconnect(): void {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
 import { renderApp } from '../../../tests/support/renderApp';
 import { TEST_USER } from '../../../tests/support/testServices';
-import { rootNavigationRef } from '../../navigation/navigationRef';
+import { rootNavigationRef } from '../../routes/navigationRef';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 
 beforeEach(async () => {

@@ -1,11 +1,11 @@
 import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { showToast } from '../../components/Toast/showToast';
-import type { RootStackParams } from '../../navigation/routes';
+import { showToast } from '../../toast/showToast';
+import type { RootStackParams } from '../../routes/routes';
 import { observeStore } from '../../redux/observeStore';
 import { selectCachedDocument } from '../../redux/queryCache/queryCacheSelectors';
-import { listLostMemberships, selectMyMemberships } from '../../redux/session/membershipSelectors';
-import { useAppStore } from '../storeHooks';
+import { listLostMemberships, selectMyMemberships } from '../../redux/groups/membershipSelectors';
+import { useAppStore } from '../common/storeHooks';
 
 type RootContainer = NavigationContainerRef<RootStackParams>;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { Session } from '../../redux/session/openSession';
-import { startSessionManager, type SignOut } from '../../redux/session/sessionManager';
+import type { Session } from '../../redux/openSession';
+import { startSessionManager, type SignOut } from '../../redux/sessionManager';
 import type { Services } from '../../services/Services';
 
 interface ManagedSession extends Session {

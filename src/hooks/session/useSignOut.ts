@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { SignOut } from '../../redux/session/sessionManager';
+import type { SignOut } from '../../redux/sessionManager';
 
 export const SignOutContext = createContext<SignOut | null>(null);
 

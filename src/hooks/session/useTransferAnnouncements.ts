@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
-import { showToast } from '../../components/Toast/showToast';
+import { showToast } from '../../toast/showToast';
 import { describeError } from '../../errors/errorMessages';
-import { selectStarTransfers, type StarCommandName } from '../../redux/slices/starTransfersSlice';
+import {
+  selectStarTransfers,
+  type StarCommandName,
+} from '../../redux/starTransfers/starTransfersSlice';
 import { removeTransfer } from '../../redux/starTransfers/starTransferThunks';
-import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { useIsInForeground } from '../useIsInForeground';
+import { useAppDispatch, useAppSelector } from '../common/storeHooks';
+import { useIsInForeground } from '../common/useIsInForeground';
 
 /** A toast replaces the one before it, so several outcomes are shown in turn. */
 const ANNOUNCEMENT_DURATION_MS = 4000;

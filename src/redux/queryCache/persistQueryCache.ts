@@ -1,5 +1,5 @@
 import { observeStore } from '../observeStore';
-import { queryResultsRemoved, type QueryResult } from '../slices/queryCacheSlice';
+import { queryResultsRemoved, type QueryResult } from './queryCacheSlice';
 import type { AppStore, ThunkContext } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CollectionName, Documents } from '@tallystar/domain';
-import { queryCacheAdapter } from '../slices/queryCacheSlice';
+import { queryCacheAdapter } from './queryCacheSlice';
 import type { RootState } from '../store';
 
 const { selectAll } = queryCacheAdapter.getSelectors((state: RootState) => state.queryCache);

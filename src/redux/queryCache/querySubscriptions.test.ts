@@ -1,7 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
-import { getQueryKey } from '../slices/queryCacheSlice';
+import { getQueryKey } from './queryCacheSlice';
 import { selectCachedDocument, selectQueryDocuments } from './queryCacheSelectors';
 import { LISTENER_IDLE_TIMEOUT_MS, subscribeToQuery } from './querySubscriptions';
 

@@ -1,5 +1,5 @@
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
-import { getQueryKey, listenerReset } from '../slices/queryCacheSlice';
+import { getQueryKey, listenerReset } from './queryCacheSlice';
 import type { AppThunk } from '../store';
 import { startListener } from './startListener';
 

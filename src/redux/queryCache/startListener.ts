@@ -1,7 +1,7 @@
 import { isTransientError, type DomainError } from '@tallystar/domain';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
-import { getRetryDelayMs } from '../session/timers';
-import { getQueryKey, listenerFailed, queryResultReceived } from '../slices/queryCacheSlice';
+import { getRetryDelayMs } from '../common/timers';
+import { getQueryKey, listenerFailed, queryResultReceived } from './queryCacheSlice';
 import type { AppThunk } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
 import type { QuerySubscription } from './querySubscriptions';

@@ -6,7 +6,7 @@ import {
 } from '@tallystar/domain';
 import dayjs from 'dayjs';
 import type { CalendarEvent } from '../../services/calendar/CalendarService';
-import type { EventReference } from '../slices/reminderDeviceSlice';
+import type { EventReference } from './reminderDeviceSlice';
 
 const EVENT_DURATION_MS = 30 * MINUTE_MS;
 

@@ -1,7 +1,7 @@
 import type { ReminderTarget, TargetDocument } from '@tallystar/domain';
 import { prependGroupName } from '../../format';
-import { calendarLinkSaved } from '../slices/reminderDeviceSlice';
-import { selectUserId } from '../slices/sessionSlice';
+import { calendarLinkSaved } from './reminderDeviceSlice';
+import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
 import { enqueueDeviceOperation, reconcileDevice } from './reconcileDevice';

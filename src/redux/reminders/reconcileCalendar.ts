@@ -6,12 +6,8 @@ import {
 } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import type { CalendarService } from '../../services/calendar/CalendarService';
-import {
-  calendarLinkRemoved,
-  calendarLinkSaved,
-  type CalendarLink,
-} from '../slices/reminderDeviceSlice';
-import { selectIsOnline } from '../slices/sessionSlice';
+import { calendarLinkRemoved, calendarLinkSaved, type CalendarLink } from './reminderDeviceSlice';
+import { selectIsOnline } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
 import {

@@ -1,6 +1,6 @@
 import { isTargetObsolete } from '@tallystar/domain';
 import { createSerialQueue } from '../../services/createSerialQueue';
-import { selectIsOnline } from '../slices/sessionSlice';
+import { selectIsOnline } from '../session/sessionSlice';
 import type { AppThunk, ThunkContext } from '../store';
 import { reconcileCalendar } from './reconcileCalendar';
 import { reconcileNotifications } from './reconcileNotifications';

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { notificationAccessRead } from '../slices/reminderDeviceSlice';
+import { notificationAccessRead } from './reminderDeviceSlice';
 import type { AppThunk } from '../store';
 import { listExpectedNotifications } from './listExpectedNotifications';
 

@@ -10,10 +10,10 @@ import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { buildMyRemindersQuery } from '../../queries/reminderQueries';
 import type { DocumentQuery, QueryDefinition } from '../../services/database/DocumentQuery';
 import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
-import { selectMyMemberships } from '../session/membershipSelectors';
-import { getQueryKey } from '../slices/queryCacheSlice';
-import type { CalendarLink } from '../slices/reminderDeviceSlice';
-import { selectUserId } from '../slices/sessionSlice';
+import { selectMyMemberships } from '../groups/membershipSelectors';
+import { getQueryKey } from '../queryCache/queryCacheSlice';
+import type { CalendarLink } from './reminderDeviceSlice';
+import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 
 export interface TargetSnapshot {

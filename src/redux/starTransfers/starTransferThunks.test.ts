@@ -1,7 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
-import { selectStarTransfers } from '../slices/starTransfersSlice';
+import { selectStarTransfers } from './starTransfersSlice';
 import { startStarTransfer } from './starTransferThunks';
 
 const REDEEM_REQUEST = {

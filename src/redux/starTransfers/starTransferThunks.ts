@@ -1,8 +1,8 @@
 import { DomainError, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
-import { createClientId } from '../../services/createClientId';
-import { getRetryDelayMs } from '../session/timers';
-import { selectIsOnline } from '../slices/sessionSlice';
+import { createClientId } from '../../services/common/createClientId';
+import { getRetryDelayMs } from '../common/timers';
+import { selectIsOnline } from '../session/sessionSlice';
 import {
   selectStarTransfers,
   transferAdded,
@@ -10,7 +10,7 @@ import {
   transferUpdated,
   type StarTransfer,
   type StarTransferRequest,
-} from '../slices/starTransfersSlice';
+} from './starTransfersSlice';
 import type { AppThunk, RootState } from '../store';
 
 export type TransferOutcome =

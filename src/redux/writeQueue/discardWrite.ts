@@ -1,4 +1,4 @@
-import { writeRemoved } from '../slices/writeQueueSlice';
+import { writeRemoved } from './writeQueueSlice';
 import type { AppThunk } from '../store';
 import { getWritePhoto, isSameField, type QueuedWrite, type WriteStatus } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';

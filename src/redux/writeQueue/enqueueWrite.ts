@@ -1,5 +1,5 @@
-import { createClientId } from '../../services/createClientId';
-import { writeAdded, writeRemoved, writeUpdated } from '../slices/writeQueueSlice';
+import { createClientId } from '../../services/common/createClientId';
+import { writeAdded, writeRemoved, writeUpdated } from './writeQueueSlice';
 import type { AppThunk } from '../store';
 import { discardReplacedWrites } from './discardWrite';
 import { flushWriteQueue } from './flushWriteQueue';

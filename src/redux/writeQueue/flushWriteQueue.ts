@@ -1,9 +1,9 @@
 import { hasErrorCode, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
 import { selectIsServerUnreachable } from '../queryCache/queryCacheSelectors';
-import { getRetryDelayMs } from '../session/timers';
-import { selectIsOnline } from '../slices/sessionSlice';
-import { writeRemoved, writeUpdated } from '../slices/writeQueueSlice';
+import { getRetryDelayMs } from '../common/timers';
+import { selectIsOnline } from '../session/sessionSlice';
+import { writeRemoved, writeUpdated } from './writeQueueSlice';
 import type { AppThunk } from '../store';
 import { deleteStoredWrite, discardWrite } from './discardWrite';
 import { executeWrite } from './executeWrite';

@@ -1,7 +1,7 @@
 import { buildMyProgressQuery } from '../../queries/enrollmentQueries';
 import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
-import { getQueryKey } from '../slices/queryCacheSlice';
-import { writeQueueAdapter } from '../slices/writeQueueSlice';
+import { getQueryKey } from '../queryCache/queryCacheSlice';
+import { writeQueueAdapter } from './writeQueueSlice';
 import type { RootState } from '../store';
 import {
   getOrderingKey,

@@ -1,6 +1,6 @@
 import { DomainError, type ErrorCode } from '@tallystar/domain';
 import type { AuthError } from 'firebase/auth';
-import { withTimeout } from '../backend/withTimeout';
+import { withTimeout } from '../common/withTimeout';
 
 const PERMANENT_ERROR_CODES: Record<string, ErrorCode> = {
   // With email enumeration protection, Firebase sends the first in place of the other two.

@@ -1,6 +1,6 @@
 import { DomainError, type ErrorCode, type ErrorDetails } from '@tallystar/domain';
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { withTimeout } from './withTimeout';
+import { withTimeout } from '../common/withTimeout';
 
 interface CallableError extends Error {
   details?: ErrorDetails & { code?: ErrorCode };

@@ -1,5 +1,5 @@
 import type { Functions } from 'firebase/functions';
-import { createClientId } from '../createClientId';
+import { createClientId } from '../common/createClientId';
 import { callFunction } from './callFunction';
 import type { CommandService } from './CommandService';
 

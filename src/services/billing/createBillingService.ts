@@ -6,7 +6,7 @@ import {
   type BillingStore,
 } from '@tallystar/domain';
 import type { CommandService } from '../backend/CommandService';
-import { runWithErrorCode } from '../runWithErrorCode';
+import { runWithErrorCode } from '../common/runWithErrorCode';
 import type {
   BillingService,
   PremiumProduct,

@@ -1,6 +1,6 @@
 import { DomainError, type ErrorCode } from '@tallystar/domain';
 import type { FirestoreError, FirestoreErrorCode } from 'firebase/firestore';
-import { withTimeout } from '../backend/withTimeout';
+import { withTimeout } from '../common/withTimeout';
 
 const PERMANENT_ERROR_CODES: Partial<Record<FirestoreErrorCode, ErrorCode>> = {
   'permission-denied': 'FORBIDDEN',

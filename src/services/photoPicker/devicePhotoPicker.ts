@@ -8,7 +8,7 @@ import BlobUtil from 'react-native-blob-util';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 
 import { stripFileScheme } from '../media/localFiles';
-import { runWithErrorCode } from '../runWithErrorCode';
+import { runWithErrorCode } from '../common/runWithErrorCode';
 import {
   deleteCameraOriginals,
   deletePhotoFiles,

@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 
-import { createClientId } from '../createClientId';
+import { createClientId } from '../common/createClientId';
 import { assertPhotoFileExists } from '../media/localFiles';
 
 const { fs } = BlobUtil;

@@ -1,7 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import type { AuthService } from '../auth/AuthService';
-import { withTimeout } from '../backend/withTimeout';
-import { createClientId } from '../createClientId';
+import { withTimeout } from '../common/withTimeout';
+import { createClientId } from '../common/createClientId';
 import type { DatabaseService } from '../database/DatabaseService';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { STORAGE_VERSION } from '../storage/userStorage';

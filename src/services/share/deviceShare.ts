@@ -1,6 +1,6 @@
 import Share from 'react-native-share';
 
-import { runWithErrorCode } from '../runWithErrorCode';
+import { runWithErrorCode } from '../common/runWithErrorCode';
 import type { ShareService } from './ShareService';
 
 export const deviceShare: ShareService = {

@@ -1,5 +1,0 @@
-import { defineStyles } from '../../theme';
-
-export const buildStyles = defineStyles(({ colors }) => ({
-  divider: { height: 1, backgroundColor: colors.border },
-}));

@@ -1,6 +1,0 @@
-import { defineStyles } from '../../theme';
-
-export const buildStyles = defineStyles(({ spacing }) => ({
-  scrollView: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
-}));

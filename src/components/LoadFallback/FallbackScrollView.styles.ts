@@ -1,5 +1,0 @@
-import { defineStyles } from '../../theme';
-
-export const buildStyles = defineStyles(({ spacing }) => ({
-  content: { flexGrow: 1, paddingTop: spacing.lg },
-}));

@@ -1,0 +1,121 @@
+import { currentPasswordSchema, formatMagicLinkCode, hasErrorCode } from '@tallystar/domain';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
+import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
+import { useSignInLinkHandler } from '../../../hooks/accounts/useSignInLinkHandler';
+import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useServices } from '../../../hooks/common/useServices';
+
+/**
+ * In `confirmed`, a retry sends no credential: a code works only once, and a deleted login has no
+ * password left to check.
+ */
+type ReauthenticationStep = 'password' | 'linkRequest' | 'code' | 'confirmed';
+
+export interface Reauthentication {
+  step: ReauthenticationStep;
+  hasKnownPassword: boolean;
+  /** True after an account's first sign-in by link. The user must learn of it if `action` fails. */
+  isPasswordInvalidated: boolean;
+  passwordForm: UseFormReturn<{ password: string }>;
+  codeForm: UseFormReturn<{ code: string }>;
+  isRunning: boolean;
+  errorMessage: string | undefined;
+  /** Also clears the typed credentials and the error. */
+  openStep(step: ReauthenticationStep): void;
+  submitStep(): void;
+}
+
+const passwordFormSchema = z.object({ password: currentPasswordSchema });
+
+/** Runs `action` after a new sign-in by password or link. It accepts a link only while `isActive`. */
+export function useReauthentication(
+  action: () => Promise<void>,
+  isActive: boolean,
+): Reauthentication {
+  const { auth } = useServices();
+  const email = useUserEmail();
+  const hasKnownPassword = useHasKnownPassword();
+  const [selectedStep, setSelectedStep] = useState<ReauthenticationStep | null>(null);
+  const [isPasswordInvalidated, setIsPasswordInvalidated] = useState(false);
+  const step = selectedStep ?? (hasKnownPassword ? 'password' : 'linkRequest');
+  const codeForm = useCodeForm();
+  const passwordForm = useForm({
+    resolver: createSchemaResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const request = useAsyncAction((sendRequest: () => Promise<void>) => sendRequest(), {
+    errorDisplay: 'inline',
+    requiresConnection: true,
+  });
+
+  function openStep(nextStep: ReauthenticationStep): void {
+    setSelectedStep(nextStep);
+    passwordForm.reset();
+    codeForm.reset();
+    request.clearError();
+  }
+
+  async function verifyPassword(password: string): Promise<boolean> {
+    try {
+      await auth.reauthenticateWithPassword(password);
+      return true;
+    } catch (error) {
+      if (!hasErrorCode(error, 'INVALID_CREDENTIALS')) {
+        throw error;
+      }
+      passwordForm.setError('password', { message: 'Wrong password.' });
+      return false;
+    }
+  }
+
+  async function runAction(): Promise<void> {
+    try {
+      await action();
+    } catch (error) {
+      passwordForm.reset();
+      setSelectedStep(hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED') ? null : 'confirmed');
+      throw error;
+    }
+  }
+
+  const stepRequests: Record<ReauthenticationStep, () => Promise<void>> = {
+    password: passwordForm.handleSubmit(async ({ password }) => {
+      if (await verifyPassword(password)) {
+        await runAction();
+      }
+    }),
+    linkRequest: async () => {
+      await auth.sendMagicLink(email);
+      openStep('code');
+    },
+    code: codeForm.handleSubmit(async ({ code }) => {
+      const { shouldOfferNewPassword } = await auth.reauthenticateWithMagicLink(code);
+      setIsPasswordInvalidated(shouldOfferNewPassword);
+      await runAction();
+    }),
+    confirmed: runAction,
+  };
+
+  // A link only fills the field, so that opening an email never runs `action` by itself.
+  useSignInLinkHandler(code => {
+    openStep('code');
+    codeForm.setValue('code', formatMagicLinkCode(code));
+  }, isActive);
+
+  return {
+    step,
+    hasKnownPassword,
+    isPasswordInvalidated,
+    passwordForm,
+    codeForm,
+    isRunning: request.isRunning,
+    errorMessage: request.errorMessage,
+    openStep,
+    submitStep: () => request.run(stepRequests[step]),
+  };
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
+import { useServices } from '../../../hooks/common/useServices';
+import { Button } from '../../ui/Button/Button';
+import { showToast } from '../../../toast/showToast';
+
+interface ResendLinkButtonProps {
+  email: string;
+  onSent(): void;
+}
+
+export function ResendLinkButton({ email, onSent }: ResendLinkButtonProps): ReactElement {
+  const { auth } = useServices();
+  const isOnline = useIsOnline();
+  const resendLink = useAsyncAction(async () => {
+    await auth.sendMagicLink(email);
+    showToast({ tone: 'success', title: 'New link sent', message: email });
+    onSent();
+  });
+
+  return (
+    <Button
+      label="Send a new link"
+      variant="text"
+      isLoading={resendLink.isRunning}
+      disabled={!isOnline}
+      onPress={resendLink.run}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ shadows, sizes, spacing }) => ({
+  fill: { flex: 1 },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  listContent: { paddingHorizontal: spacing.gutter },
+  // The height stays when the last page has loaded, so that the rows below do not move.
+  listHeader: { minHeight: sizes.control },
+  dayRow: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.md },
+  latestButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.md,
+    boxShadow: shadows.floating,
+  },
+}));

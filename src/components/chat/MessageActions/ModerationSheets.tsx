@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useCommand } from '../../../hooks/actions/useCommand';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useServices } from '../../../hooks/common/useServices';
+import type { OutgoingMessage } from '../../../services/database/DatabaseService';
+import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
+import { showToast } from '../../../toast/showToast';
+
+export interface ModerationSheetProps {
+  message: OutgoingMessage;
+  onClose(): void;
+}
+
+interface ActionConfirmationProps<Input> {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  action: AsyncAction<[input: Input], unknown>;
+  input: Input;
+  successTitle: string;
+  onClose(): void;
+}
+
+function ActionConfirmation<Input>({
+  action,
+  input,
+  successTitle,
+  ...sheetProps
+}: ActionConfirmationProps<Input>): ReactElement {
+  async function runAction(): Promise<void> {
+    const outcome = await action.run(input);
+    if (outcome.isSuccess) {
+      sheetProps.onClose();
+      showToast({ tone: 'success', title: successTitle });
+    }
+  }
+
+  return (
+    <CommandConfirmSheet {...sheetProps} isDestructive command={action} onConfirm={runAction} />
+  );
+}
+
+export function RemoveMessageSheet({ message, onClose }: ModerationSheetProps): ReactElement {
+  const removal = useCommand('removeMessage', { errorDisplay: 'inline' });
+  const verb = useUserId() === message.senderId ? 'Delete' : 'Remove';
+  return (
+    <ActionConfirmation
+      title={`${verb} this message?`}
+      message="It disappears for everyone in the group. This can't be undone."
+      confirmLabel={verb}
+      successTitle="Removed for everyone"
+      action={removal}
+      input={{ groupId: message.groupId, messageId: message.id }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ReportMessageSheet({ message, onClose }: ModerationSheetProps): ReactElement {
+  const report = useCommand('reportMessage', { errorDisplay: 'inline' });
+  return (
+    <ActionConfirmation
+      title="Report this message?"
+      message="The group's creator and admins will see that you reported it, and can remove it."
+      confirmLabel="Report"
+      successTitle="Reported to the admins"
+      action={report}
+      input={{ groupId: message.groupId, messageId: message.id }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function BlockSenderSheet({ message, onClose }: ModerationSheetProps): ReactElement {
+  const { database } = useServices();
+  const userId = useUserId();
+  const { name } = useMembers(message.groupId).getMember(message.senderId);
+  const blocking = useAsyncAction(
+    (senderId: string) => database.updateProfileList(userId, 'blockedUserIds', senderId, true),
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  return (
+    <ActionConfirmation
+      title={`Block ${name}?`}
+      message="You won't see their messages in any group, and they won't be told. You can unblock them in Profile."
+      confirmLabel="Block"
+      successTitle={`${name} is blocked`}
+      action={blocking}
+      input={message.senderId}
+      onClose={onClose}
+    />
+  );
+}

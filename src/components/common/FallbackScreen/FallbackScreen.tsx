@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { LoadState } from '../../../hooks/data/useQuery';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { Button } from '../../ui/Button/Button';
+import { EmptyState } from '../../ui/EmptyState/EmptyState';
+import { ScrollableLoadFallback } from '../LoadFallback/LoadFallback';
+import { Screen } from '../Screen/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader/ScreenHeader';
+
+interface FallbackScreenProps {
+  subject: 'task' | 'reward';
+  state: LoadState;
+}
+
+const TITLES = { task: 'Task', reward: 'Reward' };
+
+/** Replaces a screen whose task or reward is loading, unavailable or missing. */
+export function FallbackScreen({ subject, state }: FallbackScreenProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen header={<ScreenHeader title={TITLES[subject]} onBack={navigation.goBack} />}>
+      <ScrollableLoadFallback state={state}>
+        <EmptyState
+          emoji="🔍"
+          title={`This ${subject} isn't here any more`}
+          actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
+        />
+      </ScrollableLoadFallback>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  content: { flexGrow: 1, paddingTop: spacing.lg },
+}));

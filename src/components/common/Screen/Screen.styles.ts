@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,60 @@
+import type { DomainError } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { BottomActionBar } from '../../ui/BottomActionBar/BottomActionBar';
+import { Button } from '../../ui/Button/Button';
+import { SaveErrorNotice } from '../SaveErrorNotice/SaveErrorNotice';
+
+export interface EditorSaveState {
+  isSaving: boolean;
+  saveError: DomainError | null;
+  clearSaveError(): void;
+  /** The rule of the task, reward or plan that prevents saving. */
+  blockingReason: string | undefined;
+}
+
+interface EditorSaveBarProps {
+  groupId: string;
+  subject: 'task' | 'reward';
+  state: EditorSaveState;
+  isSaved: boolean;
+  onSave(): void;
+}
+
+/** The Save button of the form in the enclosing `FormProvider`, with what prevents saving. */
+export function EditorSaveBar({
+  groupId,
+  subject,
+  state: { isSaving, saveError, clearSaveError, blockingReason },
+  isSaved,
+  onSave,
+}: EditorSaveBarProps): ReactElement {
+  const { membership, isAdmin } = useGroup(groupId);
+  const offlineReason = useOfflineReason();
+  const { isSubmitted, errors } = useFormState();
+  // An invalid field can be scrolled out of view.
+  const hasInvalidFields = isSubmitted && Object.keys(errors).length > 0;
+  const disabledReason =
+    membership && !isAdmin
+      ? `Only admins can save ${subject}s.`
+      : (blockingReason ?? offlineReason);
+
+  return (
+    <BottomActionBar
+      hint={disabledReason ?? (hasInvalidFields ? 'Fix the marked fields to save.' : undefined)}
+      hintTone={disabledReason ? 'secondary' : 'danger'}
+    >
+      {saveError && !blockingReason && (
+        <SaveErrorNotice groupId={groupId} error={saveError} onNavigate={clearSaveError} />
+      )}
+      <Button
+        label={`Save ${subject}`}
+        isLoading={isSaving}
+        disabled={isSaved || !!disabledReason}
+        onPress={onSave}
+      />
+    </BottomActionBar>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  MAX_REWARD_DESCRIPTION_LENGTH,
+  MAX_REWARD_TITLE_LENGTH,
+  MAX_TASK_DESCRIPTION_LENGTH,
+  MAX_TASK_TITLE_LENGTH,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
+import { useStyles } from '../../../theme';
+import { EmojiPicker } from '../../ui/EmojiPicker/EmojiPicker';
+import { FormTextField } from '../../ui/TextField/FormTextField';
+import { buildStyles } from './EditorTextFields.styles';
+
+const CHARACTER_LIMITS = {
+  task: { title: MAX_TASK_TITLE_LENGTH, description: MAX_TASK_DESCRIPTION_LENGTH },
+  reward: { title: MAX_REWARD_TITLE_LENGTH, description: MAX_REWARD_DESCRIPTION_LENGTH },
+};
+
+/** The emoji, title and description of the form in the enclosing `FormProvider`. */
+export function EditorTextFields({ subject }: { subject: 'task' | 'reward' }): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { control } = useFormContext<{ emoji: string; title: string; description: string }>();
+  const emoji = useController({ control, name: 'emoji' }).field;
+
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <EmojiPicker subject={subject} value={emoji.value} onChange={emoji.onChange} />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          isLabelHidden
+          characterLimit={CHARACTER_LIMITS[subject].title}
+          enterKeyHint="done"
+          style={styles.titleField}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        isLabelHidden
+        multiline
+        characterLimit={CHARACTER_LIMITS[subject].description}
+      />
+    </>
+  );
+}

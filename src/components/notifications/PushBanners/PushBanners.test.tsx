@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
+import { buildNotification } from '../../../../tests/support/buildNotification';
+import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import { rootNavigationRef } from '../../../routes/navigationRef';
+import { PushBanners } from './PushBanners';
+
+let services;
+
+beforeEach(() => {
+  services = createGroupServices();
+  services.database.setDocument(
+    'memberships',
+    buildMembership({ userId: 'user-2', displayName: 'Leo' }),
+  );
+});
+
+async function renderBanner(overrides) {
+  const result = await renderScreen(PushBanners, { services });
+  await act(async () => services.push.emitMessage(buildNotification(overrides)));
+  return result;
+}
+
+it('shows a banner for a new notification', async () => {
+  await renderBanner({ type: 'submissionApproved', title: 'Dishes', stars: 20 });
+
+  expect(screen.getByTestId('toast')).toHaveTextContent(
+    'Leo approved “Dishes”You earned 20 stars.',
+  );
+});
+
+it('shows no banner for a muted category', async () => {
+  services.database.setDocument('users', { id: 'user-1', mutedCategories: ['approvals'] });
+
+  await renderBanner({ type: 'submissionApproved' });
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it('shows no banner for the approval of the task on screen', async () => {
+  await renderScreen(PushBanners, { services });
+  jest.spyOn(rootNavigationRef, 'getRootState').mockReturnValueOnce({
+    routes: [{ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } }],
+  });
+
+  await act(async () =>
+    services.push.emitMessage(
+      buildNotification({ type: 'submissionApproved', subjectId: 'task-1' }),
+    ),
+  );
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it("waits for a new member's name", async () => {
+  await renderBanner({ type: 'memberJoined', actorId: 'user-3', title: 'Home' });
+
+  act(() =>
+    services.database.setDocument(
+      'memberships',
+      buildMembership({ userId: 'user-3', displayName: 'Noor' }),
+    ),
+  );
+
+  expect(screen.getByTestId('toast')).toHaveTextContent('Noor joined Home');
+});
+
+it('opens the subject of a tapped banner', async () => {
+  const { navigationActions } = await renderBanner({ subjectId: 'task-1' });
+
+  fireEvent.press(screen.getByTestId('toast'));
+
+  expect(navigationActions[0].payload).toMatchObject({
+    name: 'TaskDetail',
+    params: { taskId: 'task-1' },
+  });
+});
+
+it('marks a tapped banner as read', async () => {
+  await renderBanner({ id: 'id-1' });
+
+  fireEvent.press(screen.getByTestId('toast'));
+
+  expect(services.database.markNotificationsRead).toHaveBeenCalledWith(['id-1']);
+});
+
+it('registers the device once an offline launch reconnects', async () => {
+  services.connectivity.setOnline(false);
+  await renderScreen(PushBanners, { services });
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(services.push.getToken()).not.toBeNull();
+});

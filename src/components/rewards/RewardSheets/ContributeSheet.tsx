@@ -1,0 +1,75 @@
+import { getRewardTerms, type DomainError, type Reward } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { formatStars } from '../../../format';
+import { showToast } from '../../../toast/showToast';
+import { PaymentSummary } from './PaymentSummary';
+import { StarTransferSheet } from './StarTransferSheet';
+
+/** The values on screen when Contribute was tapped. */
+export interface ContributionDraft {
+  reward: Reward;
+  stars: number;
+  starBalance: number;
+  /** Called once the stars are sent, to reset the field that they were typed in. */
+  onSent(): void;
+}
+
+interface ContributeSheetProps extends ContributionDraft {
+  onClose(): void;
+}
+
+const REFUND_NOTICE =
+  "Contributions can't be withdrawn. Your stars come back only if this reward expires or is called off.";
+
+/** States when a contribution is refunded, and sends it. */
+export function ContributeSheet({
+  reward,
+  stars: typedStars,
+  starBalance,
+  onSent,
+  onClose,
+}: ContributeSheetProps): ReactElement {
+  const [stars, setStars] = useState(typedStars);
+
+  function offerRemainingCost({ code, details }: DomainError): void {
+    if (code !== 'EXCEEDS_REMAINING_COST') {
+      return;
+    }
+    if (details.remainingCost === 0) {
+      showToast({
+        tone: 'info',
+        title: 'Someone else just finished it',
+        message: 'You keep your stars.',
+      });
+      onClose();
+    } else {
+      setStars(Number(details.remainingCost));
+    }
+  }
+
+  return (
+    <StarTransferSheet
+      commandName="contributeStars"
+      input={{
+        groupId: reward.groupId,
+        rewardId: reward.id,
+        stars,
+        expectedTerms: getRewardTerms(reward),
+      }}
+      subject={reward}
+      title={`Chip in ${formatStars(stars)}?`}
+      message={
+        stars === typedStars
+          ? REFUND_NOTICE
+          : `Someone else chipped in first, so nothing was taken. ${REFUND_NOTICE}`
+      }
+      confirmLabel={`Contribute ${formatStars(stars)}`}
+      successToast={{ title: `You chipped in ${formatStars(stars)}` }}
+      onSent={onSent}
+      onRefused={offerRemainingCost}
+      onClose={onClose}
+    >
+      <PaymentSummary reward={reward} stars={stars} starBalance={starBalance} />
+    </StarTransferSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { findRedeemError, getRewardTerms, hasErrorCode, type Reward } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { describeError } from '../../../errors/errorMessages';
+import { formatStars } from '../../../format';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useNow } from '../../../hooks/common/useNow';
+import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
+import { Button } from '../../ui/Button/Button';
+import { Notice } from '../../ui/Notice/Notice';
+import { PaymentSummary } from './PaymentSummary';
+import { StarTransferSheet } from './StarTransferSheet';
+
+/**
+ * The values on screen when Redeem was tapped. Live values could change the price under the user's
+ * finger, and would show the payment's own effect before its reply arrives.
+ */
+export interface RedemptionDraft {
+  reward: Reward;
+  starBalance: number;
+}
+
+interface RedeemSheetProps extends RedemptionDraft {
+  onClose(): void;
+}
+
+/** Confirms a redemption, or explains why it is refused. */
+export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps): ReactElement {
+  const { id: rewardId, groupId, title, cost } = reward;
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const redeemError = findRedeemError({ reward, expectedCost: cost, starBalance, now });
+  const summary = <PaymentSummary reward={reward} stars={cost} starBalance={starBalance} />;
+
+  function openTasks(): void {
+    onClose();
+    navigation.popTo('GroupHome', { groupId, screen: 'Tasks' });
+  }
+
+  if (hasErrorCode(redeemError, 'INSUFFICIENT_STARS')) {
+    return (
+      <BottomSheet
+        isVisible
+        title="Keep saving"
+        onClose={onClose}
+        footer={<Button label="Find a task" onPress={openTasks} />}
+      >
+        {summary}
+        <Notice tone="warning" text={describeError(redeemError)} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <StarTransferSheet
+      commandName="redeemReward"
+      input={{ groupId, rewardId, expectedCost: cost, expectedTerms: getRewardTerms(reward) }}
+      subject={reward}
+      title="Redeem this reward?"
+      message="You pay now, and an admin hands it over."
+      confirmLabel={`Redeem for ${formatStars(cost)}`}
+      successToast={{
+        title: `You redeemed “${title}”`,
+        message: 'Follow it in My redemptions.',
+        onPress: () => navigation.navigate('MyRedemptions', { groupId }),
+      }}
+      onClose={onClose}
+    >
+      {summary}
+    </StarTransferSheet>
+  );
+}

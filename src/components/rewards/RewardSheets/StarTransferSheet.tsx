@@ -1,0 +1,94 @@
+import type { CommandInput, DomainError, ErrorCode } from '@tallystar/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { describeError } from '../../../errors/errorMessages';
+import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
+import type { StarCommandName } from '../../../redux/starTransfers/starTransfersSlice';
+import { ConfirmSheet } from '../../ui/ConfirmSheet/ConfirmSheet';
+import { TAP_GUARD_DURATION_MS } from '../../ui/TapGuard/TapGuard';
+import { showToast } from '../../../toast/showToast';
+
+interface StarTransferSheetProps<Name extends StarCommandName> {
+  commandName: Name;
+  input: CommandInput<Name>;
+  /** The reward or redemption whose stars move. */
+  subject: { id: string; title: string };
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Why the transfer has become impossible since the sheet opened. */
+  blockingReason?: string | null;
+  successToast: Omit<Parameters<typeof showToast>[0], 'tone'>;
+  onConfirm?(): void;
+  /** Called before `onClose` when the transfer has succeeded, or may have. */
+  onSent?(): void;
+  /** The sheet stays open and shows `error`. Not called for changed terms, which close it. */
+  onRefused?(error: DomainError): void;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+const CHANGED_TERMS_CODES: ErrorCode[] = ['COST_CHANGED', 'REWARD_CHANGED'];
+
+/** Confirms and sends a command that moves stars. It is open while mounted. */
+export function StarTransferSheet<Name extends StarCommandName>({
+  commandName,
+  input,
+  subject,
+  blockingReason,
+  successToast,
+  onConfirm,
+  onSent,
+  onRefused,
+  ...sheetProps
+}: StarTransferSheetProps<Name>): ReactElement {
+  const transfer = useStarTransfer(commandName, {
+    subjectId: subject.id,
+    title: subject.title,
+    errorDisplay: 'inline',
+  });
+  const disabledReason = blockingReason ?? transfer.disabledReason;
+  // The second tap of a double tap must not confirm an amount that the user has not read.
+  const hasTextChanged = useHasRecentlyChanged(
+    `${sheetProps.message} ${sheetProps.confirmLabel}`,
+    TAP_GUARD_DURATION_MS,
+  );
+
+  function handleRefusal(error: DomainError): void {
+    if (CHANGED_TERMS_CODES.includes(error.code)) {
+      // The sheet holds the outdated terms, and the screen behind it shows the current ones.
+      showToast({ tone: 'warning', title: describeError(error) });
+      sheetProps.onClose();
+    } else {
+      onRefused?.(error);
+    }
+  }
+
+  async function sendTransfer(): Promise<void> {
+    onConfirm?.();
+    const outcome = await transfer.run(input);
+    if (outcome.status === 'refused') {
+      handleRefusal(outcome.error);
+    }
+    if (outcome.status === 'succeeded') {
+      showToast({ tone: 'success', ...successToast });
+    }
+    if (outcome.status === 'succeeded' || outcome.status === 'unconfirmed') {
+      onSent?.();
+      sheetProps.onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isVisible
+      cancelLabel={sheetProps.isDestructive ? 'Keep it' : 'Not now'}
+      isLoading={transfer.isRunning}
+      isConfirmDisabled={!!disabledReason || hasTextChanged}
+      error={disabledReason ?? transfer.errorMessage}
+      onConfirm={sendTransfer}
+    />
+  );
+}

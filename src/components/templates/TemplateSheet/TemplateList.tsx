@@ -1,0 +1,45 @@
+import type { Template, TemplateCategory, TemplateFields } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStyles } from '../../../theme';
+import { ChipGroup, type ChipOption } from '../../ui/ChipGroup/ChipGroup';
+import { DividedList } from '../../ui/DividedList/DividedList';
+import { buildStyles } from './TemplateList.styles';
+
+interface TemplateListProps<Fields extends TemplateFields> {
+  templates: Template<Fields>[];
+  renderRow: (template: Template<Fields>) => ReactElement;
+}
+
+const CATEGORY_OPTIONS: ChipOption<TemplateCategory>[] = [
+  { value: 'family', label: 'Family' },
+  { value: 'flatShare', label: 'Flat-share' },
+  { value: 'club', label: 'Club' },
+];
+
+/** The content of a `BottomSheet` with `hasList`, whose fixed height keeps the chips in position. */
+export function TemplateList<Fields extends TemplateFields>({
+  templates,
+  renderRow,
+}: TemplateListProps<Fields>): ReactElement {
+  const styles = useStyles(buildStyles);
+  const [category, setCategory] = useState<TemplateCategory>('family');
+  return (
+    <>
+      <View style={styles.categories}>
+        <ChipGroup
+          label="Kind of group"
+          isOutlined
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+      </View>
+      <ScrollView key={category} contentContainerStyle={styles.rows}>
+        <DividedList>
+          {templates.filter(({ categories }) => categories.includes(category)).map(renderRow)}
+        </DividedList>
+      </ScrollView>
+    </>
+  );
+}

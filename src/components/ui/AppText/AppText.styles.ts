@@ -1,0 +1,6 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ typography }) => ({
+  ...typography,
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,11 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors, radii }) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+  },
+  initial: { color: colors.onSolid, fontWeight: '800' },
+}));

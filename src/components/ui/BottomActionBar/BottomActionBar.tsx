@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { type TextTone, useAppTheme, useStyles } from '../../../theme';
+import { AppText } from '../AppText/AppText';
+import { useBottomInset } from '../FloatingTabBar/useBottomPadding';
+import { buildStyles } from './BottomActionBar.styles';
+
+interface BottomActionBarProps {
+  /** One line above the controls, such as the reason why one is disabled. */
+  hint?: string | null;
+  hintTone?: TextTone;
+  isRounded?: boolean;
+  children: ReactNode;
+}
+
+export function BottomActionBar({
+  hint,
+  hintTone = 'secondary',
+  isRounded = false,
+  children,
+}: BottomActionBarProps): ReactElement {
+  const { spacing } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const paddingBottom = useBottomInset();
+  return (
+    <KeyboardStickyView
+      // The keyboard covers the home indicator, so that part of the padding slides beneath it.
+      offset={{ opened: paddingBottom - spacing.md }}
+      style={[styles.bar, isRounded && styles.rounded, { paddingBottom }]}
+    >
+      {!!hint && (
+        <AppText variant="caption" tone={hintTone} isCentered>
+          {hint}
+        </AppText>
+      )}
+      {children}
+    </KeyboardStickyView>
+  );
+}

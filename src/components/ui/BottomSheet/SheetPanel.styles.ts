@@ -1,0 +1,30 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+  subtitle: { marginBottom: spacing.sm },
+  // ScrollView grows by default, which would stretch a short sheet to the full height.
+  scrollView: { flexGrow: 0 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+}));

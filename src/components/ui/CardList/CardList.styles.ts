@@ -1,0 +1,8 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors, spacing }) => ({
+  // Opaque, to cover the backdrop of a HeroBar.
+  content: { paddingHorizontal: spacing.gutter, backgroundColor: colors.background },
+  topSpacer: { height: spacing.lg },
+  cardGap: { height: spacing.md },
+}));

@@ -1,0 +1,26 @@
+import { defineStyles } from '../../../theme';
+
+const BACKDROP_OVERHANG = 160;
+
+export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
+  bar: { marginBottom: -spacing.md },
+  // Fills the gap that the Offline banner or an overscroll opens between the bar and the panel.
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: -BACKDROP_OVERHANG,
+    left: 0,
+    backgroundColor: colors.tint,
+  },
+  panel: {
+    gap: spacing.lg,
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.gutter,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.tint,
+  },
+}));

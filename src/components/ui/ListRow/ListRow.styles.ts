@@ -1,0 +1,23 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  padded: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  struckThrough: { textDecorationLine: 'line-through' },
+  texts: { flex: 1 },
+  trailing: {
+    maxWidth: '50%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+}));

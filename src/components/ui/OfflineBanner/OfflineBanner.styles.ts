@@ -1,0 +1,17 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.warning,
+  },
+  message: { flexShrink: 1 },
+}));

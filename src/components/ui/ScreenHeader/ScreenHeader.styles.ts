@@ -1,0 +1,19 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
+  header: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  tinted: {
+    paddingBottom: spacing.gutter,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: colors.tint,
+  },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  titles: { flex: 1 },
+  reversed: { flexDirection: 'column-reverse', gap: spacing.xxs },
+}));

@@ -1,0 +1,6 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  container: { gap: spacing.md },
+  nonInteractive: { pointerEvents: 'none' },
+}));

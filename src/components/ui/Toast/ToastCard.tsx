@@ -1,0 +1,72 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAppTheme, useStyles } from '../../../theme';
+import { AppPressable } from '../AppPressable/AppPressable';
+import { AppText } from '../AppText/AppText';
+import { IconTile } from '../IconTile/IconTile';
+import { TONE_ICONS } from '../Notice/toneIcons';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { OverlayLayoutContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
+import type { ToastContent } from '../../../toast/showToast';
+import { buildStyles } from './ToastCard.styles';
+
+interface ToastCardProps extends ToastContent {
+  isVisible: boolean;
+  onHide: () => void;
+}
+
+export function ToastCard({
+  tone,
+  title,
+  message,
+  onPress,
+  isVisible,
+  onHide,
+}: ToastCardProps): ReactElement {
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const { dismissSheets, setToastHeight } = useOverlayRegistry();
+  const { hasOpenModal } = useContext(OverlayLayoutContext);
+  const [cardHeight, setCardHeight] = useState(0);
+  useAnnouncement(isVisible ? [title, message] : []);
+
+  useEffect(() => {
+    setToastHeight(isVisible ? cardHeight : 0);
+  }, [cardHeight, isVisible, setToastHeight]);
+
+  function handlePress(): void {
+    onHide();
+    if (!onPress) return;
+    // onPress navigates, and an open sheet would cover the destination screen.
+    dismissSheets();
+    onPress();
+  }
+
+  return (
+    <View
+      aria-hidden={!isVisible}
+      onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, !hasOpenModal && styles.belowHeader]}
+    >
+      <AppPressable
+        testID="toast"
+        role={onPress ? 'button' : 'alert'}
+        onPress={handlePress}
+        style={styles.card}
+      >
+        <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+        <View style={styles.texts}>
+          <AppText variant="label">{title}</AppText>
+          {!!message && (
+            <AppText variant="caption" tone="secondary" numberOfLines={4}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {onPress && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+      </AppPressable>
+    </View>
+  );
+}

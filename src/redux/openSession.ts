@@ -1,0 +1,89 @@
+import { persistStore, type Persistor } from 'redux-persist';
+import type { SessionUser } from '../services/auth/AuthService';
+import type { Services } from '../services/Services';
+import { observeStore } from './observeStore';
+import { persistQueryCache } from './queryCache/persistQueryCache';
+import { selectQueryResults } from './queryCache/queryCacheSelectors';
+import { closeSubscriptions, restartFailedListeners } from './queryCache/querySubscriptions';
+import { connectivityChanged, selectIsOnline } from './session/sessionSlice';
+import { retryUnconfirmedTransfers } from './starTransfers/starTransferThunks';
+import { createAppStore, type AppStore, type ThunkContext } from './store';
+import { flushWriteQueue, removeCachedWrites } from './writeQueue/flushWriteQueue';
+import { clearAdminData, clearGroupData } from './groups/clearGroupData';
+import {
+  listDemotedMemberships,
+  listLostMemberships,
+  selectMyMemberships,
+} from './groups/membershipSelectors';
+import { loadStoredState, openSessionStorage } from './sessionStorage';
+import { createTimerStarter } from './common/timers';
+
+/** One user's store and background work. Nothing in it is shared with another user's session. */
+export interface Session {
+  user: SessionUser | null;
+  store: AppStore;
+  /** Saves the persisted slices now. They are otherwise saved shortly after each change. */
+  flushSlices(): Promise<unknown>;
+  close(): void;
+}
+
+function rehydrateSlices(store: AppStore): Promise<Persistor> {
+  return new Promise(resolve => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
+}
+
+/** Builds the store from the device's storage alone, without a network request. */
+export async function openSession(services: Services, user: SessionUser | null): Promise<Session> {
+  const abortController = new AbortController();
+  const storage = openSessionStorage(services.storage, user?.id ?? 'signedOut');
+  if (!user) {
+    storage.user.close();
+  }
+  const context: ThunkContext = {
+    services,
+    storage,
+    subscriptions: new Map(),
+    signal: abortController.signal,
+    startTimer: createTimerStarter(abortController.signal),
+  };
+  const store = createAppStore(context, await loadStoredState(storage, user));
+  const persistor = await rehydrateSlices(store);
+
+  persistQueryCache(store, context);
+  observeStore(store, selectQueryResults, () => store.dispatch(removeCachedWrites()));
+  observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
+    for (const { groupId } of listLostMemberships(previousMemberships, memberships)) {
+      void Promise.allSettled([store.dispatch(clearGroupData(groupId))]);
+    }
+    for (const { groupId } of listDemotedMemberships(previousMemberships, memberships)) {
+      store.dispatch(clearAdminData(groupId));
+    }
+  });
+  const unsubscribeFromConnectivity = services.connectivity.onChange(isOnline => {
+    const isReconnection = isOnline && !selectIsOnline(store.getState());
+    store.dispatch(connectivityChanged(isOnline));
+    if (isReconnection) {
+      store.dispatch(restartFailedListeners());
+    }
+    if (isOnline) {
+      store.dispatch(flushWriteQueue());
+      store.dispatch(retryUnconfirmedTransfers());
+    }
+  });
+
+  return {
+    user,
+    store,
+    flushSlices: persistor.flush,
+    close() {
+      // A request that is still in flight must not save this store's slices over the next session's.
+      void persistor.flush();
+      persistor.pause();
+      abortController.abort();
+      unsubscribeFromConnectivity();
+      store.dispatch(closeSubscriptions(() => true));
+      storage.user.close();
+    },
+  };
+}

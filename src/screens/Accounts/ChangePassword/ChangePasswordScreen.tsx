@@ -1,0 +1,97 @@
+import { hasErrorCode, newPasswordSchema } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { NEW_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ReauthenticationSheet } from '../../../components/accounts/Reauthentication/ReauthenticationSheet';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
+import { showToast } from '../../../toast/showToast';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
+import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useServices } from '../../../hooks/common/useServices';
+import type { RootScreenProps } from '../../../routes/routes';
+
+const passwordChangeSchema = z.object({ newPassword: newPasswordSchema });
+
+export function ChangePasswordScreen({
+  navigation,
+}: RootScreenProps<'ChangePassword'>): ReactElement {
+  const { auth } = useServices();
+  const email = useUserEmail();
+  const hasKnownPassword = useHasKnownPassword();
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const form = useForm({
+    resolver: createSchemaResolver(passwordChangeSchema),
+    defaultValues: { newPassword: '' },
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  async function savePassword(): Promise<void> {
+    await auth.changePassword(form.getValues('newPassword'));
+    setIsPromptVisible(false);
+    showToast({ tone: 'success', title: 'Password saved' });
+    allowLeaving();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  // A user who has just signed in by link should not have to wait for a second email.
+  const saveOrPrompt = useAsyncAction(
+    async () => {
+      try {
+        await savePassword();
+      } catch (error) {
+        if (!hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED')) {
+          throw error;
+        }
+        setIsPromptVisible(true);
+      }
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const submitForm = form.handleSubmit(() =>
+    hasKnownPassword ? setIsPromptVisible(true) : saveOrPrompt.run(),
+  );
+
+  const title = hasKnownPassword ? 'Change password' : 'Set a password';
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+      <FormScrollView>
+        <AppText tone="secondary">
+          {`Choose a password for ${email}. Your other devices will have to sign in again.`}
+        </AppText>
+        <FormTextField
+          {...NEW_PASSWORD_FIELD_PROPS}
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          onSubmitEditing={submitForm}
+        />
+        <SubmitButton
+          label="Save password"
+          isLoading={saveOrPrompt.isRunning}
+          errorMessage={saveOrPrompt.errorMessage}
+          onPress={submitForm}
+        />
+      </FormScrollView>
+      <ReauthenticationSheet
+        isVisible={isPromptVisible}
+        title="Confirm it's you"
+        message="One more step before we save your new password."
+        confirmLabel="Confirm and save"
+        action={savePassword}
+        onClose={() => setIsPromptVisible(false)}
+      />
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { emailSchema } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { EMAIL_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { Button } from '../../../components/ui/Button/Button';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useServices } from '../../../hooks/common/useServices';
+import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
+
+const passwordResetSchema = z.object({ email: emailSchema });
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: SignedOutScreenProps<'ForgotPassword'>): ReactElement {
+  const { auth } = useServices();
+  const [recipient, setRecipient] = useState<string | null>(null);
+  const form = useForm({
+    resolver: createSchemaResolver(passwordResetSchema),
+    defaultValues: { email: route.params.email },
+  });
+  const sendReset = useAsyncAction(
+    async (email: string) => {
+      await auth.sendPasswordReset(email);
+      setRecipient(email);
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const submitForm = form.handleSubmit(({ email }) => sendReset.run(email));
+
+  if (recipient) {
+    return (
+      <WelcomeLayout
+        title="Check your email"
+        text={`If ${recipient} has an account, a link to reset its password is on the way.`}
+        onBack={navigation.goBack}
+      >
+        <Notice text="Open the link, choose a new password, then sign in here. No email? Look in your spam folder." />
+        <Button label="Back to sign in" onPress={navigation.goBack} />
+        <Button label="Try another email" variant="text" onPress={() => setRecipient(null)} />
+      </WelcomeLayout>
+    );
+  }
+
+  return (
+    <WelcomeLayout
+      title="Forgot password?"
+      text="We'll email you a link to choose a new one."
+      onBack={navigation.goBack}
+    >
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={form.control}
+        name="email"
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Send reset link"
+        isLoading={sendReset.isRunning}
+        errorMessage={sendReset.errorMessage}
+        onPress={submitForm}
+      />
+    </WelcomeLayout>
+  );
+}

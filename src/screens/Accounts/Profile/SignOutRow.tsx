@@ -1,0 +1,61 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { formatCount } from '../../../format';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useSignOut } from '../../../hooks/session/useSignOut';
+import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { selectStarTransfers } from '../../../redux/starTransfers/starTransfersSlice';
+import type { RootState } from '../../../redux/store';
+import { selectUnsentWriteCount } from '../../../redux/writeQueue/writeQueueSelectors';
+
+function selectUnconfirmedTransferCount(state: RootState): number {
+  return selectStarTransfers(state).filter(({ status }) => status !== 'resolved').length;
+}
+
+export function SignOutRow(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const writeCount = useAppSelector(selectUnsentWriteCount);
+  const transferCount = useAppSelector(selectUnconfirmedTransferCount);
+  const hasPendingItems = writeCount + transferCount > 0;
+  const signOut = useAsyncAction(useSignOut());
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={LogOut} tone="neutral" />}
+        title="Sign out"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Sign out?"
+        message="Your groups and stars stay in your account. Reminders stop ringing on this phone until you sign in again."
+        confirmLabel={hasPendingItems ? 'Sign out anyway' : 'Sign out'}
+        cancelLabel="Stay signed in"
+        isDestructive={hasPendingItems}
+        isLoading={signOut.isRunning}
+        onConfirm={signOut.run}
+        onClose={() => setIsConfirming(false)}
+      >
+        {writeCount > 0 && (
+          <Notice
+            tone="warning"
+            title={`${formatCount(writeCount, 'unsent item')} will be lost`}
+            text="Signing out erases the messages, ticks and photos that haven't been sent yet."
+          />
+        )}
+        {transferCount > 0 && (
+          <Notice
+            tone="warning"
+            title={`${formatCount(transferCount, "star transfer isn't", "star transfers aren't")} confirmed`}
+            text="Signing out stops the retries. Check your star history before you try again."
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { setDisplayNameSchema } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { Button } from '../../../components/ui/Button/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
+import { DeleteAccountSheet } from '../../../components/accounts/DeleteAccountSheet/DeleteAccountSheet';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useSignOut } from '../../../hooks/session/useSignOut';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useServices } from '../../../hooks/common/useServices';
+
+/**
+ * For a login without a profile. That is a new user, an interrupted sign-up or an interrupted
+ * deletion, so the user chooses between creating the profile and deleting the login.
+ */
+export function ProfileSetupScreen({ initialName }: { initialName: string }): ReactElement {
+  const { auth, database } = useServices();
+  const userId = useUserId();
+  const email = useUserEmail();
+  const [isProfileCreated, setIsProfileCreated] = useState(false);
+  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+  const form = useForm({
+    resolver: createSchemaResolver(setDisplayNameSchema),
+    defaultValues: { displayName: initialName },
+  });
+  const signOut = useAsyncAction(useSignOut());
+  const createProfile = useAsyncAction(
+    async (displayName: string) => {
+      // The ID token of a login that another device deleted stays valid for up to an hour.
+      await auth.verifyLogin();
+      await database.createProfile({ id: userId, email, displayName });
+      setIsProfileCreated(true);
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const submitForm = form.handleSubmit(({ displayName }) => createProfile.run(displayName));
+
+  return (
+    <WelcomeLayout title="What's your name?" text={`You're signed in as ${email}.`}>
+      <FormTextField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        control={form.control}
+        name="displayName"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Continue"
+        // The screen closes only when the listener delivers the profile.
+        isLoading={createProfile.isRunning || isProfileCreated}
+        errorMessage={createProfile.errorMessage}
+        onPress={submitForm}
+      />
+      <ButtonRow>
+        <Button
+          label="Sign out"
+          variant="text"
+          isLoading={signOut.isRunning}
+          onPress={signOut.run}
+        />
+        <Button
+          label="Delete account"
+          variant="text"
+          onPress={() => setIsDeleteSheetVisible(true)}
+        />
+      </ButtonRow>
+      <DeleteAccountSheet
+        isVisible={isDeleteSheetVisible}
+        onClose={() => setIsDeleteSheetVisible(false)}
+      />
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,119 @@
+import { currentPasswordSchema, emailSchema } from '@tallystar/domain';
+import Mail from 'lucide-react-native/icons/mail';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+import {
+  CURRENT_PASSWORD_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '../../../components/accounts/AccountFields/accountFieldProps';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useSignInLinkHandler } from '../../../hooks/accounts/useSignInLinkHandler';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
+import { useServices } from '../../../hooks/common/useServices';
+import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './SignInScreen.styles';
+
+const signInSchema = z.discriminatedUnion('method', [
+  z.object({ method: z.literal('password'), email: emailSchema, password: currentPasswordSchema }),
+  z.object({ method: z.literal('magicLink'), email: emailSchema, password: z.string() }),
+]);
+
+type SignInValues = z.infer<typeof signInSchema>;
+
+export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn'>): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { auth } = useServices();
+  const isOnline = useIsOnline();
+  const form = useForm<SignInValues>({
+    resolver: createSchemaResolver(signInSchema),
+    defaultValues: { method: 'password', email: '', password: '' },
+  });
+  const signIn = useAsyncAction(
+    async ({ method, email, password }: SignInValues) => {
+      if (method === 'password') {
+        await auth.signInWithPassword(email, password);
+      } else {
+        await auth.sendMagicLink(email);
+        navigation.navigate('CheckEmail', { email });
+      }
+    },
+    { errorDisplay: 'inline', requiresConnection: true },
+  );
+  const runningMethod = signIn.isRunning ? form.getValues('method') : null;
+
+  // This screen stays mounted below every other signed-out screen.
+  useSignInLinkHandler(code => navigation.navigate('SignInLink', { code }));
+
+  useEffect(() => {
+    if (route.params) {
+      form.setValue('email', route.params.email, { shouldValidate: true });
+    }
+  }, [form, route.params]);
+
+  function submitForm(method: SignInValues['method']): void {
+    if (!signIn.isRunning) {
+      form.setValue('method', method);
+      void form.handleSubmit(values => signIn.run(values))();
+    }
+  }
+
+  return (
+    <WelcomeLayout
+      title="Tallystar"
+      text={'Get things done together.\nEarn stars. Share the reward.'}
+    >
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...CURRENT_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={() => submitForm('password')}
+      />
+      <Button
+        label="Forgot password?"
+        variant="text"
+        style={styles.forgotPassword}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+      <SubmitButton
+        label="Sign in"
+        isLoading={runningMethod === 'password'}
+        errorMessage={signIn.errorMessage}
+        onPress={() => submitForm('password')}
+      />
+      <Button
+        label="Email me a sign-in link"
+        icon={Mail}
+        variant="tint"
+        isLoading={runningMethod === 'magicLink'}
+        disabled={!isOnline}
+        onPress={() => submitForm('magicLink')}
+      />
+      <View style={styles.signUpPrompt}>
+        <AppText tone="secondary">New here?</AppText>
+        <Button
+          label="Create an account"
+          variant="text"
+          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
+        />
+      </View>
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,89 @@
+import { displayNameSchema, emailSchema, newPasswordSchema } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+import {
+  DISPLAY_NAME_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '../../../components/accounts/AccountFields/accountFieldProps';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
+import { LegalLinks } from '../../../components/accounts/LegalLinks/LegalLinks';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
+
+const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp'>): ReactElement {
+  const form = useForm({
+    resolver: createSchemaResolver(registrationSchema),
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
+  });
+  const registerAccount = useAsyncAction(useSignInActions().registerAccount, {
+    errorDisplay: 'inline',
+    requiresConnection: true,
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const submitForm = form.handleSubmit(values => registerAccount.run(values));
+
+  function returnToSignIn(): void {
+    allowLeaving();
+    navigation.popTo('SignIn', { email: form.getValues('email') });
+  }
+
+  return (
+    <WelcomeLayout
+      title="Create your account"
+      text="Then start a group, or join one."
+      onBack={navigation.goBack}
+    >
+      <FormTextField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="displayName"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...NEW_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Create account"
+        isLoading={registerAccount.isRunning}
+        errorMessage={registerAccount.errorMessage}
+        onPress={submitForm}
+      />
+      {registerAccount.error?.code === 'EMAIL_IN_USE' && (
+        <Button label="Sign in instead" variant="tint" onPress={returnToSignIn} />
+      )}
+      <AppText variant="caption" tone="secondary" isCentered>
+        By creating an account, you accept the terms of use.
+      </AppText>
+      <LegalLinks />
+      {discardSheet}
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
+import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
+import { useQueries } from '../../../hooks/data/useQueries';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useProfile } from '../../../hooks/session/useProfile';
+import type { RootScreenProps } from '../../../routes/routes';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
+import { useStyles } from '../../../theme';
+import { BlockedMemberRow } from './BlockedMemberRow';
+import { buildStyles } from './BlockedMembersScreen.styles';
+
+export function BlockedMembersScreen({
+  navigation,
+}: RootScreenProps<'BlockedMembers'>): ReactElement {
+  const styles = useStyles(buildStyles);
+  const offlineReason = useOfflineReason();
+  const profile = useProfile();
+  const blockedUserIds = useBlockedUserIds();
+  const { documents: members } = useQueries(
+    useMyMemberships().documents.map(({ groupId }) => buildActiveMembersQuery(groupId)),
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Blocked members" onBack={navigation.goBack} />}>
+      {blockedUserIds.length > 0 ? (
+        <CardList
+          isJoined
+          data={blockedUserIds.map(id => ({ id }))}
+          renderItem={({ item: { id: blockedUserId }, index }) => (
+            <ListCardCell isFirst={index === 0} isLast={index === blockedUserIds.length - 1}>
+              <BlockedMemberRow
+                key={blockedUserId}
+                blockedUserId={blockedUserId}
+                membership={members.find(({ userId }) => userId === blockedUserId)}
+              />
+            </ListCardCell>
+          )}
+          ListHeaderComponent={
+            <FieldMessage hint={offlineReason ?? "You don't see their messages in any group."} />
+          }
+          ListHeaderComponentStyle={styles.header}
+        />
+      ) : (
+        <ScrollableLoadFallback state={profile}>
+          <EmptyState
+            emoji="🤝"
+            title="Nobody is blocked"
+            text="To stop seeing someone's messages, press and hold one of them and choose Block."
+          />
+        </ScrollableLoadFallback>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,165 @@
+import { MESSAGE_PAGE_SIZE } from '@tallystar/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Keyboard } from 'react-native';
+import { buildMessage, buildTombstone } from '../../../../tests/support/buildMessage';
+import { buildTask } from '../../../../tests/support/buildTask';
+import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { pressControl } from '../../../../tests/support/interactions';
+import { GROUP_CHANNEL_QUERY, renderGroupChat } from '../../../../tests/support/renderGroupChat';
+import * as avatarModule from '../../../components/ui/Avatar/Avatar';
+import { buildRecentMessagesQuery, buildRemovedMessagesQuery } from '../../../queries/chatQueries';
+import { selectReadMarks } from '../../../redux/chat/channelsSlice';
+
+const RECENT_QUERY = buildRecentMessagesQuery('group-1');
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+it('shows a message with its day, sender and time', async () => {
+  await renderGroupChat([buildMessage({ text: 'Hi', sentAt: new Date().setHours(14, 52) })]);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByText('Today')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Leo: Hi, 2:52/)).toBeOnTheScreen();
+});
+
+it('names a sender who has left "Former member"', async () => {
+  await renderGroupChat([buildMessage({ senderId: 'user-9' })]);
+
+  expect(screen.getByText('Former member')).toBeOnTheScreen();
+});
+
+it('shows 900 line breaks as one blank line', async () => {
+  await renderGroupChat([buildMessage({ text: `A${'\n'.repeat(900)}B` })]);
+
+  expect(screen.getByText('A B').props.children).toBe('A\n\nB');
+});
+
+it('dismisses the keyboard when the messages are dragged', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await renderGroupChat([buildMessage()]);
+
+  fireEvent(screen.getByTestId('message-list'), 'scrollBeginDrag');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+it('invites the first message of an empty channel', async () => {
+  await renderGroupChat([]);
+
+  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+});
+
+it("hides a blocked sender's messages", async () => {
+  const services = createGroupServices();
+  services.database.setDocument('users', { id: 'user-1', blockedUserIds: ['user-2'] });
+
+  await renderGroupChat([buildMessage({ text: 'Hi', senderId: 'user-2' })], services);
+
+  expect(screen.queryByText('Hi')).toBeNull();
+});
+
+it("shows the group's recent messages offline in a channel that was never opened", async () => {
+  const services = createGroupServices();
+  services.database.setQueryResult(RECENT_QUERY, [buildMessage({ text: 'Hi' })]);
+  services.connectivity.setOnline(false);
+
+  await renderGroupChat(undefined, services);
+
+  expect(screen.getByText('Hi')).toBeOnTheScreen();
+});
+
+it('applies a removal to an older page', async () => {
+  const services = createGroupServices();
+  const olderMessage = buildMessage({ text: 'Rude', sentAt: 1 });
+  // Hiding the latest page keeps the older message within the rendered rows.
+  services.database.setDocument('users', { id: 'user-1', blockedUserIds: ['user-9'] });
+  const latestPage = Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) =>
+    buildMessage({ text: String(index), senderId: 'user-9' }),
+  );
+  services.database.fetchNextPage.mockResolvedValue([olderMessage]);
+  await renderGroupChat(latestPage, services);
+  await pressControl('Show older');
+
+  act(() =>
+    services.database.setQueryResult(buildRemovedMessagesQuery('group-1'), [
+      buildTombstone(olderMessage),
+    ]),
+  );
+
+  expect(screen.queryByText('Rude')).toBeNull();
+  expect(screen.getByText('Message removed')).toBeOnTheScreen();
+});
+
+it('renders only the new row when a message arrives', async () => {
+  const firstMessage = buildMessage({ text: 'First', senderId: 'user-9', sentAt: 1 });
+  const avatarSpy = jest.spyOn(avatarModule, 'Avatar');
+  const { services } = await renderGroupChat([firstMessage]);
+  avatarSpy.mockClear();
+
+  act(() =>
+    services.database.setQueryResult(GROUP_CHANNEL_QUERY, [buildMessage(), { ...firstMessage }]),
+  );
+
+  expect(avatarSpy.mock.calls.map(([{ name }]) => name)).toEqual(['Leo']);
+});
+
+it('opens a photo at full size', async () => {
+  const { navigationActions } = await renderGroupChat([buildMessage({ imageKey: 'key-1' })]);
+
+  await pressControl('Photo from Leo');
+
+  expect(navigationActions[0].payload).toMatchObject({
+    name: 'PhotoViewer',
+    params: { photos: [{ storageKey: 'key-1' }] },
+  });
+});
+
+it('links to a task chat that has unread messages', async () => {
+  const services = createGroupServices();
+  services.database.setDocument('tasks', buildTask({ id: 'task-1', title: 'Dishes' }));
+  services.database.setQueryResult(RECENT_QUERY, [buildMessage({ channelId: 'task-1' })]);
+  const { navigationActions } = await renderGroupChat([], services);
+
+  await pressControl('Dishes chat, 1 new');
+
+  expect(navigationActions[0].payload).toMatchObject({
+    name: 'TaskChat',
+    params: { taskId: 'task-1' },
+  });
+});
+
+describe('the read mark', () => {
+  it("moves to the newest message's server time", async () => {
+    const { store } = await renderGroupChat([buildMessage({ sentAt: 1234 })]);
+
+    expect(selectReadMarks(store.getState())).toMatchObject([{ sentAt: 1234 }]);
+  });
+
+  it('stays while the app is in the background', async () => {
+    AppState.currentState = 'background';
+
+    const { store } = await renderGroupChat([buildMessage()]);
+
+    expect(selectReadMarks(store.getState())).toEqual([]);
+  });
+
+  it('stays while the user reads older messages', async () => {
+    const firstMessage = buildMessage({ text: 'First', sentAt: 1 });
+    const { services } = await renderGroupChat([firstMessage]);
+    fireEvent.scroll(screen.getByTestId('message-list'), {
+      nativeEvent: {
+        contentOffset: { y: 0 },
+        contentSize: { height: 5000 },
+        layoutMeasurement: { height: 900 },
+      },
+    });
+
+    act(() =>
+      services.database.setQueryResult(RECENT_QUERY, [buildMessage({ sentAt: 2 }), firstMessage]),
+    );
+
+    expect(screen.getByRole('button', { name: 'Latest messages, 1 new' })).toBeOnTheScreen();
+  });
+});

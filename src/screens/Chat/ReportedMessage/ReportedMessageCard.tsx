@@ -1,0 +1,30 @@
+import type { Message } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { Card } from '../../../components/ui/Card/Card';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { MessagePhoto } from '../../../components/chat/MessageBubble/MessagePhoto';
+import { formatDayAndTime } from '../../../format';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { useNow } from '../../../hooks/common/useNow';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './ReportedMessageCard.styles';
+
+export function ReportedMessageCard({ message }: { message: Message }): ReactElement {
+  const styles = useStyles(buildStyles);
+  const now = useNow();
+  const { name, colorIndex, label } = useMembers(message.groupId).getMember(message.senderId);
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        title={label}
+        subtitle={formatDayAndTime(message.sentAt, now)}
+        leading={<Avatar name={name} colorIndex={colorIndex} size="large" />}
+      />
+      <MessagePhoto message={message} senderName={name} style={styles.photo} />
+      {message.text !== '' && <AppText selectable>{message.text}</AppText>}
+    </Card>
+  );
+}

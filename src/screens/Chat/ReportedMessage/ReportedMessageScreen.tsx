@@ -1,0 +1,83 @@
+import { findRemoveMessageError, isMessageRemoved, type Message } from '@tallystar/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState, type ReactElement } from 'react';
+import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
+import { Button } from '../../../components/ui/Button/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { RemoveMessageSheet } from '../../../components/chat/MessageActions/ModerationSheets';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useDocument } from '../../../hooks/data/useDocument';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import type { RootScreenProps } from '../../../routes/routes';
+import { ReportedMessageCard } from './ReportedMessageCard';
+
+export function ReportedMessageScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ReportedMessage'>): ReactElement {
+  const { groupId, messageId } = route.params;
+  const { group, membership } = useGroup(groupId);
+  const { document: message, ...messageState } = useDocument('messages', messageId, groupId);
+  const offlineReason = useOfflineReason();
+  const [messageToRemove, setMessageToRemove] = useState<Message | null>(null);
+  const canRemove = message && membership && !findRemoveMessageError(message, membership);
+  const disabledReason = canRemove ? offlineReason : 'Only an admin can remove this message.';
+
+  function openChat({ channelType, channelId }: Message): void {
+    if (channelType === 'task') {
+      navigation.navigate('TaskChat', { groupId, taskId: channelId });
+    } else {
+      navigation.navigate('GroupHome', { groupId, screen: 'Chat' });
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Reported message" subtitle={group?.name} onBack={navigation.goBack} />
+      }
+    >
+      {message && !isMessageRemoved(message) ? (
+        <>
+          <FormScrollView>
+            <ReportedMessageCard message={message} />
+            <Button
+              label="Open the chat"
+              variant="surface"
+              icon={MessageCircle}
+              onPress={() => openChat(message)}
+            />
+          </FormScrollView>
+          <BottomActionBar hint={disabledReason}>
+            <ButtonRow>
+              <Button label="Keep" variant="tint" onPress={navigation.goBack} />
+              <Button
+                label="Remove"
+                variant="danger"
+                disabled={!!disabledReason}
+                onPress={() => setMessageToRemove(message)}
+              />
+            </ButtonRow>
+          </BottomActionBar>
+        </>
+      ) : (
+        <ScrollableLoadFallback state={messageState}>
+          <EmptyState
+            emoji="🧹"
+            title="This message was removed"
+            text="Nobody in the group can see it any more."
+            actions={<Button label="Done" variant="tint" onPress={navigation.goBack} />}
+          />
+        </ScrollableLoadFallback>
+      )}
+      {messageToRemove && (
+        <RemoveMessageSheet message={messageToRemove} onClose={() => setMessageToRemove(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

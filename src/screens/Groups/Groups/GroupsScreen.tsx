@@ -1,0 +1,110 @@
+import { findNextTask } from '@tallystar/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
+import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
+import { Button } from '../../../components/ui/Button/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { useQueries } from '../../../hooks/data/useQueries';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
+import { useProfile } from '../../../hooks/session/useProfile';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useNow } from '../../../hooks/common/useNow';
+import { buildEnrolledTasksQuery } from '../../../queries/taskQueries';
+import { useStyles } from '../../../theme';
+import { CreateGroupSheet } from './CreateGroupSheet';
+import { formatGreeting } from './formatGreeting';
+import { GroupListItem } from './GroupListItem';
+import { buildStyles } from './GroupsScreen.styles';
+import { JoinGroupSheet } from './JoinGroupSheet';
+import { UpNextCard } from './UpNextCard';
+
+export function GroupsScreen(): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const userId = useUserId();
+  const displayName = useProfile().document?.displayName;
+  const [isCreateSheetVisible, setIsCreateSheetVisible] = useState(false);
+  const [isJoinSheetVisible, setIsJoinSheetVisible] = useState(false);
+
+  const membershipsQuery = useMyMemberships();
+  const memberships = useMemo(
+    () => [...membershipsQuery.documents].sort((first, second) => first.joinedAt - second.joinedAt),
+    [membershipsQuery.documents],
+  );
+  const enrolledTasks = useQueries(
+    memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
+  );
+  const nextTask = findNextTask(enrolledTasks.documents, userId);
+
+  const groupActions = (
+    <ButtonRow>
+      <Button icon={Plus} label="Create group" onPress={() => setIsCreateSheetVisible(true)} />
+      <Button
+        icon={Ticket}
+        label="Join by code"
+        variant="tint"
+        onPress={() => setIsJoinSheetVisible(true)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="large"
+          title={displayName ?? 'Welcome'}
+          subtitle={formatGreeting(now)}
+          actions={
+            <AppPressable
+              aria-label="Your profile"
+              onPress={() => navigation.navigate('MainTabs', { screen: 'Profile' })}
+            >
+              <UserAvatar size="large" />
+            </AppPressable>
+          }
+        />
+      }
+    >
+      {memberships.length > 0 ? (
+        <CardList
+          hasTabBar
+          data={memberships}
+          renderItem={({ item }) => <GroupListItem membership={item} now={now} />}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {nextTask && <UpNextCard task={nextTask} now={now} />}
+              <SectionTitle title="Your groups" />
+            </View>
+          }
+          ListFooterComponent={<View style={styles.listFooter}>{groupActions}</View>}
+        />
+      ) : (
+        <ScrollableLoadFallback state={membershipsQuery} hasTabBar>
+          <EmptyState
+            emoji="🏡"
+            title="No groups yet"
+            text="Start one for your family, flat or club, or join one with a code."
+            actions={groupActions}
+          />
+        </ScrollableLoadFallback>
+      )}
+      <CreateGroupSheet
+        isVisible={isCreateSheetVisible}
+        onClose={() => setIsCreateSheetVisible(false)}
+      />
+      <JoinGroupSheet isVisible={isJoinSheetVisible} onClose={() => setIsJoinSheetVisible(false)} />
+    </Screen>
+  );
+}

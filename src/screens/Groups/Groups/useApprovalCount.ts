@@ -1,0 +1,18 @@
+import { findDecisionError } from '@tallystar/domain';
+import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
+import { useQuery } from '../../../hooks/data/useQuery';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useGroup } from '../../../hooks/groups/useGroup';
+
+/** The number of pending submissions that the user may decide. 0 for an ordinary member. */
+export function useApprovalCount(groupId: string): number {
+  const userId = useUserId();
+  const { group, isAdmin } = useGroup(groupId);
+  const { documents } = useQuery(isAdmin ? buildPendingSubmissionsQuery(groupId) : null);
+  if (!group) {
+    return 0;
+  }
+  return documents.filter(
+    enrollment => !findDecisionError(enrollment, enrollment.submissionNumber, userId, group),
+  ).length;
+}

@@ -1,0 +1,56 @@
+import { findManageMemberError, hasRole, type Membership } from '@tallystar/domain';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { StarPill } from '../../../components/ui/StarPill/StarPill';
+import { formatStars } from '../../../format';
+import { ROLE_LABELS } from '../../../format/roleLabels';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './MemberListItem.styles';
+
+interface MemberListItemProps {
+  member: Membership;
+  myMembership: Membership;
+  onManage: (membershipId: string) => void;
+}
+
+export const MemberListItem = memo(function MemberListItem({
+  member,
+  myMembership,
+  onManage,
+}: MemberListItemProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const { groupId, userId, displayName, colorIndex, role, starBalance } = member;
+  const subtitle =
+    userId === myMembership.userId ? `${ROLE_LABELS[role]} · You` : ROLE_LABELS[role];
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} colorIndex={colorIndex} />}
+      title={displayName}
+      titleLineCount={2}
+      subtitle={subtitle}
+      trailing={<StarPill stars={starBalance} />}
+      accessibilityLabel={`${displayName}, ${subtitle}, ${formatStars(starBalance)}`}
+      onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
+      action={
+        hasRole(myMembership, 'creator') && (
+          <View style={styles.menuSlot}>
+            {!findManageMemberError(myMembership, member) && (
+              <IconButton
+                icon={EllipsisVertical}
+                label={`Manage ${displayName}`}
+                variant="plain"
+                onPress={() => onManage(member.id)}
+              />
+            )}
+          </View>
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
+import { buildRedemption } from '../../../../tests/support/buildRedemption';
+import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { getButton, pressControl } from '../../../../tests/support/interactions';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import {
+  buildMemberLedgerQuery,
+  buildMemberRedemptionsQuery,
+} from '../../../queries/rewardQueries';
+import { StarHistoryScreen } from './StarHistoryScreen';
+
+const ENTRY = {
+  id: 'entry-1',
+  groupId: 'group-1',
+  userId: 'user-1',
+  delta: 20,
+  balanceAfter: 45,
+  reason: 'approval',
+  refundCause: null,
+  refId: 'enrollment-1',
+  at: 0,
+  subjectType: 'task',
+  subjectId: 'subject-1',
+  title: 'Dishes',
+  emoji: '🍽️',
+  actorId: 'user-2',
+};
+
+function renderHistory(entries, { userId = 'user-1', services = createGroupServices() } = {}) {
+  services.database.setQueryResult(buildMemberLedgerQuery('group-1', userId), entries);
+  return renderScreen(StarHistoryScreen, { params: { groupId: 'group-1', userId }, services });
+}
+
+describe('StarHistoryScreen', () => {
+  it('shows the change and the running balance of a row', async () => {
+    await renderHistory([{ ...ENTRY, delta: 20, balanceAfter: 45 }]);
+
+    expect(getButton('Dishes, Approved by Leo, +20, balance 45 stars')).toBeOnTheScreen();
+  });
+
+  it('gives each day one title', async () => {
+    const times = ['2020-03-02T18:00', '2020-03-02T09:00', '2020-03-01T23:59'];
+    await renderHistory(times.map(time => ({ ...ENTRY, id: time, at: Date.parse(time) })));
+
+    expect(screen.getAllByRole('heading', { name: /2020/ })).toHaveLength(2);
+  });
+
+  it.each([
+    ['You chipped in', { reason: 'contribution' }],
+    ['Refunded: it expired', { reason: 'refund', refundCause: 'expired' }],
+    ['Redeemed · fulfilled', { reason: 'redeem', refId: 'redemption-1' }],
+  ])('describes a row as "%s"', async (description, fields) => {
+    const services = createGroupServices();
+    services.database.setQueryResult(buildMemberRedemptionsQuery('group-1', 'user-1'), [
+      buildRedemption({ state: 'fulfilled' }),
+    ]);
+
+    await renderHistory([{ ...ENTRY, ...fields }], { services });
+
+    expect(screen.getByText(description)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['task', 'TaskDetail', { taskId: 'subject-1' }],
+    ['groupReward', 'RewardDetail', { rewardId: 'subject-1' }],
+  ])('links a row of subjectType %s to %s', async (subjectType, name, params) => {
+    const { navigationActions } = await renderHistory([{ ...ENTRY, subjectType }]);
+
+    await pressControl(/^Dishes/);
+
+    expect(navigationActions).toMatchObject([{ payload: { name, params } }]);
+  });
+
+  it("shows a former member's totals without their name", async () => {
+    const services = createGroupServices();
+    services.database.setDocument(
+      'memberships',
+      buildMembership({
+        userId: 'user-3',
+        status: 'former',
+        earnedStars: 235,
+        spentStars: 80,
+        contributedStars: 110,
+      }),
+    );
+
+    await renderHistory([], { userId: 'user-3', services });
+
+    expect(screen.getByText('Former member')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Earned: 235 stars')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spent: 80 stars')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Contributed: 110 stars')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,74 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Gift from 'lucide-react-native/icons/gift';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ListCard } from '../../../components/ui/ListCard/ListCard';
+import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { NotificationAccessNotice } from '../../../components/notifications/NotificationAccess/NotificationAccessNotice';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useProfile } from '../../../hooks/session/useProfile';
+import type { RootScreenProps } from '../../../routes/routes';
+import { CategorySwitch, type CategoryDescription } from './CategorySwitch';
+
+const CATEGORIES: CategoryDescription[] = [
+  {
+    category: 'approvals',
+    icon: ClipboardCheck,
+    title: 'Approvals',
+    subtitle: 'Submissions and decisions',
+  },
+  { category: 'tasks', icon: ListChecks, title: 'Tasks', subtitle: "Changes to tasks you're in" },
+  {
+    category: 'rewards',
+    icon: Gift,
+    title: 'Rewards',
+    subtitle: 'Funded, fulfilled or refunded',
+  },
+  {
+    category: 'members',
+    icon: Users,
+    title: 'Members',
+    subtitle: 'Joins, roles and reports',
+  },
+];
+
+export function NotificationSettingsScreen({
+  navigation,
+}: RootScreenProps<'NotificationSettings'>): ReactElement {
+  const { document: profile, ...profileState } = useProfile();
+  const offlineReason = useOfflineReason();
+
+  return (
+    <Screen header={<ScreenHeader title="Notifications" onBack={navigation.goBack} />}>
+      <FormScrollView>
+        <SectionTitle title="Show a banner for" variant="overline" />
+        {profile ? (
+          <ListCard>
+            {CATEGORIES.map(description => (
+              <CategorySwitch
+                key={description.category}
+                {...description}
+                isMuted={profile.mutedCategories?.includes(description.category) ?? false}
+              />
+            ))}
+          </ListCard>
+        ) : (
+          <LoadFallback state={profileState} />
+        )}
+        <FieldMessage hint={offlineReason ?? 'Whatever you turn off still appears in Activity.'} />
+        <Notice
+          title="When Tallystar is closed"
+          text="You get no banners. What you missed waits in Activity, and reminders still ring."
+        />
+        <NotificationAccessNotice />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  getTargetStatus,
+  getTargetTime,
+  hasRole,
+  type TargetDocument,
+  type TargetType,
+} from '@tallystar/domain';
+import { useQueries } from '../../../hooks/data/useQueries';
+import type { LoadState } from '../../../hooks/data/useQuery';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
+import { useUserId } from '../../../hooks/common/useUserId';
+import {
+  buildCurrentRewardsQuery,
+  buildPendingRedemptionsQuery,
+} from '../../../queries/rewardQueries';
+import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
+
+export interface TargetOption {
+  targetType: TargetType;
+  document: TargetDocument;
+  groupName: string | undefined;
+}
+
+/** What the user can be reminded of in all of their groups, by type and then by time. */
+export function useTargetOptions(now: number): LoadState & { options: TargetOption[] } {
+  const userId = useUserId();
+  const memberships = useMyMemberships();
+  const groupIds = memberships.documents.map(({ groupId }) => groupId);
+  const adminGroupIds = memberships.documents
+    .filter(membership => hasRole(membership, 'admin'))
+    .map(({ groupId }) => groupId);
+
+  const tasks = useQueries(groupIds.map(groupId => buildCurrentTasksQuery(groupId, userId)));
+  const rewards = useQueries(groupIds.map(buildCurrentRewardsQuery));
+  const redemptions = useQueries(adminGroupIds.map(buildPendingRedemptionsQuery));
+  const groups = useQueries<'groups'>(
+    groupIds.map(groupId => ({ collection: 'groups', groupId, documentId: groupId })),
+  );
+
+  function listOptions(targetType: TargetType, documents: TargetDocument[]): TargetOption[] {
+    return documents
+      .filter(document => getTargetStatus(document, userId, now) === 'pending')
+      .sort((first, second) => (getTargetTime(first) ?? 0) - (getTargetTime(second) ?? 0))
+      .map(document => ({
+        targetType,
+        document,
+        groupName: groups.documents.find(({ id }) => id === document.groupId)?.name,
+      }));
+  }
+
+  const { status, retry } =
+    [tasks, rewards, redemptions].find(query => query.status !== 'ready') ?? memberships;
+  return {
+    status,
+    retry,
+    options: [
+      ...listOptions('taskDeadline', tasks.documents),
+      ...listOptions('rewardExpiry', rewards.documents),
+      ...listOptions('fulfillment', redemptions.documents),
+    ],
+  };
+}

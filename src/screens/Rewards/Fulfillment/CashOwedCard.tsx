@@ -1,0 +1,68 @@
+import type { CashOwed } from '@tallystar/domain';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { Button } from '../../../components/ui/Button/Button';
+import { Card } from '../../../components/ui/Card/Card';
+import { formatRewardCash } from '../../../format/formatRewards';
+import type { MembersState } from '../../../hooks/groups/useMembers';
+import { useAppTheme, useStyles } from '../../../theme';
+import { buildStyles } from './CashOwedCard.styles';
+
+interface CashOwedCardProps {
+  totals: CashOwed[];
+  getMember: MembersState['getMember'];
+}
+
+const COLLAPSED_TOTAL_COUNT = 4;
+
+export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { colors, sizes } = useAppTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTotals = isExpanded ? totals : totals.slice(0, COLLAPSED_TOTAL_COUNT);
+  return (
+    <Card variant="tint">
+      <AppText role="heading" variant="overline" tone="onTint">
+        Cash owed
+      </AppText>
+      {visibleTotals.map(({ userId, currency, cashAmount }) => {
+        const member = userId === null ? null : getMember(userId);
+        const recipient = member?.label ?? 'Everyone';
+        const amount = formatRewardCash(cashAmount, currency);
+        return (
+          <View
+            key={`${userId}/${currency}`}
+            accessible
+            aria-label={`${recipient}: ${amount}`}
+            style={styles.row}
+          >
+            {member ? (
+              <Avatar name={member.name} colorIndex={member.colorIndex} size="small" />
+            ) : (
+              <Users size={sizes.iconLarge} color={colors.onTint} />
+            )}
+            <View style={styles.recipient}>
+              <AppText variant="subheading" tone="onTint" numberOfLines={2}>
+                {recipient}
+              </AppText>
+            </View>
+            <AppText variant="heading" tone="onTint">
+              {amount}
+            </AppText>
+          </View>
+        );
+      })}
+      {totals.length > COLLAPSED_TOTAL_COUNT && (
+        <Button
+          variant="surface"
+          size="small"
+          label={isExpanded ? 'Show fewer' : `Show all ${totals.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react';
+import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
+import { Badge } from '../../../components/ui/Badge/Badge';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { formatNumber } from '../../../format';
+import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
+import { useQuery } from '../../../hooks/data/useQuery';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { useNow } from '../../../hooks/common/useNow';
+import type { RootScreenProps } from '../../../routes/routes';
+import {
+  buildPendingRedemptionsQuery,
+  buildSettledRedemptionsQuery,
+} from '../../../queries/rewardQueries';
+import { buildFulfillmentRows, type FulfillmentRow } from './buildFulfillmentRows';
+import { CancelRedemptionSheet } from './CancelRedemptionSheet';
+import { CashOwedCard } from './CashOwedCard';
+import { FulfillSheet } from './FulfillSheet';
+import { PendingRedemptionCard, type SettlementSelection } from './PendingRedemptionCard';
+
+export function FulfillmentScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Fulfillment'>): ReactElement {
+  const { groupId } = route.params;
+  const now = useNow();
+  const { membership, isAdmin } = useGroup(groupId);
+  const { getMember } = useMembers(groupId);
+  const queue = useQuery(buildPendingRedemptionsQuery(groupId));
+  const history = usePagedQuery(buildSettledRedemptionsQuery(groupId));
+  // The sheets belong to the screen, since a row can leave the list before its reply arrives.
+  const [selection, setSelection] = useState<SettlementSelection | null>(null);
+  const pendingCount = queue.documents.length;
+
+  if (membership && !isAdmin) {
+    return (
+      <Screen header={<ScreenHeader title="Fulfillment" onBack={navigation.goBack} />}>
+        <AdminOnlyState />
+      </Screen>
+    );
+  }
+
+  function closeSheet(): void {
+    setSelection(current => current && { ...current, action: null });
+  }
+
+  function renderRow({ item: row }: { item: FulfillmentRow }): ReactElement {
+    switch (row.type) {
+      case 'cashOwed':
+        return <CashOwedCard totals={row.totals} getMember={getMember} />;
+      case 'pending':
+        return (
+          <PendingRedemptionCard
+            key={row.id}
+            redemption={row.redemption}
+            getMember={getMember}
+            now={now}
+            onSelect={setSelection}
+          />
+        );
+      case 'emptyQueue':
+        return (
+          <EmptyState
+            emoji="🎁"
+            title="Nothing to hand over"
+            text="Rewards wait here once they are redeemed or funded."
+          />
+        );
+      case 'historyHeading':
+        return <SectionTitle title="History" />;
+      case 'settled':
+        return <RedemptionCard redemption={row.redemption} getMember={getMember} now={now} />;
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Fulfillment"
+          onBack={navigation.goBack}
+          actions={
+            pendingCount > 0 && (
+              <Badge tone="info" label={`${formatNumber(pendingCount)} waiting`} />
+            )
+          }
+        />
+      }
+    >
+      {queue.status === 'ready' ? (
+        <CardList
+          data={buildFulfillmentRows(queue.documents, history.documents)}
+          getItemType={row => row.type}
+          renderItem={renderRow}
+          ListFooterComponent={<PagingIndicator paging={history} />}
+          onEndReached={history.loadMore}
+        />
+      ) : (
+        <ScrollableLoadFallback state={queue} />
+      )}
+      {selection && (
+        <FulfillSheet
+          key={selection.redemption.id}
+          redemption={selection.redemption}
+          isVisible={selection.action === 'fulfill'}
+          onClose={closeSheet}
+        />
+      )}
+      {selection?.action === 'cancel' && (
+        <CancelRedemptionSheet redemption={selection.redemption} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

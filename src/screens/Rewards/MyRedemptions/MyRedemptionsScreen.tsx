@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/ui/Button/Button';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useNow } from '../../../hooks/common/useNow';
+import type { RootScreenProps } from '../../../routes/routes';
+import { buildMemberRedemptionsQuery } from '../../../queries/rewardQueries';
+
+export function MyRedemptionsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MyRedemptions'>): ReactElement {
+  const { groupId } = route.params;
+  const now = useNow();
+  const { getMember } = useMembers(groupId);
+  const redemptions = usePagedQuery(buildMemberRedemptionsQuery(groupId, useUserId()));
+
+  return (
+    <Screen header={<ScreenHeader title="My redemptions" onBack={navigation.goBack} />}>
+      {redemptions.documents.length > 0 ? (
+        <CardList
+          data={redemptions.documents}
+          renderItem={({ item }) => (
+            <RedemptionCard redemption={item} getMember={getMember} now={now} />
+          )}
+          ListFooterComponent={<PagingIndicator paging={redemptions} />}
+          onEndReached={redemptions.loadMore}
+        />
+      ) : (
+        <ScrollableLoadFallback state={redemptions}>
+          <EmptyState
+            emoji="🎟️"
+            title="Nothing redeemed yet"
+            text="Rewards that you redeem or help to fund show up here."
+            actions={
+              <Button
+                label="See rewards"
+                onPress={() => navigation.popTo('GroupHome', { groupId, screen: 'Rewards' })}
+              />
+            }
+          />
+        </ScrollableLoadFallback>
+      )}
+    </Screen>
+  );
+}

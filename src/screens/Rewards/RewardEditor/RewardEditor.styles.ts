@@ -1,0 +1,6 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  cashField: { paddingVertical: spacing.md },
+  fieldGroup: { gap: spacing.sm },
+}));

@@ -1,0 +1,111 @@
+import {
+  getRewardLockReason,
+  isPremiumGroup,
+  listRewardTemplates,
+  type Group,
+  type Reward,
+  type RewardFieldName,
+  type RewardFields,
+  type RewardTemplateFields,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { EditorSaveBar } from '../../../components/forms/Editor/EditorSaveBar';
+import { EditorTextFields } from '../../../components/forms/Editor/EditorTextFields';
+import { useEditorExit } from '../../../components/forms/Editor/useEditorExit';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { PlanLimitNotice } from '../../../components/plans/PlanLimitNotice/PlanLimitNotice';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { TemplatePicker } from '../../../components/templates/TemplatePicker/TemplatePicker';
+import { describeError } from '../../../errors/errorMessages';
+import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { AvailabilityFields } from './AvailabilityFields';
+import { PriceFields } from './PriceFields';
+import { buildRewardFormSchema, convertToFormValues } from './rewardFormValues';
+import { RewardTypeField } from './RewardTypeField';
+import { useLockedPriceReset } from './useLockedPriceReset';
+import { useRewardSave } from './useRewardSave';
+
+interface RewardFormProps {
+  group: Group;
+  /** The current state of the reward being edited. Null for a new reward. */
+  reward: Reward | null;
+  /** Read once, when the form mounts. */
+  initialFields: RewardFields;
+  now: number;
+}
+
+function describeLock(reward: Reward | null, fieldName: RewardFieldName): string | undefined {
+  const reason = reward && getRewardLockReason(reward, fieldName);
+  return reason ? describeError({ code: 'REWARD_LOCKED', details: { reason } }) : undefined;
+}
+
+export function RewardForm({ group, reward, initialFields, now }: RewardFormProps): ReactElement {
+  const groupId = group.id;
+  const navigation = useAppNavigation();
+  const form = useForm({
+    defaultValues: convertToFormValues(initialFields),
+    resolver: createSchemaResolver(buildRewardFormSchema(now)),
+  });
+  const { control } = form;
+  const { saveFields, planLimitError, ...saveState } = useRewardSave({ group, reward, form, now });
+  const { discardSheet, isSaved, exitAfterSave } = useEditorExit(
+    form.formState.isDirty,
+    saveState.isSaving,
+  );
+  useLockedPriceReset(form, reward);
+
+  function applyTemplate(fields: RewardTemplateFields): void {
+    const expiresAt = form.getValues('expiresAt');
+    form.reset(convertToFormValues({ ...fields, expiresAt }), { keepDefaultValues: true });
+  }
+
+  async function saveAndOpenReward(fields: RewardFields): Promise<void> {
+    const rewardId = await saveFields(fields);
+    if (rewardId !== null) {
+      exitAfterSave(fields.title, () =>
+        reward ? navigation.goBack() : navigation.replace('RewardDetail', { groupId, rewardId }),
+      );
+    }
+  }
+
+  const templatePicker = (
+    <TemplatePicker
+      templates={listRewardTemplates(isPremiumGroup(group, now))}
+      getTexts={() => form.getValues()}
+      onApply={applyTemplate}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={reward ? 'Edit reward' : 'New reward'}
+          onBack={navigation.goBack}
+          actions={!reward && templatePicker}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <FormScrollView>
+          <EditorTextFields subject="reward" />
+          <RewardTypeField control={control} lockMessage={describeLock(reward, 'type')} />
+          {planLimitError && <PlanLimitNotice groupId={groupId} error={planLimitError} />}
+          <PriceFields control={control} lockMessage={describeLock(reward, 'cost')} />
+          <AvailabilityFields control={control} now={now} />
+        </FormScrollView>
+        <EditorSaveBar
+          groupId={groupId}
+          subject="reward"
+          state={saveState}
+          isSaved={isSaved}
+          onSave={form.handleSubmit(saveAndOpenReward)}
+        />
+      </FormProvider>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { isPremiumGroup } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
+import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import {
+  ContributeSheet,
+  type ContributionDraft,
+} from '../../../components/rewards/RewardSheets/ContributeSheet';
+import {
+  RedeemSheet,
+  type RedemptionDraft,
+} from '../../../components/rewards/RewardSheets/RedeemSheet';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
+import { useQuery } from '../../../hooks/data/useQuery';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useNow } from '../../../hooks/common/useNow';
+import { buildCurrentRewardsQuery, buildEndedRewardsQuery } from '../../../queries/rewardQueries';
+import { buildRewardRows, type RewardRow } from './buildRewardRows';
+import { CompactRewardCard } from './CompactRewardCard';
+import { EmptyRewardsCard } from './EmptyRewardsCard';
+import { GroupRewardCard } from './GroupRewardCard';
+import { IndividualRewardsHeading } from './IndividualRewardsHeading';
+
+/** Room between the caret of a Contribute field and the keyboard, for the field's message. */
+const CARET_BOTTOM_OFFSET = 72;
+
+function KeyboardScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={CARET_BOTTOM_OFFSET} {...props} />;
+}
+
+export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
+  const currentRewards = useQuery(buildCurrentRewardsQuery(groupId));
+  const endedRewards = usePagedQuery(buildEndedRewardsQuery(groupId));
+  const [redemptionDraft, setRedemptionDraft] = useState<RedemptionDraft | null>(null);
+  const [contributionDraft, setContributionDraft] = useState<ContributionDraft | null>(null);
+
+  if (!group || !membership || currentRewards.status !== 'ready') {
+    return (
+      <ScrollableLoadFallback hasTabBar state={group && membership ? currentRewards : groupState} />
+    );
+  }
+
+  const isPremium = isPremiumGroup(group, now);
+  const { starBalance } = membership;
+
+  function renderRow({ item: row }: { item: RewardRow }): ReactElement {
+    switch (row.type) {
+      case 'groupHeading':
+        return <SectionTitle title="Together" />;
+      case 'groupLocked':
+        return <LockedRewardsCard groupId={groupId} />;
+      case 'groupPaused':
+        return <LockedRewardsCard groupId={groupId} hasLapsed />;
+      case 'groupEmpty':
+        return <EmptyRewardsCard groupId={groupId} type="group" isAdmin={isAdmin} />;
+      case 'groupReward':
+        return (
+          <GroupRewardCard
+            key={row.id}
+            reward={row.reward}
+            starBalance={starBalance}
+            isPremium={isPremium}
+            now={now}
+            onContribute={setContributionDraft}
+          />
+        );
+      case 'individualHeading':
+        return <IndividualRewardsHeading groupId={groupId} />;
+      case 'individualEmpty':
+        return <EmptyRewardsCard groupId={groupId} type="individual" isAdmin={isAdmin} />;
+      case 'endedHeading':
+        return <SectionTitle title="Ended" />;
+      case 'compactReward':
+        return (
+          <CompactRewardCard
+            reward={row.reward}
+            starBalance={starBalance}
+            now={now}
+            onRedeem={setRedemptionDraft}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      <CardList
+        hasTabBar
+        hasFloatingButton={isAdmin}
+        data={buildRewardRows({
+          currentRewards: currentRewards.documents,
+          endedRewards: endedRewards.documents,
+          isPremium,
+          now,
+        })}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+        renderScrollComponent={KeyboardScrollView}
+        ListFooterComponent={<PagingIndicator paging={endedRewards} />}
+      />
+      {isAdmin && (
+        <FloatingActionButton
+          label="New reward"
+          onPress={() => navigation.navigate('RewardEditor', { groupId })}
+        />
+      )}
+      {redemptionDraft && (
+        <RedeemSheet {...redemptionDraft} onClose={() => setRedemptionDraft(null)} />
+      )}
+      {contributionDraft && (
+        <ContributeSheet {...contributionDraft} onClose={() => setContributionDraft(null)} />
+      )}
+      <FundingCelebration rewards={currentRewards.documents} />
+    </>
+  );
+}

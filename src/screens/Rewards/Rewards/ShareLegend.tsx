@@ -1,0 +1,38 @@
+import { listLeadingShares, type Reward } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { formatNumber, formatStars } from '../../../format';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './ShareLegend.styles';
+
+const MAX_VISIBLE_SHARE_COUNT = 7;
+
+/** The key to a group reward's progress bar. */
+export function ShareLegend({ reward }: { reward: Reward }): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { getMember } = useMembers(reward.groupId);
+  const visibleShares = listLeadingShares(reward.shares, useUserId(), MAX_VISIBLE_SHARE_COUNT);
+  const hiddenCount = reward.shares.length - visibleShares.length;
+  return (
+    <View style={styles.legend}>
+      {visibleShares.map(({ userId, stars }) => {
+        const { name, colorIndex, label } = getMember(userId);
+        return (
+          <View key={userId} style={styles.share}>
+            <Avatar name={name} colorIndex={colorIndex} size="tiny" />
+            <AppText variant="captionStrong" aria-label={`${label}, ${formatStars(stars)}`}>
+              {formatNumber(stars)}
+            </AppText>
+          </View>
+        );
+      })}
+      {hiddenCount > 0 && (
+        <AppText variant="caption" tone="secondary">{`+${hiddenCount} more`}</AppText>
+      )}
+    </View>
+  );
+}

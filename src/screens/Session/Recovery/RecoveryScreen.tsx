@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/ui/Button/Button';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { showToast } from '../../../toast/showToast';
+import { UiProviders } from '../../../components/ui/UiProviders/UiProviders';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { convertToDomainError } from '../../../errors/convertToDomainError';
+import { describeError } from '../../../errors/errorMessages';
+import { eraseQueryCache } from '../../../redux/sessionStorage';
+import type { Services } from '../../../services/Services';
+import { AppThemeProvider, DEFAULT_ACCENT } from '../../../theme';
+
+interface RecoveryScreenProps {
+  services: Services;
+  onRestart(): void;
+}
+
+/** Replaces the whole app after a render error, so it has its own providers and reads no store. */
+export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): ReactElement {
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  async function restartApp(): Promise<void> {
+    setIsRestarting(true);
+    // A corrupt cached document would repeat the error. A failed erasure must not block the restart.
+    await Promise.allSettled([eraseQueryCache(services.storage)]);
+    onRestart();
+  }
+
+  async function openSupportPage(): Promise<void> {
+    try {
+      await services.openUrl(services.links.supportUrl);
+    } catch (error) {
+      showToast({ tone: 'danger', title: describeError(convertToDomainError(error)) });
+    }
+  }
+
+  return (
+    <AppThemeProvider appearance="system" accent={DEFAULT_ACCENT}>
+      <UiProviders>
+        <WelcomeLayout
+          title="Something went wrong"
+          text="Sorry about that. A restart usually fixes it."
+        >
+          <Notice
+            tone="success"
+            title="Your stars are safe"
+            text="So is anything waiting to be sent. Your lists will download again once you're online."
+          />
+          <Button label="Restart Tallystar" isLoading={isRestarting} onPress={restartApp} />
+          <Button label="Contact support" variant="text" onPress={openSupportPage} />
+        </WelcomeLayout>
+      </UiProviders>
+    </AppThemeProvider>
+  );
+}

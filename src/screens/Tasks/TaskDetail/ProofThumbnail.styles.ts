@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ sizes }) => ({
+  photo: { width: sizes.touchTarget, height: sizes.touchTarget },
+}));

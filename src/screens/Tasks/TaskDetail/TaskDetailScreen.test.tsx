@@ -1,0 +1,217 @@
+import { DomainError } from '@tallystar/domain';
+import { act, screen } from '@testing-library/react-native';
+import {
+  buildEnrollmentEvent,
+  buildSubmittedEnrollment,
+} from '../../../../tests/support/buildEnrollment';
+import { buildTask } from '../../../../tests/support/buildTask';
+import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { pressControl } from '../../../../tests/support/interactions';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import {
+  MOP_PHOTO_SUBTASK,
+  renderTaskDetail,
+  setTaskData,
+  TASK_PARAMS,
+  WIPE_SUBTASK,
+} from '../../../../tests/support/renderTaskDetail';
+import { buildMessageWrite } from '../../../../tests/support/writeContents';
+import { buildMyEnrollmentsQuery, buildMyProgressQuery } from '../../../queries/enrollmentQueries';
+import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
+import { subscribeToQuery } from '../../../redux/queryCache/querySubscriptions';
+import { enqueueWrite } from '../../../redux/writeQueue/enqueueWrite';
+import { selectQueuedWrites } from '../../../redux/writeQueue/writeQueueSelectors';
+import { TaskDetailScreen } from './TaskDetailScreen';
+
+const ENROLLED_TASK = { subtasks: [WIPE_SUBTASK], enrolledUserIds: ['user-1'] };
+const REJECTED_ENROLLMENT = buildSubmittedEnrollment({
+  state: 'enrolled',
+  history: [buildEnrollmentEvent('rejected', { actorId: 'user-2', reason: 'blurry' })],
+});
+const APPROVED_WORK = {
+  task: { stars: 1, subtasks: [MOP_PHOTO_SUBTASK], approvedUserIds: ['user-1'] },
+  enrollments: [
+    buildSubmittedEnrollment({
+      state: 'approved',
+      submission: { stars: 15, subtasks: [WIPE_SUBTASK] },
+      history: [buildEnrollmentEvent('approved', { actorId: 'user-2' })],
+    }),
+  ],
+};
+
+describe('Enroll', () => {
+  it.each([
+    ['All spots are taken.', { enrolledUserIds: ['user-2'] }],
+    ['The deadline has passed.', { deadline: 1 }],
+    ['This task is closed.', { status: 'closed' }],
+    ['This task is archived.', { status: 'archived' }],
+  ])('is disabled with the reason "%s"', async (expectedReason, task) => {
+    await renderTaskDetail({ task });
+
+    expect(screen.getByRole('button', { name: 'Enroll' })).toBeDisabled();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    const { services } = await renderTaskDetail();
+
+    act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Enroll' })).toBeDisabled();
+  });
+
+  it("shows the server's refusal", async () => {
+    const { services } = await renderTaskDetail();
+    services.commands.runCommand.mockRejectedValue(new DomainError('TASK_FULL', 'full'));
+
+    await pressControl('Enroll');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent('All spots are taken.');
+  });
+
+  it('stays busy when the reply arrives before the listener', async () => {
+    await renderTaskDetail();
+
+    await pressControl('Enroll');
+
+    expect(screen.getByRole('button', { name: 'Enroll' })).toBeBusy();
+  });
+
+  it('does not submit on the second tap of a double tap', async () => {
+    const { services } = await renderTaskDetail();
+    await pressControl('Enroll');
+    act(() => setTaskData(services, { task: { enrolledUserIds: ['user-1'] } }));
+
+    await pressControl('Submit');
+
+    expect(services.commands.runCommand.mock.calls.map(([name]) => name)).toEqual(['enrollInTask']);
+  });
+});
+
+it('submits after the deadline, with a warning that the work is late', async () => {
+  const { services } = await renderTaskDetail({
+    task: { deadline: 1, status: 'closed', enrolledUserIds: ['user-1'] },
+  });
+
+  await pressControl('Submit');
+
+  expect(screen.getByText(/It will be marked Late/)).toBeOnTheScreen();
+  expect(services.commands.runCommand).toHaveBeenCalledWith(
+    'submitEnrollment',
+    TASK_PARAMS,
+    expect.any(String),
+  );
+});
+
+describe('Leave', () => {
+  async function renderWithUnsentWrites() {
+    const { services, store } = await renderTaskDetail({ task: ENROLLED_TASK });
+    services.database.updateProgress.mockReturnValue(new Promise(() => {}));
+    services.database.createMessage.mockReturnValue(new Promise(() => {}));
+    await pressControl('Wipe', 'checkbox');
+    await act(() => store.dispatch(enqueueWrite(buildMessageWrite('Sorry', 'task-1'))));
+    const listWriteTypes = () =>
+      selectQueuedWrites(store.getState()).map(({ content }) => content.type);
+    return { services, listWriteTypes };
+  }
+
+  async function confirmLeave() {
+    await pressControl('Leave');
+    await pressControl('Leave');
+  }
+
+  it("drops the task's queued ticks and keeps its queued messages", async () => {
+    const { listWriteTypes } = await renderWithUnsentWrites();
+
+    await confirmLeave();
+
+    expect(listWriteTypes()).toEqual(['message']);
+  });
+
+  it('keeps the queued ticks when the command fails', async () => {
+    const { services, listWriteTypes } = await renderWithUnsentWrites();
+    services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'no route'));
+
+    await confirmLeave();
+
+    expect(listWriteTypes()).toEqual(['tick', 'message']);
+  });
+});
+
+describe('after a submission', () => {
+  it('retracts a pending submission', async () => {
+    const { services } = await renderTaskDetail({
+      task: { submittedUserIds: ['user-1'] },
+      enrollments: [buildSubmittedEnrollment()],
+    });
+
+    await pressControl('Retract');
+
+    expect(services.commands.runCommand).toHaveBeenCalledWith(
+      'retractSubmission',
+      TASK_PARAMS,
+      expect.any(String),
+    );
+  });
+
+  it('shows approved work as it was submitted, not as the task is now', async () => {
+    await renderTaskDetail(APPROVED_WORK);
+
+    expect(screen.getByText('You earned 15 stars')).toBeOnTheScreen();
+    expect(screen.getByText('Wipe')).toBeOnTheScreen();
+    expect(screen.queryByText('Mop')).toBeNull();
+  });
+
+  it('celebrates an approval that arrives while the screen is open', async () => {
+    const { services } = await renderTaskDetail({ task: { submittedUserIds: ['user-1'] } });
+
+    act(() => setTaskData(services, APPROVED_WORK));
+
+    expect(screen.getByText('Approved!')).toBeOnTheScreen();
+  });
+
+  it('does not celebrate an earlier approval', async () => {
+    await renderTaskDetail(APPROVED_WORK);
+
+    expect(screen.queryByText('Approved!')).toBeNull();
+  });
+
+  it('shows a rejection only in the history after enrolling again', async () => {
+    await renderTaskDetail({
+      task: ENROLLED_TASK,
+      enrollments: [{ ...REJECTED_ENROLLMENT, submission: null }],
+    });
+
+    expect(screen.queryByText('Leo sent this back')).toBeNull();
+    expect(screen.getByText('Leo sent back your work')).toBeOnTheScreen();
+  });
+});
+
+describe('offline, with only the lists cached', () => {
+  beforeEach(async () => {
+    const services = createGroupServices();
+    services.connectivity.setOnline(false);
+    const { store } = await renderScreen(TaskDetailScreen, { services, params: TASK_PARAMS });
+    const task = buildTask({ id: 'task-1', groupId: 'group-1', ...ENROLLED_TASK });
+    for (const [query, documents] of [
+      [buildCurrentTasksQuery('group-1', 'user-1'), [task]],
+      [buildMyEnrollmentsQuery('group-1', 'user-1'), [REJECTED_ENROLLMENT]],
+      [buildMyProgressQuery('group-1', 'user-1'), []],
+    ]) {
+      await act(async () => {
+        store.dispatch(subscribeToQuery(query));
+        services.database.setQueryResult(query, documents);
+      });
+    }
+  });
+
+  it('ticks a subtask', async () => {
+    await pressControl('Wipe', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Wipe' })).toBeChecked();
+  });
+
+  it('shows the rejection reason', () => {
+    expect(screen.getByText('“blurry”')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,28 @@
+import { findOpenTaskLimitError } from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { useQuery } from '../../../../hooks/data/useQuery';
+import { useGroup } from '../../../../hooks/groups/useGroup';
+import { useUserId } from '../../../../hooks/common/useUserId';
+import { buildCurrentTasksQuery } from '../../../../queries/taskQueries';
+import type { TaskProps } from '../TaskProps';
+import { StatusChangeSheet } from './StatusChangeSheet';
+
+interface ReopenSheetProps extends TaskProps {
+  onClose(): void;
+}
+
+export function ReopenSheet({ task, now, onClose }: ReopenSheetProps): ReactElement {
+  const { group } = useGroup(task.groupId);
+  const { documents: tasks } = useQuery(buildCurrentTasksQuery(task.groupId, useUserId()));
+  // The listener can report this task as open before the command's reply closes the sheet.
+  const otherOpenTasks = tasks.filter(({ id, status }) => status === 'open' && id !== task.id);
+  return (
+    <StatusChangeSheet
+      commandName="reopenTask"
+      task={task}
+      message="It goes back to the Open list, and members can enroll again."
+      knownLimitError={group && findOpenTaskLimitError(group, otherOpenTasks.length, now)}
+      onClose={onClose}
+    />
+  );
+}

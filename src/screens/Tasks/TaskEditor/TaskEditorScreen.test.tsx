@@ -1,0 +1,216 @@
+import { DomainError } from '@tallystar/domain';
+import { act, screen } from '@testing-library/react-native';
+import { buildTask } from '../../../../tests/support/buildTask';
+import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
+import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
+
+describe('a new task', () => {
+  it('sends the typed and stepped fields', async () => {
+    const { getSavedInput } = await renderTaskEditor();
+
+    await fillField('Title', '  Paint the fence ');
+    await fillField('Stars', '1,000');
+    await pressControl('Increase Spots');
+    await pressText('Photo proof required');
+    await pressText('Save task');
+
+    expect(getSavedInput()).toEqual({
+      groupId: 'group-1',
+      title: 'Paint the fence',
+      description: '',
+      emoji: '📋',
+      stars: 1000,
+      deadline: null,
+      maxEnrollees: 2,
+      photoRequired: true,
+      subtasks: [],
+      recurrence: null,
+    });
+  });
+
+  it('replaces the editor with the detail of the saved task', async () => {
+    const { navigationActions } = await renderTaskEditor();
+
+    await fillField('Title', 'Dishes');
+    await pressText('Save task');
+
+    expect(navigationActions).toMatchObject([
+      { type: 'REPLACE', payload: { name: 'TaskDetail', params: { taskId: 'new-task' } } },
+    ]);
+  });
+
+  it('ignores a second tap after the reply', async () => {
+    const { runCommand } = await renderTaskEditor();
+    await fillField('Title', 'Dishes');
+
+    await pressText('Save task');
+    await pressText('Save task');
+
+    expect(runCommand).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    { label: 'Title', text: ' ', message: 'Give the task a title.' },
+    { label: 'Title', text: 'a'.repeat(81), message: 'Use 80 characters or fewer.' },
+    { label: 'Description (optional)', text: 'a'.repeat(2001), message: /Use 2,?000 characters/ },
+    { label: 'Stars', text: '2.5', message: /whole number from 1 to 1,?000/ },
+    { label: 'Spots', text: '51', message: 'Enter a whole number from 1 to 50.' },
+  ])('refuses $label with $message', async ({ label, text, message }) => {
+    const { runCommand } = await renderTaskEditor();
+    await fillField('Title', 'Dishes');
+
+    await fillField(label, text);
+    await pressText('Save task');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(runCommand).not.toHaveBeenCalled();
+  });
+
+  it('keeps the text and shows the reason after a failed save', async () => {
+    const { runCommand } = await renderTaskEditor();
+    runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No route'));
+
+    await fillField('Title', 'Dishes');
+    await pressText('Save task');
+
+    expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dishes');
+  });
+
+  it('disables Save offline and says why', async () => {
+    const { services } = await renderTaskEditor();
+
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(screen.getByText('Save task')).toBeDisabled();
+    expect(screen.getByText("You're offline. Reconnect to do this.")).toBeOnTheScreen();
+  });
+
+  it('explains the free limit at 10 open tasks before anything is typed', async () => {
+    await renderTaskEditor({
+      currentTasks: Array.from({ length: 10 }, (_, index) => buildTask({ id: `task-${index}` })),
+    });
+
+    expect(screen.getByText('Free groups can have 10 open tasks at a time.')).toBeOnTheScreen();
+    expect(screen.getByText('Save task')).toBeDisabled();
+  });
+
+  it('offers Premium when the server refuses at the limit', async () => {
+    const { runCommand } = await renderTaskEditor();
+    runCommand.mockRejectedValue(
+      new DomainError('OPEN_TASK_LIMIT', 'At the limit', { maxOpenTasks: 10 }),
+    );
+
+    await fillField('Title', 'Dishes');
+    await pressText('Save task');
+
+    expect(screen.getByText('See Premium')).toBeOnTheScreen();
+  });
+});
+
+describe('templates', () => {
+  it('fills the form', async () => {
+    const { getSavedInput } = await renderTaskEditor();
+
+    await pressText('Templates');
+    await pressText('Take out the trash');
+    await screen.findByText('Save task');
+    await pressText('Save task');
+
+    expect(getSavedInput()).toMatchObject({
+      title: 'Take out the trash',
+      stars: 5,
+      subtasks: [{ title: 'Empty every bin' }, { title: 'Put in new bags' }],
+    });
+  });
+
+  it('asks before replacing typed text', async () => {
+    await renderTaskEditor();
+    await fillField('Title', 'Paint the fence');
+
+    await pressText('Templates');
+    await pressText('Take out the trash');
+    await pressText('Keep mine');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Paint the fence');
+  });
+});
+
+describe('editing', () => {
+  it('returns to the detail below instead of opening another', async () => {
+    const { navigationActions } = await renderTaskEditor({ task: buildTask({ id: 'task-1' }) });
+
+    await pressText('Save task');
+
+    expect(navigationActions).toMatchObject([
+      { type: 'POP_TO', payload: { name: 'TaskDetail', params: { taskId: 'task-1' } } },
+    ]);
+  });
+
+  it("keeps another admin's change to a field that the user left alone", async () => {
+    const { getSavedInput, updateStoredTask } = await renderTaskEditor({
+      task: buildTask({ stars: 20 }),
+    });
+
+    await fillField('Title', 'Dishes');
+    await updateStoredTask({ stars: 35 });
+    await pressText('Save task');
+
+    expect(getSavedInput()).toMatchObject({ title: 'Dishes', stars: 35 });
+  });
+
+  it('locks the star value while a submission is pending', async () => {
+    await renderTaskEditor({ task: buildTask({ stars: 15, submittedUserIds: ['user-2'] }) });
+
+    expect(screen.getByLabelText('Stars')).toBeDisabled();
+    expect(screen.getByText(/Locked at 15. First approve or reject/)).toBeOnTheScreen();
+  });
+
+  it('refuses a star value that was changed before a submission arrived', async () => {
+    const { runCommand, updateStoredTask } = await renderTaskEditor({
+      task: buildTask({ stars: 15 }),
+    });
+
+    await fillField('Stars', '1');
+    await updateStoredTask({ submittedUserIds: ['user-2'], hasSubmissions: true });
+    await pressText('Save task');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/First approve or reject/);
+    expect(screen.getByLabelText('Stars')).toBeEnabled();
+    expect(runCommand).not.toHaveBeenCalled();
+  });
+
+  it('refuses 1 spot when 2 are taken', async () => {
+    await renderTaskEditor({
+      task: buildTask({ maxEnrollees: 3, enrolledUserIds: ['user-1', 'user-2'] }),
+    });
+
+    await fillField('Spots', '1');
+    await pressText('Save task');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('2 spots are already taken.');
+  });
+
+  it('disables Save when the task is archived meanwhile', async () => {
+    const { updateStoredTask } = await renderTaskEditor({ task: buildTask() });
+
+    await updateStoredTask({ status: 'archived' });
+
+    expect(screen.getByText('Save task')).toBeDisabled();
+    expect(screen.getByText('This task is archived.')).toBeOnTheScreen();
+  });
+});
+
+it('adds a duplicate as a new task, without the passed deadline', async () => {
+  const { runCommand } = await renderTaskEditor({
+    sourceTask: buildTask({ title: 'Dishes', deadline: 1 }),
+  });
+
+  await pressText('Save task');
+
+  expect(runCommand).toHaveBeenCalledWith(
+    'addTask',
+    expect.objectContaining({ title: 'Dishes', deadline: null }),
+    expect.any(String),
+  );
+});
