@@ -6,6 +6,29 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
+/** A directory of `src` imports only from those after it. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'redux', 'queries', 'services'];
+
+/** Every layer may import these, and they import no layer. */
+const BASE_DIRECTORIES = ['errors', 'format', 'forms', 'routes', 'theme', 'toast'];
+
+const HERMES_MESSAGE = 'Hermes lacks this, although the preview and Jest have it.';
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'structuredClone'].map(name => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      'MemberExpression[property.name="toSorted"]',
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+      'ImportDeclaration[source.value="dayjs/plugin/timezone"]',
+    ].map(selector => ({ selector, message: HERMES_MESSAGE })),
+  ],
+};
+
 /** Forbids `files` to import from `directories`, from dev tooling and from test code. */
 function restrictImports(files, directories) {
   const regex = `^(\\.{1,2}/)+(${[...directories, 'dev', 'tests', 'bench'].join('|')})(/|$)`;
@@ -27,7 +50,7 @@ function restrictImports(files, directories) {
           patterns: [
             {
               regex,
-              message: 'Imports point one way: screens > hooks > redux > services > domain.',
+              message: `Imports point one way: ${LAYERS.join(' > ')} > domain. See docs/architecture.md.`,
             },
           ],
         },
@@ -70,9 +93,33 @@ export default defineConfig(
     },
   },
   restrictImports(['index.js', 'src/**'], ['functions']),
-  restrictImports(['src/components/**', 'src/hooks/**'], ['functions', 'screens']),
-  restrictImports(['src/redux/**'], ['functions', 'screens', 'components', 'hooks']),
-  restrictImports(['src/services/**'], ['functions', 'screens', 'components', 'hooks', 'redux']),
+  ...LAYERS.map((layer, index) =>
+    restrictImports([`src/${layer}/**`], ['functions', ...LAYERS.slice(0, index)]),
+  ),
+  restrictImports(
+    BASE_DIRECTORIES.map(directory => `src/${directory}/**`),
+    ['functions', ...LAYERS],
+  ),
+  {
+    files: ['src/components/ui/**', 'src/hooks/ui/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex:
+                '^(@tallystar/|react-redux$|([.][.]/){2,}(?![.]|theme|format|toast|hooks/ui/))',
+              message:
+                'A UI primitive takes props and the theme: no store, query, service or domain rule.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['src/**', 'domain/**'], ignores: TEST_FILES, rules: HERMES_RULES },
   restrictImports(['functions/src/**'], ['src']),
   restrictImports(['domain/**'], ['src', 'functions']),
 );

@@ -132,7 +132,6 @@ service cloud.firestore {
 
     match /entitlements/{userId} {
       allow get: if isCaller(userId);
-      allow list: if isCaller(resource.data.userId);
     }
 
     match /notifications/{notificationId} {

@@ -39,8 +39,10 @@ function buildAppTransform(presetOptions) {
 
 const nodeProject = {
   testEnvironment: 'node',
+  // p-map is an ES module.
+  transformIgnorePatterns: ['node_modules/(?!p-map/)'],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       {
         configFile: false,

@@ -2,9 +2,10 @@ import { deviceAuthPersistence } from '../src/services/auth/deviceAuthPersistenc
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { sendBlobUtilRequest } from '../src/services/media/sendBlobUtilRequest';
 import { registerDevApp } from './app/registerDevApp';
+import { consoleErrorReporter } from './fakes/consoleErrorReporter';
 
 void registerDevApp({
-  deviceServices: createDeviceServices(),
+  deviceServices: createDeviceServices(consoleErrorReporter),
   authPersistence: deviceAuthPersistence,
   mediaTransport: sendBlobUtilRequest,
 });

@@ -3,8 +3,8 @@ import { pressControl } from '../tests/support/interactions';
 import { createAccountServices, renderApp, TEST_PROFILE } from '../tests/support/renderApp';
 import { TEST_USER } from '../tests/support/testServices';
 import { buildMessageWrite } from '../tests/support/writeContents';
-import { openSessionStorage } from './redux/sessionStorage';
 import { getQueryKey } from './redux/queryCache/queryCacheSlice';
+import { openSessionStorage } from './redux/sessionStorage';
 
 const PROFILE_QUERY = { collection: 'users', groupId: null, documentId: TEST_USER.id };
 

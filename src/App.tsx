@@ -10,6 +10,7 @@ export function App({ services }: { services: Services }): ReactElement {
   const signInLink = usePendingSignInLink();
   return (
     <ErrorBoundary
+      onError={error => services.errorReporter.reportError('renderApp', error)}
       fallbackRender={({ resetErrorBoundary }) => (
         <RecoveryScreen services={services} onRestart={resetErrorBoundary} />
       )}

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { UiProviders } from './components/ui/UiProviders/UiProviders';
-import { SignOutContext } from './hooks/session/useSignOut';
 import { useAppSelector } from './hooks/common/storeHooks';
 import { ServicesContext, useServices } from './hooks/common/useServices';
-import type { SignOut } from './redux/sessionManager';
+import { SignOutContext } from './hooks/session/useSignOut';
 import { selectAppearance } from './redux/appearance/appearanceSlice';
+import type { SignOut } from './redux/sessionManager';
 import type { AppStore } from './redux/store';
 import type { Services } from './services/Services';
 import { AppThemeProvider } from './theme';

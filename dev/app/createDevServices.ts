@@ -26,6 +26,7 @@ import {
   guardMediaStore,
 } from './offlineSwitch';
 import { guardCalendar, guardPhotoPicker, guardScheduler } from './permissionSwitches';
+import { pollMissingEntitlement } from './pollMissingEntitlement';
 import { trackListeners, type TrackedDatabase } from './trackListeners';
 
 export interface DevPlatform {
@@ -57,7 +58,10 @@ function createEmulatorServices({
   return {
     ...services,
     database: trackListeners(
-      guardDatabase(flushAfterListenerErrors(services.database, clients), clients.firestore),
+      guardDatabase(
+        flushAfterListenerErrors(pollMissingEntitlement(services.database), clients),
+        clients.firestore,
+      ),
       clients.firestore,
     ),
     mediaStore: guardMediaStore(services.mediaStore),

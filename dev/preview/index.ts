@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { showToast } from '../../src/toast/showToast';
 import { subscribeToDevSetting } from '../app/devSettings';
 import { registerDevApp } from '../app/registerDevApp';
+import { consoleErrorReporter } from '../fakes/consoleErrorReporter';
 import { mountSideMenu } from './mountSideMenu';
 import { browserClipboard } from './services/browserClipboard';
 import { browserConnectivity } from './services/browserConnectivity';
@@ -25,6 +26,7 @@ void registerDevApp({
     clipboard: browserClipboard,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
+    errorReporter: consoleErrorReporter,
     notificationScheduler: createBrowserScheduler(),
     photoPicker: createBrowserPhotoPicker(),
     share: browserShare,

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { CommandInput, CommandName, CommandResult } from '@tallystar/domain';
+import {
+  createKeyedQueue,
+  type CommandInput,
+  type CommandName,
+  type CommandResult,
+  type KeyedQueue,
+} from '@tallystar/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { executeCommand } from '../../functions/src/commands/executeCommand';
-import { createKeyedQueue, type KeyedQueue } from '../../functions/src/database/createKeyedQueue';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';

@@ -10,7 +10,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   RATE_LIMITED: 'resource-exhausted',
 };
 
-/** Rethrows `error` for a callable's reply. A refusal carries its code in `details.code`. */
+/** Rethrows `error` for a callable's reply. An error carries its code in `details.code`. */
 export function throwHttpsError(error: unknown): never {
   if (error instanceof DomainError) {
     const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';

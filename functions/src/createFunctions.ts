@@ -72,7 +72,7 @@ export function createFunctions(
     ),
     serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
     handleMediaRequest: onRequest(
-      { memory: '1GiB', concurrency: 10, maxInstances: 50, cors: true },
+      { memory: '1GiB', concurrency: 10, maxInstances: 50 },
       (request, response) => handleMediaRequest(dependencies, request, response, Date.now()),
     ),
 

@@ -1,5 +1,4 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
-
 import {
   formatDayAndTime,
   formatDayLabel,

@@ -6,11 +6,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '../components/ui/FloatingTabBar/FloatingTabBar';
 import { useUnreadNotifications } from '../hooks/notifications/useUnreadNotifications';
-import { ActivityScreen } from '../screens/Notifications/Activity/ActivityScreen';
-import { GroupsScreen } from '../screens/Groups/Groups/GroupsScreen';
-import { ProfileScreen } from '../screens/Accounts/Profile/ProfileScreen';
-import { RemindersScreen } from '../screens/Reminders/Reminders/RemindersScreen';
 import type { MainTabParams } from '../routes/routes';
+import { ProfileScreen } from '../screens/Accounts/Profile/ProfileScreen';
+import { GroupsScreen } from '../screens/Groups/Groups/GroupsScreen';
+import { ActivityScreen } from '../screens/Notifications/Activity/ActivityScreen';
+import { RemindersScreen } from '../screens/Reminders/Reminders/RemindersScreen';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 

@@ -1,28 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import type { RootStackParams } from '../routes/routes';
 import { AppearanceScreen } from '../screens/Accounts/Appearance/AppearanceScreen';
-import { ApprovalsScreen } from '../screens/Enrollments/Approvals/ApprovalsScreen';
-import { BlockedMembersScreen } from '../screens/Chat/BlockedMembers/BlockedMembersScreen';
 import { ChangePasswordScreen } from '../screens/Accounts/ChangePassword/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/Accounts/DeleteAccount/DeleteAccountScreen';
-import { FulfillmentScreen } from '../screens/Rewards/Fulfillment/FulfillmentScreen';
+import { BlockedMembersScreen } from '../screens/Chat/BlockedMembers/BlockedMembersScreen';
+import { ReportedMessageScreen } from '../screens/Chat/ReportedMessage/ReportedMessageScreen';
+import { TaskChatScreen } from '../screens/Chat/TaskChat/TaskChatScreen';
+import { ApprovalsScreen } from '../screens/Enrollments/Approvals/ApprovalsScreen';
 import { GroupHomeScreen } from '../screens/Groups/GroupHome/GroupHomeScreen';
 import { GroupSettingsScreen } from '../screens/Groups/GroupSettings/GroupSettingsScreen';
 import { MembersScreen } from '../screens/Groups/Members/MembersScreen';
-import { MyRedemptionsScreen } from '../screens/Rewards/MyRedemptions/MyRedemptionsScreen';
-import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettings/NotificationSettingsScreen';
+import { StarHistoryScreen } from '../screens/Ledger/StarHistory/StarHistoryScreen';
 import { PhotoViewerScreen } from '../screens/Media/PhotoViewer/PhotoViewerScreen';
+import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettings/NotificationSettingsScreen';
 import { PlanScreen } from '../screens/Plans/Plan/PlanScreen';
 import { ReminderEditorScreen } from '../screens/Reminders/ReminderEditor/ReminderEditorScreen';
-import { ReportedMessageScreen } from '../screens/Chat/ReportedMessage/ReportedMessageScreen';
+import { FulfillmentScreen } from '../screens/Rewards/Fulfillment/FulfillmentScreen';
+import { MyRedemptionsScreen } from '../screens/Rewards/MyRedemptions/MyRedemptionsScreen';
 import { RewardDetailScreen } from '../screens/Rewards/RewardDetail/RewardDetailScreen';
 import { RewardEditorScreen } from '../screens/Rewards/RewardEditor/RewardEditorScreen';
-import { StarHistoryScreen } from '../screens/Ledger/StarHistory/StarHistoryScreen';
-import { TaskChatScreen } from '../screens/Chat/TaskChat/TaskChatScreen';
 import { TaskDetailScreen } from '../screens/Tasks/TaskDetail/TaskDetailScreen';
 import { TaskEditorScreen } from '../screens/Tasks/TaskEditor/TaskEditorScreen';
 import { MainTabs } from './MainTabs';
-import type { RootStackParams } from '../routes/routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

@@ -5,7 +5,7 @@ import { useMyMemberships } from '../hooks/groups/useMyMemberships';
 import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
 import { useForegroundReconnect } from '../hooks/session/useForegroundReconnect';
-import { useLostGroupExit } from '../hooks/session/useLostGroupExit';
+import { useMembershipEndRedirect } from '../hooks/session/useMembershipEndRedirect';
 import { useTransferAnnouncements } from '../hooks/session/useTransferAnnouncements';
 import { rootNavigationRef } from '../routes/navigationRef';
 
@@ -13,7 +13,7 @@ import { rootNavigationRef } from '../routes/navigationRef';
 export function SessionEffects(): ReactElement {
   useMyMemberships();
   useForegroundReconnect();
-  useLostGroupExit(rootNavigationRef);
+  useMembershipEndRedirect(rootNavigationRef);
   useTransferAnnouncements();
   useCorruptItemAnnouncement();
   usePurchaseSync();

@@ -6,15 +6,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { showToast } from '../toast/showToast';
 import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
 import {
   SignInLinkHandlerContext,
   type SignInLinkHandler,
 } from '../hooks/accounts/useSignInLinkHandler';
 import { useUserEmail } from '../hooks/accounts/useUserEmail';
-import { useUserId } from '../hooks/common/useUserId';
 import { useServices } from '../hooks/common/useServices';
+import { useUserId } from '../hooks/common/useUserId';
+import { showToast } from '../toast/showToast';
 
 interface SignInLinkProviderProps {
   link: PendingSignInLink;

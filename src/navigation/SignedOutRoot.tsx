@@ -1,12 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import type { SignedOutParams } from '../routes/signedOutRoutes';
 import { CheckEmailScreen } from '../screens/Accounts/CheckEmail/CheckEmailScreen';
 import { ForgotPasswordScreen } from '../screens/Accounts/ForgotPassword/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/Accounts/SignIn/SignInScreen';
 import { SignInLinkScreen } from '../screens/Accounts/SignInLink/SignInLinkScreen';
 import { SignUpScreen } from '../screens/Accounts/SignUp/SignUpScreen';
-import type { SignedOutParams } from '../routes/signedOutRoutes';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<SignedOutParams>();

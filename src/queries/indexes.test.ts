@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { indexes } from '../../firestore.indexes.json';
 
-// The emulator runs a query without its index, but production refuses it.
+// The emulator runs a query without its index, but production rejects it.
 
 const queryBuilders = readdirSync(__dirname)
   .filter(fileName => fileName.endsWith('Queries.ts'))

@@ -1,22 +1,11 @@
 import { persistStore, type Persistor } from 'redux-persist';
 import type { SessionUser } from '../services/auth/AuthService';
 import type { Services } from '../services/Services';
-import { observeStore } from './observeStore';
-import { persistQueryCache } from './queryCache/persistQueryCache';
-import { selectQueryResults } from './queryCache/queryCacheSelectors';
-import { closeSubscriptions, restartFailedListeners } from './queryCache/querySubscriptions';
-import { connectivityChanged, selectIsOnline } from './session/sessionSlice';
-import { retryUnconfirmedTransfers } from './starTransfers/starTransferThunks';
-import { createAppStore, type AppStore, type ThunkContext } from './store';
-import { flushWriteQueue, removeCachedWrites } from './writeQueue/flushWriteQueue';
-import { clearAdminData, clearGroupData } from './groups/clearGroupData';
-import {
-  listDemotedMemberships,
-  listLostMemberships,
-  selectMyMemberships,
-} from './groups/membershipSelectors';
-import { loadStoredState, openSessionStorage } from './sessionStorage';
 import { createTimerStarter } from './common/timers';
+import { closeSubscriptions } from './queryCache/querySubscriptions';
+import { connectivityChanged } from './session/sessionSlice';
+import { loadStoredState, openSessionStorage } from './sessionStorage';
+import { createAppStore, type AppStore, type ThunkContext } from './store';
 
 /** One user's store and background work. Nothing in it is shared with another user's session. */
 export interface Session {
@@ -50,27 +39,9 @@ export async function openSession(services: Services, user: SessionUser | null):
   const store = createAppStore(context, await loadStoredState(storage, user));
   const persistor = await rehydrateSlices(store);
 
-  persistQueryCache(store, context);
-  observeStore(store, selectQueryResults, () => store.dispatch(removeCachedWrites()));
-  observeStore(store, selectMyMemberships, (memberships, previousMemberships) => {
-    for (const { groupId } of listLostMemberships(previousMemberships, memberships)) {
-      void Promise.allSettled([store.dispatch(clearGroupData(groupId))]);
-    }
-    for (const { groupId } of listDemotedMemberships(previousMemberships, memberships)) {
-      store.dispatch(clearAdminData(groupId));
-    }
-  });
-  const unsubscribeFromConnectivity = services.connectivity.onChange(isOnline => {
-    const isReconnection = isOnline && !selectIsOnline(store.getState());
-    store.dispatch(connectivityChanged(isOnline));
-    if (isReconnection) {
-      store.dispatch(restartFailedListeners());
-    }
-    if (isOnline) {
-      store.dispatch(flushWriteQueue());
-      store.dispatch(retryUnconfirmedTransfers());
-    }
-  });
+  const unsubscribeFromConnectivity = services.connectivity.onChange(isOnline =>
+    store.dispatch(connectivityChanged(isOnline)),
+  );
 
   return {
     user,

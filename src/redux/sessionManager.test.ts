@@ -8,16 +8,16 @@ import {
   buildInviteCodeQuery,
   buildMyMembershipsQuery,
 } from '../queries/groupQueries';
-import { CACHE_SAVE_DELAY_MS } from './queryCache/persistQueryCache';
+import { appearanceChanged, selectAppearance } from './appearance/appearanceSlice';
+import { draftChanged, selectDraftText } from './chat/channelsSlice';
+import { CACHE_SAVE_DELAY_MS } from './queryCache/queryCacheListeners';
 import { selectQueryResults } from './queryCache/queryCacheSelectors';
 import { subscribeToQuery } from './queryCache/querySubscriptions';
 import { exportToCalendar } from './reminders/calendarExportThunks';
-import { appearanceChanged, selectAppearance } from './appearance/appearanceSlice';
-import { draftChanged, selectDraftText } from './chat/channelsSlice';
 import { selectCorruptItemCount } from './session/sessionSlice';
+import { startSessionManager } from './sessionManager';
 import { enqueueWrite } from './writeQueue/enqueueWrite';
 import { selectQueuedWrites } from './writeQueue/writeQueueSelectors';
-import { startSessionManager } from './sessionManager';
 
 const OTHER_USER = { id: 'user-2', email: 'leo@example.com' };
 

@@ -1,13 +1,15 @@
+import { createKeyedQueue } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import type { SessionUser } from '../services/auth/AuthService';
+import { reportFailures } from '../services/errorReporter/reportFailures';
 import type { Services } from '../services/Services';
 import { parseStoredValue } from '../services/storage/parseStoredValue';
 import { eraseUserStorage, STORAGE_VERSION } from '../services/storage/userStorage';
+import { openSession, type Session } from './openSession';
 import { accountDeleted } from './reminders/reminderDeviceSlice';
+import { eraseQueryCache } from './sessionStorage';
 import { getWritePhoto } from './writeQueue/queuedWrite';
 import { selectQueuedWrites } from './writeQueue/writeQueueSelectors';
-import { openSession, type Session } from './openSession';
-import { eraseQueryCache } from './sessionStorage';
 
 const LAST_USER_KEY = `${STORAGE_VERSION}/lastUser`;
 
@@ -30,7 +32,7 @@ async function eraseOtherUsersData(services: Services, { user, store }: Session)
   );
   const erasedKeyCount = await eraseUserStorage(services.storage, user?.id ?? null);
   // A file that cannot be deleted now must not keep the app from opening.
-  await Promise.allSettled([
+  await reportFailures(services.errorReporter, 'deleteUnusedPhotos', [
     services.photoPicker.deleteFilesExcept(queuedFileNames),
     erasedKeyCount > 0 && services.mediaStore.clearCache(),
   ]);
@@ -45,6 +47,7 @@ export function startSessionManager(
   onSession: (session: Session) => void,
   onError: (error: unknown) => void,
 ): SessionManager {
+  const enqueue = createKeyedQueue();
   let session: Session | undefined;
 
   async function switchUser(user: SessionUser | null): Promise<Session> {
@@ -53,7 +56,7 @@ export function startSessionManager(
     }
     session?.close();
     if (session?.user) {
-      await Promise.allSettled([
+      await reportFailures(services.errorReporter, 'eraseSessionData', [
         services.notificationScheduler.cancelAll(),
         eraseQueryCache(services.storage),
         services.mediaStore.clearCache(),
@@ -67,16 +70,15 @@ export function startSessionManager(
     return session;
   }
 
-  // Firebase Auth reports its user only after a network request, so the last user opens first.
-  let transitions: Promise<unknown> = services.storage
-    .getItem(LAST_USER_KEY)
-    .then(text => switchUser(parseStoredValue<SessionUser>(text, sessionUserSchema)))
-    .catch(onError);
-
   function enqueueTransition(runTransition: () => Promise<unknown>): Promise<unknown> {
-    transitions = transitions.then(runTransition).catch(onError);
-    return transitions;
+    return enqueue('session', runTransition).catch(onError);
   }
+
+  // Firebase Auth reports its user only after a network request, so the last user opens first.
+  void enqueueTransition(async () => {
+    const text = await services.storage.getItem(LAST_USER_KEY);
+    await switchUser(parseStoredValue<SessionUser>(text, sessionUserSchema));
+  });
 
   const unsubscribeFromAuth = services.auth.onUserChange(user =>
     enqueueTransition(async () => {

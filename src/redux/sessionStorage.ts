@@ -6,9 +6,9 @@ import { eraseRecords, openUserStorage, type UserStorage } from '../services/sto
 import { queryCacheAdapter, queryCacheSlice, type QueryResult } from './queryCache/queryCacheSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { starTransfersAdapter, type StarTransfer } from './starTransfers/starTransfersSlice';
-import { writeQueueAdapter } from './writeQueue/writeQueueSlice';
 import type { RootState } from './store';
 import type { QueuedWrite } from './writeQueue/queuedWrite';
+import { writeQueueAdapter } from './writeQueue/writeQueueSlice';
 
 const QUERY_RESULTS_NAME = 'queryResults';
 

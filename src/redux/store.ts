@@ -1,23 +1,30 @@
 import {
   combineReducers,
   configureStore,
+  createListenerMiddleware,
+  type Action,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { STORAGE_VERSION } from '../services/storage/userStorage';
-import { persistSlice } from './persistSlice';
-import type { QuerySubscription } from './queryCache/querySubscriptions';
-import type { SessionStorage, StoredState } from './sessionStorage';
-import type { TimerStarter } from './common/timers';
 import { appearanceSchema, appearanceSlice } from './appearance/appearanceSlice';
 import { channelsSchema, channelsSlice } from './chat/channelsSlice';
+import type { TimerStarter } from './common/timers';
+import { registerGroupListeners } from './groups/groupListeners';
+import { persistSlice } from './persistSlice';
+import { registerQueryCacheListeners } from './queryCache/queryCacheListeners';
 import { queryCacheSlice } from './queryCache/queryCacheSlice';
+import type { QuerySubscription } from './queryCache/querySubscriptions';
 import { reminderDeviceSchema, reminderDeviceSlice } from './reminders/reminderDeviceSlice';
 import { sessionSlice } from './session/sessionSlice';
+import type { SessionStorage, StoredState } from './sessionStorage';
 import { starTransfersSlice } from './starTransfers/starTransfersSlice';
+import { registerWriteQueueListeners } from './writeQueue/writeQueueListeners';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 const DEVICE_KEY_PREFIX = `${STORAGE_VERSION}/`;
@@ -32,7 +39,7 @@ export interface RootState {
   reminderDevice: ReturnType<typeof reminderDeviceSlice.reducer>;
 }
 
-/** The extra argument of every thunk. */
+/** The extra argument of every thunk and listener. */
 export interface ThunkContext {
   services: Services;
   storage: SessionStorage;
@@ -44,9 +51,19 @@ export interface ThunkContext {
   startTimer: TimerStarter;
 }
 
+type ListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
+
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
-export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
+export type AppStore = { dispatch: ListenerDispatch & AppDispatch } & Store<RootState>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, ThunkContext>;
+
+/** Each registers the side effects that follow one subject's state. None needs a mounted component. */
+const LISTENER_REGISTRATIONS = [
+  registerQueryCacheListeners,
+  registerGroupListeners,
+  registerWriteQueueListeners,
+];
 
 export function createAppStore(context: ThunkContext, storedState: StoredState): AppStore {
   const { services, storage } = context;
@@ -70,6 +87,13 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
       DEVICE_KEY_PREFIX,
     ),
   });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkContext>({
+    extra: context,
+    onError: error => services.errorReporter.reportError('runStoreListener', error),
+  });
+  LISTENER_REGISTRATIONS.forEach(registerListeners => registerListeners(listeners.startListening));
+  context.signal.addEventListener('abort', listeners.clearListeners);
+
   return configureStore({
     reducer,
     preloadedState: storedState,
@@ -79,6 +103,6 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).prepend(listeners.middleware),
   });
 }

@@ -7,6 +7,7 @@ import type { ClipboardService } from './clipboard/ClipboardService';
 import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DatabaseService } from './database/DatabaseService';
 import type { DatePicker } from './datePicker/DatePicker';
+import type { ErrorReporter } from './errorReporter/ErrorReporter';
 import type { MediaStore } from './media/MediaStore';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
@@ -28,6 +29,7 @@ export interface DeviceServices {
   clipboard: ClipboardService;
   connectivity: ConnectivityService;
   DatePicker: DatePicker;
+  errorReporter: ErrorReporter;
   notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
   share: ShareService;

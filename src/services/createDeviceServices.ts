@@ -4,19 +4,21 @@ import { deviceCalendar } from './calendar/deviceCalendar';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
+import type { ErrorReporter } from './errorReporter/ErrorReporter';
 import { createNotifeeScheduler } from './notifications/createNotifeeScheduler';
-import { devicePhotoPicker } from './photoPicker/devicePhotoPicker';
+import { createDevicePhotoPicker } from './photoPicker/createDevicePhotoPicker';
 import type { DeviceServices } from './Services';
 import { deviceShare } from './share/deviceShare';
 
-export function createDeviceServices(): DeviceServices {
+export function createDeviceServices(errorReporter: ErrorReporter): DeviceServices {
   return {
     calendar: deviceCalendar,
     clipboard: deviceClipboard,
     connectivity: createDeviceConnectivity(),
     DatePicker: DeviceDatePicker,
+    errorReporter,
     notificationScheduler: createNotifeeScheduler(),
-    photoPicker: devicePhotoPicker,
+    photoPicker: createDevicePhotoPicker(errorReporter),
     share: deviceShare,
     storage: AsyncStorage,
     openSystemSettings: () => Linking.openSettings(),

@@ -1,8 +1,13 @@
 import { FUNCTIONS_REGION } from '@tallystar/domain';
+import { requireNativeModule } from 'expo';
 import { deviceAuthPersistence } from './auth/deviceAuthPersistence';
 import { createNativeBillingService } from './billing/nativeBillingService';
 import { createBackendServices, initializeFirebase } from './createBackendServices';
 import { createDeviceServices } from './createDeviceServices';
+import {
+  createCrashlyticsReporter,
+  type CrashReportingModule,
+} from './errorReporter/createCrashlyticsReporter';
 import { sendBlobUtilRequest } from './media/sendBlobUtilRequest';
 import { createPushService } from './push/createPushService';
 import type { ExternalLinks, Services } from './Services';
@@ -18,7 +23,9 @@ export function createReleaseServices({ firebase, links }: ReleaseSettings): Ser
     `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
     sendBlobUtilRequest,
   );
-  const deviceServices = createDeviceServices();
+  const deviceServices = createDeviceServices(
+    createCrashlyticsReporter(requireNativeModule<CrashReportingModule>('CrashReporting')),
+  );
   return {
     ...backendServices,
     ...deviceServices,

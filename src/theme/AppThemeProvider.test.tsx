@@ -1,6 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
 import { useColorScheme, View } from 'react-native';
-
 import { AppThemeProvider, defineStyles, useStyles } from '.';
 
 const buildStyles = defineStyles(({ colors }) => ({ swatch: { backgroundColor: colors.primary } }));

@@ -1,8 +1,7 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-
-import { type AppTheme, buildTheme } from './buildTheme';
-import { type AccentName, type ColorScheme, DEFAULT_ACCENT } from './colors';
+import { buildTheme, type AppTheme } from './buildTheme';
+import { DEFAULT_ACCENT, type AccentName, type ColorScheme } from './colors';
 
 export type AppearanceMode = 'system' | ColorScheme;
 

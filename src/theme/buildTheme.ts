@@ -1,4 +1,4 @@
-import { type AccentName, type ColorScheme, getThemeColors, type ThemeColors } from './colors';
+import { getThemeColors, type AccentName, type ColorScheme, type ThemeColors } from './colors';
 import { durationsMs, opacities, radii, shadows, sizes, spacing, typography } from './tokens';
 
 /** The meaning of a badge, notice or toast. */

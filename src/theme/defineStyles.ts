@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { useAppTheme } from './AppThemeProvider';
 import type { AppTheme } from './buildTheme';
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-
 import { BottomSheet } from '../components/ui/BottomSheet/BottomSheet';
 import { UiProviders } from '../components/ui/UiProviders/UiProviders';
 import { showToast } from './showToast';

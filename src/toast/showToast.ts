@@ -1,5 +1,4 @@
 import Toast from 'react-native-toast-message';
-
 import type { Tone } from '../theme';
 
 export interface ToastContent {

@@ -192,7 +192,7 @@ test('a message whose acknowledgement is lost is stored once and shown as sent',
       await route.continue();
     }
   });
-  // The refused retry reads the message to learn that it is stored.
+  // The denied retry reads the message to learn that it is stored.
   const retryCompletion = page.waitForResponse('**/documents:batchGet*');
 
   await submitText(page, 'On it!');

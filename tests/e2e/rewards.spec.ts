@@ -35,7 +35,7 @@ async function dropResponses(page, commandName, shouldDrop) {
   return requestIds;
 }
 
-test('acceptance 6: redeeming a reward of 50 with 30 stars is refused', async ({ openApp }) => {
+test('acceptance 6: redeeming a reward of 50 with 30 stars is rejected', async ({ openApp }) => {
   const group = await backend.createTestGroup();
   const memberId = await backend.addMember(group, { starBalance: 30 });
   const rewardId = await backend.addReward(group, { title: 'Movie night', cost: 50 });

@@ -71,7 +71,7 @@ describe('creating a message', () => {
     assertFails(setDoc(getReference('member', PATH), omitField(MESSAGE, fieldName))),
   );
 
-  // removeMessage refuses these ids, so such a message could never be removed.
+  // removeMessage rejects these ids, so such a message could never be removed.
   it.each([
     ['a space', 'not an id'],
     ['a leading double underscore', '__message'],

@@ -1,5 +1,5 @@
-import { TextInput } from 'react-native';
 import { createElement } from 'react';
+import { TextInput } from 'react-native';
 import { createFakePushService } from '../../dev/fakes/fakePushService';
 import { getQueryKey } from '../../src/redux/queryCache/queryCacheSlice';
 import { createTestCalendar, createTestScheduler } from './reminderServices';
@@ -113,6 +113,7 @@ export function createTestServices(overrides = {}) {
         accessibilityLabel,
         onChangeText: text => onChange(Date.parse(text)),
       }),
+    errorReporter: { reportError: jest.fn() },
     links: {
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',

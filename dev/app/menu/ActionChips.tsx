@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../src/components/ui/Chip/Chip';
 import { SectionTitle } from '../../../src/components/ui/SectionTitle/SectionTitle';
-import { showToast } from '../../../src/toast/showToast';
 import { useStyles } from '../../../src/theme';
+import { showToast } from '../../../src/toast/showToast';
 import { buildStyles } from './DevMenu.styles';
 
 export interface DevAction {

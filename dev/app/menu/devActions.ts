@@ -1,7 +1,7 @@
 import { DAY_MS, type Membership } from '@tallystar/domain';
 import { buildMyMembershipsQuery } from '../../../src/queries/groupQueries';
-import { withTimeout } from '../../../src/services/common/withTimeout';
 import { createClientId } from '../../../src/services/common/createClientId';
+import { withTimeout } from '../../../src/services/common/withTimeout';
 import { FUNCTIONS_EMULATOR_URL } from '../../emulatorConfig';
 import type { DevServices } from '../createDevServices';
 

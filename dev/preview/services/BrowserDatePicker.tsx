@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-import { type ReactElement, useState } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import type { DatePickerProps } from '../../../src/services/datePicker/DatePicker';
 import { useAppTheme } from '../../../src/theme';
 

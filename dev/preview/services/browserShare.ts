@@ -1,5 +1,5 @@
-import { showToast } from '../../../src/toast/showToast';
 import type { ShareService } from '../../../src/services/share/ShareService';
+import { showToast } from '../../../src/toast/showToast';
 import { browserClipboard } from './browserClipboard';
 
 /** Desktop browsers have no dependable share sheet, so the preview copies and shows the text. */

@@ -4,12 +4,11 @@ import {
   MAX_PHOTO_EDGE_PIXELS,
   throwIfError,
 } from '@tallystar/domain';
-
+import { runWithErrorCode } from '../../../src/services/common/runWithErrorCode';
 import {
   PHOTO_JPEG_QUALITY,
   type PhotoPicker,
 } from '../../../src/services/photoPicker/PhotoPicker';
-import { runWithErrorCode } from '../../../src/services/common/runWithErrorCode';
 
 /** Cache Storage keeps the files across a reload, each under the URL `/{fileName}`. */
 function openFileCache(): Promise<Cache> {

@@ -1,10 +1,10 @@
 import type { ReminderTarget } from '@tallystar/domain';
-import { showToast } from '../../../src/toast/showToast';
 import type {
   NotificationAccess,
   NotificationScheduler,
   ReminderNotification,
 } from '../../../src/services/notifications/NotificationScheduler';
+import { showToast } from '../../../src/toast/showToast';
 import { isPermissionDenied } from '../../app/devSettings';
 import { openStoredValue } from './openStoredValue';
 

@@ -1,5 +1,5 @@
-import type { MediaRequest, MediaResponse } from '../../../src/services/media/MediaTransport';
 import { runWithErrorCode } from '../../../src/services/common/runWithErrorCode';
+import type { MediaRequest, MediaResponse } from '../../../src/services/media/MediaTransport';
 
 function readBlob(fileUri: string): Promise<Blob> {
   return runWithErrorCode('PHOTO_MISSING', async () => (await fetch(fileUri)).blob());

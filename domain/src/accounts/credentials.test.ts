@@ -21,13 +21,13 @@ describe('emailSchema', () => {
     'sam@example',
     'sam@example.com, leo@example.com',
     'sam@example.com\r\nBcc: leo@example.com',
-  ])('refuses %j', text => {
+  ])('rejects %j', text => {
     expect(getErrorMessage(emailSchema, text)).toBe(
       'Enter an email address like name@example.com.',
     );
   });
 
-  it('refuses an address of 255 characters', () => {
+  it('rejects an address of 255 characters', () => {
     expect(emailSchema.safeParse('@example.com'.padStart(255, 'a')).success).toBe(false);
   });
 });
@@ -40,7 +40,7 @@ describe('newPasswordSchema', () => {
   it.each([
     [7, 'Use at least 8 characters.'],
     [257, 'Use 256 characters or fewer.'],
-  ])('refuses %i characters', (length, expectedMessage) => {
+  ])('rejects %i characters', (length, expectedMessage) => {
     expect(getErrorMessage(newPasswordSchema, 'a'.repeat(length))).toBe(expectedMessage);
   });
 });

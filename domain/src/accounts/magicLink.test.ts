@@ -14,7 +14,7 @@ describe('magicLinkCodeSchema', () => {
   });
 
   it.each(['', 'ABCD2345EFGH678', 'ABCD2345EFGH67899', 'ABCD2345EFGH678O', 'https://example.com/'])(
-    'refuses %j',
+    'rejects %j',
     text => {
       expect(magicLinkCodeSchema.safeParse(text).error?.issues[0].message).toBe(
         'Enter the 16-character code from your email.',

@@ -32,7 +32,7 @@ export const sendMagicLinkSchema = z.object({ email: emailSchema });
 
 export const verifyMagicLinkSchema = z.object({
   code: magicLinkCodeSchema,
-  /** Set for reauthentication. A code of any other account is refused and stays unused. */
+  /** Set for reauthentication. A code of any other account is rejected and stays unused. */
   expectedUserId: z.nullish(idSchema),
 });
 export type VerifyMagicLinkInput = z.infer<typeof verifyMagicLinkSchema>;

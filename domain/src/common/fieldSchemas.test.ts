@@ -22,7 +22,7 @@ it.each([
   expect(getErrorMessage(title)).toBe('Enter a title.');
 });
 
-it.each(['Party \ud83c', '\udf89 Party'])('refuses half of an emoji in %j', title => {
+it.each(['Party \ud83c', '\udf89 Party'])('rejects half of an emoji in %j', title => {
   expect(getErrorMessage(title)).toBe('Remove the broken emoji or symbol.');
 });
 

@@ -16,6 +16,6 @@ export interface Group {
   /** The creator and the admins. */
   adminIds: string[];
   nextColorIndex: number;
-  /** True from the first step of `deleteGroup`. Every other command is then refused. */
+  /** True from the first step of `deleteGroup`. Every other command is then rejected. */
   isDeleting: boolean;
 }

@@ -15,6 +15,6 @@ it.each([
   ['Maya', "Maya's flat"],
   ['Flat 5', 'Flat 4'],
   ['', '🏠'],
-])('refuses %j for %j', (typedName, groupName) => {
+])('rejects %j for %j', (typedName, groupName) => {
   expect(matchesGroupName(typedName, groupName)).toBe(false);
 });

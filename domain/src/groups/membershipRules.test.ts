@@ -27,7 +27,7 @@ describe('findGroupFullError', () => {
     ['free', 5, 5],
     ['premium', 50, 50],
     ['lapsed', 8, 5],
-  ])('refuses a %s group of %i, naming the limit of %i', (plan, memberCount, maxMembers) => {
+  ])('rejects a %s group of %i, naming the limit of %i', (plan, memberCount, maxMembers) => {
     expect(findGroupFullError(buildGroup(plan, memberCount), NOW)).toMatchObject({
       code: 'GROUP_FULL',
       details: { maxMembers },
@@ -40,7 +40,7 @@ describe('findLeaveGroupError', () => {
     expect(findLeaveGroupError(buildMembership(role))).toBeNull();
   });
 
-  it('refuses the creator', () => {
+  it('rejects the creator', () => {
     expect(findLeaveGroupError(buildMembership('creator')).code).toBe('CREATOR_MUST_TRANSFER');
   });
 });
@@ -52,19 +52,19 @@ describe('findManageMemberError', () => {
     expect(findManageMemberError(creator, buildMembership(role))).toBeNull();
   });
 
-  it.each(['member', 'admin'])('refuses an actor with role %s', role => {
+  it.each(['member', 'admin'])('rejects an actor with role %s', role => {
     expect(findManageMemberError(buildMembership(role), buildMembership('member')).code).toBe(
       'FORBIDDEN',
     );
   });
 
-  it('refuses a former member as the target', () => {
+  it('rejects a former member as the target', () => {
     expect(findManageMemberError(creator, buildMembership('member', 'former')).code).toBe(
       'NOT_FOUND',
     );
   });
 
-  it('refuses the creator as the target', () => {
+  it('rejects the creator as the target', () => {
     expect(findManageMemberError(creator, creator).code).toBe('CREATOR_MUST_TRANSFER');
   });
 });

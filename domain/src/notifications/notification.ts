@@ -18,7 +18,7 @@ export const NOTIFICATION_CATEGORIES = {
   redemptionFulfilled: 'rewards',
   // `subjectId` is the group id.
   memberJoined: 'members',
-  joinRefused: 'members',
+  joinDenied: 'members',
   roleChanged: 'members',
   // `subjectId` is a message id.
   messageReported: 'members',

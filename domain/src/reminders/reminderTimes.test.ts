@@ -1,8 +1,8 @@
 import { buildTask } from '../../../tests/support/buildTask';
 import { DAY_MS, HOUR_MS } from '../common';
 import {
-  isTargetObsolete,
   findReminderError,
+  isTargetObsolete,
   listReminderTimes,
   listTargetReminderTimes,
 } from './reminderTimes';
@@ -145,7 +145,7 @@ describe('findReminderError', () => {
   it.each([
     [{ submittedUserIds: ['user-1'] }, 'NOT_ENROLLED'],
     [{ status: 'archived' }, 'TARGET_FINISHED'],
-  ])('refuses a task with %j as %s', (fields, expectedCode) => {
+  ])('rejects a task with %j as %s', (fields, expectedCode) => {
     const task = buildTask({ deadline: DEADLINE, ...fields });
 
     expect(findReminderError(TIMING, task, NOW)?.code).toBe(expectedCode);

@@ -69,7 +69,7 @@ export function listTargetReminderTimes(
   return listReminderTimes({ ...timing, targetAt, endAt, now, limit });
 }
 
-/** Refuses a reminder that would never fire. */
+/** Rejects a reminder that would never fire. */
 export function findReminderError(
   timing: UserReminderTiming,
   target: TargetDocument,

@@ -41,7 +41,7 @@ describe('cashAmountSchema', () => {
     ['1,234,50', 'commas and points'],
     ['2 50', 'commas and points'],
     ['10000000', 'below 10 million'],
-  ])('refuses "%s" with a message that says "%s"', (text, expectedMessage) => {
+  ])('rejects "%s" with a message that says "%s"', (text, expectedMessage) => {
     expect(cashAmountSchema.safeParse(text).error.issues[0].message).toContain(expectedMessage);
   });
 });
@@ -51,7 +51,7 @@ describe('currencySchema', () => {
     expect(currencySchema.parse(' eur ')).toBe('EUR');
   });
 
-  it.each(['€', 'EURO', ''])('refuses "%s"', text => {
+  it.each(['€', 'EURO', ''])('rejects "%s"', text => {
     expect(currencySchema.safeParse(text).success).toBe(false);
   });
 });

@@ -60,7 +60,7 @@ describe('findEditRewardError, with no changes', () => {
     ['funded', 'REWARD_FUNDED'],
     ['expired', 'REWARD_EXPIRED'],
     ['archived', 'REWARD_ARCHIVED'],
-  ])('refuses state %s with %s', (state, expectedCode) => {
+  ])('rejects state %s with %s', (state, expectedCode) => {
     expect(findEditRewardError({ ...REWARD, state }, {}, 1000).code).toBe(expectedCode);
   });
 });

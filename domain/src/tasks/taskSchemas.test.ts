@@ -60,6 +60,6 @@ it.each([
     buildRecurrenceFields({ timeZone: '+01:00' }),
     'recurrence.timeZone',
   ],
-])('refuses %s', (_, fields, expectedField) => {
+])('rejects %s', (_, fields, expectedField) => {
   expect(listInvalidFields(fields)).toEqual([expectedField]);
 });

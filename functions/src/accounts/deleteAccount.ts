@@ -19,7 +19,7 @@ import { ignoreAuthError } from './ignoreAuthError';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
-/** A revoked session is refused too, because its ID token stays valid for up to an hour. */
+/** A revoked session is rejected too, because its ID token stays valid for up to an hour. */
 function assertRecentSignIn(
   { authenticatedAt, now }: CommandContext,
   tokensValidAfterTime: string | undefined,

@@ -7,7 +7,7 @@ function describeError(error: unknown): string {
   return `error=${name} status=${status} code=${code}`;
 }
 
-/** Logs `reason`, because a callable's refusal is not logged and this one needs an operator. */
+/** Logs `reason`, because a callable's error is not logged and this one needs an operator. */
 export function reportStoreUnavailable(billingStore: BillingStore, reason: string): DomainError {
   const message = `billingStore=${billingStore} is unavailable: ${reason}`;
   logger.warn(message);

@@ -33,7 +33,7 @@ export function queryMemberExports(
     .where('userIds', 'array-contains', userId);
 }
 
-/** Refuses a target of another group. `calendarExport` is undefined until a member exports it. */
+/** Rejects a target of another group. `calendarExport` is undefined until a member exports it. */
 export async function readTargetWithExport(
   { database, transaction }: TransactionContext,
   input: ReminderTarget,

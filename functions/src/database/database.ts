@@ -1,11 +1,12 @@
 import {
+  createKeyedQueue,
   decodeTimeFields,
   encodeTimeFields,
   type CollectionName,
   type Documents,
+  type KeyedQueue,
 } from '@tallystar/domain';
 import { Timestamp, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
-import { createKeyedQueue, type KeyedQueue } from './createKeyedQueue';
 
 /** Their documents carry an `id`, and times in epoch milliseconds. */
 type Collections = { [Name in CollectionName]: CollectionReference<Documents[Name]> };

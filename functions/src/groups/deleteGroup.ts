@@ -77,7 +77,7 @@ async function deleteGroupData(database: Database, groupId: string): Promise<voi
 export async function deleteGroup(context: CommandContext, { groupId }: GroupInput): Promise<void> {
   const { database, userId } = context;
   const receipt = await getReceiptReference(context).get();
-  // With a receipt, `runUserTransaction` repeats the first reply or refuses a reused `requestId`.
+  // With a receipt, `runUserTransaction` repeats the first reply or rejects a reused `requestId`.
   if (!receipt.exists) {
     await markGroupDeleting(context, groupId);
     await deleteGroupData(database, groupId);

@@ -16,7 +16,7 @@ import { readDocuments, updateDocument } from '../database/documents';
 import { readWithRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { buildMembership, readCallerFields } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
-import { notifyJoinRefused } from './notifyJoinRefused';
+import { notifyJoinDenied } from './notifyJoinDenied';
 
 type JoinResult = CommandResult<'joinGroup'>;
 
@@ -69,7 +69,7 @@ async function addCallerToGroup(
   return { groupId: group.id };
 }
 
-/** The rate limit counter and the `joinRefused` notification commit apart from the refused join. */
+/** The rate limit counter and the `joinDenied` notification commit apart from the denied join. */
 export async function joinGroup(
   commandContext: CommandContext,
   { inviteCode }: JoinGroupInput,
@@ -90,7 +90,7 @@ export async function joinGroup(
     );
   } catch (error) {
     if (invite && hasErrorCode(error, 'GROUP_FULL')) {
-      await notifyJoinRefused(commandContext, invite.groupId);
+      await notifyJoinDenied(commandContext, invite.groupId);
     }
     throw error;
   }

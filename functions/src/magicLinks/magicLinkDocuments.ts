@@ -8,7 +8,7 @@ export interface MagicLink {
   email: string;
   sentAt: number;
   isUsed: boolean;
-  /** The field of the TTL policy. The document outlives its code so that a refusal has a reason. */
+  /** The field of the TTL policy. The document outlives its code so that an error has a reason. */
   expiresAt: number;
 }
 

@@ -3,7 +3,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 export interface MailSettings {
   /** For example `smtps://user:password@smtp.example.com:465`. */
   smtpUrl: string;
-  /** Refuses to send in cleartext. A sign-in email is a credential. */
+  /** Rejects to send in cleartext. A sign-in email is a credential. */
   requireTls: boolean;
   senderAddress: string;
   /** Never derived from a request, whose Host header could send a code to another site. */

@@ -19,7 +19,7 @@ async function verifyCaller(auth: Auth, request: Request): Promise<Caller> {
     return getCaller(await auth.verifyIdToken(idToken));
   } catch (error) {
     throw error instanceof FirebaseAuthError
-      ? new DomainError('UNAUTHENTICATED', `ID token was refused with code=${error.code}`)
+      ? new DomainError('UNAUTHENTICATED', `ID token was rejected with code=${error.code}`)
       : error;
   }
 }
@@ -59,8 +59,8 @@ async function routeRequest(
 }
 
 /**
- * Serves `GET /{storageKey}?size={size}`, `PUT /{storageKey}` and `DELETE /{storageKey}`. A refusal
- * has the body of a callable's refusal, with the code in `error.details.code`.
+ * Serves `GET /{storageKey}?size={size}`, `PUT /{storageKey}` and `DELETE /{storageKey}`. An error
+ * has the body of a callable's error, with the code in `error.details.code`.
  */
 export async function handleMediaRequest(
   dependencies: Dependencies,

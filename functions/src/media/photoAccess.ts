@@ -5,7 +5,7 @@ import { assertSessionNotRevoked } from '../sessions/sessionRevocations';
 import type { MediaContext } from './mediaContext';
 import { openPhotos, type StoredPhoto } from './photoCollections';
 
-/** Reads the photo's metadata. Refuses a caller who is not an active member of its group. */
+/** Reads the photo's metadata. Rejects a caller who is not an active member of its group. */
 export async function readPhotoAsMember(
   context: MediaContext,
   transaction: Transaction,

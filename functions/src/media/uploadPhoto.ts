@@ -48,7 +48,7 @@ async function assertProofAllowed(
   }
 }
 
-/** Throws when the upload is refused. `isStored` marks the repetition of a finished upload. */
+/** Throws when the upload is rejected. `isStored` marks the repetition of a finished upload. */
 async function validateUpload(
   context: MediaContext,
   transaction: Transaction,

@@ -1,7 +1,7 @@
 import type { DomainError } from '@tallystar/domain';
 import { useEffect, useRef, useState } from 'react';
-import { showToast } from '../../toast/showToast';
 import { describeError } from '../../errors/errorMessages';
+import { showToast } from '../../toast/showToast';
 
 /** With `inline`, the caller shows `errorMessage` itself. */
 export type ErrorDisplay = 'toast' | 'inline';

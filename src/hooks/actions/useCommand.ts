@@ -21,21 +21,21 @@ export function useCommand<Name extends Exclude<CommandName, StarCommandName>>(
   options: Pick<ActionOptions, 'errorDisplay'> = {},
 ): AsyncAction<[input: CommandInput<Name>], CommandResult<Name>> {
   const { commands } = useServices();
-  const unansweredRequestRef = useRef<{ input: unknown; requestId: string } | null>(null);
+  const unconfirmedRequestRef = useRef<{ input: unknown; requestId: string } | null>(null);
 
   return useAsyncAction(
     async (input: CommandInput<Name>) => {
-      const unansweredRequest = unansweredRequestRef.current;
+      const unconfirmedRequest = unconfirmedRequestRef.current;
       const requestId =
-        unansweredRequest && isDeepEqual(unansweredRequest.input, input)
-          ? unansweredRequest.requestId
+        unconfirmedRequest && isDeepEqual(unconfirmedRequest.input, input)
+          ? unconfirmedRequest.requestId
           : createClientId();
-      unansweredRequestRef.current = null;
+      unconfirmedRequestRef.current = null;
       try {
         return await commands.runCommand(name, input, requestId);
       } catch (error) {
         if (isTransientError(error) && CREATING_COMMANDS.includes(name)) {
-          unansweredRequestRef.current = { input, requestId };
+          unconfirmedRequestRef.current = { input, requestId };
         }
         throw error;
       }

@@ -1,13 +1,13 @@
 import type { CommandInput } from '@tallystar/domain';
-import { showToast } from '../../toast/showToast';
 import type { StarCommandName } from '../../redux/starTransfers/starTransfersSlice';
 import {
   selectUnresolvedTransfer,
   startStarTransfer,
   type TransferOutcome,
 } from '../../redux/starTransfers/starTransferThunks';
-import { useOfflineReason } from '../common/useConnectivity';
+import { showToast } from '../../toast/showToast';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
+import { useOfflineReason } from '../common/useConnectivity';
 import { useActionError, type ActionErrorState, type ErrorDisplay } from './useActionError';
 
 interface TransferOptions {
@@ -44,7 +44,7 @@ export function useStarTransfer<Name extends StarCommandName>(
     async run(input) {
       errorState.clearError();
       const outcome = await dispatch(startStarTransfer({ name, input, subjectId, title }));
-      if (outcome.status === 'refused') {
+      if (outcome.status === 'failed') {
         reportError(outcome.error);
       }
       if (outcome.status === 'unconfirmed') {

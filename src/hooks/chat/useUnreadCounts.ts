@@ -2,10 +2,10 @@ import { countUnreadMessages, type UnreadCounts } from '@tallystar/domain';
 import { useMemo } from 'react';
 import { buildRecentMessagesQuery } from '../../queries/chatQueries';
 import { selectReadMarks } from '../../redux/chat/channelsSlice';
+import { useAppSelector } from '../common/storeHooks';
+import { useUserId } from '../common/useUserId';
 import { useQuery } from '../data/useQuery';
 import { useGroup } from '../groups/useGroup';
-import { useUserId } from '../common/useUserId';
-import { useAppSelector } from '../common/storeHooks';
 import { useBlockedUserIds } from './useBlockedUserIds';
 
 /** The unread messages of the group's own channel and of its tasks' channels. */

@@ -13,5 +13,5 @@ export function selectLoadStatus(state: RootState, queryKeys: string[]): LoadSta
     return 'offline';
   }
   const states = missingKeys.map(queryKey => state.queryCache.listenerStates[queryKey]);
-  return states.includes('refused') || states.includes('unreachable') ? 'failed' : 'loading';
+  return states.includes('denied') || states.includes('unreachable') ? 'failed' : 'loading';
 }

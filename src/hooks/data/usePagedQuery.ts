@@ -1,14 +1,11 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
 import { useEffect, useState } from 'react';
-import { observeStore } from '../../redux/observeStore';
-import {
-  selectQueryDocuments,
-  selectQueryResults,
-} from '../../redux/queryCache/queryCacheSelectors';
-import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
+import { addAppListener } from '../../redux/common/listenerHelpers';
+import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
+import { getQueryKey, queryResultReceived } from '../../redux/queryCache/queryCacheSlice';
 import type { PagedQuery } from '../../services/database/DocumentQuery';
 import { useAsyncAction } from '../actions/useAsyncAction';
-import { useAppStore } from '../common/storeHooks';
+import { useAppDispatch } from '../common/storeHooks';
 import { useServices } from '../common/useServices';
 import {
   appendOlderDocuments,
@@ -38,7 +35,7 @@ export function usePagedQuery<Name extends CollectionName>(
   query: PagedQuery<Name>,
 ): QueryState<Documents[Name]> & PagingState {
   const { database } = useServices();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const queryKey = getQueryKey(query);
   const { documents: latestPage, ...loadState } = useQuery<Name>(query);
   const [pages, setPages] = useState<PagesState<Documents[Name]>>(NO_PAGES);
@@ -51,17 +48,18 @@ export function usePagedQuery<Name extends CollectionName>(
   // Older pages have no listener, so they take their changes from others, such as a detail screen's.
   useEffect(
     () =>
-      observeStore(
-        store,
-        state => selectQueryResults(state)[0],
-        newestResult => {
-          if (newestResult?.query.collection === query.collection) {
-            const documents = selectQueryDocuments<Name>(store.getState(), newestResult.id) ?? [];
-            setPages(current => refreshDocuments(current, documents));
-          }
-        },
+      dispatch(
+        addAppListener({
+          actionCreator: queryResultReceived,
+          effect({ payload: result }, { getState }) {
+            if (result.query.collection === query.collection) {
+              const documents = selectQueryDocuments<Name>(getState(), result.id) ?? [];
+              setPages(current => refreshDocuments(current, documents));
+            }
+          },
+        }),
       ),
-    [query.collection, store],
+    [dispatch, query.collection],
   );
 
   const nextPage = useAsyncAction(

@@ -1,11 +1,12 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
+import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import {
   restartFailedListeners,
   subscribeToQuery,
 } from '../../redux/queryCache/querySubscriptions';
-import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import type { DocumentQuery } from '../../services/database/DocumentQuery';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { selectLoadStatus } from './selectLoadStatus';
@@ -23,23 +24,33 @@ export interface QueryState<Document> extends LoadState {
   documents: Document[];
 }
 
-/** Returns the cached result of `query` at once, and keeps it current. A null query is empty. */
+/**
+ * Returns the cached result of `source` at once, and keeps it current. The results of several
+ * queries are concatenated, and null is an empty result.
+ */
 export function useQuery<Name extends CollectionName>(
-  query: DocumentQuery<Name> | null,
+  source: DocumentQuery<Name> | DocumentQuery<Name>[] | null,
 ): QueryState<Documents[Name]> {
   const dispatch = useAppDispatch();
-  const queryKey = query && getQueryKey(query);
-  const documents = useAppSelector(state =>
-    queryKey ? selectQueryDocuments<Name>(state, queryKey) : NO_DOCUMENTS,
+  // Callers build new query objects on each render, so their JSON decides when they have changed.
+  const serializedQueries = JSON.stringify([source ?? []].flat());
+  const queries = useMemo<DocumentQuery<Name>[]>(
+    () => JSON.parse(serializedQueries),
+    [serializedQueries],
   );
-  const status = useAppSelector(state => selectLoadStatus(state, queryKey ? [queryKey] : []));
+  const queryKeys = useMemo(() => queries.map(getQueryKey), [queries]);
+  const results = useAppSelector(
+    state => queryKeys.map(queryKey => selectQueryDocuments<Name>(state, queryKey) ?? NO_DOCUMENTS),
+    shallowEqual,
+  );
+  const documents = useMemo(() => results.flatMap(result => result), [results]);
+  const status = useAppSelector(state => selectLoadStatus(state, queryKeys));
   const retry = useCallback(() => dispatch(restartFailedListeners()), [dispatch]);
 
-  // The effect depends on the key, since callers build a new query object on each render.
-  useEffect(
-    () => (queryKey ? dispatch(subscribeToQuery(JSON.parse(queryKey))) : undefined),
-    [dispatch, queryKey],
-  );
+  useEffect(() => {
+    const unsubscribers = queries.map(query => dispatch(subscribeToQuery(query)));
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [dispatch, queries]);
 
-  return { documents: documents ?? NO_DOCUMENTS, status, retry };
+  return { documents, status, retry };
 }

@@ -2,9 +2,9 @@ import type { Enrollment, ProgressEntries } from '@tallystar/domain';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { buildMyEnrollmentsQuery, buildMyProgressQuery } from '../../queries/enrollmentQueries';
-import { useQuery, type LoadState } from '../data/useQuery';
-import { useUserId } from '../common/useUserId';
 import { useAppSelector } from '../common/storeHooks';
+import { useUserId } from '../common/useUserId';
+import { useQuery, type LoadState } from '../data/useQuery';
 import {
   applyProgressWrites,
   filterTaskWrites,

@@ -1,6 +1,6 @@
 import type { SubmittedPhoto } from '@tallystar/domain';
-import { useOverlayRegistry } from '../ui/overlayContexts';
 import { useAppNavigation } from '../common/useAppNavigation';
+import { useOverlayRegistry } from '../ui/overlayContexts';
 
 export const TASK_PHOTO_LABEL = 'The whole task';
 

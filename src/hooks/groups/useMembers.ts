@@ -1,8 +1,8 @@
 import type { Membership } from '@tallystar/domain';
 import { useCallback, useMemo } from 'react';
 import { buildActiveMembersQuery } from '../../queries/groupQueries';
-import { useQuery, type LoadState } from '../data/useQuery';
 import { useUserId } from '../common/useUserId';
+import { useQuery, type LoadState } from '../data/useQuery';
 
 /** How a person appears in a group. `name` and `colorIndex` are the props of `Avatar`. */
 export interface MemberIdentity {

@@ -1,7 +1,7 @@
 import type { Membership } from '@tallystar/domain';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
-import { useQuery, type QueryState } from '../data/useQuery';
 import { useUserId } from '../common/useUserId';
+import { useQuery, type QueryState } from '../data/useQuery';
 
 /** The user's active memberships, one for each of their groups. */
 export function useMyMemberships(): QueryState<Membership> {

@@ -145,7 +145,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     getSentence: (actorName, { title }) => `${actorName} joined ${title}`,
     getDestination: createGroupDestinationGetter('Members'),
   },
-  joinRefused: {
+  joinDenied: {
     icon: UserX,
     tone: 'warning',
     getSentence: (_actorName, { title }) => `Someone couldn't join ${title}`,

@@ -1,6 +1,7 @@
 import type { UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
 import { pushRoute } from '../../routes/pushRoute';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { useServices } from '../common/useServices';
 import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 
@@ -8,7 +9,7 @@ import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 export function useOpenNotification(
   onRead?: (notificationIds: string[]) => void,
 ): (notification: UserNotification) => void {
-  const { database } = useServices();
+  const { database, errorReporter } = useServices();
 
   return useCallback(
     notification => {
@@ -16,9 +17,11 @@ export function useOpenNotification(
       pushRoute(NOTIFICATION_PRESENTATIONS[type].getDestination(notification));
       if (!read) {
         // After a failure the notification stays unread, which needs no error message.
-        void Promise.allSettled([database.markNotificationsRead([id]).then(() => onRead?.([id]))]);
+        void reportFailures(errorReporter, 'markNotificationRead', [
+          database.markNotificationsRead([id]).then(() => onRead?.([id])),
+        ]);
       }
     },
-    [database, onRead],
+    [database, errorReporter, onRead],
   );
 }

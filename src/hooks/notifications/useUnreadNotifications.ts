@@ -1,7 +1,7 @@
 import type { UserNotification } from '@tallystar/domain';
 import { buildUnreadNotificationsQuery } from '../../queries/notificationQueries';
-import { useQuery } from '../data/useQuery';
 import { useUserId } from '../common/useUserId';
+import { useQuery } from '../data/useQuery';
 
 /** The newest page of the user's unread notifications. */
 export function useUnreadNotifications(): UserNotification[] {

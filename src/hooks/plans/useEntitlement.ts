@@ -1,7 +1,7 @@
 import type { Entitlement } from '@tallystar/domain';
-import { buildEntitlementQuery } from '../../queries/planQueries';
-import { useQuery, type LoadState } from '../data/useQuery';
 import { useUserId } from '../common/useUserId';
+import { useDocument } from '../data/useDocument';
+import type { LoadState } from '../data/useQuery';
 
 interface EntitlementState extends LoadState {
   /** Null for a user who has never subscribed. */
@@ -9,6 +9,6 @@ interface EntitlementState extends LoadState {
 }
 
 export function useEntitlement(): EntitlementState {
-  const { documents, status, retry } = useQuery(buildEntitlementQuery(useUserId()));
-  return { entitlement: documents[0] ?? null, status, retry };
+  const { document, ...loadState } = useDocument('entitlements', useUserId(), null);
+  return { entitlement: document, ...loadState };
 }

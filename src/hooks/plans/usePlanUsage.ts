@@ -1,8 +1,8 @@
 import { getRewardStatus, type Group, type PlanUsage } from '@tallystar/domain';
 import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../queries/taskQueries';
-import { useQuery } from '../data/useQuery';
 import { useUserId } from '../common/useUserId';
+import { useQuery } from '../data/useQuery';
 
 /** Null until the group's tasks and rewards have loaded. */
 export function usePlanUsage(group: Group, now: number): PlanUsage | null {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useIsOnline } from '../common/useConnectivity';
-import { useProfile } from '../session/useProfile';
 import { useServices } from '../common/useServices';
+import { useProfile } from '../session/useProfile';
 
 /**
  * Sends interrupted and out-of-app purchases to the server, which accepts them only for a user with

@@ -1,9 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import { buildMyRemindersQuery } from '../../queries/reminderQueries';
 import { selectReminderEntries, type ReminderEntry } from '../../redux/reminders/reminderSelectors';
-import { useQuery, type LoadState } from '../data/useQuery';
-import { useUserId } from '../common/useUserId';
 import { useAppSelector } from '../common/storeHooks';
+import { useUserId } from '../common/useUserId';
+import { useQuery, type LoadState } from '../data/useQuery';
 import { useTargetListeners } from './useTargetListeners';
 
 /** The user's reminders in all of their groups, each with its current target. */

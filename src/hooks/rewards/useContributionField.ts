@@ -6,13 +6,20 @@ import {
   type Reward,
 } from '@tallystar/domain';
 import { useState } from 'react';
-import { useAnnouncement } from '../ui/useAnnouncement';
-import type { ContributionDraft } from '../../components/rewards/RewardSheets/ContributeSheet';
 import { formatNumber } from '../../format';
 import type { TextTone } from '../../theme';
 import { useStarTransfer } from '../actions/useStarTransfer';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const SUGGESTED_AMOUNT = '10';
+
+export interface ContributionDraft {
+  reward: Reward;
+  stars: number;
+  starBalance: number;
+  /** Called once the stars are sent, to reset the field that they were typed in. */
+  onSent(): void;
+}
 
 export interface ContributionField {
   text: string;

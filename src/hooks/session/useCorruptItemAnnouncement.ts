@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { showToast } from '../../toast/showToast';
 import { formatCount } from '../../format';
 import { selectCorruptItemCount } from '../../redux/session/sessionSlice';
+import { showToast } from '../../toast/showToast';
 import { useAppSelector } from '../common/storeHooks';
 
 export function useCorruptItemAnnouncement(): void {

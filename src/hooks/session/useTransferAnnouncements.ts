@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { showToast } from '../../toast/showToast';
 import { describeError } from '../../errors/errorMessages';
 import {
   selectStarTransfers,
   type StarCommandName,
 } from '../../redux/starTransfers/starTransfersSlice';
 import { removeTransfer } from '../../redux/starTransfers/starTransferThunks';
+import { showToast } from '../../toast/showToast';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { useIsInForeground } from '../common/useIsInForeground';
 

@@ -1,8 +1,12 @@
 import { useEffect, useState } from 'react';
 
 /** True for `durationMs`, starting with the render in which `value` changes. */
-export function useHasRecentlyChanged(value: string | number | null, durationMs: number): boolean {
-  const [change, setChange] = useState({ value, isRecent: false });
+export function useHasRecentlyChanged(
+  value: string | number | null,
+  durationMs: number,
+  { includesMount = false } = {},
+): boolean {
+  const [change, setChange] = useState({ value, isRecent: includesMount });
   if (change.value !== value) {
     setChange({ value, isRecent: true });
   }

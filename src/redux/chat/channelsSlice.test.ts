@@ -1,4 +1,5 @@
 import { RECENT_MESSAGE_COUNT } from '@tallystar/domain';
+import { membershipLost } from '../session/sessionSlice';
 import {
   channelRead,
   channelsSlice,
@@ -6,7 +7,6 @@ import {
   MAX_DRAFT_COUNT,
   MAX_DRAFT_LENGTH,
 } from './channelsSlice';
-import { membershipLost } from '../session/sessionSlice';
 
 const CHANNEL = { groupId: 'group-1', channelId: 'task-1' };
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CollectionName, Documents } from '@tallystar/domain';
-import { queryCacheAdapter } from './queryCacheSlice';
 import type { RootState } from '../store';
+import { queryCacheAdapter } from './queryCacheSlice';
 
 const { selectAll } = queryCacheAdapter.getSelectors((state: RootState) => state.queryCache);
 

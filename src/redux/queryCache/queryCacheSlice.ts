@@ -16,7 +16,7 @@ export function getQueryKey(query: QueryDefinition): string {
 
 export const queryCacheAdapter = createEntityAdapter<QueryResult>();
 
-type ListenerFailure = 'refused' | 'unreachable';
+type ListenerFailure = 'denied' | 'unreachable';
 
 /** By query key. A listener without an entry is connecting or closed. It is not persisted. */
 const listenerStates: Record<string, 'live' | ListenerFailure | undefined> = {};

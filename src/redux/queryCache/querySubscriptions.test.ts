@@ -1,8 +1,8 @@
 import { DomainError } from '@tallystar/domain';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
-import { getQueryKey } from './queryCacheSlice';
 import { selectCachedDocument, selectQueryDocuments } from './queryCacheSelectors';
+import { getQueryKey } from './queryCacheSlice';
 import { LISTENER_IDLE_TIMEOUT_MS, subscribeToQuery } from './querySubscriptions';
 
 const LIST_QUERY = { collection: 'tasks', groupId: 'group-1' };
@@ -90,7 +90,7 @@ it('reports a deleted document as null although an older list holds it', () => {
   expect(selectCachedDocument(store.getState(), 'tasks', 'task-1')).toBeNull();
 });
 
-describe('when the rules refuse every listener', () => {
+describe('when the rules deny every listener', () => {
   const PROFILE_QUERY = { collection: 'users', groupId: null, documentId: 'user-1' };
 
   beforeEach(() => {
@@ -100,7 +100,7 @@ describe('when the rules refuse every listener', () => {
     });
   });
 
-  it("verifies the login once the user's own data has been refused for 15 s", async () => {
+  it("verifies the login once the user's own data has been denied for 15 s", async () => {
     store.dispatch(subscribeToQuery(PROFILE_QUERY));
 
     await jest.advanceTimersByTimeAsync(15_000);

@@ -1,6 +1,7 @@
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
-import { getQueryKey, listenerReset } from './queryCacheSlice';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import type { AppThunk } from '../store';
+import { getQueryKey, listenerReset } from './queryCacheSlice';
 import { startListener } from './startListener';
 
 /** A listener outlives its last subscriber by this long, so going back and forth costs no reads. */
@@ -59,7 +60,9 @@ export function subscribeToQuery(query: QueryDefinition): AppThunk<() => void> {
 /** Also reconnects the other listeners. None is live until the server has confirmed its result. */
 export function restartFailedListeners(): AppThunk {
   return (dispatch, getState, { services, subscriptions }) => {
-    void Promise.allSettled([services.database.reconnectListeners()]);
+    void reportFailures(services.errorReporter, 'reconnectListeners', [
+      services.database.reconnectListeners(),
+    ]);
     for (const [queryKey, subscription] of subscriptions) {
       const wasLive = getState().queryCache.listenerStates[queryKey] === 'live';
       dispatch(listenerReset(queryKey));

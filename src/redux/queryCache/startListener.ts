@@ -1,9 +1,10 @@
 import { isTransientError, type DomainError } from '@tallystar/domain';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { getRetryDelayMs } from '../common/timers';
-import { getQueryKey, listenerFailed, queryResultReceived } from './queryCacheSlice';
 import type { AppThunk } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
+import { getQueryKey, listenerFailed, queryResultReceived } from './queryCacheSlice';
 import type { QuerySubscription } from './querySubscriptions';
 import { reuseUnchangedDocuments } from './reuseUnchangedDocuments';
 
@@ -59,13 +60,13 @@ export function startListener(subscription: QuerySubscription): AppThunk {
       subscription.stopListener = startTimer(getRetryDelayMs(subscription.failureCount), () =>
         dispatch(startListener(subscription)),
       );
-      const failure = isTransientError(error) ? 'unreachable' : 'refused';
+      const failure = isTransientError(error) ? 'unreachable' : 'denied';
       dispatch(listenerFailed({ queryKey, failure }));
 
-      // The rules refuse a user's own data only to a revoked session, which this check signs out.
-      const isOwnDataRefused = failure === 'refused' && query.groupId === null;
-      if (isOwnDataRefused && subscription.failureCount >= FAILURES_BEFORE_LOGIN_CHECK) {
-        void Promise.allSettled([services.auth.verifyLogin()]);
+      // The rules deny a user's own data only to a revoked session, which this check signs out.
+      const isOwnDataDenied = failure === 'denied' && query.groupId === null;
+      if (isOwnDataDenied && subscription.failureCount >= FAILURES_BEFORE_LOGIN_CHECK) {
+        void reportFailures(services.errorReporter, 'verifyLogin', [services.auth.verifyLogin()]);
       }
     }
 

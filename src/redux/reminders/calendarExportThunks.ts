@@ -1,10 +1,10 @@
 import type { ReminderTarget, TargetDocument } from '@tallystar/domain';
 import { prependGroupName } from '../../format';
-import { calendarLinkSaved } from './reminderDeviceSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
 import { enqueueDeviceOperation, reconcileDevice } from './reconcileDevice';
+import { calendarLinkSaved } from './reminderDeviceSlice';
 import { selectCalendarLink, selectTargetSnapshot } from './reminderSelectors';
 
 /** Runs `operation` and then the reconciler, which releases a reservation left without an event. */

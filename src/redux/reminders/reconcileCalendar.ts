@@ -6,10 +6,11 @@ import {
 } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import type { CalendarService } from '../../services/calendar/CalendarService';
-import { calendarLinkRemoved, calendarLinkSaved, type CalendarLink } from './reminderDeviceSlice';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { selectIsOnline } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
+import { calendarLinkRemoved, calendarLinkSaved, type CalendarLink } from './reminderDeviceSlice';
 import {
   selectMyCalendarLinks,
   selectTargetSnapshot,
@@ -66,7 +67,7 @@ function releaseReservation(link: CalendarLink): AppThunk<Promise<void>> {
     try {
       await commands.runCommand('releaseCalendarExport', link.target);
     } catch (error) {
-      // A definite refusal means that the membership or the group is gone, with its reservations.
+      // A definite error means that the membership or the group is gone, with its reservations.
       if (isTransientError(error)) {
         throw error;
       }
@@ -76,14 +77,22 @@ function releaseReservation(link: CalendarLink): AppThunk<Promise<void>> {
 }
 
 export function reconcileCalendar(isFullRun: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { calendar }, signal }) => {
+  return async (dispatch, getState, { services: { calendar, errorReporter }, signal }) => {
     const links = selectMyCalendarLinks(getState());
     if (links.length > 0 && (await calendar.getPermission()) === 'granted') {
-      await Promise.allSettled(links.map(link => dispatch(reconcileEvent(link, isFullRun))));
+      await reportFailures(
+        errorReporter,
+        'reconcileEvent',
+        links.map(link => dispatch(reconcileEvent(link, isFullRun))),
+      );
     }
     if (selectIsOnline(getState()) && !signal.aborted) {
       const unusedLinks = selectMyCalendarLinks(getState()).filter(({ event }) => event === null);
-      await Promise.allSettled(unusedLinks.map(link => dispatch(releaseReservation(link))));
+      await reportFailures(
+        errorReporter,
+        'releaseReservation',
+        unusedLinks.map(link => dispatch(releaseReservation(link))),
+      );
     }
   };
 }

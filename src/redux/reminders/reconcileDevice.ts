@@ -1,13 +1,17 @@
-import { isTargetObsolete } from '@tallystar/domain';
-import { createSerialQueue } from '../../services/createSerialQueue';
+import { createKeyedQueue, isTargetObsolete } from '@tallystar/domain';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { selectIsOnline } from '../session/sessionSlice';
 import type { AppThunk, ThunkContext } from '../store';
 import { reconcileCalendar } from './reconcileCalendar';
 import { reconcileNotifications } from './reconcileNotifications';
 import { selectReminderEntries } from './reminderSelectors';
 
+const enqueue = createKeyedQueue();
+
 /** One queue for all sessions, since the device has one set of notifications and one calendar. */
-export const enqueueDeviceOperation = createSerialQueue();
+export function enqueueDeviceOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+  return enqueue('device', operation);
+}
 
 /** A run reads the store when it starts, so a queued one covers every change until then. */
 const sessionsWithQueuedRun = new WeakSet<ThunkContext>();
@@ -41,7 +45,7 @@ export function reconcileDevice({ isFullRun = false } = {}): AppThunk<Promise<vo
     await enqueueDeviceOperation(async () => {
       sessionsWithQueuedRun.delete(context);
       if (!context.signal.aborted) {
-        await Promise.allSettled([
+        await reportFailures(context.services.errorReporter, 'reconcileDevice', [
           dispatch(reconcileNotifications(isFullRun)),
           dispatch(reconcileCalendar(isFullRun)),
           dispatch(deleteObsoleteReminders()),

@@ -1,10 +1,15 @@
 import isDeepEqual from 'fast-deep-equal';
-import { notificationAccessRead } from './reminderDeviceSlice';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import type { AppThunk } from '../store';
 import { listExpectedNotifications } from './listExpectedNotifications';
+import { notificationAccessRead } from './reminderDeviceSlice';
 
 export function reconcileNotifications(isFullRun: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { notificationScheduler }, signal }) => {
+  return async (
+    dispatch,
+    getState,
+    { services: { errorReporter, notificationScheduler }, signal },
+  ) => {
     const access = await notificationScheduler.getAccess();
     const scheduled = await notificationScheduler.listScheduled();
     if (signal.aborted) {
@@ -15,14 +20,18 @@ export function reconcileNotifications(isFullRun: boolean): AppThunk<Promise<voi
     const expected = listExpectedNotifications(getState(), scheduled, Date.now());
     const expectedIds = new Set(expected.map(({ id }) => id));
     // Cancelling comes first, to stay within the system's limit on pending notifications.
-    await Promise.allSettled(
+    await reportFailures(
+      errorReporter,
+      'cancelNotification',
       scheduled
         .filter(({ id }) => !expectedIds.has(id))
         .map(({ id }) => notificationScheduler.cancel(id)),
     );
 
     if (access.isGranted && !signal.aborted) {
-      await Promise.allSettled(
+      await reportFailures(
+        errorReporter,
+        'scheduleNotification',
         expected
           .filter(({ triggerAt }) => triggerAt > Date.now())
           .filter(

@@ -9,12 +9,12 @@ import {
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { buildMyRemindersQuery } from '../../queries/reminderQueries';
 import type { DocumentQuery, QueryDefinition } from '../../services/database/DocumentQuery';
-import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
 import { selectMyMemberships } from '../groups/membershipSelectors';
+import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
 import { getQueryKey } from '../queryCache/queryCacheSlice';
-import type { CalendarLink } from './reminderDeviceSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
+import type { CalendarLink } from './reminderDeviceSlice';
 
 export interface TargetSnapshot {
   /** Undefined until it has loaded. Null when it is deleted or the user has left its group. */

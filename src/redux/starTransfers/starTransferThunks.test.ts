@@ -33,7 +33,7 @@ beforeEach(async () => {
 it('does not start a transfer while offline, nor later on reconnect', async () => {
   services.connectivity.setOnline(false);
 
-  expect(await redeemReward()).toMatchObject({ status: 'refused', error: { code: 'OFFLINE' } });
+  expect(await redeemReward()).toMatchObject({ status: 'failed', error: { code: 'OFFLINE' } });
   services.connectivity.setOnline(true);
 
   expect(listRequestIds()).toEqual([]);
@@ -42,7 +42,7 @@ it('does not start a transfer while offline, nor later on reconnect', async () =
 it('does not send a transfer whose requestId could not be stored', async () => {
   services.storage.setItem.mockRejectedValueOnce(new Error('disk full'));
 
-  expect(await redeemReward()).toMatchObject({ status: 'refused' });
+  expect(await redeemReward()).toMatchObject({ status: 'failed' });
   expect(listRequestIds()).toEqual([]);
 });
 
@@ -74,7 +74,7 @@ it('ignores a new transfer for a subject whose last one is unconfirmed', async (
   expect(await redeemReward()).toEqual({ status: 'ignored' });
 });
 
-it('keeps the refusal that a retry learns, for the user to be told', async () => {
+it('stores the error code of the retry', async () => {
   services.commands.runCommand
     .mockRejectedValueOnce(TIMEOUT_ERROR)
     .mockRejectedValueOnce(new DomainError('OUT_OF_STOCK', 'stock=0'));
@@ -87,7 +87,7 @@ it('keeps the refusal that a retry learns, for the user to be told', async () =>
   ]);
 });
 
-it('does not repeat a refused transfer after a restart', async () => {
+it('does not repeat a rejected transfer after a restart', async () => {
   services.commands.runCommand.mockRejectedValueOnce(new DomainError('OUT_OF_STOCK', 'stock=0'));
   await redeemReward();
 

@@ -1,8 +1,10 @@
 import { DomainError, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
 import { createClientId } from '../../services/common/createClientId';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { getRetryDelayMs } from '../common/timers';
 import { selectIsOnline } from '../session/sessionSlice';
+import type { AppThunk, RootState } from '../store';
 import {
   selectStarTransfers,
   transferAdded,
@@ -11,11 +13,10 @@ import {
   type StarTransfer,
   type StarTransferRequest,
 } from './starTransfersSlice';
-import type { AppThunk, RootState } from '../store';
 
 export type TransferOutcome =
   | { status: 'succeeded' }
-  | { status: 'refused'; error: DomainError }
+  | { status: 'failed'; error: DomainError }
   /** No definite reply. The transfer is retried with the same `requestId` until there is one. */
   | { status: 'unconfirmed' }
   /** The subject already has an unresolved transfer, so nothing was sent. */
@@ -47,12 +48,12 @@ function sendTransfer({
       startTimer(getRetryDelayMs(failureCount + 1), () => dispatch(retryTransfer(id)));
       return { status: 'unconfirmed' };
     }
-    return error ? { status: 'refused', error } : { status: 'succeeded' };
+    return error ? { status: 'failed', error } : { status: 'succeeded' };
   };
 }
 
 function retryTransfer(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { services, storage }) => {
     const transfer = getState().starTransfers.entities[id];
     if (transfer?.status !== 'unconfirmed' || !selectIsOnline(getState())) {
       return;
@@ -61,12 +62,14 @@ function retryTransfer(id: string): AppThunk<Promise<void>> {
     const outcome = await dispatch(sendTransfer(transfer));
     if (outcome.status !== 'unconfirmed') {
       const error =
-        outcome.status === 'refused'
+        outcome.status === 'failed'
           ? { code: outcome.error.code, details: outcome.error.details }
           : null;
       const changes = { status: 'resolved', error } as const;
       // A record that stays `unconfirmed` is resolved again after a restart.
-      await Promise.allSettled([storage.starTransfers.saveRecord({ ...transfer, ...changes })]);
+      await reportFailures(services.errorReporter, 'saveTransfer', [
+        storage.starTransfers.saveRecord({ ...transfer, ...changes }),
+      ]);
       dispatch(transferUpdated({ id, changes }));
     }
   };
@@ -74,8 +77,10 @@ function retryTransfer(id: string): AppThunk<Promise<void>> {
 
 /** For a transfer whose outcome the user is told. Never rejects. */
 export function removeTransfer(id: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
-    await Promise.allSettled([storage.starTransfers.deleteRecord(id)]);
+  return async (dispatch, _getState, { services, storage }) => {
+    await reportFailures(services.errorReporter, 'deleteTransfer', [
+      storage.starTransfers.deleteRecord(id),
+    ]);
     dispatch(transferRemoved(id));
   };
 }
@@ -98,7 +103,7 @@ export function startStarTransfer(
     }
     if (!selectIsOnline(getState())) {
       return {
-        status: 'refused',
+        status: 'failed',
         error: new DomainError('OFFLINE', `${request.name} requires a connection`),
       };
     }
@@ -115,7 +120,7 @@ export function startStarTransfer(
       await storage.starTransfers.saveRecord({ ...transfer, status: 'unconfirmed' });
     } catch (error) {
       dispatch(transferRemoved(transfer.id));
-      return { status: 'refused', error: convertToDomainError(error) };
+      return { status: 'failed', error: convertToDomainError(error) };
     }
 
     const outcome = await dispatch(sendTransfer(transfer));

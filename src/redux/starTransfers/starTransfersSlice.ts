@@ -20,7 +20,7 @@ export interface StarTransfer extends StarTransferRequest {
   /** `resolved` means that a retry learned the outcome, and the user has not been told yet. */
   status: 'sending' | 'unconfirmed' | 'retrying' | 'resolved';
   failureCount: number;
-  /** Why a resolved transfer was refused, or null if it succeeded. */
+  /** Why a resolved transfer was rejected, or null if it succeeded. */
   error: Pick<DomainError, 'code' | 'details'> | null;
 }
 

@@ -1,7 +1,8 @@
-import { writeRemoved } from './writeQueueSlice';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import type { AppThunk } from '../store';
 import { getWritePhoto, isSameField, type QueuedWrite, type WriteStatus } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';
+import { writeRemoved } from './writeQueueSlice';
 
 const IDLE_STATUSES: WriteStatus[] = ['waiting', 'delayed', 'failed'];
 
@@ -11,7 +12,9 @@ export function deleteStoredWrite(write: QueuedWrite): AppThunk<Promise<void>> {
     const photo = getWritePhoto(write.content);
     if (photo) {
       // The next launch deletes any file that is left behind.
-      void Promise.allSettled([services.photoPicker.deleteFile(photo.fileName)]);
+      void reportFailures(services.errorReporter, 'deletePhotoFile', [
+        services.photoPicker.deleteFile(photo.fileName),
+      ]);
     }
   };
 }

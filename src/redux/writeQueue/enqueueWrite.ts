@@ -1,10 +1,10 @@
 import { createClientId } from '../../services/common/createClientId';
-import { writeAdded, writeRemoved, writeUpdated } from './writeQueueSlice';
 import type { AppThunk } from '../store';
 import { discardReplacedWrites } from './discardWrite';
 import { flushWriteQueue } from './flushWriteQueue';
 import { isSameField, type QueuedWrite, type WriteContent } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';
+import { writeAdded, writeRemoved, writeUpdated } from './writeQueueSlice';
 
 /** Stores a new or failed write as waiting, and only then lets the queue send it. */
 export function scheduleWrite(write: QueuedWrite): AppThunk<Promise<void>> {

@@ -1,9 +1,10 @@
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import type { Services } from '../../services/Services';
 import { getWritePhoto, type WriteContent } from './queuedWrite';
 
 /** Every step is idempotent, so a write whose reply was lost can run again from the start. */
 export async function executeWrite(
-  { database, mediaStore, photoPicker }: Services,
+  { database, errorReporter, mediaStore, photoPicker }: Services,
   content: WriteContent,
 ): Promise<void> {
   const photo = getWritePhoto(content);
@@ -23,7 +24,7 @@ export async function executeWrite(
       const { photoKey: replacedKey } = await database.updateProgress(content.target, { photoKey });
       if (replacedKey && replacedKey !== photoKey) {
         // The server keeps submitted proof, and `deleteOrphanedPhotos` collects any other failure.
-        void Promise.allSettled([mediaStore.delete(replacedKey)]);
+        void reportFailures(errorReporter, 'deleteReplacedPhoto', [mediaStore.delete(replacedKey)]);
       }
     }
   }

@@ -1,9 +1,9 @@
 import { hasErrorCode, isTransientError } from '@tallystar/domain';
 import { convertToDomainError } from '../../errors/convertToDomainError';
-import { selectIsServerUnreachable } from '../queryCache/queryCacheSelectors';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { getRetryDelayMs } from '../common/timers';
+import { selectIsServerUnreachable } from '../queryCache/queryCacheSelectors';
 import { selectIsOnline } from '../session/sessionSlice';
-import { writeRemoved, writeUpdated } from './writeQueueSlice';
 import type { AppThunk } from '../store';
 import { deleteStoredWrite, discardWrite } from './discardWrite';
 import { executeWrite } from './executeWrite';
@@ -13,6 +13,7 @@ import {
   selectQueuedWrites,
   selectSendableWrites,
 } from './writeQueueSelectors';
+import { writeRemoved, writeUpdated } from './writeQueueSlice';
 
 /** How long a sent write waits for its document. A disconnected listener times out sooner. */
 const SENT_WRITE_TIMEOUT_MS = 15_000;
@@ -27,7 +28,7 @@ export function removeCachedWrites(): AppThunk {
   };
 }
 
-/** Without a listener's copy, a removed write would look lost and invite a duplicate. */
+/** Retains a sent write while listeners are disconnected. */
 function expireSentWrite(id: string): AppThunk {
   return (dispatch, getState, { startTimer }) => {
     startTimer(SENT_WRITE_TIMEOUT_MS, () => {
@@ -69,7 +70,7 @@ function delayWrite({ id, failureCount }: QueuedWrite): AppThunk {
 }
 
 function failWrite(write: QueuedWrite, error: unknown): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { services, storage }) => {
     const latestWrite = selectQueuedWrites(getState())
       .filter(({ content }) => isSameField(content, write.content))
       .pop();
@@ -80,8 +81,10 @@ function failWrite(write: QueuedWrite, error: unknown): AppThunk<Promise<void>> 
     }
     const changes = { status: 'failed', errorCode: convertToDomainError(error).code } as const;
     dispatch(writeUpdated({ id: write.id, changes }));
-    // A record that stays `waiting` is refused again after a restart.
-    await Promise.allSettled([storage.queuedWrites.saveRecord({ ...write, ...changes })]);
+    // A record that stays `waiting` is denied again after a restart.
+    await reportFailures(services.errorReporter, 'saveFailedWrite', [
+      storage.queuedWrites.saveRecord({ ...write, ...changes }),
+    ]);
   };
 }
 

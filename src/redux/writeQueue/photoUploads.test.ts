@@ -78,7 +78,7 @@ it('retries a rate-limited upload by itself', async () => {
   expect(mediaStore.listStorageKeys()).toEqual(['key-1']);
 });
 
-it('sends a tick that follows a refused photo', async () => {
+it('sends a tick that follows a denied photo', async () => {
   mediaStore.failNextRequest('PHOTO_INVALID');
 
   await enqueuePhoto('key-1');

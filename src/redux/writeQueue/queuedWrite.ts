@@ -27,7 +27,7 @@ export interface QueuedWrite {
   queuedAt: number;
   status: WriteStatus;
   failureCount: number;
-  /** Why a `failed` write was refused. */
+  /** Why a `failed` write was denied. */
   errorCode: ErrorCode | null;
 }
 

@@ -3,9 +3,9 @@ import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
 import { buildMessageWrite, buildTickWrite } from '../../../tests/support/writeContents';
 import { buildMyProgressQuery, buildTaskProgressQuery } from '../../queries/enrollmentQueries';
+import { subscribeToQuery } from '../queryCache/querySubscriptions';
 import { discardWrite } from './discardWrite';
 import { enqueueWrite, scheduleWrite } from './enqueueWrite';
-import { subscribeToQuery } from '../queryCache/querySubscriptions';
 import { getWriteDocumentId } from './queuedWrite';
 import { selectQueuedWrites } from './writeQueueSelectors';
 
@@ -24,7 +24,7 @@ async function restartApp() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-async function enqueueRefusedMessage(text) {
+async function enqueueDeniedMessage(text) {
   services.database.createMessage.mockRejectedValueOnce(new DomainError('FORBIDDEN', 'denied'));
   await enqueueMessage(text);
   await jest.advanceTimersByTimeAsync(0);
@@ -114,8 +114,8 @@ it('does not let one channel block another', async () => {
   expect(listSentTexts()).toEqual(['stalled', 'independent']);
 });
 
-it('marks a refused write as failed and sends the next', async () => {
-  await enqueueRefusedMessage('first');
+it('marks a denied write as failed and sends the next', async () => {
+  await enqueueDeniedMessage('first');
 
   await enqueueMessage('second');
   await jest.advanceTimersByTimeAsync(0);
@@ -127,7 +127,7 @@ it('marks a refused write as failed and sends the next', async () => {
 });
 
 it('keeps a failed write failed after a restart', async () => {
-  await enqueueRefusedMessage('first');
+  await enqueueDeniedMessage('first');
 
   await restartApp();
 
@@ -135,7 +135,7 @@ it('keeps a failed write failed after a restart', async () => {
 });
 
 it('sends a failed write again on request', async () => {
-  await enqueueRefusedMessage('first');
+  await enqueueDeniedMessage('first');
 
   await session.store.dispatch(scheduleWrite(listWrites()[0]));
 
@@ -143,7 +143,7 @@ it('sends a failed write again on request', async () => {
 });
 
 it('does not restore a discarded write', async () => {
-  await enqueueRefusedMessage('first');
+  await enqueueDeniedMessage('first');
 
   await session.store.dispatch(discardWrite(listWrites()[0]));
   await restartApp();

@@ -1,7 +1,6 @@
 import { buildMyProgressQuery } from '../../queries/enrollmentQueries';
 import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
 import { getQueryKey } from '../queryCache/queryCacheSlice';
-import { writeQueueAdapter } from './writeQueueSlice';
 import type { RootState } from '../store';
 import {
   getOrderingKey,
@@ -9,6 +8,7 @@ import {
   type QueuedWrite,
   type WriteContent,
 } from './queuedWrite';
+import { writeQueueAdapter } from './writeQueueSlice';
 
 /** In queue order. */
 export const { selectAll: selectQueuedWrites } = writeQueueAdapter.getSelectors(

@@ -1,6 +1,6 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
-import type { QueuedWrite } from './queuedWrite';
 import { connectivityChanged } from '../session/sessionSlice';
+import type { QueuedWrite } from './queuedWrite';
 
 export const writeQueueAdapter = createEntityAdapter<QueuedWrite>({
   sortComparer: (first, second) => first.sequence - second.sequence,

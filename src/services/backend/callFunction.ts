@@ -7,7 +7,7 @@ interface CallableError extends Error {
 }
 
 function throwDomainError(error: CallableError): never {
-  // Only a coded reply is a definite refusal. Anything else may have followed a commit.
+  // Only a coded reply is a definite error. Anything else may have followed a commit.
   const { code = 'UNREACHABLE', ...details } = error.details ?? {};
   throw new DomainError(code, error.message, details);
 }

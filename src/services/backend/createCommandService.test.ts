@@ -11,7 +11,7 @@ beforeEach(() => {
   httpsCallable.mockReturnValue(callable);
 });
 
-it('throws the code and details of a refusal', async () => {
+it('throws the code and details of an error', async () => {
   callable.mockRejectedValue({ details: { code: 'EXCEEDS_REMAINING_COST', remainingCost: 10 } });
 
   await expect(runCommand('contributeStars', {})).rejects.toMatchObject({

@@ -97,7 +97,7 @@ describe('purchase', () => {
     expect(store.finishPurchase).not.toHaveBeenCalled();
   });
 
-  it("rejects with the server's refusal", async () => {
+  it("rejects with the server's error", async () => {
     const { billing, server } = createFixture();
     server.syncEntitlement.mockRejectedValue(new DomainError('PURCHASE_OWNED_BY_OTHER_USER', ''));
 
@@ -198,7 +198,7 @@ describe('onChange', () => {
     expect(listener.mock.calls).toEqual([[ACTIVE]]);
   });
 
-  it('continues with the next purchase after a refusal', async () => {
+  it('continues with the next purchase after an error', async () => {
     const { billing, store, server } = createFixture();
     store.getUnfinishedPurchases.mockResolvedValue([
       { purchaseToken: '1' },

@@ -26,8 +26,8 @@ function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
   return runWithErrorCode('STORE_UNAVAILABLE', operation);
 }
 
-/** The user may have paid, so only a definite refusal is reported as a failed purchase. */
-function rethrowRefusal(error: unknown): null {
+/** The user may have paid, so only a definite error is reported as a failed purchase. */
+function rethrowDefiniteError(error: unknown): null {
   if (hasErrorCode(error, 'PURCHASE_INVALID', 'PURCHASE_OWNED_BY_OTHER_USER')) {
     throw error;
   }
@@ -46,7 +46,7 @@ export function createBillingService(
   }
 
   async function confirmPurchase(storePurchase: StorePurchase): Promise<PurchaseOutcome> {
-    const entitlement = await syncPurchase(storePurchase).catch(rethrowRefusal);
+    const entitlement = await syncPurchase(storePurchase).catch(rethrowDefiniteError);
     if (entitlement?.active) {
       return 'purchased';
     }

@@ -1,5 +1,4 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-
 import { deviceClipboard } from './deviceClipboard';
 
 jest.mock('@react-native-clipboard/clipboard', () =>

@@ -1,5 +1,4 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-
 import type { ClipboardService } from './ClipboardService';
 
 export const deviceClipboard: ClipboardService = {

@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-
 import { createDeviceConnectivity } from './createDeviceConnectivity';
 
 jest.mock('@react-native-community/netinfo', () =>

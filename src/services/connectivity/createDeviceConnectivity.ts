@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-
 import type { ConnectivityService } from './ConnectivityService';
 
 /** Call it once: `NetInfo.configure` removes every existing listener. */

@@ -13,7 +13,7 @@ import {
   type Query,
   type QueryFieldFilterConstraint,
 } from 'firebase/firestore';
-import type { QueryDefinition, FieldFilter } from './DocumentQuery';
+import type { FieldFilter, QueryDefinition } from './DocumentQuery';
 
 /** `Timestamp.fromMillis` can round a server time down by a microsecond, which moves a cursor. */
 function createExactTimestamp(milliseconds: number): Timestamp {

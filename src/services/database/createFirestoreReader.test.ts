@@ -1,7 +1,11 @@
-import { onSnapshot } from 'firebase/firestore';
+import { enableNetwork, onSnapshot } from 'firebase/firestore';
 import { createFirestoreReader } from './createFirestoreReader';
 
-jest.mock('firebase/firestore', () => ({ onSnapshot: jest.fn() }));
+jest.mock('firebase/firestore', () => ({
+  disableNetwork: async () => {},
+  enableNetwork: jest.fn(),
+  onSnapshot: jest.fn(),
+}));
 jest.mock('./buildFirestoreQuery');
 
 function emitEmptySnapshot(metadata) {
@@ -29,4 +33,25 @@ it('reports an empty result that the server confirmed', () => {
 
 it('reports a snapshot from the cache as a disconnect', () => {
   expect(emitEmptySnapshot({ fromCache: true }).onDisconnect).toHaveBeenCalledTimes(1);
+});
+
+describe('reconnectListeners', () => {
+  beforeEach(() => enableNetwork.mockClear());
+
+  it('reconnects once for overlapping calls', async () => {
+    const reader = createFirestoreReader({});
+
+    await Promise.all([reader.reconnectListeners(), reader.reconnectListeners()]);
+
+    expect(enableNetwork).toHaveBeenCalledTimes(1);
+  });
+
+  it('reconnects again after the previous call has finished', async () => {
+    const reader = createFirestoreReader({});
+
+    await reader.reconnectListeners();
+    await reader.reconnectListeners();
+
+    expect(enableNetwork).toHaveBeenCalledTimes(2);
+  });
 });

@@ -30,6 +30,8 @@ function decodeSnapshot<Document>(snapshot: Snapshot): Document[] {
 }
 
 export function createFirestoreReader(firestore: Firestore): DatabaseReader {
+  let reconnection: Promise<void> | null = null;
+
   return {
     listenToQuery(source, onResult, onError, onDisconnect) {
       const observer = {
@@ -53,9 +55,14 @@ export function createFirestoreReader(firestore: Firestore): DatabaseReader {
     },
 
     // On React Native the SDK does not monitor the network, and backs off for up to 90 s.
-    async reconnectListeners() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    reconnectListeners() {
+      // Overlapping reconnections would add each listener's target twice to one stream.
+      reconnection ??= disableNetwork(firestore)
+        .then(() => enableNetwork(firestore))
+        .finally(() => {
+          reconnection = null;
+        });
+      return reconnection;
     },
 
     async fetchNextPage(source, lastDocument) {

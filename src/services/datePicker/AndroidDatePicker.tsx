@@ -3,7 +3,6 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
-
 import { useAppTheme, useStyles } from '../../theme';
 import type { DatePickerProps } from './DatePicker';
 import { buildStyles } from './DeviceDatePicker.styles';

@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-
 import { AndroidDatePicker } from './AndroidDatePicker';
 import type { DatePicker } from './DatePicker';
 import { IosDatePicker } from './IosDatePicker';

@@ -1,6 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-
 import { useStyles } from '../../theme';
 import type { DatePickerProps } from './DatePicker';
 import { buildStyles } from './DeviceDatePicker.styles';

@@ -1,6 +1,5 @@
 import { DomainError, MINUTE_MS } from '@tallystar/domain';
 import { Image } from 'expo-image';
-
 import { createHttpMediaStore } from './createHttpMediaStore';
 
 jest.mock('expo-image', () => ({
@@ -31,7 +30,7 @@ describe('upload', () => {
     });
   });
 
-  it("rejects with a refusal's code", async () => {
+  it("rejects with an error's code", async () => {
     const error = { message: 'userId=user is not enrolled', details: { code: 'NOT_ENROLLED' } };
     transport.mockResolvedValue({ status: 400, body: JSON.stringify({ error }) });
 

@@ -1,9 +1,8 @@
 import { DomainError, MINUTE_MS, type ErrorCode } from '@tallystar/domain';
 import { Image } from 'expo-image';
 import * as z from 'zod/mini';
-
-import { REQUEST_TIMEOUT_MS, withTimeout } from '../common/withTimeout';
 import { runWithErrorCode } from '../common/runWithErrorCode';
+import { REQUEST_TIMEOUT_MS, withTimeout } from '../common/withTimeout';
 import type { MediaStore } from './MediaStore';
 import type { MediaRequest, MediaResponse, MediaTransport } from './MediaTransport';
 

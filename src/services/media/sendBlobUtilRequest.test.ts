@@ -1,6 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
-
 import { sendBlobUtilRequest } from './sendBlobUtilRequest';
 
 jest.mock('react-native-blob-util', () => ({
@@ -50,7 +49,7 @@ it('rejects a missing file with PHOTO_MISSING before any request', async () => {
   expect(BlobUtil.fetch).not.toHaveBeenCalled();
 });
 
-it('resolves with the status and body of a refusal', async () => {
+it('resolves with the status and body of an error', async () => {
   stubResponse(403, 'Forbidden');
 
   expect(await sendRequest({ method: 'DELETE' })).toEqual({ status: 403, body: 'Forbidden' });

@@ -1,5 +1,4 @@
 import BlobUtil from 'react-native-blob-util';
-
 import { assertPhotoFileExists, stripFileScheme } from './localFiles';
 import type { MediaRequest, MediaResponse } from './MediaTransport';
 

@@ -5,7 +5,7 @@ import notifee, {
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
-import { createSerialQueue } from '../createSerialQueue';
+import { createKeyedQueue } from '@tallystar/domain';
 import { CHANNEL_ID, decodeNotification, encodeNotification } from './notifeeEncoding';
 import type {
   NotificationAccess,
@@ -45,7 +45,7 @@ async function createTrigger(notification: ReminderNotification): Promise<void> 
 
 /** Call it while the entry file loads: notifee needs its background handler before any render. */
 export function createNotifeeScheduler(): NotificationScheduler {
-  const runSerially = createSerialQueue();
+  const enqueue = createKeyedQueue();
   return {
     getAccess,
     async requestAccess() {
@@ -57,9 +57,10 @@ export function createNotifeeScheduler(): NotificationScheduler {
       const triggers = await notifee.getTriggerNotifications();
       return triggers.flatMap(({ notification }) => decodeNotification(notification) ?? []);
     },
-    schedule: notification => runSerially(() => createTrigger(notification)),
-    cancel: notificationId => runSerially(() => notifee.cancelTriggerNotification(notificationId)),
-    cancelAll: () => runSerially(() => notifee.cancelAllNotifications()),
+    schedule: notification => enqueue('triggers', () => createTrigger(notification)),
+    cancel: notificationId =>
+      enqueue('triggers', () => notifee.cancelTriggerNotification(notificationId)),
+    cancelAll: () => enqueue('triggers', () => notifee.cancelAllNotifications()),
     onPress: observeNotifeePresses(),
   };
 }

@@ -1,5 +1,4 @@
 import BlobUtil from 'react-native-blob-util';
-
 import { createClientId } from '../common/createClientId';
 import { assertPhotoFileExists } from '../media/localFiles';
 

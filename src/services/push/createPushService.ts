@@ -1,8 +1,10 @@
 import { DomainError } from '@tallystar/domain';
 import type { AuthService } from '../auth/AuthService';
-import { withTimeout } from '../common/withTimeout';
 import { createClientId } from '../common/createClientId';
+import { withTimeout } from '../common/withTimeout';
 import type { DatabaseService } from '../database/DatabaseService';
+import type { ErrorReporter } from '../errorReporter/ErrorReporter';
+import { reportFailures } from '../errorReporter/reportFailures';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { STORAGE_VERSION } from '../storage/userStorage';
 import { listenToNewNotifications } from './listenToNewNotifications';
@@ -16,6 +18,7 @@ export const UNREGISTER_TIMEOUT_MS = 1000;
 interface PushDependencies {
   auth: Pick<AuthService, 'onUserChange'>;
   database: DatabaseService;
+  errorReporter: ErrorReporter;
   storage: KeyValueStorage;
 }
 
@@ -26,7 +29,12 @@ async function loadDeviceToken(storage: KeyValueStorage): Promise<string> {
 }
 
 /** Delivers the user's `notifications` documents, so it works only while the app is running. */
-export function createPushService({ auth, database, storage }: PushDependencies): PushService {
+export function createPushService({
+  auth,
+  database,
+  errorReporter,
+  storage,
+}: PushDependencies): PushService {
   const handlers = new Set<PushHandler>();
   let currentUserId: string | undefined;
   let stopListening: (() => void) | undefined;
@@ -72,7 +80,9 @@ export function createPushService({ auth, database, storage }: PushDependencies)
       if (currentUserId) {
         // Delivery has ended already, so a token that stays on the profile has no effect.
         const tokenRemoval = database.updateProfile(currentUserId, { pushToken: null });
-        await Promise.allSettled([withTimeout(tokenRemoval, UNREGISTER_TIMEOUT_MS)]);
+        await reportFailures(errorReporter, 'removePushToken', [
+          withTimeout(tokenRemoval, UNREGISTER_TIMEOUT_MS),
+        ]);
       }
     },
   };

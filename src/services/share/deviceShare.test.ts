@@ -1,5 +1,4 @@
 import Share from 'react-native-share';
-
 import { deviceShare } from './deviceShare';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

@@ -1,5 +1,4 @@
 import Share from 'react-native-share';
-
 import { runWithErrorCode } from '../common/runWithErrorCode';
 import type { ShareService } from './ShareService';
 

@@ -4,7 +4,7 @@ import { backend } from './backend';
 
 export const TEST_PASSWORD = 'correct horse';
 
-// Chromium logs each refused or offline request, the Firestore SDK each lost connection, and
+// Chromium logs each rejected or offline request, the Firestore SDK each lost connection, and
 // Reanimated the reduced motion setting.
 const EXPECTED_CONSOLE_MESSAGES =
   /Failed to load resource|@firebase\/firestore|Reduced motion setting/;

@@ -55,7 +55,7 @@ describe('signInWithMagicLink', () => {
     expect(await getReportedUser(service)).toMatchObject({ email });
   });
 
-  it('refuses a truncated code as an invalid link', async () => {
+  it('rejects a truncated code as an invalid link', async () => {
     await expect(createClient().service.signInWithMagicLink('ABCD')).rejects.toMatchObject({
       code: 'MAGIC_LINK_INVALID',
     });

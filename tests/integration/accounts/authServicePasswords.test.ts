@@ -17,7 +17,7 @@ async function getPasswordResetCode(email) {
 }
 
 describe('registerWithPassword', () => {
-  it('refuses an email that has an account, in any spelling', async () => {
+  it('rejects an email that has an account, in any spelling', async () => {
     const { user } = await createRegisteredClient();
 
     await expect(
@@ -25,7 +25,7 @@ describe('registerWithPassword', () => {
     ).rejects.toMatchObject({ code: 'EMAIL_IN_USE' });
   });
 
-  it('refuses a 7-character password', async () => {
+  it('rejects a 7-character password', async () => {
     await expect(
       createClient().service.registerWithPassword(createEmailAddress(), '1234567'),
     ).rejects.toMatchObject({ code: 'WEAK_PASSWORD' });
@@ -39,7 +39,7 @@ describe('signInWithPassword', () => {
     expect(await signInOnNewClient(` ${user.email.toUpperCase()} `, PASSWORD)).toEqual(user);
   });
 
-  it('refuses a wrong password', async () => {
+  it('rejects a wrong password', async () => {
     const { user } = await createRegisteredClient();
 
     await expect(signInOnNewClient(user.email, 'wrong password')).rejects.toMatchObject({
@@ -47,7 +47,7 @@ describe('signInWithPassword', () => {
     });
   });
 
-  it('refuses an unknown email like a wrong password', async () => {
+  it('rejects an unknown email like a wrong password', async () => {
     await expect(signInOnNewClient(createEmailAddress(), PASSWORD)).rejects.toMatchObject({
       code: 'INVALID_CREDENTIALS',
     });

@@ -58,7 +58,7 @@ describe('reauthentication', () => {
     expect((await decodeIdToken(service)).auth_time).toBeGreaterThan(previousToken.auth_time);
   });
 
-  it('refuses a wrong password and keeps the user', async () => {
+  it('rejects a wrong password and keeps the user', async () => {
     const { service, user } = await createRegisteredClient();
 
     await expect(service.reauthenticateWithPassword('wrong password')).rejects.toMatchObject({
@@ -68,7 +68,7 @@ describe('reauthentication', () => {
     expect(await getReportedUser(service)).toEqual(user);
   });
 
-  it("refuses another account's code and keeps the user", async () => {
+  it("rejects another account's code and keeps the user", async () => {
     const { service, user } = await createRegisteredClient();
     const { user: otherUser } = await createRegisteredClient();
     const code = await requestCode(otherUser.email);

@@ -42,7 +42,7 @@ describe('recent sign-in', () => {
     expect(await hasLogin(uid)).toBe(false);
   });
 
-  it('refuses 6 minutes after a sign-in', async () => {
+  it('rejects 6 minutes after a sign-in', async () => {
     const { uid } = await auth.createUser({});
 
     await expect(deleteAccount(uid, { signInAgeMs: 6 * MINUTE_MS })).rejects.toMatchObject({
@@ -51,7 +51,7 @@ describe('recent sign-in', () => {
     expect(await hasLogin(uid)).toBe(true);
   });
 
-  it('refuses a session that was revoked after its sign-in', async () => {
+  it('rejects a session that was revoked after its sign-in', async () => {
     const { uid } = await auth.createUser({});
     const authenticatedAt = Date.now() - MINUTE_MS;
     await auth.revokeRefreshTokens(uid);
@@ -63,7 +63,7 @@ describe('recent sign-in', () => {
 });
 
 describe('groups', () => {
-  it('refuses a creator before leaving any group', async () => {
+  it('rejects a creator before leaving any group', async () => {
     const { userId, membershipId } = await createMemberAccount();
     await runCommand(userId, 'createGroup', { name: 'Club' });
 

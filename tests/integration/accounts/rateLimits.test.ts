@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@tallystar/domain';
-import { createKeyedQueue } from '../../../functions/src/database/createKeyedQueue';
+import { createKeyedQueue, MINUTE_MS } from '@tallystar/domain';
 import { countAttempt, readWithRateLimit } from '../../../functions/src/rateLimits/rateLimits';
 import { collectOutcomes, createUser, database } from '../support/testBackend';
 
@@ -24,7 +23,7 @@ async function createExhaustedKey() {
 }
 
 describe('countAttempt', () => {
-  it('refuses a third attempt with the minutes until the window ends', async () => {
+  it('rejects a third attempt with the minutes until the window ends', async () => {
     const key = await createExhaustedKey();
 
     await expect(countAttemptAt(NOW + 3.5 * MINUTE_MS, key)).rejects.toMatchObject({
@@ -77,7 +76,7 @@ describe('readWithRateLimit', () => {
     expect(await readUser(key, userId)).toMatchObject({ displayName: 'Sam' });
   });
 
-  it('refuses an existing id after two misses, even with a hit between them', async () => {
+  it('rejects an existing id after two misses, even with a hit between them', async () => {
     const key = randomUUID();
     const userId = await createUser();
     await readUser(key, 'missing');

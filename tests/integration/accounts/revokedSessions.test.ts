@@ -35,7 +35,7 @@ describe('after a magic link reclaims an account whose email was never verified'
     ownerSession = startSession();
   });
 
-  it('refuses every command to the earlier session', async () => {
+  it('rejects every command to the earlier session', async () => {
     const ids = { taskId: 'id', rewardId: 'id', redemptionId: 'id', messageId: 'id' };
 
     for (const { name, input } of buildCommandCases({ groupId, userId, ...ids })) {
@@ -46,7 +46,7 @@ describe('after a magic link reclaims an account whose email was never verified'
     }
   });
 
-  it.each(['GET', 'PUT', 'DELETE'])('refuses a media %s to the earlier session', async method => {
+  it.each(['GET', 'PUT', 'DELETE'])('rejects a media %s to the earlier session', async method => {
     // In production `verifyIdToken` accepts a revoked token. With the emulator it does not.
     jest
       .spyOn(auth, 'verifyIdToken')
@@ -59,7 +59,7 @@ describe('after a magic link reclaims an account whose email was never verified'
   it.each([
     ['createGroup', async () => ({ name: 'Club' })],
     ['joinGroup', () => createTestGroup()],
-  ])("refuses the earlier session in a group from the owner's %s", async (name, createInput) => {
+  ])("rejects the earlier session in a group from the owner's %s", async (name, createInput) => {
     const laterGroup = await runCommand(userId, name, await createInput(), ownerSession);
 
     await expect(
@@ -74,7 +74,7 @@ describe('after a magic link reclaims an account whose email was never verified'
   });
 });
 
-it('refuses a new group to the session of a deleted account', async () => {
+it('rejects a new group to the session of a deleted account', async () => {
   const { uid: userId } = await auth.createUser({});
   const session = { authenticatedAt: Date.now() };
   await runCommand(userId, 'deleteAccount', {}, { ...session, now: session.authenticatedAt + 1 });

@@ -41,14 +41,14 @@ it('creates no account before the code is verified', async () => {
   await expect(auth.getUserByEmail(email)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });
 
-it('refuses a malformed email', async () => {
+it('rejects a malformed email', async () => {
   await expect(requestCode('sam@')).rejects.toMatchObject({
     code: 'INVALID_INPUT',
     details: { field: 'email' },
   });
 });
 
-it('refuses a sixth email to one address, in any spelling', async () => {
+it('rejects a sixth email to one address, in any spelling', async () => {
   const email = createEmailAddress();
   const now = Date.now();
   for (let index = 0; index < 5; index += 1) {
@@ -62,7 +62,7 @@ it('refuses a sixth email to one address, in any spelling', async () => {
   expect(backend.mailer.sentEmails.filter(sent => sent.email === email)).toHaveLength(5);
 });
 
-it('refuses the 61st email in an hour from one client', async () => {
+it('rejects the 61st email in an hour from one client', async () => {
   const clientAddress = '203.0.113.2';
   const { id } = await countAttempt(
     { database, now: Date.now() },

@@ -59,13 +59,13 @@ it('renames no other member', async () => {
   expect(await listMembershipNames({ groupId: group.groupId })).toEqual(['Leon', 'Maya']);
 });
 
-it.each(['  ', 'a'.repeat(41)])('refuses displayName=%j', async displayName => {
+it.each(['  ', 'a'.repeat(41)])('rejects displayName=%j', async displayName => {
   await expect(
     runCommand(await createUser(), 'setDisplayName', { displayName }),
   ).rejects.toMatchObject({ code: 'INVALID_INPUT' });
 });
 
-it('refuses a caller without a profile', async () => {
+it('rejects a caller without a profile', async () => {
   await expect(
     runCommand('unknown-user', 'setDisplayName', { displayName: 'Leo' }),
   ).rejects.toMatchObject({ code: 'PROFILE_REQUIRED' });

@@ -28,7 +28,7 @@ it('signs up a new user with a verified email', async () => {
   expect(await auth.getUser(getTokenUserId(result))).toMatchObject({ email, emailVerified: true });
 });
 
-it('refuses a used code', async () => {
+it('rejects a used code', async () => {
   const code = await requestCode(createEmailAddress());
   await verifyCode(code);
 
@@ -46,7 +46,7 @@ it.each([
   expect(await collectOutcomes([verifyCode(code, { now })])).toEqual([expectedOutcome]);
 });
 
-it('refuses an unknown code', async () => {
+it('rejects an unknown code', async () => {
   await expect(verifyCode(UNKNOWN_CODE)).rejects.toMatchObject({ code: 'MAGIC_LINK_INVALID' });
 });
 
@@ -58,7 +58,7 @@ it('accepts one of two parallel uses of a code', async () => {
   expect(outcomes.sort()).toEqual(['MAGIC_LINK_USED', 'OK']);
 });
 
-it('refuses a valid code from a client that has tried 10 unknown codes', async () => {
+it('rejects a valid code from a client that has tried 10 unknown codes', async () => {
   const clientAddress = '203.0.113.1';
   const code = await requestCode(createEmailAddress());
   for (let index = 0; index < 10; index += 1) {
@@ -78,7 +78,7 @@ it('keeps a code usable after Firebase Auth fails', async () => {
   await expect(verifyCode(code)).resolves.toHaveProperty('customToken');
 });
 
-it('keeps a code usable after it is refused for another expectedUserId', async () => {
+it('keeps a code usable after it is rejected for another expectedUserId', async () => {
   const code = await requestCode(createEmailAddress());
   await expect(verifyCode(code, { expectedUserId: 'other-user' })).rejects.toMatchObject({
     code: 'MAGIC_LINK_OTHER_ACCOUNT',

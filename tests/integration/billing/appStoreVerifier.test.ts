@@ -56,7 +56,7 @@ it.each([
 });
 
 it.each([{ productId: 'app.tallystar.other' }, { bundleId: 'com.example' }])(
-  'refuses a subscription with %j',
+  'rejects a subscription with %j',
   async fields => {
     await expect(verifyPurchase(appStore.addSubscription(fields))).rejects.toMatchObject({
       code: 'PURCHASE_INVALID',
@@ -64,13 +64,13 @@ it.each([{ productId: 'app.tallystar.other' }, { bundleId: 'com.example' }])(
   },
 );
 
-it('refuses a transaction id that neither environment has', async () => {
+it('rejects a transaction id that neither environment has', async () => {
   await expect(verifyPurchase({ purchaseToken: '1' })).rejects.toMatchObject({
     code: 'PURCHASE_INVALID',
   });
 });
 
-it('refuses a non-numeric token without a request', async () => {
+it('rejects a non-numeric token without a request', async () => {
   await expect(verifyPurchase({ purchaseToken: '{"active":true}' })).rejects.toMatchObject({
     code: 'PURCHASE_INVALID',
   });
@@ -102,7 +102,7 @@ it.each([
 });
 
 it.each([{ issuerId: '' }, { keyId: '' }, { privateKey: '' }, { privateKey: 'none' }])(
-  'refuses without a request when credentials have %j',
+  'rejects without a request when credentials have %j',
   async credentials => {
     const verifier = connectAppStoreVerifier(credentials);
 

@@ -69,13 +69,13 @@ it.each([{ isAcknowledged: true }, { state: 'PENDING' }])(
   },
 );
 
-it('refuses another product', async () => {
+it('rejects another product', async () => {
   const purchase = playStore.addSubscription({ productId: 'app.tallystar.other' });
 
   await expect(verifyPurchase(purchase)).rejects.toMatchObject({ code: 'PURCHASE_INVALID' });
 });
 
-it.each([400, 404, 410])('refuses a token that gets status %d', async status => {
+it.each([400, 404, 410])('rejects a token that gets status %d', async status => {
   playStore.server.forcedReply = buildPlayErrorReply(status);
 
   await expect(verifyPurchase({ purchaseToken: 'unknown' })).rejects.toMatchObject({
@@ -116,6 +116,6 @@ it('keeps the purchase token out of errors and logs', async () => {
   expect(output).not.toContain(purchase.purchaseToken);
 });
 
-it.each(['', 'none', '{}'])('refuses the service account key %j', async keyJson => {
+it.each(['', 'none', '{}'])('rejects the service account key %j', async keyJson => {
   await expect(loadPlayStoreApi(keyJson)).rejects.toMatchObject({ code: 'STORE_UNAVAILABLE' });
 });

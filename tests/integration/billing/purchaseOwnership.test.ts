@@ -41,7 +41,7 @@ it('returns the same account token on every call', async () => {
   expect(await getAccountToken(userId)).toBe(expectedToken);
 });
 
-it("refuses a purchase with another user's account token, in any letter case", async () => {
+it("rejects a purchase with another user's account token, in any letter case", async () => {
   const accountToken = await getAccountToken(await createUser());
   const purchase = appStore.addSubscription({ appAccountToken: accountToken.toUpperCase() });
 
@@ -50,7 +50,7 @@ it("refuses a purchase with another user's account token, in any letter case", a
   );
 });
 
-it('does not acknowledge a refused purchase', async () => {
+it('does not acknowledge a rejected purchase', async () => {
   const purchase = playStore.addSubscription({
     accountToken: await getAccountToken(await createUser()),
   });
@@ -112,7 +112,7 @@ describe("after the buyer's account is deleted", () => {
     expect(await hasPremium(userId)).toBe(true);
   });
 
-  it('refuses a second account once it is restored', async () => {
+  it('rejects a second account once it is restored', async () => {
     await syncEntitlement(await createUser(), buyer.purchase);
 
     await expect(syncEntitlement(await createUser(), buyer.purchase)).rejects.toMatchObject(

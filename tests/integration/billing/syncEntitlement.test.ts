@@ -131,7 +131,7 @@ it('grants Premium when only the acknowledgement fails', async () => {
   expect(await hasPremium(userId)).toBe(true);
 });
 
-it('refuses the 61st call in an hour', async () => {
+it('rejects the 61st call in an hour', async () => {
   const userId = await createUser();
   const invalidPurchase = { billingStore: 'appStore', purchaseToken: 'invalid' };
   for (let callCount = 0; callCount < 60; callCount += 1) {

@@ -53,13 +53,13 @@ describe('reserveCalendarExport', () => {
     ]);
   });
 
-  it('refuses a task without a deadline', async () => {
+  it('rejects a task without a deadline', async () => {
     await expect(reserveExport(creatorId, await addTaskTarget(null))).rejects.toMatchObject({
       code: 'TARGET_FINISHED',
     });
   });
 
-  it('refuses an archived task', async () => {
+  it('rejects an archived task', async () => {
     const target = await addTaskTarget();
     await runCommand(creatorId, 'archiveTask', { groupId, taskId: target.targetId });
 
@@ -68,7 +68,7 @@ describe('reserveCalendarExport', () => {
     });
   });
 
-  it('refuses a fulfillment to a member', async () => {
+  it('rejects a fulfillment to a member', async () => {
     const memberId = await addMember(group);
 
     await expect(reserveExport(memberId, await addFulfillmentTarget())).rejects.toMatchObject({
@@ -118,7 +118,7 @@ describe('the free limit of 3 items', () => {
     expect(await listDocuments('calendarExports', { targetId })).toHaveLength(1);
   }
 
-  it('refuses a fourth item', async () => {
+  it('rejects a fourth item', async () => {
     await exportNewTask();
 
     await expect(exportNewTask()).rejects.toMatchObject({

@@ -30,7 +30,7 @@ async function createPopulatedGroup() {
 }
 
 /** Expects `expectedCode` from each of `commandCases`, and no change to any document. */
-async function expectRefusals(callerId, commandCases, expectedCode) {
+async function expectErrorCodes(callerId, commandCases, expectedCode) {
   const documentsBefore = await readAllDocuments();
   const outcomes = [];
   for (const { name, input } of commandCases) {
@@ -56,33 +56,33 @@ it('has a case for every command in COMMAND_TABLE', () => {
   expect(names.sort()).toEqual(Object.keys(COMMAND_TABLE).sort());
 });
 
-it('refuses every group command to the creator of another group', async () => {
+it('rejects every group command to the creator of another group', async () => {
   const { creatorId } = await createTestGroup();
 
-  await expectRefusals(creatorId, groupCases, 'FORBIDDEN');
+  await expectErrorCodes(creatorId, groupCases, 'FORBIDDEN');
 });
 
-it('refuses every group command to a former admin', async () => {
+it('rejects every group command to a former admin', async () => {
   const adminId = await addMember(group, { role: 'admin', starBalance: 50 });
   await runCommand(adminId, 'leaveGroup', { groupId: group.groupId });
 
-  await expectRefusals(adminId, groupCases, 'FORBIDDEN');
+  await expectErrorCodes(adminId, groupCases, 'FORBIDDEN');
 });
 
-it('refuses every admin and creator command to a member', async () => {
+it('rejects every admin and creator command to a member', async () => {
   const memberId = await addMember(group);
 
-  await expectRefusals(
+  await expectErrorCodes(
     memberId,
     groupCases.filter(({ requiredRole }) => requiredRole !== 'member'),
     'FORBIDDEN',
   );
 });
 
-it('refuses every creator command to an admin', async () => {
+it('rejects every creator command to an admin', async () => {
   const adminId = await addMember(group, { role: 'admin' });
 
-  await expectRefusals(
+  await expectErrorCodes(
     adminId,
     groupCases.filter(({ requiredRole }) => requiredRole === 'creator'),
     'FORBIDDEN',
@@ -98,11 +98,11 @@ describe('a creator who is also a member of another group', () => {
   });
 
   it.each(['taskId', 'rewardId', 'redemptionId', 'messageId', 'targetId', 'userId'])(
-    "is refused every command with that group's %s",
+    "is denied every command with that group's %s",
     async fieldName => {
       const mixedCases = buildCommandCases({ ...otherGroup, groupId: group.groupId });
 
-      await expectRefusals(
+      await expectErrorCodes(
         group.creatorId,
         mixedCases.filter(({ input }) => fieldName in input),
         'NOT_FOUND',
@@ -110,10 +110,10 @@ describe('a creator who is also a member of another group', () => {
     },
   );
 
-  it("is refused every command that pairs a task of their own with that group's userId", async () => {
+  it("is denied every command that pairs a task of their own with that group's userId", async () => {
     const mixedCases = buildCommandCases({ ...group, userId: otherGroup.userId });
 
-    await expectRefusals(
+    await expectErrorCodes(
       group.creatorId,
       mixedCases.filter(({ input }) => 'taskId' in input && 'userId' in input),
       expect.stringMatching(/^(NOT_FOUND|NOT_ENROLLED)$/),

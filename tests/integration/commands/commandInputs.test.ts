@@ -111,14 +111,14 @@ describe.each(COMMAND_CASES)('$name', ({ name, input }) => {
     expect(await runWithInputs(name, [input])).not.toContain('INVALID_INPUT');
   });
 
-  it('refuses input that is not an object', async () => {
+  it('rejects input that is not an object', async () => {
     expect(await runWithInputs(name, [null, 'text', [input]])).toEqual(
       Array(3).fill('INVALID_INPUT'),
     );
   });
 
   for (const fieldName of Object.keys(input)) {
-    it(`refuses each invalid ${fieldName}`, async () => {
+    it(`rejects each invalid ${fieldName}`, async () => {
       const values = INVALID_VALUES[`${name}.${fieldName}`] ?? INVALID_VALUES[fieldName];
 
       const outcomes = await runWithInputs(

@@ -11,7 +11,7 @@ import {
 const CALLER = { userId: 'caller', authenticatedAt: Date.now() };
 const REQUEST = { name: 'createGroup', requestId: 'request1', input: { name: 'Home' } };
 
-it('refuses a request without a caller', async () => {
+it('rejects a request without a caller', async () => {
   await expect(executeCommand(backend, undefined, REQUEST, Date.now())).rejects.toMatchObject({
     code: 'UNAUTHENTICATED',
   });
@@ -22,13 +22,13 @@ it.each([
   { ...REQUEST, name: 'constructor' },
   { ...REQUEST, requestId: undefined },
   { ...REQUEST, requestId: 'a/b' },
-])('refuses the request %j', async request => {
+])('rejects the request %j', async request => {
   await expect(executeCommand(backend, CALLER, request, Date.now())).rejects.toMatchObject({
     code: 'INVALID_INPUT',
   });
 });
 
-it('refuses a million subtasks as a whole, without validating each', async () => {
+it('rejects a million subtasks as a whole, without validating each', async () => {
   const input = { ...TASK_DEFAULTS, groupId: 'group1', subtasks: Array(1_000_000).fill(0) };
 
   await expect(runCommand('caller', 'addTask', input)).rejects.toMatchObject({
@@ -40,7 +40,7 @@ it('refuses a million subtasks as a whole, without validating each', async () =>
 describe('a repeated requestId', () => {
   const options = { requestId: 'request1' };
 
-  it('is refused with different input', async () => {
+  it('is rejected with different input', async () => {
     const userId = await createUser();
     await runCommand(userId, 'createGroup', { name: 'Home' }, options);
 

@@ -19,7 +19,7 @@ import {
 describe('outdated decisions', () => {
   const STALE_ERROR = { code: 'STALE_SUBMISSION' };
 
-  it('refuses to approve submission 1 after submission 2 was sent', async () => {
+  it('fails to approve submission 1 after submission 2 was sent', async () => {
     const fixture = await createSubmittedFixture();
     await rejectWork(fixture);
     await submitWork(fixture);
@@ -30,14 +30,14 @@ describe('outdated decisions', () => {
     expect(await getStarBalance(fixture, fixture.userId)).toBe(0);
   });
 
-  it('refuses to approve a retracted submission', async () => {
+  it('fails to approve a retracted submission', async () => {
     const fixture = await createSubmittedFixture();
     await runAsMember(fixture, 'retractSubmission');
 
     await expect(runAsCreator(fixture, 'approveEnrollment')).rejects.toMatchObject(STALE_ERROR);
   });
 
-  it('refuses to reject an approved submission', async () => {
+  it('fails to reject an approved submission', async () => {
     const fixture = await createApprovedFixture();
 
     await expect(rejectWork(fixture)).rejects.toMatchObject(STALE_ERROR);
@@ -80,7 +80,7 @@ describe("an admin's own submission", () => {
   });
 
   it.each(['approveEnrollment', 'rejectEnrollment'])(
-    'refuses %s when the group has another admin',
+    'rejects %s when the group has another admin',
     async name => {
       const fixture = await createOwnSubmissionFixture();
       await addMember(fixture, { role: 'admin' });

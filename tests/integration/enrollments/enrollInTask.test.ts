@@ -42,7 +42,7 @@ it.each([
   expect(await getEnrollment(fixture)).toEqual(expectedEnrollment);
 });
 
-it('refuses a member who was already paid for the task', async () => {
+it('rejects a member who was already paid for the task', async () => {
   const fixture = await createApprovedFixture({ maxEnrollees: 2 });
 
   await expect(runAsMember(fixture, 'enrollInTask')).rejects.toMatchObject({
@@ -50,7 +50,7 @@ it('refuses a member who was already paid for the task', async () => {
   });
 });
 
-it('refuses from the deadline on, before the job has closed the task', async () => {
+it('rejects from the deadline on, before the job has closed the task', async () => {
   const deadline = Date.now() + DAY_MS;
   const fixture = await createMemberFixture({ deadline });
 

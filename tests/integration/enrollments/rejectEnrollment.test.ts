@@ -20,7 +20,7 @@ it('returns the work to enrolled with its ticks and the reason "blurry"', async 
   expect(await listProgress(fixture)).toMatchObject([{ subtaskId: 'wipe', done: true }]);
 });
 
-it('refuses a blank reason', async () => {
+it('rejects a blank reason', async () => {
   const fixture = await createSubmittedFixture();
 
   await expect(rejectWork(fixture, '  ')).rejects.toMatchObject({

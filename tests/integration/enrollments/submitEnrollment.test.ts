@@ -23,13 +23,13 @@ const MISSING_PHOTO_ERROR = {
 };
 
 describe('submitEnrollment', () => {
-  it('refuses a member who is not enrolled', async () => {
+  it('rejects a member who is not enrolled', async () => {
     const fixture = await createMemberFixture();
 
     await expect(submitWork(fixture)).rejects.toMatchObject({ code: 'NOT_ENROLLED' });
   });
 
-  it('refuses an unticked subtask', async () => {
+  it('rejects an unticked subtask', async () => {
     const fixture = await createEnrolledFixture({ subtasks: [WIPE_SUBTASK] });
 
     await expect(submitWork(fixture)).rejects.toMatchObject({
@@ -109,14 +109,14 @@ describe('photo proof', () => {
     ],
     ["another task's key", fixture => insertProofPhoto({ ...fixture, taskId: 'other' }, 'mop')],
     ["another subtask's key", fixture => insertProofPhoto(fixture, 'wipe')],
-  ])('refuses a photo subtask with %s', async (_, createKey) => {
+  ])('rejects a photo subtask with %s', async (_, createKey) => {
     const fixture = await createPhotoFixture();
     await tickSubtask(fixture, 'mop', await createKey(fixture));
 
     await expect(submitWork(fixture)).rejects.toMatchObject(MISSING_PHOTO_ERROR);
   });
 
-  it('refuses a subtask photo as the task-level photo', async () => {
+  it('rejects a subtask photo as the task-level photo', async () => {
     const fixture = await createPhotoFixture({ photoRequired: true });
     const subtaskKey = await insertProofPhoto(fixture, 'mop');
     await tickSubtask(fixture, 'mop', subtaskKey);
@@ -125,7 +125,7 @@ describe('photo proof', () => {
     await expect(submitWork(fixture)).rejects.toMatchObject(MISSING_PHOTO_ERROR);
   });
 
-  it('refuses an optional photo that was never uploaded', async () => {
+  it('rejects an optional photo that was never uploaded', async () => {
     const fixture = await createEnrolledFixture({ subtasks: [WIPE_SUBTASK] });
     await tickSubtask(fixture, 'wipe', 'proof.group.user.task.wipe.photo');
 
@@ -149,7 +149,7 @@ describe('retractSubmission', () => {
     });
   });
 
-  it('refuses an approved submission', async () => {
+  it('rejects an approved submission', async () => {
     const fixture = await createApprovedFixture();
 
     await expect(runAsMember(fixture, 'retractSubmission')).rejects.toMatchObject({
@@ -157,7 +157,7 @@ describe('retractSubmission', () => {
     });
   });
 
-  it('refuses a rejected submission', async () => {
+  it('rejects a rejected submission', async () => {
     const fixture = await createSubmittedFixture();
     await rejectWork(fixture);
 

@@ -41,7 +41,7 @@ it('notifies a released tasker', async () => {
   ]);
 });
 
-it('refuses an ordinary member who releases another', async () => {
+it('rejects an ordinary member who releases another', async () => {
   const fixture = await createEnrolledFixture();
   const otherUserId = await addMember(fixture);
 
@@ -53,7 +53,7 @@ it('refuses an ordinary member who releases another', async () => {
 it.each([
   ['submitted', createSubmittedFixture],
   ['approved', createApprovedFixture],
-])('refuses to withdraw %s work', async (state, createFixture) => {
+])('fails to withdraw %s work', async (state, createFixture) => {
   const fixture = await createFixture();
 
   await expect(runAsCreator(fixture, 'withdrawEnrollment')).rejects.toMatchObject({

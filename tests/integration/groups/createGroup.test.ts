@@ -68,7 +68,7 @@ describe('createGroup', () => {
     expect(await listDocuments('groups', { creatorId: userId })).toHaveLength(1);
   });
 
-  it('refuses a caller without a profile', async () => {
+  it('rejects a caller without a profile', async () => {
     await expect(
       runCommand('userWithoutProfile', 'createGroup', { name: 'Home' }),
     ).rejects.toMatchObject({ code: 'PROFILE_REQUIRED' });

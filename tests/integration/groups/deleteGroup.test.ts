@@ -146,7 +146,7 @@ describe('an interrupted deletion', () => {
     expect((await getMembership(group, group.creatorId)).status).toBe('active');
   });
 
-  it("refuses the creator's other commands", async () => {
+  it("rejects the creator's other commands", async () => {
     await expect(addTask(group)).rejects.toMatchObject({ code: 'GROUP_DELETING' });
   });
 });

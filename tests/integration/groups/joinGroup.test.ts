@@ -86,13 +86,13 @@ describe('joinGroup', () => {
     expect(await runCommand(userId, 'joinGroup', { inviteCode }, options)).toEqual({ groupId });
   });
 
-  it('refuses an unknown code', async () => {
+  it('rejects an unknown code', async () => {
     await expect(
       runCommand(userId, 'joinGroup', { inviteCode: UNKNOWN_CODE }),
     ).rejects.toMatchObject({ code: 'INVALID_INVITE_CODE' });
   });
 
-  it('refuses a caller without a profile', async () => {
+  it('rejects a caller without a profile', async () => {
     await expect(
       runCommand('userWithoutProfile', 'joinGroup', { inviteCode }),
     ).rejects.toMatchObject({ code: 'PROFILE_REQUIRED' });
@@ -110,7 +110,7 @@ describe('the limit of 10 unknown codes in 15 minutes', () => {
     }
   }
 
-  it('refuses even a correct code after 10 failures', async () => {
+  it('rejects even a correct code after 10 failures', async () => {
     await enterUnknownCodes(10);
 
     await expect(runCommand(userId, 'joinGroup', { inviteCode }, { now })).rejects.toMatchObject({

@@ -20,14 +20,14 @@ describe('a free group with 5 members', () => {
     [memberId] = await addMembers(group, 4);
   });
 
-  it('refuses a sixth', async () => {
+  it('rejects a sixth', async () => {
     await expect(joinAsNewUser(group)).rejects.toMatchObject({
       code: 'GROUP_FULL',
       details: { maxMembers: 5 },
     });
   });
 
-  it('notifies the admins once about a user who is refused twice', async () => {
+  it('notifies the admins once about a user who is denied twice', async () => {
     const userId = await createUser();
 
     for (const now of [Date.now(), Date.now() + MINUTE_MS]) {
@@ -36,7 +36,7 @@ describe('a free group with 5 members', () => {
       });
     }
 
-    expect(await listDocuments('notifications', { groupId, type: 'joinRefused' })).toMatchObject([
+    expect(await listDocuments('notifications', { groupId, type: 'joinDenied' })).toMatchObject([
       { userId: group.creatorId, actorId: null, subjectId: groupId },
     ]);
   });
@@ -51,7 +51,7 @@ describe('a free group with 5 members', () => {
     expect(await joinAsNewUser(group)).toEqual({ groupId });
   });
 
-  it('refuses a former member once it is full again', async () => {
+  it('rejects a former member once it is full again', async () => {
     await runCommand(memberId, 'leaveGroup', { groupId });
     await joinAsNewUser(group);
 

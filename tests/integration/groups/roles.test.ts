@@ -137,7 +137,7 @@ describe('transferCreatorRole', () => {
   });
 });
 
-it('refuses a creator who leaves without a transfer', async () => {
+it('rejects a creator who leaves without a transfer', async () => {
   await expect(runCommand(creatorId, 'leaveGroup', { groupId })).rejects.toMatchObject({
     code: 'CREATOR_MUST_TRANSFER',
   });

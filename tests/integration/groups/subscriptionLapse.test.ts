@@ -47,21 +47,21 @@ describe('the data of a lapsed group', () => {
     });
   });
 
-  it('refuses a new member', async () => {
+  it('rejects a new member', async () => {
     await expect(joinAsNewUser(group)).rejects.toMatchObject({ code: 'GROUP_FULL' });
   });
 
-  it('refuses a new task', async () => {
+  it('rejects a new task', async () => {
     await expect(addTask(group)).rejects.toMatchObject({ code: 'OPEN_TASK_LIMIT' });
   });
 
-  it('refuses a new group reward', async () => {
+  it('rejects a new group reward', async () => {
     await expect(addReward(group, { type: 'group' })).rejects.toMatchObject({
       code: 'PREMIUM_REQUIRED',
     });
   });
 
-  it('refuses a contribution', async () => {
+  it('rejects a contribution', async () => {
     const { groupId, rewardId, contributorId } = group;
 
     await expect(

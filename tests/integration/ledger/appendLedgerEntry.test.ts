@@ -55,7 +55,7 @@ describe('appendLedgerEntry, for a member who has earned 100 stars', () => {
     expect(await getBalance(member)).toBe(120);
   });
 
-  it.each([-101, 0.5])('refuses delta %d', async delta => {
+  it.each([-101, 0.5])('rejects delta %d', async delta => {
     await expect(appendTestEntry(member, { delta })).rejects.toThrow(
       `delta=${delta} is invalid for starBalance=100`,
     );

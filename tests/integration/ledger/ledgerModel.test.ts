@@ -89,7 +89,7 @@ it(
       },
     );
 
-    // Refused commands keep the invariants trivially, so the run must also have moved stars.
+    // Rejected commands keep the invariants trivially, so the run must also have moved stars.
     const acceptedNames = results.flatMap(result => result.acceptedNames);
     const refundKinds = results
       .flatMap(result => result.ledger)

@@ -25,9 +25,9 @@ export async function createModel() {
 }
 
 /**
- * Sends a command and returns the request with its result, or null if it was refused. `violations`
+ * Sends a command and returns the request with its result, or null if it was rejected. `violations`
  * maps each error code to whether its rule is violated. The server must accept the command if no
- * rule is, and otherwise refuse it with one of the violated codes.
+ * rule is, and otherwise reject it with one of the violated codes.
  */
 export async function sendCommand(model, caller, name, input, violations = {}) {
   const violatedCodes = Object.keys(violations).filter(code => violations[code]);

@@ -36,29 +36,29 @@ it.each([
   ['no ID token', () => undefined],
   ['a malformed ID token', () => 'not-a-token'],
   ['an expired ID token', () => createIdToken(group.userId, { lifetimeSeconds: -60 })],
-])('refuses a request with %s', async (_description, getIdToken) => {
+])('rejects a request with %s', async (_description, getIdToken) => {
   const { outcome } = await sendRequest(getIdToken(), 'GET', `${storageKey}?size=full`);
 
   expect(outcome).toBe('UNAUTHENTICATED');
 });
 
-it("refuses a download by another group's member", async () => {
+it("rejects a download by another group's member", async () => {
   const otherGroup = await createGroupWithMember();
 
   expect((await getPhoto(otherGroup.userId, storageKey, 'thumbnail')).outcome).toBe('FORBIDDEN');
 });
 
-it("refuses an upload under another member's key", async () => {
+it("rejects an upload under another member's key", async () => {
   expect(await putPhoto(group.creatorId, buildChatKey(group), await createJpeg())).toBe(
     'FORBIDDEN',
   );
 });
 
-it("refuses the creator's deletion of another member's photo", async () => {
+it("rejects the creator's deletion of another member's photo", async () => {
   expect(await deletePhoto(group.creatorId, storageKey)).toBe('FORBIDDEN');
 });
 
-it.each(['GET', 'PUT', 'DELETE'])('refuses %s from an uploader who has left', async method => {
+it.each(['GET', 'PUT', 'DELETE'])('rejects %s from an uploader who has left', async method => {
   const { groupId, userId } = await createGroupWithMember();
   const ownKey = await storePhoto(buildChatKey({ groupId, userId }));
   await runCommand(userId, 'leaveGroup', { groupId });
@@ -68,7 +68,7 @@ it.each(['GET', 'PUT', 'DELETE'])('refuses %s from an uploader who has left', as
   expect(outcome).toBe('FORBIDDEN');
 });
 
-it('refuses an upload to a group that is being deleted', async () => {
+it('rejects an upload to a group that is being deleted', async () => {
   const { groupId, creatorId } = await createGroupWithMember();
   await database.groups.doc(groupId).update({ isDeleting: true });
   const creatorKey = buildChatKey({ groupId, userId: creatorId });
@@ -76,15 +76,15 @@ it('refuses an upload to a group that is being deleted', async () => {
   expect(await putPhoto(creatorId, creatorKey, await createJpeg())).toBe('GROUP_DELETING');
 });
 
-it('refuses a malformed key', async () => {
+it('rejects a malformed key', async () => {
   expect((await getPhoto(group.userId, `${storageKey}/extra`)).outcome).toBe('INVALID_INPUT');
 });
 
-it('refuses an unknown size', async () => {
+it('rejects an unknown size', async () => {
   expect((await getPhoto(group.userId, storageKey, 'huge')).outcome).toBe('INVALID_INPUT');
 });
 
-it('refuses an unsupported method', async () => {
+it('rejects an unsupported method', async () => {
   const { outcome } = await sendRequest(createIdToken(group.userId), 'POST', storageKey);
 
   expect(outcome).toBe('INVALID_INPUT');

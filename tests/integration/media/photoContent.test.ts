@@ -68,7 +68,7 @@ describe('an accepted photo', () => {
   });
 });
 
-describe('a refused body', () => {
+describe('a rejected body', () => {
   let group;
 
   beforeAll(async () => {

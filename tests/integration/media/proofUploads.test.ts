@@ -44,11 +44,11 @@ it('records the task-level photo with a null subtaskId', async () => {
   expect((await getDocument('proofPhotos', storageKey)).subtaskId).toBeNull();
 });
 
-it('refuses proof for a subtask that does not exist', async () => {
+it('rejects proof for a subtask that does not exist', async () => {
   expect(await putProof(buildProofKey(enrollment, 'oven'))).toBe('NOT_FOUND');
 });
 
-it('refuses proof for a task that the member is not enrolled in', async () => {
+it('rejects proof for a task that the member is not enrolled in', async () => {
   const taskId = await addTask(enrollment);
 
   expect(await putProof(buildProofKey({ ...enrollment, taskId }, TASK_PHOTO_SUBTASK_ID))).toBe(
@@ -56,7 +56,7 @@ it('refuses proof for a task that the member is not enrolled in', async () => {
   );
 });
 
-it("refuses proof whose key names a group other than the task's", async () => {
+it("rejects proof whose key names a group other than the task's", async () => {
   const { groupId, inviteCode } = await createGroupWithMember();
   await runCommand(enrollment.userId, 'joinGroup', { inviteCode });
 
@@ -74,7 +74,7 @@ it('deletes every document of unsubmitted proof', async () => {
   });
 });
 
-it('refuses proof when the enrollment is submitted during its upload', async () => {
+it('rejects proof when the enrollment is submitted during its upload', async () => {
   await attachProof(enrollment);
   runDuringNextUpload(() => submitEnrollment(enrollment));
 

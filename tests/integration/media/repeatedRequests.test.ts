@@ -32,7 +32,7 @@ it('accepts an upload whose repetition commits first', async () => {
   expect(await putPhoto(group.userId, storageKey, body)).toBe('OK');
 });
 
-it('refuses a different photo under a stored key', async () => {
+it('rejects a different photo under a stored key', async () => {
   await putPhoto(group.userId, storageKey, await createJpeg(40, 30));
 
   expect(await putPhoto(group.userId, storageKey, await createJpeg(99, 99))).toBe(

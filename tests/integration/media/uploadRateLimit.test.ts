@@ -2,7 +2,7 @@ import { createJpeg } from './support/images';
 import { putPhoto } from './support/mediaServer';
 import { buildChatKey, createGroupWithMember, storePhoto } from './support/photoScenarios';
 
-it("refuses a user's 61st upload within 10 minutes", async () => {
+it("rejects a user's 61st upload within 10 minutes", async () => {
   const group = await createGroupWithMember();
   for (let uploadCount = 0; uploadCount < 60; uploadCount++) {
     await storePhoto(buildChatKey(group));

@@ -45,14 +45,14 @@ describe('addReward', () => {
     ['cashAmount', { isCash: true, cashAmount: null }],
     ['cashAmount', { isCash: true, cashAmount: '1,000' }],
     ['stock', { type: 'group', stock: 3 }],
-  ])('names the field %s when it refuses %j', async (field, fields) => {
+  ])('names the field %s when it rejects %j', async (field, fields) => {
     await expect(addReward(group, fields)).rejects.toMatchObject({
       code: 'INVALID_INPUT',
       details: { field },
     });
   });
 
-  it('refuses an expiry that is not in the future', async () => {
+  it('rejects an expiry that is not in the future', async () => {
     const input = { ...REWARD_DEFAULTS, expiresAt: TOMORROW };
 
     await expect(runAs(admin, 'addReward', input, { now: TOMORROW })).rejects.toMatchObject({
@@ -61,7 +61,7 @@ describe('addReward', () => {
     });
   });
 
-  it('refuses a group reward in a free group', async () => {
+  it('rejects a group reward in a free group', async () => {
     const freeGroup = await createTestGroup();
 
     await expect(addReward(freeGroup, { type: 'group' })).rejects.toMatchObject({

@@ -90,7 +90,7 @@ describe('archiveReward', () => {
       expect(await getBalance(member)).toBe(50);
     });
 
-    it('refuses while the funded reward awaits fulfillment', async () => {
+    it('rejects while the funded reward awaits fulfillment', async () => {
       await fundReward(member, rewardId, 40);
 
       await expect(runAs(admin, 'archiveReward', { rewardId })).rejects.toMatchObject({

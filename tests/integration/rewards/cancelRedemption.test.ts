@@ -64,7 +64,7 @@ describe('cancelRedemption', () => {
       expect(await listReminders(redemptionId)).toEqual([]);
     });
 
-    it.each(['fulfillRedemption', 'cancelRedemption'])('refuses a later %s', async name => {
+    it.each(['fulfillRedemption', 'cancelRedemption'])('rejects a later %s', async name => {
       await expect(runAs(admin, name, { redemptionId })).rejects.toMatchObject({
         code: 'REDEMPTION_SETTLED',
         details: { state: 'cancelled' },

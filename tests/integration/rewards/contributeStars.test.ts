@@ -67,7 +67,7 @@ describe('contributeStars', () => {
       expect(await getBalance(members[1])).toBe(70);
     });
 
-    it('refuses from expiresAt on, before the job has run', async () => {
+    it('rejects from expiresAt on, before the job has run', async () => {
       await expect(
         contributeStars(members[1], rewardId, 10, { now: TOMORROW }),
       ).rejects.toMatchObject({ code: 'REWARD_EXPIRED' });
@@ -124,7 +124,7 @@ describe('contributeStars', () => {
       expect(await listReminders(rewardId)).toEqual([]);
     });
 
-    it('refuses one more star', async () => {
+    it('rejects one more star', async () => {
       await expect(contributeStars(members[0], rewardId, 1)).rejects.toMatchObject({
         code: 'EXCEEDS_REMAINING_COST',
         details: { remainingCost: 0 },
@@ -132,7 +132,7 @@ describe('contributeStars', () => {
     });
   });
 
-  it('refuses 21 stars on a balance of 20', async () => {
+  it('rejects 21 stars on a balance of 20', async () => {
     const fixture = await createRewardFixture({ starBalances: [20], type: 'group', cost: 100 });
 
     await expect(contributeStars(fixture.member, fixture.rewardId, 21)).rejects.toMatchObject({
@@ -140,7 +140,7 @@ describe('contributeStars', () => {
     });
   });
 
-  it('refuses an individual reward', async () => {
+  it('rejects an individual reward', async () => {
     const fixture = await createRewardFixture({ starBalances: [20], type: 'individual' });
 
     await expect(contributeStars(fixture.member, fixture.rewardId, 10)).rejects.toMatchObject({

@@ -32,7 +32,7 @@ describe('editReward', () => {
     expect(await getReward(rewardId)).toEqual({ ...initialReward, cost: 50 });
   });
 
-  it('refuses to change the type', async () => {
+  it('fails to change the type', async () => {
     const { admin, rewardId } = await createRewardFixture({ type: 'individual' });
 
     await expect(runAs(admin, 'editReward', { rewardId, type: 'group' })).rejects.toMatchObject({
@@ -71,13 +71,13 @@ describe('editReward', () => {
       { cashAmount: '10' },
       { currency: 'JPY' },
       { isCash: false },
-    ])('refuses %j as locked', async changes => {
+    ])('rejects %j as locked', async changes => {
       await expect(runAs(admin, 'editReward', { rewardId, ...changes })).rejects.toMatchObject({
         code: 'REWARD_LOCKED',
       });
     });
 
-    it.each([{ stock: 3 }, { expiresAt: 1000 }])('refuses %j as invalid', async changes => {
+    it.each([{ stock: 3 }, { expiresAt: 1000 }])('rejects %j as invalid', async changes => {
       await expect(runAs(admin, 'editReward', { rewardId, ...changes })).rejects.toMatchObject({
         code: 'INVALID_INPUT',
       });
@@ -106,7 +106,7 @@ describe('editReward', () => {
       expect(await getReward(initialReward.id)).toMatchObject({ title: 'Cinema', stock: 2 });
     });
 
-    it('refuses a changed stock and reports the current one', async () => {
+    it('rejects a changed stock and reports the current one', async () => {
       await expect(saveEditor(admin, initialReward, { stock: 4 })).rejects.toMatchObject({
         code: 'STOCK_CHANGED',
         details: { stock: 2 },
@@ -141,7 +141,7 @@ describe('editReward', () => {
       expect(await listReminders(rewardId)).toEqual([]);
     });
 
-    it('refuses to move an expiry that has passed', async () => {
+    it('fails to move an expiry that has passed', async () => {
       const input = { rewardId, expiresAt: TOMORROW + DAY_MS };
 
       await expect(runAs(admin, 'editReward', input, { now: TOMORROW })).rejects.toMatchObject({

@@ -18,7 +18,7 @@ describe.each([
   });
 
   it.each([{ cashAmount: '1.00' }, { currency: 'JPY' }, { isCash: false }])(
-    'is refused after the edit %j',
+    'is rejected after the edit %j',
     async changes => {
       await runAs(admin, 'editReward', { rewardId, ...changes });
 
@@ -38,7 +38,7 @@ describe.each([
   });
 });
 
-it('refuses a first contribution after the cost rises from 100 to 1000', async () => {
+it('rejects a first contribution after the cost rises from 100 to 1000', async () => {
   const { admin, member, rewardId } = await createRewardFixture({
     starBalances: [50],
     type: 'group',

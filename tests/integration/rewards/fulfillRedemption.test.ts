@@ -46,7 +46,7 @@ describe('fulfillRedemption', () => {
       ]);
     });
 
-    it.each(['fulfillRedemption', 'cancelRedemption'])('refuses a later %s', async name => {
+    it.each(['fulfillRedemption', 'cancelRedemption'])('rejects a later %s', async name => {
       await expect(runAs(admin, name, { redemptionId })).rejects.toMatchObject({
         code: 'REDEMPTION_SETTLED',
         details: { state: 'fulfilled' },

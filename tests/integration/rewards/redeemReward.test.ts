@@ -66,7 +66,7 @@ describe('redeemReward', () => {
     });
   });
 
-  it('refuses a 50-star reward on a balance of 30', async () => {
+  it('rejects a 50-star reward on a balance of 30', async () => {
     const { member, rewardId } = await createRewardFixture({ starBalances: [30], cost: 50 });
 
     await expect(redeemReward(member, rewardId, 50)).rejects.toMatchObject({
@@ -76,7 +76,7 @@ describe('redeemReward', () => {
     expect(await getBalance(member)).toBe(30);
   });
 
-  it('refuses when the cost on screen is outdated', async () => {
+  it('rejects when the cost on screen is outdated', async () => {
     const { member, rewardId } = await createRewardFixture({ starBalances: [100], cost: 50 });
 
     await expect(redeemReward(member, rewardId, 30)).rejects.toMatchObject({
@@ -85,7 +85,7 @@ describe('redeemReward', () => {
     });
   });
 
-  it('refuses from expiresAt on, before the job has run', async () => {
+  it('rejects from expiresAt on, before the job has run', async () => {
     const { member, rewardId } = await createRewardFixture({
       starBalances: [30],
       cost: 30,
@@ -97,7 +97,7 @@ describe('redeemReward', () => {
     });
   });
 
-  it('refuses an archived reward', async () => {
+  it('rejects an archived reward', async () => {
     const { admin, member, rewardId } = await createRewardFixture({ starBalances: [30], cost: 30 });
     await runAs(admin, 'archiveReward', { rewardId });
 
@@ -106,7 +106,7 @@ describe('redeemReward', () => {
     });
   });
 
-  it('refuses a group reward', async () => {
+  it('rejects a group reward', async () => {
     const { member, rewardId } = await createRewardFixture({
       starBalances: [30],
       type: 'group',

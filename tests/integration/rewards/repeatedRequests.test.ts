@@ -45,7 +45,7 @@ describe.each([
       expect(await getBalance(member)).toBe(90);
     });
 
-    it('refuses its requestId for another reward after its receipt has expired', async () => {
+    it('rejects its requestId for another reward after its receipt has expired', async () => {
       const otherRewardId = await addReward(group, { type, cost });
       await deleteReceipt(member, requestId);
 

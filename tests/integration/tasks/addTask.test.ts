@@ -27,7 +27,7 @@ it('stores an open task with trimmed text and numbered subtasks', async () => {
   });
 });
 
-it('refuses an 11th open task in a free group', async () => {
+it('rejects an 11th open task in a free group', async () => {
   const group = await createTestGroup();
   await insertOpenTasks(group, 10);
 
@@ -66,7 +66,7 @@ it('accepts an 11th open task in a premium group', async () => {
   expect(await listOpenTasks(group)).toHaveLength(11);
 });
 
-it('refuses a 13th open task after the subscription lapses', async () => {
+it('rejects a 13th open task after the subscription lapses', async () => {
   const group = await createTestGroup({ isPremium: true });
   await insertOpenTasks(group, 12);
   await setSubscription(group.creatorId, { active: false });

@@ -15,7 +15,7 @@ import {
   runAsCreator,
 } from './taskFixtures';
 
-it('refuses while a submission is pending', async () => {
+it('rejects while a submission is pending', async () => {
   const fixture = await createSubmittedFixture();
 
   await expect(runAsCreator(fixture, 'archiveTask')).rejects.toMatchObject({
@@ -67,7 +67,7 @@ it("deletes another user's reminder", async () => {
   expect(await listReminders(fixture.taskId)).toEqual([]);
 });
 
-it.each(['editTask', 'closeTask', 'reopenTask'])('refuses %s afterwards', async name => {
+it.each(['editTask', 'closeTask', 'reopenTask'])('rejects %s afterwards', async name => {
   const fixture = await createTaskFixture();
 
   await runAsCreator(fixture, 'archiveTask');

@@ -104,13 +104,13 @@ describe('reopenTask', () => {
     expect(await getTask(fixture)).toMatchObject({ status: 'open', finishedAt: TOMORROW });
   });
 
-  it('refuses a task without spare capacity', async () => {
+  it('rejects a task without spare capacity', async () => {
     const fixture = await createApprovedFixture({ maxEnrollees: 1 });
 
     await expect(runAsCreator(fixture, 'reopenTask')).rejects.toMatchObject({ code: 'TASK_FULL' });
   });
 
-  it('refuses a task whose deadline has passed', async () => {
+  it('rejects a task whose deadline has passed', async () => {
     const fixture = await createClosedFixture({ deadline: TOMORROW });
 
     await expect(runAsCreator(fixture, 'reopenTask', { now: TOMORROW })).rejects.toMatchObject({
@@ -118,7 +118,7 @@ describe('reopenTask', () => {
     });
   });
 
-  it('refuses at 10 open tasks in a free group', async () => {
+  it('rejects at 10 open tasks in a free group', async () => {
     const fixture = await createClosedFixture();
     await insertOpenTasks(fixture, 10);
 

@@ -27,7 +27,7 @@ it('keeps the emoji when the input omits it', async () => {
   expect(await getTask(fixture)).toMatchObject({ title: 'Dishes', emoji: '🍳' });
 });
 
-it('refuses maxEnrollees below the number of enrollees', async () => {
+it('rejects maxEnrollees below the number of enrollees', async () => {
   const fixture = await createApprovedFixture({ maxEnrollees: 3 });
   await runAsCreator(fixture, 'enrollInTask');
 
@@ -45,7 +45,7 @@ it('closes the task when maxEnrollees is lowered to its approvals', async () => 
   expect(await getTask(fixture)).toMatchObject({ maxEnrollees: 1, status: 'closed' });
 });
 
-it('pays the submitted 15 stars after refusing an edit to 1', async () => {
+it('pays the submitted 15 stars after rejecting an edit to 1', async () => {
   const fixture = await createSubmittedFixture({ stars: 15 });
 
   await expect(editTask(fixture, { stars: 1 })).rejects.toMatchObject({

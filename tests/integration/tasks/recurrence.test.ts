@@ -30,7 +30,7 @@ async function advanceSeries(fixture, now) {
 
 const listOccurrences = ({ groupId }) => listDocuments('tasks', { groupId });
 
-it('refuses a time zone that does not exist', async () => {
+it('rejects a time zone that does not exist', async () => {
   const recurrence = { ...DAILY_RECURRENCE, timeZone: 'Europe/Atlantis' };
 
   await expect(createTaskFixture({ deadline: DEADLINE, recurrence })).rejects.toMatchObject({
@@ -200,7 +200,7 @@ describe('editing a series', () => {
     expect(await listOccurrences(fixture)).toHaveLength(1);
   });
 
-  it('refuses to remove the deadline while Repeat stays on', async () => {
+  it('fails to remove the deadline while Repeat stays on', async () => {
     const fixture = await createTaskFixture(DAILY_FIELDS);
 
     await expect(editTask(fixture, { deadline: null })).rejects.toMatchObject({
@@ -209,7 +209,7 @@ describe('editing a series', () => {
     });
   });
 
-  it('refuses a recurrence on an occurrence that has a successor', async () => {
+  it('rejects a recurrence on an occurrence that has a successor', async () => {
     const fixture = await createTaskFixture(DAILY_FIELDS);
     const nextFixture = await advanceSeries(fixture, DEADLINE);
 

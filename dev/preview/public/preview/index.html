@@ -16,6 +16,11 @@
       #root {
         display: flex;
       }
+      /* A field's frame indicates focus, as on a phone. */
+      input[dir],
+      textarea {
+        outline: none;
+      }
       textarea {
         field-sizing: content;
       }

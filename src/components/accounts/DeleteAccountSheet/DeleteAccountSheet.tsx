@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useSignOut } from '../../../hooks/session/useSignOut';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useServices } from '../../../hooks/common/useServices';
-import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useSignOut } from '../../../hooks/session/useSignOut';
 import { showToast } from '../../../toast/showToast';
+import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
 
 interface DeleteAccountSheetProps {
   isVisible: boolean;

@@ -1,12 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
-import { CODE_FIELD_PROPS, CURRENT_PASSWORD_FIELD_PROPS } from '../AccountFields/accountFieldProps';
 import { Button } from '../../ui/Button/Button';
 import { ButtonRow } from '../../ui/ButtonRow/ButtonRow';
 import { Notice } from '../../ui/Notice/Notice';
-import { ResendLinkButton } from '../ResendLinkButton/ResendLinkButton';
 import { FormTextField } from '../../ui/TextField/FormTextField';
+import { CODE_FIELD_PROPS, CURRENT_PASSWORD_FIELD_PROPS } from '../AccountFields/accountFieldProps';
+import { ResendLinkButton } from '../ResendLinkButton/ResendLinkButton';
 import type { Reauthentication } from './useReauthentication';
 
 export function ReauthenticationFields({

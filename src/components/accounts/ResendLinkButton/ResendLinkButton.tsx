@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
-import { Button } from '../../ui/Button/Button';
 import { showToast } from '../../../toast/showToast';
+import { Button } from '../../ui/Button/Button';
 
 interface ResendLinkButtonProps {
   email: string;

@@ -4,14 +4,14 @@ import { useCallback, type ReactElement, type RefObject } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { formatDayLabel } from '../../../format';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
+import { useNow } from '../../../hooks/common/useNow';
 import type { PagingState } from '../../../hooks/data/usePagedQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useNow } from '../../../hooks/common/useNow';
 import { useStyles } from '../../../theme';
+import { PagingIndicator } from '../../common/PagingIndicator/PagingIndicator';
 import { Badge } from '../../ui/Badge/Badge';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { MessageBubble } from '../MessageBubble/MessageBubble';
-import { PagingIndicator } from '../../common/PagingIndicator/PagingIndicator';
 import type { ChatRow } from './buildChatRows';
 import { buildStyles } from './ChannelChat.styles';
 

@@ -7,18 +7,18 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { truncateText } from '../../../format/truncateText';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
+import { useAppDispatch } from '../../../hooks/common/storeHooks';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useOfflineReason } from '../../../hooks/common/useConnectivity';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useAppDispatch } from '../../../hooks/common/storeHooks';
-import { useServices } from '../../../hooks/common/useServices';
 import { discardWrite } from '../../../redux/writeQueue/discardWrite';
 import type { QueuedWrite } from '../../../redux/writeQueue/queuedWrite';
 import type { OutgoingMessage } from '../../../services/database/DatabaseService';
+import { showToast } from '../../../toast/showToast';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet/ActionSheet';
 import type { MessageEntry } from '../MessageBubble/MessageBubble';
-import { showToast } from '../../../toast/showToast';
 import {
   BlockSenderSheet,
   RemoveMessageSheet,

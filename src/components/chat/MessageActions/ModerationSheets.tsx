@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useMembers } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import type { OutgoingMessage } from '../../../services/database/DatabaseService';
-import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 import { showToast } from '../../../toast/showToast';
+import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 
 export interface ModerationSheetProps {
   message: OutgoingMessage;

@@ -1,7 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
 import { useKeyboardHandler } from 'react-native-keyboard-controller';
+import { setUpTests } from 'react-native-reanimated';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderGroupChat, submitText } from '../../../../tests/support/renderGroupChat';
@@ -81,7 +81,7 @@ it('sends 1,000 characters', async () => {
   expect(services.database.createMessage).toHaveBeenCalledTimes(1);
 });
 
-it('refuses 1,001 characters and keeps them', async () => {
+it('rejects 1,001 characters and keeps them', async () => {
   const { services } = await renderGroupChat([]);
 
   await submitText('x'.repeat(1001));
@@ -172,7 +172,7 @@ describe('an attached photo', () => {
   });
 });
 
-describe('a refused message', () => {
+describe('a denied message', () => {
   let services;
 
   beforeEach(async () => {

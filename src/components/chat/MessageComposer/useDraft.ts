@@ -1,12 +1,13 @@
 import { buildStorageKey, countExcessCharacters, type Channel } from '@tallystar/domain';
 import { useEffect, useState } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useAppStore } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { draftChanged, selectDraftText } from '../../../redux/chat/channelsSlice';
 import { enqueueWrite } from '../../../redux/writeQueue/enqueueWrite';
 import { createClientId } from '../../../services/common/createClientId';
+import { reportFailures } from '../../../services/errorReporter/reportFailures';
 
 interface Draft {
   text: string;
@@ -22,7 +23,7 @@ export function useDraft(channel: Channel): Draft {
   const { groupId, channelId } = channel;
   const store = useAppStore();
   const userId = useUserId();
-  const { photoPicker } = useServices();
+  const { errorReporter, photoPicker } = useServices();
   const [text, setText] = useState(() => selectDraftText(store.getState(), channelId));
   const [photoFileName, setPhotoFileName] = useState<string | null>(null);
   // Taps that see the same draft send the same id, which the queue and the server deduplicate.
@@ -57,7 +58,9 @@ export function useDraft(channel: Channel): Draft {
     replacePhoto(fileName) {
       if (photoFileName !== null) {
         // The next launch deletes any file that is left behind.
-        void Promise.allSettled([photoPicker.deleteFile(photoFileName)]);
+        void reportFailures(errorReporter, 'deleteDraftPhoto', [
+          photoPicker.deleteFile(photoFileName),
+        ]);
       }
       setPhotoFileName(fileName);
     },

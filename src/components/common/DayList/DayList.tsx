@@ -1,13 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { formatDayLabel } from '../../../format';
 import { isSameLocalDay } from '../../../format/isSameLocalDay';
-import type { PagingState } from '../../../hooks/data/usePagedQuery';
 import { useNow } from '../../../hooks/common/useNow';
+import type { PagingState } from '../../../hooks/data/usePagedQuery';
 import { useStyles } from '../../../theme';
 import { CardList } from '../../ui/CardList/CardList';
 import { ListCardCell } from '../../ui/ListCard/ListCardCell';
-import { PagingIndicator } from '../PagingIndicator/PagingIndicator';
 import { SectionTitle } from '../../ui/SectionTitle/SectionTitle';
+import { PagingIndicator } from '../PagingIndicator/PagingIndicator';
 import { buildStyles } from './DayList.styles';
 
 interface DayListProps<Item extends { id: string }> extends Omit<

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { LoadState } from '../../../hooks/data/useQuery';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import type { LoadState } from '../../../hooks/data/useQuery';
 import { Button } from '../../ui/Button/Button';
 import { EmptyState } from '../../ui/EmptyState/EmptyState';
+import { ScreenHeader } from '../../ui/ScreenHeader/ScreenHeader';
 import { ScrollableLoadFallback } from '../LoadFallback/LoadFallback';
 import { Screen } from '../Screen/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader/ScreenHeader';
 
 interface FallbackScreenProps {
   subject: 'task' | 'reward';

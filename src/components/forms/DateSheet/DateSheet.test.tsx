@@ -31,7 +31,7 @@ it('proposes tomorrow evening instead of a value that has passed', async () => {
   expect(onConfirm).toHaveBeenCalledWith(Date.parse('2027-01-09T18:00'));
 });
 
-it('refuses a time that has passed', async () => {
+it('rejects a time that has passed', async () => {
   const onConfirm = await renderSheet();
 
   pickTime('2027-01-08T11:59');

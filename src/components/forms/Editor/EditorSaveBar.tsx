@@ -1,8 +1,8 @@
 import type { DomainError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useGroup } from '../../../hooks/groups/useGroup';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { BottomActionBar } from '../../ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../ui/Button/Button';
 import { SaveErrorNotice } from '../SaveErrorNotice/SaveErrorNotice';

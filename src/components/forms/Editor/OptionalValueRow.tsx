@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStyles, type Tone } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';
 import { Badge } from '../../ui/Badge/Badge';
 import { FieldMessage, type FieldMessageProps } from '../../ui/FieldMessage/FieldMessage';
 import { ListRow } from '../../ui/ListRow/ListRow';
-import { useStyles, type Tone } from '../../../theme';
 import { buildStyles } from './OptionalValueRow.styles';
 
 interface OptionalValueRowProps extends FieldMessageProps {

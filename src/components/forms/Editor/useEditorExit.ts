@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
-import { useDiscardGuard } from '../DiscardGuard/useDiscardGuard';
 import { showToast } from '../../../toast/showToast';
+import { useDiscardGuard } from '../DiscardGuard/useDiscardGuard';
 
 interface EditorExit {
   discardSheet: ReactElement;

@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { NumberStepper } from './NumberStepper';
 
 function renderStepper(value) {

@@ -1,9 +1,8 @@
 import { parseInteger } from '@tallystar/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { Pressable, type TextInput, useWindowDimensions, View } from 'react-native';
-
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View, type TextInput } from 'react-native';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../ui/AppText/AppText';
 import { AppTextInput } from '../../ui/AppTextInput/AppTextInput';

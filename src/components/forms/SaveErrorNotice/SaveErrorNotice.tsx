@@ -1,8 +1,8 @@
 import type { DomainError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { describeError } from '../../../errors/errorMessages';
-import { Notice } from '../../ui/Notice/Notice';
 import { isPlanLimitError, PlanLimitNotice } from '../../plans/PlanLimitNotice/PlanLimitNotice';
+import { Notice } from '../../ui/Notice/Notice';
 
 interface SaveErrorNoticeProps {
   groupId: string;
@@ -11,7 +11,7 @@ interface SaveErrorNoticeProps {
   onNavigate?: () => void;
 }
 
-/** The failure of a command that the group's plan can refuse. */
+/** The failure of a command that the group's plan can reject. */
 export function SaveErrorNotice({
   groupId,
   error,

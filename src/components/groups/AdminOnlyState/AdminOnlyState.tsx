@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { FallbackScrollView } from '../../common/LoadFallback/FallbackScrollView';
 import { Button } from '../../ui/Button/Button';
 import { EmptyState } from '../../ui/EmptyState/EmptyState';
-import { FallbackScrollView } from '../../common/LoadFallback/FallbackScrollView';
 
 /** Replaces the content of an admin screen after a demotion. */
 export function AdminOnlyState(): ReactElement {

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { describeError } from '../../../errors/errorMessages';
 import { formatStars } from '../../../format';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { showToast } from '../../../toast/showToast';
 import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 import { IconTile } from '../../ui/IconTile/IconTile';
 import { ListRow } from '../../ui/ListRow/ListRow';
-import { showToast } from '../../../toast/showToast';
 
 interface LeaveGroupRowProps {
   group: Group;

@@ -1,11 +1,11 @@
 import { FREE_PLAN_LIMITS, isPremiumGroup, type Membership } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useGroup } from '../../../hooks/groups/useGroup';
+import { useCommand } from '../../../hooks/actions/useCommand';
 import { useNow } from '../../../hooks/common/useNow';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { showToast } from '../../../toast/showToast';
 import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 import { Notice } from '../../ui/Notice/Notice';
-import { showToast } from '../../../toast/showToast';
-import { useCommand } from '../../../hooks/actions/useCommand';
 import { describeMemberChange, type MemberChange } from './describeMemberChange';
 
 interface MemberChangeSheetProps {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ROLE_LABELS } from '../../../format/roleLabels';
 import { useMembers } from '../../../hooks/groups/useMembers';
+import { LoadFallback } from '../../common/LoadFallback/LoadFallback';
 import { Avatar } from '../../ui/Avatar/Avatar';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { DividedList } from '../../ui/DividedList/DividedList';
 import { ListRow } from '../../ui/ListRow/ListRow';
-import { LoadFallback } from '../../common/LoadFallback/LoadFallback';
 import { MemberChangeSheet } from './MemberChangeSheet';
 import { sortMembers } from './sortMembers';
 

@@ -1,8 +1,8 @@
 import type { PhotoSize } from '@tallystar/domain';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
 import type { RootState } from '../../../redux/store';
 import { getWritePhoto } from '../../../redux/writeQueue/queuedWrite';

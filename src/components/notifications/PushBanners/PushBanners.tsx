@@ -1,12 +1,13 @@
 import { getMembershipId, NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
+import { useServices } from '../../../hooks/common/useServices';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { NOTIFICATION_PRESENTATIONS } from '../../../hooks/notifications/notificationPresentations';
 import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useProfile } from '../../../hooks/session/useProfile';
-import { useServices } from '../../../hooks/common/useServices';
 import { isTopRoute } from '../../../routes/pushRoute';
+import { reportFailures } from '../../../services/errorReporter/reportFailures';
 import { showToast } from '../../../toast/showToast';
 
 interface PendingBannerProps {
@@ -49,7 +50,7 @@ function PendingBanner({ notification, onShown }: PendingBannerProps): null {
 
 /** Registers the device, and shows a banner for each new notification of an unmuted category. */
 export function PushBanners(): ReactElement | null {
-  const { push } = useServices();
+  const { errorReporter, push } = useServices();
   const { document: profile } = useProfile();
   const canRegister = useIsOnline() && profile !== null;
   const mutedCategories = profile?.mutedCategories;
@@ -58,9 +59,9 @@ export function PushBanners(): ReactElement | null {
   useEffect(() => {
     if (canRegister) {
       // The next connection repeats a registration that fails.
-      void Promise.allSettled([push.register()]);
+      void reportFailures(errorReporter, 'registerPush', [push.register()]);
     }
-  }, [canRegister, push]);
+  }, [canRegister, errorReporter, push]);
 
   useEffect(
     () =>

@@ -2,8 +2,8 @@ import { hasErrorCode, type DomainError } from '@tallystar/domain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { describeError } from '../../../errors/errorMessages';
-import { useGroup } from '../../../hooks/groups/useGroup';
 import { useCreatorName } from '../../../hooks/groups/useCreatorName';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { rootNavigationRef } from '../../../routes/navigationRef';
 import { Notice } from '../../ui/Notice/Notice';
 

@@ -1,17 +1,17 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useReminders } from '../../../hooks/reminders/useReminders';
 import { useTargetListeners } from '../../../hooks/reminders/useTargetListeners';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
-import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
 import { reconcileDevice } from '../../../redux/reminders/reconcileDevice';
+import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
 import {
   selectAreRemindersLive,
   selectMyCalendarLinks,
   selectTargetSnapshot,
 } from '../../../redux/reminders/reminderSelectors';
-import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
 import { useNotificationPress } from './useNotificationPress';
 
 /** Listens to the user's targets in every group, and reconciles on launch, foreground and change. */

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
 import { act } from '@testing-library/react-native';
+import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import {
   buildReminder,
   createReminderServices,
@@ -14,9 +15,8 @@ import {
   TASK_TARGET,
 } from '../../../../tests/support/reminderFixtures';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { createTestServices, TEST_USER } from '../../../../tests/support/testServices';
-import { CACHE_SAVE_DELAY_MS } from '../../../redux/queryCache/persistQueryCache';
+import { CACHE_SAVE_DELAY_MS } from '../../../redux/queryCache/queryCacheListeners';
 import { startSessionManager } from '../../../redux/sessionManager';
 import { ReminderSync } from './ReminderSync';
 

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { describeError } from '../../../errors/errorMessages';
 import { useAppStore } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
-import { pushRoute, type RootRoute } from '../../../routes/pushRoute';
-import { selectIsMember } from '../../../redux/reminders/reminderSelectors';
 import { useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
+import { selectIsMember } from '../../../redux/reminders/reminderSelectors';
+import { pushRoute, type RootRoute } from '../../../routes/pushRoute';
 import { showToast } from '../../../toast/showToast';
 
 function getTargetRoute({ groupId, targetType, targetId }: ReminderTarget): RootRoute {

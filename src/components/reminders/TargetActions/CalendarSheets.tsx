@@ -7,13 +7,13 @@ import { formatDayAndTime } from '../../../format';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
+import { DateSheet } from '../../forms/DateSheet/DateSheet';
+import { PlanLimitNotice } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet/ActionSheet';
 import { AppText } from '../../ui/AppText/AppText';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { ConfirmSheet } from '../../ui/ConfirmSheet/ConfirmSheet';
-import { DateSheet } from '../../forms/DateSheet/DateSheet';
 import { PermissionSheet } from '../../ui/PermissionSheet/PermissionSheet';
-import { PlanLimitNotice } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 import type { CalendarExportFlow } from './useCalendarExport';
 
 interface CalendarSheetsProps {

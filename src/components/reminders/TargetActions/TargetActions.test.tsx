@@ -92,7 +92,7 @@ it("keeps an expiry's event within its day", async () => {
   ]);
 });
 
-it('refuses a fourth item in a free group with the upgrade prompt', async () => {
+it('rejects a fourth item in a free group with the upgrade prompt', async () => {
   const { services } = await renderActions();
   services.commands.runCommand.mockRejectedValueOnce(
     new DomainError('CALENDAR_EXPORT_LIMIT', 'test', { maxCalendarExports: 3 }),

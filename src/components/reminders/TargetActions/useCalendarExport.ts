@@ -15,8 +15,8 @@ import {
   removeFromCalendar,
 } from '../../../redux/reminders/calendarExportThunks';
 import { selectCalendarLink } from '../../../redux/reminders/reminderSelectors';
-import { isPlanLimitError } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 import { showToast } from '../../../toast/showToast';
+import { isPlanLimitError } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 
 type CalendarSheet =
   { name: 'explanation' | 'denied' | 'date' | 'options' } | { name: 'limit'; error: DomainError };
@@ -80,7 +80,7 @@ export function useCalendarExport(
     }
   }
 
-  async function explainOrExport(): Promise<void> {
+  async function startCalendarExport(): Promise<void> {
     if ((await calendar.getPermission()) === 'undetermined') {
       setSheet({ name: 'explanation' });
     } else {
@@ -93,7 +93,7 @@ export function useCalendarExport(
     showToast({ tone: 'success', title: 'Removed from your calendar' });
   }
 
-  const firstStep = useAsyncAction(explainOrExport, { requiresConnection: true });
+  const firstStep = useAsyncAction(startCalendarExport, { requiresConnection: true });
 
   return {
     eventAt,

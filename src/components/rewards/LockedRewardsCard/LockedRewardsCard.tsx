@@ -1,14 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useCreatorName } from '../../../hooks/groups/useCreatorName';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { AppText } from '../../ui/AppText/AppText';
 import { Button } from '../../ui/Button/Button';
 import { Card } from '../../ui/Card/Card';
 import { IconTile } from '../../ui/IconTile/IconTile';
 import { ListRow } from '../../ui/ListRow/ListRow';
-import { useCreatorName } from '../../../hooks/groups/useCreatorName';
-import { useGroup } from '../../../hooks/groups/useGroup';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 
 interface LockedRewardsCardProps {
   groupId: string;

@@ -7,8 +7,8 @@ import { memo, type ComponentProps, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { formatCalendarDate, formatTimeAgo, joinDetails } from '../../../format';
 import { formatRewardCash } from '../../../format/formatRewards';
-import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';

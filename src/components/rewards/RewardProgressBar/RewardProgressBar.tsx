@@ -1,7 +1,7 @@
 import { sortShares, type Reward } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import { SegmentedProgressBar } from '../../ui/SegmentedProgressBar/SegmentedProgressBar';
 
 interface RewardProgressBarProps {

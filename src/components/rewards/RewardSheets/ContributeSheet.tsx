@@ -1,19 +1,12 @@
-import { getRewardTerms, type DomainError, type Reward } from '@tallystar/domain';
+import { getRewardTerms, type DomainError } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { formatStars } from '../../../format';
+import type { ContributionDraft } from '../../../hooks/rewards/useContributionField';
 import { showToast } from '../../../toast/showToast';
 import { PaymentSummary } from './PaymentSummary';
 import { StarTransferSheet } from './StarTransferSheet';
 
 /** The values on screen when Contribute was tapped. */
-export interface ContributionDraft {
-  reward: Reward;
-  stars: number;
-  starBalance: number;
-  /** Called once the stars are sent, to reset the field that they were typed in. */
-  onSent(): void;
-}
-
 interface ContributeSheetProps extends ContributionDraft {
   onClose(): void;
 }
@@ -66,7 +59,7 @@ export function ContributeSheet({
       confirmLabel={`Contribute ${formatStars(stars)}`}
       successToast={{ title: `You chipped in ${formatStars(stars)}` }}
       onSent={onSent}
-      onRefused={offerRemainingCost}
+      onError={offerRemainingCost}
       onClose={onClose}
     >
       <PaymentSummary reward={reward} stars={stars} starBalance={starBalance} />

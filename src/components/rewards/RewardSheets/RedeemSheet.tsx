@@ -23,7 +23,7 @@ interface RedeemSheetProps extends RedemptionDraft {
   onClose(): void;
 }
 
-/** Confirms a redemption, or explains why it is refused. */
+/** Confirms a redemption, or explains why it is rejected. */
 export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps): ReactElement {
   const { id: rewardId, groupId, title, cost } = reward;
   const navigation = useAppNavigation();

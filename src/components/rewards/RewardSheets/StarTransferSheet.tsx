@@ -4,9 +4,9 @@ import { describeError } from '../../../errors/errorMessages';
 import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import type { StarCommandName } from '../../../redux/starTransfers/starTransfersSlice';
+import { showToast } from '../../../toast/showToast';
 import { ConfirmSheet } from '../../ui/ConfirmSheet/ConfirmSheet';
 import { TAP_GUARD_DURATION_MS } from '../../ui/TapGuard/TapGuard';
-import { showToast } from '../../../toast/showToast';
 
 interface StarTransferSheetProps<Name extends StarCommandName> {
   commandName: Name;
@@ -24,7 +24,7 @@ interface StarTransferSheetProps<Name extends StarCommandName> {
   /** Called before `onClose` when the transfer has succeeded, or may have. */
   onSent?(): void;
   /** The sheet stays open and shows `error`. Not called for changed terms, which close it. */
-  onRefused?(error: DomainError): void;
+  onError?(error: DomainError): void;
   onClose(): void;
   children?: ReactNode;
 }
@@ -40,7 +40,7 @@ export function StarTransferSheet<Name extends StarCommandName>({
   successToast,
   onConfirm,
   onSent,
-  onRefused,
+  onError,
   ...sheetProps
 }: StarTransferSheetProps<Name>): ReactElement {
   const transfer = useStarTransfer(commandName, {
@@ -55,21 +55,21 @@ export function StarTransferSheet<Name extends StarCommandName>({
     TAP_GUARD_DURATION_MS,
   );
 
-  function handleRefusal(error: DomainError): void {
+  function handleCommandError(error: DomainError): void {
     if (CHANGED_TERMS_CODES.includes(error.code)) {
       // The sheet holds the outdated terms, and the screen behind it shows the current ones.
       showToast({ tone: 'warning', title: describeError(error) });
       sheetProps.onClose();
     } else {
-      onRefused?.(error);
+      onError?.(error);
     }
   }
 
   async function sendTransfer(): Promise<void> {
     onConfirm?.();
     const outcome = await transfer.run(input);
-    if (outcome.status === 'refused') {
-      handleRefusal(outcome.error);
+    if (outcome.status === 'failed') {
+      handleCommandError(outcome.error);
     }
     if (outcome.status === 'succeeded') {
       showToast({ tone: 'success', ...successToast });

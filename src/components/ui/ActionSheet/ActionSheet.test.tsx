@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Archive from 'lucide-react-native/icons/archive';
-
 import { UiProviders } from '../UiProviders/UiProviders';
 import { ActionSheet } from './ActionSheet';
 

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { DividedList } from '../DividedList/DividedList';
 import { IconTile } from '../IconTile/IconTile';

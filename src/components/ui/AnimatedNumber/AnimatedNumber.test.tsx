@@ -1,6 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-
 import { AnimatedNumber } from './AnimatedNumber';
 
 function changeValue({ startValue, endValue, isMotionReduced = false }) {

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
-
 import { formatNumber } from '../../../format';
 import { useAppTheme } from '../../../theme';
 import { AppText, type AppTextProps } from '../AppText/AppText';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { StarIcon } from '../StarIcon/StarIcon';
 import { buildStyles } from './AppLogo.styles';

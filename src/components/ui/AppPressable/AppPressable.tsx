@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-
 import { useAppTheme } from '../../../theme';
 
 interface AppPressableProps extends Omit<PressableProps, 'style'> {

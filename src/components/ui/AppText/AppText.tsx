@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-
-import { type TextTone, type TextVariant, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles, type TextTone, type TextVariant } from '../../../theme';
 import { buildStyles } from './AppText.styles';
 
 export interface AppTextProps extends TextProps {

@@ -7,8 +7,5 @@ export const buildStyles = defineStyles(({ colors, typography }) => ({
     color: colors.text,
     fontSize: typography.subheading.fontSize,
     fontWeight: typography.body.fontWeight,
-    // The enclosing frame indicates focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

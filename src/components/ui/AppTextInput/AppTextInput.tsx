@@ -1,6 +1,5 @@
-import { type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { MAX_BODY_FONT_SCALE } from '../AppText/AppText';
 import { buildStyles } from './AppTextInput.styles';

@@ -1,7 +1,6 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-
 import { getMemberColor, useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './Avatar.styles';
 import { getInitial } from './getInitial';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { Avatar, type AvatarIdentity } from '../Avatar/Avatar';

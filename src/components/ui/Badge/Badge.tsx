@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-
-import { type Tone, useAppTheme, useStyles } from '../../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppTheme, useStyles, type Tone } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './Badge.styles';
 

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-
-import { type TextTone, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles, type TextTone } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { useBottomInset } from '../FloatingTabBar/useBottomPadding';
 import { buildStyles } from './BottomActionBar.styles';

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { BackHandler, Platform, Text } from 'react-native';
-
 import { TextField } from '../TextField/TextField';
 import { UiProviders } from '../UiProviders/UiProviders';
 import { BottomSheet } from './BottomSheet';
@@ -135,5 +134,5 @@ it.each([
 
   act(() => jest.advanceTimersByTime(elapsedMs));
 
-  expect(screen.queryAllByTestId('sheet-tap-guard')).toHaveLength(expectedGuardCount);
+  expect(screen.queryAllByTestId('tap-guard')).toHaveLength(expectedGuardCount);
 });

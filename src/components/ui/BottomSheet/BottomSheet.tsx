@@ -1,6 +1,5 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-
 import { OverlayPortal } from '../OverlayHost/OverlayPortal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
@@ -9,12 +9,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { OverlayLayoutContext, OverlayOpenContext } from '../../../hooks/ui/overlayContexts';
+import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
-import { OverlayLayoutContext, OverlayOpenContext } from '../../../hooks/ui/overlayContexts';
-import { OpeningTapGuard } from './OpeningTapGuard';
+import { TAP_GUARD_DURATION_MS, TapGuard } from '../TapGuard/TapGuard';
 import { buildStyles } from './SheetPanel.styles';
 
 export interface SheetPanelProps {
@@ -44,6 +44,7 @@ export function SheetPanel({
   // The library reports the keyboard height as a negative translation.
   const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
   const progress = useSharedValue(0);
+  const hasJustOpened = useHasRecentlyChanged(null, TAP_GUARD_DURATION_MS, { includesMount: true });
 
   useEffect(() => {
     progress.value = withTiming(isOpen ? 1 : 0, {
@@ -112,7 +113,7 @@ export function SheetPanel({
         )}
         {!!footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
-      <OpeningTapGuard />
+      <TapGuard isActive={hasJustOpened} />
     </Animated.View>
   );
 }

@@ -1,4 +1,4 @@
-import { type AppTheme, type ColorPair, defineStyles } from '../../../theme';
+import { defineStyles, type AppTheme, type ColorPair } from '../../../theme';
 
 export type ButtonVariant =
   'primary' | 'tint' | 'surface' | 'outline' | 'danger' | 'dangerOutline' | 'text';

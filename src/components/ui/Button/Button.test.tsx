@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { Button } from './Button';
 
 it('calls onPress without the press event', () => {

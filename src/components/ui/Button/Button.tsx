@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
-
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';
-import { buildStyles, type ButtonVariant, getButtonColors } from './Button.styles';
+import { buildStyles, getButtonColors, type ButtonVariant } from './Button.styles';
 
 export interface ButtonProps {
   label: string;

@@ -1,6 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ButtonRow.styles';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import Animated, {
   Easing,
   interpolate,
@@ -7,11 +7,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { EmojiTile } from '../EmojiTile/EmojiTile';
-import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { OverlayPortal } from '../OverlayHost/OverlayPortal';
 import { buildStyles } from './Celebration.styles';
 import { ConfettiParticle, PARTICLE_COUNT } from './ConfettiParticle';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { getMemberColor, useAppTheme, useStyles } from '../../../theme';
 import { StarIcon } from '../StarIcon/StarIcon';
 import { buildStyles } from './Celebration.styles';

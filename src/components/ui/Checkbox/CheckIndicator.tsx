@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './CheckIndicator.styles';
 

@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { Button } from '../Button/Button';
 import { Checkbox } from './Checkbox';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import type { TextTone } from '../../../theme';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 import { CheckIndicator } from './CheckIndicator';

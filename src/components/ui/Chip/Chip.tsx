@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';

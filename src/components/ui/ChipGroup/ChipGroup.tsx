@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { Chip } from '../Chip/Chip';
 import { buildStyles } from './ChipGroup.styles';

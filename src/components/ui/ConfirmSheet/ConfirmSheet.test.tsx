@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { UiProviders } from '../UiProviders/UiProviders';
 import { ConfirmSheet } from './ConfirmSheet';
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { AppText } from '../AppText/AppText';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { Button } from '../Button/Button';

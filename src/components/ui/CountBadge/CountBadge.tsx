@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './CountBadge.styles';

@@ -1,6 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { Divider } from '../Divider/Divider';
 
 /** Draws a divider between its direct children. */

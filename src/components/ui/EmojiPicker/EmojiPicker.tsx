@@ -1,5 +1,4 @@
-import { type ReactElement, useState } from 'react';
-
+import { useState, type ReactElement } from 'react';
 import { useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';

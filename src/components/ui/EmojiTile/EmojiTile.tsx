@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { buildStyles } from './EmojiTile.styles';
 

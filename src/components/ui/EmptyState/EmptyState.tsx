@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './EmptyState.styles';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-
-import { AppText } from '../AppText/AppText';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { AppText } from '../AppText/AppText';
 
 export interface FieldMessageProps {
   error?: string | null;

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { useBottomPadding } from '../FloatingTabBar/useBottomPadding';

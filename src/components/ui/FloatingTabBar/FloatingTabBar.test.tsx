@@ -3,7 +3,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();

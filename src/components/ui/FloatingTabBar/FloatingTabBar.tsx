@@ -2,7 +2,6 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';

@@ -1,5 +1,4 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useAppTheme } from '../../../theme';
 
 interface FloatingControls {

@@ -3,7 +3,6 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
 } from 'react-native-keyboard-controller';
-
 import { useStyles } from '../../../theme';
 import { useBottomPadding } from '../FloatingTabBar/useBottomPadding';
 import { buildStyles } from './FormScrollView.styles';

@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-
-import { type TextTone, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles, type TextTone } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { appendBadgeCount, CountBadge } from '../CountBadge/CountBadge';
 import { buildStyles } from './IconButton.styles';

@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { type Tone, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles, type Tone } from '../../../theme';
 import { buildStyles } from './IconTile.styles';
 
 interface IconTileProps {

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
-
 import { Divider } from '../Divider/Divider';
 import { ListRow } from '../ListRow/ListRow';
 import { ListCard } from './ListCard';

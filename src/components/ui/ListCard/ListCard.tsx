@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../../../theme';
 import { DividedList } from '../DividedList/DividedList';
 import { buildStyles } from './ListCard.styles';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { useStyles } from '../../../theme';
 import { Divider } from '../Divider/Divider';
 import { buildStyles } from './ListCard.styles';

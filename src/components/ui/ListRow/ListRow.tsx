@@ -2,8 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-
-import { type TextTone, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles, type TextTone } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './ListRow.styles';

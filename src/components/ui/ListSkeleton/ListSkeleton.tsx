@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,7 +7,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { Card } from '../Card/Card';
 import { buildStyles } from './ListSkeleton.styles';

@@ -1,6 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-
 import { useStyles } from '../../../theme';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';

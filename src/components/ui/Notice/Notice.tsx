@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-
-import { type Tone, useAppTheme, useStyles } from '../../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { useAppTheme, useStyles, type Tone } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { Button, type ButtonProps } from '../Button/Button';
 import { buildStyles } from './Notice.styles';
 import { TONE_ICONS } from './toneIcons';
-import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 
 interface NoticeProps {
   tone?: Tone;

@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import type { Tone } from '../../../theme';
 
 export const TONE_ICONS: Record<Tone, LucideIcon> = {

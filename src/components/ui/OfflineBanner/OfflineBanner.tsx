@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles } from './OfflineBanner.styles';

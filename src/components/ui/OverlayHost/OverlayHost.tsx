@@ -1,13 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-
-import { useStyles } from '../../../theme';
 import {
-  type Overlay,
   OverlayLayoutContext,
-  type OverlayRegistry,
   OverlayRegistryContext,
+  type Overlay,
+  type OverlayRegistry,
 } from '../../../hooks/ui/overlayContexts';
+import { useStyles } from '../../../theme';
 import { buildStyles } from './OverlayHost.styles';
 import { OverlayLayer } from './OverlayLayer';
 

@@ -1,8 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-
-import { useAppTheme, useStyles } from '../../../theme';
 import { OverlayOpenContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
+import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './OverlayHost.styles';
 
 interface OverlayLayerProps {

@@ -1,5 +1,4 @@
-import { type ReactNode, useId, useLayoutEffect } from 'react';
-
+import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
 
 interface OverlayPortalProps {

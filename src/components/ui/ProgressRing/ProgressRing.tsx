@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { buildStyles, DIAMETER } from './ProgressRing.styles';

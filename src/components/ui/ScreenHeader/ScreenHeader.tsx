@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';

@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
 import { getMemberColor, useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './SegmentedProgressBar.styles';
 

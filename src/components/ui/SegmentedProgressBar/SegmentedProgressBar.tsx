@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { formatNumber } from '../../../format';
 import { useStyles } from '../../../theme';
 import { ProgressBarSegment } from './ProgressBarSegment';

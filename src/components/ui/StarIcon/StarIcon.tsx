@@ -1,6 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-
 import { useAppTheme } from '../../../theme';
 
 export function StarIcon({ size }: { size?: number }): ReactElement {

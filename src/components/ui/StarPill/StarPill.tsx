@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { formatNumber, formatStars } from '../../../format';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AnimatedNumber } from '../AnimatedNumber/AnimatedNumber';

@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-
 import { SwitchRow } from './SwitchRow';
 
 it.each([false, true])('inverts value=%s when pressed', value => {

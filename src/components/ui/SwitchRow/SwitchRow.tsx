@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
 import { useAppTheme, useStyles } from '../../../theme';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 import { buildStyles, THUMB_TRAVEL } from './SwitchRow.styles';

@@ -1,22 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useStyles } from '../../../theme';
-import { buildStyles } from './TapGuard.styles';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-/** Longer than the gap between the two taps of a double tap. */
-export const TAP_GUARD_DURATION_MS = 600;
+/** Longer than the gap between the two taps of a double tap, and shorter than reading a sheet. */
+export const TAP_GUARD_DURATION_MS = 500;
 
-interface TapGuardProps {
-  isActive: boolean;
-  children: ReactNode;
-}
-
-/** Ignores taps on controls that have just replaced others, without making them look disabled. */
-export function TapGuard({ isActive, children }: TapGuardProps): ReactElement {
-  const styles = useStyles(buildStyles);
-  return (
-    <View collapsable={false} style={[styles.container, isActive && styles.nonInteractive]}>
-      {children}
-    </View>
-  );
+/**
+ * Covers its parent, so that the second tap of a double tap cannot reach a control that has just
+ * appeared. The controls do not look disabled. It must be the last child.
+ */
+export function TapGuard({ isActive }: { isActive: boolean }): ReactElement | null {
+  return isActive ? (
+    <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

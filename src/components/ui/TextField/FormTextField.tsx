@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import {
+  useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
-  useController,
 } from 'react-hook-form';
-
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<

@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-
 import { FormTextField } from './FormTextField';
 import { TextField } from './TextField';
 

@@ -1,8 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { type StyleProp, type TextStyle, View, type ViewStyle } from 'react-native';
-
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { formatNumber } from '../../../format';
 import { useStyles } from '../../../theme';
 import { AppText } from '../AppText/AppText';

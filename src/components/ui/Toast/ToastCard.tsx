@@ -1,15 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-
+import { OverlayLayoutContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useAppTheme, useStyles } from '../../../theme';
+import type { ToastContent } from '../../../toast/showToast';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';
 import { IconTile } from '../IconTile/IconTile';
 import { TONE_ICONS } from '../Notice/toneIcons';
-import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
-import { OverlayLayoutContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
-import type { ToastContent } from '../../../toast/showToast';
 import { buildStyles } from './ToastCard.styles';
 
 interface ToastCardProps extends ToastContent {

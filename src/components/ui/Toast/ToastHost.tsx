@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-
 import { useAppTheme } from '../../../theme';
 import { TOAST_TYPE, type ToastContent } from '../../../toast/showToast';
 import { ToastCard } from './ToastCard';

@@ -3,7 +3,6 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-
 import { useAppTheme } from '../../../theme';
 import { OverlayHost } from '../OverlayHost/OverlayHost';
 import { ToastHost } from '../Toast/ToastHost';

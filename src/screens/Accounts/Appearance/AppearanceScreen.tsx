@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
@@ -8,13 +9,12 @@ import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { ACCENT_LABELS, APPEARANCE_MODE_LABELS } from '../../../format/appearanceLabels';
 import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
-import type { RootScreenProps } from '../../../routes/routes';
 import { appearanceChanged, selectAppearance } from '../../../redux/appearance/appearanceSlice';
+import type { RootScreenProps } from '../../../routes/routes';
 import {
   ACCENT_NAMES,
   getThemeColors,

@@ -18,7 +18,7 @@ interface ModeThumbnailProps {
   isSelected: boolean;
 }
 
-function ScreenSketch({ colors }: Pick<AppTheme, 'colors'>): ReactElement {
+function ThemePreview({ colors }: Pick<AppTheme, 'colors'>): ReactElement {
   const styles = useStyles(buildStyles);
   const card = (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
@@ -41,11 +41,11 @@ export function ModeThumbnail({ mode, accent, isSelected }: ModeThumbnailProps):
   const styles = useStyles(buildStyles);
   return (
     <View aria-hidden style={[styles.frame, isSelected && styles.selectedFrame]}>
-      <ScreenSketch colors={getThemeColors(mode === 'dark' ? 'dark' : 'light', accent)} />
+      <ThemePreview colors={getThemeColors(mode === 'dark' ? 'dark' : 'light', accent)} />
       {mode === 'system' && (
         <View style={styles.rightHalf}>
           <View style={styles.fullWidth}>
-            <ScreenSketch colors={getThemeColors('dark', accent)} />
+            <ThemePreview colors={getThemeColors('dark', accent)} />
           </View>
         </View>
       )}

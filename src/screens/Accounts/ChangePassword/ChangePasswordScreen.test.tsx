@@ -13,7 +13,7 @@ async function submitNewPassword(services, password) {
   await pressControl('Save password');
 }
 
-it('refuses a password of 7 characters', async () => {
+it('rejects a password of 7 characters', async () => {
   await submitNewPassword(createTestServices(), '1234567');
 
   expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();

@@ -3,21 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
-import { AppText } from '../../../components/ui/AppText/AppText';
-import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
-import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ReauthenticationSheet } from '../../../components/accounts/Reauthentication/ReauthenticationSheet';
 import { Screen } from '../../../components/common/Screen/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { showToast } from '../../../toast/showToast';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
 import type { RootScreenProps } from '../../../routes/routes';
+import { showToast } from '../../../toast/showToast';
 
 const passwordChangeSchema = z.object({ newPassword: newPasswordSchema });
 

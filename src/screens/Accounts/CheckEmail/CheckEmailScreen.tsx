@@ -1,11 +1,11 @@
 import { MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { CODE_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { ResendLinkButton } from '../../../components/accounts/ResendLinkButton/ResendLinkButton';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';

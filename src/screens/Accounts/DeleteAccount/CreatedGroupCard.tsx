@@ -1,14 +1,14 @@
 import { DEFAULT_GROUP_EMOJI } from '@tallystar/domain';
 import { memo, useState, type ReactElement } from 'react';
+import { TransferCreatorSheet } from '../../../components/groups/MemberSheets/TransferCreatorSheet';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../components/ui/Card/Card';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { TransferCreatorSheet } from '../../../components/groups/MemberSheets/TransferCreatorSheet';
 import { formatCount } from '../../../format';
-import { useGroup } from '../../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useGroup } from '../../../hooks/groups/useGroup';
 
 export const CreatedGroupCard = memo(function CreatedGroupCard({
   groupId,

@@ -12,8 +12,8 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatCount, formatStars } from '../../../format';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useServices } from '../../../hooks/common/useServices';
+import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './DeleteAccountScreen.styles';
 

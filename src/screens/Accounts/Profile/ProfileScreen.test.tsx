@@ -4,7 +4,6 @@ import { createGroupServices } from '../../../../tests/support/createGroupServic
 import { fillFields, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildMessageWrite } from '../../../../tests/support/writeContents';
-import { buildEntitlementQuery } from '../../../queries/planQueries';
 import { transferAdded } from '../../../redux/starTransfers/starTransfersSlice';
 import { enqueueWrite } from '../../../redux/writeQueue/enqueueWrite';
 import { ProfileScreen } from './ProfileScreen';
@@ -27,7 +26,10 @@ it.each([
   ['an active entitlement', [ENTITLEMENT], 'Premium · Active'],
 ])('shows the subscription state for %s', async (_description, entitlements, expectedText) => {
   const services = createGroupServices();
-  services.database.setQueryResult(buildEntitlementQuery('user-1'), entitlements);
+  services.database.setQueryResult(
+    { collection: 'entitlements', documentId: 'user-1' },
+    entitlements,
+  );
 
   await renderProfile(services);
 

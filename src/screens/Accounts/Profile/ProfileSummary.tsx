@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
 import { formatNumber } from '../../../format';

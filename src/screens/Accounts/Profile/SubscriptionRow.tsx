@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { describeRenewal } from '../../../format/formatRenewal';
-import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 import { useNow } from '../../../hooks/common/useNow';
+import { useEntitlement } from '../../../hooks/plans/useEntitlement';
 
 export function SubscriptionRow({ onPress }: { onPress(): void }): ReactElement {
   const now = useNow();

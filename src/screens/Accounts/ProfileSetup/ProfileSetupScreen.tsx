@@ -2,18 +2,18 @@ import { setDisplayNameSchema } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { DeleteAccountSheet } from '../../../components/accounts/DeleteAccountSheet/DeleteAccountSheet';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
-import { DeleteAccountSheet } from '../../../components/accounts/DeleteAccountSheet/DeleteAccountSheet';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useSignOut } from '../../../hooks/session/useSignOut';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useSignOut } from '../../../hooks/session/useSignOut';
 
 /**
  * For a login without a profile. That is a new user, an interrupted sign-up or an interrupted

@@ -9,11 +9,11 @@ import {
   EMAIL_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useSignInLinkHandler } from '../../../hooks/accounts/useSignInLinkHandler';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';

@@ -1,9 +1,9 @@
 import { hasErrorCode } from '@tallystar/domain';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button/Button';
-import { Notice } from '../../../components/ui/Notice/Notice';
 import { SignInProgress } from '../../../components/accounts/SignInProgress/SignInProgress';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { Button } from '../../../components/ui/Button/Button';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
@@ -23,7 +23,7 @@ export function SignInLinkScreen({
     return <SignInProgress />;
   }
 
-  const isLinkRefused = hasErrorCode(
+  const isLinkRejected = hasErrorCode(
     signIn.error,
     'MAGIC_LINK_EXPIRED',
     'MAGIC_LINK_USED',
@@ -36,7 +36,7 @@ export function SignInLinkScreen({
       onBack={navigation.goBack}
     >
       <Notice tone="danger" text={signIn.errorMessage} />
-      {isLinkRefused ? (
+      {isLinkRejected ? (
         <Button label="Back to sign in" onPress={navigation.popToTop} />
       ) : (
         <Button label="Try again" onPress={() => signIn.run(code)} />

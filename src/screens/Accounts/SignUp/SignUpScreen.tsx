@@ -8,13 +8,13 @@ import {
   NEW_PASSWORD_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { LegalLinks } from '../../../components/accounts/LegalLinks/LegalLinks';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
-import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
-import { LegalLinks } from '../../../components/accounts/LegalLinks/LegalLinks';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { Button } from '../../../components/ui/Button/Button';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { showToast } from '../../../toast/showToast';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { showToast } from '../../../toast/showToast';
 
 interface BlockedMemberRowProps {
   blockedUserId: string;

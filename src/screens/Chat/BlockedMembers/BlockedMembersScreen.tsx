@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
-import { useQueries } from '../../../hooks/data/useQueries';
-import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useQuery } from '../../../hooks/data/useQuery';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useProfile } from '../../../hooks/session/useProfile';
-import type { RootScreenProps } from '../../../routes/routes';
 import { buildActiveMembersQuery } from '../../../queries/groupQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { BlockedMemberRow } from './BlockedMemberRow';
 import { buildStyles } from './BlockedMembersScreen.styles';
@@ -24,7 +24,7 @@ export function BlockedMembersScreen({
   const offlineReason = useOfflineReason();
   const profile = useProfile();
   const blockedUserIds = useBlockedUserIds();
-  const { documents: members } = useQueries(
+  const { documents: members } = useQuery(
     useMyMemberships().documents.map(({ groupId }) => buildActiveMembersQuery(groupId)),
   );
 

@@ -5,8 +5,8 @@ import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { appendBadgeCount, CountBadge } from '../../../components/ui/CountBadge/CountBadge';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
-import { useDocument } from '../../../hooks/data/useDocument';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useDocument } from '../../../hooks/data/useDocument';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './UnreadTaskChats.styles';
 

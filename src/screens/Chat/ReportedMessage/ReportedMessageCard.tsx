@@ -1,13 +1,13 @@
 import type { Message } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { MessagePhoto } from '../../../components/chat/MessageBubble/MessagePhoto';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { Card } from '../../../components/ui/Card/Card';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { MessagePhoto } from '../../../components/chat/MessageBubble/MessagePhoto';
 import { formatDayAndTime } from '../../../format';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useNow } from '../../../hooks/common/useNow';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ReportedMessageCard.styles';
 

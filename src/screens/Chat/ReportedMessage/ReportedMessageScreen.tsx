@@ -1,18 +1,18 @@
 import { findRemoveMessageError, isMessageRemoved, type Message } from '@tallystar/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactElement } from 'react';
+import { RemoveMessageSheet } from '../../../components/chat/MessageActions/ModerationSheets';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { RemoveMessageSheet } from '../../../components/chat/MessageActions/ModerationSheets';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import type { RootScreenProps } from '../../../routes/routes';
 import { ReportedMessageCard } from './ReportedMessageCard';
 

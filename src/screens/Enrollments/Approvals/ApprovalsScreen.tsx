@@ -4,18 +4,18 @@ import {
   type SubmittedEnrollment,
 } from '@tallystar/domain';
 import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../../components/ui/Badge/Badge';
 import { Button } from '../../../components/ui/Button/Button';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import type { RootScreenProps } from '../../../routes/routes';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 import { RejectSheet } from './RejectSheet';
 import { SubmissionList } from './SubmissionList';
 

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
-import { showToast } from '../../../toast/showToast';
 import { formatStars } from '../../../format';
 import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { showToast } from '../../../toast/showToast';
 
 interface DecisionButtonsProps {
   enrollment: SubmittedEnrollment;

@@ -1,8 +1,8 @@
 import type { SubmittedPhoto } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { Photo } from '../../../components/media/Photo/Photo';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { getProofLabel, useProofViewer } from '../../../hooks/enrollments/useProofViewer';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ProofGrid.styles';

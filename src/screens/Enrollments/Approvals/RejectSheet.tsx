@@ -10,12 +10,12 @@ import { Button } from '../../../components/ui/Button/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { showToast } from '../../../toast/showToast';
 import { describeError } from '../../../errors/errorMessages';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import type { MemberIdentity } from '../../../hooks/groups/useMembers';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import type { MemberIdentity } from '../../../hooks/groups/useMembers';
+import { showToast } from '../../../toast/showToast';
 import { QuickReasons } from './QuickReasons';
 
 interface RejectSheetProps {

@@ -8,14 +8,14 @@ import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { TapGuard } from '../../../components/ui/TapGuard/TapGuard';
 import { formatTimeAgo, joinDetails } from '../../../format';
-import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { DecisionButtons } from './DecisionButtons';
 import { ProofGrid } from './ProofGrid';
 import { buildStyles } from './SubmissionCard.styles';
-import { SubmissionFacts } from './SubmissionFacts';
+import { SubmissionMetadata } from './SubmissionMetadata';
 
 interface SubmissionCardProps extends Pick<MembersState, 'getMember'> {
   enrollment: SubmittedEnrollment;
@@ -68,17 +68,17 @@ export const SubmissionCard = memo(function SubmissionCard({
         onPress={() => navigation.navigate('TaskDetail', { groupId, taskId })}
       />
       {submission.photos.length > 0 && <ProofGrid groupId={groupId} photos={submission.photos} />}
-      <SubmissionFacts submission={submission} rejections={rejections} />
-      <TapGuard isActive={isTapGuardActive}>
-        <DecisionButtons
-          // Neither state nor a press in progress may carry over to another submission.
-          key={getSubmissionId(enrollment)}
-          enrollment={enrollment}
-          taskerName={tasker.label}
-          forbiddenReason={forbiddenReason}
-          onReject={() => onReject(enrollment)}
-        />
-      </TapGuard>
+      <SubmissionMetadata submission={submission} rejections={rejections} />
+
+      <DecisionButtons
+        // Neither state nor a press in progress may carry over to another submission.
+        key={getSubmissionId(enrollment)}
+        enrollment={enrollment}
+        taskerName={tasker.label}
+        forbiddenReason={forbiddenReason}
+        onReject={() => onReject(enrollment)}
+      />
+      <TapGuard isActive={isTapGuardActive} />
     </Card>
   );
 });

@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { TAP_GUARD_DURATION_MS } from '../../../components/ui/TapGuard/TapGuard';
 import { describeError } from '../../../errors/errorMessages';
-import type { MembersState } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import { useNow } from '../../../hooks/common/useNow';
+import { useUserId } from '../../../hooks/common/useUserId';
+import type { MembersState } from '../../../hooks/groups/useMembers';
+import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import { SubmissionCard } from './SubmissionCard';
 
 interface SubmissionListProps extends Pick<MembersState, 'getMember'> {

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildSubmittedEnrollment } from '../../../../tests/support/buildEnrollment';
+import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMessage } from '../../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { rootNavigationRef } from '../../../routes/navigationRef';
 import { buildRecentMessagesQuery } from '../../../queries/chatQueries';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
+import { rootNavigationRef } from '../../../routes/navigationRef';
 import { GroupHomeScreen } from './GroupHomeScreen';
 
 // The tab navigator sets state from a timer, which would fire outside `act`.

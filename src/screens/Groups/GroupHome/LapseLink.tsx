@@ -4,9 +4,9 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
-import { usePlanUsage } from '../../../hooks/plans/usePlanUsage';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
+import { usePlanUsage } from '../../../hooks/plans/usePlanUsage';
 import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './LapseLink.styles';
 

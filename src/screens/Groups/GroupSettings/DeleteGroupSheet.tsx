@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { TextField } from '../../../components/ui/TextField/TextField';
-import { showToast } from '../../../toast/showToast';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { showToast } from '../../../toast/showToast';
 import { OutstandingItemList } from './OutstandingItemList';
 import { useOutstandingItems } from './useOutstandingItems';
 

@@ -2,11 +2,11 @@ import { createGroupSchema, type CreateGroupInput, type Group } from '@tallystar
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
-import { GroupFields } from '../../../components/groups/GroupFields/GroupFields';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { showToast } from '../../../toast/showToast';
+import { GroupFields } from '../../../components/groups/GroupFields/GroupFields';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { showToast } from '../../../toast/showToast';
 
 export function GroupDetailsForm({ group }: { group: Group }): ReactElement {
   const editGroup = useCommand('editGroup', { errorDisplay: 'inline' });

@@ -1,9 +1,9 @@
 import { createGroupSchema, DEFAULT_GROUP_EMOJI, type CreateGroupInput } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { CommandFormSheet } from '../../../components/forms/CommandFormSheet/CommandFormSheet';
 import { GroupFields } from '../../../components/groups/GroupFields/GroupFields';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { useMembershipWait } from './useMembershipWait';

@@ -3,22 +3,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useQueries } from '../../../hooks/data/useQueries';
-import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
-import { useProfile } from '../../../hooks/session/useProfile';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useQuery } from '../../../hooks/data/useQuery';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
+import { useProfile } from '../../../hooks/session/useProfile';
 import { buildEnrolledTasksQuery } from '../../../queries/taskQueries';
 import { useStyles } from '../../../theme';
 import { CreateGroupSheet } from './CreateGroupSheet';
@@ -42,7 +42,7 @@ export function GroupsScreen(): ReactElement {
     () => [...membershipsQuery.documents].sort((first, second) => first.joinedAt - second.joinedAt),
     [membershipsQuery.documents],
   );
-  const enrolledTasks = useQueries(
+  const enrolledTasks = useQuery(
     memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
   );
   const nextTask = findNextTask(enrolledTasks.documents, userId);

@@ -10,11 +10,11 @@ import { useController, useForm } from 'react-hook-form';
 import { CommandFormSheet } from '../../../components/forms/CommandFormSheet/CommandFormSheet';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { TextField } from '../../../components/ui/TextField/TextField';
-import { showToast } from '../../../toast/showToast';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useStyles } from '../../../theme';
+import { showToast } from '../../../toast/showToast';
 import { buildStyles } from './JoinGroupSheet.styles';
 import { useMembershipWait } from './useMembershipWait';
 
@@ -55,7 +55,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
     field.onChange(extractInviteCode(text));
   }
 
-  const isCodeRefused = hasErrorCode(joinGroup.error, 'INVALID_INVITE_CODE', 'GROUP_FULL');
+  const isCodeRejected = hasErrorCode(joinGroup.error, 'INVALID_INVITE_CODE', 'GROUP_FULL');
   return (
     <CommandFormSheet
       isVisible={isVisible}
@@ -63,7 +63,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
       submitLabel="Join group"
       command={joinGroup}
       isWaiting={isWaiting}
-      isErrorHidden={isCodeRefused}
+      isErrorHidden={isCodeRejected}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -73,7 +73,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
         value={field.value}
         onChangeText={changeCode}
         hint={`Type the ${INVITE_CODE_LENGTH} characters an admin gave you, or paste their invitation.`}
-        error={isCodeRefused ? joinGroup.errorMessage : fieldState.error?.message}
+        error={isCodeRejected ? joinGroup.errorMessage : fieldState.error?.message}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"

@@ -8,9 +8,9 @@ import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ProgressRing } from '../../../components/ui/ProgressRing/ProgressRing';
 import { formatInlineDayAndTime, joinDetails } from '../../../format';
 import { truncateText } from '../../../format/truncateText';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useMyProgress } from '../../../hooks/enrollments/useMyProgress';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './UpNextCard.styles';
 

@@ -20,7 +20,7 @@ async function fillSheet(buttonLabel, fieldLabel, text) {
 describe('Create group', () => {
   const enterName = name => fillSheet('Create group', 'Group name', name);
 
-  it('refuses a blank name beside the field', async () => {
+  it('rejects a blank name beside the field', async () => {
     const services = await enterName('  ');
 
     await pressControl('Create group');
@@ -112,7 +112,7 @@ describe('Join by code', () => {
     },
   );
 
-  it('refuses a code of 7 characters without a request', async () => {
+  it('rejects a code of 7 characters without a request', async () => {
     const services = await enterCode('ABCD234');
 
     await pressControl('Join group');

@@ -1,8 +1,8 @@
 import { findDecisionError } from '@tallystar/domain';
-import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
+import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 
 /** The number of pending submissions that the user may decide. 0 for an ordinary member. */
 export function useApprovalCount(groupId: string): number {

@@ -4,21 +4,21 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
+import { PlanLimitNotice } from '../../../components/plans/PlanLimitNotice/PlanLimitNotice';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../components/ui/Card/Card';
-import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { PlanLimitNotice } from '../../../components/plans/PlanLimitNotice/PlanLimitNotice';
-import { showToast } from '../../../toast/showToast';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useServices } from '../../../hooks/common/useServices';
+import { useQuery } from '../../../hooks/data/useQuery';
 import { buildInviteCodeQuery } from '../../../queries/groupQueries';
 import { useStyles } from '../../../theme';
+import { showToast } from '../../../toast/showToast';
 import { buildStyles } from './InviteCard.styles';
 
 interface InviteCardProps {

@@ -12,9 +12,9 @@ import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton/ListSkeleton';
 import { Notice } from '../../../components/ui/Notice/Notice';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { buildLeaderboardQuery } from '../../../queries/groupQueries';
 import { LeaderboardBar } from './LeaderboardBar';
 

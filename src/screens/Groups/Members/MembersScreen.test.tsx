@@ -185,7 +185,7 @@ describe('member menu', () => {
     expect(screen.queryByText('Make Leo an admin?')).toBeNull();
   });
 
-  it('shows a refusal in the confirmation', async () => {
+  it('shows an error in the confirmation', async () => {
     const { services } = await renderMembers(createGroupServices({ role: 'creator' }));
     services.commands.runCommand.mockRejectedValue(new DomainError('NOT_FOUND', 'status=former'));
     await openConfirmation('Promote to admin');

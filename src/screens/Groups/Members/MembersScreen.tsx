@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button/Button';
-import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { Button } from '../../../components/ui/Button/Button';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../../components/ui/SearchField/SearchField';
 import { useGroup } from '../../../hooks/groups/useGroup';

@@ -6,8 +6,8 @@ import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { formatNumber, formatSignedNumber, formatStars } from '../../../format';
 import { REFUND_CAUSE_LABELS } from '../../../format/formatRewards';
-import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './StarHistory.styles';
 

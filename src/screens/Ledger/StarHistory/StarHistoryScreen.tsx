@@ -1,25 +1,25 @@
 import { getMembershipId } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button/Button';
 import { DayList } from '../../../components/common/DayList/DayList';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import {
   LoadFallback,
   ScrollableLoadFallback,
 } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { Button } from '../../../components/ui/Button/Button';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
-import type { RootScreenProps } from '../../../routes/routes';
 import {
   buildMemberLedgerQuery,
   buildMemberRedemptionsQuery,
 } from '../../../queries/rewardQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { LedgerRow } from './LedgerRow';
 import { buildStyles } from './StarHistory.styles';

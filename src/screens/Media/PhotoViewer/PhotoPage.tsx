@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { usePhotoSource } from '../../../components/media/Photo/usePhotoSource';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
-import { usePhotoSource } from '../../../components/media/Photo/usePhotoSource';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './PhotoPage.styles';

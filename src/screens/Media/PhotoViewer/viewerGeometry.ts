@@ -72,6 +72,6 @@ export function isDismissSwipe(swipe: Swipe, viewport: Size): boolean {
 export function getPageStep(swipe: Swipe, viewport: Size): number {
   'worklet';
   const distance = swipe.translationX + swipe.velocityX * MOMENTUM_SECONDS;
-  const isFarEnough = Math.abs(distance) > viewport.width * PAGING_THRESHOLD_RATIO;
-  return isFarEnough && !isVerticalSwipe(swipe) ? -Math.sign(distance) : 0;
+  const exceedsPagingThreshold = Math.abs(distance) > viewport.width * PAGING_THRESHOLD_RATIO;
+  return exceedsPagingThreshold && !isVerticalSwipe(swipe) ? -Math.sign(distance) : 0;
 }

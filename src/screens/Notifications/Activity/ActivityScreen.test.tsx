@@ -50,7 +50,7 @@ it.each([
   ['starsRefunded', 'You got 20 stars back from “Dishes”', 'StarHistory', { userId: 'user-1' }],
   ['redemptionRequested', '“Dishes” is ready to be fulfilled', 'Fulfillment', {}],
   ['redemptionFulfilled', 'Leo fulfilled “Dishes”', 'MyRedemptions', {}],
-  ['joinRefused', 'The group is full.', 'Members', {}],
+  ['joinDenied', 'The group is full.', 'Members', {}],
   ['messageReported', 'Leo reported a message', 'ReportedMessage', { messageId: 'subject-1' }],
 ])('shows %s as "%s" and opens %s', async (type, text, name, params) => {
   const { navigationActions } = await renderActivity([buildNotification({ type })]);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button/Button';
 import { DayList } from '../../../components/common/DayList/DayList';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { Button } from '../../../components/ui/Button/Button';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { ActivityRow } from './ActivityRow';
 import { useActivity } from './useActivity';
 

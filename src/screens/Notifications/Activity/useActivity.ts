@@ -1,13 +1,13 @@
 import type { UserNotification } from '@tallystar/domain';
 import { useCallback, useMemo, useState } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { usePagedQuery, type PagingState } from '../../../hooks/data/usePagedQuery';
 import type { QueryState } from '../../../hooks/data/useQuery';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
 import { useUnreadNotifications } from '../../../hooks/notifications/useUnreadNotifications';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useServices } from '../../../hooks/common/useServices';
 import {
   buildNotificationsQuery,
   buildUnreadNotificationsQuery,

@@ -5,8 +5,8 @@ import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { SwitchRow } from '../../../components/ui/SwitchRow/SwitchRow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useServices } from '../../../hooks/common/useServices';
+import { useUserId } from '../../../hooks/common/useUserId';
 
 export interface CategoryDescription {
   category: NotificationCategory;

@@ -6,7 +6,6 @@ import { createGroupServices } from '../../../../tests/support/createGroupServic
 import { pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildGroupExportsQuery } from '../../../queries/groupQueries';
-import { buildEntitlementQuery } from '../../../queries/planQueries';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
 import { PlanScreen } from './PlanScreen';
@@ -23,7 +22,7 @@ const ENTITLEMENT = {
 /** A free group whose signed-in user has never subscribed. */
 function createPlanServices(role = 'creator') {
   const services = createGroupServices({ role });
-  services.database.setQueryResult(buildEntitlementQuery('user-1'), []);
+  services.database.setQueryResult({ collection: 'entitlements', documentId: 'user-1' }, []);
   services.database.setQueryResult(buildCurrentTasksQuery('group-1', 'user-1'), []);
   services.database.setQueryResult(buildCurrentRewardsQuery('group-1'), []);
   services.billing.getProduct.mockResolvedValue({
@@ -83,7 +82,9 @@ it('lists joining, but not adding tasks, as paused after a lapse with 8 members 
 
 it('shows the renewal date, not the expiry with its margin', async () => {
   const services = createPlanServices();
-  services.database.setQueryResult(buildEntitlementQuery('user-1'), [ENTITLEMENT]);
+  services.database.setQueryResult({ collection: 'entitlements', documentId: 'user-1' }, [
+    ENTITLEMENT,
+  ]);
 
   await renderPlan(services);
 
@@ -92,7 +93,9 @@ it('shows the renewal date, not the expiry with its margin', async () => {
 
 it('manages a subscription in the store that sold it', async () => {
   const services = createPlanServices();
-  services.database.setQueryResult(buildEntitlementQuery('user-1'), [ENTITLEMENT]);
+  services.database.setQueryResult({ collection: 'entitlements', documentId: 'user-1' }, [
+    ENTITLEMENT,
+  ]);
   services.billing.getManagementUrl.mockImplementation(store => `https://example.com/${store}`);
   await renderPlan(services);
 
@@ -168,7 +171,7 @@ describe('Subscribe', () => {
     expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeEnabled();
   });
 
-  it('shows a refusal', async () => {
+  it('shows an error', async () => {
     const { services } = await renderPlan();
     services.billing.purchase.mockRejectedValue(
       new DomainError('PURCHASE_OWNED_BY_OTHER_USER', 'ownerId=user-2'),

@@ -1,19 +1,19 @@
 import { isEntitlementActive } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../../components/ui/AppText/AppText';
-import { Celebration } from '../../../components/ui/Celebration/Celebration';
-import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { LegalLinks } from '../../../components/accounts/LegalLinks/LegalLinks';
 import {
   LoadFallback,
   ScrollableLoadFallback,
 } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Celebration } from '../../../components/ui/Celebration/Celebration';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useNow } from '../../../hooks/common/useNow';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useEntitlement } from '../../../hooks/plans/useEntitlement';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useNow } from '../../../hooks/common/useNow';
 import type { RootScreenProps } from '../../../routes/routes';
 import { AccountPlanOverview } from './AccountPlanOverview';
 import { describeRenewalTerms } from './billingText';

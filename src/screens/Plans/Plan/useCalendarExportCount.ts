@@ -1,5 +1,4 @@
 import { isPremiumGroup, isTargetExportable, type Group } from '@tallystar/domain';
-import { useQueries } from '../../../hooks/data/useQueries';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { buildGroupExportsQuery } from '../../../queries/groupQueries';
 import { getTargetQuery } from '../../../redux/reminders/reminderSelectors';
@@ -8,8 +7,8 @@ import { getTargetQuery } from '../../../redux/reminders/reminderSelectors';
 export function useCalendarExportCount(group: Group, now: number): number | null {
   const isLimited = !isPremiumGroup(group, now);
   const calendarExports = useQuery(isLimited ? buildGroupExportsQuery(group.id) : null);
-  const targets = useQueries(calendarExports.documents.map(getTargetQuery));
-  if (!isLimited || calendarExports.status !== 'ready' || !targets.isComplete) {
+  const targets = useQuery(calendarExports.documents.map(getTargetQuery));
+  if (!isLimited || calendarExports.status !== 'ready' || targets.status !== 'ready') {
     return null;
   }
   return targets.documents.filter(target => isTargetExportable(target, now)).length;

@@ -1,7 +1,7 @@
-import { showToast } from '../../../toast/showToast';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
 import type { RestoreOutcome } from '../../../services/billing/BillingService';
+import { showToast } from '../../../toast/showToast';
 import { PENDING_PURCHASE_MESSAGE } from './billingText';
 
 type ToastContent = Parameters<typeof showToast>[0];

@@ -73,7 +73,7 @@ it('saves custom minutes typed with spaces around them', async () => {
   expect(listSavedReminders(services)).toMatchObject([{ offsetMinutes: 45 }]);
 });
 
-it.each(['', '-5', '1,5', '525601'])('refuses "%s" as custom minutes', async text => {
+it.each(['', '-5', '1,5', '525601'])('rejects "%s" as custom minutes', async text => {
   await renderEditor();
 
   await enterMinutes(text);
@@ -82,7 +82,7 @@ it.each(['', '-5', '1,5', '525601'])('refuses "%s" as custom minutes', async tex
   expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
 });
 
-it('refuses a week before a task that is due tomorrow, with the reason', async () => {
+it('rejects a week before a task that is due tomorrow, with the reason', async () => {
   await renderEditor();
 
   await pressControl('1 week', 'radio');
@@ -91,7 +91,7 @@ it('refuses a week before a task that is due tomorrow, with the reason', async (
   expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
 });
 
-it('refuses a time that passed while the editor was open', async () => {
+it('rejects a time that passed while the editor was open', async () => {
   const { services } = await renderEditor();
   jest.setSystemTime(Date.parse('2027-02-02T17:00'));
 
@@ -123,7 +123,7 @@ it('edits a reminder under its id, and keeps its custom offset', async () => {
   expect(listSavedReminders(services)).toEqual([{ ...reminder, repeat: 'daily' }]);
 });
 
-it('refuses a copy of an existing reminder', async () => {
+it('rejects a copy of an existing reminder', async () => {
   await renderEditor(
     TASK_TARGET,
     createReminderServices({ reminders: [buildReminder({ offsetMinutes: 60 })] }),

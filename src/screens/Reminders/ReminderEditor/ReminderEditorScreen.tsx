@@ -1,13 +1,13 @@
 import { reminderTargetSchema, type Reminder } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useUserId } from '../../../hooks/common/useUserId';
-import type { RootScreenProps } from '../../../routes/routes';
+import { useQuery } from '../../../hooks/data/useQuery';
 import { buildMyRemindersQuery } from '../../../queries/reminderQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 import { ReminderForm } from './ReminderForm';
 
 const DEFAULT_OFFSET_MINUTES = 60;

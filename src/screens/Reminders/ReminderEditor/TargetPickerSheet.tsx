@@ -1,13 +1,13 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReminderTarget, TargetType } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { CheckIndicator } from '../../../components/ui/Checkbox/CheckIndicator';
 import { Divider } from '../../../components/ui/Divider/Divider';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { describeTargetTime, prependGroupName } from '../../../format';
 import { useStyles } from '../../../theme';

@@ -5,12 +5,12 @@ import {
   type Reminder,
   type TargetDocument,
 } from '@tallystar/domain';
-import { showToast } from '../../../toast/showToast';
 import { formatDayAndTime } from '../../../format';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useAppStore } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
 import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
+import { showToast } from '../../../toast/showToast';
 
 export function useSaveReminder(): AsyncAction<
   [reminder: Reminder, document: TargetDocument],

@@ -5,10 +5,9 @@ import {
   type TargetDocument,
   type TargetType,
 } from '@tallystar/domain';
-import { useQueries } from '../../../hooks/data/useQueries';
-import type { LoadState } from '../../../hooks/data/useQuery';
-import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useQuery, type LoadState } from '../../../hooks/data/useQuery';
+import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import {
   buildCurrentRewardsQuery,
   buildPendingRedemptionsQuery,
@@ -30,10 +29,10 @@ export function useTargetOptions(now: number): LoadState & { options: TargetOpti
     .filter(membership => hasRole(membership, 'admin'))
     .map(({ groupId }) => groupId);
 
-  const tasks = useQueries(groupIds.map(groupId => buildCurrentTasksQuery(groupId, userId)));
-  const rewards = useQueries(groupIds.map(buildCurrentRewardsQuery));
-  const redemptions = useQueries(adminGroupIds.map(buildPendingRedemptionsQuery));
-  const groups = useQueries<'groups'>(
+  const tasks = useQuery(groupIds.map(groupId => buildCurrentTasksQuery(groupId, userId)));
+  const rewards = useQuery(groupIds.map(buildCurrentRewardsQuery));
+  const redemptions = useQuery(adminGroupIds.map(buildPendingRedemptionsQuery));
+  const groups = useQuery<'groups'>(
     groupIds.map(groupId => ({ collection: 'groups', groupId, documentId: groupId })),
   );
 

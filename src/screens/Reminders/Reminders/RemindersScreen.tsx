@@ -1,22 +1,22 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button/Button';
-import { CardList } from '../../../components/ui/CardList/CardList';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import {
   LoadFallback,
   ScrollableLoadFallback,
 } from '../../../components/common/LoadFallback/LoadFallback';
-import { NotificationAccessNotice } from '../../../components/notifications/NotificationAccess/NotificationAccessNotice';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { NotificationAccessNotice } from '../../../components/notifications/NotificationAccess/NotificationAccessNotice';
+import { Button } from '../../../components/ui/Button/Button';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useReminders } from '../../../hooks/reminders/useReminders';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
+import { useReminders } from '../../../hooks/reminders/useReminders';
 import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
 import { useStyles } from '../../../theme';
 import { DeleteReminderSheet } from './DeleteReminderSheet';

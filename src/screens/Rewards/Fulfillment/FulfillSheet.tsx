@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { showToast } from '../../../toast/showToast';
 import { formatRewardCash } from '../../../format/formatRewards';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useMembers } from '../../../hooks/groups/useMembers';
+import { showToast } from '../../../toast/showToast';
 import { useSettlementConflict } from './useSettlementConflict';
 
 interface FulfillSheetProps {

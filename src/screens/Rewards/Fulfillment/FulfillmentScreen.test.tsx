@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRedemption } from '../../../../tests/support/buildRedemption';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { buildPendingRedemptionsQuery } from '../../../queries/rewardQueries';
 import { FulfillmentScreen } from './FulfillmentScreen';
 
@@ -52,7 +52,7 @@ describe('FulfillmentScreen', () => {
     ]);
   });
 
-  it('refuses a note of 501 characters', async () => {
+  it('rejects a note of 501 characters', async () => {
     await renderFulfillment([buildRedemption()]);
 
     await pressControl('Mark fulfilled');
@@ -114,7 +114,7 @@ describe('FulfillmentScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(`Leo has already ${state} this.`);
   });
 
-  it('shows the refusal for a redemption that has left the list', async () => {
+  it('shows the error for a redemption that has left the list', async () => {
     const { services } = await renderFulfillment([buildRedemption()]);
     rejectNextCommand(services, 'REDEMPTION_SETTLED', { state: 'fulfilled' });
 

@@ -1,25 +1,25 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
+import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
 import { Badge } from '../../../components/ui/Badge/Badge';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
-import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatNumber } from '../../../format';
+import { useNow } from '../../../hooks/common/useNow';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useNow } from '../../../hooks/common/useNow';
-import type { RootScreenProps } from '../../../routes/routes';
 import {
   buildPendingRedemptionsQuery,
   buildSettledRedemptionsQuery,
 } from '../../../queries/rewardQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 import { buildFulfillmentRows, type FulfillmentRow } from './buildFulfillmentRows';
 import { CancelRedemptionSheet } from './CancelRedemptionSheet';
 import { CashOwedCard } from './CashOwedCard';

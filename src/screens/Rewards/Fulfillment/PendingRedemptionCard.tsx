@@ -1,10 +1,10 @@
 import type { Redemption } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
+import { TargetActions } from '../../../components/reminders/TargetActions/TargetActions';
+import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
-import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
-import { TargetActions } from '../../../components/reminders/TargetActions/TargetActions';
 import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
 import type { MembersState } from '../../../hooks/groups/useMembers';
 

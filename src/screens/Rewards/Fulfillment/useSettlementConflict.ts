@@ -1,10 +1,10 @@
 import type { Redemption } from '@tallystar/domain';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
 
 /**
- * A message once another admin has settled the redemption. The server's refusal would come too
+ * A message once another admin has settled the redemption. The server's error would come too
  * late, since an admin pays out the reward before confirming it.
  */
 export function useSettlementConflict({ id, groupId }: Redemption): string | null {

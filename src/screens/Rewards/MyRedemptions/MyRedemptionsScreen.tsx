@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
+import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { Screen } from '../../../components/common/Screen/Screen';
+import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
 import { Button } from '../../../components/ui/Button/Button';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
-import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
-import { Screen } from '../../../components/common/Screen/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useNow } from '../../../hooks/common/useNow';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useNow } from '../../../hooks/common/useNow';
-import type { RootScreenProps } from '../../../routes/routes';
 import { buildMemberRedemptionsQuery } from '../../../queries/rewardQueries';
+import type { RootScreenProps } from '../../../routes/routes';
 
 export function MyRedemptionsScreen({
   navigation,

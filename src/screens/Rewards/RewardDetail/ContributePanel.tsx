@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
-import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
-import type { ContributionDraft } from '../../../components/rewards/RewardSheets/ContributeSheet';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
 import { formatStars } from '../../../format';
-import type { ContributionField } from '../../../hooks/rewards/useContributionField';
+import type {
+  ContributionDraft,
+  ContributionField,
+} from '../../../hooks/rewards/useContributionField';
 import { useAppTheme } from '../../../theme';
 
 interface ContributePanelProps {

@@ -2,32 +2,32 @@ import { getRemainingCost, getRewardStatus, type Reward } from '@tallystar/domai
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
+import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
+import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
+import { ContributeSheet } from '../../../components/rewards/RewardSheets/ContributeSheet';
+import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { CardList } from '../../../components/ui/CardList/CardList';
-import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
-import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
-import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
-import {
-  ContributeSheet,
-  type ContributionDraft,
-} from '../../../components/rewards/RewardSheets/ContributeSheet';
-import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatInlineDayLabel, formatNumber, formatStars, joinDetails } from '../../../format';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useContributionField } from '../../../hooks/rewards/useContributionField';
+import {
+  useContributionField,
+  type ContributionDraft,
+} from '../../../hooks/rewards/useContributionField';
 import { buildContributionsQuery } from '../../../queries/rewardQueries';
 import { useStyles } from '../../../theme';
 import { ContributePanel } from './ContributePanel';
 import { ContributionRow } from './ContributionRow';
 import { buildStyles } from './RewardDetail.styles';
-import { RewardFacts } from './RewardFacts';
 import { RewardHero } from './RewardHero';
+import { RewardMetadata } from './RewardMetadata';
 import { RewardStatusNotice } from './RewardStatusNotice';
 import { ShareList } from './ShareList';
 
@@ -83,7 +83,7 @@ export function GroupRewardContent({
         {canContribute && !hasShares && (
           <Notice icon={Sparkles} text="Nobody has chipped in yet. Be the first!" />
         )}
-        {isAvailable && <RewardFacts reward={reward} now={now} />}
+        {isAvailable && <RewardMetadata reward={reward} now={now} />}
         {hasShares && <SectionTitle variant="overline" title="Contributions" />}
       </View>
     </>

@@ -2,14 +2,14 @@ import { getMissingStars, getRewardStatus, type Membership, type Reward } from '
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText/AppText';
-import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
-import { Button } from '../../../components/ui/Button/Button';
-import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
 import {
   RedeemSheet,
   type RedemptionDraft,
 } from '../../../components/rewards/RewardSheets/RedeemSheet';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
+import { Button } from '../../../components/ui/Button/Button';
+import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
 import { SegmentedProgressBar } from '../../../components/ui/SegmentedProgressBar/SegmentedProgressBar';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { formatStars } from '../../../format';
@@ -18,8 +18,8 @@ import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './RewardDetail.styles';
-import { RewardFacts } from './RewardFacts';
 import { RewardHero } from './RewardHero';
+import { RewardMetadata } from './RewardMetadata';
 import { RewardStatusNotice } from './RewardStatusNotice';
 
 interface IndividualRewardContentProps {
@@ -65,7 +65,7 @@ export function IndividualRewardContent({
         <View style={styles.sections}>
           {!isAvailable && <RewardStatusNotice reward={reward} status={status} />}
           {description !== '' && <AppText>{description}</AppText>}
-          {isAvailable && <RewardFacts reward={reward} now={now} />}
+          {isAvailable && <RewardMetadata reward={reward} now={now} />}
           <Button
             variant="surface"
             icon={ReceiptText}

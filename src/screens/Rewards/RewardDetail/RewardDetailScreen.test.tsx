@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRedemption } from '../../../../tests/support/buildRedemption';
 import { buildReward } from '../../../../tests/support/buildReward';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { buildContributionsQuery } from '../../../queries/rewardQueries';
 import { RewardDetailScreen } from './RewardDetailScreen';
 

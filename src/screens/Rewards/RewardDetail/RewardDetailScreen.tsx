@@ -1,12 +1,12 @@
 import { isPremiumGroup } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { FallbackScreen } from '../../../components/common/FallbackScreen/FallbackScreen';
-import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { TargetActions } from '../../../components/reminders/TargetActions/TargetActions';
+import { HeroBar } from '../../../components/ui/Hero/HeroBar';
+import { useNow } from '../../../hooks/common/useNow';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useNow } from '../../../hooks/common/useNow';
 import type { RootScreenProps } from '../../../routes/routes';
 import { GroupRewardContent } from './GroupRewardContent';
 import { IndividualRewardContent } from './IndividualRewardContent';

@@ -1,10 +1,10 @@
 import type { Reward, RewardStatus } from '@tallystar/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
-import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './RewardDetail.styles';
 

@@ -1,12 +1,12 @@
 import type { Reward, RewardStatus } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { Notice } from '../../../components/ui/Notice/Notice';
 import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
+import { Notice } from '../../../components/ui/Notice/Notice';
 import { formatStars } from '../../../format';
 import { REFUND_CAUSE_LABELS } from '../../../format/formatRewards';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 
 interface RewardStatusNoticeProps {
   reward: Reward;

@@ -5,8 +5,8 @@ import { Button } from '../../../components/ui/Button/Button';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
 
 const COLLAPSED_SHARE_COUNT = 6;
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildReward } from '../../../../tests/support/buildReward';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { RewardEditorScreen } from './RewardEditorScreen';
 
 const REWARD_INPUT = { groupId: 'group-1', rewardId: 'reward-1' };

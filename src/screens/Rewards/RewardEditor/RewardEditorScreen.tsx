@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FallbackScreen } from '../../../components/common/FallbackScreen/FallbackScreen';
+import { useNow } from '../../../hooks/common/useNow';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useNow } from '../../../hooks/common/useNow';
 import type { RootScreenProps } from '../../../routes/routes';
 import { RewardForm } from './RewardForm';
 import { buildBlankFields, buildDuplicateFields } from './rewardFormValues';

@@ -10,14 +10,14 @@ import {
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { Screen } from '../../../components/common/Screen/Screen';
 import { EditorSaveBar } from '../../../components/forms/Editor/EditorSaveBar';
 import { EditorTextFields } from '../../../components/forms/Editor/EditorTextFields';
 import { useEditorExit } from '../../../components/forms/Editor/useEditorExit';
-import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { PlanLimitNotice } from '../../../components/plans/PlanLimitNotice/PlanLimitNotice';
-import { Screen } from '../../../components/common/Screen/Screen';
-import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { TemplatePicker } from '../../../components/templates/TemplatePicker/TemplatePicker';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { describeError } from '../../../errors/errorMessages';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';

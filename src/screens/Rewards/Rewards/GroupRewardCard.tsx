@@ -1,19 +1,21 @@
 import { getRewardStatus, type Reward } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
+import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
+import { RewardStatusBadge } from '../../../components/rewards/RewardStatusBadge/RewardStatusBadge';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
-import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
-import type { ContributionDraft } from '../../../components/rewards/RewardSheets/ContributeSheet';
-import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
-import { RewardStatusBadge } from '../../../components/rewards/RewardStatusBadge/RewardStatusBadge';
 import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
 import { TextField } from '../../../components/ui/TextField/TextField';
 import { formatNumber } from '../../../format';
 import { describeRewardStatus } from '../../../format/formatRewards';
-import { useContributionField } from '../../../hooks/rewards/useContributionField';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import {
+  useContributionField,
+  type ContributionDraft,
+} from '../../../hooks/rewards/useContributionField';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './GroupRewardCard.styles';
 import { RewardTitleRow } from './RewardTitleRow';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/ui/Button/Button';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 
 export function IndividualRewardsHeading({ groupId }: { groupId: string }): ReactElement {
   const navigation = useAppNavigation();

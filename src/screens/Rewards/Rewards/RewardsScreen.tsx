@@ -2,26 +2,24 @@ import { isPremiumGroup } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { CardList } from '../../../components/ui/CardList/CardList';
-import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
-import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
-import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
 import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
-import {
-  ContributeSheet,
-  type ContributionDraft,
-} from '../../../components/rewards/RewardSheets/ContributeSheet';
+import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
+import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
+import { ContributeSheet } from '../../../components/rewards/RewardSheets/ContributeSheet';
 import {
   RedeemSheet,
   type RedemptionDraft,
 } from '../../../components/rewards/RewardSheets/RedeemSheet';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useNow } from '../../../hooks/common/useNow';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
-import { useNow } from '../../../hooks/common/useNow';
+import type { ContributionDraft } from '../../../hooks/rewards/useContributionField';
 import { buildCurrentRewardsQuery, buildEndedRewardsQuery } from '../../../queries/rewardQueries';
 import { buildRewardRows, type RewardRow } from './buildRewardRows';
 import { CompactRewardCard } from './CompactRewardCard';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { formatNumber, formatStars } from '../../../format';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ShareLegend.styles';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { buildGroupReward, renderRewards } from '../../../../tests/support/renderRewards';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { TAP_GUARD_DURATION_MS } from '../../../components/ui/TapGuard/TapGuard';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 
@@ -22,7 +22,7 @@ describe('Contribute', () => {
     },
   );
 
-  it.each(['', '0', '2.5', '-3', 'abc'])('refuses the amount "%s"', async amount => {
+  it.each(['', '0', '2.5', '-3', 'abc'])('rejects the amount "%s"', async amount => {
     await renderRewards([buildGroupReward(40)], { starBalance: 45 });
 
     await fillField('Stars for Zoo', amount);

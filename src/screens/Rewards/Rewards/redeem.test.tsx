@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildReward } from '../../../../tests/support/buildReward';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderRewards } from '../../../../tests/support/renderRewards';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { buildMyMembershipsQuery } from '../../../queries/groupQueries';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 
@@ -63,7 +63,7 @@ describe('Redeem', () => {
     expect(listSentCommands(services)).toEqual([]);
   });
 
-  it('shows no refusal when the reduced balance arrives before the reply', async () => {
+  it('shows no error when the reduced balance arrives before the reply', async () => {
     const { services } = await renderRewards([buildReward({ cost: 30 })], { starBalance: 45 });
     services.commands.runCommand.mockReturnValue(new Promise(() => {}));
 

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { showToast } from '../../../toast/showToast';
 import { UiProviders } from '../../../components/ui/UiProviders/UiProviders';
-import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { convertToDomainError } from '../../../errors/convertToDomainError';
 import { describeError } from '../../../errors/errorMessages';
 import { eraseQueryCache } from '../../../redux/sessionStorage';
+import { reportFailures } from '../../../services/errorReporter/reportFailures';
 import type { Services } from '../../../services/Services';
 import { AppThemeProvider, DEFAULT_ACCENT } from '../../../theme';
+import { showToast } from '../../../toast/showToast';
 
 interface RecoveryScreenProps {
   services: Services;
@@ -22,7 +23,9 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
   async function restartApp(): Promise<void> {
     setIsRestarting(true);
     // A corrupt cached document would repeat the error. A failed erasure must not block the restart.
-    await Promise.allSettled([eraseQueryCache(services.storage)]);
+    await reportFailures(services.errorReporter, 'eraseQueryCache', [
+      eraseQueryCache(services.storage),
+    ]);
     onRestart();
   }
 

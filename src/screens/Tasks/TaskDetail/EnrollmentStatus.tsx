@@ -4,9 +4,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { formatInlineDayAndTime, joinDetails } from '../../../format';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { ApprovedCard } from './ApprovedCard';
 
 interface EnrollmentStatusProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { TargetActions } from '../../../components/reminders/TargetActions/TargetActions';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { useBottomPadding } from '../../../components/ui/FloatingTabBar/useBottomPadding';
-import { TargetActions } from '../../../components/reminders/TargetActions/TargetActions';
-import { useMyProgress } from '../../../hooks/enrollments/useMyProgress';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useMyProgress } from '../../../hooks/enrollments/useMyProgress';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { FailedWriteCard } from './checklist/FailedWriteCard';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FallbackScreen } from '../../../components/common/FallbackScreen/FallbackScreen';
 import { Screen } from '../../../components/common/Screen/Screen';
-import { useDocument } from '../../../hooks/data/useDocument';
 import { useNow } from '../../../hooks/common/useNow';
+import { useDocument } from '../../../hooks/data/useDocument';
 import type { RootScreenProps } from '../../../routes/routes';
 import { TaskActionBar } from './actionBar/TaskActionBar';
 import { ApprovalCelebration } from './ApprovalCelebration';

@@ -2,8 +2,8 @@ import type { Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useMembers } from '../../../hooks/groups/useMembers';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import { discardProgressWrites } from '../../../redux/writeQueue/discardWrite';
 import { useQueueDispatch } from './useQueueDispatch';
 

@@ -102,7 +102,7 @@ it('disables reopening in a free group with 10 open tasks', async () => {
   expect(screen.getByRole('button', { name: 'Reopen task' })).toBeDisabled();
 });
 
-it('offers Premium when the server refuses to reopen', async () => {
+it('offers Premium when the server rejects the reopening', async () => {
   const { services } = await openTaskMenu({ status: 'closed' });
   services.commands.runCommand.mockRejectedValue(
     new DomainError('OPEN_TASK_LIMIT', 'limit', { maxOpenTasks: 10 }),

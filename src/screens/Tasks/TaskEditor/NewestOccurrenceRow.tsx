@@ -3,8 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { describeError } from '../../../errors/errorMessages';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useQuery } from '../../../hooks/data/useQuery';
 import { buildNewestOccurrenceQuery } from '../../../queries/taskQueries';
 
 /** Replaces Repeat on an earlier occurrence of a series. */

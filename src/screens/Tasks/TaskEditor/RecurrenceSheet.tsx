@@ -4,12 +4,12 @@ import {
   type Recurrence,
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup/ChipGroup';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
-import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
 import { describeRecurrence, formatInlineDayAndTime } from '../../../format';
 import { getDeviceTimeZone } from './taskFormValues';
 import { useRecurrenceDraft, type RecurrenceDraftOptions } from './useRecurrenceDraft';

@@ -64,7 +64,7 @@ it('drops a new row that was left empty', async () => {
   expect(getSavedInput().subtasks).toMatchObject([{ id: 'wash' }]);
 });
 
-it('refuses a stored subtask whose title was cleared', async () => {
+it('rejects a stored subtask whose title was cleared', async () => {
   await renderWithSubtasks(['wash']);
 
   await fillField('Subtask 1', '');

@@ -55,7 +55,7 @@ describe('a new task', () => {
     { label: 'Description (optional)', text: 'a'.repeat(2001), message: /Use 2,?000 characters/ },
     { label: 'Stars', text: '2.5', message: /whole number from 1 to 1,?000/ },
     { label: 'Spots', text: '51', message: 'Enter a whole number from 1 to 50.' },
-  ])('refuses $label with $message', async ({ label, text, message }) => {
+  ])('rejects $label with $message', async ({ label, text, message }) => {
     const { runCommand } = await renderTaskEditor();
     await fillField('Title', 'Dishes');
 
@@ -95,7 +95,7 @@ describe('a new task', () => {
     expect(screen.getByText('Save task')).toBeDisabled();
   });
 
-  it('offers Premium when the server refuses at the limit', async () => {
+  it('offers Premium when the server rejects at the limit', async () => {
     const { runCommand } = await renderTaskEditor();
     runCommand.mockRejectedValue(
       new DomainError('OPEN_TASK_LIMIT', 'At the limit', { maxOpenTasks: 10 }),
@@ -166,7 +166,7 @@ describe('editing', () => {
     expect(screen.getByText(/Locked at 15. First approve or reject/)).toBeOnTheScreen();
   });
 
-  it('refuses a star value that was changed before a submission arrived', async () => {
+  it('rejects a star value that was changed before a submission arrived', async () => {
     const { runCommand, updateStoredTask } = await renderTaskEditor({
       task: buildTask({ stars: 15 }),
     });
@@ -180,7 +180,7 @@ describe('editing', () => {
     expect(runCommand).not.toHaveBeenCalled();
   });
 
-  it('refuses 1 spot when 2 are taken', async () => {
+  it('rejects 1 spot when 2 are taken', async () => {
     await renderTaskEditor({
       task: buildTask({ maxEnrollees: 3, enrolledUserIds: ['user-1', 'user-2'] }),
     });

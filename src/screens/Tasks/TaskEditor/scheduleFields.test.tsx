@@ -28,7 +28,7 @@ describe('Deadline', () => {
     expect(getSavedInput().deadline).toBe(Date.parse('2027-01-08T21:00'));
   });
 
-  it('refuses a new one that passes before Save', async () => {
+  it('rejects a new one that passes before Save', async () => {
     await renderTaskEditor({ task: buildTask() });
     await pressText('Deadline');
     await closeSheetWith('Done');

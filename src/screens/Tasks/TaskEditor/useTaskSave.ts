@@ -10,9 +10,9 @@ import {
 import type { EditorSaveState } from '../../../components/forms/Editor/EditorSaveBar';
 import { describeError } from '../../../errors/errorMessages';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
 import { mergeTaskEdits, type TaskFormApi, type TaskFormValues } from './taskFormValues';
 

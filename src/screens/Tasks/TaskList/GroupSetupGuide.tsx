@@ -1,7 +1,7 @@
 import { isPremiumGroup, listRewardTemplates, TASK_TEMPLATE_CATALOG } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { useGroup } from '../../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { SetupChecklist } from './SetupChecklist';
 import { TemplateBatchSheet } from './TemplateBatchSheet';
 import type { SetupProgress } from './useGroupSetup';

@@ -1,15 +1,15 @@
 import type { Template, TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { SaveErrorNotice } from '../../../components/forms/SaveErrorNotice/SaveErrorNotice';
+import { TemplateList } from '../../../components/templates/TemplateSheet/TemplateList';
+import { TemplateRow } from '../../../components/templates/TemplateSheet/TemplateRow';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
-import { SaveErrorNotice } from '../../../components/forms/SaveErrorNotice/SaveErrorNotice';
-import { TemplateList } from '../../../components/templates/TemplateSheet/TemplateList';
-import { TemplateRow } from '../../../components/templates/TemplateSheet/TemplateRow';
-import { showToast } from '../../../toast/showToast';
 import { formatCount } from '../../../format';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { showToast } from '../../../toast/showToast';
 import { useTemplateBatch } from './useTemplateBatch';
 
 interface TemplateBatchSheetProps {

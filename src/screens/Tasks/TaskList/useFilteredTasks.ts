@@ -1,10 +1,10 @@
 import { listFilteredTasks, searchTasks, type Task, type TaskListFilter } from '@tallystar/domain';
 import { useMemo } from 'react';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { usePagedQuery, type PagingState } from '../../../hooks/data/usePagedQuery';
 import { useQuery, type LoadState } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { buildCurrentTasksQuery, buildDoneTasksQuery } from '../../../queries/taskQueries';
 
 interface FilteredTasks {

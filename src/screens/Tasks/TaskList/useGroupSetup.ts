@@ -1,7 +1,7 @@
 import { hasAnyMemberJoined, isGroupSetupOffered } from '@tallystar/domain';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { buildAnyRewardQuery, buildAnyTaskQuery } from '../../../queries/setupQueries';
 
 export interface SetupProgress {

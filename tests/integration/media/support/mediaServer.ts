@@ -44,7 +44,7 @@ export function createIdToken(userId, { lifetimeSeconds = 3600 } = {}) {
   return `${encodePart({ alg: 'none', typ: 'JWT' })}.${encodePart(claims)}.`;
 }
 
-/** `outcome` is 'OK' or the refusal's error code. */
+/** `outcome` is 'OK' or the error code. */
 export async function sendRequest(idToken, method, path, body?) {
   const response = await fetch(`${getBaseUrl()}/${path}`, {
     method,

@@ -1,5 +1,6 @@
 import { getEnrolleeState } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { TAP_GUARD_DURATION_MS, TapGuard } from '../../../../components/ui/TapGuard/TapGuard';
 import { useUserId } from '../../../../hooks/common/useUserId';
 import { useHasRecentlyChanged } from '../../../../hooks/ui/useHasRecentlyChanged';
@@ -13,10 +14,11 @@ export function TaskActionBar({ task, now }: TaskProps): ReactElement {
   // Enroll, Submit and Retract share one position, so a double tap would otherwise run two of them.
   const hasStateChanged = useHasRecentlyChanged(state, TAP_GUARD_DURATION_MS);
   return (
-    <TapGuard isActive={hasStateChanged}>
+    <View>
       {state === null && <EnrollBar task={task} now={now} />}
       {state === 'enrolled' && <SubmitBar task={task} now={now} />}
       {state === 'submitted' && <RetractBar task={task} now={now} />}
-    </TapGuard>
+      <TapGuard isActive={hasStateChanged} />
+    </View>
   );
 }

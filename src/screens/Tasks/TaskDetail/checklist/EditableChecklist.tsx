@@ -1,13 +1,13 @@
 import { listAttachedPhotos, type Task } from '@tallystar/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
-import { Checkbox } from '../../../../components/ui/Checkbox/Checkbox';
-import { ListCard } from '../../../../components/ui/ListCard/ListCard';
 import { LoadFallback } from '../../../../components/common/LoadFallback/LoadFallback';
 import { usePhotoPrompt } from '../../../../components/media/PhotoPrompt/usePhotoPrompt';
+import { Checkbox } from '../../../../components/ui/Checkbox/Checkbox';
+import { ListCard } from '../../../../components/ui/ListCard/ListCard';
+import { useIsOnline } from '../../../../hooks/common/useConnectivity';
 import { useMyProgress } from '../../../../hooks/enrollments/useMyProgress';
 import { useProofViewer } from '../../../../hooks/enrollments/useProofViewer';
-import { useIsOnline } from '../../../../hooks/common/useConnectivity';
 import { AddPhotoButton } from './AddPhotoButton';
 import { AttachedPhoto } from './AttachedPhoto';
 import {

@@ -6,10 +6,10 @@ import { ButtonRow } from '../../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../../components/ui/Card/Card';
 import { IconTile } from '../../../../components/ui/IconTile/IconTile';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
-import { useAnnouncement } from '../../../../hooks/ui/useAnnouncement';
 import { describeError } from '../../../../errors/errorMessages';
-import type { ProgressWrite } from '../../../../hooks/enrollments/progressWrites';
 import { useUserId } from '../../../../hooks/common/useUserId';
+import type { ProgressWrite } from '../../../../hooks/enrollments/progressWrites';
+import { useAnnouncement } from '../../../../hooks/ui/useAnnouncement';
 import { discardWrite } from '../../../../redux/writeQueue/discardWrite';
 import { scheduleWrite } from '../../../../redux/writeQueue/enqueueWrite';
 import { useQueueDispatch } from '../useQueueDispatch';
@@ -34,7 +34,7 @@ function describeFailure({ content }: ProgressWrite, task: Task): string {
 export function FailedWriteCard({ task, write }: FailedWriteCardProps): ReactElement {
   const updateQueue = useQueueDispatch();
   const title = describeFailure(write, task);
-  // The security rules refuse with FORBIDDEN alone, so the task gives the more useful reason.
+  // The security rules deny with FORBIDDEN alone, so the task gives the more useful reason.
   const error =
     findNotEnrolledError(task, useUserId()) ?? (write.errorCode && { code: write.errorCode });
   useAnnouncement([title]);

@@ -1,8 +1,8 @@
 import { getEnrolleeState, type Enrollment, type Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { LoadFallback } from '../../../../components/common/LoadFallback/LoadFallback';
-import type { LoadState } from '../../../../hooks/data/useQuery';
 import { useUserId } from '../../../../hooks/common/useUserId';
+import type { LoadState } from '../../../../hooks/data/useQuery';
 import { ChecklistPreview } from './ChecklistPreview';
 import { EditableChecklist } from './EditableChecklist';
 import { SubmittedChecklist } from './SubmittedChecklist';

@@ -44,7 +44,7 @@ describe('ticks', () => {
     expect(screen.getByTestId('toast')).toHaveTextContent(/free space/);
   });
 
-  it('shows a refused tick as failed after the enrollment has ended', async () => {
+  it('shows a denied tick as failed after the enrollment has ended', async () => {
     const { services } = await renderChecklist([WIPE_SUBTASK]);
     act(() => services.connectivity.setOnline(false));
     await pressControl('Wipe', 'checkbox');
@@ -157,7 +157,7 @@ describe('an attached photo', () => {
   });
 });
 
-describe('a refused replacement photo', () => {
+describe('a denied replacement photo', () => {
   let services;
 
   beforeEach(async () => {

@@ -1,11 +1,11 @@
 import { findWithdrawError, getEnrollmentId, type Task } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../../components/ui/Button/Button';
-import { useOverlayRegistry } from '../../../../hooks/ui/overlayContexts';
+import { useAppNavigation } from '../../../../hooks/common/useAppNavigation';
+import { useUserId } from '../../../../hooks/common/useUserId';
 import { useProofViewer } from '../../../../hooks/enrollments/useProofViewer';
 import { useGroup } from '../../../../hooks/groups/useGroup';
-import { useUserId } from '../../../../hooks/common/useUserId';
-import { useAppNavigation } from '../../../../hooks/common/useAppNavigation';
+import { useOverlayRegistry } from '../../../../hooks/ui/overlayContexts';
 import { ProofThumbnail } from '../ProofThumbnail';
 import { WithdrawSheet } from '../WithdrawSheet';
 import { EnrolleeRow } from './EnrolleeRow';

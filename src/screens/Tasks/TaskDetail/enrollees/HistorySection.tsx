@@ -7,8 +7,8 @@ import { useMemo, type ReactElement } from 'react';
 import { IconTile } from '../../../../components/ui/IconTile/IconTile';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
 import { formatDayAndTime } from '../../../../format';
-import { useMembers } from '../../../../hooks/groups/useMembers';
 import { useUserId } from '../../../../hooks/common/useUserId';
+import { useMembers } from '../../../../hooks/groups/useMembers';
 import type { Tone } from '../../../../theme';
 import { ListSection } from './ListSection';
 

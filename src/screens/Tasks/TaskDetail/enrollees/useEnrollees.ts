@@ -6,10 +6,10 @@ import {
   type SubmittedPhoto,
   type Task,
 } from '@tallystar/domain';
+import { useUserId } from '../../../../hooks/common/useUserId';
 import { useQuery } from '../../../../hooks/data/useQuery';
 import { useMyProgress } from '../../../../hooks/enrollments/useMyProgress';
 import { useMembers, type MemberIdentity } from '../../../../hooks/groups/useMembers';
-import { useUserId } from '../../../../hooks/common/useUserId';
 import { buildTaskProgressQuery } from '../../../../queries/enrollmentQueries';
 import { useTaskEnrollments } from '../useTaskEnrollments';
 

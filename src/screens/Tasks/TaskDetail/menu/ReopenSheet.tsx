@@ -1,8 +1,8 @@
 import { findOpenTaskLimitError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { useUserId } from '../../../../hooks/common/useUserId';
 import { useQuery } from '../../../../hooks/data/useQuery';
 import { useGroup } from '../../../../hooks/groups/useGroup';
-import { useUserId } from '../../../../hooks/common/useUserId';
 import { buildCurrentTasksQuery } from '../../../../queries/taskQueries';
 import type { TaskProps } from '../TaskProps';
 import { StatusChangeSheet } from './StatusChangeSheet';

@@ -1,10 +1,10 @@
 import type { DomainError, Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { SaveErrorNotice } from '../../../../components/forms/SaveErrorNotice/SaveErrorNotice';
-import { showToast } from '../../../../toast/showToast';
+import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { useCommand } from '../../../../hooks/actions/useCommand';
 import { useOfflineReason } from '../../../../hooks/common/useConnectivity';
+import { showToast } from '../../../../toast/showToast';
 
 const COMMAND_TEXTS = {
   closeTask: { verb: 'Close', successTitle: 'Task closed' },

@@ -1,7 +1,10 @@
-import { observeStore } from '../observeStore';
-import { queryResultsRemoved, type QueryResult } from './queryCacheSlice';
-import type { AppStore, ThunkContext } from '../store';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
+import { matchChange } from '../common/listenerHelpers';
+import { selectIsOnline } from '../session/sessionSlice';
+import type { AppStartListening, AppThunk } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
+import { queryResultsRemoved, type QueryResult } from './queryCacheSlice';
+import { restartFailedListeners } from './querySubscriptions';
 
 const MAX_CACHE_BYTES = 2_500_000;
 export const MAX_RESULT_BYTES = 500_000;
@@ -22,23 +25,17 @@ function truncateResult(result: QueryResult): { record: QueryResult; byteCount: 
   return truncateResult({ ...result, documents: result.documents.slice(0, documentCount) });
 }
 
+const truncations = new WeakMap<QueryResult, ReturnType<typeof truncateResult>>();
+
 /**
  * Saves each changed query result under its own key. Beyond `MAX_CACHE_BYTES` it evicts the results
- * that no screen listens to, least recently received first.
+ * that no screen listens to, least recently received first. Returns the retained results.
  */
-export function persistQueryCache(
-  store: AppStore,
-  { storage, subscriptions, startTimer }: ThunkContext,
-): void {
-  const truncations = new WeakMap<QueryResult, ReturnType<typeof truncateResult>>();
-  let savedResults = new Map(
-    selectQueryResults(store.getState()).map(result => [result.id, result]),
-  );
-  let isSaveScheduled = false;
-
-  function saveChanges(): void {
-    isSaveScheduled = false;
-    const results = selectQueryResults(store.getState());
+function saveQueryCache(
+  savedResults: Map<string, QueryResult>,
+): AppThunk<Map<string, QueryResult>> {
+  return (dispatch, getState, { services, storage, subscriptions }) => {
+    const results = selectQueryResults(getState());
     const listenedResults = results.filter(({ id }) => subscriptions.has(id));
     const idleResults = results.filter(({ id }) => !subscriptions.has(id));
     const retainedResults = new Map<string, QueryResult>();
@@ -62,18 +59,36 @@ export function persistQueryCache(
         writes.push(storage.queryResults.deleteRecord(id));
       }
     }
-    savedResults = retainedResults;
     // A failed write leaves an older copy of data that the server still has.
-    void Promise.allSettled(writes);
-    store.dispatch(
+    void reportFailures(services.errorReporter, 'saveQueryCache', writes);
+    dispatch(
       queryResultsRemoved(idleResults.map(({ id }) => id).filter(id => !retainedResults.has(id))),
     );
-  }
+    return retainedResults;
+  };
+}
 
-  observeStore(store, selectQueryResults, () => {
-    if (!isSaveScheduled) {
-      isSaveScheduled = true;
-      startTimer(CACHE_SAVE_DELAY_MS, saveChanges);
-    }
+export function registerQueryCacheListeners(startListening: AppStartListening): void {
+  let savedResults: Map<string, QueryResult>;
+  let isSaveScheduled = false;
+
+  startListening({
+    predicate: matchChange(selectQueryResults),
+    effect(_action, { dispatch, getOriginalState, extra }) {
+      savedResults ??= new Map(Object.entries(getOriginalState().queryCache.entities));
+      if (!isSaveScheduled) {
+        isSaveScheduled = true;
+        extra.startTimer(CACHE_SAVE_DELAY_MS, () => {
+          isSaveScheduled = false;
+          savedResults = dispatch(saveQueryCache(savedResults));
+        });
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsOnline(state) && !selectIsOnline(previousState),
+    effect: (_action, { dispatch }) => dispatch(restartFailedListeners()),
   });
 }

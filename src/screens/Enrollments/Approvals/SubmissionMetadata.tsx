@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { useAppTheme, useStyles, type TextTone } from '../../../theme';
-import { buildStyles } from './SubmissionFacts.styles';
+import { buildStyles } from './SubmissionMetadata.styles';
 
 /** The task's history lists the older ones. */
 const MAX_VISIBLE_REJECTIONS = 3;
 
-interface SubmissionFactsProps {
+interface SubmissionMetadataProps {
   submission: Submission;
   /** Newest first. */
   rejections: EnrollmentEvent[];
@@ -28,7 +28,10 @@ function describeSubtasks({ subtasks, hasDeadline, isLate }: Submission): string
   return hasDeadline && !isLate ? `${summary}, on time` : summary;
 }
 
-export function SubmissionFacts({ submission, rejections }: SubmissionFactsProps): ReactElement {
+export function SubmissionMetadata({
+  submission,
+  rejections,
+}: SubmissionMetadataProps): ReactElement {
   return (
     <>
       {submission.subtasks.length > 0 && (

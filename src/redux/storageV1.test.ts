@@ -1,24 +1,24 @@
 // The fixture is what release 1.0 leaves on a device. Never edit it: when a stored shape or a query
 // changes, migrate the stored values so that these tests still pass.
-import storageV1 from '../../../tests/fixtures/storageV1.json';
-import { createTestServices } from '../../../tests/support/testServices';
-import { buildChannelMessagesQuery } from '../../queries/chatQueries';
-import { buildMyEnrollmentsQuery } from '../../queries/enrollmentQueries';
-import { buildActiveMembersQuery, buildMyMembershipsQuery } from '../../queries/groupQueries';
-import { buildNotificationsQuery } from '../../queries/notificationQueries';
-import { buildMyRemindersQuery } from '../../queries/reminderQueries';
-import { buildCurrentRewardsQuery } from '../../queries/rewardQueries';
-import { buildCurrentTasksQuery } from '../../queries/taskQueries';
-import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
-import { selectCalendarLink } from '../reminders/reminderSelectors';
-import { selectAppearance } from '../appearance/appearanceSlice';
-import { selectDraftText, selectReadMarks } from '../chat/channelsSlice';
-import { getQueryKey } from '../queryCache/queryCacheSlice';
-import { selectNotificationPermission } from '../reminders/reminderDeviceSlice';
-import { selectCorruptItemCount, selectSessionUser } from './sessionSlice';
-import { selectStarTransfers } from '../starTransfers/starTransfersSlice';
-import { selectQueuedWrites } from '../writeQueue/writeQueueSelectors';
-import { startSessionManager } from '../sessionManager';
+import storageV1 from '../../tests/fixtures/storageV1.json';
+import { createTestServices } from '../../tests/support/testServices';
+import { buildChannelMessagesQuery } from '../queries/chatQueries';
+import { buildMyEnrollmentsQuery } from '../queries/enrollmentQueries';
+import { buildActiveMembersQuery, buildMyMembershipsQuery } from '../queries/groupQueries';
+import { buildNotificationsQuery } from '../queries/notificationQueries';
+import { buildMyRemindersQuery } from '../queries/reminderQueries';
+import { buildCurrentRewardsQuery } from '../queries/rewardQueries';
+import { buildCurrentTasksQuery } from '../queries/taskQueries';
+import { selectAppearance } from './appearance/appearanceSlice';
+import { selectDraftText, selectReadMarks } from './chat/channelsSlice';
+import { selectCachedDocument, selectQueryDocuments } from './queryCache/queryCacheSelectors';
+import { getQueryKey } from './queryCache/queryCacheSlice';
+import { selectNotificationPermission } from './reminders/reminderDeviceSlice';
+import { selectCalendarLink } from './reminders/reminderSelectors';
+import { selectCorruptItemCount, selectSessionUser } from './session/sessionSlice';
+import { startSessionManager } from './sessionManager';
+import { selectStarTransfers } from './starTransfers/starTransfersSlice';
+import { selectQueuedWrites } from './writeQueue/writeQueueSelectors';
 
 let services;
 let manager;

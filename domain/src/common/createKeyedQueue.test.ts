@@ -25,7 +25,7 @@ describe('createKeyedQueue', () => {
     const enqueue = createKeyedQueue();
 
     const results = await Promise.allSettled([
-      enqueue('reward-1', () => Promise.reject(new Error('Refused'))),
+      enqueue('reward-1', () => Promise.reject(new Error('Rejected'))),
       enqueue('reward-1', async () => 'result'),
     ]);
 

@@ -1,6 +1,6 @@
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
-import { CACHE_SAVE_DELAY_MS, MAX_RESULT_BYTES } from './persistQueryCache';
+import { CACHE_SAVE_DELAY_MS, MAX_RESULT_BYTES } from './queryCacheListeners';
 import { selectQueryResults } from './queryCacheSelectors';
 import { LISTENER_IDLE_TIMEOUT_MS, subscribeToQuery } from './querySubscriptions';
 

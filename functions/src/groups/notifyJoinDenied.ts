@@ -5,10 +5,10 @@ import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { notifyGroupEvent } from './notifyGroupEvent';
 
-const NOTIFICATION_LIMIT: RateLimit = { name: 'joinRefused', maxAttempts: 1, windowMs: HOUR_MS };
+const NOTIFICATION_LIMIT: RateLimit = { name: 'joinDenied', maxAttempts: 1, windowMs: HOUR_MS };
 
 /** Tells the admins that the group was full for the caller, at most once an hour per caller. */
-export async function notifyJoinRefused(context: CommandContext, groupId: string): Promise<void> {
+export async function notifyJoinDenied(context: CommandContext, groupId: string): Promise<void> {
   const { database, userId, now } = context;
   try {
     await countAttempt(context, NOTIFICATION_LIMIT, `${groupId}/${userId}`);
@@ -23,7 +23,7 @@ export async function notifyJoinRefused(context: CommandContext, groupId: string
     const [group] = await readDocuments(transaction, database.groups.doc(groupId));
     if (group && !group.isDeleting) {
       notifyGroupEvent({ database, transaction, group, now }, group.adminIds, {
-        type: 'joinRefused',
+        type: 'joinDenied',
         actorId: null,
       });
     }

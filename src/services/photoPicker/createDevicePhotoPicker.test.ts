@@ -2,8 +2,7 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSy
 import { tmpdir } from 'node:os';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
-
-import { devicePhotoPicker } from './devicePhotoPicker';
+import { createDevicePhotoPicker } from './createDevicePhotoPicker';
 
 jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
@@ -24,6 +23,8 @@ jest.mock('react-native-blob-util', () => {
     },
   };
 });
+
+const devicePhotoPicker = createDevicePhotoPicker({ reportError: jest.fn() });
 
 let documentDirectory;
 let pictureDirectory;

@@ -5,7 +5,8 @@ export function createKeyedQueue(): KeyedQueue {
   const lastOperations = new Map<string, Promise<unknown>>();
 
   return async (key, operation) => {
-    const result = Promise.allSettled([lastOperations.get(key)]).then(operation);
+    // The previous operation's own caller receives its error.
+    const result = Promise.resolve(lastOperations.get(key)).then(operation, operation);
     lastOperations.set(key, result);
     try {
       return await result;

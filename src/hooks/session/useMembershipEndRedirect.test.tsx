@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../tests/support/createGroupServices';
 import { renderApp } from '../../../tests/support/renderApp';
 import { TEST_USER } from '../../../tests/support/testServices';
-import { rootNavigationRef } from '../../routes/navigationRef';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
+import { rootNavigationRef } from '../../routes/navigationRef';
 
 beforeEach(async () => {
   const services = createGroupServices();

@@ -6,9 +6,10 @@ import {
 } from '@tallystar/domain';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
-
-import { stripFileScheme } from '../media/localFiles';
 import { runWithErrorCode } from '../common/runWithErrorCode';
+import type { ErrorReporter } from '../errorReporter/ErrorReporter';
+import { reportFailures } from '../errorReporter/reportFailures';
+import { stripFileScheme } from '../media/localFiles';
 import {
   deleteCameraOriginals,
   deletePhotoFiles,
@@ -31,14 +32,20 @@ const PICKER_OPTIONS = {
   forceJpg: true,
 } as const;
 
-async function movePickedFile({ path, size }: Image): Promise<string> {
+async function movePickedFile(
+  { path, size }: Image,
+  errorReporter: ErrorReporter,
+): Promise<string> {
   const temporaryPath = stripFileScheme(path);
   try {
     throwIfError(findPhotoSizeError(size));
     return await storePhotoFile(temporaryPath);
   } finally {
     // A failed cleanup must not discard the photo that the user has just taken.
-    await Promise.allSettled([BlobUtil.fs.unlink(temporaryPath), deleteCameraOriginals()]);
+    await reportFailures(errorReporter, 'deletePickerFiles', [
+      BlobUtil.fs.unlink(temporaryPath),
+      deleteCameraOriginals(),
+    ]);
   }
 }
 
@@ -56,21 +63,28 @@ function handlePickerError(error: { code?: string }): PickPhotoResult {
   }
 }
 
-async function pickPhoto(source: PhotoSource): Promise<PickPhotoResult> {
+async function pickPhoto(
+  source: PhotoSource,
+  errorReporter: ErrorReporter,
+): Promise<PickPhotoResult> {
   const image = await (source === 'camera'
     ? ImagePicker.openCamera(PICKER_OPTIONS)
     : ImagePicker.openPicker(PICKER_OPTIONS));
-  return { status: 'picked', fileName: await movePickedFile(image) };
+  return { status: 'picked', fileName: await movePickedFile(image, errorReporter) };
 }
 
-export const devicePhotoPicker: PhotoPicker = {
-  pickPhoto: source =>
-    runWithErrorCode('DEVICE_FAILURE', () => pickPhoto(source).catch(handlePickerError)),
-  getFileUri: fileName => runWithErrorCode('DEVICE_FAILURE', () => getPhotoFileUri(fileName)),
-  deleteFile: fileName =>
-    runWithErrorCode('DEVICE_FAILURE', () => deletePhotoFiles(name => name === fileName)),
-  deleteFilesExcept: retainedFileNames =>
-    runWithErrorCode('DEVICE_FAILURE', () =>
-      deletePhotoFiles(name => !retainedFileNames.includes(name)),
-    ),
-};
+export function createDevicePhotoPicker(errorReporter: ErrorReporter): PhotoPicker {
+  return {
+    pickPhoto: source =>
+      runWithErrorCode('DEVICE_FAILURE', () =>
+        pickPhoto(source, errorReporter).catch(handlePickerError),
+      ),
+    getFileUri: fileName => runWithErrorCode('DEVICE_FAILURE', () => getPhotoFileUri(fileName)),
+    deleteFile: fileName =>
+      runWithErrorCode('DEVICE_FAILURE', () => deletePhotoFiles(name => name === fileName)),
+    deleteFilesExcept: retainedFileNames =>
+      runWithErrorCode('DEVICE_FAILURE', () =>
+        deletePhotoFiles(name => !retainedFileNames.includes(name)),
+      ),
+  };
+}

@@ -18,7 +18,7 @@ const REFUND_TERMS = {
 };
 
 /** The time left, stock, cash amount and refund terms of an available reward. */
-export function RewardFacts({ reward, now }: { reward: Reward; now: number }): ReactElement {
+export function RewardMetadata({ reward, now }: { reward: Reward; now: number }): ReactElement {
   const { type, expiresAt, stock, cashAmount, currency } = reward;
   return (
     <>

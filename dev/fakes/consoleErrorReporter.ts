@@ -1,0 +1,5 @@
+import type { ErrorReporter } from '../../src/services/errorReporter/ErrorReporter';
+
+export const consoleErrorReporter: ErrorReporter = {
+  reportError: (operationName, error) => console.error(`${operationName} failed`, error),
+};

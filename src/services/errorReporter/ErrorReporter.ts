@@ -1,0 +1,4 @@
+export interface ErrorReporter {
+  /** Records an error that the app survives. `operationName` is a constant, never user text. */
+  reportError(operationName: string, error: unknown): void;
+}
