@@ -14,17 +14,30 @@ function buildIndexField([fieldPath, operator]) {
     : { fieldPath, order: 'ASCENDING' };
 }
 
+function isRangeFilter([, operator]) {
+  return /^[<>]/.test(operator);
+}
+
+/** Equality fields come first, then the ordered field, then any other field with a range. */
+function listIndexFields(filters, { orderBy, direction }) {
+  const rangeFieldPaths = new Set(filters.filter(isRangeFilter).map(([fieldPath]) => fieldPath));
+  rangeFieldPaths.delete(orderBy);
+  const order = direction === 'asc' ? 'ASCENDING' : 'DESCENDING';
+  return [
+    ...filters.filter(filter => !isRangeFilter(filter)).map(buildIndexField),
+    ...(orderBy ? [{ fieldPath: orderBy, order }] : []),
+    ...[...rangeFieldPaths].map(fieldPath => buildIndexField([fieldPath])),
+  ];
+}
+
 /** One index for each alternative of `whereAny`. */
-function listRequiredIndexes({ collection, groupId, where = [], whereAny, orderBy }) {
+function listRequiredIndexes({ collection, groupId, where = [], whereAny, ...ordering }) {
   const commonFilters = groupId === null ? where : [['groupId', '=='], ...where];
   const filterSets = whereAny?.map(filter => [...commonFilters, filter]) ?? [commonFilters];
   return filterSets.map(filters => ({
     collectionGroup: collection,
     queryScope: 'COLLECTION',
-    fields: [
-      ...filters.filter(([fieldPath]) => fieldPath !== orderBy).map(buildIndexField),
-      ...(orderBy ? [{ fieldPath: orderBy, order: 'DESCENDING' }] : []),
-    ],
+    fields: listIndexFields(filters, ordering),
   }));
 }
 

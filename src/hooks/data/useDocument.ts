@@ -2,9 +2,9 @@ import type { CollectionName, Documents } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { selectCachedDocument } from '../../redux/queryCache/queryCacheSelectors';
 import { useAppSelector } from '../common/storeHooks';
-import { useQuery, type QueryState } from './useQuery';
+import { useQuery, type LoadState } from './useQuery';
 
-export interface DocumentState<Document> extends Omit<QueryState<Document>, 'documents'> {
+export interface DocumentState<Document> extends LoadState {
   /** Null with the status `ready` means that the document does not exist. */
   document: Document | null;
 }

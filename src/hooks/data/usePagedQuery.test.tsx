@@ -1,49 +1,98 @@
 import { act } from '@testing-library/react-native';
 import { renderScreen } from '../../../tests/support/renderScreen';
-import { useDocument } from './useDocument';
 import { usePagedQuery } from './usePagedQuery';
 
-const QUERY = { collection: 'tasks', groupId: 'group-1', orderBy: 'finishedAt', limit: 2 };
+const QUERY = { collection: 'redemptions', groupId: 'group-1', orderBy: 'redeemedAt', limit: 2 };
 
-let database;
+let services;
 let paging;
 
 function PagingHost() {
   paging = usePagedQuery(QUERY);
-  useDocument('tasks', 'task-1', 'group-1');
   return null;
 }
 
+function setDocuments(documents) {
+  act(() => services.database.setQueryResult(QUERY, documents));
+}
+
+function setDocumentIds(ids) {
+  setDocuments(ids.map(id => ({ id })));
+}
+
+function loadNextPage() {
+  act(() => paging.loadMore());
+}
+
+function listLoadedIds() {
+  return paging.documents.map(({ id }) => id);
+}
+
+/** Listeners that start from now on get no result. */
+function suspendNewListeners() {
+  services.database.listenToQuery.mockReturnValue(jest.fn());
+}
+
 beforeEach(async () => {
-  ({ database } = (await renderScreen(PagingHost)).services);
-  act(() => database.setQueryResult(QUERY, [{ id: 'task-3' }, { id: 'task-2' }]));
+  ({ services } = await renderScreen(PagingHost));
+  setDocumentIds(['5', '4', '3', '2', '1']);
 });
 
-it('ends paging at a short page', async () => {
-  database.fetchNextPage.mockResolvedValue([{ id: 'task-1' }]);
+it('adds one page for each request', () => {
+  loadNextPage();
 
-  await act(async () => paging.loadMore());
+  expect(listLoadedIds()).toEqual(['5', '4', '3', '2']);
+  expect(paging.hasMore).toBe(true);
+});
 
-  expect(paging.documents.map(({ id }) => id)).toEqual(['task-3', 'task-2', 'task-1']);
+it('ends paging at a short page', () => {
+  loadNextPage();
+  loadNextPage();
+
+  expect(listLoadedIds()).toEqual(['5', '4', '3', '2', '1']);
   expect(paging.hasMore).toBe(false);
 });
 
-it("updates a document of an older page from another screen's listener", async () => {
-  database.fetchNextPage.mockResolvedValue([{ id: 'task-1', title: 'Old' }]);
-  await act(async () => paging.loadMore());
+it('updates a document beyond the first page', () => {
+  loadNextPage();
 
-  act(() => database.setDocument('tasks', { id: 'task-1', title: 'New' }));
+  setDocuments([{ id: '5' }, { id: '4' }, { id: '3', state: 'fulfilled' }]);
 
-  expect(paging.documents[2].title).toBe('New');
+  expect(paging.documents[2].state).toBe('fulfilled');
 });
 
-it('drops a page that arrives after the list was restarted', async () => {
-  let resolvePage;
-  database.fetchNextPage.mockReturnValue(new Promise(resolve => (resolvePage = resolve)));
-  act(() => paging.loadMore());
+it('removes a document beyond the first page that no longer matches', () => {
+  loadNextPage();
+  loadNextPage();
 
-  act(() => database.setQueryResult(QUERY, [{ id: 'task-9' }, { id: 'task-8' }]));
-  await act(async () => resolvePage([{ id: 'task-1' }]));
+  setDocumentIds(['5', '4', '2', '1']);
 
-  expect(paging.documents.map(({ id }) => id)).toEqual(['task-9', 'task-8']);
+  expect(listLoadedIds()).toEqual(['5', '4', '2', '1']);
+});
+
+it('leaves no gap when more than a page of new documents arrives', () => {
+  loadNextPage();
+
+  setDocumentIds(['8', '7', '6', '5', '4', '3', '2', '1']);
+
+  expect(listLoadedIds()).toEqual(['8', '7', '6', '5', '4', '3', '2']);
+});
+
+it('keeps the loaded documents while the next page loads', () => {
+  loadNextPage();
+  suspendNewListeners();
+
+  loadNextPage();
+
+  expect(paging.isLoadingMore).toBe(true);
+  expect(listLoadedIds()).toEqual(['5', '4', '3', '2']);
+});
+
+it('explains that the next page needs a connection', () => {
+  suspendNewListeners();
+  act(() => services.connectivity.setOnline(false));
+
+  loadNextPage();
+
+  expect(paging.loadMoreError).toBe("You're offline. Reconnect to do this.");
 });

@@ -1,94 +1,81 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
-import { useEffect, useState } from 'react';
-import { addAppListener } from '../../redux/common/listenerHelpers';
-import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
-import { getQueryKey, queryResultReceived } from '../../redux/queryCache/queryCacheSlice';
-import type { PagedQuery } from '../../services/database/DocumentQuery';
-import { useAsyncAction } from '../actions/useAsyncAction';
-import { useAppDispatch } from '../common/storeHooks';
-import { useServices } from '../common/useServices';
+import { useMemo, useState } from 'react';
+import { describeError } from '../../errors/errorMessages';
+import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import {
-  appendOlderDocuments,
-  mergeLatestPage,
-  refreshDocuments,
-  type LoadedPages,
-} from './mergeLatestPage';
-import { useQuery, type QueryState } from './useQuery';
-
-const NO_PAGES = { documents: [], hasMore: false };
+  getCursor,
+  type DocumentQuery,
+  type PagedQuery,
+  type QueryCursor,
+} from '../../services/database/DocumentQuery';
+import { useQuery, type LoadState, type QueryState } from './useQuery';
 
 export interface PagingState {
   hasMore: boolean;
   isLoadingMore: boolean;
-  /** Why the last `loadMore` failed, in the user's words. */
+  /** Why the requested page has not arrived, in the user's words. */
   loadMoreError: string | undefined;
   loadMore(): void;
 }
 
-interface PagesState<Document> extends LoadedPages<Document> {
-  queryKey?: string;
-  latestPage?: Document[];
+const LOAD_MORE_ERRORS: Partial<Record<LoadState['status'], string>> = {
+  offline: describeError({ code: 'OFFLINE' }),
+  failed: describeError({ code: 'UNREACHABLE' }),
+};
+
+/**
+ * Splits `query` at `cursors`. Only the last page has a limit: the others end at the cursor where
+ * the next one starts, so an added or removed document cannot open a gap between two pages.
+ */
+function buildPageQueries<Name extends CollectionName>(
+  query: PagedQuery<Name>,
+  cursors: QueryCursor[],
+): DocumentQuery<Name>[] {
+  return [undefined, ...cursors].map((startAfter, index) => {
+    const endAt = cursors[index];
+    return { ...query, startAfter, endAt, limit: endAt ? undefined : query.limit };
+  });
 }
 
-/** Listens to the newest page of `query`, which is cached, and fetches older pages on request. */
+/** Listeners report separately, so a document that moves between pages can be in both. */
+function removeDuplicates<Document extends { id: string }>(documents: Document[]): Document[] {
+  return [...new Map(documents.map(document => [document.id, document])).values()];
+}
+
+/** Listens to the first page of `query`, and to each further page that `loadMore` adds. */
 export function usePagedQuery<Name extends CollectionName>(
-  query: PagedQuery<Name>,
+  query: PagedQuery<Name> | null,
 ): QueryState<Documents[Name]> & PagingState {
-  const { database } = useServices();
-  const dispatch = useAppDispatch();
-  const queryKey = getQueryKey(query);
-  const { documents: latestPage, ...loadState } = useQuery<Name>(query);
-  const [pages, setPages] = useState<PagesState<Documents[Name]>>(NO_PAGES);
+  const queryKey = query && getQueryKey(query);
+  const [paging, setPaging] = useState({ queryKey, cursors: [] as QueryCursor[] });
+  const cursors = paging.queryKey === queryKey ? paging.cursors : [];
 
-  if (pages.latestPage !== latestPage || pages.queryKey !== queryKey) {
-    const previousPages = pages.queryKey === queryKey ? pages : NO_PAGES;
-    setPages({ ...mergeLatestPage(previousPages, latestPage, query.limit), queryKey, latestPage });
-  }
+  // Only the first page is persisted, so its listener stays open while the others are shown.
+  const { status, retry } = useQuery<Name>(query);
+  const requestedPages = useQuery(query && buildPageQueries(query, cursors));
+  const nextPageStatus = cursors.length > 0 ? requestedPages.status : 'ready';
 
-  // Older pages have no listener, so they take their changes from others, such as a detail screen's.
-  useEffect(
-    () =>
-      dispatch(
-        addAppListener({
-          actionCreator: queryResultReceived,
-          effect({ payload: result }, { getState }) {
-            if (result.query.collection === query.collection) {
-              const documents = selectQueryDocuments<Name>(getState(), result.id) ?? [];
-              setPages(current => refreshDocuments(current, documents));
-            }
-          },
-        }),
-      ),
-    [dispatch, query.collection],
-  );
-
-  const nextPage = useAsyncAction(
-    async (lastDocument: Documents[Name]) => {
-      const page = await database.fetchNextPage<Name>(query, lastDocument);
-      setPages(current =>
-        // If the list was restarted during the request, this page no longer follows it.
-        current.documents.at(-1)?.id === lastDocument.id
-          ? {
-              ...current,
-              documents: appendOlderDocuments(current.documents, page),
-              hasMore: page.length === query.limit,
-            }
-          : current,
-      );
-    },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
+  const loadedCursors = nextPageStatus === 'ready' ? cursors : cursors.slice(0, -1);
+  const loadedQueries = query ? buildPageQueries(query, loadedCursors) : [];
+  const pages = useQuery(loadedQueries);
+  const lastPage = useQuery(loadedQueries.slice(-1));
+  const hasMore =
+    query !== null && (lastPage.isPartial || lastPage.documents.length >= query.limit);
 
   return {
-    ...loadState,
-    documents: pages.documents,
-    hasMore: pages.hasMore,
-    isLoadingMore: nextPage.isRunning,
-    loadMoreError: nextPage.errorMessage,
+    status,
+    retry,
+    documents: useMemo(() => removeDuplicates(pages.documents), [pages.documents]),
+    isPartial: pages.isPartial,
+    hasMore,
+    isLoadingMore: nextPageStatus === 'loading',
+    loadMoreError: LOAD_MORE_ERRORS[nextPageStatus],
     loadMore() {
-      const lastDocument = pages.documents.at(-1);
-      if (pages.hasMore && lastDocument) {
-        void nextPage.run(lastDocument);
+      const lastDocument = lastPage.documents.at(-1);
+      if (nextPageStatus === 'failed') {
+        retry();
+      } else if (nextPageStatus === 'ready' && hasMore && lastDocument) {
+        setPaging({ queryKey, cursors: [...cursors, getCursor(query, lastDocument)] });
       }
     },
   };

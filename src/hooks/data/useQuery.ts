@@ -1,7 +1,10 @@
 import type { CollectionName, Documents } from '@tallystar/domain';
 import { useCallback, useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { selectQueryDocuments } from '../../redux/queryCache/queryCacheSelectors';
+import {
+  selectIsResultPartial,
+  selectQueryDocuments,
+} from '../../redux/queryCache/queryCacheSelectors';
 import { getQueryKey } from '../../redux/queryCache/queryCacheSlice';
 import {
   restartFailedListeners,
@@ -22,6 +25,8 @@ export interface LoadState {
 export interface QueryState<Document> extends LoadState {
   /** Keeps its identity, and each document's, until the data changes. */
   documents: Document[];
+  /** True while `documents` is a stored copy that was cut to fit on the device. */
+  isPartial: boolean;
 }
 
 /**
@@ -45,6 +50,9 @@ export function useQuery<Name extends CollectionName>(
   );
   const documents = useMemo(() => results.flatMap(result => result), [results]);
   const status = useAppSelector(state => selectLoadStatus(state, queryKeys));
+  const isPartial = useAppSelector(state =>
+    queryKeys.some(queryKey => selectIsResultPartial(state, queryKey)),
+  );
   const retry = useCallback(() => dispatch(restartFailedListeners()), [dispatch]);
 
   useEffect(() => {
@@ -52,5 +60,5 @@ export function useQuery<Name extends CollectionName>(
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [dispatch, queries]);
 
-  return { documents, status, retry };
+  return { documents, isPartial, status, retry };
 }

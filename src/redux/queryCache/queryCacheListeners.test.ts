@@ -1,19 +1,33 @@
+import { DAY_MS } from '@tallystar/domain';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
-import { CACHE_SAVE_DELAY_MS, MAX_RESULT_BYTES } from './queryCacheListeners';
+import { CACHE_SAVE_DELAY_MS } from './queryCacheListeners';
 import { selectQueryResults } from './queryCacheSelectors';
 import { LISTENER_IDLE_TIMEOUT_MS, subscribeToQuery } from './querySubscriptions';
+import { MAX_RESULT_BYTES } from './truncateResult';
 
 let services;
 let store;
 
 /** Returns the function that unsubscribes. */
-async function receiveTasks(groupId, tasks) {
-  const query = { collection: 'tasks', groupId };
-  services.database.setQueryResult(query, tasks);
+async function receiveDocuments(query, documents) {
+  services.database.setQueryResult(query, documents);
   const unsubscribe = store.dispatch(subscribeToQuery(query));
   await jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS);
   return unsubscribe;
+}
+
+function receiveTasks(groupId, tasks) {
+  return receiveDocuments({ collection: 'tasks', groupId }, tasks);
+}
+
+/** Together they take 1.2 MB in UTF-8, and 0.4 million UTF-16 units. */
+function buildOversizedTasks() {
+  return Array.from({ length: 200 }, (_, index) => ({
+    id: `task-${index}`,
+    description: '星'.repeat(2000),
+    deadline: Date.now() - 30 * DAY_MS,
+  }));
 }
 
 async function loadResultsAfterRestart() {
@@ -47,16 +61,47 @@ it('evicts the oldest idle result beyond the size limit, and keeps an older list
 });
 
 it('stores the first documents of a result that exceeds the limit in UTF-8 bytes', async () => {
-  const tasks = Array.from({ length: 200 }, (_, index) => ({
-    id: `task-${index}`,
-    description: '星'.repeat(2000),
-  }));
+  const tasks = buildOversizedTasks();
 
   await receiveTasks('group-1', tasks);
 
   const [result] = await loadResultsAfterRestart();
   expect(Buffer.byteLength(JSON.stringify(result))).toBeLessThanOrEqual(MAX_RESULT_BYTES);
   expect(result.documents).toEqual(tasks.slice(0, 82));
+});
+
+it('marks only a truncated result as partial', async () => {
+  await receiveTasks('small', [{ id: 'task-1' }]);
+  await receiveTasks('large', buildOversizedTasks());
+
+  const partialResults = (await loadResultsAfterRestart()).filter(({ isPartial }) => isPartial);
+  expect(partialResults).toMatchObject([{ query: { groupId: 'large' } }]);
+});
+
+it("keeps today's task when it is the last document of a truncated result", async () => {
+  await receiveTasks('group-1', [...buildOversizedTasks(), { id: 'today', deadline: Date.now() }]);
+
+  const [result] = await loadResultsAfterRestart();
+  expect(result.documents.at(-1).id).toBe('today');
+});
+
+it('keeps listened tasks when newer listened messages fill the cache', async () => {
+  const largeDocuments = [{ id: 'document-1', text: 'x'.repeat(450_000) }];
+  await receiveTasks('group-1', largeDocuments);
+
+  for (const groupId of ['group-1', 'group-2', 'group-3', 'group-4', 'group-5']) {
+    await receiveDocuments({ collection: 'messages', groupId }, largeDocuments);
+  }
+
+  expect((await loadResultsAfterRestart()).map(({ query }) => query.collection)).toContain('tasks');
+});
+
+it('stores no page that starts at a cursor', async () => {
+  const query = { collection: 'tasks', groupId: 'group-1', startAfter: [5, 'task-2'] };
+
+  await receiveDocuments(query, [{ id: 'task-1' }]);
+
+  expect(await loadResultsAfterRestart()).toEqual([]);
 });
 
 it.each(['{"id":', 'null', '{"id":"a","query":{"collection":"tasks"},"documents":[null]}'])(

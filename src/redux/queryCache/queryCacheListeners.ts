@@ -1,3 +1,4 @@
+import type { CollectionName } from '@tallystar/domain';
 import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { matchChange } from '../common/listenerHelpers';
 import { selectIsOnline } from '../session/sessionSlice';
@@ -5,27 +6,31 @@ import type { AppStartListening, AppThunk } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
 import { queryResultsRemoved, type QueryResult } from './queryCacheSlice';
 import { restartFailedListeners } from './querySubscriptions';
+import { truncateResult, type Truncation } from './truncateResult';
 
 const MAX_CACHE_BYTES = 2_500_000;
-export const MAX_RESULT_BYTES = 500_000;
 export const CACHE_SAVE_DELAY_MS = 500;
 
-function measureBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+/** What a member needs to see and finish their work offline. */
+const ESSENTIAL_COLLECTIONS: CollectionName[] = [
+  'users',
+  'groups',
+  'memberships',
+  'tasks',
+  'enrollments',
+  'progress',
+];
+
+const truncations = new WeakMap<QueryResult, Truncation>();
+
+function isEssential({ query }: QueryResult): boolean {
+  return ESSENTIAL_COLLECTIONS.includes(query.collection);
 }
 
-/** Drops documents from the end of a result that exceeds `MAX_RESULT_BYTES`. */
-function truncateResult(result: QueryResult): { record: QueryResult; byteCount: number } {
-  const byteCount = measureBytes(result);
-  if (byteCount <= MAX_RESULT_BYTES) {
-    // The storage key repeats the id.
-    return { record: result, byteCount: byteCount + result.id.length };
-  }
-  const documentCount = Math.floor((result.documents.length * MAX_RESULT_BYTES) / byteCount);
-  return truncateResult({ ...result, documents: result.documents.slice(0, documentCount) });
+/** A paged list starts again from its first page, so no later launch asks for the same cursors. */
+function hasCursor({ query }: QueryResult): boolean {
+  return !!query.startAfter || !!query.endAt;
 }
-
-const truncations = new WeakMap<QueryResult, ReturnType<typeof truncateResult>>();
 
 /**
  * Saves each changed query result under its own key. Beyond `MAX_CACHE_BYTES` it evicts the results
@@ -38,11 +43,16 @@ function saveQueryCache(
     const results = selectQueryResults(getState());
     const listenedResults = results.filter(({ id }) => subscriptions.has(id));
     const idleResults = results.filter(({ id }) => !subscriptions.has(id));
+    const resultsByPriority = [
+      ...listenedResults.filter(isEssential),
+      ...listenedResults.filter(result => !isEssential(result)),
+      ...idleResults,
+    ].filter(result => !hasCursor(result));
     const retainedResults = new Map<string, QueryResult>();
     const writes: Promise<void>[] = [];
     let totalBytes = 0;
 
-    for (const result of [...listenedResults, ...idleResults]) {
+    for (const result of resultsByPriority) {
       const truncation = truncations.get(result) ?? truncateResult(result);
       truncations.set(result, truncation);
       if (totalBytes + truncation.byteCount > MAX_CACHE_BYTES) {

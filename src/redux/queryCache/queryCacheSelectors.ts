@@ -18,6 +18,10 @@ export function selectQueryDocuments<Name extends CollectionName>(
   return state.queryCache.entities[queryKey]?.documents as Documents[Name][] | undefined;
 }
 
+export function selectIsResultPartial(state: RootState, queryKey: string): boolean {
+  return state.queryCache.entities[queryKey]?.isPartial === true;
+}
+
 /**
  * The newest copy of a document in any cached result, so that a detail screen paints from its list.
  * Null when the document is known not to exist, and undefined when it is not cached.

@@ -8,6 +8,8 @@ export interface QueryResult {
   query: QueryDefinition;
   documents: { id: string }[];
   receivedAt: number;
+  /** Set on a stored copy that lacks some of the documents. */
+  isPartial?: boolean;
 }
 
 export function getQueryKey(query: QueryDefinition): string {

@@ -2,9 +2,12 @@ import type { CollectionName, Documents } from '@tallystar/domain';
 
 export type FieldFilter<Field = string> = [
   field: Field,
-  operator: '==' | '>' | '>=' | 'in' | 'array-contains',
+  operator: '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any',
   value: string | number | boolean | null | string[],
 ];
+
+/** A position in an ordered query. */
+export type QueryCursor = [orderByValue: unknown, documentId: string];
 
 /** A Firestore query as plain data, so that it also serves as the key of its cached result. */
 export interface QueryDefinition<Name = CollectionName, Field = string> {
@@ -17,8 +20,11 @@ export interface QueryDefinition<Name = CollectionName, Field = string> {
   where?: FieldFilter<Field>[];
   /** At least one filter must match. */
   whereAny?: FieldFilter<Field>[];
-  /** Descending. */
   orderBy?: Field;
+  /** The default is `desc`. */
+  direction?: 'asc' | 'desc';
+  startAfter?: QueryCursor;
+  endAt?: QueryCursor;
   limit?: number;
 }
 
@@ -29,6 +35,13 @@ export type DocumentQuery<Name extends CollectionName> = QueryDefinition<
 
 /** A query whose `limit` is its page size. */
 export type PagedQuery<Name extends CollectionName> = DocumentQuery<Name> & {
-  orderBy: string;
+  orderBy: keyof Documents[Name] & string;
   limit: number;
 };
+
+export function getCursor<Name extends CollectionName>(
+  query: PagedQuery<Name>,
+  document: Documents[Name],
+): QueryCursor {
+  return [document[query.orderBy], document.id];
+}

@@ -3,17 +3,20 @@ import {
   and,
   collection,
   documentId,
+  endAt,
   limit,
   or,
   orderBy,
   query,
+  startAfter,
   Timestamp,
   where,
   type Firestore,
   type Query,
   type QueryFieldFilterConstraint,
+  type QueryNonFilterConstraint,
 } from 'firebase/firestore';
-import type { FieldFilter, QueryDefinition } from './DocumentQuery';
+import type { FieldFilter, QueryCursor, QueryDefinition } from './DocumentQuery';
 
 /** `Timestamp.fromMillis` can round a server time down by a microsecond, which moves a cursor. */
 function createExactTimestamp(milliseconds: number): Timestamp {
@@ -21,12 +24,29 @@ function createExactTimestamp(milliseconds: number): Timestamp {
   return new Timestamp(Math.floor(microseconds / 1_000_000), (microseconds % 1_000_000) * 1000);
 }
 
-export function encodeFieldValue(fields: object, fieldName: string): unknown {
-  return encodeTimeFields(fields, createExactTimestamp)[fieldName];
+function encodeFieldValue(fieldName: string, value: unknown): unknown {
+  return encodeTimeFields({ [fieldName]: value }, createExactTimestamp)[fieldName];
 }
 
 function buildFilter([fieldName, operator, value]: FieldFilter): QueryFieldFilterConstraint {
-  return where(fieldName, operator, encodeFieldValue({ [fieldName]: value }, fieldName));
+  return where(fieldName, operator, encodeFieldValue(fieldName, value));
+}
+
+function encodeCursor(fieldName: string, [value, id]: QueryCursor): QueryCursor {
+  return [encodeFieldValue(fieldName, value), id];
+}
+
+function buildOrderConstraints(source: QueryDefinition): QueryNonFilterConstraint[] {
+  const { orderBy: fieldName, direction = 'desc' } = source;
+  if (!fieldName) {
+    return [];
+  }
+  return [
+    orderBy(fieldName, direction),
+    orderBy(documentId(), direction),
+    ...(source.startAfter ? [startAfter(...encodeCursor(fieldName, source.startAfter))] : []),
+    ...(source.endAt ? [endAt(...encodeCursor(fieldName, source.endAt))] : []),
+  ];
 }
 
 export function buildFirestoreQuery(firestore: Firestore, source: QueryDefinition): Query {
@@ -37,7 +57,7 @@ export function buildFirestoreQuery(firestore: Firestore, source: QueryDefinitio
       ...(source.where ?? []).map(buildFilter),
       ...(source.whereAny ? [or(...source.whereAny.map(buildFilter))] : []),
     ),
-    ...(source.orderBy ? [orderBy(source.orderBy, 'desc'), orderBy(documentId(), 'desc')] : []),
+    ...buildOrderConstraints(source),
     ...(source.limit ? [limit(source.limit)] : []),
   );
 }

@@ -5,15 +5,14 @@ import {
   enableNetwork,
   getDocsFromServer,
   onSnapshot,
-  query,
-  startAfter,
   type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import { buildFirestoreQuery, encodeFieldValue } from './buildFirestoreQuery';
+import { buildFirestoreQuery } from './buildFirestoreQuery';
 import type { DatabaseReader } from './DatabaseService';
+import { getCursor } from './DocumentQuery';
 import { awaitFirestoreRequest, convertFirestoreError } from './firestoreErrors';
 
 type Snapshot = DocumentSnapshot | QuerySnapshot;
@@ -66,8 +65,8 @@ export function createFirestoreReader(firestore: Firestore): DatabaseReader {
     },
 
     async fetchNextPage(source, lastDocument) {
-      const cursor = startAfter(encodeFieldValue(lastDocument, source.orderBy), lastDocument.id);
-      const pageQuery = query(buildFirestoreQuery(firestore, source), cursor);
+      const startAfter = getCursor(source, lastDocument);
+      const pageQuery = buildFirestoreQuery(firestore, { ...source, startAfter });
       return decodeSnapshot(await awaitFirestoreRequest(getDocsFromServer(pageQuery)));
     },
   };

@@ -4,8 +4,16 @@ import type { PagingState } from '../../../hooks/data/usePagedQuery';
 import { AppText } from '../../ui/AppText/AppText';
 import { Button } from '../../ui/Button/Button';
 
-/** Sits at the older end of a paged list, with the progress or the failure of the next page. */
-export function PagingIndicator({ paging }: { paging: PagingState }): ReactElement | null {
+interface PagingIndicatorProps {
+  paging: PagingState;
+  label?: string;
+}
+
+/** Sits at the end of a paged list, with the progress or the failure of the next page. */
+export function PagingIndicator({
+  paging,
+  label = 'Show older',
+}: PagingIndicatorProps): ReactElement | null {
   const { hasMore, isLoadingMore, loadMoreError, loadMore } = paging;
   if (!hasMore) {
     return null;
@@ -18,7 +26,7 @@ export function PagingIndicator({ paging }: { paging: PagingState }): ReactEleme
         </AppText>
       )}
       <Button
-        label={loadMoreError ? 'Try again' : 'Show older'}
+        label={loadMoreError ? 'Try again' : label}
         variant="text"
         isLoading={isLoadingMore}
         onPress={loadMore}
