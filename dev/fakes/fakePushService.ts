@@ -1,4 +1,3 @@
-import type { UserNotification } from '@tallystar/domain';
 import type { PushHandler, PushService } from '../../src/services/push/PushService';
 
 const FAKE_TOKEN = 'fake-push-token';
@@ -6,8 +5,6 @@ const FAKE_TOKEN = 'fake-push-token';
 export interface FakePushService extends PushService {
   /** Null while the device is not registered. */
   getToken(): string | null;
-  /** Delivers `notification` if the device is registered. */
-  emitMessage(notification: UserNotification): void;
 }
 
 export function createFakePushService(): FakePushService {

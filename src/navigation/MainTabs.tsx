@@ -15,7 +15,7 @@ import { RemindersScreen } from '../screens/Reminders/Reminders/RemindersScreen'
 const Tabs = createBottomTabNavigator<MainTabParams>();
 
 export function MainTabs(): ReactElement {
-  const unreadCount = useUnreadNotifications().length;
+  const { badgeCount } = useUnreadNotifications();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -30,9 +30,7 @@ export function MainTabs(): ReactElement {
         name="Activity"
         component={ActivityScreen}
         options={{
-          // Mounting fills the cache, so that the first visit can be offline.
-          lazy: false,
-          tabBarBadge: unreadCount,
+          tabBarBadge: badgeCount,
           tabBarIcon: ({ color, size }) => <Inbox color={color} size={size} />,
         }}
       />

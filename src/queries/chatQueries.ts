@@ -1,5 +1,11 @@
-import { MESSAGE_PAGE_SIZE, RECENT_MESSAGE_COUNT } from '@tallystar/domain';
-import type { DocumentQuery, PagedQuery } from '../services/database/DocumentQuery';
+import { getReadMarksId, MESSAGE_PAGE_SIZE } from '@tallystar/domain';
+import type {
+  DocumentQuery,
+  PagedQuery,
+  QueryDefinition,
+} from '../services/database/DocumentQuery';
+
+export const NEW_MESSAGE_PAGE_SIZE = 100;
 
 export function buildChannelMessagesQuery(
   groupId: string,
@@ -14,12 +20,40 @@ export function buildChannelMessagesQuery(
   };
 }
 
-/** The newest messages of all channels of the group. */
-export function buildRecentMessagesQuery(groupId: string): DocumentQuery<'messages'> {
-  return { collection: 'messages', groupId, orderBy: 'sentAt', limit: RECENT_MESSAGE_COUNT };
+function buildChangesQuery(
+  groupId: string,
+  timeField: 'sentAt' | 'removedAt',
+  startTime: number,
+): PagedQuery<'messages'> {
+  return {
+    collection: 'messages',
+    groupId,
+    where: [[timeField, '>', startTime]],
+    orderBy: timeField,
+    limit: NEW_MESSAGE_PAGE_SIZE,
+  };
 }
 
-/** The latest tombstones. Ordering by a field excludes the documents that lack it. */
-export function buildRemovedMessagesQuery(groupId: string): DocumentQuery<'messages'> {
-  return { collection: 'messages', groupId, orderBy: 'removedAt', limit: MESSAGE_PAGE_SIZE };
+/** The messages of all the group's channels that were sent after `startTime`. */
+export function buildNewMessagesQuery(groupId: string, startTime: number): PagedQuery<'messages'> {
+  return buildChangesQuery(groupId, 'sentAt', startTime);
+}
+
+/** The tombstones of the group's messages that were removed after `startTime`. */
+export function buildRemovedMessagesQuery(
+  groupId: string,
+  startTime: number,
+): PagedQuery<'messages'> {
+  return buildChangesQuery(groupId, 'removedAt', startTime);
+}
+
+/** The `startTime` of a query for the group's new or removed messages, and otherwise undefined. */
+export function getMessageStartTime(query: QueryDefinition, groupId: string): number | undefined {
+  const [, operator, value] = query.where?.[0] ?? [];
+  const isMatch = query.collection === 'messages' && query.groupId === groupId && operator === '>';
+  return isMatch ? Number(value) : undefined;
+}
+
+export function buildReadMarksQuery(groupId: string, userId: string): DocumentQuery<'readMarks'> {
+  return { collection: 'readMarks', groupId, documentId: getReadMarksId(userId, groupId) };
 }

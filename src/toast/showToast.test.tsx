@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { BottomSheet } from '../components/ui/BottomSheet/BottomSheet';
 import { UiProviders } from '../components/ui/UiProviders/UiProviders';
-import { showToast } from './showToast';
+import { clearToasts, showToast } from './showToast';
 
 function showToastAboveSheet(content) {
   const onCloseSheet = jest.fn();
@@ -66,5 +66,71 @@ describe('a 66 pt toast above a sheet', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(getAnimatedStyle(screen.getByTestId('sheet-container')).paddingTop).toBe(24);
+  });
+});
+
+it('ignores a press on a toast that has only just appeared', async () => {
+  const onPress = jest.fn();
+  render(<UiProviders />);
+  act(() => showToast({ tone: 'info', title: 'Approved', onPress }));
+
+  await userEvent.press(screen.getByText('Approved'));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+describe('the queue', () => {
+  const FAILURE = { tone: 'danger', title: 'Not saved' };
+  const CONFIRMATION = { tone: 'success', title: 'Copied' };
+  const BANNER = { tone: 'info', title: 'Approved', onPress() {} };
+
+  function showToasts(...contents) {
+    render(<UiProviders />);
+    contents.forEach(content => act(() => showToast(content)));
+  }
+
+  it.each([
+    ['a failure', FAILURE, CONFIRMATION],
+    ['a banner', BANNER, FAILURE],
+    ['a confirmation that a banner follows', CONFIRMATION, BANNER],
+  ])('keeps %s for 3 seconds', (_description, firstContent, secondContent) => {
+    showToasts(firstContent, secondContent);
+
+    act(() => jest.advanceTimersByTime(2999));
+    expect(screen.getByTestId('toast')).toHaveTextContent(firstContent.title);
+    act(() => jest.advanceTimersByTime(1));
+    expect(screen.getByTestId('toast')).toHaveTextContent(secondContent.title);
+  });
+
+  it("replaces a confirmation with the next action's result", () => {
+    showToasts(CONFIRMATION, FAILURE);
+
+    expect(screen.getByTestId('toast')).toHaveTextContent('Not saved');
+  });
+
+  it('shows the next toast when the user dismisses one', () => {
+    showToasts(FAILURE, BANNER);
+    act(() => jest.advanceTimersByTime(1000));
+
+    fireEvent.press(screen.getByText('Not saved'));
+
+    expect(screen.getByTestId('toast')).toHaveTextContent('Approved');
+  });
+
+  it('shows a repeated failure once', () => {
+    showToasts(FAILURE, FAILURE);
+
+    act(() => jest.advanceTimersByTime(6000));
+
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
+  it('shows nothing after clearToasts', () => {
+    showToasts(FAILURE, BANNER);
+
+    act(clearToasts);
+    act(() => jest.advanceTimersByTime(3000));
+
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 });

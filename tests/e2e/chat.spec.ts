@@ -201,7 +201,7 @@ test('a message whose acknowledgement is lost is stored once and shown as sent',
   await expect(page.getByTestId('message')).toHaveAccessibleName(/^You: On it!, \d/);
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
-    .not.toContain('queuedWrites');
+    .not.toContain('/outbox');
   expect(await backend.listDocuments('messages', { channelId: channel.taskId })).toHaveLength(1);
 });
 
@@ -216,4 +216,47 @@ test("a sender's clock that is an hour behind does not affect the order", async 
   const readerPage = await openChat(await openApp(channel.creatorId), channel);
   await expect.poll(() => listVisibleTexts(readerPage)).toEqual(['Question', 'Answer']);
   expect(await listVisibleTexts(page)).toEqual(['Question', 'Answer']);
+});
+
+test('a chat opens at its first unread message', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, buildTexts(1, 120), Date.now());
+  const page = await openApp(channel.memberId);
+  await openScreen(page, 'GroupHome', { groupId: channel.groupId, screen: 'Chat' });
+
+  await getButton(page, 'Clean the kitchen chat, 120 new').click();
+
+  await expect(getMessage(page, 'New messages')).toBeInViewport();
+  await expect(getMessage(page, 'Text 1')).toBeInViewport();
+});
+
+test('messages that were read on one device are read on another', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, ['First', 'Second'], Date.now());
+  const firstPage = await openChat(await openApp(channel.memberId), channel);
+  await expect
+    .poll(() => backend.listDocuments('readMarks', { userId: channel.memberId }))
+    .toHaveLength(1);
+  await firstPage.close();
+  await storeMessages(channel, ['Third'], Date.now());
+
+  const secondPage = await openApp(channel.memberId);
+  await openScreen(secondPage, 'GroupHome', { groupId: channel.groupId, screen: 'Chat' });
+
+  await expect(getButton(secondPage, 'Clean the kitchen chat, 1 new')).toBeVisible();
+});
+
+test('a report opens the chat at the reported message', async ({ openApp }) => {
+  const channel = await createChannel();
+  await storeMessages(channel, buildTexts(1, 120));
+  const [message] = await backend.listDocuments('messages', {
+    channelId: channel.taskId,
+    text: 'Text 30',
+  });
+  const page = await openApp(channel.creatorId);
+  await openScreen(page, 'ReportedMessage', { groupId: channel.groupId, messageId: message.id });
+
+  await getButton(page, 'Open the chat').click();
+
+  await expect(page.getByLabel(/^You: Text 30,/)).toBeInViewport();
 });

@@ -1,6 +1,13 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { buildStorageKey, MAX_MESSAGE_LENGTH } from '@tallystar/domain';
-import { deleteDoc, serverTimestamp, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
+import {
+  deleteDoc,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+} from 'firebase/firestore';
 import { getReference, omitField, seedDocuments } from './support/rulesEnvironment';
 
 const PATH = 'messages/message1';
@@ -93,4 +100,10 @@ describe('an existing message', () => {
   it.each(['member', 'creator'])('cannot be deleted by %s', userId =>
     assertFails(deleteDoc(getReference(userId, PATH))),
   );
+});
+
+it("denies the operator's record of a report to the group's creator", async () => {
+  await seedDocuments({ 'messageReports/report1': { groupId: 'group1' } });
+
+  await assertFails(getDoc(getReference('creator', 'messageReports/report1')));
 });

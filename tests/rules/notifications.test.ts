@@ -36,3 +36,9 @@ it('denies creating a notification', () =>
   assertFails(setDoc(getReference('member', 'notifications/notification2'), NOTIFICATION)));
 
 it('denies deleting a notification', () => assertFails(deleteDoc(getReference('member', PATH))));
+
+it('allows a user to learn that their notification was cleared', () =>
+  assertSucceeds(getDoc(getReference('member', 'notifications/member_subject1'))));
+
+it("denies learning that another user's notification was cleared", () =>
+  assertFails(getDoc(getReference('creator', 'notifications/member_subject1'))));

@@ -16,3 +16,10 @@ export function buildMessage({ text = 'Hello', ...overrides } = {}) {
 export function buildTombstone(message) {
   return { ...message, text: '', imageKey: null, removedAt: message.sentAt + 1 };
 }
+
+/** "Text 1" to "Text `count`", sent from time 1001 on, newest first. */
+export function buildMessages(count, overrides = {}) {
+  return Array.from({ length: count }, (_, index) =>
+    buildMessage({ text: `Text ${index + 1}`, sentAt: 1001 + index, ...overrides }),
+  ).reverse();
+}

@@ -1,3 +1,4 @@
 export * from './message';
 export * from './messageRules';
+export * from './readMarks';
 export * from './unreadCounts';

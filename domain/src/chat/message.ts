@@ -28,3 +28,8 @@ export interface Message extends Channel {
 
 export const messageInputSchema = z.extend(groupInputSchema, { messageId: idSchema });
 export type MessageInput = z.infer<typeof messageInputSchema>;
+
+export interface ReportResult {
+  /** Only `recorded` has reached anyone. */
+  status: 'recorded' | 'duplicate' | 'messageRemoved';
+}

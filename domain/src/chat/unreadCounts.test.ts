@@ -1,49 +1,43 @@
-import { buildMessage, buildTombstone } from '../../../tests/support/buildMessage';
-import { countUnreadMessages } from './unreadCounts';
-
-const READER = { userId: 'user-1', joinedAt: 0, blockedUserIds: [], readMarks: [] };
-
-function getTotalCount(messages, readerOverrides = {}) {
-  return countUnreadMessages(messages, { ...READER, ...readerOverrides }).totalCount;
-}
+import { buildMessage, buildMessages, buildTombstone } from '../../../tests/support/buildMessage';
+import {
+  countMessagesByChannel,
+  isIncomingMessage,
+  limitUnreadMessages,
+  MAX_UNREAD_MESSAGES,
+  mergeMessages,
+} from './unreadCounts';
 
 it('counts each channel separately', () => {
   const messages = ['task-1', 'task-1', 'group-1'].map(channelId => buildMessage({ channelId }));
 
-  expect(countUnreadMessages(messages, READER)).toEqual({
+  expect(countMessagesByChannel(messages)).toEqual({
     countsByChannelId: { 'task-1': 2, 'group-1': 1 },
     totalCount: 3,
   });
 });
 
-it('counts only the messages after the read mark', () => {
-  const messages = [3, 2, 1].map(sentAt => buildMessage({ sentAt }));
-
-  expect(getTotalCount(messages, { readMarks: [{ channelId: 'group-1', sentAt: 2 }] })).toBe(1);
+it.each([
+  ["another member's message", true, buildMessage()],
+  ["the reader's own message", false, buildMessage({ senderId: 'user-1' })],
+  ["a blocked sender's message", false, buildMessage({ senderId: 'user-9' })],
+  ['a removed message', false, buildTombstone(buildMessage())],
+])('isIncomingMessage of %s is %s', (_description, expected, message) => {
+  expect(isIncomingMessage(message, { userId: 'user-1', blockedUserIds: ['user-9'] })).toBe(
+    expected,
+  );
 });
 
-it('ignores messages from before the reader joined', () => {
-  expect(getTotalCount([buildMessage({ sentAt: 1 })], { joinedAt: 2 })).toBe(0);
+it('merges the latest copy of a message that is in both lists', () => {
+  const message = buildMessage();
+
+  expect(mergeMessages([message], [buildTombstone(message)])).toEqual([buildTombstone(message)]);
 });
 
-it('ignores a blocked sender', () => {
-  expect(
-    getTotalCount([buildMessage({ senderId: 'user-2' })], { blockedUserIds: ['user-2'] }),
-  ).toBe(0);
-});
+it("keeps a quiet channel's old message beyond MAX_UNREAD_MESSAGES", () => {
+  const messages = [...buildMessages(500), buildMessage({ channelId: 'task-1', sentAt: 1 })];
 
-it('ignores a removed message', () => {
-  expect(getTotalCount([buildTombstone(buildMessage())])).toBe(0);
-});
-
-describe("a message that precedes the reader's own", () => {
-  const messages = [buildMessage({ senderId: 'user-1', sentAt: 3 }), buildMessage({ sentAt: 2 })];
-
-  it('is read on a device without a read mark', () => {
-    expect(getTotalCount(messages)).toBe(0);
-  });
-
-  it('is unread when it follows the read mark', () => {
-    expect(getTotalCount(messages, { readMarks: [{ channelId: 'group-1', sentAt: 1 }] })).toBe(1);
+  expect(countMessagesByChannel(limitUnreadMessages(messages)).countsByChannelId).toEqual({
+    'group-1': MAX_UNREAD_MESSAGES - 1,
+    'task-1': 1,
   });
 });

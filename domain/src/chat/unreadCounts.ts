@@ -1,20 +1,12 @@
 import type { Message } from './message';
 import { isMessageRemoved } from './messageRules';
 
-/** Only this many of a group's newest messages can be unread. */
-export const RECENT_MESSAGE_COUNT = 100;
-
-interface ReadMark {
-  channelId: string;
-  /** The server time of the newest message that was read. */
-  sentAt: number;
-}
+/** Keeps the device's copies of unread messages below Android's limit for one stored value. */
+export const MAX_UNREAD_MESSAGES = 400;
 
 interface MessageReader {
   userId: string;
-  joinedAt: number;
   blockedUserIds: string[];
-  readMarks: ReadMark[];
 }
 
 export interface UnreadCounts {
@@ -23,25 +15,47 @@ export interface UnreadCounts {
   totalCount: number;
 }
 
-/** `messages` are newest first. */
-export function countUnreadMessages(messages: Message[], reader: MessageReader): UnreadCounts {
-  const ownMessages = messages.filter(({ senderId }) => senderId === reader.userId);
-  // A new device has no read marks, so the reader's own latest message serves as one.
-  const readMarks = [...reader.readMarks, ...ownMessages];
+/** False for the reader's own messages, a blocked sender's and removed ones. */
+export function isIncomingMessage(message: Message, reader: MessageReader): boolean {
+  return (
+    message.senderId !== reader.userId &&
+    !reader.blockedUserIds.includes(message.senderId) &&
+    !isMessageRemoved(message)
+  );
+}
 
-  const unreadMessages = messages.filter(message => {
-    const readMark = readMarks.find(({ channelId }) => channelId === message.channelId);
-    return (
-      message.sentAt > Math.max(readMark?.sentAt ?? 0, reader.joinedAt) &&
-      message.senderId !== reader.userId &&
-      !reader.blockedUserIds.includes(message.senderId) &&
-      !isMessageRemoved(message)
-    );
-  });
-
+export function countMessagesByChannel(messages: Message[]): UnreadCounts {
   const countsByChannelId: Record<string, number> = {};
-  for (const { channelId } of unreadMessages) {
+  for (const { channelId } of messages) {
     countsByChannelId[channelId] = (countsByChannelId[channelId] ?? 0) + 1;
   }
-  return { countsByChannelId, totalCount: unreadMessages.length };
+  return { countsByChannelId, totalCount: messages.length };
+}
+
+/** Newest first. A message that is in both lists is taken from `latestMessages`. */
+export function mergeMessages(messages: Message[], latestMessages: Message[]): Message[] {
+  const messagesById = new Map(
+    [...messages, ...latestMessages].map(message => [message.id, message]),
+  );
+  return [...messagesById.values()].sort(
+    (first, second) => second.sentAt - first.sentAt || (first.id < second.id ? 1 : -1),
+  );
+}
+
+/**
+ * Keeps `MAX_UNREAD_MESSAGES` of `messages`, which are newest first. It drops the oldest messages of
+ * the busiest channels, so that a quiet channel keeps its badge.
+ */
+export function limitUnreadMessages(messages: Message[]): Message[] {
+  const countsByChannelId = new Map<string, number>();
+  const rankedMessages = messages.map(message => {
+    const indexInChannel = countsByChannelId.get(message.channelId) ?? 0;
+    countsByChannelId.set(message.channelId, indexInChannel + 1);
+    return { message, indexInChannel };
+  });
+  return rankedMessages
+    .sort((first, second) => first.indexInChannel - second.indexInChannel)
+    .slice(0, MAX_UNREAD_MESSAGES)
+    .map(({ message }) => message)
+    .sort((first, second) => second.sentAt - first.sentAt);
 }

@@ -8,12 +8,13 @@ import type { GroupCommandContext } from '../commands/commandContext';
 import { updateDocument } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
 import { deletePhoto } from '../media/deletePhotos';
+import { clearNotifications } from '../notifications/clearNotifications';
 
 export async function removeMessage(
   context: GroupCommandContext,
   { messageId }: MessageInput,
 ): Promise<void> {
-  const { database, transaction, membership, now } = context;
+  const { database, transaction, group, membership, now } = context;
   const message = await readGroupDocument(context, database.messages.doc(messageId));
   throwIfError(findRemoveMessageError(message, membership));
   if (isMessageRemoved(message)) {
@@ -28,4 +29,5 @@ export async function removeMessage(
     imageKey: null,
     removedAt: now,
   });
+  clearNotifications(context, group.adminIds, { type: 'messageReported', subjectId: messageId });
 }

@@ -1,33 +1,55 @@
-import { isMessageRemoved, type MessageInput } from '@tallystar/domain';
+import { DAY_MS, isMessageRemoved, type MessageInput, type ReportResult } from '@tallystar/domain';
+import * as logger from 'firebase-functions/logger';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { readReferences } from '../database/documents';
-import { readGroupDocument } from '../groups/readGroupDocument';
+import { deriveId } from '../database/deriveId';
+import { assertInGroup, readDocuments } from '../database/documents';
 import { notifyMembers } from '../notifications/notifyMembers';
+import { openMessageReports } from './messageReports';
+
+const REPORT_LIFETIME_MS = 90 * DAY_MS;
 
 export async function reportMessage(
   context: GroupCommandContext,
   { messageId }: MessageInput,
-): Promise<void> {
-  const { database, transaction, group, userId } = context;
-  const message = await readGroupDocument(context, database.messages.doc(messageId));
-  const earlierReports = await readReferences(
+): Promise<ReportResult> {
+  const { database, transaction, group, userId, now } = context;
+  const reportReference = openMessageReports(database).doc(deriveId(messageId, userId));
+  const [message, earlierReport] = await readDocuments(
     transaction,
-    database.notifications
-      .where('type', '==', 'messageReported')
-      .where('subjectId', '==', messageId)
-      .where('actorId', '==', userId)
-      .limit(1),
+    database.messages.doc(messageId),
+    reportReference,
   );
-  if (isMessageRemoved(message) || earlierReports.length > 0) {
-    return;
+  assertInGroup(message, group.id, `messageId=${messageId}`);
+  if (isMessageRemoved(message)) {
+    return { status: 'messageRemoved' };
+  }
+  if (earlierReport) {
+    return { status: 'duplicate' };
   }
 
-  // The report holds only the message's id, so removing the message leaves no copy of its text.
-  notifyMembers(context, group.adminIds, {
+  const { senderId, text, imageKey } = message;
+  transaction.set(reportReference, {
+    id: reportReference.id,
+    groupId: group.id,
+    messageId,
+    senderId,
+    text,
+    imageKey,
+    reporterId: userId,
+    createdAt: now,
+    expiresAt: now + REPORT_LIFETIME_MS,
+  });
+  // The operator's log-based alert matches this message.
+  logger.warn('Message reported', { reportId: reportReference.id });
+
+  // An admin who sent the message does not learn who reported it.
+  const adminIds = group.adminIds.filter(adminId => adminId !== senderId);
+  notifyMembers(context, adminIds, {
     type: 'messageReported',
     actorId: userId,
     subjectId: messageId,
     title: group.name,
     emoji: group.emoji,
   });
+  return { status: 'recorded' };
 }

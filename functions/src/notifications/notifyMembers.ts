@@ -1,28 +1,23 @@
-import { DAY_MS, type NotificationContent } from '@tallystar/domain';
+import type { Group, NotificationContent } from '@tallystar/domain';
 import type { GroupTransactionContext } from '../commands/commandContext';
-import { deriveId } from '../database/deriveId';
+import { writeNotification } from './writeNotification';
 
-const NOTIFICATION_LIFETIME_MS = 60 * DAY_MS;
+/** Those of `userIds` who are active members, without the actor. */
+export function listRecipientIds(
+  group: Group,
+  userIds: string[],
+  actorId: string | null,
+): string[] {
+  return group.memberIds.filter(userId => userIds.includes(userId) && userId !== actorId);
+}
 
-/** Writes a notification for each of `userIds` who is an active member and is not the actor. */
+/** Writes one notification per recipient and subject, without a read. */
 export function notifyMembers(
-  { database, transaction, group, now }: GroupTransactionContext,
+  context: GroupTransactionContext,
   userIds: string[],
   content: NotificationContent,
 ): void {
-  const recipientIds = group.memberIds.filter(
-    userId => userIds.includes(userId) && userId !== content.actorId,
-  );
-  for (const userId of recipientIds) {
-    const id = deriveId(userId, content, now);
-    transaction.set(database.notifications.doc(id), {
-      ...content,
-      id,
-      userId,
-      groupId: group.id,
-      read: false,
-      createdAt: now,
-      expiresAt: now + NOTIFICATION_LIFETIME_MS,
-    });
+  for (const userId of listRecipientIds(context.group, userIds, content.actorId)) {
+    writeNotification(context, userId, content);
   }
 }

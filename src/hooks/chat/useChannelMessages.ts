@@ -1,43 +1,61 @@
-import { RECENT_MESSAGE_COUNT, type Channel, type Message } from '@tallystar/domain';
-import { useMemo, useState } from 'react';
-import {
-  buildChannelMessagesQuery,
-  buildRecentMessagesQuery,
-  buildRemovedMessagesQuery,
-} from '../../queries/chatQueries';
+import { mergeMessages, MESSAGE_PAGE_SIZE, type Channel, type Message } from '@tallystar/domain';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { buildChannelMessagesQuery } from '../../queries/chatQueries';
+import { selectNewChannelMessages } from '../../redux/chat/chatSelectors';
+import { useAppSelector } from '../common/storeHooks';
 import { usePagedQuery, type PagingState } from '../data/usePagedQuery';
-import { useQuery, type QueryState } from '../data/useQuery';
-import { mergeRecentMessages } from './mergeRecentMessages';
+import type { QueryState } from '../data/useQuery';
+import { useBlockedUserIds } from './useBlockedUserIds';
 
-/** By message id. It keeps the tombstones that have left the bounded query. */
-function useTombstones(groupId: string): Map<string, Message> {
-  const { documents } = useQuery(buildRemovedMessagesQuery(groupId));
-  const [tombstones, setTombstones] = useState(new Map<string, Message>());
-  if (documents.some(({ id }) => !tombstones.has(id))) {
-    const messages = [...tombstones.values(), ...documents];
-    setTombstones(new Map(messages.map(message => [message.id, message])));
-  }
-  return tombstones;
+/** About one screen of messages. */
+const MIN_VISIBLE_MESSAGES = 10;
+/** Beyond this many messages, a page loads only at the user's request. */
+const MAX_PRELOADED_MESSAGES = 20 * MESSAGE_PAGE_SIZE;
+
+export interface ChannelMessages extends QueryState<Message>, PagingState {
+  /** True while the pages down to `anchorMessage` are loading and it is not among `documents`. */
+  isAnchorLoading: boolean;
 }
 
-/** The channel's stored messages, newest first and without a gap. */
-export function useChannelMessages({
-  groupId,
-  channelId,
-}: Channel): QueryState<Message> & PagingState {
+/**
+ * The channel's messages, newest first, with the new ones that the device has stored. It loads the
+ * pages down to `anchorMessage`, and past those that blocked senders fill.
+ */
+export function useChannelMessages(
+  { groupId, channelId }: Channel,
+  anchorMessage: Message | undefined,
+): ChannelMessages {
   const pages = usePagedQuery(buildChannelMessagesQuery(groupId, channelId));
-  const recent = useQuery(buildRecentMessagesQuery(groupId));
-  const tombstones = useTombstones(groupId);
+  const blockedUserIds = useBlockedUserIds();
+  const newMessages = useAppSelector(
+    state => selectNewChannelMessages(state, channelId),
+    shallowEqual,
+  );
+  const documents = useMemo(
+    () => mergeMessages(newMessages, pages.documents),
+    [newMessages, pages.documents],
+  );
 
-  const documents = useMemo(() => {
-    const recentMessages = recent.documents.filter(message => message.channelId === channelId);
-    // Older pages have no listener, so a removal reaches them through its tombstone.
-    return mergeRecentMessages(pages.documents, recentMessages).map(
-      message => tombstones.get(message.id) ?? message,
-    );
-  }, [channelId, pages.documents, recent.documents, tombstones]);
+  const loadedCount = pages.documents.length;
+  const visibleCount = documents.filter(
+    ({ senderId }) => !blockedUserIds.includes(senderId),
+  ).length;
+  const isAnchorOlder =
+    !!anchorMessage && pages.documents.every(({ sentAt }) => sentAt > anchorMessage.sentAt);
+  const shouldLoadMore =
+    pages.hasMore &&
+    loadedCount < MAX_PRELOADED_MESSAGES &&
+    (isAnchorOlder || visibleCount < MIN_VISIBLE_MESSAGES);
 
-  const hasWholeHistory =
-    recent.status === 'ready' && recent.documents.length < RECENT_MESSAGE_COUNT;
-  return { ...pages, documents, status: hasWholeHistory ? 'ready' : pages.status };
+  const loadMore = useEffectEvent(pages.loadMore);
+  useEffect(() => {
+    if (shouldLoadMore) {
+      loadMore();
+    }
+  }, [loadedCount, shouldLoadMore]);
+
+  const isAnchorMissing = !!anchorMessage && !documents.some(({ id }) => id === anchorMessage.id);
+  const isLoading = pages.status === 'loading' || (shouldLoadMore && !pages.loadMoreError);
+  return { ...pages, documents, isAnchorLoading: isAnchorMissing && isLoading };
 }

@@ -1,27 +1,27 @@
-import type { UserNotification } from '@tallystar/domain';
+import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
+import { markNotificationsRead } from '../../redux/notifications/markNotificationsRead';
 import { pushRoute } from '../../routes/pushRoute';
 import { reportFailures } from '../../services/errorReporter/reportFailures';
+import { useAppDispatch } from '../common/storeHooks';
 import { useServices } from '../common/useServices';
 import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 
-/** Opens a notification's subject and marks it as read. `onRead` follows the server's reply. */
-export function useOpenNotification(
-  onRead?: (notificationIds: string[]) => void,
-): (notification: UserNotification) => void {
-  const { database, errorReporter } = useServices();
+/** Opens a notification's subject and marks it as read. */
+export function useOpenNotification(): (notification: UserNotification) => void {
+  const dispatch = useAppDispatch();
+  const { errorReporter } = useServices();
 
   return useCallback(
     notification => {
-      const { id, type, read } = notification;
-      pushRoute(NOTIFICATION_PRESENTATIONS[type].getDestination(notification));
-      if (!read) {
-        // After a failure the notification stays unread, which needs no error message.
-        void reportFailures(errorReporter, 'markNotificationRead', [
-          database.markNotificationsRead([id]).then(() => onRead?.([id])),
-        ]);
+      if (!isMembershipEndNotification(notification)) {
+        pushRoute(NOTIFICATION_PRESENTATIONS[notification.type].getDestination(notification));
       }
+      // After a failure the notification stays unread, which needs no error message.
+      void reportFailures(errorReporter, 'markNotificationRead', [
+        dispatch(markNotificationsRead([notification])),
+      ]);
     },
-    [database, errorReporter, onRead],
+    [dispatch, errorReporter],
   );
 }

@@ -7,6 +7,8 @@ export interface PushService {
   register(): Promise<string>;
   /** Reports each notification that is created after `register`. Returns a function that unsubscribes. */
   onMessage(handler: PushHandler): () => void;
+  /** Passes `notification` to the handlers, if the device is registered. */
+  emitMessage(notification: UserNotification): void;
   /** Ends delivery. It never rejects, and waits only briefly for the network. */
   unregister(): Promise<void>;
 }

@@ -7,7 +7,6 @@ import type { ErrorReporter } from '../errorReporter/ErrorReporter';
 import { reportFailures } from '../errorReporter/reportFailures';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { STORAGE_VERSION } from '../storage/userStorage';
-import { listenToNewNotifications } from './listenToNewNotifications';
 import type { PushHandler, PushService } from './PushService';
 
 const DEVICE_TOKEN_KEY = `${STORAGE_VERSION}/pushToken`;
@@ -28,7 +27,7 @@ async function loadDeviceToken(storage: KeyValueStorage): Promise<string> {
   return token;
 }
 
-/** Delivers the user's `notifications` documents, so it works only while the app is running. */
+/** Has no transport of its own: the store emits each new `notifications` document through it. */
 export function createPushService({
   auth,
   database,
@@ -37,18 +36,13 @@ export function createPushService({
 }: PushDependencies): PushService {
   const handlers = new Set<PushHandler>();
   let currentUserId: string | undefined;
-  let stopListening: (() => void) | undefined;
-
-  function stopDelivery(): void {
-    stopListening?.();
-    stopListening = undefined;
-  }
+  let isRegistered = false;
 
   // The app opens the last user's session before Firebase Auth has restored their login.
   const authRestoration = new Promise<void>(resolve => {
     auth.onUserChange(user => {
       if (user?.id !== currentUserId) {
-        stopDelivery();
+        isRegistered = false;
       }
       currentUserId = user?.id;
       resolve();
@@ -62,9 +56,7 @@ export function createPushService({
       if (!userId) {
         throw new DomainError('UNAUTHENTICATED', 'PushService.register requires a signed-in user');
       }
-      stopListening ??= listenToNewNotifications(database, userId, notification =>
-        handlers.forEach(handler => handler(notification)),
-      );
+      isRegistered = true;
       const pushToken = await loadDeviceToken(storage);
       await database.updateProfile(userId, { pushToken });
       return pushToken;
@@ -75,8 +67,14 @@ export function createPushService({
       return () => handlers.delete(handler);
     },
 
+    emitMessage(notification) {
+      if (isRegistered) {
+        handlers.forEach(handler => handler(notification));
+      }
+    },
+
     async unregister() {
-      stopDelivery();
+      isRegistered = false;
       if (currentUserId) {
         // Delivery has ended already, so a token that stays on the profile has no effect.
         const tokenRemoval = database.updateProfile(currentUserId, { pushToken: null });

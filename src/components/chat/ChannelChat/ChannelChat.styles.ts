@@ -1,12 +1,19 @@
 import { defineStyles } from '../../../theme';
 
-export const buildStyles = defineStyles(({ shadows, sizes, spacing }) => ({
+export const buildStyles = defineStyles(({ colors, shadows, sizes, spacing }) => ({
   fill: { flex: 1 },
   emptyContent: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
   listContent: { paddingHorizontal: spacing.gutter },
   // The height stays when the last page has loaded, so that the rows below do not move.
   listHeader: { minHeight: sizes.control },
   dayRow: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.md },
+  anchorRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  anchorLine: { flex: 1, height: 1, backgroundColor: colors.border },
   latestButton: {
     position: 'absolute',
     right: spacing.gutter,

@@ -1,73 +1,74 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Channel } from '@tallystar/domain';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
 import { useChannelMessages } from '../../../hooks/chat/useChannelMessages';
-import { useReadMark } from '../../../hooks/chat/useReadMark';
+import { useChatAnchor } from '../../../hooks/chat/useChatAnchor';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
-import { selectQueuedWrites } from '../../../redux/writeQueue/writeQueueSelectors';
+import { selectEntriesOfType } from '../../../redux/outbox/outboxSelectors';
 import { useStyles } from '../../../theme';
-import { LoadFallback } from '../../common/LoadFallback/LoadFallback';
-import { PagingIndicator } from '../../common/PagingIndicator/PagingIndicator';
-import { EmptyState } from '../../ui/EmptyState/EmptyState';
 import { MessageActions } from '../MessageActions/MessageActions';
 import { MessageComposer } from '../MessageComposer/MessageComposer';
 import { buildChatRows, type ChatRow, type MessageRow } from './buildChatRows';
 import { buildStyles } from './ChannelChat.styles';
+import { EmptyChannel } from './EmptyChannel';
 import { MessageList } from './MessageList';
-
-const EMPTY_TEXTS: Record<Channel['channelType'], string> = {
-  group: 'Say hello, or share a photo.',
-  task: "Ask a question about this task, or show how it's going.",
-};
 
 interface ChannelChatProps extends Channel {
   hasTabBar?: boolean;
+  /** Opens the chat at this message, in place of the first unread one. */
+  reportedMessageId?: string;
 }
 
 /** A channel's messages and composer. Give it `channelId` as its key, since it holds the draft. */
-export function ChannelChat({ hasTabBar = false, ...channel }: ChannelChatProps): ReactElement {
+export function ChannelChat({
+  hasTabBar = false,
+  reportedMessageId,
+  ...channel
+}: ChannelChatProps): ReactElement {
   const styles = useStyles(buildStyles);
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
-  const { documents: messages, ...history } = useChannelMessages(channel);
-  const queuedWrites = useAppSelector(selectQueuedWrites);
+  const anchor = useChatAnchor(channel, reportedMessageId);
+  const history = useChannelMessages(channel, anchor?.message);
+  const outboxEntries = useAppSelector(
+    state => selectEntriesOfType(state, 'message'),
+    shallowEqual,
+  );
   const blockedUserIds = useBlockedUserIds();
-  useReadMark(isAtEnd ? messages[0] : undefined);
 
   const { groupId, channelId, channelType } = channel;
-  const hasOlderMessages = history.hasMore;
+  const { documents: messages, hasMore: hasOlderMessages } = history;
   const rows = useMemo(
-    () => buildChatRows({ channelId, messages, hasOlderMessages, queuedWrites, blockedUserIds }),
-    [channelId, messages, hasOlderMessages, queuedWrites, blockedUserIds],
+    () =>
+      buildChatRows({
+        channelId,
+        messages,
+        hasOlderMessages,
+        outboxEntries,
+        blockedUserIds,
+        anchor,
+      }),
+    [channelId, messages, hasOlderMessages, outboxEntries, blockedUserIds, anchor],
   );
 
   return (
     <View style={styles.fill}>
-      {rows.length > 0 ? (
+      {rows.length > 0 && !history.isAnchorLoading ? (
         <MessageList
+          key={anchor?.message.id}
           listRef={listRef}
           groupId={groupId}
           channelId={channelId}
           rows={rows}
           paging={history}
-          isAtEnd={isAtEnd}
-          onAtEndChange={setIsAtEnd}
+          newestMessage={messages[0]}
           onSelectMessage={setSelectedMessageId}
         />
       ) : (
-        <ScrollView
-          contentContainerStyle={styles.emptyContent}
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={Keyboard.dismiss}
-        >
-          <PagingIndicator paging={history} />
-          <LoadFallback state={history}>
-            <EmptyState emoji="💬" title="No messages yet" text={EMPTY_TEXTS[channelType]} />
-          </LoadFallback>
-        </ScrollView>
+        <EmptyChannel channelType={channelType} history={history} />
       )}
       <MessageComposer
         channel={channel}

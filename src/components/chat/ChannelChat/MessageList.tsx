@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { Message } from '@tallystar/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, type ReactElement, type RefObject } from 'react';
+import { useCallback, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { formatDayLabel } from '../../../format';
+import { useReadMark } from '../../../hooks/chat/useReadMark';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
 import { useNow } from '../../../hooks/common/useNow';
 import type { PagingState } from '../../../hooks/data/usePagedQuery';
@@ -12,6 +14,7 @@ import { PagingIndicator } from '../../common/PagingIndicator/PagingIndicator';
 import { Badge } from '../../ui/Badge/Badge';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { MessageBubble } from '../MessageBubble/MessageBubble';
+import { AnchorDivider } from './AnchorDivider';
 import type { ChatRow } from './buildChatRows';
 import { buildStyles } from './ChannelChat.styles';
 
@@ -31,28 +34,34 @@ interface MessageListProps {
   channelId: string;
   rows: ChatRow[];
   paging: PagingState;
-  isAtEnd: boolean;
-  onAtEndChange(isAtEnd: boolean): void;
+  /** The channel is marked as read up to this message while the end of the list is in view. */
+  newestMessage: Message | undefined;
   onSelectMessage(messageId: string): void;
 }
 
+/** Opens at the anchor's row, or without one at the end. */
 export function MessageList({
   listRef,
   groupId,
   channelId,
   rows,
   paging,
-  isAtEnd,
-  onAtEndChange,
+  newestMessage,
   onSelectMessage,
 }: MessageListProps): ReactElement {
   const styles = useStyles(buildStyles);
   const now = useNow();
   const { getMember } = useMembers(groupId);
   const unreadCount = useUnreadCounts(groupId).countsByChannelId[channelId];
+  const [anchorIndex] = useState(() => rows.findIndex(row => row.type === 'anchor'));
+  const [isAtEnd, setIsAtEnd] = useState(anchorIndex === -1);
+  useReadMark(isAtEnd ? newestMessage : undefined);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<ChatRow>) => {
+      if (row.type === 'anchor') {
+        return <AnchorDivider anchor={row.anchor} />;
+      }
       if (row.type === 'day') {
         return (
           <View style={styles.dayRow}>
@@ -65,7 +74,7 @@ export function MessageList({
         <MessageBubble
           message={row.message}
           time={row.time}
-          write={row.write}
+          outboxEntry={row.outboxEntry}
           senderName={sender.name}
           senderColorIndex={sender.colorIndex}
           onSelect={onSelectMessage}
@@ -78,13 +87,13 @@ export function MessageList({
   function scrollToEnd(): void {
     listRef.current?.scrollToEnd({ animated: false });
     // A list that has become too short to scroll emits no scroll event.
-    onAtEndChange(true);
+    setIsAtEnd(true);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    onAtEndChange(distanceToEnd <= END_THRESHOLD * layoutMeasurement.height);
+    setIsAtEnd(distanceToEnd <= END_THRESHOLD * layoutMeasurement.height);
   }
 
   return (
@@ -98,6 +107,10 @@ export function MessageList({
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialScrollIndex={anchorIndex === -1 ? undefined : anchorIndex}
+        // A list that opens with both the anchor and the end in view emits no scroll event.
+        onEndReached={() => setIsAtEnd(true)}
+        onEndReachedThreshold={END_THRESHOLD}
         onStartReached={paging.loadMore}
         onStartReachedThreshold={1}
         onScroll={handleScroll}

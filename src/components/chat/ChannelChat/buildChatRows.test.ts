@@ -8,15 +8,16 @@ function listRowTexts(overrides) {
     channelId: 'group-1',
     messages: [],
     hasOlderMessages: false,
-    queuedWrites: [],
+    outboxEntries: [],
     blockedUserIds: [],
+    anchor: null,
   };
   return buildChatRows({ ...content, ...overrides }).map(row =>
-    row.type === 'day' ? 'day' : row.message.text,
+    row.type === 'message' ? row.message.text : row.type,
   );
 }
 
-function buildQueuedWrite(text, channelId = 'group-1') {
+function buildOutboxEntry(text, channelId = 'group-1') {
   return { content: buildMessageWrite(text, channelId), queuedAt: 0 };
 }
 
@@ -39,7 +40,7 @@ it('omits the first separator while older messages remain', () => {
 it("puts a queued message last when the device's clock is days behind", () => {
   const messages = [buildMessage({ text: 'Stored', sentAt: 5 * DAY_MS })];
 
-  expect(listRowTexts({ messages, queuedWrites: [buildQueuedWrite('Queued')] })).toEqual([
+  expect(listRowTexts({ messages, outboxEntries: [buildOutboxEntry('Queued')] })).toEqual([
     'day',
     'Stored',
     'Queued',
@@ -49,9 +50,20 @@ it("puts a queued message last when the device's clock is days behind", () => {
 it('lists a message once when it is both stored and queued', () => {
   const messages = [buildMessage({ text: 'A' })];
 
-  expect(listRowTexts({ messages, queuedWrites: [buildQueuedWrite('A')] })).toEqual(['day', 'A']);
+  expect(listRowTexts({ messages, outboxEntries: [buildOutboxEntry('A')] })).toEqual(['day', 'A']);
 });
 
 it("omits another channel's queued message", () => {
-  expect(listRowTexts({ queuedWrites: [buildQueuedWrite('A', 'task-1')] })).toEqual([]);
+  expect(listRowTexts({ outboxEntries: [buildOutboxEntry('A', 'task-1')] })).toEqual([]);
+});
+
+it('shows a reported message even if its sender is blocked', () => {
+  const messages = [buildMessage({ text: 'Other' }), buildMessage({ text: 'Rude' })];
+  const anchor = { type: 'reported', message: messages[1] };
+
+  expect(listRowTexts({ messages, anchor, blockedUserIds: ['user-2'] })).toEqual([
+    'anchor',
+    'day',
+    'Rude',
+  ]);
 });

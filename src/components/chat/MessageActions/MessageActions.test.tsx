@@ -1,11 +1,13 @@
 import { DomainError, MAX_BLOCKED_USERS } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMessage } from '../../../../tests/support/buildMessage';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderGroupChat, submitText } from '../../../../tests/support/renderGroupChat';
+import { describeError } from '../../../errors/errorMessages';
 
-const ACTION_LABELS = ['Copy', 'Delete', 'Report to admins', 'Remove for everyone', 'Block Leo'];
+const ACTION_LABELS = ['Copy', 'Delete', 'Report', 'Remove for everyone', 'Block Leo'];
 const COMMAND_INPUT = { groupId: 'group-1', messageId: 'id-Hello' };
 
 async function openMenu({ senderId = 'user-2', services = createGroupServices() } = {}) {
@@ -16,8 +18,12 @@ async function openMenu({ senderId = 'user-2', services = createGroupServices() 
 
 it.each([
   { role: 'member', senderId: 'user-1', expected: ['Copy', 'Delete'] },
-  { role: 'member', senderId: 'user-2', expected: ['Copy', 'Report to admins', 'Block Leo'] },
-  { role: 'admin', senderId: 'user-2', expected: ['Copy', 'Remove for everyone', 'Block Leo'] },
+  { role: 'member', senderId: 'user-2', expected: ['Copy', 'Report', 'Block Leo'] },
+  {
+    role: 'admin',
+    senderId: 'user-2',
+    expected: ['Copy', 'Report', 'Remove for everyone', 'Block Leo'],
+  },
 ])(
   'offers $expected to role $role for a message from $senderId',
   async ({ role, senderId, expected }) => {
@@ -51,30 +57,37 @@ it("deletes the user's own message after a confirmation", async () => {
   await pressControl('Delete');
   await pressControl('Delete');
 
-  expect(commands.runCommand.mock.calls).toEqual([
-    ['removeMessage', COMMAND_INPUT, expect.any(String)],
-  ]);
+  expect(listSentCommands({ commands })).toEqual([['removeMessage', COMMAND_INPUT]]);
 });
 
 it('reports a message after a confirmation', async () => {
   const { commands } = await openMenu();
+  commands.runCommand.mockResolvedValue({ status: 'recorded' });
 
-  await pressControl('Report to admins');
+  await pressControl('Report');
   await pressControl('Report');
 
-  expect(commands.runCommand.mock.calls).toEqual([
-    ['reportMessage', COMMAND_INPUT, expect.any(String)],
-  ]);
+  expect(listSentCommands({ commands })).toEqual([['reportMessage', COMMAND_INPUT]]);
+});
+
+it('says that a repeated report was already made', async () => {
+  const { commands } = await openMenu();
+  commands.runCommand.mockResolvedValue({ status: 'duplicate' });
+
+  await pressControl('Report');
+  await pressControl('Report');
+
+  expect(screen.getByTestId('toast')).toHaveTextContent("You've already reported this message");
 });
 
 it('shows why a report failed', async () => {
   const { commands } = await openMenu();
-  commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No route'));
+  commands.runCommand.mockRejectedValue(new DomainError('NOT_FOUND', 'No message'));
 
-  await pressControl('Report to admins');
+  await pressControl('Report');
   await pressControl('Report');
 
-  expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
+  expect(screen.getByText(describeError({ code: 'NOT_FOUND' }))).toBeOnTheScreen();
 });
 
 it('blocks the sender after a confirmation', async () => {

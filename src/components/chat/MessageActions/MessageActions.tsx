@@ -13,8 +13,7 @@ import { useServices } from '../../../hooks/common/useServices';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { discardWrite } from '../../../redux/writeQueue/discardWrite';
-import type { QueuedWrite } from '../../../redux/writeQueue/queuedWrite';
+import { discardEntry } from '../../../redux/outbox/discardEntry';
 import type { OutgoingMessage } from '../../../services/database/DatabaseService';
 import { showToast } from '../../../toast/showToast';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet/ActionSheet';
@@ -45,7 +44,7 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
   const dispatch = useAppDispatch();
   const { clipboard } = useServices();
   const userId = useUserId();
-  const { membership, isAdmin } = useGroup(groupId);
+  const { membership } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
   const offlineReason = useOfflineReason();
   const blockLimitReason =
@@ -53,13 +52,13 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
       ? `You can block up to ${MAX_BLOCKED_USERS} people. Unblock someone in Profile first.`
       : undefined;
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
-  const discarding = useAsyncAction((write: QueuedWrite) => dispatch(discardWrite(write)));
+  const discarding = useAsyncAction((entryId: string) => dispatch(discardEntry(entryId)));
   const copying = useAsyncAction(async (text: string) => {
     await clipboard.copyText(text);
     showToast({ tone: 'success', title: 'Copied' });
   });
 
-  function listActions({ message, write }: MessageEntry): SheetAction[] {
+  function listActions({ message, outboxEntry }: MessageEntry): SheetAction[] {
     const isOwn = message.senderId === userId;
     const actions: SheetAction[] = [];
 
@@ -79,15 +78,14 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
     if (message.text !== '') {
       actions.push({ label: 'Copy', icon: Copy, onPress: () => copying.run(message.text) });
     }
-    // A write in any other state may have reached the server.
-    if (write?.status === 'waiting' || write?.status === 'failed') {
-      const onPress = (): void => void discarding.run(write);
+    if (outboxEntry && outboxEntry.status !== 'sent') {
+      const onPress = (): void => void discarding.run(outboxEntry.id);
       actions.push({ label: "Don't send", icon: Trash, isDestructive: true, onPress });
     }
-    if (!isOwn && !isAdmin) {
-      addConfirmedAction({ label: 'Report to admins', icon: Flag }, ReportMessageSheet);
+    if (!isOwn) {
+      addConfirmedAction({ label: 'Report', icon: Flag }, ReportMessageSheet);
     }
-    if (!write && membership && !findRemoveMessageError(message, membership)) {
+    if (!outboxEntry && membership && !findRemoveMessageError(message, membership)) {
       const label = isOwn ? 'Delete' : 'Remove for everyone';
       addConfirmedAction({ label, icon: Trash, isDestructive: true }, RemoveMessageSheet);
     }

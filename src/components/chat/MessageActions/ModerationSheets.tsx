@@ -1,3 +1,4 @@
+import type { ReportResult } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useCommand } from '../../../hooks/actions/useCommand';
@@ -8,32 +9,38 @@ import type { OutgoingMessage } from '../../../services/database/DatabaseService
 import { showToast } from '../../../toast/showToast';
 import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 
+const REPORT_TITLES: Record<ReportResult['status'], string> = {
+  recorded: 'Report sent',
+  duplicate: "You've already reported this message",
+  messageRemoved: 'This message was already removed',
+};
+
 export interface ModerationSheetProps {
   message: OutgoingMessage;
   onClose(): void;
 }
 
-interface ActionConfirmationProps<Input> {
+interface ActionConfirmationProps<Input, Result> {
   title: string;
   message: string;
   confirmLabel: string;
-  action: AsyncAction<[input: Input], unknown>;
+  action: AsyncAction<[input: Input], Result>;
   input: Input;
-  successTitle: string;
+  getSuccessTitle(result: Result): string;
   onClose(): void;
 }
 
-function ActionConfirmation<Input>({
+function ActionConfirmation<Input, Result>({
   action,
   input,
-  successTitle,
+  getSuccessTitle,
   ...sheetProps
-}: ActionConfirmationProps<Input>): ReactElement {
+}: ActionConfirmationProps<Input, Result>): ReactElement {
   async function runAction(): Promise<void> {
     const outcome = await action.run(input);
     if (outcome.isSuccess) {
       sheetProps.onClose();
-      showToast({ tone: 'success', title: successTitle });
+      showToast({ tone: 'success', title: getSuccessTitle(outcome.result) });
     }
   }
 
@@ -50,7 +57,7 @@ export function RemoveMessageSheet({ message, onClose }: ModerationSheetProps): 
       title={`${verb} this message?`}
       message="It disappears for everyone in the group. This can't be undone."
       confirmLabel={verb}
-      successTitle="Removed for everyone"
+      getSuccessTitle={() => 'Removed for everyone'}
       action={removal}
       input={{ groupId: message.groupId, messageId: message.id }}
       onClose={onClose}
@@ -63,9 +70,9 @@ export function ReportMessageSheet({ message, onClose }: ModerationSheetProps): 
   return (
     <ActionConfirmation
       title="Report this message?"
-      message="The group's creator and admins will see that you reported it, and can remove it."
+      message="Your report goes to the Tallystar team and the group's admins. The sender won't be told, even if they're an admin."
       confirmLabel="Report"
-      successTitle="Reported to the admins"
+      getSuccessTitle={({ status }) => REPORT_TITLES[status]}
       action={report}
       input={{ groupId: message.groupId, messageId: message.id }}
       onClose={onClose}
@@ -86,7 +93,7 @@ export function BlockSenderSheet({ message, onClose }: ModerationSheetProps): Re
       title={`Block ${name}?`}
       message="You won't see their messages in any group, and they won't be told. You can unblock them in Profile."
       confirmLabel="Block"
-      successTitle={`${name} is blocked`}
+      getSuccessTitle={() => `${name} is blocked`}
       action={blocking}
       input={message.senderId}
       onClose={onClose}

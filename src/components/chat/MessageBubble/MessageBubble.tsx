@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatClockTime } from '../../../format';
 import { useUserId } from '../../../hooks/common/useUserId';
-import type { QueuedWrite } from '../../../redux/writeQueue/queuedWrite';
+import type { OutboxEntry } from '../../../redux/outbox/outboxEntry';
 import type { OutgoingMessage } from '../../../services/database/DatabaseService';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable/AppPressable';
@@ -25,7 +25,7 @@ export interface MessageEntry {
   /** The server's time, or an estimate while the message is queued. */
   time: number;
   /** Null once the server's copy has arrived. */
-  write: QueuedWrite | null;
+  outboxEntry: OutboxEntry<'message'> | null;
 }
 
 interface MessageBubbleProps extends MessageEntry {
@@ -36,12 +36,12 @@ interface MessageBubbleProps extends MessageEntry {
 
 function getDeliveryStatus(
   time: number,
-  write: QueuedWrite | null,
+  outboxEntry: OutboxEntry<'message'> | null,
 ): { label: string; Icon?: LucideIcon } {
-  if (!write || write.status === 'sent') {
+  if (!outboxEntry || outboxEntry.status === 'sent') {
     return { label: formatClockTime(time) };
   }
-  return write.status === 'failed'
+  return outboxEntry.status === 'failed'
     ? { label: 'Failed', Icon: CircleAlert }
     : { label: 'Waiting', Icon: Clock };
 }
@@ -49,7 +49,7 @@ function getDeliveryStatus(
 export const MessageBubble = memo(function MessageBubble({
   message,
   time,
-  write,
+  outboxEntry,
   senderName,
   senderColorIndex,
   onSelect,
@@ -59,7 +59,7 @@ export const MessageBubble = memo(function MessageBubble({
   const isOwn = useUserId() === message.senderId;
   const isRemoved = isMessageRemoved(message);
   const text = isRemoved ? 'Message removed' : message.text.replace(BLANK_LINES, '\n\n');
-  const status = getDeliveryStatus(time, write);
+  const status = getDeliveryStatus(time, outboxEntry);
   const textTone = isOwn ? 'onPrimary' : 'default';
   const statusTone = isOwn && !isRemoved ? 'onPrimary' : 'secondary';
   const selectMessage = (): void => onSelect(message.id);
@@ -115,7 +115,7 @@ export const MessageBubble = memo(function MessageBubble({
           </AppPressable>
         </View>
       </View>
-      {write?.status === 'failed' && <FailedMessageControls key={write.id} write={write} />}
+      {outboxEntry?.error && <FailedMessageControls key={outboxEntry.id} entry={outboxEntry} />}
     </View>
   );
 });

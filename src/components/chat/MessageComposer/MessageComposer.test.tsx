@@ -159,7 +159,11 @@ describe('an attached photo', () => {
 
     const [{ imageKey }] = services.database.createMessage.mock.lastCall;
     expect(imageKey).toMatch(/^chat\.group-1\.user-1\./);
-    expect(services.mediaStore.upload).toHaveBeenCalledWith('file:///photos/photo.jpg', imageKey);
+    expect(services.mediaStore.upload).toHaveBeenCalledWith(
+      'file:///photos/photo.jpg',
+      imageKey,
+      expect.any(AbortSignal),
+    );
   });
 
   it('is deleted from the device when it is removed', async () => {
@@ -169,6 +173,49 @@ describe('an attached photo', () => {
     await pressControl('Remove photo');
 
     expect(services.photoPicker.deleteFile).toHaveBeenCalledWith('photo.jpg');
+  });
+});
+
+describe.each([
+  ['hangs', /taking a long time/, () => new Promise(() => {})],
+  [
+    'keeps failing',
+    /can't reach Tallystar/,
+    () => Promise.reject(new DomainError('UNREACHABLE', 'status=503')),
+  ],
+])('a photo whose upload %s', (_description, expectedReason, uploadPhoto) => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderGroupChat([]));
+    services.mediaStore.upload.mockImplementation(uploadPhoto);
+    await attachPhoto();
+    await submitText('Look');
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+  });
+
+  it('shows the reason', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedReason);
+  });
+
+  it('does not block the next message', async () => {
+    await submitText('Next');
+
+    expect(services.database.createMessage.mock.calls).toMatchObject([[{ text: 'Next' }]]);
+  });
+
+  it('is sent by Retry', async () => {
+    services.mediaStore.upload.mockResolvedValue(undefined);
+
+    await pressControl('Retry');
+
+    expect(services.database.createMessage.mock.calls).toMatchObject([[{ text: 'Look' }]]);
+  });
+
+  it("is dropped by Don't send", async () => {
+    await pressControl("Don't send");
+
+    expect(screen.queryByText('Look')).toBeNull();
   });
 });
 
@@ -192,8 +239,8 @@ describe('a denied message', () => {
     expect(secondCall).toEqual(firstCall);
   });
 
-  it('is dropped by Discard', async () => {
-    await pressControl('Discard');
+  it("is dropped by Don't send", async () => {
+    await pressControl("Don't send");
 
     expect(screen.queryByText('On it!')).toBeNull();
   });

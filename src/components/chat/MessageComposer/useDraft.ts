@@ -5,7 +5,7 @@ import { useAppStore } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { draftChanged, selectDraftText } from '../../../redux/chat/channelsSlice';
-import { enqueueWrite } from '../../../redux/writeQueue/enqueueWrite';
+import { enqueueEntry } from '../../../redux/outbox/enqueueEntry';
 import { createClientId } from '../../../services/common/createClientId';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';
 
@@ -43,7 +43,7 @@ export function useDraft(channel: Channel): Draft {
       text: text.trim(),
       imageKey: photo && storageKey,
     };
-    await store.dispatch(enqueueWrite({ type: 'message', message, photo }));
+    await store.dispatch(enqueueEntry({ type: 'message', message, photo }));
 
     // What was typed while the message was being stored starts the next draft.
     setText(currentText => (currentText.startsWith(text) ? currentText.slice(text.length) : ''));

@@ -4,6 +4,7 @@ import { buildNotification } from '../../../../tests/support/buildNotification';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { rootNavigationRef } from '../../../routes/navigationRef';
+import { TAP_THROUGH_MS } from '../../ui/Toast/ToastCard';
 import { PushBanners } from './PushBanners';
 
 let services;
@@ -22,12 +23,42 @@ async function renderBanner(overrides) {
   return result;
 }
 
+async function renderBanners(titles) {
+  await renderScreen(PushBanners, { services });
+  await act(async () =>
+    titles.forEach(title => services.push.emitMessage(buildNotification({ id: title, title }))),
+  );
+}
+
+async function pressBanner() {
+  act(() => jest.advanceTimersByTime(TAP_THROUGH_MS));
+  await act(async () => fireEvent.press(screen.getByTestId('toast')));
+}
+
 it('shows a banner for a new notification', async () => {
   await renderBanner({ type: 'submissionApproved', title: 'Dishes', stars: 20 });
 
   expect(screen.getByTestId('toast')).toHaveTextContent(
     'Leo approved “Dishes”You earned 20 stars.',
   );
+});
+
+it('announces two notifications that arrive together, one after the other', async () => {
+  await renderBanners(['Dishes', 'Bins']);
+  expect(screen.getByText('Leo approved “Dishes”')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(screen.getByText('Leo approved “Bins”')).toBeOnTheScreen();
+});
+
+it('shows one banner for four notifications that arrive together', async () => {
+  await renderBanners(['Dishes', 'Bins', 'Bed', 'Cat']);
+  expect(screen.getByText('More updates are waiting in Activity.')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(6000));
+
+  expect(screen.queryByTestId('toast')).toBeNull();
 });
 
 it('shows no banner for a muted category', async () => {
@@ -69,7 +100,7 @@ it("waits for a new member's name", async () => {
 it('opens the subject of a tapped banner', async () => {
   const { navigationActions } = await renderBanner({ subjectId: 'task-1' });
 
-  fireEvent.press(screen.getByTestId('toast'));
+  await pressBanner();
 
   expect(navigationActions[0].payload).toMatchObject({
     name: 'TaskDetail',
@@ -80,9 +111,11 @@ it('opens the subject of a tapped banner', async () => {
 it('marks a tapped banner as read', async () => {
   await renderBanner({ id: 'id-1' });
 
-  fireEvent.press(screen.getByTestId('toast'));
+  await pressBanner();
 
-  expect(services.database.markNotificationsRead).toHaveBeenCalledWith(['id-1']);
+  expect(services.database.markNotificationsRead).toHaveBeenCalledWith([
+    { id: 'id-1', createdAt: 1000 },
+  ]);
 });
 
 it('registers the device once an offline launch reconnects', async () => {

@@ -1,51 +1,28 @@
-import { getMembershipId, NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  isMembershipEndNotification,
+  NOTIFICATION_CATEGORIES,
+  type UserNotification,
+} from '@tallystar/domain';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
-import { useDocument } from '../../../hooks/data/useDocument';
 import { NOTIFICATION_PRESENTATIONS } from '../../../hooks/notifications/notificationPresentations';
-import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { isTopRoute } from '../../../routes/pushRoute';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';
-import { showToast } from '../../../toast/showToast';
+import { PendingBanner } from './PendingBanner';
 
-interface PendingBannerProps {
-  notification: UserNotification;
-  onShown(): void;
-}
+/** More notifications than this, arriving together, share one banner. */
+const MAX_SEPARATE_BANNERS = 3;
 
-function isAnnouncedByCurrentScreen(notification: UserNotification): boolean {
+/** By the current screen, or by `useMembershipEndRedirect`. */
+function isAnnouncedElsewhere(notification: UserNotification): boolean {
   const { getDestination, isAnnouncedByDestination = false } =
     NOTIFICATION_PRESENTATIONS[notification.type];
-  return isAnnouncedByDestination && isTopRoute(getDestination(notification));
-}
-
-/** Waits for the actor's membership, which a new member's notification can overtake. */
-function PendingBanner({ notification, onShown }: PendingBannerProps): null {
-  const { actorId, groupId, type } = notification;
-  const openNotification = useOpenNotification();
-  const actor = useDocument('memberships', actorId && getMembershipId(groupId, actorId), groupId);
-  const isActorLoading = actor.status === 'loading';
-
-  const showBanner = useEffectEvent(() => {
-    const { tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[type];
-    showToast({
-      tone,
-      title: getSentence(actor.document?.displayName ?? 'Someone', notification),
-      message: getDetail?.(notification),
-      onPress: () => openNotification(notification),
-    });
-    onShown();
-  });
-
-  useEffect(() => {
-    if (!isActorLoading) {
-      showBanner();
-    }
-  }, [isActorLoading]);
-
-  return null;
+  return (
+    isMembershipEndNotification(notification) ||
+    (isAnnouncedByDestination && isTopRoute(getDestination(notification)))
+  );
 }
 
 /** Registers the device, and shows a banner for each new notification of an unmuted category. */
@@ -54,7 +31,7 @@ export function PushBanners(): ReactElement | null {
   const { document: profile } = useProfile();
   const canRegister = useIsOnline() && profile !== null;
   const mutedCategories = profile?.mutedCategories;
-  const [notification, setNotification] = useState<UserNotification | null>(null);
+  const [notifications, setNotifications] = useState<UserNotification[]>([]);
 
   useEffect(() => {
     if (canRegister) {
@@ -67,20 +44,25 @@ export function PushBanners(): ReactElement | null {
     () =>
       push.onMessage(message => {
         const isMuted = mutedCategories?.includes(NOTIFICATION_CATEGORIES[message.type]);
-        if (!isMuted && !isAnnouncedByCurrentScreen(message)) {
-          setNotification(message);
+        if (!isMuted && !isAnnouncedElsewhere(message)) {
+          setNotifications(current => [...current, message]);
         }
       }),
     [mutedCategories, push],
   );
 
+  const [notification] = notifications;
+  if (!notification) {
+    return null;
+  }
+  const isSummary = notifications.length > MAX_SEPARATE_BANNERS;
+  const shownCount = isSummary ? notifications.length : 1;
   return (
-    notification && (
-      <PendingBanner
-        key={notification.id}
-        notification={notification}
-        onShown={() => setNotification(null)}
-      />
-    )
+    <PendingBanner
+      key={`${notification.id}/${notification.createdAt}`}
+      notification={notification}
+      isSummary={isSummary}
+      onShown={() => setNotifications(current => current.slice(shownCount))}
+    />
   );
 }

@@ -5,6 +5,7 @@ export const buildStyles = defineStyles(
     container: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
     // Keeps Back and the header actions reachable. Above a sheet, the backdrop covers them anyway.
     belowHeader: { marginTop: sizes.touchTarget + spacing.lg },
+    tapThrough: { pointerEvents: 'none' },
     card: {
       flexDirection: 'row',
       alignItems: 'center',

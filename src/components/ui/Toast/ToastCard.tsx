@@ -3,6 +3,7 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OverlayLayoutContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import { useAppTheme, useStyles } from '../../../theme';
 import type { ToastContent } from '../../../toast/showToast';
 import { AppPressable } from '../AppPressable/AppPressable';
@@ -10,6 +11,9 @@ import { AppText } from '../AppText/AppText';
 import { IconTile } from '../IconTile/IconTile';
 import { TONE_ICONS } from '../Notice/toneIcons';
 import { buildStyles } from './ToastCard.styles';
+
+/** A tap this soon after a toast appears was aimed at the control beneath it. */
+export const TAP_THROUGH_MS = 700;
 
 interface ToastCardProps extends ToastContent {
   isVisible: boolean;
@@ -29,6 +33,9 @@ export function ToastCard({
   const { dismissSheets, setToastHeight } = useOverlayRegistry();
   const { hasOpenModal } = useContext(OverlayLayoutContext);
   const [cardHeight, setCardHeight] = useState(0);
+  const isNew = useHasRecentlyChanged(isVisible ? title : null, TAP_THROUGH_MS, {
+    includesMount: true,
+  });
   useAnnouncement(isVisible ? [title, message] : []);
 
   useEffect(() => {
@@ -47,7 +54,11 @@ export function ToastCard({
     <View
       aria-hidden={!isVisible}
       onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-      style={[styles.container, !hasOpenModal && styles.belowHeader]}
+      style={[
+        styles.container,
+        !hasOpenModal && styles.belowHeader,
+        isNew && !hasOpenModal && styles.tapThrough,
+      ]}
     >
       <AppPressable
         testID="toast"

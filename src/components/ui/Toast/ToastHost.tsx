@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAppTheme } from '../../../theme';
-import { TOAST_TYPE, type ToastContent } from '../../../toast/showToast';
+import { clearToasts, TOAST_TYPE, type ToastContent } from '../../../toast/showToast';
 import { ToastCard } from './ToastCard';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -18,6 +18,7 @@ export function ToastHost(): ReactElement {
   const { durationsMs, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => clearToasts, []);
   return (
     <Toast
       config={TOAST_CONFIG}

@@ -1,16 +1,12 @@
-import { MESSAGE_PAGE_SIZE } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Keyboard } from 'react-native';
-import { buildMessage, buildTombstone } from '../../../../tests/support/buildMessage';
+import { buildMessage, buildMessages } from '../../../../tests/support/buildMessage';
 import { buildTask } from '../../../../tests/support/buildTask';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { GROUP_CHANNEL_QUERY, renderGroupChat } from '../../../../tests/support/renderGroupChat';
+import { setNewMessages } from '../../../../tests/support/setNewMessages';
 import * as avatarModule from '../../../components/ui/Avatar/Avatar';
-import { buildRecentMessagesQuery, buildRemovedMessagesQuery } from '../../../queries/chatQueries';
-import { selectReadMarks } from '../../../redux/chat/channelsSlice';
-
-const RECENT_QUERY = buildRecentMessagesQuery('group-1');
 
 beforeEach(() => {
   AppState.currentState = 'active';
@@ -60,9 +56,9 @@ it("hides a blocked sender's messages", async () => {
   expect(screen.queryByText('Hi')).toBeNull();
 });
 
-it("shows the group's recent messages offline in a channel that was never opened", async () => {
+it("shows the group's new messages offline in a channel that was never opened", async () => {
   const services = createGroupServices();
-  services.database.setQueryResult(RECENT_QUERY, [buildMessage({ text: 'Hi' })]);
+  setNewMessages(services, [buildMessage({ text: 'Hi' })]);
   services.connectivity.setOnline(false);
 
   await renderGroupChat(undefined, services);
@@ -70,26 +66,27 @@ it("shows the group's recent messages offline in a channel that was never opened
   expect(screen.getByText('Hi')).toBeOnTheScreen();
 });
 
-it('applies a removal to an older page', async () => {
-  const services = createGroupServices();
-  const olderMessage = buildMessage({ text: 'Rude', sentAt: 1 });
-  // Hiding the latest page keeps the older message within the rendered rows.
-  services.database.setDocument('users', { id: 'user-1', blockedUserIds: ['user-9'] });
-  const latestPage = Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) =>
-    buildMessage({ text: String(index), senderId: 'user-9' }),
-  );
-  services.database.fetchNextPage.mockResolvedValue([olderMessage]);
-  await renderGroupChat(latestPage, services);
-  await pressControl('Show older');
+describe('60 latest messages from a blocked sender', () => {
+  function renderBlockedChat(olderMessages) {
+    const services = createGroupServices();
+    services.database.setDocument('users', { id: 'user-1', blockedUserIds: ['user-9'] });
+    return renderGroupChat(
+      [...buildMessages(60, { senderId: 'user-9' }), ...olderMessages],
+      services,
+    );
+  }
 
-  act(() =>
-    services.database.setQueryResult(buildRemovedMessagesQuery('group-1'), [
-      buildTombstone(olderMessage),
-    ]),
-  );
+  it('do not hide the older messages', async () => {
+    await renderBlockedChat([buildMessage({ text: 'Older', sentAt: 1 })]);
 
-  expect(screen.queryByText('Rude')).toBeNull();
-  expect(screen.getByText('Message removed')).toBeOnTheScreen();
+    expect(screen.getByText('Older')).toBeOnTheScreen();
+  });
+
+  it('are explained when the channel has no others', async () => {
+    await renderBlockedChat([]);
+
+    expect(screen.getByText('Messages are hidden')).toBeOnTheScreen();
+  });
 });
 
 it('renders only the new row when a message arrives', async () => {
@@ -119,7 +116,7 @@ it('opens a photo at full size', async () => {
 it('links to a task chat that has unread messages', async () => {
   const services = createGroupServices();
   services.database.setDocument('tasks', buildTask({ id: 'task-1', title: 'Dishes' }));
-  services.database.setQueryResult(RECENT_QUERY, [buildMessage({ channelId: 'task-1' })]);
+  setNewMessages(services, [buildMessage({ channelId: 'task-1' })]);
   const { navigationActions } = await renderGroupChat([], services);
 
   await pressControl('Dishes chat, 1 new');
@@ -130,24 +127,41 @@ it('links to a task chat that has unread messages', async () => {
   });
 });
 
-describe('the read mark', () => {
-  it("moves to the newest message's server time", async () => {
-    const { store } = await renderGroupChat([buildMessage({ sentAt: 1234 })]);
+it('marks the first of a backlog that arrives in the open chat', async () => {
+  const { services } = await renderGroupChat([]);
 
-    expect(selectReadMarks(store.getState())).toMatchObject([{ sentAt: 1234 }]);
+  act(() => services.database.setQueryResult(GROUP_CHANNEL_QUERY, buildMessages(5)));
+  await act(async () => setNewMessages(services, buildMessages(5)));
+
+  expect(screen.getByText('New messages')).toBeOnTheScreen();
+});
+
+describe('the read mark', () => {
+  function renderUnreadMessage(message) {
+    const services = createGroupServices();
+    setNewMessages(services, [message]);
+    return renderGroupChat([message], services);
+  }
+
+  it("moves to the newest message's server time", async () => {
+    const { services } = await renderUnreadMessage(buildMessage({ sentAt: 1234 }));
+
+    expect(services.database.saveReadMark).toHaveBeenCalledWith(
+      expect.objectContaining({ channelId: 'group-1', sentAt: 1234 }),
+    );
   });
 
   it('stays while the app is in the background', async () => {
     AppState.currentState = 'background';
 
-    const { store } = await renderGroupChat([buildMessage()]);
+    const { services } = await renderUnreadMessage(buildMessage());
 
-    expect(selectReadMarks(store.getState())).toEqual([]);
+    expect(services.database.saveReadMark).not.toHaveBeenCalled();
   });
 
   it('stays while the user reads older messages', async () => {
-    const firstMessage = buildMessage({ text: 'First', sentAt: 1 });
-    const { services } = await renderGroupChat([firstMessage]);
+    const { services } = await renderGroupChat(buildMessages(40));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
     fireEvent.scroll(screen.getByTestId('message-list'), {
       nativeEvent: {
         contentOffset: { y: 0 },
@@ -156,9 +170,7 @@ describe('the read mark', () => {
       },
     });
 
-    act(() =>
-      services.database.setQueryResult(RECENT_QUERY, [buildMessage({ sentAt: 2 }), firstMessage]),
-    );
+    act(() => setNewMessages(services, [buildMessage({ sentAt: 2000 })]));
 
     expect(screen.getByRole('button', { name: 'Latest messages, 1 new' })).toBeOnTheScreen();
   });

@@ -1,8 +1,11 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ChannelChat } from '../../../components/chat/ChannelChat/ChannelChat';
+import type { GroupTabParams } from '../../../routes/routes';
 import { UnreadTaskChats } from './UnreadTaskChats';
 
 export function GroupChatScreen({ groupId }: { groupId: string }): ReactElement {
+  const { params } = useRoute<RouteProp<GroupTabParams, 'Chat'>>();
   return (
     <>
       <UnreadTaskChats groupId={groupId} />
@@ -11,6 +14,7 @@ export function GroupChatScreen({ groupId }: { groupId: string }): ReactElement 
         groupId={groupId}
         channelType="group"
         channelId={groupId}
+        reportedMessageId={params?.reportedMessageId}
         hasTabBar
       />
     </>

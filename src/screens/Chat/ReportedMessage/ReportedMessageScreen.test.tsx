@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildMessage, buildTombstone } from '../../../../tests/support/buildMessage';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -27,9 +28,7 @@ it('removes the message after a confirmation', async () => {
   await pressControl('Remove');
   await pressControl('Remove');
 
-  expect(services.commands.runCommand.mock.calls).toEqual([
-    ['removeMessage', PARAMS, expect.any(String)],
-  ]);
+  expect(listSentCommands(services)).toEqual([['removeMessage', PARAMS]]);
 });
 
 it("opens the message's chat", async () => {

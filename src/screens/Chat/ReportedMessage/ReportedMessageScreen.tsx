@@ -29,10 +29,11 @@ export function ReportedMessageScreen({
   const disabledReason = canRemove ? offlineReason : 'Only an admin can remove this message.';
 
   function openChat({ channelType, channelId }: Message): void {
+    const params = { reportedMessageId: messageId };
     if (channelType === 'task') {
-      navigation.navigate('TaskChat', { groupId, taskId: channelId });
+      navigation.navigate('TaskChat', { groupId, taskId: channelId, ...params });
     } else {
-      navigation.navigate('GroupHome', { groupId, screen: 'Chat' });
+      navigation.navigate('GroupHome', { groupId, screen: 'Chat', params });
     }
   }
 

@@ -6,7 +6,7 @@ import { useDocument } from '../../../hooks/data/useDocument';
 import type { RootScreenProps } from '../../../routes/routes';
 
 export function TaskChatScreen({ navigation, route }: RootScreenProps<'TaskChat'>): ReactElement {
-  const { groupId, taskId } = route.params;
+  const { groupId, taskId, reportedMessageId } = route.params;
   const { document: task } = useDocument('tasks', taskId, groupId);
   return (
     <Screen
@@ -19,7 +19,13 @@ export function TaskChatScreen({ navigation, route }: RootScreenProps<'TaskChat'
         />
       }
     >
-      <ChannelChat key={taskId} groupId={groupId} channelType="task" channelId={taskId} />
+      <ChannelChat
+        key={taskId}
+        groupId={groupId}
+        channelType="task"
+        channelId={taskId}
+        reportedMessageId={reportedMessageId}
+      />
     </Screen>
   );
 }

@@ -1,34 +1,34 @@
-import type { UserNotification } from '@tallystar/domain';
+import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { formatClockTime, joinDetails } from '../../../format';
-import { useGroup } from '../../../hooks/groups/useGroup';
-import { useMembers } from '../../../hooks/groups/useMembers';
+import { useDocument } from '../../../hooks/data/useDocument';
 import { NOTIFICATION_PRESENTATIONS } from '../../../hooks/notifications/notificationPresentations';
+import { useActorName } from '../../../hooks/notifications/useActorName';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ActivityRow.styles';
 
 interface ActivityRowProps {
   notification: UserNotification;
-  isUnread: boolean;
   onOpen(notification: UserNotification): void;
 }
 
 export const ActivityRow = memo(function ActivityRow({
   notification,
-  isUnread,
   onOpen,
 }: ActivityRowProps): ReactElement {
-  const { actorId, createdAt, groupId, type } = notification;
+  const { createdAt, type } = notification;
+  const isUnread = !notification.read;
   const styles = useStyles(buildStyles);
-  const { group } = useGroup(groupId);
-  const actor = useMembers(groupId).getMember(actorId ?? '');
+  const groupId = isMembershipEndNotification(notification) ? null : notification.groupId;
+  const { document: group } = useDocument('groups', groupId, groupId);
+  const actorName = useActorName(notification) ?? '…';
   const { icon, tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[type];
-  const sentence = getSentence(actor.name, notification);
-  const detail = getDetail?.(notification);
+  const sentence = getSentence(actorName, notification);
+  const detail = getDetail?.(notification, actorName);
   const caption = joinDetails(formatClockTime(createdAt), group?.name);
 
   return (

@@ -7,13 +7,15 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
+import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
 import { ActivityRow } from './ActivityRow';
 import { useActivity } from './useActivity';
 
 export function ActivityScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { notifications, hasUnread, isUnread, openNotification, markingAllRead } = useActivity();
+  const { notifications, hasUnread, markingAllRead } = useActivity();
+  const openNotification = useOpenNotification();
   // The newest page is empty when all of it belongs to groups that the user has left.
   const hasList = notifications.documents.length > 0 || notifications.hasMore;
 
@@ -45,11 +47,7 @@ export function ActivityScreen(): ReactElement {
           pages={notifications}
           getTime={({ createdAt }) => createdAt}
           renderRow={notification => (
-            <ActivityRow
-              notification={notification}
-              isUnread={isUnread(notification)}
-              onOpen={openNotification}
-            />
+            <ActivityRow notification={notification} onOpen={openNotification} />
           )}
         />
       ) : (

@@ -1,54 +1,47 @@
-import type { UserNotification } from '@tallystar/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
+import { useMemo } from 'react';
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useServices } from '../../../hooks/common/useServices';
+import { useAppDispatch } from '../../../hooks/common/storeHooks';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { usePagedQuery, type PagingState } from '../../../hooks/data/usePagedQuery';
 import type { QueryState } from '../../../hooks/data/useQuery';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
-import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
+import { useOptimisticNotifications } from '../../../hooks/notifications/useOptimisticNotifications';
 import { useUnreadNotifications } from '../../../hooks/notifications/useUnreadNotifications';
-import {
-  buildNotificationsQuery,
-  buildUnreadNotificationsQuery,
-} from '../../../queries/notificationQueries';
+import { buildNotificationsQuery } from '../../../queries/notificationQueries';
+import { markAllNotificationsRead } from '../../../redux/notifications/markNotificationsRead';
 
 interface Activity {
   notifications: QueryState<UserNotification> & PagingState;
   hasUnread: boolean;
-  isUnread(notification: UserNotification): boolean;
-  openNotification(notification: UserNotification): void;
   markingAllRead: AsyncAction<[], void>;
 }
 
+/** The cached pages date from the last visit, while the unread query has had a listener since. */
+function prependNewerNotifications(
+  notifications: UserNotification[],
+  unreadNotifications: UserNotification[],
+): UserNotification[] {
+  const newestTime = notifications[0]?.createdAt ?? 0;
+  const newerNotifications = unreadNotifications.filter(({ createdAt }) => createdAt > newestTime);
+  const newerIds = newerNotifications.map(({ id }) => id);
+  return [...newerNotifications, ...notifications.filter(({ id }) => !newerIds.includes(id))];
+}
+
 export function useActivity(): Activity {
-  const { database } = useServices();
-  const userId = useUserId();
-  const pages = usePagedQuery(buildNotificationsQuery(userId));
-  const unreadNotifications = useUnreadNotifications();
+  const dispatch = useAppDispatch();
+  const pages = usePagedQuery(buildNotificationsQuery(useUserId()));
+  const pagedNotifications = useOptimisticNotifications(pages.documents);
+  const unread = useUnreadNotifications();
   const memberships = useMyMemberships();
 
-  // Older pages have no listener, so they keep their read flags and the rows of a lost group.
-  const [readIds, setReadIds] = useState(new Set<string>());
-  const addReadIds = useCallback(
-    (ids: string[]) => setReadIds(currentIds => new Set([...currentIds, ...ids])),
-    [],
-  );
   const documents = useMemo(() => {
     const groupIds = memberships.documents.map(({ groupId }) => groupId);
-    return pages.documents.filter(({ groupId }) => groupIds.includes(groupId));
-  }, [memberships.documents, pages.documents]);
-
-  async function markPagesRead(page: UserNotification[]): Promise<void> {
-    const lastNotification = page.at(-1);
-    if (lastNotification) {
-      const ids = page.map(({ id }) => id);
-      await database.markNotificationsRead(ids);
-      addReadIds(ids);
-      const unreadQuery = buildUnreadNotificationsQuery(userId);
-      await markPagesRead(await database.fetchNextPage(unreadQuery, lastNotification));
-    }
-  }
+    return prependNewerNotifications(pagedNotifications, unread.notifications).filter(
+      notification =>
+        groupIds.includes(notification.groupId) || isMembershipEndNotification(notification),
+    );
+  }, [memberships.documents, pagedNotifications, unread.notifications]);
 
   return {
     notifications: {
@@ -56,10 +49,8 @@ export function useActivity(): Activity {
       documents,
       status: pages.status === 'ready' ? memberships.status : pages.status,
     },
-    hasUnread: unreadNotifications.length > 0,
-    isUnread: ({ id, read }) => !read && !readIds.has(id),
-    openNotification: useOpenNotification(addReadIds),
-    markingAllRead: useAsyncAction(() => markPagesRead(unreadNotifications), {
+    hasUnread: unread.badgeCount !== 0,
+    markingAllRead: useAsyncAction(() => dispatch(markAllNotificationsRead(unread.notifications)), {
       requiresConnection: true,
     }),
   };

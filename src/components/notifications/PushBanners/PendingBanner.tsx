@@ -1,0 +1,40 @@
+import type { UserNotification } from '@tallystar/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { NOTIFICATION_PRESENTATIONS } from '../../../hooks/notifications/notificationPresentations';
+import { useActorName } from '../../../hooks/notifications/useActorName';
+import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
+import { showToast } from '../../../toast/showToast';
+
+interface PendingBannerProps {
+  notification: UserNotification;
+  /** The banner also stands for the notifications that arrived with this one. */
+  isSummary: boolean;
+  onShown(): void;
+}
+
+/** Shows a notification's banner once its actor's name has loaded. */
+export function PendingBanner({ notification, isSummary, onShown }: PendingBannerProps): null {
+  const openNotification = useOpenNotification();
+  const actorName = useActorName(notification);
+
+  const showBanner = useEffectEvent((name: string) => {
+    const { tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[notification.type];
+    showToast({
+      tone,
+      title: getSentence(name, notification),
+      message: isSummary
+        ? 'More updates are waiting in Activity.'
+        : getDetail?.(notification, name),
+      onPress: () => openNotification(notification),
+    });
+    onShown();
+  });
+
+  useEffect(() => {
+    if (actorName !== null) {
+      showBanner(actorName);
+    }
+  }, [actorName]);
+
+  return null;
+}
