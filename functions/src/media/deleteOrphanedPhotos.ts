@@ -3,7 +3,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { TransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { deleteDocuments, readDocuments, readQuery, updateDocument } from '../database/documents';
-import { processDocuments, type JobSummary } from '../jobs/processDocuments';
+import type { JobSummary } from '../jobs/processDocuments';
+import { runResumableJob } from '../jobs/runResumableJob';
 import { deleteEachResult } from './deletePhotos';
 import { listPhotoReferences, openPhotoChunks, openPhotos } from './photoCollections';
 
@@ -32,10 +33,11 @@ async function findReferrer(
     database.enrollments.doc(enrollmentId),
     database.progress.doc(getProgressId(enrollmentId, subtaskId)),
   );
-  if (enrollment?.submission?.photos.some(photo => photo.storageKey === storageKey)) {
-    return enrollment.state === 'approved' ? 'approvedWork' : 'unapprovedWork';
+  const isSubmitted = enrollment?.submission?.photos.some(photo => photo.storageKey === storageKey);
+  if (!isSubmitted && progress?.photoKey !== storageKey) {
+    return null;
   }
-  return progress?.photoKey === storageKey ? 'unapprovedWork' : null;
+  return enrollment?.state === 'approved' ? 'approvedWork' : 'unapprovedWork';
 }
 
 async function deletePhotoIfOrphaned(
@@ -54,7 +56,8 @@ async function deletePhotoIfOrphaned(
     deleteDocuments(transaction, listPhotoReferences(database, photo));
     return;
   }
-  // Approved work is final and removeMessage deletes its image, so neither needs another check.
+  // removeMessage deletes its image. Approved proof is kept even if an undo comes later, since
+  // checking it again would make this job grow with history.
   updateDocument(transaction, reference, {
     orphanCheckAt: referrer === 'unapprovedWork' ? now + ORPHAN_GRACE_PERIOD_MS : null,
   });
@@ -62,8 +65,10 @@ async function deletePhotoIfOrphaned(
 
 /** Deletes photos that nothing refers to, and the chunks of uploads that never committed. */
 export async function deleteOrphanedPhotos(database: Database, now: number): Promise<JobSummary> {
-  const photoSummary = await processDocuments(
-    openPhotos(database).where('orphanCheckAt', '<=', Timestamp.fromMillis(now)),
+  const query = openPhotos(database).where('orphanCheckAt', '<=', Timestamp.fromMillis(now));
+  const photoSummary = await runResumableJob(
+    database,
+    { name: 'deleteOrphanedPhotos', query, orderField: 'orphanCheckAt' },
     photo =>
       database.firestore.runTransaction(transaction =>
         deletePhotoIfOrphaned({ database, transaction, now }, photo.id),

@@ -4,7 +4,7 @@ import {
   findPhotoSizeError,
   getEnrollmentId,
   HOUR_MS,
-  MINUTE_MS,
+  isUnsubmittedState,
   TASK_PHOTO_SUBTASK_ID,
   throwIfError,
   type ProofKeyFields,
@@ -12,7 +12,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
-import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
+import { countUpload } from './countUpload';
 import { ORPHAN_GRACE_PERIOD_MS } from './deleteOrphanedPhotos';
 import type { MediaContext } from './mediaContext';
 import { assertNotSubmitted, assertUploader, readPhotoAsMember } from './photoAccess';
@@ -23,11 +23,6 @@ import { transcodePhoto } from './transcodePhoto';
 const CHUNK_BYTES = 1_000_000;
 /** Far longer than the function's timeout, so the chunks of a running upload never expire. */
 const UNCOMMITTED_CHUNK_LIFETIME_MS = HOUR_MS;
-const UPLOAD_RATE_LIMIT: RateLimit = {
-  name: 'uploadPhoto',
-  maxAttempts: 60,
-  windowMs: 10 * MINUTE_MS,
-};
 
 async function assertProofAllowed(
   database: Database,
@@ -40,7 +35,7 @@ async function assertProofAllowed(
     database.enrollments.doc(getEnrollmentId(taskId, userId)),
   );
   assertInGroup(task, groupId, `taskId=${taskId}`);
-  if (enrollment?.state !== 'enrolled') {
+  if (!isUnsubmittedState(enrollment?.state)) {
     throw new DomainError('NOT_ENROLLED', `userId=${userId} is not enrolled in taskId=${taskId}`);
   }
   if (subtaskId !== TASK_PHOTO_SUBTASK_ID && !task.subtasks.some(({ id }) => id === subtaskId)) {
@@ -130,7 +125,7 @@ export async function uploadPhoto(context: MediaContext, body: Buffer): Promise<
     return;
   }
 
-  await countAttempt(context, UPLOAD_RATE_LIMIT, userId);
+  await countUpload(context);
   const { full, thumbnail } = await transcodePhoto(body);
   const photo: StoredPhoto = {
     id: storageKey,

@@ -10,7 +10,7 @@ interface PhotoUrl {
 /** Rejects only with a `DomainError`. A call that fails with a transient error may be repeated. */
 export interface MediaStore {
   /** Rejects with PHOTO_MISSING when no file exists at `localUri`. */
-  upload(localUri: string, storageKey: string): Promise<void>;
+  upload(localUri: string, storageKey: string, signal?: AbortSignal): Promise<void>;
   /**
    * Always resolves. Without a fresh ID token the result loads only a cached image, so call it
    * again before retrying an image that failed to load.

@@ -40,6 +40,15 @@ describe('upload', () => {
     );
   });
 
+  it("rejects with an error's details", async () => {
+    const error = { message: '', details: { code: 'PHOTO_TOO_LARGE', maxMegapixels: 100 } };
+    transport.mockResolvedValue({ status: 400, body: JSON.stringify({ error }) });
+
+    await expect(mediaStore.upload(FILE_URI, STORAGE_KEY)).rejects.toHaveProperty('details', {
+      maxMegapixels: 100,
+    });
+  });
+
   it.each([
     { status: 500, body: 'Internal Server Error' },
     { status: 429, body: '{"error":"Rate exceeded"}' },

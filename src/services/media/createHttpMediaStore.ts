@@ -12,7 +12,10 @@ const URL_TOKEN_TIMEOUT_MS = 4_000;
 const SUCCESS_STATUS = 204;
 
 const errorBodySchema = z.object({
-  error: z.object({ message: z.string(), details: z.object({ code: z.string() }) }),
+  error: z.object({
+    message: z.string(),
+    details: z.catchall(z.object({ code: z.string() }), z.union([z.string(), z.number()])),
+  }),
 });
 
 interface HttpMediaStoreOptions {
@@ -25,7 +28,8 @@ interface HttpMediaStoreOptions {
 function parseErrorResponse({ status, body }: MediaResponse): DomainError {
   try {
     const { error } = errorBodySchema.parse(JSON.parse(body));
-    return new DomainError(error.details.code as ErrorCode, error.message);
+    const { code, ...details } = error.details;
+    return new DomainError(code as ErrorCode, error.message, details);
   } catch {
     // Such a reply comes from a gateway or a crashed function, so a retry can succeed.
     return new DomainError('UNREACHABLE', `Response with status=${status} has no error code`);
@@ -44,8 +48,10 @@ export function createHttpMediaStore({
   async function sendRequest(
     request: Omit<MediaRequest, 'signal'>,
     timeoutMs: number,
+    signal?: AbortSignal,
   ): Promise<void> {
     const controller = new AbortController();
+    signal?.addEventListener('abort', () => controller.abort());
     const response = await runWithErrorCode('UNREACHABLE', async () => {
       const headers = { ...request.headers, ...(await withTimeout(getAuthHeaders())) };
       try {
@@ -65,10 +71,14 @@ export function createHttpMediaStore({
   }
 
   return {
-    upload(localUri, storageKey) {
+    upload(localUri, storageKey, signal) {
       const url = `${baseUrl}/${storageKey}`;
       const headers = { 'Content-Type': 'image/jpeg' };
-      return sendRequest({ method: 'PUT', url, headers, fileUri: localUri }, UPLOAD_TIMEOUT_MS);
+      return sendRequest(
+        { method: 'PUT', url, headers, fileUri: localUri },
+        UPLOAD_TIMEOUT_MS,
+        signal,
+      );
     },
 
     async getUrl(storageKey, size) {

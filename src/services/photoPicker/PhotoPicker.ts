@@ -16,5 +16,6 @@ export interface PhotoPicker {
   getFileUri(fileName: string): Promise<string>;
   /** Succeeds for a file that is already deleted. */
   deleteFile(fileName: string): Promise<void>;
+  /** Also deletes the copies that the system's picker has left behind. */
   deleteFilesExcept(retainedFileNames: string[]): Promise<void>;
 }

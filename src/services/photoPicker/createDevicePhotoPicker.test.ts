@@ -1,5 +1,14 @@
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import { createDevicePhotoPicker } from './createDevicePhotoPicker';
@@ -28,6 +37,7 @@ const devicePhotoPicker = createDevicePhotoPicker({ reportError: jest.fn() });
 
 let documentDirectory;
 let pictureDirectory;
+let cacheDirectory;
 let temporaryPath;
 
 beforeEach(() => {
@@ -35,12 +45,20 @@ beforeEach(() => {
   documentDirectory = mkdtempSync(`${tmpdir()}/tallystar-documents-`);
   pictureDirectory = mkdtempSync(`${tmpdir()}/tallystar-pictures-`);
   temporaryPath = `${pictureDirectory}/picker-output.jpg`;
-  BlobUtil.fs.dirs = { DocumentDir: documentDirectory, PictureDir: pictureDirectory };
+  cacheDirectory = mkdtempSync(`${tmpdir()}/tallystar-cache-`);
+  BlobUtil.fs.dirs = {
+    DocumentDir: documentDirectory,
+    PictureDir: pictureDirectory,
+    CacheDir: `${cacheDirectory}/internal`,
+  };
+  BlobUtil.android = { getSDCardApplicationDir: async () => `${cacheDirectory}/external` };
+  jest.replaceProperty(Platform, 'OS', 'android');
 });
 
 afterEach(() => {
   rmSync(documentDirectory, { recursive: true });
   rmSync(pictureDirectory, { recursive: true });
+  rmSync(cacheDirectory, { recursive: true });
 });
 
 function pickPhoto({ source = 'library', scheme = '', size = 1000 } = {}) {
@@ -48,6 +66,14 @@ function pickPhoto({ source = 'library', scheme = '', size = 1000 } = {}) {
   ImagePicker.openCamera.mockResolvedValue({ path: scheme + temporaryPath, size });
   ImagePicker.openPicker.mockResolvedValue({ path: scheme + temporaryPath, size });
   return devicePhotoPicker.pickPhoto(source);
+}
+
+/** Returns the copy's path. */
+function writeCachedCopy(directory = 'internal/react-native-image-crop-picker') {
+  const copyPath = `${cacheDirectory}/${directory}/original.png`;
+  mkdirSync(`${cacheDirectory}/${directory}`, { recursive: true });
+  writeFileSync(copyPath, 'Original bytes');
+  return copyPath;
 }
 
 function failPicker(code) {
@@ -87,6 +113,34 @@ it("deletes the full-size original that Android's camera leaves", async () => {
   await pickPhoto({ source: 'camera' });
 
   expect(readdirSync(pictureDirectory)).toEqual([]);
+});
+
+it.each(['internal/react-native-image-crop-picker', 'external/cache/temp'])(
+  'deletes the copy of a library photo that Android leaves in %s',
+  async directory => {
+    const copyPath = writeCachedCopy(directory);
+
+    await pickPhoto();
+
+    expect(existsSync(copyPath)).toBe(false);
+  },
+);
+
+it('deletes the copy of a file that the picker could not decode', async () => {
+  const copyPath = writeCachedCopy();
+  ImagePicker.openPicker.mockRejectedValue({ code: 'E_NO_IMAGE_DATA_FOUND' });
+
+  await expect(devicePhotoPicker.pickPhoto('library')).rejects.toThrow();
+
+  expect(existsSync(copyPath)).toBe(false);
+});
+
+it("deletes the copies of earlier picks together with a session's files", async () => {
+  const copyPath = writeCachedCopy();
+
+  await devicePhotoPicker.deleteFilesExcept([]);
+
+  expect(existsSync(copyPath)).toBe(false);
 });
 
 it('rejects a photo over 5 MB with PHOTO_TOO_LARGE', async () => {

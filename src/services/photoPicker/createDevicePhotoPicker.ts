@@ -11,8 +11,8 @@ import type { ErrorReporter } from '../errorReporter/ErrorReporter';
 import { reportFailures } from '../errorReporter/reportFailures';
 import { stripFileScheme } from '../media/localFiles';
 import {
-  deleteCameraOriginals,
   deletePhotoFiles,
+  deletePickerOriginals,
   getPhotoFileUri,
   storePhotoFile,
 } from './photoFiles';
@@ -42,10 +42,7 @@ async function movePickedFile(
     return await storePhotoFile(temporaryPath);
   } finally {
     // A failed cleanup must not discard the photo that the user has just taken.
-    await reportFailures(errorReporter, 'deletePickerFiles', [
-      BlobUtil.fs.unlink(temporaryPath),
-      deleteCameraOriginals(),
-    ]);
+    await reportFailures(errorReporter, 'deletePickerOutput', [BlobUtil.fs.unlink(temporaryPath)]);
   }
 }
 
@@ -74,17 +71,21 @@ async function pickPhoto(
 }
 
 export function createDevicePhotoPicker(errorReporter: ErrorReporter): PhotoPicker {
+  async function deleteOriginals(): Promise<void> {
+    await reportFailures(errorReporter, 'deletePickerOriginals', [deletePickerOriginals()]);
+  }
+
   return {
     pickPhoto: source =>
       runWithErrorCode('DEVICE_FAILURE', () =>
-        pickPhoto(source, errorReporter).catch(handlePickerError),
+        pickPhoto(source, errorReporter).catch(handlePickerError).finally(deleteOriginals),
       ),
     getFileUri: fileName => runWithErrorCode('DEVICE_FAILURE', () => getPhotoFileUri(fileName)),
     deleteFile: fileName =>
       runWithErrorCode('DEVICE_FAILURE', () => deletePhotoFiles(name => name === fileName)),
     deleteFilesExcept: retainedFileNames =>
       runWithErrorCode('DEVICE_FAILURE', () =>
-        deletePhotoFiles(name => !retainedFileNames.includes(name)),
+        deletePhotoFiles(name => !retainedFileNames.includes(name)).finally(deleteOriginals),
       ),
   };
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { createClientId } from '../common/createClientId';
 import { assertPhotoFileExists } from '../media/localFiles';
@@ -30,7 +31,10 @@ export async function getPhotoFileUri(fileName: string): Promise<string> {
   return `file://${getFilePath(fileName)}`;
 }
 
-async function deleteFiles(directoryPath: string, shouldDelete: FileNameFilter): Promise<void> {
+async function deleteFiles(
+  directoryPath: string,
+  shouldDelete: FileNameFilter = () => true,
+): Promise<void> {
   const fileNames = (await fs.exists(directoryPath)) ? await fs.ls(directoryPath) : [];
   await Promise.all(
     fileNames.filter(shouldDelete).map(name => fs.unlink(`${directoryPath}/${name}`)),
@@ -41,7 +45,15 @@ export function deletePhotoFiles(shouldDelete: FileNameFilter): Promise<void> {
   return deleteFiles(getDirectoryPath(), shouldDelete);
 }
 
-/** Android's picker leaves each full-size capture, with its GPS tag, in the app's own PictureDir. */
-export function deleteCameraOriginals(): Promise<void> {
-  return deleteFiles(fs.dirs.PictureDir, fileName => fileName.startsWith('image-'));
+/**
+ * Android's picker leaves full-size originals, with their GPS tags, in the app's own directories:
+ * captures in PictureDir, and library photos in the internal or the external cache.
+ */
+export async function deletePickerOriginals(): Promise<void> {
+  if (Platform.OS !== 'android') {
+    return;
+  }
+  await deleteFiles(fs.dirs.PictureDir);
+  await deleteFiles(`${fs.dirs.CacheDir}/react-native-image-crop-picker`);
+  await deleteFiles(`${await BlobUtil.android.getSDCardApplicationDir()}/cache/temp`);
 }

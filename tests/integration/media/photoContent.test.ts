@@ -58,6 +58,29 @@ describe('an accepted photo', () => {
     expect(await readMetadata(servedBytes)).toMatchObject(expectedDimensions);
   });
 
+  function addPadding(jpeg) {
+    const scanIndex = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+    return Buffer.concat([jpeg.subarray(0, scanIndex), Buffer.alloc(8), jpeg.subarray(scanIndex)]);
+  }
+
+  it.each([
+    ['padding bytes', addPadding],
+    ['no end marker', jpeg => jpeg.subarray(0, -2)],
+    ['padding bytes and no end marker', jpeg => addPadding(jpeg).subarray(0, -2)],
+  ])('with %s is served like an intact one', async (_description, addDefect) => {
+    const jpeg = await createJpeg(800, 600);
+
+    const servedBytes = await uploadAndDownload(addDefect(jpeg), 'full');
+
+    expect(servedBytes.equals((await transcodePhoto(jpeg)).full)).toBe(true);
+  });
+
+  it('that is a 24-megapixel panorama is scaled down', async () => {
+    const servedBytes = await uploadAndDownload(await createJpeg(16_000, 1500), 'full');
+
+    expect(await readMetadata(servedBytes)).toMatchObject({ width: 2048, height: 192 });
+  });
+
   it('is served intact when it exceeds one Firestore document', async () => {
     const body = await createNoiseJpeg(1);
 
@@ -105,5 +128,11 @@ describe('a rejected body', () => {
 
     expect(outcome).toBe(expectedCode);
     expect(await countPhotoDocuments(group)).toMatchObject({ photos: 0, photoChunks: 0 });
+  });
+
+  it('that has too many pixels names the pixel limit', async () => {
+    await expect(transcodePhoto(await createJpegDeclaring(60_000))).rejects.toMatchObject({
+      details: { maxMegapixels: 100 },
+    });
   });
 });

@@ -1,5 +1,11 @@
 import { getEnrollmentId, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
-import { addTask, collectOutcomes, getDocument, runCommand } from '../support/testBackend';
+import {
+  addTask,
+  collectOutcomes,
+  database,
+  getDocument,
+  runCommand,
+} from '../support/testBackend';
 import { createJpeg, readMetadata } from './support/images';
 import { deletePhoto, getPhoto, putPhoto } from './support/mediaServer';
 import {
@@ -42,6 +48,13 @@ it('records the task-level photo with a null subtaskId', async () => {
   const storageKey = await storePhoto(buildProofKey(enrollment, TASK_PHOTO_SUBTASK_ID));
 
   expect((await getDocument('proofPhotos', storageKey)).subtaskId).toBeNull();
+});
+
+it('accepts proof for missed work', async () => {
+  const { taskId, userId } = enrollment;
+  await database.enrollments.doc(getEnrollmentId(taskId, userId)).update({ state: 'missed' });
+
+  expect(await putProof(buildProofKey(enrollment))).toBe('OK');
 });
 
 it('rejects proof for a subtask that does not exist', async () => {
