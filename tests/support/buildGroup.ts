@@ -1,3 +1,6 @@
+/** The zone in which Jest runs. */
+export const TEST_TIME_ZONE = 'Europe/Berlin';
+
 export function buildGroup(overrides = {}) {
   return {
     id: 'group-1',
@@ -5,6 +8,10 @@ export function buildGroup(overrides = {}) {
     emoji: '🏡',
     creatorId: 'user-1',
     createdAt: 0,
+    timeZone: TEST_TIME_ZONE,
+    isTimeZoneSet: true,
+    isApprovalRequiredByDefault: true,
+    absences: [],
     entitlement: { active: false, expiresAt: null },
     memberIds: ['user-1'],
     adminIds: ['user-1'],

@@ -1,4 +1,5 @@
-import type { Task } from '@tallystar/domain';
+import { buildDeadlineFields, NO_ENROLLEES, type Task } from '@tallystar/domain';
+import { TEST_TIME_ZONE } from './buildGroup';
 
 /** An open task without enrollees, for tests that need no database. */
 export function buildTask(overrides: Partial<Task> = {}): Task {
@@ -9,21 +10,23 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     description: '',
     emoji: '🍳',
     stars: 20,
-    deadline: null,
+    ...buildDeadlineFields(overrides.deadline ?? null, TEST_TIME_ZONE),
     maxEnrollees: 1,
     photoRequired: false,
     subtasks: [],
+    assignment: null,
+    approvalRequired: true,
+    isDueDayOnly: false,
     recurrence: null,
     seriesId: 'task',
-    seriesStartAt: null,
-    isSeriesPaused: false,
-    nextOccurrenceId: null,
+    nextOccurrenceAt: null,
     status: 'open',
+    isSkipped: false,
+    isAutoSkipped: false,
+    absentUserIds: [],
     createdBy: 'creator',
     createdAt: 0,
-    enrolledUserIds: [],
-    submittedUserIds: [],
-    approvedUserIds: [],
+    ...NO_ENROLLEES,
     hasSubmissions: Boolean(overrides.submittedUserIds?.length),
     finishedAt: null,
     ...overrides,

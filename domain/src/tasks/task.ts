@@ -1,3 +1,5 @@
+import type { TaskEnrollees } from './taskEnrollees';
+
 export const MAX_TASK_TITLE_LENGTH = 80;
 export const MAX_TASK_DESCRIPTION_LENGTH = 2000;
 export const MAX_TASK_STARS = 1000;
@@ -6,6 +8,7 @@ export const MAX_SUBTASKS = 30;
 export const MAX_RECURRENCE_INTERVAL = 99;
 export const DEFAULT_TASK_EMOJI = '📋';
 export const RECURRENCE_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
+export const ASSIGNMENT_MODES = ['all', 'rotation'] as const;
 
 export interface Subtask {
   id: string;
@@ -23,42 +26,57 @@ export interface Recurrence {
   timeZone: string;
 }
 
-/** Only the newest occurrence of a series has a `recurrence`. */
-export interface SeriesFields {
-  recurrence: Recurrence | null;
-  /**
-   * The deadline that later ones are computed from. An occurrence's own deadline cannot serve,
-   * since a short month or a daylight saving change may have shifted it.
-   */
-  seriesStartAt: number | null;
-  /** True while the next occurrence waits for the open task limit. */
-  isSeriesPaused: boolean;
+export interface Assignment {
+  /** `all` enrolls every listed member. `rotation` enrolls one per occurrence, in list order. */
+  mode: (typeof ASSIGNMENT_MODES)[number];
+  userIds: string[];
 }
 
-export interface Task extends SeriesFields {
-  id: string;
-  groupId: string;
+/** The fields that a series copies to each of its occurrences. */
+export interface TaskContent {
   title: string;
   description: string;
   emoji: string;
   stars: number;
-  deadline: number | null;
+  /** Applies only without an assignment. */
   maxEnrollees: number;
   photoRequired: boolean;
   subtasks: Subtask[];
-  /** The id of the first occurrence. For a task that has not repeated, its own. */
+  /** Null when anyone can enroll. Offers and reassignments change the enrollees, but not this. */
+  assignment: Assignment | null;
+  approvalRequired: boolean;
+  /** Whether work can be submitted only from the start of the due day. */
+  isDueDayOnly: boolean;
+}
+
+/** All are null without a deadline. A later change of the group's zone does not affect them. */
+export interface DeadlineFields {
+  deadline: number | null;
+  /** The day of `deadline` in the group's zone. */
+  dueDay: string | null;
+  dueDayStartAt: number | null;
+  /** Exclusive. */
+  dueDayEndAt: number | null;
+}
+
+export interface Task extends TaskContent, DeadlineFields, TaskEnrollees {
+  id: string;
+  groupId: string;
+  /** A copy of the series' recurrence. Null for a task that does not repeat. */
+  recurrence: Recurrence | null;
+  /** The id of the series and of its first occurrence. For a task that has not repeated, its own. */
   seriesId: string;
-  /** The occurrence that took over this task's recurrence. */
-  nextOccurrenceId: string | null;
+  /** The series' first scheduled deadline after this task's own. */
+  nextOccurrenceAt: number | null;
   status: 'open' | 'closed' | 'archived';
+  /** True for an occurrence that was closed without a miss for anyone. */
+  isSkipped: boolean;
+  /** True when a pause or an absence caused the skip, so that lifting it restores the occurrence. */
+  isAutoSkipped: boolean;
+  /** Assignees who are not enrolled because they are absent on the due day. */
+  absentUserIds: string[];
   createdBy: string;
   createdAt: number;
-  /** Enrollees by enrollment state. A user is in at most one of the three lists. */
-  enrolledUserIds: string[];
-  submittedUserIds: string[];
-  approvedUserIds: string[];
-  /** Whether `submittedUserIds` has an entry, stored so that queries can filter on it. */
-  hasSubmissions: boolean;
   /** The latest approval or closing. It orders the Done filter. */
   finishedAt: number | null;
 }
@@ -67,15 +85,36 @@ export function hasDeadlinePassed({ deadline }: Pick<Task, 'deadline'>, now: num
   return deadline !== null && deadline <= now;
 }
 
-/** Everyone who counts toward `maxEnrollees`. */
+/** Everyone who counts toward `maxEnrollees`. Missed work keeps its capacity. */
 export function listEnrolleeIds(task: Task): string[] {
-  return [...task.approvedUserIds, ...task.submittedUserIds, ...task.enrolledUserIds];
+  return [
+    ...task.approvedUserIds,
+    ...task.submittedUserIds,
+    ...task.enrolledUserIds,
+    ...task.missedUserIds,
+  ];
 }
 
 export function getRemainingCapacity(task: Task): number {
-  return task.maxEnrollees - listEnrolleeIds(task).length;
+  return task.assignment ? 0 : task.maxEnrollees - listEnrolleeIds(task).length;
 }
 
 export function isFullyApproved(task: Task): boolean {
-  return task.approvedUserIds.length >= task.maxEnrollees;
+  const capacity = task.assignment ? listEnrolleeIds(task).length : task.maxEnrollees;
+  return capacity > 0 && task.approvedUserIds.length >= capacity;
+}
+
+/** Whether anyone's work is pending or approved. */
+export function hasSubmittedWork(task: Task): boolean {
+  return task.submittedUserIds.length > 0 || task.approvedUserIds.length > 0;
+}
+
+/** True past the deadline when nobody did `task` and nobody is still enrolled in it. */
+export function isTaskMissed(task: Task, now: number): boolean {
+  return (
+    hasDeadlinePassed(task, now) &&
+    !task.isSkipped &&
+    !hasSubmittedWork(task) &&
+    task.enrolledUserIds.length === 0
+  );
 }

@@ -1,7 +1,13 @@
 import { DomainError } from '../common';
 import type { Group } from '../groups';
 import { getPlanLimits } from '../plans';
-import { getRemainingCapacity, hasDeadlinePassed, listEnrolleeIds, type Task } from './task';
+import {
+  getRemainingCapacity,
+  hasDeadlinePassed,
+  isFullyApproved,
+  listEnrolleeIds,
+  type Task,
+} from './task';
 import type { TaskFields } from './taskSchemas';
 
 /** Why one more task cannot be open, whether it is added, reopened or created by a series. */
@@ -41,18 +47,27 @@ export function findPendingSubmissionsError(task: Task): DomainError | null {
   );
 }
 
+function findDeadlinePassedError(task: Task, now: number): DomainError | null {
+  return hasDeadlinePassed(task, now)
+    ? new DomainError('DEADLINE_PASSED', `deadline=${task.deadline} is not after now=${now}`)
+    : null;
+}
+
+function buildTaskFullError(task: Task): DomainError {
+  const maxEnrollees = listEnrolleeIds(task).length;
+  return new DomainError(
+    'TASK_FULL',
+    `taskId=${task.id} has reached maxEnrollees=${maxEnrollees}`,
+    { maxEnrollees },
+  );
+}
+
 /** Why `task` could not take one more enrollee, even with status open. */
 export function findTaskAvailabilityError(task: Task, now: number): DomainError | null {
-  const { id, deadline, maxEnrollees } = task;
-  if (hasDeadlinePassed(task, now)) {
-    return new DomainError('DEADLINE_PASSED', `deadline=${deadline} is not after now=${now}`);
-  }
-  if (getRemainingCapacity(task) <= 0) {
-    return new DomainError('TASK_FULL', `taskId=${id} has reached maxEnrollees=${maxEnrollees}`, {
-      maxEnrollees,
-    });
-  }
-  return null;
+  return (
+    findDeadlinePassedError(task, now) ??
+    (getRemainingCapacity(task) > 0 ? null : buildTaskFullError(task))
+  );
 }
 
 function findCapacityEditError(task: Task, maxEnrollees: number): DomainError | null {
@@ -67,35 +82,19 @@ function findCapacityEditError(task: Task, maxEnrollees: number): DomainError | 
   );
 }
 
-function findRecurrenceEditError(
-  task: Task,
-  { deadline, recurrence = task.recurrence }: Pick<TaskFields, 'deadline' | 'recurrence'>,
-): DomainError | null {
-  const { nextOccurrenceId } = task;
-  if (recurrence && nextOccurrenceId !== null) {
-    return new DomainError(
-      'OCCURRENCE_SUPERSEDED',
-      `The recurrence of taskId=${task.id} has moved to nextOccurrenceId=${nextOccurrenceId}`,
-      { nextOccurrenceId },
-    );
-  }
-  if (recurrence && deadline === null) {
-    return new DomainError('INVALID_INPUT', 'deadline=null requires recurrence=null', {
-      field: 'deadline',
-    });
-  }
-  return null;
-}
-
+/** Why `fields` cannot apply to `task`. A series edit leaves out a fully approved occurrence. */
 export function findEditTaskError(
   task: Task,
-  fields: Pick<TaskFields, 'stars' | 'maxEnrollees' | 'deadline' | 'recurrence'>,
+  {
+    stars,
+    maxEnrollees,
+    assignment = task.assignment,
+  }: Pick<TaskFields, 'stars' | 'maxEnrollees' | 'assignment'>,
 ): DomainError | null {
   return (
     findTaskArchivedError(task) ??
-    (fields.stars === task.stars ? null : findPendingSubmissionsError(task)) ??
-    findCapacityEditError(task, fields.maxEnrollees) ??
-    findRecurrenceEditError(task, fields)
+    (stars === task.stars ? null : findPendingSubmissionsError(task)) ??
+    (assignment ? null : findCapacityEditError(task, maxEnrollees))
   );
 }
 
@@ -107,7 +106,9 @@ export function findReopenTaskError(
 ): DomainError | null {
   return (
     findTaskArchivedError(task) ??
-    findTaskAvailabilityError(task, now) ??
+    findDeadlinePassedError(task, now) ??
+    // Reopening a skipped occurrence enrolls its released assignees again.
+    (isFullyApproved(task) && !task.isSkipped ? buildTaskFullError(task) : null) ??
     findOpenTaskLimitError(group, openTaskCount, now)
   );
 }

@@ -8,8 +8,10 @@ import {
   idSchema,
   timeSchema,
 } from '../common';
+import { timeZoneSchema } from '../days';
 import { TASK_PHOTO_SUBTASK_ID } from '../enrollments/enrollment';
 import {
+  ASSIGNMENT_MODES,
   MAX_ENROLLEES,
   MAX_RECURRENCE_INTERVAL,
   MAX_SUBTASKS,
@@ -22,8 +24,9 @@ import {
 /** Fits a UUID. A subtask id becomes part of a progress document's id. */
 const MAX_SUBTASK_ID_LENGTH = 40;
 
-/** The form of an IANA name. The server checks that the zone exists. */
-const TIME_ZONE_PATTERN = /^[A-Za-z][\w+/-]{0,63}$/;
+function areUnique(ids: string[]): boolean {
+  return new Set(ids).size === ids.length;
+}
 
 const subtaskSchema = z.object({
   id: idSchema.check(
@@ -33,13 +36,30 @@ const subtaskSchema = z.object({
   title: buildSingleLineSchema(MAX_TASK_TITLE_LENGTH, 'Name this subtask, or remove it.'),
   photoRequired: z.boolean(),
 });
+export type SubtaskInput = z.infer<typeof subtaskSchema>;
+
+const subtaskListSchema = z.array(subtaskSchema).check(
+  z.maxLength(MAX_SUBTASKS, `A task can have up to ${MAX_SUBTASKS} subtasks.`),
+  z.refine(subtasks => areUnique(subtasks.map(({ id }) => id))),
+);
+
+export const assignmentSchema = z.object({
+  mode: z.enum(ASSIGNMENT_MODES),
+  userIds: z
+    .array(idSchema)
+    .check(
+      z.minLength(1, 'Choose at least one person.'),
+      z.maxLength(MAX_ENROLLEES),
+      z.refine(areUnique),
+    ),
+});
 
 export const recurrenceSchema = z
   .object({
     frequency: z.enum(RECURRENCE_FREQUENCIES),
     interval: buildIntegerSchema(1, MAX_RECURRENCE_INTERVAL),
     weekdays: z.nullish(z.array(buildIntegerSchema(1, 7)).check(z.maxLength(7))),
-    timeZone: z.string().check(z.regex(TIME_ZONE_PATTERN)),
+    timeZone: timeZoneSchema,
   })
   .check(
     z.refine(({ frequency, weekdays }) => frequency !== 'weekly' || Boolean(weekdays?.length), {
@@ -57,11 +77,11 @@ const taskFieldsShape = {
   deadline: z.nullable(timeSchema),
   maxEnrollees: buildIntegerSchema(1, MAX_ENROLLEES),
   photoRequired: z.boolean(),
-  subtasks: z.array(subtaskSchema).check(
-    z.maxLength(MAX_SUBTASKS, `A task can have up to ${MAX_SUBTASKS} subtasks.`),
-    z.refine(subtasks => new Set(subtasks.map(({ id }) => id)).size === subtasks.length),
-  ),
+  subtasks: subtaskListSchema,
   recurrence: z.nullish(recurrenceSchema),
+  assignment: z.nullish(assignmentSchema),
+  approvalRequired: z.optional(z.boolean()),
+  isDueDayOnly: z.optional(z.boolean()),
 };
 
 export const recurrenceDeadlineCheck = z.refine<{ deadline: number | null; recurrence?: unknown }>(
@@ -80,8 +100,19 @@ export const addTaskSchema = z
   .check(recurrenceDeadlineCheck);
 export type AddTaskInput = z.infer<typeof addTaskSchema>;
 
-/** An omitted `emoji` or `recurrence` keeps its value. `recurrence: null` ends the series. */
+const editScopeSchema = z.enum(['occurrence', 'series']);
+export type EditScope = z.infer<typeof editScopeSchema>;
+
+/** An omitted optional field keeps its value. `recurrence: null` ends the series. */
 export const editTaskSchema = z
-  .extend(taskInputSchema, taskFieldsShape)
+  .extend(taskInputSchema, {
+    ...taskFieldsShape,
+    /** Defaults to `series`. `occurrence` ignores `recurrence`. */
+    scope: z.optional(editScopeSchema),
+    /** The subtasks that the editor opened with. Only the differences from them are applied. */
+    baseSubtasks: z.optional(subtaskListSchema),
+    /** The subtasks whose ticks and photos are deleted from unsubmitted work. */
+    clearedSubtaskIds: z.optional(z.array(idSchema).check(z.maxLength(MAX_SUBTASKS))),
+  })
   .check(recurrenceDeadlineCheck);
 export type EditTaskInput = z.infer<typeof editTaskSchema>;

@@ -1,27 +1,31 @@
 import {
-  copyEntitlementStatus,
   DEFAULT_GROUP_EMOJI,
+  DEFAULT_TIME_ZONE,
+  getGroupEntitlement,
   type CommandResult,
   type CreateGroupInput,
   type Group,
 } from '@tallystar/domain';
 import type { UserCommandContext } from '../commands/commandContext';
 import { readDocuments } from '../database/documents';
+import { assertTimeZone } from '../days/timeZones';
 import { createInviteCode, findUnusedInviteCode } from './inviteCodes';
-import { buildMembership, readCallerFields } from './memberships';
+import { assertBelowGroupLimit, buildMembership, readCallerFields } from './memberships';
 
 const CREATOR_COLOR_INDEX = 0;
 
 export async function createGroup(
   context: UserCommandContext,
-  { name, emoji = DEFAULT_GROUP_EMOJI }: CreateGroupInput,
+  { name, emoji = DEFAULT_GROUP_EMOJI, timeZone }: CreateGroupInput,
 ): Promise<CommandResult<'createGroup'>> {
   const { database, transaction, userId, now } = context;
+  assertTimeZone(timeZone ?? DEFAULT_TIME_ZONE, 'timeZone');
   const groupReference = database.groups.doc();
   const userFields = await readCallerFields(context);
   const [[entitlement], inviteCode] = await Promise.all([
     readDocuments(transaction, database.entitlements.doc(userId)),
     findUnusedInviteCode(context),
+    assertBelowGroupLimit(context),
   ]);
 
   const group: Group = {
@@ -30,7 +34,11 @@ export async function createGroup(
     emoji,
     creatorId: userId,
     createdAt: now,
-    entitlement: copyEntitlementStatus(entitlement),
+    timeZone: timeZone ?? DEFAULT_TIME_ZONE,
+    isTimeZoneSet: timeZone !== undefined,
+    isApprovalRequiredByDefault: true,
+    absences: [],
+    entitlement: getGroupEntitlement(entitlement, now),
     memberIds: [userId],
     adminIds: [userId],
     nextColorIndex: CREATOR_COLOR_INDEX + 1,

@@ -1,10 +1,26 @@
 import type { EditGroupInput } from '@tallystar/domain';
+import { recordAvailabilityChange } from '../availability/availabilityChanges';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { updateDocument } from '../database/documents';
+import { assertTimeZone } from '../days/timeZones';
 
 export async function editGroup(
-  { database, transaction, group }: GroupCommandContext,
-  { name, emoji }: EditGroupInput,
+  context: GroupCommandContext,
+  input: EditGroupInput,
 ): Promise<void> {
-  updateDocument(transaction, database.groups.doc(group.id), { name, emoji: emoji ?? group.emoji });
+  const { database, transaction, group } = context;
+  const timeZone = input.timeZone ?? group.timeZone;
+  assertTimeZone(timeZone, 'timeZone');
+
+  updateDocument(transaction, database.groups.doc(group.id), {
+    name: input.name ?? group.name,
+    emoji: input.emoji ?? group.emoji,
+    timeZone,
+    isTimeZoneSet: group.isTimeZoneSet || input.timeZone !== undefined,
+    isApprovalRequiredByDefault:
+      input.isApprovalRequiredByDefault ?? group.isApprovalRequiredByDefault,
+  });
+  if (timeZone !== group.timeZone) {
+    recordAvailabilityChange(context, { type: 'timeZone', userId: null });
+  }
 }

@@ -1,27 +1,36 @@
-import { findPendingSubmissionsError, throwIfError, type TaskInput } from '@tallystar/domain';
+import {
+  findPendingSubmissionsError,
+  listUnsubmittedUserIds,
+  releaseEnrollees,
+  throwIfError,
+  type TaskInput,
+} from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments } from '../database/documents';
-import { readWithdrawal, writeWithdrawal } from '../enrollments/withdrawal';
 import { readTargetReminders } from '../reminders/reminderQueries';
+import { transitionTask } from '../series/transitionTask';
 import { notifyAboutTask } from './notifyAboutTask';
-import { readTask, updateTaskDocument } from './taskDocuments';
-import { NO_SERIES_FIELDS } from './taskFields';
+import { readTask } from './taskDocuments';
 
+/** Archiving the newest occurrence of a series also ends the series. */
 export async function archiveTask(
   context: GroupCommandContext,
   { taskId }: TaskInput,
 ): Promise<void> {
-  const task = await readTask(context, taskId);
-  throwIfError(findPendingSubmissionsError(task));
-  const [withdrawal, reminderReferences] = await Promise.all([
-    readWithdrawal(context, task, task.enrolledUserIds),
-    readTargetReminders(context, taskId),
-  ]);
+  const storedTask = await readTask(context, taskId);
+  if (storedTask.status === 'archived') {
+    return;
+  }
+  throwIfError(findPendingSubmissionsError(storedTask));
+  const reminderReferences = await readTargetReminders(context, taskId);
 
-  writeWithdrawal(context, withdrawal);
-  updateTaskDocument(context, task, { status: 'archived', ...NO_SERIES_FIELDS });
+  await transitionTask(context, storedTask, task => ({
+    ...releaseEnrollees(task, listUnsubmittedUserIds(task)),
+    status: 'archived',
+    finishedAt: task.finishedAt ?? context.now,
+  }));
   deleteDocuments(context.transaction, reminderReferences);
-  notifyAboutTask(context, task, task.enrolledUserIds, {
+  notifyAboutTask(context, storedTask, storedTask.enrolledUserIds, {
     type: 'taskArchived',
     actorId: context.userId,
   });

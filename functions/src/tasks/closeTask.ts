@@ -1,6 +1,7 @@
-import { findTaskArchivedError, throwIfError, type TaskInput } from '@tallystar/domain';
+import { findTaskArchivedError, markClosed, throwIfError, type TaskInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { closeTaskIfOpen, readTask } from './taskDocuments';
+import { saveTask } from '../enrollments/saveTask';
+import { readTask } from './taskDocuments';
 
 export async function closeTask(
   context: GroupCommandContext,
@@ -9,5 +10,5 @@ export async function closeTask(
   const task = await readTask(context, taskId);
   throwIfError(findTaskArchivedError(task));
 
-  closeTaskIfOpen(context, task);
+  saveTask(context, task, markClosed(task, context.now));
 }

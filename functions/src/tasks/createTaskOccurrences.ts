@@ -1,79 +1,53 @@
-import {
-  findOpenTaskLimitError,
-  hasDeadlinePassed,
-  RECURRENCE_FREQUENCIES,
-  type Task,
-} from '@tallystar/domain';
+import { MINUTE_MS, type TaskSeries } from '@tallystar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import type { GroupTransactionContext } from '../commands/commandContext';
+import { resumeAvailabilityChanges } from '../availability/applyAvailabilityChanges';
 import type { Database } from '../database/database';
-import { deriveId } from '../database/deriveId';
-import { readQuery } from '../database/documents';
-import type { JobSummary } from '../jobs/processDocuments';
-import { getNextDeadline } from './getNextDeadline';
-import { notifyAboutTask } from './notifyAboutTask';
-import { processTasks } from './processTasks';
-import {
-  closeTaskIfOpen,
-  countLimitedOpenTasks,
-  queryOverdueTasks,
-  updateTaskDocument,
-} from './taskDocuments';
-import { NEW_TASK_FIELDS, NO_SERIES_FIELDS } from './taskFields';
+import { sumSummaries, type JobSummary } from '../jobs/processDocuments';
+import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
+import { runResumableJob } from '../jobs/runResumableJob';
+import { saveSeries } from '../series/seriesDocuments';
+import { readTask } from './taskDocuments';
 
-/**
- * Returns whether the plan allows one more open task. At the limit it first closes the group's
- * overdue tasks, so the result does not depend on whether `closeOverdueTasks` has run yet.
- */
-async function ensurePlanCapacity(context: GroupTransactionContext): Promise<boolean> {
-  const { database, transaction, group, now } = context;
-  const openTaskCount = await countLimitedOpenTasks(context);
-  if (!findOpenTaskLimitError(group, openTaskCount, now)) {
-    return true;
+// The three steps of a run end before the next run starts, 15 minutes later.
+const AVAILABILITY_TIME_LIMIT_MS = MINUTE_MS;
+const DUE_SERIES_TIME_LIMIT_MS = 11 * MINUTE_MS;
+const PAUSED_SERIES_TIME_LIMIT_MS = 2 * MINUTE_MS;
+
+export async function createTaskOccurrences(database: Database, now: number): Promise<JobSummary> {
+  function processSeries(queriedSeries: TaskSeries): Promise<void> {
+    return runDocumentTransaction(
+      { database, now },
+      database.taskSeries,
+      queriedSeries,
+      async (context, series) => {
+        const state = { series, currentTask: await readTask(context, series.currentTaskId) };
+        await saveSeries(context, state, state);
+      },
+    );
   }
-  const overdueTasks = await readQuery(
-    transaction,
-    queryOverdueTasks(database, now).where('groupId', '==', group.id),
+
+  const availabilitySummary = await resumeAvailabilityChanges(
+    { database, now },
+    AVAILABILITY_TIME_LIMIT_MS,
   );
-  overdueTasks.forEach(task => closeTaskIfOpen(context, task));
-  return !findOpenTaskLimitError(group, openTaskCount - overdueTasks.length, now);
-}
-
-function pauseSeries(context: GroupTransactionContext, task: Task): void {
-  if (!task.isSeriesPaused) {
-    updateTaskDocument(context, task, { isSeriesPaused: true });
-    notifyAboutTask(context, task, context.group.adminIds, { type: 'seriesPaused', actorId: null });
-  }
-}
-
-async function createNextOccurrence(context: GroupTransactionContext, task: Task): Promise<void> {
-  const { database, transaction, now } = context;
-  const { recurrence, seriesStartAt } = task;
-  if (recurrence === null || seriesStartAt === null || !hasDeadlinePassed(task, now)) {
-    return;
-  }
-  const hasPlanCapacity = await ensurePlanCapacity(context);
-  if (!hasPlanCapacity) {
-    pauseSeries(context, task);
-    return;
-  }
-
-  const nextOccurrenceId = deriveId('occurrence', task.id);
-  transaction.create(database.tasks.doc(nextOccurrenceId), {
-    ...task,
-    ...NEW_TASK_FIELDS,
-    id: nextOccurrenceId,
-    deadline: getNextDeadline(recurrence, seriesStartAt, now),
-    createdAt: now,
-  });
-  updateTaskDocument(context, task, { ...NO_SERIES_FIELDS, nextOccurrenceId });
-  closeTaskIfOpen(context, task);
-}
-
-export function createTaskOccurrences(database: Database, now: number): Promise<JobSummary> {
-  const dueSeriesQuery = database.tasks
-    .where('recurrence.frequency', 'in', RECURRENCE_FREQUENCIES)
-    .where('deadline', '<=', Timestamp.fromMillis(now))
-    .orderBy('deadline');
-  return processTasks(database, dueSeriesQuery, now, createNextOccurrence);
+  const dueSummary = await runResumableJob(
+    database,
+    {
+      name: 'advanceDueSeries',
+      query: database.taskSeries.where('nextRunAt', '<=', Timestamp.fromMillis(now)),
+      orderField: 'nextRunAt',
+      timeLimitMs: DUE_SERIES_TIME_LIMIT_MS,
+    },
+    processSeries,
+  );
+  const pausedSummary = await runResumableJob(
+    database,
+    {
+      name: 'resumePausedSeries',
+      query: database.taskSeries.where('pauseReason', '==', 'planLimit'),
+      timeLimitMs: PAUSED_SERIES_TIME_LIMIT_MS,
+    },
+    processSeries,
+  );
+  return sumSummaries(availabilitySummary, dueSummary, pausedSummary);
 }

@@ -1,61 +1,123 @@
 import {
+  findAssignmentError,
   findEditTaskError,
+  findTaskArchivedError,
+  FIRST_ROTATION_INDEX,
   isFullyApproved,
   throwIfError,
   type EditTaskInput,
   type Task,
+  type TaskSeries,
 } from '@tallystar/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deleteDocuments, readReferences } from '../database/documents';
-import { readTargetReminders } from '../reminders/reminderQueries';
+import {
+  applyFinalEdit,
+  applyOccurrenceEdit,
+  applySeriesEdit,
+  type OccurrenceState,
+} from '../series/applySeriesEdit';
+import { readSeriesState, saveSeries } from '../series/seriesDocuments';
+import { startSeries } from '../series/startSeries';
+import { applyTaskEdit } from './applyTaskEdit';
+import { readEditEffects, writeEditEffects } from './editEffects';
 import { notifyAboutTask } from './notifyAboutTask';
-import { closeTaskIfOpen, readTask, updateTaskDocument } from './taskDocuments';
-import { buildEditableFields } from './taskFields';
+import type { RuleContext } from './ruleContext';
+import { saveTaskUpdates } from './saveTaskUpdates';
+import { readTask } from './taskDocuments';
+import { parseSchedule } from './taskFields';
 
-async function readRemovedSubtaskProgress(
-  { database, transaction }: GroupCommandContext,
+/** An earlier occurrence can still list a former member, whom the edit then removes. */
+function assertValidAssignment(
+  { group }: RuleContext,
   task: Task,
-  editedTask: Task,
-): Promise<DocumentReference[]> {
-  const remainingIds = editedTask.subtasks.map(({ id }) => id);
-  const removedIds = task.subtasks.map(({ id }) => id).filter(id => !remainingIds.includes(id));
-  if (removedIds.length === 0) {
-    return [];
+  { assignment = null }: EditTaskInput,
+  hasRecurrence: boolean,
+): void {
+  const memberIds = [...group.memberIds, ...(task.assignment?.userIds ?? [])];
+  throwIfError(findAssignmentError(assignment, hasRecurrence, { memberIds }));
+}
+
+async function editSingleTask(
+  context: GroupCommandContext,
+  storedTask: Task,
+  input: EditTaskInput,
+): Promise<void> {
+  const schedule = input.recurrence ? parseSchedule(input.recurrence, input.deadline) : null;
+  assertValidAssignment(context, storedTask, input, schedule !== null);
+  throwIfError(findEditTaskError(storedTask, input));
+
+  const edit = {
+    storedTask,
+    task: applyTaskEdit(context, storedTask, input, FIRST_ROTATION_INDEX),
+  };
+  const effects = await readEditEffects(context, [edit], input);
+  if (schedule) {
+    await startSeries(context, edit, schedule);
+  } else {
+    await saveTaskUpdates(context, [edit]);
   }
-  // An `in` filter takes up to 30 values, which is MAX_SUBTASKS.
-  return readReferences(
-    transaction,
-    database.progress.where('taskId', '==', task.id).where('subtaskId', 'in', removedIds),
+  writeEditEffects(context, effects);
+}
+
+function applyEditInScope(
+  context: RuleContext,
+  state: OccurrenceState,
+  input: EditTaskInput,
+): OccurrenceState {
+  const { task, series } = state;
+  const isSeriesScope = input.scope !== 'occurrence';
+  const isSeriesEdit = isSeriesScope && series.status !== 'ended';
+  const removesRecurrence = isSeriesScope && input.recurrence === null;
+  assertValidAssignment(context, task, input, !removesRecurrence);
+  if (!isSeriesEdit || !isFullyApproved(task)) {
+    throwIfError(findEditTaskError(task, input));
+  }
+  if (removesRecurrence) {
+    return applyFinalEdit(context, state, input);
+  }
+  const schedule = parseSchedule(
+    input.recurrence ?? task.recurrence ?? series.recurrence,
+    input.deadline,
+  );
+  return isSeriesEdit
+    ? applySeriesEdit(context, state, input, schedule)
+    : applyOccurrenceEdit(context, state, input);
+}
+
+/** Includes those whose first turn is later than the newest occurrence. */
+function listAddedAssigneeIds(storedSeries: TaskSeries, { assignment }: TaskSeries): string[] {
+  return (
+    assignment?.userIds.filter(userId => !storedSeries.assignment?.userIds.includes(userId)) ?? []
   );
 }
 
-function notifyEnrollees(context: GroupCommandContext, task: Task, editedTask: Task): void {
-  const actorId = context.userId;
-  const userIds = [...task.enrolledUserIds, ...task.submittedUserIds];
-  const { stars, deadline } = editedTask;
-  if (stars !== task.stars) {
-    notifyAboutTask(context, editedTask, userIds, { type: 'taskStarsChanged', actorId, stars });
-  }
-  if (deadline !== task.deadline) {
-    notifyAboutTask(context, editedTask, userIds, { type: 'taskDeadlineChanged', actorId });
-  }
+async function editOccurrence(
+  context: GroupCommandContext,
+  storedTask: Task,
+  input: EditTaskInput,
+): Promise<void> {
+  const storedState = await readSeriesState(context, storedTask.seriesId);
+  const { task, ...state } = applyEditInScope(context, { ...storedState, task: storedTask }, input);
+
+  const currentEdit = { storedTask: storedState.currentTask, task: state.currentTask };
+  const earlierEdits = task.id === state.currentTask.id ? [] : [{ storedTask, task }];
+  const edits = [...earlierEdits, currentEdit].filter(edit => edit.task !== edit.storedTask);
+  const effects = await readEditEffects(context, edits, input);
+  await saveSeries(context, storedState, state, earlierEdits);
+  writeEditEffects(context, effects);
+  notifyAboutTask(
+    context,
+    state.currentTask,
+    listAddedAssigneeIds(storedState.series, state.series),
+    { type: 'taskAssigned', actorId: context.userId },
+  );
 }
 
 export async function editTask(context: GroupCommandContext, input: EditTaskInput): Promise<void> {
   const task = await readTask(context, input.taskId);
-  throwIfError(findEditTaskError(task, input));
+  throwIfError(findTaskArchivedError(task));
 
-  const changes = buildEditableFields(input, task);
-  const editedTask = { ...task, ...changes };
-  const isDeadlineRemoved = task.deadline !== null && editedTask.deadline === null;
-  const reminderReferences = isDeadlineRemoved ? await readTargetReminders(context, task.id) : [];
-  const progressReferences = await readRemovedSubtaskProgress(context, task, editedTask);
-
-  updateTaskDocument(context, task, changes);
-  if (isFullyApproved(editedTask)) {
-    closeTaskIfOpen(context, task);
-  }
-  deleteDocuments(context.transaction, [...reminderReferences, ...progressReferences]);
-  notifyEnrollees(context, task, editedTask);
+  await (task.recurrence
+    ? editOccurrence(context, task, input)
+    : editSingleTask(context, task, input));
 }

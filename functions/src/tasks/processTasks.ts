@@ -1,30 +1,18 @@
 import type { Task } from '@tallystar/domain';
-import type { Query } from 'firebase-admin/firestore';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
-import { readDocuments } from '../database/documents';
-import { processDocuments, type JobSummary } from '../jobs/processDocuments';
+import type { JobSummary } from '../jobs/processDocuments';
+import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
+import { runResumableJob, type ResumableJob } from '../jobs/runResumableJob';
 
-/**
- * Runs `processTask` in one transaction per result of `query`. It receives the task's current
- * state, which may no longer match `query`.
- */
+/** Runs `processTask` in one transaction per result of the job's query, on the task's current state. */
 export function processTasks(
   database: Database,
-  query: Query<Task>,
+  job: ResumableJob<Task>,
   now: number,
   processTask: (context: GroupTransactionContext, task: Task) => Promise<void> | void,
 ): Promise<JobSummary> {
-  return processDocuments(query, ({ id, groupId }) =>
-    database.firestore.runTransaction(async transaction => {
-      const [group, task] = await readDocuments(
-        transaction,
-        database.groups.doc(groupId),
-        database.tasks.doc(id),
-      );
-      if (task && group && !group.isDeleting) {
-        await processTask({ database, transaction, group, now }, task);
-      }
-    }),
+  return runResumableJob(database, job, task =>
+    runDocumentTransaction({ database, now }, database.tasks, task, processTask),
   );
 }

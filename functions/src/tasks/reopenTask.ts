@@ -1,6 +1,7 @@
-import { findReopenTaskError, throwIfError, type TaskInput } from '@tallystar/domain';
+import { findReopenTaskError, markReopened, throwIfError, type TaskInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { countLimitedOpenTasks, readTask, updateTaskDocument } from './taskDocuments';
+import { transitionTask } from '../series/transitionTask';
+import { countLimitedOpenTasks, readTask } from './taskDocuments';
 
 export async function reopenTask(
   context: GroupCommandContext,
@@ -13,7 +14,7 @@ export async function reopenTask(
   const openTaskCount = await countLimitedOpenTasks(context);
   throwIfError(findReopenTaskError(task, context.group, openTaskCount, context.now));
 
-  // The task stays in the Done list of each approved member, which `finishedAt` orders.
-  const finishedAt = task.approvedUserIds.length > 0 ? task.finishedAt : null;
-  updateTaskDocument(context, task, { status: 'open', finishedAt });
+  await transitionTask(context, task, (closedTask, rotationIndex) =>
+    markReopened(closedTask, context.group, rotationIndex),
+  );
 }

@@ -1,8 +1,7 @@
 import { getPlanLimits, type Task } from '@tallystar/domain';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
-import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
-import { updateDocument } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
 
 export function readTask(context: GroupTransactionContext, taskId: string): Promise<Task> {
@@ -31,20 +30,5 @@ export async function countLimitedOpenTasks({
 export function queryOverdueTasks(database: Database, now: number): Query<Task> {
   return database.tasks
     .where('status', '==', 'open')
-    .where('deadline', '<=', Timestamp.fromMillis(now))
-    .orderBy('deadline');
-}
-
-export function updateTaskDocument(
-  { database, transaction }: TransactionContext,
-  task: Task,
-  changes: Partial<Task>,
-): void {
-  updateDocument(transaction, database.tasks.doc(task.id), changes);
-}
-
-export function closeTaskIfOpen(context: TransactionContext, task: Task): void {
-  if (task.status === 'open') {
-    updateTaskDocument(context, task, { status: 'closed', finishedAt: context.now });
-  }
+    .where('deadline', '<=', Timestamp.fromMillis(now));
 }

@@ -1,76 +1,97 @@
 import {
   DEFAULT_TASK_EMOJI,
-  type Recurrence,
+  DomainError,
+  MAX_SUBTASKS,
+  mergeSubtasks,
+  NO_ENROLLEES,
+  removeFormerMembers,
+  type EditTaskInput,
+  type Group,
   type RecurrenceInput,
-  type SeriesFields,
+  type Schedule,
+  type Subtask,
   type Task,
+  type TaskContent,
   type TaskFields,
 } from '@tallystar/domain';
-import { assertTimeZone } from './timeZones';
+import { assertTimeZone } from '../days/timeZones';
+
+export type ContentInput = TaskFields & Pick<EditTaskInput, 'baseSubtasks'>;
 
 export const NEW_TASK_FIELDS = {
+  ...NO_ENROLLEES,
   status: 'open',
-  enrolledUserIds: [],
-  submittedUserIds: [],
-  approvedUserIds: [],
-  hasSubmissions: false,
+  isSkipped: false,
+  isAutoSkipped: false,
+  absentUserIds: [],
+  nextOccurrenceAt: null,
   finishedAt: null,
-  nextOccurrenceId: null,
-  isSeriesPaused: false,
 } satisfies Partial<Task>;
 
-export const NO_SERIES_FIELDS: SeriesFields = {
-  recurrence: null,
-  seriesStartAt: null,
-  isSeriesPaused: false,
-};
-
-function parseRecurrence({ frequency, interval, weekdays, timeZone }: RecurrenceInput): Recurrence {
-  assertTimeZone(timeZone);
+export function parseSchedule(
+  { frequency, interval, weekdays, timeZone }: RecurrenceInput,
+  deadline: number | null,
+): Schedule {
+  if (deadline === null) {
+    throw new DomainError('INVALID_INPUT', 'deadline=null requires recurrence=null', {
+      field: 'deadline',
+    });
+  }
+  assertTimeZone(timeZone, 'recurrence.timeZone');
+  const sortedWeekdays = frequency === 'weekly' ? [...new Set(weekdays)].sort() : [];
   return {
-    frequency,
-    interval,
-    weekdays: frequency === 'weekly' ? [...new Set(weekdays)].sort() : [],
-    timeZone,
+    recurrence: { frequency, interval, weekdays: sortedWeekdays, timeZone },
+    startAt: deadline,
   };
 }
 
-function buildSeriesFields(input: TaskFields, storedTask: Task | undefined): SeriesFields {
-  const recurrenceInput =
-    input.recurrence === undefined ? storedTask?.recurrence : input.recurrence;
-  if (!recurrenceInput) {
-    return NO_SERIES_FIELDS;
+function buildSubtasks(
+  { subtasks, baseSubtasks }: ContentInput,
+  storedSubtasks: Subtask[],
+): Subtask[] {
+  const mergedSubtasks = mergeSubtasks(baseSubtasks ?? storedSubtasks, subtasks, storedSubtasks);
+  if (mergedSubtasks.length > MAX_SUBTASKS) {
+    throw new DomainError(
+      'INVALID_INPUT',
+      `The merged subtaskCount=${mergedSubtasks.length} exceeds ${MAX_SUBTASKS}`,
+      { field: 'subtasks' },
+    );
   }
-
-  const recurrence = parseRecurrence(recurrenceInput);
-  const isSameSchedule =
-    storedTask?.deadline === input.deadline &&
-    storedTask.recurrence?.frequency === recurrence.frequency &&
-    storedTask.recurrence.interval === recurrence.interval &&
-    storedTask.recurrence.timeZone === recurrence.timeZone;
-  return isSameSchedule
-    ? {
-        recurrence,
-        seriesStartAt: storedTask.seriesStartAt,
-        isSeriesPaused: storedTask.isSeriesPaused,
-      }
-    : { recurrence, seriesStartAt: input.deadline, isSeriesPaused: false };
+  return mergedSubtasks.map((subtask, position) => ({ ...subtask, position }));
 }
 
-/** The stored form of the editor's fields. Omitted ones keep their value in `storedTask`. */
-export function buildEditableFields(
-  input: TaskFields,
-  storedTask?: Task,
-): Pick<Task, keyof TaskFields | keyof SeriesFields> {
+/** The stored form of the editor's fields. Omitted ones keep their value in `stored`. */
+export function buildTaskContent(
+  input: ContentInput,
+  group: Group,
+  stored?: TaskContent,
+): TaskContent {
+  const { assignment = stored?.assignment ?? null } = input;
   return {
     title: input.title,
     description: input.description,
-    emoji: input.emoji ?? storedTask?.emoji ?? DEFAULT_TASK_EMOJI,
+    emoji: input.emoji ?? stored?.emoji ?? DEFAULT_TASK_EMOJI,
     stars: input.stars,
-    deadline: input.deadline,
     maxEnrollees: input.maxEnrollees,
     photoRequired: input.photoRequired,
-    subtasks: input.subtasks.map((subtask, position) => ({ ...subtask, position })),
-    ...buildSeriesFields(input, storedTask),
+    subtasks: buildSubtasks(input, stored?.subtasks ?? []),
+    assignment: removeFormerMembers(assignment, group),
+    approvalRequired: input.approvalRequired ?? stored?.approvalRequired ?? true,
+    isDueDayOnly: input.isDueDayOnly ?? stored?.isDueDayOnly ?? false,
+  };
+}
+
+export function copyTaskContent(source: TaskContent): TaskContent {
+  return {
+    title: source.title,
+    description: source.description,
+    emoji: source.emoji,
+    stars: source.stars,
+    maxEnrollees: source.maxEnrollees,
+    photoRequired: source.photoRequired,
+    subtasks: source.subtasks,
+    assignment: source.assignment,
+    approvalRequired: source.approvalRequired,
+    isDueDayOnly: source.isDueDayOnly,
   };
 }

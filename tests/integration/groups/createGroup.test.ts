@@ -68,6 +68,18 @@ describe('createGroup', () => {
     expect(await listDocuments('groups', { creatorId: userId })).toHaveLength(1);
   });
 
+  it.each([
+    ['Asia/Tokyo', { timeZone: 'Asia/Tokyo', isTimeZoneSet: true }],
+    [undefined, { timeZone: 'UTC', isTimeZoneSet: false }],
+  ])('for timeZone=%s, stores %j', async (timeZone, expectedFields) => {
+    const { groupId } = await runCommand(await createUser(), 'createGroup', {
+      name: 'Home',
+      timeZone,
+    });
+
+    expect(await getDocument('groups', groupId)).toMatchObject(expectedFields);
+  });
+
   it('rejects a caller without a profile', async () => {
     await expect(
       runCommand('userWithoutProfile', 'createGroup', { name: 'Home' }),
@@ -83,6 +95,25 @@ describe('editGroup', () => {
     await runCommand(adminId, 'editGroup', { groupId: group.groupId, name: 'Club', emoji: '⚽' });
 
     expect(await getDocument('groups', group.groupId)).toMatchObject({ name: 'Club', emoji: '⚽' });
+  });
+
+  it('changes the approval default alone', async () => {
+    const { groupId, creatorId } = await createTestGroup({ name: 'Home' });
+
+    await runCommand(creatorId, 'editGroup', { groupId, isApprovalRequiredByDefault: false });
+
+    expect(await getDocument('groups', groupId)).toMatchObject({
+      name: 'Home',
+      isApprovalRequiredByDefault: false,
+    });
+  });
+
+  it('rejects a time zone that does not exist', async () => {
+    const { groupId, creatorId } = await createTestGroup();
+
+    await expect(
+      runCommand(creatorId, 'editGroup', { groupId, timeZone: 'Europe/Atlantis' }),
+    ).rejects.toMatchObject({ code: 'INVALID_INPUT' });
   });
 
   it('keeps the emoji when the input omits it', async () => {

@@ -7,6 +7,7 @@ import {
   createEnrolledFixture,
   createMemberFixture,
   createTaskFixture,
+  editTask,
   getEnrollment,
   getTask,
   insertOpenTasks,
@@ -104,7 +105,17 @@ describe('reopenTask', () => {
     expect(await getTask(fixture)).toMatchObject({ status: 'open', finishedAt: TOMORROW });
   });
 
-  it('rejects a task without spare capacity', async () => {
+  it('opens an overdue task without spare capacity once its deadline is later', async () => {
+    const fixture = await createEnrolledFixture({ maxEnrollees: 1, deadline: TOMORROW });
+    await closeOverdueTasks(database, TOMORROW);
+    await editTask(fixture, { deadline: TOMORROW + HOUR_MS });
+
+    await runAsCreator(fixture, 'reopenTask', { now: TOMORROW });
+
+    expect(await getTask(fixture)).toMatchObject({ status: 'open' });
+  });
+
+  it('rejects a fully approved task', async () => {
     const fixture = await createApprovedFixture({ maxEnrollees: 1 });
 
     await expect(runAsCreator(fixture, 'reopenTask')).rejects.toMatchObject({ code: 'TASK_FULL' });

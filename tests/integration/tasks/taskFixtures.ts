@@ -73,8 +73,9 @@ export function insertOpenTasks({ groupId }, count, fields = {}) {
 }
 
 /** A job processes every group, so it would otherwise continue the series of earlier tests. */
-export function deleteAllTasks() {
-  return database.firestore.recursiveDelete(database.tasks);
+export async function deleteAllTasks() {
+  await database.firestore.recursiveDelete(database.taskSeries);
+  await database.firestore.recursiveDelete(database.tasks);
 }
 
 /** Writes the document that a finished upload leaves, and returns its key. */

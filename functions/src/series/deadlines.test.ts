@@ -1,16 +1,19 @@
 import { DAY_MS, RECURRENCE_FREQUENCIES } from '@tallystar/domain';
 import fc from 'fast-check';
-import { getNextDeadline } from './getNextDeadline';
+import { getNextDeadline } from './deadlines';
 
 const DEFAULT_RECURRENCE = { frequency: 'daily', interval: 1, weekdays: [], timeZone: 'UTC' };
 
 /** The `count` deadlines that follow `seriesStart`, in UTC. */
 function listDeadlines(recurrence, seriesStart, count) {
-  const seriesStartAt = Date.parse(seriesStart);
-  const deadlines = [seriesStartAt];
+  const startAt = Date.parse(seriesStart);
+  const deadlines = [startAt];
   while (deadlines.length <= count) {
     deadlines.push(
-      getNextDeadline({ ...DEFAULT_RECURRENCE, ...recurrence }, seriesStartAt, deadlines.at(-1)),
+      getNextDeadline(
+        { recurrence: { ...DEFAULT_RECURRENCE, ...recurrence }, startAt },
+        deadlines.at(-1),
+      ),
     );
   }
   return deadlines
@@ -115,13 +118,13 @@ it('returns the same future deadline at any time until that deadline', () => {
       recurrenceArbitrary,
       startArbitrary,
       fc.integer({ min: 0, max: 400 * DAY_MS }),
-      (recurrence, seriesStartAt, elapsedMs) => {
-        const now = seriesStartAt + elapsedMs;
+      (recurrence, startAt, elapsedMs) => {
+        const now = startAt + elapsedMs;
 
-        const deadline = getNextDeadline(recurrence, seriesStartAt, now);
+        const deadline = getNextDeadline({ recurrence, startAt }, now);
 
         expect(deadline).toBeGreaterThan(now);
-        expect(getNextDeadline(recurrence, seriesStartAt, deadline - 1)).toBe(deadline);
+        expect(getNextDeadline({ recurrence, startAt }, deadline - 1)).toBe(deadline);
       },
     ),
     { seed: 20270108 },

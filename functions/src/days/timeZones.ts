@@ -3,12 +3,12 @@ import { DAY_MS, DomainError } from '@tallystar/domain';
 // A wall-clock time is a zone's local date and time, encoded as the epoch milliseconds of the same
 // date and time in UTC. The conversions of rrule and dayjs depend on the process's own time zone.
 
-export function assertTimeZone(timeZone: string): void {
+export function assertTimeZone(timeZone: string, field: string): void {
   try {
     Intl.DateTimeFormat('en-US', { timeZone });
   } catch {
     throw new DomainError('INVALID_INPUT', `timeZone=${timeZone} is not an IANA time zone`, {
-      field: 'recurrence.timeZone',
+      field,
     });
   }
 }

@@ -1,0 +1,3 @@
+export * from './absence';
+export * from './absenceRules';
+export * from './absenceSchemas';

@@ -1,0 +1,4 @@
+export * from './rotation';
+export * from './seriesRules';
+export * from './seriesSchemas';
+export * from './taskSeries';

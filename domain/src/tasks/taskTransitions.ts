@@ -1,0 +1,129 @@
+import { isAbsent } from '../absences/absence';
+import { removeFormerMembers, selectAssignees, type GroupAvailability } from './assignment';
+import {
+  hasDeadlinePassed,
+  hasSubmittedWork,
+  isFullyApproved,
+  listEnrolleeIds,
+  type Assignment,
+  type Task,
+} from './task';
+import { listUnsubmittedUserIds, moveEnrollee } from './taskEnrollees';
+
+// Each function returns the task as it should be stored, with its enrollee lists.
+
+export function enrollUsers(task: Task, userIds: string[]): Task {
+  const enrolleeIds = listEnrolleeIds(task);
+  return userIds
+    .filter(userId => !enrolleeIds.includes(userId))
+    .reduce((result, userId) => moveEnrollee(result, { userId, state: 'enrolled' }), task);
+}
+
+export function releaseEnrollees(task: Task, userIds: string[]): Task {
+  return userIds.reduce(
+    (result, userId) => moveEnrollee(result, { userId, state: 'withdrawn' }),
+    task,
+  );
+}
+
+/** The enrollees of `task` who are not enrollees of `previousTask`. */
+export function listAddedEnrolleeIds(previousTask: Task | null, task: Task): string[] {
+  const previousIds = previousTask ? listEnrolleeIds(previousTask) : [];
+  return listEnrolleeIds(task).filter(userId => !previousIds.includes(userId));
+}
+
+export function markClosed(task: Task, now: number): Task {
+  return task.status === 'open' ? { ...task, status: 'closed', finishedAt: now } : task;
+}
+
+export function closeIfOverdue(task: Task, now: number): Task {
+  return hasDeadlinePassed(task, now) ? markClosed(task, now) : task;
+}
+
+/** Closes `task` and releases its unsubmitted work. */
+export function markSkipped(task: Task, now: number): Task {
+  const releasedTask = releaseEnrollees(task, listUnsubmittedUserIds(task));
+  return { ...markClosed(releasedTask, now), isSkipped: true, isAutoSkipped: false };
+}
+
+/** Skips `task` because of a pause or an absence, if it is an unfinished occurrence. */
+export function markAutoSkipped(task: Task, now: number): Task {
+  if (!task.recurrence || task.isSkipped || task.status === 'archived' || isFullyApproved(task)) {
+    return task;
+  }
+  return { ...markSkipped(task, now), isAutoSkipped: task.status === 'open' };
+}
+
+/** Enrolls those of `userIds` who are present on the due day, and records the others as absent. */
+export function enrollPresentUsers(task: Task, userIds: string[], group: GroupAvailability): Task {
+  const absentUserIds = [...new Set(userIds)].filter(userId =>
+    isAbsent(group, userId, task.dueDay),
+  );
+  const presentIds = userIds.filter(userId => !absentUserIds.includes(userId));
+  return { ...enrollUsers(task, presentIds), absentUserIds };
+}
+
+/** Enrolls whom the assignment of `task` selects. A turn that someone already holds stays theirs. */
+export function enrollAssignees(task: Task, group: GroupAvailability, rotationIndex: number): Task {
+  const { assignment, dueDay } = task;
+  if (assignment?.mode === 'all') {
+    return enrollPresentUsers(task, assignment.userIds, group);
+  }
+  return assignment && listEnrolleeIds(task).length === 0
+    ? enrollUsers(task, selectAssignees(assignment, rotationIndex, group, dueDay))
+    : task;
+}
+
+/** Opens `task`. A skipped occurrence gets its assignees back. */
+export function markReopened(task: Task, group: GroupAvailability, rotationIndex: number): Task {
+  const openTask: Task = {
+    ...task,
+    assignment: removeFormerMembers(task.assignment, group),
+    status: 'open',
+    isSkipped: false,
+    isAutoSkipped: false,
+    isClosedByApproval: false,
+    // The task stays in the Done list of each approved member, which `finishedAt` orders.
+    finishedAt: task.approvedUserIds.length > 0 ? task.finishedAt : null,
+  };
+  return task.isSkipped ? enrollAssignees(openTask, group, rotationIndex) : openTask;
+}
+
+/** Who keeps their unsubmitted work in `task` under `assignment`. */
+function listRetainedIds(task: Task, { mode, userIds }: Assignment): string[] {
+  const unsubmittedIds = listUnsubmittedUserIds(task);
+  if (task.assignment?.mode === mode) {
+    // A member who took over someone's work is in neither list.
+    const previousIds = task.assignment.userIds;
+    return unsubmittedIds.filter(id => userIds.includes(id) || !previousIds.includes(id));
+  }
+  const listedIds = userIds.filter(id => unsubmittedIds.includes(id));
+  const freeTurnCount = hasSubmittedWork(task) ? 0 : 1;
+  return mode === 'all' ? listedIds : listedIds.slice(0, freeTurnCount);
+}
+
+/** Releases whom `assignment` removes and enrolls whom it adds. Submitted work stays. */
+export function changeAssignment(
+  task: Task,
+  assignment: Assignment | null,
+  group: GroupAvailability,
+  rotationIndex: number,
+): Task {
+  const changedTask = { ...task, assignment, absentUserIds: [] };
+  if (!assignment || task.isSkipped) {
+    return changedTask;
+  }
+  const retainedIds = listRetainedIds(task, assignment);
+  const releasedIds = listUnsubmittedUserIds(task).filter(id => !retainedIds.includes(id));
+  const releasedTask = releaseEnrollees(changedTask, releasedIds);
+
+  const previousIds = task.assignment?.mode === 'all' ? task.assignment.userIds : [];
+  if (assignment.mode === 'all' && listEnrolleeIds(releasedTask).length > 0) {
+    // An assignee who was released or replaced is not enrolled again.
+    const addedIds = assignment.userIds.filter(
+      id => !previousIds.includes(id) || task.absentUserIds.includes(id),
+    );
+    return enrollPresentUsers(releasedTask, addedIds, group);
+  }
+  return enrollAssignees(releasedTask, group, rotationIndex);
+}

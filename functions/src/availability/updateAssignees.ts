@@ -1,0 +1,69 @@
+import {
+  applyAvailability,
+  listAddedEnrolleeIds,
+  removeFormerMembers,
+  setSeriesAssignment,
+  transitionCurrentTask,
+  type Task,
+  type TaskSeries,
+  type TaskTransition,
+} from '@tallystar/domain';
+import type { GroupTransactionContext } from '../commands/commandContext';
+import { saveSeries } from '../series/seriesDocuments';
+import { transitionTask } from '../series/transitionTask';
+import { notifyAboutTask } from '../tasks/notifyAboutTask';
+import { readTask } from '../tasks/taskDocuments';
+import type { AvailabilityChange } from './availabilityChanges';
+
+function createTransition(
+  context: GroupTransactionContext,
+  { userId }: AvailabilityChange,
+): TaskTransition {
+  const userIds = userId === null ? context.group.memberIds : [userId];
+  return (task, rotationIndex) => applyAvailability(context, task, userIds, rotationIndex);
+}
+
+function notifyAboutPassedTurn(
+  context: GroupTransactionContext,
+  storedTask: Task,
+  task: Task,
+): void {
+  if (task.assignment?.mode === 'rotation') {
+    notifyAboutTask(context, task, listAddedEnrolleeIds(storedTask, task), {
+      type: 'turnAssigned',
+      actorId: null,
+    });
+  }
+}
+
+export async function updateTaskAssignees(
+  context: GroupTransactionContext,
+  storedTask: Task,
+  change: AvailabilityChange,
+): Promise<void> {
+  const task = await transitionTask(context, storedTask, createTransition(context, change));
+  notifyAboutPassedTurn(context, storedTask, task);
+}
+
+export async function updateSeriesAssignees(
+  context: GroupTransactionContext,
+  series: TaskSeries,
+  change: AvailabilityChange,
+): Promise<void> {
+  const { group } = context;
+  const currentTask = await readTask(context, series.currentTaskId);
+  const assignment = removeFormerMembers(series.assignment, group);
+  const state = transitionCurrentTask(
+    { series: setSeriesAssignment(series, assignment), currentTask },
+    createTransition(context, change),
+  );
+
+  await saveSeries(context, { series, currentTask }, state);
+  notifyAboutPassedTurn(context, currentTask, state.currentTask);
+  if (series.assignment && !assignment) {
+    notifyAboutTask(context, currentTask, group.adminIds, {
+      type: 'seriesUnassigned',
+      actorId: null,
+    });
+  }
+}

@@ -1,0 +1,40 @@
+import { consumeTurn, listEnrolleeIds, type Schedule, type TaskSeries } from '@tallystar/domain';
+import type { GroupTransactionContext } from '../commands/commandContext';
+import { saveTaskUpdates, type TaskUpdate } from '../tasks/saveTaskUpdates';
+import { copyTaskContent } from '../tasks/taskFields';
+import { RUNNING_FIELDS } from './seriesStatus';
+import { refreshDates } from './upcomingDates';
+
+/** Saves the task as the first occurrence of a new series. It reads and then writes. */
+export async function startSeries(
+  context: GroupTransactionContext,
+  { storedTask, task }: TaskUpdate,
+  schedule: Schedule,
+): Promise<void> {
+  const { database, transaction, now } = context;
+  const { recurrence, startAt } = schedule;
+  const newSeries: TaskSeries = {
+    ...copyTaskContent(task),
+    ...schedule,
+    ...RUNNING_FIELDS,
+    id: task.id,
+    groupId: task.groupId,
+    currentTaskId: task.id,
+    currentScheduledAt: startAt,
+    previousScheduledAt: null,
+    rotationIndex: 0,
+    turnUserId: null,
+    upcomingDates: [],
+    nextRunAt: null,
+    createdBy: task.createdBy,
+    createdAt: now,
+  };
+  const { series, currentTask } = refreshDates(context, {
+    series: consumeTurn(newSeries, listEnrolleeIds(task)),
+    currentTask: { ...task, seriesId: task.id, recurrence },
+  });
+
+  await saveTaskUpdates(context, [{ storedTask, task: currentTask }]);
+  // The second occurrence is due at `startAt`, also when that has already passed.
+  transaction.set(database.taskSeries.doc(series.id), { ...series, nextRunAt: startAt });
+}
