@@ -3,47 +3,29 @@ import type { SessionUser } from '../services/auth/AuthService';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 import { openRecordStorage, type RecordStorage } from '../services/storage/recordStorage';
 import { eraseRecords, openUserStorage, type UserStorage } from '../services/storage/userStorage';
+import type { OutboxEntry } from './outbox/outboxEntry';
+import { outboxAdapter } from './outbox/outboxSlice';
+import { storedEntrySchema } from './outbox/storedEntrySchema';
 import { queryCacheAdapter, queryCacheSlice, type QueryResult } from './queryCache/queryCacheSlice';
 import { sessionSlice } from './session/sessionSlice';
-import { starTransfersAdapter, type StarTransfer } from './starTransfers/starTransfersSlice';
 import type { RootState } from './store';
-import type { QueuedWrite } from './writeQueue/queuedWrite';
-import { writeQueueAdapter } from './writeQueue/writeQueueSlice';
 
 const QUERY_RESULTS_NAME = 'queryResults';
 
 export interface SessionStorage {
   user: UserStorage;
   queryResults: RecordStorage<QueryResult>;
-  queuedWrites: RecordStorage<QueuedWrite>;
-  starTransfers: RecordStorage<StarTransfer>;
+  outbox: RecordStorage<OutboxEntry>;
 }
 
-export type StoredState = Pick<
-  RootState,
-  'session' | 'queryCache' | 'writeQueue' | 'starTransfers'
->;
+export type StoredState = Pick<RootState, 'session' | 'queryCache' | 'outbox'>;
 
-// These schemas check the outline of a record, which is enough to detect a corrupt value.
+// This checks the outline of a record, which is enough to detect a corrupt value.
 const identifiedSchema = z.object({ id: z.string() });
-const groupScopedSchema = z.object({ groupId: z.string() });
 const queryResultSchema = z.extend(identifiedSchema, {
   query: z.object({ collection: z.string() }),
   documents: z.array(identifiedSchema),
   receivedAt: z.number(),
-});
-const queuedWriteSchema = z.extend(identifiedSchema, {
-  sequence: z.number(),
-  status: z.enum(['waiting', 'failed']),
-  content: z.union([
-    z.object({ type: z.literal('message'), message: groupScopedSchema }),
-    z.object({ type: z.enum(['tick', 'proofPhoto']), target: groupScopedSchema }),
-  ]),
-});
-const starTransferSchema = z.extend(identifiedSchema, {
-  name: z.string(),
-  input: groupScopedSchema,
-  status: z.enum(['unconfirmed', 'resolved']),
 });
 
 export function openSessionStorage(storage: KeyValueStorage, userId: string): SessionStorage {
@@ -51,12 +33,11 @@ export function openSessionStorage(storage: KeyValueStorage, userId: string): Se
   return {
     user,
     queryResults: openRecordStorage(user, QUERY_RESULTS_NAME, queryResultSchema),
-    queuedWrites: openRecordStorage(user, 'queuedWrites', queuedWriteSchema),
-    starTransfers: openRecordStorage(user, 'starTransfers', starTransferSchema),
+    outbox: openRecordStorage(user, 'outbox', storedEntrySchema),
   };
 }
 
-/** Keeps the queued writes and the star transfers, which exist only on this device. */
+/** Keeps the outbox, which exists only on this device. */
 export function eraseQueryCache(storage: KeyValueStorage): Promise<void> {
   return eraseRecords(storage, QUERY_RESULTS_NAME);
 }
@@ -65,19 +46,17 @@ export async function loadStoredState(
   storage: SessionStorage,
   user: SessionUser | null,
 ): Promise<StoredState> {
-  const [queryResults, queuedWrites, starTransfers] = await Promise.all([
+  const [queryResults, outbox] = await Promise.all([
     storage.queryResults.loadRecords(),
-    storage.queuedWrites.loadRecords(),
-    storage.starTransfers.loadRecords(),
+    storage.outbox.loadRecords(),
   ]);
   return {
     session: {
       ...sessionSlice.getInitialState(),
       user,
-      corruptItemCount: queuedWrites.corruptCount + starTransfers.corruptCount,
+      corruptItemCount: outbox.corruptCount,
     },
     queryCache: queryCacheAdapter.setAll(queryCacheSlice.getInitialState(), queryResults.records),
-    writeQueue: writeQueueAdapter.getInitialState(undefined, queuedWrites.records),
-    starTransfers: starTransfersAdapter.getInitialState(undefined, starTransfers.records),
+    outbox: outboxAdapter.getInitialState(undefined, outbox.records),
   };
 }

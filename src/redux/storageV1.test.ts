@@ -10,15 +10,18 @@ import { buildMyRemindersQuery } from '../queries/reminderQueries';
 import { buildCurrentRewardsQuery } from '../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../queries/taskQueries';
 import { selectAppearance } from './appearance/appearanceSlice';
-import { selectDraftText, selectReadMarks } from './chat/channelsSlice';
+import { selectDraftText } from './chat/channelsSlice';
+import {
+  selectEntriesOfType,
+  selectQueuedReadMarks,
+  selectUndismissedResults,
+} from './outbox/outboxSelectors';
 import { selectCachedDocument, selectQueryDocuments } from './queryCache/queryCacheSelectors';
 import { getQueryKey } from './queryCache/queryCacheSlice';
 import { selectNotificationPermission } from './reminders/reminderDeviceSlice';
 import { selectCalendarLink } from './reminders/reminderSelectors';
 import { selectCorruptItemCount, selectSessionUser } from './session/sessionSlice';
 import { startSessionManager } from './sessionManager';
-import { selectStarTransfers } from './starTransfers/starTransfersSlice';
-import { selectQueuedWrites } from './writeQueue/writeQueueSelectors';
 
 let services;
 let manager;
@@ -68,9 +71,9 @@ it.each([
   expect(selectCachedDocument(state, collection, documentId)).toMatchObject(expectedFields);
 });
 
-it('restores the write queue in order', () => {
-  expect(selectQueuedWrites(state)).toMatchObject([
-    { status: 'failed', errorCode: 'FORBIDDEN', content: { message: { text: 'refused' } } },
+it('restores the queued writes in order', () => {
+  expect(selectEntriesOfType(state, 'message', 'tick', 'proofPhoto')).toMatchObject([
+    { status: 'failed', error: { code: 'FORBIDDEN' }, content: { message: { text: 'refused' } } },
     { status: 'waiting', content: { message: { text: 'unsent' } } },
     { status: 'waiting', content: { type: 'tick' } },
     { status: 'waiting', content: { type: 'proofPhoto' } },
@@ -78,8 +81,11 @@ it('restores the write queue in order', () => {
 });
 
 it('restores the unannounced outcome of a star transfer', () => {
-  expect(selectStarTransfers(state).filter(({ status }) => status === 'resolved')).toMatchObject([
-    { title: 'Theme park', error: { code: 'INSUFFICIENT_STARS', details: { missingStars: 5 } } },
+  expect(selectUndismissedResults(state)).toMatchObject([
+    {
+      content: { title: 'Theme park' },
+      error: { code: 'INSUFFICIENT_STARS', details: { missingStars: 5 } },
+    },
   ]);
 });
 
@@ -88,7 +94,7 @@ it('restores a draft', () => {
 });
 
 it('restores a read mark', () => {
-  expect(selectReadMarks(state)).toMatchObject([{ channelId: 'group-1', sentAt: 1000 }]);
+  expect(selectQueuedReadMarks(state)).toMatchObject([{ channelId: 'group-1', sentAt: 1000 }]);
 });
 
 it('restores the appearance', () => {
@@ -118,10 +124,17 @@ describe('once online', () => {
     ]);
   });
 
+  it('moves the read mark to the account', () => {
+    expect(services.database.saveReadMark.mock.calls).toEqual([
+      [{ userId: 'user-1', groupId: 'group-1', channelId: 'group-1', sentAt: 1000 }],
+    ]);
+  });
+
   it('uploads the queued photo', () => {
     expect(services.mediaStore.upload).toHaveBeenCalledWith(
       'file:///photos/photo.jpg',
       'proof-key',
+      expect.any(AbortSignal),
     );
   });
 
@@ -138,6 +151,7 @@ describe('once online', () => {
         'approveEnrollment',
         { groupId: 'group-1', taskId: 'task-2', userId: 'user-2', submissionNumber: 1 },
         '7f12b177-8789-4985-8293-71b2e5ff6870',
+        Date.now() + 120_000,
       ],
     ]);
   });

@@ -5,7 +5,7 @@ import { backend, expect, getVisibleText, setOffline, test } from './support/fix
 async function sendEachKindOfRequest(userId) {
   const { auth, commands, database, mediaStore } = globalThis.tallystar.services;
   const results = await Promise.allSettled([
-    auth.sendPasswordReset('nobody@example.com'),
+    auth.sendMagicLink('nobody@example.com', 'signIn'),
     commands.runCommand('createGroup', { name: 'Chess club' }),
     database.updateProfile(userId, { pushToken: 'token' }),
     mediaStore.delete(`chat.group.${userId}.photo`),

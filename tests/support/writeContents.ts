@@ -30,3 +30,15 @@ export function buildProofPhotoWrite(storageKey) {
     photo: { fileName: 'photo.jpg', storageKey },
   };
 }
+
+export function buildContributionCommand(stars) {
+  return {
+    type: 'starCommand',
+    request: {
+      name: 'contributeStars',
+      input: { groupId: 'group-1', rewardId: 'reward-1', stars },
+    },
+    title: 'Theme park',
+    subjectIds: ['reward-1'],
+  };
+}

@@ -1,8 +1,9 @@
-import { DomainError, getMembershipId, hasRole, type Role } from '@tallystar/domain';
+import { getMembershipId, type Role } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { readDocuments, type DocumentsOf } from '../database/documents';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
+import { authorizeMember } from './authorizeMember';
 import type { CommandContext, GroupCommandContext, UserCommandContext } from './commandContext';
 import { executeOnce, getReceiptReference } from './receipts';
 
@@ -49,16 +50,8 @@ export function runGroupTransaction<References extends DocumentReference[], Resu
     assertSessionNotRevoked(context, membership);
     // The receipt precedes the role check: a caller who has lost the role still learns the outcome.
     return executeOnce(context, receipt, () => {
-      if (!group || !membership || !hasRole(membership, requiredRole)) {
-        throw new DomainError(
-          'FORBIDDEN',
-          `userId=${userId} lacks role=${requiredRole} in groupId=${groupId}`,
-        );
-      }
-      if (group.isDeleting) {
-        throw new DomainError('GROUP_DELETING', `groupId=${groupId} is being deleted`);
-      }
-      return execute({ ...context, group, membership }, documents);
+      const access = authorizeMember({ groupId, userId }, requiredRole, group, membership);
+      return execute({ ...context, ...access }, documents);
     });
   });
 }

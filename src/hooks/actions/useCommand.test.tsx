@@ -1,52 +1,137 @@
-import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
+import {
+  dropCommandReplies,
+  listRequestIds,
+  listSentCommands,
+  rejectNextCommand,
+} from '../../../tests/support/commandStubs';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { useCommand } from './useCommand';
+import { useCreateCommand } from './useCreateCommand';
 
-const INPUT = { name: 'Home' };
+let services;
+let command;
 
-async function renderCommand(name) {
-  let command;
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const countRequestIds = () => new Set(listRequestIds(services)).size;
+
+async function renderCommand(useHook) {
   function CommandHost() {
-    command = useCommand(name);
+    command = useHook();
     return null;
   }
-  const { services } = await renderScreen(CommandHost);
-  return { services, runCommand: () => command.run(INPUT) };
+  ({ services } = await renderScreen(CommandHost));
 }
 
-it('sends one request for two taps', async () => {
-  const { services, runCommand } = await renderCommand('createGroup');
+/** Runs the command until the request timeout. */
+async function saveName(name) {
+  let outcome;
+  act(() => {
+    outcome = command.run({ name });
+  });
+  await advanceTime(15_000);
+  return outcome;
+}
 
-  await act(() => Promise.all([runCommand(), runCommand()]));
+describe('useCommand', () => {
+  beforeEach(() => renderCommand(() => useCommand('editGroup', { errorDisplay: 'inline' })));
 
-  expect(services.commands.runCommand).toHaveBeenCalledTimes(1);
+  it('sends one request for two taps', async () => {
+    await act(() => Promise.all([command.run({ name: 'Home' }), command.run({ name: 'Home' })]));
+
+    expect(listSentCommands(services)).toHaveLength(1);
+  });
+
+  it('fails with OFFLINE instead of sending', async () => {
+    act(() => services.connectivity.setOnline(false));
+
+    expect(await saveName('Home')).toMatchObject({ error: { code: 'OFFLINE' } });
+    expect(listSentCommands(services)).toEqual([]);
+  });
+
+  it('succeeds under the same requestId after a lost reply', async () => {
+    rejectNextCommand(services, 'UNREACHABLE');
+
+    expect(await saveName('Home')).toMatchObject({ isSuccess: true });
+    expect(countRequestIds()).toBe(1);
+  });
+
+  it('fails with a rate limit that outlasts the deadline', async () => {
+    rejectNextCommand(services, 'RATE_LIMITED', { retryAfterMinutes: 15 });
+
+    expect(await saveName('Home')).toMatchObject({ error: { code: 'RATE_LIMITED' } });
+  });
+
+  describe('without a reply for 15 s', () => {
+    beforeEach(async () => {
+      dropCommandReplies(services);
+      await saveName('Home');
+      services.commands.runCommand.mockResolvedValue(null);
+    });
+
+    it('has the error OUTCOME_UNKNOWN until the outbox learns the outcome', async () => {
+      expect(command.error.code).toBe('OUTCOME_UNKNOWN');
+
+      await advanceTime(30_000);
+
+      expect(command.error).toBeNull();
+    });
+
+    it.each([0, 30_000])('does not run twice for a second tap %d ms later', async delayMs => {
+      await advanceTime(delayMs);
+
+      expect(await saveName('Home')).toMatchObject({ isSuccess: true });
+      expect(countRequestIds()).toBe(1);
+    });
+
+    it('sends a newer value after the unconfirmed one', async () => {
+      await saveName('Flat');
+
+      expect(listSentCommands(services).slice(-2)).toEqual([
+        ['editGroup', { name: 'Home' }],
+        ['editGroup', { name: 'Flat' }],
+      ]);
+    });
+  });
 });
 
-it.each([
-  ['createGroup', 1],
-  ['submitEnrollment', 2],
-])(
-  'sends %s with %d distinct requestId when repeated after a timeout',
-  async (name, expectedCount) => {
-    const { services, runCommand } = await renderCommand(name);
-    services.commands.runCommand.mockRejectedValueOnce(new DomainError('TIMEOUT', 'no reply'));
+describe('useCreateCommand after a save without a reply', () => {
+  const RESULT = { groupId: 'group-1' };
+  const buildEdit = (input, { groupId }) => ({ name: 'editGroup', input: { ...input, groupId } });
 
-    await act(runCommand);
-    await act(runCommand);
+  beforeEach(async () => {
+    await renderCommand(() => useCreateCommand('createGroup', buildEdit));
+    dropCommandReplies(services);
+    await saveName('Home');
+  });
 
-    const requestIds = services.commands.runCommand.mock.calls.map(([, , requestId]) => requestId);
-    expect(requestIds).toHaveLength(2);
-    expect(new Set(requestIds).size).toBe(expectedCount);
-  },
-);
+  it('says that the outcome is unknown', () => {
+    expect(screen.getByText(/^No answer yet/)).toBeOnTheScreen();
+  });
 
-it('says that it is offline instead of sending', async () => {
-  const { services, runCommand } = await renderCommand('createGroup');
-  act(() => services.connectivity.setOnline(false));
+  it('starts no second creation while the first is unconfirmed', async () => {
+    await saveName('Flat');
 
-  await act(runCommand);
+    expect(countRequestIds()).toBe(1);
+  });
 
-  expect(screen.getByText("You're offline. Reconnect to do this.")).toBeTruthy();
-  expect(services.commands.runCommand).not.toHaveBeenCalled();
+  it.each([0, 30_000])('edits the created document on a save %d ms later', async delayMs => {
+    services.commands.runCommand.mockClear().mockResolvedValue(RESULT);
+    await advanceTime(delayMs);
+
+    expect(await saveName('Flat')).toEqual({ isSuccess: true, result: RESULT });
+    expect(listSentCommands(services)).toEqual([
+      ['createGroup', { name: 'Home' }],
+      ['editGroup', { groupId: 'group-1', name: 'Flat' }],
+    ]);
+  });
+
+  it('creates the document with the new value when the first save has failed', async () => {
+    services.commands.runCommand.mockResolvedValue(RESULT);
+    rejectNextCommand(services, 'INVALID_INPUT');
+
+    await saveName('Flat');
+
+    expect(listSentCommands(services).at(-1)).toEqual(['createGroup', { name: 'Flat' }]);
+  });
 });

@@ -1,45 +1,60 @@
-import {
-  isTransientError,
-  type CommandInput,
-  type CommandName,
-  type CommandResult,
-} from '@tallystar/domain';
+import type { CommandInput, CommandResult } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
-import { useRef } from 'react';
-import type { StarCommandName } from '../../redux/starTransfers/starTransfersSlice';
-import { createClientId } from '../../services/common/createClientId';
-import { useServices } from '../common/useServices';
+import { useState } from 'react';
+import type { CommandRequest, OtherCommandName } from '../../redux/outbox/outboxEntry';
+import {
+  resumeCommand,
+  startCommand,
+  unwrapOutcome,
+  type UnconfirmedCommand,
+} from '../../redux/outbox/startCommand';
+import { useAppDispatch } from '../common/storeHooks';
 import { useAsyncAction, type ActionOptions, type AsyncAction } from './useAsyncAction';
+import { useLateOutcomeEffect } from './useLateOutcomeEffect';
 
-// Repeating one of these under a new id would create a duplicate. The other commands set a state,
-// and an old id would replay an old result when the user means to set that state again.
-const CREATING_COMMANDS: CommandName[] = ['createGroup', 'addTask', 'addReward'];
+export type CommandAction<Name extends OtherCommandName> = AsyncAction<
+  [input: CommandInput<Name>],
+  CommandResult<Name>
+>;
 
-/** Runs a command that moves no stars. The others go through `useStarTransfer`. */
-export function useCommand<Name extends Exclude<CommandName, StarCommandName>>(
+export interface UnconfirmedRun<Name extends OtherCommandName> {
+  input: CommandInput<Name>;
+  command: UnconfirmedCommand<CommandResult<Name>>;
+}
+
+/**
+ * Runs a command that needs a connection and moves no stars. The outbox repeats it after a lost
+ * reply. If that takes too long, `run` fails with OUTCOME_UNKNOWN and the outbox continues.
+ */
+export function useCommand<Name extends OtherCommandName>(
   name: Name,
-  options: Pick<ActionOptions, 'errorDisplay'> = {},
-): AsyncAction<[input: CommandInput<Name>], CommandResult<Name>> {
-  const { commands } = useServices();
-  const unconfirmedRequestRef = useRef<{ input: unknown; requestId: string } | null>(null);
+  { errorDisplay }: Pick<ActionOptions, 'errorDisplay'> = {},
+): CommandAction<Name> {
+  const dispatch = useAppDispatch();
+  const [unconfirmedRun, setUnconfirmedRun] = useState<UnconfirmedRun<Name> | null>(null);
 
-  return useAsyncAction(
+  const action = useAsyncAction(
     async (input: CommandInput<Name>) => {
-      const unconfirmedRequest = unconfirmedRequestRef.current;
-      const requestId =
-        unconfirmedRequest && isDeepEqual(unconfirmedRequest.input, input)
-          ? unconfirmedRequest.requestId
-          : createClientId();
-      unconfirmedRequestRef.current = null;
-      try {
-        return await commands.runCommand(name, input, requestId);
-      } catch (error) {
-        if (isTransientError(error) && CREATING_COMMANDS.includes(name)) {
-          unconfirmedRequestRef.current = { input, requestId };
-        }
-        throw error;
-      }
+      const request = { name, input } as CommandRequest<OtherCommandName>;
+      // In a form that stayed open, the same input asks for the earlier outcome, not a second run.
+      const isRepeat = errorDisplay === 'inline' && isDeepEqual(unconfirmedRun?.input, input);
+      const outcome = await dispatch(
+        isRepeat && unconfirmedRun
+          ? resumeCommand(unconfirmedRun.command)
+          : startCommand<CommandResult<Name>>({ type: 'command', request }),
+      );
+      setUnconfirmedRun(outcome.status === 'unconfirmed' ? { input, command: outcome } : null);
+      return unwrapOutcome(outcome);
     },
-    { ...options, requiresConnection: true },
+    { errorDisplay, requiresConnection: true },
   );
+  useLateOutcomeEffect(unconfirmedRun?.command.entryId, action.clearError);
+
+  return {
+    ...action,
+    clearError() {
+      setUnconfirmedRun(null);
+      action.clearError();
+    },
+  };
 }

@@ -1,19 +1,8 @@
 import type { ProgressEntries } from '@tallystar/domain';
-import type { RootState } from '../../redux/store';
-import type { QueuedWrite, WriteContent } from '../../redux/writeQueue/queuedWrite';
-import { selectQueuedWrites } from '../../redux/writeQueue/writeQueueSelectors';
+import type { OutboxEntry } from '../../redux/outbox/outboxEntry';
 
 /** A queued tick or proof photo. */
-export interface ProgressWrite extends QueuedWrite {
-  content: Exclude<WriteContent, { type: 'message' }>;
-}
-
-/** In queue order. */
-export function selectProgressWrites(state: RootState): ProgressWrite[] {
-  return selectQueuedWrites(state).filter(
-    (write): write is ProgressWrite => write.content.type !== 'message',
-  );
-}
+export type ProgressWrite = OutboxEntry<'tick' | 'proofPhoto'>;
 
 export function filterTaskWrites(writes: ProgressWrite[], taskId: string): ProgressWrite[] {
   return writes.filter(({ content }) => content.target.taskId === taskId);

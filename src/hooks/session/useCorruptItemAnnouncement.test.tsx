@@ -10,7 +10,7 @@ function AnnouncementHost() {
 
 it('tells the user about a queued item that could not be read back', async () => {
   const services = createTestServices();
-  services.storage.items.set(`v1/users/${TEST_USER.id}/queuedWrites/write-1`, '{"id":');
+  services.storage.items.set(`v2/users/${TEST_USER.id}/outbox/entry-1`, '{"id":');
 
   await renderScreen(AnnouncementHost, { services });
 

@@ -1,10 +1,22 @@
-import type { CommandInput, CommandName, CommandResult } from '@tallystar/domain';
+import type {
+  CommandInput,
+  CommandName,
+  CommandResolution,
+  CommandResult,
+} from '@tallystar/domain';
 
+/** Rejects only with DomainError. */
 export interface CommandService {
-  /** Throws only DomainError. Pass the earlier `requestId` to repeat a command without effect. */
+  /**
+   * Pass the earlier `requestId` to repeat a command without effect. After `deadline`, a time on the
+   * device's clock, the server answers COMMAND_EXPIRED, whether or not an earlier attempt ran.
+   */
   runCommand<Name extends CommandName>(
     name: Name,
     input: CommandInput<Name>,
     requestId?: string,
+    deadline?: number,
   ): Promise<CommandResult<Name>>;
+  /** Reads the outcome of `requestId` from its receipt, and makes that outcome final. */
+  resolveCommand(requestId: string): Promise<CommandResolution>;
 }

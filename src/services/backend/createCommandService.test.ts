@@ -35,6 +35,21 @@ it('times out after 15 s', async () => {
   await expect(request).rejects.toMatchObject({ code: 'TIMEOUT' });
 });
 
+it.each([-3_600_000, 3_600_000])(
+  'repeats a request with the deadline on a server clock that is %d ms ahead',
+  async clockOffsetMs => {
+    const serverTime = Date.now() + clockOffsetMs;
+    callable.mockRejectedValueOnce({ details: { code: 'COMMAND_EXPIRED', serverTime } });
+
+    await createCommandService({}).runCommand('redeemReward', {}, 'request-1', Date.now() + 5000);
+
+    expect(callable.mock.lastCall[0]).toMatchObject({
+      requestId: 'request-1',
+      deadline: serverTime + 5000,
+    });
+  },
+);
+
 it('sends null fields and omits undefined ones', async () => {
   await runCommand('editReward', { stock: null, expiresAt: undefined }, 'request-1');
 

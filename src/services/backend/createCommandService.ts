@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@tallystar/domain';
 import type { Functions } from 'firebase/functions';
 import { createClientId } from '../common/createClientId';
 import { callFunction } from './callFunction';
@@ -9,8 +10,31 @@ function omitUndefinedFields(input: object): unknown {
 }
 
 export function createCommandService(functions: Functions): CommandService {
+  /** The server's clock minus the device's. */
+  let clockOffsetMs = 0;
+
+  /** A wrong device clock costs one rejected request, whose `serverTime` corrects the offset. */
+  async function callWithDeadline<Result>(request: object, deadline: number): Promise<Result> {
+    const sendRequest = (): Promise<Result> =>
+      callFunction(functions, 'runCommand', { ...request, deadline: deadline + clockOffsetMs });
+    try {
+      return await sendRequest();
+    } catch (error) {
+      if (!hasErrorCode(error, 'COMMAND_EXPIRED') || !error.details.serverTime) {
+        throw error;
+      }
+      clockOffsetMs = Number(error.details.serverTime) - Date.now();
+      return sendRequest();
+    }
+  }
+
   return {
-    runCommand: (name, input, requestId = createClientId()) =>
-      callFunction(functions, 'runCommand', { name, requestId, input: omitUndefinedFields(input) }),
+    runCommand(name, input, requestId = createClientId(), deadline) {
+      const request = { name, requestId, input: omitUndefinedFields(input) };
+      return deadline === undefined
+        ? callFunction(functions, 'runCommand', request)
+        : callWithDeadline(request, deadline);
+    },
+    resolveCommand: requestId => callFunction(functions, 'resolveCommand', { requestId }),
   };
 }

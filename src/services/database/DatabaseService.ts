@@ -3,6 +3,7 @@ import type {
   Documents,
   DomainError,
   Message,
+  ReadMark,
   Reminder,
   SubtaskProgress,
   User,
@@ -11,6 +12,8 @@ import type { PagedQuery, QueryDefinition } from './DocumentQuery';
 
 export type OutgoingMessage = Omit<Message, 'sentAt'>;
 export type ProgressTarget = Pick<SubtaskProgress, 'groupId' | 'taskId' | 'userId' | 'subtaskId'>;
+/** A later event about the same subject replaces a notification under its id. */
+export type NotificationVersion = Pick<Documents['notifications'], 'id' | 'createdAt'>;
 type ProgressValues = Pick<SubtaskProgress, 'done' | 'photoKey'>;
 
 export interface DatabaseReader {
@@ -50,7 +53,9 @@ export interface DatabaseWriter {
   updateProgress(target: ProgressTarget, changes: Partial<ProgressValues>): Promise<ProgressValues>;
   saveReminder(reminder: Reminder): Promise<void>;
   deleteReminder(reminderId: string): Promise<void>;
-  markNotificationsRead(notificationIds: string[]): Promise<void>;
+  saveReadMark(readMark: ReadMark): Promise<void>;
+  /** Skips a notification that has been deleted or replaced. */
+  markNotificationsRead(notifications: NotificationVersion[]): Promise<void>;
 }
 
 /** Every promise settles within 15 s and rejects only with DomainError. */

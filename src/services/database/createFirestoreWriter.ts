@@ -1,4 +1,12 @@
-import { getEnrollmentId, getProgressId, hasErrorCode } from '@tallystar/domain';
+import {
+  applyReadMark,
+  decodeTimeFields,
+  getEnrollmentId,
+  getProgressId,
+  getReadMarksId,
+  hasErrorCode,
+  INITIAL_READ_TIMES,
+} from '@tallystar/domain';
 import {
   arrayRemove,
   arrayUnion,
@@ -13,7 +21,7 @@ import { awaitFirestoreRequest } from './firestoreErrors';
 
 export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
   // Offline, `setDoc` keeps a write in memory and sends it later, even after the user was told that
-  // it failed or has discarded it. A transaction fails instead, so only our queue retries.
+  // it failed or has discarded it. A transaction fails instead, so only the outbox retries.
   function commitTransaction<Result>(
     execute: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
@@ -80,11 +88,27 @@ export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
         transaction.delete(doc(firestore, 'reminders', reminderId));
       }),
 
-    markNotificationsRead: notificationIds =>
-      commitTransaction(transaction => {
-        for (const id of notificationIds) {
-          transaction.update(doc(firestore, 'notifications', id), { read: true });
-        }
+    saveReadMark: readMark =>
+      commitTransaction(async transaction => {
+        const { userId, groupId } = readMark;
+        const readMarks = await transaction.get(
+          doc(firestore, 'readMarks', getReadMarksId(userId, groupId)),
+        );
+        const readTimes = applyReadMark({ ...INITIAL_READ_TIMES, ...readMarks.data() }, readMark);
+        transaction.set(readMarks.ref, { userId, groupId, ...readTimes });
+      }),
+
+    markNotificationsRead: notifications =>
+      commitTransaction(async transaction => {
+        const snapshots = await Promise.all(
+          notifications.map(({ id }) => transaction.get(doc(firestore, 'notifications', id))),
+        );
+        snapshots.forEach((snapshot, index) => {
+          const { createdAt } = decodeTimeFields(snapshot.data() ?? {});
+          if (createdAt === notifications[index]?.createdAt) {
+            transaction.update(snapshot.ref, { read: true });
+          }
+        });
       }),
   };
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from './KeyValueStorage';
 
 /** Part of every key. A release that changes a stored shape raises it and migrates the values. */
-export const STORAGE_VERSION = 'v1';
+export const STORAGE_VERSION = 'v2';
 
 const USERS_PREFIX = `${STORAGE_VERSION}/users/`;
 

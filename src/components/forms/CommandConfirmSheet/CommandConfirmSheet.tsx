@@ -19,13 +19,15 @@ export function CommandConfirmSheet({
   ...sheetProps
 }: CommandConfirmSheetProps): ReactElement {
   const offlineReason = useOfflineReason();
+  // The offline reason would suggest that a command in flight has not run.
+  const isOutcomeUnknown = command.error?.code === 'OUTCOME_UNKNOWN';
   return (
     <ConfirmSheet
       {...sheetProps}
       isVisible
       isLoading={command.isRunning}
       isConfirmDisabled={isConfirmDisabled || !!offlineReason}
-      error={offlineReason ?? command.errorMessage}
+      error={offlineReason && !isOutcomeUnknown ? offlineReason : command.errorMessage}
       onClose={() => {
         command.clearError();
         onClose();

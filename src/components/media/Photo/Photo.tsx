@@ -20,7 +20,7 @@ interface PhotoProps {
   onLongPress?(): void;
 }
 
-/** The thumbnail of a photo that is stored, or still in the write queue. */
+/** The thumbnail of a photo that is stored, or still in the outbox. */
 export function Photo(props: PhotoProps): ReactElement {
   // The key keeps a recycled list row from showing the previous row's photo.
   return <Thumbnail key={props.storageKey} {...props} />;

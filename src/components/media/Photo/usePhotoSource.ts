@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
+import { getEntryPhoto } from '../../../redux/outbox/outboxEntry';
+import { selectOutboxEntries } from '../../../redux/outbox/outboxSelectors';
 import type { RootState } from '../../../redux/store';
-import { getWritePhoto } from '../../../redux/writeQueue/queuedWrite';
-import { selectQueuedWrites } from '../../../redux/writeQueue/writeQueueSelectors';
 
 interface PhotoSourceState {
   /** Null until it is resolved, and after a failure. */
@@ -18,14 +18,14 @@ interface PhotoSourceState {
 }
 
 function selectLocalFileName(state: RootState, storageKey: string): string | undefined {
-  // The file of a sent write is already deleted.
-  return selectQueuedWrites(state)
+  // The file of a sent entry is already deleted.
+  return selectOutboxEntries(state)
     .filter(({ status }) => status !== 'sent')
-    .map(({ content }) => getWritePhoto(content))
+    .map(({ content }) => getEntryPhoto(content))
     .find(photo => photo?.storageKey === storageKey)?.fileName;
 }
 
-/** Resolves to the local file while the photo is in the write queue, and then to the server's. */
+/** Resolves to the local file while the photo is in the outbox, and then to the server's. */
 export function usePhotoSource(storageKey: string, size: PhotoSize): PhotoSourceState {
   const { mediaStore, photoPicker } = useServices();
   const isOnline = useIsOnline();

@@ -1,0 +1,91 @@
+import {
+  findApproval,
+  findRecordCompletionError,
+  getEnrollmentId,
+  type Group,
+  type Task,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
+import { Button } from '../../../components/ui/Button/Button';
+import { Card } from '../../../components/ui/Card/Card';
+import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
+import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../components/ui/Notice/Notice';
+import { describeError } from '../../../errors/errorMessages';
+import { formatStars } from '../../../format';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useUserId } from '../../../hooks/common/useUserId';
+import { useMembers } from '../../../hooks/groups/useMembers';
+
+interface CreditDecisionProps {
+  group: Group;
+  task: Task;
+  userId: string;
+}
+
+function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const error = findRecordCompletionError(task, userId, useUserId(), group);
+  const completion = useStarCommand('recordCompletion', {
+    subjectId: getEnrollmentId(task.id, userId),
+    title: task.title,
+  });
+
+  if (error?.code === 'TASK_FULL' || error?.code === 'TASK_ARCHIVED') {
+    return (
+      <BottomActionBar hint={`${describeError(error)} You can give stars instead.`}>
+        <Button
+          label="Open their page"
+          onPress={() => navigation.navigate('MemberDetail', { groupId: group.id, userId })}
+        />
+      </BottomActionBar>
+    );
+  }
+  const disabledReason = error ? describeError(error) : completion.disabledReason;
+  return (
+    <BottomActionBar hint={disabledReason ?? `This pays ${formatStars(task.stars)}.`}>
+      <Button
+        label="Mark done"
+        isLoading={completion.isRunning}
+        disabled={!!disabledReason}
+        onPress={() => completion.run({ groupId: group.id, taskId: task.id, userId })}
+      />
+    </BottomActionBar>
+  );
+}
+
+export function CreditDecision({ group, task, userId }: CreditDecisionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { name } = useMembers(group.id).getMember(userId);
+  const approval = findApproval(task, userId);
+
+  return (
+    <>
+      <FormScrollView>
+        <Card
+          onPress={() => navigation.navigate('TaskDetail', { groupId: group.id, taskId: task.id })}
+        >
+          <ListRow
+            isCompact
+            hasChevron
+            leading={<EmojiTile emoji={task.emoji} />}
+            title={task.title}
+            subtitle={formatStars(task.stars)}
+          />
+        </Card>
+        {approval ? (
+          <Notice tone="success" title={`${name} got ${formatStars(approval.stars)} for this`} />
+        ) : (
+          <Notice
+            title={`${name} finished this without a connection`}
+            text="When their phone was back online, the task had closed or its spots were taken."
+          />
+        )}
+      </FormScrollView>
+      {!approval && <MarkDoneBar group={group} task={task} userId={userId} />}
+    </>
+  );
+}

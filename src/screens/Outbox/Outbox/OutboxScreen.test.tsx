@@ -1,0 +1,52 @@
+import { DomainError } from '@tallystar/domain';
+import { act, screen } from '@testing-library/react-native';
+import { dropCommandReplies } from '../../../../tests/support/commandStubs';
+import { pressControl } from '../../../../tests/support/interactions';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import {
+  buildContributionCommand,
+  buildMessageWrite,
+} from '../../../../tests/support/writeContents';
+import { enqueueEntry } from '../../../redux/outbox/enqueueEntry';
+import { startCommand } from '../../../redux/outbox/startCommand';
+import { OutboxScreen } from './OutboxScreen';
+
+let services;
+let store;
+
+beforeEach(async () => {
+  ({ services, store } = await renderScreen(OutboxScreen));
+});
+
+describe('a denied message', () => {
+  beforeEach(async () => {
+    services.database.createMessage.mockRejectedValueOnce(new DomainError('FORBIDDEN', 'denied'));
+    await act(() => store.dispatch(enqueueEntry(buildMessageWrite('Hello'))));
+  });
+
+  it('has its reason', () => {
+    expect(screen.getByText(/^You can't do that any more/)).toBeOnTheScreen();
+  });
+
+  it('is sent on Retry', async () => {
+    await pressControl('Retry: Your message “Hello”');
+
+    expect(services.database.createMessage).toHaveBeenCalledTimes(2);
+  });
+
+  it('is discarded after a confirmation', async () => {
+    await pressControl('Discard: Your message “Hello”');
+    await pressControl('Discard');
+
+    expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  });
+});
+
+it('offers no Discard for a star command with an unknown outcome', async () => {
+  dropCommandReplies(services);
+
+  await act(() => store.dispatch(startCommand(buildContributionCommand(4))));
+
+  expect(screen.getByText('Your contribution of 4 stars to “Theme park”')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard')).toBeNull();
+});
