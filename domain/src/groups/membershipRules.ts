@@ -3,6 +3,20 @@ import { getPlanLimits } from '../plans';
 import type { Group } from './group';
 import { hasRole, type Membership } from './membership';
 
+export const MAX_GROUPS_PER_USER = 50;
+
+/** Why a user with `groupCount` active memberships cannot create or join another group. */
+export function findGroupLimitError(groupCount: number): DomainError | null {
+  if (groupCount >= MAX_GROUPS_PER_USER) {
+    return new DomainError(
+      'GROUP_LIMIT',
+      `groupCount=${groupCount} has reached maxGroups=${MAX_GROUPS_PER_USER}`,
+      { maxGroups: MAX_GROUPS_PER_USER },
+    );
+  }
+  return null;
+}
+
 export function findGroupFullError(group: Group, now: number): DomainError | null {
   const memberCount = group.memberIds.length;
   const { maxMembers } = getPlanLimits(group, now);

@@ -4,6 +4,8 @@ import {
   type CollectionName,
   type GroupInput,
 } from '@tallystar/domain';
+import { openAvailabilityChanges } from '../availability/availabilityChanges';
+import { deleteGroupReports } from '../chat/messageReports';
 import type { CommandContext } from '../commands/commandContext';
 import { getReceiptReference } from '../commands/receipts';
 import { runUserTransaction } from '../commands/transactions';
@@ -12,14 +14,16 @@ import { deleteQueryResults } from '../database/deleteQueryResults';
 import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { deleteGroupPhotos } from '../media/deletePhotos';
+import { notifyFormerMembers } from '../notifications/notifyFormerMembers';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import { readInviteCodes } from './inviteCodes';
 
 const GROUP_DATA_COLLECTIONS: CollectionName[] = [
   'reminders',
-  'notifications',
   'calendarExports',
+  'readMarks',
   'messages',
+  'taskSeries',
   'progress',
   'enrollments',
   'tasks',
@@ -27,6 +31,7 @@ const GROUP_DATA_COLLECTIONS: CollectionName[] = [
   'redemptions',
   'rewards',
   'ledger',
+  'memberStatistics',
 ];
 
 /** Ends the other memberships and the invite code. No document is added to the group after this. */
@@ -47,7 +52,8 @@ function markGroupDeleting(context: CommandContext, groupId: string): Promise<vo
     }
     const inviteCodes = await readInviteCodes({ database, transaction, now }, groupId);
 
-    for (const memberId of group.memberIds.filter(id => id !== userId)) {
+    const otherMemberIds = group.memberIds.filter(id => id !== userId);
+    for (const memberId of otherMemberIds) {
       const reference = database.memberships.doc(getMembershipId(groupId, memberId));
       updateDocument(transaction, reference, { status: 'former', role: 'member' });
     }
@@ -57,6 +63,7 @@ function markGroupDeleting(context: CommandContext, groupId: string): Promise<vo
       adminIds: [userId],
     });
     deleteDocuments(transaction, inviteCodes);
+    notifyFormerMembers({ database, transaction, group, now }, otherMemberIds, 'groupDeleted');
   });
 }
 
@@ -64,6 +71,11 @@ async function deleteGroupData(database: Database, groupId: string): Promise<voi
   for (const collectionName of GROUP_DATA_COLLECTIONS) {
     await deleteQueryResults(database[collectionName].where('groupId', '==', groupId));
   }
+  await deleteQueryResults(
+    database.notifications.where('groupId', '==', groupId).where('type', '!=', 'groupDeleted'),
+  );
+  await deleteQueryResults(openAvailabilityChanges(database).where('groupId', '==', groupId));
+  await deleteGroupReports(database, groupId);
   await deleteGroupPhotos(database, groupId);
   await deleteQueryResults(
     database.memberships.where('groupId', '==', groupId).where('status', '==', 'former'),

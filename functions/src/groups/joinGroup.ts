@@ -13,9 +13,9 @@ import {
 import type { CommandContext, UserCommandContext } from '../commands/commandContext';
 import { runUserTransaction } from '../commands/transactions';
 import { readDocuments, updateDocument } from '../database/documents';
+import { notifyMembersInBatch } from '../notifications/notifyMembersInBatch';
 import { readWithRateLimit, type RateLimit } from '../rateLimits/rateLimits';
-import { buildMembership, readCallerFields } from './memberships';
-import { notifyGroupEvent } from './notifyGroupEvent';
+import { assertBelowGroupLimit, buildMembership, readCallerFields } from './memberships';
 import { notifyJoinDenied } from './notifyJoinDenied';
 
 type JoinResult = CommandResult<'joinGroup'>;
@@ -52,8 +52,16 @@ async function addCallerToGroup(
   if (storedMembership?.status === 'active') {
     return { groupId: group.id };
   }
+  await assertBelowGroupLimit(context);
   throwIfError(findGroupFullError(group, now));
 
+  await notifyMembersInBatch({ ...context, group }, group.adminIds, {
+    type: 'memberJoined',
+    actorId: userId,
+    subjectId: group.id,
+    title: group.name,
+    emoji: group.emoji,
+  });
   const membership: Membership = storedMembership
     ? { ...storedMembership, ...userFields, status: 'active', role: 'member', joinedAt: now }
     : buildMembership(group, userFields, group.nextColorIndex, now);
@@ -61,10 +69,6 @@ async function addCallerToGroup(
   updateDocument(transaction, database.groups.doc(group.id), {
     memberIds: [...group.memberIds, userId],
     nextColorIndex: storedMembership ? group.nextColorIndex : group.nextColorIndex + 1,
-  });
-  notifyGroupEvent({ ...context, group }, group.adminIds, {
-    type: 'memberJoined',
-    actorId: userId,
   });
   return { groupId: group.id };
 }

@@ -1,5 +1,7 @@
 import {
   DomainError,
+  findAccountDeletingError,
+  findGroupLimitError,
   findManageMemberError,
   getMembershipId,
   throwIfError,
@@ -35,8 +37,17 @@ export async function readCallerFields(context: UserCommandContext): Promise<Use
     getRevocationReference(database, userId),
   );
   assertProfileExists(user, userId);
+  throwIfError(findAccountDeletingError(user));
   const fields = { userId, displayName: user.displayName };
   return revocation ? { ...fields, sessionsRevokedAt: revocation.sessionsRevokedAt } : fields;
+}
+
+export async function assertBelowGroupLimit(context: UserCommandContext): Promise<void> {
+  const { database, transaction, userId } = context;
+  const snapshot = await transaction.get(
+    database.memberships.where('userId', '==', userId).where('status', '==', 'active').count(),
+  );
+  throwIfError(findGroupLimitError(snapshot.data().count));
 }
 
 /** The membership of `userId`, after checking that the caller may manage it. */

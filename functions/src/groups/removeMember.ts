@@ -1,5 +1,6 @@
 import type { MemberInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
+import { notifyFormerMembers } from '../notifications/notifyFormerMembers';
 import { endMembership } from './endMembership';
 import { prepareInviteCodeRotation, rotateInviteCode } from './inviteCodes';
 import { readManagedMembership } from './memberships';
@@ -11,7 +12,8 @@ export async function removeMember(
   const target = await readManagedMembership(context, userId);
   const rotation = await prepareInviteCodeRotation(context, groupId);
 
-  await endMembership(context, target);
+  endMembership(context, target);
   // The removed member knows the current code and could rejoin with it.
   rotateInviteCode(context, rotation);
+  notifyFormerMembers(context, [userId], 'memberRemoved');
 }

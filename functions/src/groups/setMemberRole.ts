@@ -2,6 +2,7 @@ import type { SetMemberRoleInput } from '@tallystar/domain';
 import { queryMemberExports, removeExporter } from '../calendar/calendarExports';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, readQuery, readReferences, updateDocument } from '../database/documents';
+import { readAdminNotifications } from '../notifications/readAdminNotifications';
 import { queryMemberReminders } from '../reminders/reminderQueries';
 import { readManagedMembership } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
@@ -15,13 +16,14 @@ export async function setMemberRole(
   if (target.role === role) {
     return;
   }
-  // Only admins have fulfillment reminders and exports, so a promotion finds none.
-  const [fulfillmentReminders, calendarExports] = await Promise.all([
+  // Only admins have these documents, so a promotion finds none.
+  const [fulfillmentReminders, calendarExports, adminNotifications] = await Promise.all([
     readReferences(
       transaction,
       queryMemberReminders(database, target).where('targetType', '==', 'fulfillment'),
     ),
     readQuery(transaction, queryMemberExports(database, target)),
+    readAdminNotifications(context, userId),
   ]);
   const fulfillmentExports = calendarExports.filter(
     ({ targetType }) => targetType === 'fulfillment',
@@ -31,7 +33,7 @@ export async function setMemberRole(
     role === 'admin' ? [...group.adminIds, userId] : group.adminIds.filter(id => id !== userId);
   updateDocument(transaction, database.memberships.doc(target.id), { role });
   updateDocument(transaction, database.groups.doc(group.id), { adminIds });
-  deleteDocuments(transaction, fulfillmentReminders);
+  deleteDocuments(transaction, [...fulfillmentReminders, ...adminNotifications]);
   fulfillmentExports.forEach(calendarExport => removeExporter(context, calendarExport, userId));
   notifyGroupEvent(context, [userId], { type: 'roleChanged', actorId: context.userId, note: role });
 }

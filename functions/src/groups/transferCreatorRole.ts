@@ -1,4 +1,9 @@
-import { copyEntitlementStatus, type MemberInput } from '@tallystar/domain';
+import {
+  findAccountDeletingError,
+  getGroupEntitlement,
+  throwIfError,
+  type MemberInput,
+} from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { readDocuments, updateDocument } from '../database/documents';
 import { readManagedMembership } from './memberships';
@@ -10,14 +15,19 @@ export async function transferCreatorRole(
 ): Promise<void> {
   const { database, transaction, group, membership } = context;
   const target = await readManagedMembership(context, userId);
-  const [entitlement] = await readDocuments(transaction, database.entitlements.doc(userId));
+  const [user, entitlement] = await readDocuments(
+    transaction,
+    database.users.doc(userId),
+    database.entitlements.doc(userId),
+  );
+  throwIfError(findAccountDeletingError(user));
 
   updateDocument(transaction, database.memberships.doc(membership.id), { role: 'admin' });
   updateDocument(transaction, database.memberships.doc(target.id), { role: 'creator' });
   updateDocument(transaction, database.groups.doc(group.id), {
     creatorId: userId,
     adminIds: [...new Set([...group.adminIds, userId])],
-    entitlement: copyEntitlementStatus(entitlement),
+    entitlement: getGroupEntitlement(entitlement, context.now, group.entitlement),
   });
   notifyGroupEvent(context, [userId], {
     type: 'roleChanged',

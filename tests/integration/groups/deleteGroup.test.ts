@@ -1,3 +1,5 @@
+import { openAvailabilityChanges } from '../../../functions/src/availability/availabilityChanges';
+import { openMessageReports } from '../../../functions/src/chat/messageReports';
 import { buildProofKey, storePhoto } from '../media/support/photoScenarios';
 import { addMessage, addReminder, tickSubtask } from '../support/clientWrites';
 import { insertDocuments } from '../support/insertDocuments';
@@ -34,15 +36,23 @@ async function createPopulatedGroup() {
     targetId: taskId,
   });
   await addRedemption(group, userId);
+  await addTask(group, {
+    deadline: TOMORROW,
+    recurrence: { frequency: 'daily', interval: 1, weekdays: [], timeZone: 'UTC' },
+  });
   await addMessage(group, userId);
+  await openMessageReports(database).add({ groupId });
+  await insertDocuments('readMarks', 1, { groupId, userId });
+  await openAvailabilityChanges(database).add({ groupId, type: 'timeZone', userId: null });
   await addReminder({ groupId, userId }, 'taskDeadline', 'target1');
   return group;
 }
 
-/** Searches every collection except `receipts`, which belong to their callers and expire. */
+/** Omits receipts and `groupDeleted` notifications, which belong to their users and expire. */
 async function listPathsOfGroup({ groupId }) {
   return Object.entries(await readAllDocuments())
     .filter(entry => JSON.stringify(entry).includes(groupId))
+    .filter(([, document]) => document.type !== 'groupDeleted')
     .map(([path]) => path)
     .filter(path => !path.startsWith('receipts/'));
 }
@@ -66,7 +76,13 @@ it('is tested on a group with documents in every collection', async () => {
   const paths = await listPathsOfGroup(await createPopulatedGroup());
 
   expect(new Set(paths.map(path => path.split('/')[0]))).toEqual(
-    new Set([...Object.keys(groupCollections), 'photos', 'photoChunks']),
+    new Set([
+      ...Object.keys(groupCollections),
+      'photos',
+      'photoChunks',
+      'messageReports',
+      'availabilityChanges',
+    ]),
   );
 });
 
