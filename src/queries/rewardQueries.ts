@@ -7,6 +7,32 @@ export function buildCurrentRewardsQuery(groupId: string): DocumentQuery<'reward
   return { collection: 'rewards', groupId, where: [['endedAt', '==', null]] };
 }
 
+export function buildActiveGroupRewardsQuery(groupId: string): DocumentQuery<'rewards'> {
+  return {
+    collection: 'rewards',
+    groupId,
+    where: [
+      ['state', '==', 'active'],
+      ['type', '==', 'group'],
+    ],
+  };
+}
+
+/** The member's individual redemptions that wait to be fulfilled. */
+export function buildOwedRedemptionsQuery(
+  groupId: string,
+  userId: string,
+): DocumentQuery<'redemptions'> {
+  return {
+    collection: 'redemptions',
+    groupId,
+    where: [
+      ['state', '==', 'redeemed'],
+      ['userId', '==', userId],
+    ],
+  };
+}
+
 export function buildPendingRedemptionsQuery(groupId: string): DocumentQuery<'redemptions'> {
   return { collection: 'redemptions', groupId, where: [['state', '==', 'redeemed']] };
 }

@@ -9,6 +9,7 @@ export function buildReward({ shares = [], ...overrides } = {}) {
     cost: 30,
     expiresAt: null,
     stock: null,
+    eligibleUserIds: null,
     isCash: false,
     cashAmount: null,
     currency: null,

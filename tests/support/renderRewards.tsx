@@ -10,7 +10,7 @@ export function buildGroupReward(contributedStars, overrides) {
   return buildReward({ type: 'group', title: 'Zoo', cost: 100, shares, ...overrides });
 }
 
-export function renderRewards(rewards, options) {
+export function renderRewards(rewards, options?) {
   const services = createGroupServices({ isPremium: true, starBalance: 45, ...options });
   services.database.setQueryResult(
     buildCurrentRewardsQuery('group-1'),

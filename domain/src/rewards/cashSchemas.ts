@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { normalizeDigits } from '../common';
 
 const MAX_INTEGER_DIGITS = 7;
 
@@ -15,7 +16,7 @@ const GROUPED_WITH_DECIMAL_COMMA = /^([1-9]\d{0,2}(?:(?:\.\d{3})+|(?:['’ ]\d{3
 type ParseResult = { cashAmount: string } | { message: string };
 
 function parseCashAmount(input: string): ParseResult {
-  const text = input.normalize('NFKC').trim();
+  const text = normalizeDigits(input);
   if (NON_NUMERIC_CHARACTER.test(text)) {
     return { message: 'Enter just the number, like 2.50, with no letters or signs.' };
   }

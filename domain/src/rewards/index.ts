@@ -3,6 +3,8 @@ export * from './cashSchemas';
 export * from './redemption';
 export * from './reward';
 export * from './rewardEditing';
+export * from './rewardEligibility';
+export * from './rewardGoals';
 export * from './rewardLists';
 export * from './rewardSchemas';
 export * from './rewardSpending';

@@ -22,6 +22,7 @@ export interface Redemption {
   payerIds: string[];
   /** Whether it decremented the reward's stock. */
   hasStockUnit: boolean;
+  /** The fulfillment note or the reason for the cancellation. */
   note: string | null;
   redeemedAt: number;
   fulfilledAt: number | null;

@@ -4,6 +4,7 @@ export const MAX_REWARD_TITLE_LENGTH = 80;
 export const MAX_REWARD_DESCRIPTION_LENGTH = 2000;
 export const MAX_REWARD_COST = 100_000;
 export const MAX_REWARD_STOCK = 10_000;
+export const MAX_ACTIVE_REWARDS = 500;
 export const DEFAULT_REWARD_EMOJI = '🎁';
 
 export interface ContributorShare {
@@ -21,6 +22,8 @@ export interface Reward {
   cost: number;
   expiresAt: number | null;
   stock: number | null;
+  /** Who may redeem an individual reward. Null means every member. */
+  eligibleUserIds: string[] | null;
   isCash: boolean;
   /** A decimal string, such as "2.50". */
   cashAmount: string | null;

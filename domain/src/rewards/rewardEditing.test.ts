@@ -14,6 +14,7 @@ const FIELDS = {
   cost: 30,
   expiresAt: null,
   stock: 3,
+  eligibleUserIds: ['leo'],
   isCash: false,
   cashAmount: null,
   currency: null,
@@ -30,6 +31,10 @@ describe('getRewardChanges', () => {
       stock,
       expectedStock: 3,
     });
+  });
+
+  it('ignores an equal copy of the eligible members', () => {
+    expect(getRewardChanges(REWARD, { ...FIELDS, eligibleUserIds: ['leo'] })).toStrictEqual({});
   });
 
   it('ignores the amount and currency while cash is off', () => {

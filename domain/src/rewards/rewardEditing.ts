@@ -1,8 +1,13 @@
 import dayjs from 'dayjs';
 import { DomainError } from '../common';
-import { DEFAULT_REWARD_EMOJI, type ContributorShare, type Reward } from './reward';
+import {
+  DEFAULT_REWARD_EMOJI,
+  MAX_ACTIVE_REWARDS,
+  type ContributorShare,
+  type Reward,
+} from './reward';
 import type { RewardChanges, RewardFields } from './rewardSchemas';
-import { findRewardEndedError } from './rewardStatus';
+import { findRewardEndedError, findRewardFundedError } from './rewardStatus';
 
 export type RewardFieldName = keyof RewardFields;
 type RewardLockReason = 'fixedAtCreation' | 'hasContributions';
@@ -20,20 +25,26 @@ export function normalizeRewardFields(fields: RewardFields): Required<RewardFiel
   return {
     ...fields,
     emoji,
+    eligibleUserIds: fields.eligibleUserIds ?? null,
     cashAmount: isCash ? cashAmount : null,
     currency: isCash ? currency : null,
   };
 }
 
-function listChangedFields(reward: Reward, fields: Partial<RewardFields>): RewardFieldName[] {
-  return (Object.keys(fields) as RewardFieldName[]).filter(name => fields[name] !== reward[name]);
+function listChangedFields(reward: RewardFields, fields: Partial<RewardFields>): RewardFieldName[] {
+  return (Object.keys(fields) as RewardFieldName[]).filter(
+    name => JSON.stringify(fields[name]) !== JSON.stringify(reward[name]),
+  );
 }
 
 /**
  * The input of `editReward`. `initialReward` is the reward as it was when the editor opened, so
  * that saving overwrites neither a redemption nor another admin's edit of a different field.
  */
-export function getRewardChanges(initialReward: Reward, editedFields: RewardFields): RewardChanges {
+export function getRewardChanges(
+  initialReward: Required<RewardFields>,
+  editedFields: RewardFields,
+): RewardChanges {
   const fields = normalizeRewardFields(editedFields);
   const changes: RewardChanges = Object.fromEntries(
     listChangedFields(initialReward, fields).map(name => [name, fields[name]]),
@@ -65,10 +76,6 @@ function findLockedFieldError(reward: Reward, fields: Partial<RewardFields>): Do
   return null;
 }
 
-function findFundedError({ id, state }: Reward): DomainError | null {
-  return state === 'funded' ? new DomainError('REWARD_FUNDED', `rewardId=${id} is funded`) : null;
-}
-
 function findStockChangedError(
   { stock }: Reward,
   expectedStock: RewardChanges['expectedStock'],
@@ -78,6 +85,14 @@ function findStockChangedError(
   }
   const message = `expectedStock=${expectedStock} differs from stock=${stock}`;
   return new DomainError('STOCK_CHANGED', message, stock === null ? {} : { stock });
+}
+
+export function findActiveRewardLimitError(activeRewardCount: number): DomainError | null {
+  if (activeRewardCount < MAX_ACTIVE_REWARDS) {
+    return null;
+  }
+  const message = `activeRewardCount=${activeRewardCount} has reached ${MAX_ACTIVE_REWARDS}`;
+  return new DomainError('ACTIVE_REWARD_LIMIT', message, { maxActiveRewards: MAX_ACTIVE_REWARDS });
 }
 
 /** With empty `changes`, tells whether the reward can be edited at all. */
@@ -90,7 +105,7 @@ export function findEditRewardError(
   return (
     findRewardEndedError(reward, now) ??
     findLockedFieldError(reward, fields) ??
-    findFundedError(reward) ??
+    findRewardFundedError(reward) ??
     findStockChangedError(reward, expectedStock)
   );
 }
@@ -99,7 +114,7 @@ export function findArchiveRewardError(reward: Reward): DomainError | null {
   if (reward.state === 'archived') {
     return new DomainError('REWARD_ARCHIVED', `rewardId=${reward.id} is already archived`);
   }
-  return reward.fulfilledAt === null ? findFundedError(reward) : null;
+  return reward.fulfilledAt === null ? findRewardFundedError(reward) : null;
 }
 
 /** The shares that expiry or archiving returns. In any other state they are spent or refunded. */

@@ -1,6 +1,13 @@
 import { findNewlyFundedReward, listLeadingShares, sortRewards } from './rewardLists';
 
-const REWARD = { state: 'active', refundCause: null, expiresAt: null, stock: null, createdAt: 0 };
+const REWARD = {
+  state: 'active',
+  refundCause: null,
+  fulfilledAt: null,
+  expiresAt: null,
+  stock: null,
+  createdAt: 0,
+};
 
 describe('sortRewards', () => {
   it('puts available rewards first, by cost, then sold out and expired ones', () => {

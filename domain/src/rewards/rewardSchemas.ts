@@ -17,8 +17,17 @@ import {
   MAX_REWARD_TITLE_LENGTH,
 } from './reward';
 
+/** Twice the largest group, since a list keeps the ids of former members. */
+const MAX_ELIGIBLE_USER_COUNT = 100;
+
 const starAmountSchema = buildIntegerSchema(1, MAX_REWARD_COST);
 const stockSchema = z.nullable(buildIntegerSchema(0, MAX_REWARD_STOCK));
+const eligibleUserIdsSchema = z.array(idSchema).check(
+  z.minLength(1, 'Choose who this reward is for.'),
+  z.maxLength(MAX_ELIGIBLE_USER_COUNT),
+  z.refine(userIds => new Set(userIds).size === userIds.length, 'Choose each member once.'),
+);
+export const settlementNoteSchema = buildTextSchema(MAX_FULFILLMENT_NOTE_LENGTH);
 
 export const rewardFieldsSchema = z.object({
   type: z.enum(['individual', 'group']),
@@ -28,6 +37,7 @@ export const rewardFieldsSchema = z.object({
   cost: starAmountSchema,
   expiresAt: z.nullable(timeSchema),
   stock: stockSchema,
+  eligibleUserIds: z.nullish(eligibleUserIdsSchema),
   isCash: z.boolean(),
   cashAmount: z.nullable(cashAmountSchema),
   currency: z.nullish(currencySchema),
@@ -44,6 +54,10 @@ export function buildRewardSchema(now: number): typeof rewardFieldsSchema {
     z.refine(({ type, stock }) => type === 'individual' || stock === null, {
       path: ['stock'],
       error: 'Only individual rewards have stock.',
+    }),
+    z.refine(({ type, eligibleUserIds }) => type === 'individual' || !eligibleUserIds, {
+      path: ['eligibleUserIds'],
+      error: 'A group reward is for everyone.',
     }),
     z.refine(({ isCash, cashAmount }) => !isCash || cashAmount !== null, {
       path: ['cashAmount'],
@@ -66,7 +80,11 @@ export const editRewardSchema = z.extend(rewardInputSchema, {
 export type EditRewardInput = z.infer<typeof editRewardSchema>;
 export type RewardChanges = Omit<EditRewardInput, keyof RewardInput>;
 
+export const setPinnedRewardSchema = z.extend(groupInputSchema, { rewardId: z.nullable(idSchema) });
+export type SetPinnedRewardInput = z.infer<typeof setPinnedRewardSchema>;
+
 const rewardTermsSchema = z.object({
+  title: z.optional(buildTextSchema(MAX_REWARD_TITLE_LENGTH)),
   cost: starAmountSchema,
   cashAmount: z.nullable(cashAmountSchema),
   currency: z.nullable(currencySchema),
@@ -84,10 +102,14 @@ export type RedeemRewardInput = z.infer<typeof redeemRewardSchema>;
 export const contributeStarsSchema = z.extend(paymentInputSchema, { stars: starAmountSchema });
 export type ContributeStarsInput = z.infer<typeof contributeStarsSchema>;
 
-export const redemptionInputSchema = z.extend(groupInputSchema, { redemptionId: idSchema });
-export type RedemptionInput = z.infer<typeof redemptionInputSchema>;
+const redemptionInputSchema = z.extend(groupInputSchema, { redemptionId: idSchema });
 
 export const fulfillRedemptionSchema = z.extend(redemptionInputSchema, {
-  note: z.nullish(buildTextSchema(MAX_FULFILLMENT_NOTE_LENGTH)),
+  note: z.nullish(settlementNoteSchema),
 });
 export type FulfillRedemptionInput = z.infer<typeof fulfillRedemptionSchema>;
+
+export const cancelRedemptionSchema = z.extend(redemptionInputSchema, {
+  reason: z.nullish(settlementNoteSchema),
+});
+export type CancelRedemptionInput = z.infer<typeof cancelRedemptionSchema>;

@@ -1,7 +1,14 @@
 import { findContributeError, findRedeemError, getMaxContribution } from './rewardSpending';
 
 const now = 1000;
-const REWARD = { type: 'individual', state: 'active', cost: 30, stock: null, expiresAt: null };
+const REWARD = {
+  type: 'individual',
+  state: 'active',
+  cost: 30,
+  stock: null,
+  eligibleUserIds: null,
+  expiresAt: null,
+};
 const GROUP_REWARD = { ...REWARD, type: 'group', cost: 100, contributedStars: 90 };
 
 describe('getMaxContribution, with 90 of 100 stars contributed', () => {

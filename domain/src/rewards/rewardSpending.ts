@@ -2,6 +2,7 @@ import { DomainError } from '../common';
 import type { Group } from '../groups';
 import { isPremiumGroup } from '../plans';
 import type { ContributorShare, Reward } from './reward';
+import { findEligibilityError } from './rewardEligibility';
 import type { RewardTerms } from './rewardSchemas';
 import { findRewardEndedError } from './rewardStatus';
 
@@ -12,10 +13,10 @@ interface SpendingAttempt {
   now: number;
 }
 
-const TERM_FIELDS: (keyof RewardTerms)[] = ['cost', 'cashAmount', 'currency'];
+const TERM_FIELDS: (keyof RewardTerms)[] = ['title', 'cost', 'cashAmount', 'currency'];
 
-export function getRewardTerms({ cost, cashAmount, currency }: Reward): RewardTerms {
-  return { cost, cashAmount, currency };
+export function getRewardTerms({ title, cost, cashAmount, currency }: Reward): RewardTerms {
+  return { title, cost, cashAmount, currency };
 }
 
 export function getRemainingCost(reward: Reward): number {
@@ -73,11 +74,13 @@ function findCostChangedError({ cost }: Reward, expectedCost: number): DomainErr
 }
 
 function findTermsChangedError(reward: Reward, expectedTerms?: RewardTerms): DomainError | null {
-  const field = TERM_FIELDS.find(name => expectedTerms && expectedTerms[name] !== reward[name]);
+  const field = TERM_FIELDS.find(
+    name => expectedTerms?.[name] !== undefined && expectedTerms[name] !== reward[name],
+  );
   if (field === undefined) {
     return null;
   }
-  const message = `expectedTerms.${field} differs from ${field}=${reward[field]}`;
+  const message = `expectedTerms.${field} differs from that of rewardId=${reward.id}`;
   return new DomainError('REWARD_CHANGED', message);
 }
 
@@ -101,14 +104,16 @@ function findBalanceError(starBalance: number, stars: number): DomainError | nul
 
 export function findRedeemError({
   reward,
+  userId,
   expectedCost,
   expectedTerms,
   starBalance,
   now,
-}: SpendingAttempt & { expectedCost: number }): DomainError | null {
+}: SpendingAttempt & { userId: string; expectedCost: number }): DomainError | null {
   return (
     findTypeError(reward, 'individual') ??
     findRewardEndedError(reward, now) ??
+    findEligibilityError(reward, userId) ??
     findOutOfStockError(reward) ??
     findCostChangedError(reward, expectedCost) ??
     findTermsChangedError(reward, expectedTerms) ??

@@ -22,7 +22,8 @@ describe(`getRewardStatus at time ${NOW}`, () => {
     ['refunded', { state: 'archived', contributedStars: 40, refundCause: 'cancelled' }],
     ['funded', { state: 'funded', expiresAt: 500 }],
     ['fulfilled', { state: 'funded', fulfilledAt: 900 }],
-    ['archived', { state: 'archived', fulfilledAt: 900 }],
+    ['fulfilled', { state: 'archived', fulfilledAt: 900 }],
+    ['archived', { state: 'archived' }],
   ])('is %s for %j', (expectedStatus, fields) => {
     expect(getRewardStatus({ ...REWARD, ...fields }, NOW)).toBe(expectedStatus);
   });

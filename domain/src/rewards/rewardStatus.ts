@@ -20,11 +20,11 @@ export function getRewardStatus(reward: Reward, now: number): RewardStatus {
   if (reward.refundCause !== null) {
     return 'refunded';
   }
-  if (reward.state === 'archived') {
-    return 'archived';
+  if (reward.fulfilledAt !== null) {
+    return 'fulfilled';
   }
-  if (reward.state === 'funded') {
-    return reward.fulfilledAt === null ? 'funded' : 'fulfilled';
+  if (reward.state === 'archived' || reward.state === 'funded') {
+    return reward.state;
   }
   if (isRewardExpired(reward, now)) {
     return reward.contributedStars > 0 ? 'refundPending' : 'expired';
@@ -44,4 +44,8 @@ export function findRewardEndedError(reward: Reward, now: number): DomainError |
     );
   }
   return null;
+}
+
+export function findRewardFundedError({ id, state }: Reward): DomainError | null {
+  return state === 'funded' ? new DomainError('REWARD_FUNDED', `rewardId=${id} is funded`) : null;
 }

@@ -2,21 +2,21 @@ import {
   findSettleRedemptionError,
   MAX_REWARD_STOCK,
   throwIfError,
-  type RedemptionInput,
+  type CancelRedemptionInput,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, updateDocument } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
 import { refundShares } from '../ledger/refundShares';
 import { readTargetReminders } from '../reminders/reminderQueries';
+import { settleRedemption } from './settleRedemption';
 
 export async function cancelRedemption(
   context: GroupCommandContext,
-  { redemptionId }: RedemptionInput,
+  { redemptionId, reason }: CancelRedemptionInput,
 ): Promise<void> {
   const { database, transaction, userId, now } = context;
-  const reference = database.redemptions.doc(redemptionId);
-  const redemption = await readGroupDocument(context, reference);
+  const redemption = await readGroupDocument(context, database.redemptions.doc(redemptionId));
   throwIfError(findSettleRedemptionError(redemption));
 
   const rewardReference = database.rewards.doc(redemption.rewardId);
@@ -32,8 +32,9 @@ export async function cancelRedemption(
     title: redemption.title,
     emoji: redemption.emoji,
     actorId: userId,
+    ...(reason ? { note: reason } : {}),
   });
-  updateDocument(transaction, reference, { state: 'cancelled', settledAt: now, settledBy: userId });
+  settleRedemption(context, redemptionId, { state: 'cancelled', note: reason || null });
   if (isGroupRedemption) {
     updateDocument(transaction, rewardReference, {
       state: 'archived',

@@ -8,25 +8,23 @@ import { deleteDocuments, updateDocument } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
 import { notifyMembers } from '../notifications/notifyMembers';
 import { readTargetReminders } from '../reminders/reminderQueries';
+import { settleRedemption } from './settleRedemption';
 
 export async function fulfillRedemption(
   context: GroupCommandContext,
   { redemptionId, note }: FulfillRedemptionInput,
 ): Promise<void> {
   const { database, transaction, userId, now } = context;
-  const reference = database.redemptions.doc(redemptionId);
-  const redemption = await readGroupDocument(context, reference);
+  const redemption = await readGroupDocument(context, database.redemptions.doc(redemptionId));
   const reminders = await readTargetReminders(context, redemptionId);
 
   throwIfError(findSettleRedemptionError(redemption));
 
-  updateDocument(transaction, reference, {
+  settleRedemption(context, redemptionId, {
     state: 'fulfilled',
     note: note || null,
     fulfilledAt: now,
     fulfilledBy: userId,
-    settledAt: now,
-    settledBy: userId,
   });
   const isGroupRedemption = redemption.userId === null;
   if (isGroupRedemption) {

@@ -10,16 +10,10 @@ import {
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
 import { deriveId } from '../database/deriveId';
-import {
-  assertInGroup,
-  deleteDocuments,
-  updateDocument,
-  type DocumentsOf,
-} from '../database/documents';
+import { assertInGroup, updateDocument, type DocumentsOf } from '../database/documents';
 import { appendLedgerEntry } from '../ledger/appendLedgerEntry';
 import { notifyMembers } from '../notifications/notifyMembers';
 import { createRedemption } from '../redemptions/createRedemption';
-import { readTargetReminders } from '../reminders/reminderQueries';
 import { assertSamePayment } from './assertSamePayment';
 
 type ContributionReferences = [DocumentReference<Reward>, DocumentReference<Contribution>];
@@ -48,9 +42,6 @@ export async function contributeStars(
   const { starBalance } = membership;
   throwIfError(findContributeError({ group, reward, stars, expectedTerms, starBalance, now }));
 
-  const isLastContribution = stars === getRemainingCost(reward);
-  const expiryReminders = isLastContribution ? await readTargetReminders(context, rewardId) : [];
-
   const { id } = contributionReference;
   const subject = { subjectId: rewardId, title: reward.title, emoji: reward.emoji };
   transaction.create(contributionReference, { ...input, id, userId, createdAt: now });
@@ -65,15 +56,15 @@ export async function contributeStars(
 
   const shares = addContribution(reward.shares, userId, stars);
   const totals = { shares, contributedStars: reward.contributedStars + stars };
-  if (!isLastContribution) {
+  if (stars < getRemainingCost(reward)) {
     updateDocument(transaction, rewardReference, totals);
     return;
   }
 
+  // Each owner's app deletes its expiry reminders, which saves a second round of reads here.
   const redemptionId = deriveId(rewardId);
   updateDocument(transaction, rewardReference, { ...totals, state: 'funded', redemptionId });
   createRedemption(context, redemptionId, reward, shares);
-  deleteDocuments(transaction, expiryReminders);
   notifyMembers(context, group.memberIds, {
     ...subject,
     type: 'rewardFunded',

@@ -1,35 +1,27 @@
 import { isRewardExpired, type Reward } from '@tallystar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-import type { TransactionContext } from '../commands/commandContext';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
-import { readDocuments } from '../database/documents';
-import { processDocuments, type JobSummary } from '../jobs/processDocuments';
+import type { JobSummary } from '../jobs/processDocuments';
+import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
+import { runResumableJob } from '../jobs/runResumableJob';
 import { endReward } from './endReward';
 
-async function expireReward(context: TransactionContext, { id, groupId }: Reward): Promise<void> {
-  const { database, transaction, now } = context;
+async function expireReward(context: GroupTransactionContext, reward: Reward): Promise<void> {
   // The reward may have been funded, archived or extended since the job's query.
-  const [reward, group] = await readDocuments(
-    transaction,
-    database.rewards.doc(id),
-    database.groups.doc(groupId),
-  );
-  if (!group || group.isDeleting || reward?.state !== 'active' || !isRewardExpired(reward, now)) {
-    return;
+  if (reward.state === 'active' && isRewardExpired(reward, context.now)) {
+    await endReward(context, reward, { state: 'expired', actorId: null });
   }
-
-  await endReward({ ...context, group }, reward, { state: 'expired', actorId: null });
 }
 
 /** Expires and refunds each due reward in a transaction of its own. */
 export function expireRewards(database: Database, now: number): Promise<JobSummary> {
-  const dueRewards = database.rewards
+  const query = database.rewards
     .where('state', '==', 'active')
-    .where('expiresAt', '<=', Timestamp.fromMillis(now))
-    .orderBy('expiresAt');
-  return processDocuments(dueRewards, reward =>
-    database.firestore.runTransaction(transaction =>
-      expireReward({ database, transaction, now }, reward),
-    ),
+    .where('expiresAt', '<=', Timestamp.fromMillis(now));
+  return runResumableJob(
+    database,
+    { name: 'expireRewards', query, orderField: 'expiresAt' },
+    reward => runDocumentTransaction({ database, now }, database.rewards, reward, expireReward),
   );
 }

@@ -42,6 +42,7 @@ export async function redeemReward(
   throwIfError(
     findRedeemError({
       reward,
+      userId,
       expectedCost,
       expectedTerms,
       starBalance: membership.starBalance,
@@ -62,6 +63,9 @@ export async function redeemReward(
   createRedemption(context, redemptionId, reward, [{ userId, stars: reward.cost }]);
   if (reward.stock !== null) {
     updateDocument(transaction, database.rewards.doc(rewardId), { stock: reward.stock - 1 });
+  }
+  if (membership.pinnedRewardId === rewardId) {
+    updateDocument(transaction, database.memberships.doc(membership.id), { pinnedRewardId: null });
   }
   return { redemptionId };
 }

@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { formatNumber } from '../../format';
 import type { TextTone } from '../../theme';
-import { useStarTransfer } from '../actions/useStarTransfer';
+import { useStarCommand } from '../actions/useStarCommand';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 const SUGGESTED_AMOUNT = '10';
@@ -28,14 +28,16 @@ export interface ContributionField {
   isDisabled: boolean;
   /** Why nothing can be contributed, or why the amount can go no higher. */
   message: { text: string; tone: TextTone } | null;
+  /** Zero until the member edits the amount, so that a suggestion never looks like progress. */
+  previewStars: number;
   /** Null while the field is disabled or its text is not a valid amount. */
   draft: ContributionDraft | null;
 }
 
 /** The amount to contribute, capped at the lower of `starBalance` and the remaining cost. */
 export function useContributionField(reward: Reward, starBalance: number): ContributionField {
-  const [storedText, setStoredText] = useState(SUGGESTED_AMOUNT);
-  const transfer = useStarTransfer('contributeStars', {
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const transfer = useStarCommand('contributeStars', {
     subjectId: reward.id,
     title: reward.title,
   });
@@ -46,7 +48,7 @@ export function useContributionField(reward: Reward, starBalance: number): Contr
   }
 
   // Capped again on each render, since another member's contribution lowers `maxStars`.
-  const text = capAmount(storedText);
+  const text = capAmount(editedText ?? SUGGESTED_AMOUNT);
   const stars = parseInteger(text);
   const inputError = buildIntegerSchema(1, maxStars).safeParse(stars).error?.issues[0]?.message;
   const disabledReason =
@@ -70,19 +72,18 @@ export function useContributionField(reward: Reward, starBalance: number): Contr
       : null;
   }
 
+  const canSend = !disabledReason && !inputError;
   const message = getMessage();
   // Every card of a list would otherwise speak when it mounts.
-  useAnnouncement([storedText === SUGGESTED_AMOUNT ? null : message?.text]);
+  useAnnouncement([editedText === null ? null : message?.text]);
 
   return {
     text,
-    setText: nextText => setStoredText(capAmount(nextText)),
+    setText: nextText => setEditedText(capAmount(nextText)),
     maxStars,
     isDisabled: !!disabledReason,
     message,
-    draft:
-      disabledReason || inputError
-        ? null
-        : { reward, stars, starBalance, onSent: () => setStoredText(SUGGESTED_AMOUNT) },
+    previewStars: canSend && editedText !== null ? stars : 0,
+    draft: canSend ? { reward, stars, starBalance, onSent: () => setEditedText(null) } : null,
   };
 }

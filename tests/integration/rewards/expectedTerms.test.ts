@@ -1,6 +1,6 @@
 import { createRewardFixture, getBalance, runAs } from './rewardFixtures';
 
-const expectedTerms = { cost: 20, cashAmount: '5.00', currency: 'GBP' };
+const expectedTerms = { title: 'Pocket money', cost: 20, cashAmount: '5.00', currency: 'GBP' };
 
 describe.each([
   { name: 'redeemReward', type: 'individual', input: { expectedCost: 20 } },
@@ -17,7 +17,7 @@ describe.each([
     }));
   });
 
-  it.each([{ cashAmount: '1.00' }, { currency: 'JPY' }, { isCash: false }])(
+  it.each([{ title: 'A hug' }, { cashAmount: '1.00' }, { currency: 'JPY' }, { isCash: false }])(
     'is rejected after the edit %j',
     async changes => {
       await runAs(admin, 'editReward', { rewardId, ...changes });

@@ -23,7 +23,8 @@ export function getMembershipReference({ groupId, userId }) {
 export function appendTestEntry(member, fields) {
   return database.firestore.runTransaction(async transaction => {
     const membership = (await transaction.get(getMembershipReference(member))).data()!;
-    appendLedgerEntry({ database, transaction, now: Date.now() }, membership, {
+    const group = await getDocument('groups', member.groupId);
+    appendLedgerEntry({ database, transaction, group, now: Date.now() }, membership, {
       reason: 'approval',
       refId: randomUUID(),
       subjectType: 'task',

@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCalendarDate, formatTimeAgo, joinDetails } from '../../../format';
+import { formatCalendarDate, formatStars, formatTimeAgo, joinDetails } from '../../../format';
 import { formatRewardCash } from '../../../format/formatRewards';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import type { MembersState } from '../../../hooks/groups/useMembers';
@@ -24,6 +24,8 @@ interface RedemptionCardProps {
   redemption: Redemption;
   getMember: MembersState['getMember'];
   now: number;
+  /** Shows this member's share of a group reward in place of its whole cost. */
+  payerId?: string;
   /** False in a list whose redemptions all have the same state. */
   hasStateBadge?: boolean;
   /** Controls at the end of the row of badges. */
@@ -42,6 +44,7 @@ export const RedemptionCard = memo(function RedemptionCard({
   redemption,
   getMember,
   now,
+  payerId,
   hasStateBadge = true,
   iconActions,
   footer,
@@ -51,7 +54,10 @@ export const RedemptionCard = memo(function RedemptionCard({
   const navigation = useAppNavigation();
   const { groupId, rewardId, userId, state, cashAmount, note, settledAt, settledBy } = redemption;
   const recipient = userId === null ? 'Everyone' : getMember(userId).label;
-  const starPill = <StarPill stars={redemption.stars} />;
+  const paidStars = redemption.shares.find(share => share.userId === payerId)?.stars;
+  const isShare = userId === null && paidStars !== undefined;
+  const payer = isShare ? `Your share of ${formatStars(redemption.stars)}` : recipient;
+  const starPill = <StarPill stars={paidStars ?? redemption.stars} />;
 
   const details = (
     <>
@@ -89,7 +95,7 @@ export const RedemptionCard = memo(function RedemptionCard({
         leading={<EmojiTile emoji={redemption.emoji} isDimmed={state === 'cancelled'} />}
         title={redemption.title}
         titleLineCount={3}
-        subtitle={joinDetails(recipient, formatTimeAgo(redemption.redeemedAt, now))}
+        subtitle={joinDetails(payer, formatTimeAgo(redemption.redeemedAt, now))}
         trailing={!isNarrow && starPill}
       />
     </Card>

@@ -7,7 +7,7 @@ import { SegmentedProgressBar } from '../../ui/SegmentedProgressBar/SegmentedPro
 interface RewardProgressBarProps {
   reward: Reward;
   /** The amount that the user is about to contribute. */
-  previewStars: number;
+  previewStars?: number;
   isOnTint?: boolean;
   isDimmed?: boolean;
 }
@@ -15,7 +15,7 @@ interface RewardProgressBarProps {
 /** A group reward's progress, with a segment in each contributor's color. */
 export function RewardProgressBar({
   reward,
-  previewStars,
+  previewStars = 0,
   ...barProps
 }: RewardProgressBarProps): ReactElement {
   const { getMember } = useMembers(reward.groupId);

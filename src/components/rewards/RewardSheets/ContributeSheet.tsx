@@ -23,18 +23,14 @@ export function ContributeSheet({
   onClose,
 }: ContributeSheetProps): ReactElement {
   const [stars, setStars] = useState(typedStars);
+  const [isFundedByOthers, setIsFundedByOthers] = useState(false);
 
   function offerRemainingCost({ code, details }: DomainError): void {
     if (code !== 'EXCEEDS_REMAINING_COST') {
       return;
     }
     if (details.remainingCost === 0) {
-      showToast({
-        tone: 'info',
-        title: 'Someone else just finished it',
-        message: 'You keep your stars.',
-      });
-      onClose();
+      setIsFundedByOthers(true);
     } else {
       setStars(Number(details.remainingCost));
     }
@@ -57,7 +53,14 @@ export function ContributeSheet({
           : `Someone else chipped in first, so nothing was taken. ${REFUND_NOTICE}`
       }
       confirmLabel={`Contribute ${formatStars(stars)}`}
-      successToast={{ title: `You chipped in ${formatStars(stars)}` }}
+      onSuccess={() =>
+        showToast({ tone: 'success', title: `You chipped in ${formatStars(stars)}` })
+      }
+      blockingReason={
+        isFundedByOthers
+          ? `Someone else just finished it. You keep your ${formatStars(stars)}.`
+          : null
+      }
       onSent={onSent}
       onError={offerRemainingCost}
       onClose={onClose}

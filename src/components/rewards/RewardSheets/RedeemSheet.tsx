@@ -4,9 +4,11 @@ import { describeError } from '../../../errors/errorMessages';
 import { formatStars } from '../../../format';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
+import { useUserId } from '../../../hooks/common/useUserId';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { Button } from '../../ui/Button/Button';
 import { Notice } from '../../ui/Notice/Notice';
+import { PinGoalButton } from '../PinGoalButton/PinGoalButton';
 import { PaymentSummary } from './PaymentSummary';
 import { StarTransferSheet } from './StarTransferSheet';
 
@@ -20,15 +22,22 @@ export interface RedemptionDraft {
 }
 
 interface RedeemSheetProps extends RedemptionDraft {
+  onRedeemed(): void;
   onClose(): void;
 }
 
 /** Confirms a redemption, or explains why it is rejected. */
-export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps): ReactElement {
-  const { id: rewardId, groupId, title, cost } = reward;
+export function RedeemSheet({
+  reward,
+  starBalance,
+  onRedeemed,
+  onClose,
+}: RedeemSheetProps): ReactElement {
+  const { id: rewardId, groupId, cost } = reward;
   const navigation = useAppNavigation();
   const now = useNow();
-  const redeemError = findRedeemError({ reward, expectedCost: cost, starBalance, now });
+  const userId = useUserId();
+  const redeemError = findRedeemError({ reward, userId, expectedCost: cost, starBalance, now });
   const summary = <PaymentSummary reward={reward} stars={cost} starBalance={starBalance} />;
 
   function openTasks(): void {
@@ -42,7 +51,12 @@ export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps):
         isVisible
         title="Keep saving"
         onClose={onClose}
-        footer={<Button label="Find a task" onPress={openTasks} />}
+        footer={
+          <>
+            <Button label="Find a task" onPress={openTasks} />
+            <PinGoalButton reward={reward} />
+          </>
+        }
       >
         {summary}
         <Notice tone="warning" text={describeError(redeemError)} />
@@ -57,11 +71,7 @@ export function RedeemSheet({ reward, starBalance, onClose }: RedeemSheetProps):
       title="Redeem this reward?"
       message="You pay now, and an admin hands it over."
       confirmLabel={`Redeem for ${formatStars(cost)}`}
-      successToast={{
-        title: `You redeemed “${title}”`,
-        message: 'Follow it in My redemptions.',
-        onPress: () => navigation.navigate('MyRedemptions', { groupId }),
-      }}
+      onSuccess={onRedeemed}
       onClose={onClose}
     >
       {summary}

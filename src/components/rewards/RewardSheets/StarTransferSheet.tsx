@@ -1,9 +1,9 @@
 import type { CommandInput, DomainError, ErrorCode } from '@tallystar/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { describeError } from '../../../errors/errorMessages';
-import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
-import type { StarCommandName } from '../../../redux/starTransfers/starTransfersSlice';
+import type { StarCommandName } from '../../../redux/outbox/outboxEntry';
 import { showToast } from '../../../toast/showToast';
 import { ConfirmSheet } from '../../ui/ConfirmSheet/ConfirmSheet';
 import { TAP_GUARD_DURATION_MS } from '../../ui/TapGuard/TapGuard';
@@ -19,8 +19,10 @@ interface StarTransferSheetProps<Name extends StarCommandName> {
   isDestructive?: boolean;
   /** Why the transfer has become impossible since the sheet opened. */
   blockingReason?: string | null;
-  successToast: Omit<Parameters<typeof showToast>[0], 'tone'>;
+  /** Set it while a field of the sheet shows an error. */
+  isInputInvalid?: boolean;
   onConfirm?(): void;
+  onSuccess(): void;
   /** Called before `onClose` when the transfer has succeeded, or may have. */
   onSent?(): void;
   /** The sheet stays open and shows `error`. Not called for changed terms, which close it. */
@@ -30,6 +32,20 @@ interface StarTransferSheetProps<Name extends StarCommandName> {
 }
 
 const CHANGED_TERMS_CODES: ErrorCode[] = ['COST_CHANGED', 'REWARD_CHANGED'];
+/** Sending the command again would get the same error. */
+const FINAL_ERROR_CODES: ErrorCode[] = [
+  'FORBIDDEN',
+  'GROUP_DELETING',
+  'INSUFFICIENT_STARS',
+  'NOT_ELIGIBLE',
+  'NOT_FOUND',
+  'OUT_OF_STOCK',
+  'PREMIUM_REQUIRED',
+  'REDEMPTION_SETTLED',
+  'REWARD_ARCHIVED',
+  'REWARD_EXPIRED',
+  'REWARD_FUNDED',
+];
 
 /** Confirms and sends a command that moves stars. It is open while mounted. */
 export function StarTransferSheet<Name extends StarCommandName>({
@@ -37,18 +53,20 @@ export function StarTransferSheet<Name extends StarCommandName>({
   input,
   subject,
   blockingReason,
-  successToast,
+  isInputInvalid = false,
   onConfirm,
+  onSuccess,
   onSent,
   onError,
   ...sheetProps
 }: StarTransferSheetProps<Name>): ReactElement {
-  const transfer = useStarTransfer(commandName, {
+  const transfer = useStarCommand(commandName, {
     subjectId: subject.id,
     title: subject.title,
     errorDisplay: 'inline',
   });
   const disabledReason = blockingReason ?? transfer.disabledReason;
+  const hasFinalError = !!transfer.error && FINAL_ERROR_CODES.includes(transfer.error.code);
   // The second tap of a double tap must not confirm an amount that the user has not read.
   const hasTextChanged = useHasRecentlyChanged(
     `${sheetProps.message} ${sheetProps.confirmLabel}`,
@@ -72,7 +90,7 @@ export function StarTransferSheet<Name extends StarCommandName>({
       handleCommandError(outcome.error);
     }
     if (outcome.status === 'succeeded') {
-      showToast({ tone: 'success', ...successToast });
+      onSuccess();
     }
     if (outcome.status === 'succeeded' || outcome.status === 'unconfirmed') {
       onSent?.();
@@ -86,7 +104,7 @@ export function StarTransferSheet<Name extends StarCommandName>({
       isVisible
       cancelLabel={sheetProps.isDestructive ? 'Keep it' : 'Not now'}
       isLoading={transfer.isRunning}
-      isConfirmDisabled={!!disabledReason || hasTextChanged}
+      isConfirmDisabled={!!disabledReason || isInputInvalid || hasFinalError || hasTextChanged}
       error={disabledReason ?? transfer.errorMessage}
       onConfirm={sendTransfer}
     />

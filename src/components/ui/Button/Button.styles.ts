@@ -1,7 +1,7 @@
 import { defineStyles, type AppTheme, type ColorPair } from '../../../theme';
 
 export type ButtonVariant =
-  'primary' | 'tint' | 'surface' | 'outline' | 'danger' | 'dangerOutline' | 'text';
+  'primary' | 'tint' | 'muted' | 'surface' | 'outline' | 'danger' | 'dangerOutline' | 'text';
 
 export function getButtonColors(
   { colors }: AppTheme,
@@ -11,6 +11,8 @@ export function getButtonColors(
   const colorsByVariant: Record<ButtonVariant, ColorPair> = {
     primary: { background: colors.primary, foreground: colors.onPrimary },
     tint: { background: colors.tint, foreground: colors.onTint },
+    // For an action that is not possible yet, and whose press explains why.
+    muted: { background: colors.disabled, foreground: colors.textSecondary },
     surface: { background: colors.surface, foreground: colors.textSecondary },
     outline: { background: colors.surface, foreground: colors.text },
     danger: { background: colors.onDanger, foreground: colors.onPrimary },

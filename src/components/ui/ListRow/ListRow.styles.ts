@@ -12,6 +12,9 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
   padded: { minHeight: sizes.row, paddingVertical: spacing.sm },
   struckThrough: { textDecorationLine: 'line-through' },
   texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  titleIcon: { flexShrink: 0 },
   trailing: {
     maxWidth: '50%',
     flexDirection: 'row',

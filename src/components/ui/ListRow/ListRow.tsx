@@ -9,6 +9,8 @@ import { buildStyles } from './ListRow.styles';
 
 export interface ListRowProps {
   title: string;
+  /** A small mark after the title. It is decorative, so the subtitle must say the same. */
+  titleIcon?: LucideIcon;
   titleTone?: TextTone;
   titleLineCount?: number;
   isStruckThrough?: boolean;
@@ -32,6 +34,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleIcon: TitleIcon,
   titleTone = 'default',
   titleLineCount,
   isStruckThrough = false,
@@ -59,14 +62,19 @@ export function ListRow({
       {Icon && <Icon size={sizes.icon} color={textColors[tone]} />}
       {leading}
       <View style={styles.texts}>
-        <AppText
-          variant="subheading"
-          tone={tone}
-          numberOfLines={titleLineCount}
-          style={isStruckThrough && styles.struckThrough}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="subheading"
+            tone={tone}
+            numberOfLines={titleLineCount}
+            style={[styles.title, isStruckThrough && styles.struckThrough]}
+          >
+            {title}
+          </AppText>
+          {TitleIcon && (
+            <TitleIcon size={sizes.iconSmall} color={colors.primary} style={styles.titleIcon} />
+          )}
+        </View>
         {typeof subtitle === 'string'
           ? subtitle !== '' && (
               <AppText variant="caption" tone={subtitleTone}>

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { getMemberColor, useAppTheme, useStyles } from '../../../theme';
+import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './SegmentedProgressBar.styles';
 
 interface ProgressBarSegmentProps {
   ratio: number;
-  colorIndex: number | null;
+  color: string;
   isFirst: boolean;
   isPreview?: boolean;
 }
@@ -16,7 +16,7 @@ const MIN_RATIO_FOR_GAP = 0.02;
 
 export function ProgressBarSegment({
   ratio,
-  colorIndex,
+  color,
   isFirst,
   isPreview = false,
 }: ProgressBarSegmentProps): ReactElement {
@@ -29,13 +29,13 @@ export function ProgressBarSegment({
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedRatio.value * 100}%` }));
 
   return (
-    <Animated.View style={widthStyle}>
+    <Animated.View testID={isPreview ? 'progress-preview' : undefined} style={widthStyle}>
       <View
         style={[
           styles.segment,
           !isFirst && ratio >= MIN_RATIO_FOR_GAP && styles.segmentGap,
           isPreview && styles.translucent,
-          { backgroundColor: getMemberColor(colorIndex) },
+          { backgroundColor: color },
         ]}
       />
     </Animated.View>

@@ -1,6 +1,7 @@
 import { defineStyles } from '../../../theme';
 
 const TRACK_HEIGHT = 16;
+const THIN_TRACK_HEIGHT = 10;
 
 export const buildStyles = defineStyles(({ colors, opacities, radii, spacing }) => ({
   track: {
@@ -11,6 +12,7 @@ export const buildStyles = defineStyles(({ colors, opacities, radii, spacing }) 
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  thinTrack: { height: THIN_TRACK_HEIGHT },
   trackOnTint: { backgroundColor: colors.surface },
   translucent: { opacity: opacities.disabled },
   segment: { flex: 1 },

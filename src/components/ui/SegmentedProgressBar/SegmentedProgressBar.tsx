@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { formatNumber } from '../../../format';
-import { useStyles } from '../../../theme';
+import { getMemberColor, useStyles } from '../../../theme';
 import { ProgressBarSegment } from './ProgressBarSegment';
+import { ProgressTrack, type ProgressProps } from './ProgressTrack';
 import { buildStyles } from './SegmentedProgressBar.styles';
 
 interface ProgressSegment {
@@ -12,43 +11,34 @@ interface ProgressSegment {
   colorIndex: number | null;
 }
 
-interface SegmentedProgressBarProps {
-  /** Names the bar for screen readers. */
-  label: string;
+interface SegmentedProgressBarProps extends Omit<ProgressProps, 'value'> {
   segments: readonly ProgressSegment[];
-  total: number;
   /** An uncommitted amount, drawn translucent after `segments`. */
   preview?: Omit<ProgressSegment, 'id'>;
-  isOnTint?: boolean;
   isDimmed?: boolean;
 }
 
 export function SegmentedProgressBar({
-  label,
   segments,
   total,
   preview,
-  isOnTint = false,
   isDimmed = false,
+  ...trackProps
 }: SegmentedProgressBarProps): ReactElement {
   const styles = useStyles(buildStyles);
   const filledValue = segments.reduce((sum, segment) => sum + segment.value, 0);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={filledValue}
-      aria-valuetext={`${formatNumber(filledValue)} of ${formatNumber(total)}`}
-      style={[styles.track, isOnTint && styles.trackOnTint, isDimmed && styles.translucent]}
+    <ProgressTrack
+      {...trackProps}
+      value={filledValue}
+      total={total}
+      style={isDimmed && styles.translucent}
     >
       {segments.map((segment, index) => (
         <ProgressBarSegment
           key={segment.id}
           ratio={segment.value / total}
-          colorIndex={segment.colorIndex}
+          color={getMemberColor(segment.colorIndex)}
           isFirst={index === 0}
         />
       ))}
@@ -56,10 +46,10 @@ export function SegmentedProgressBar({
         <ProgressBarSegment
           isPreview
           ratio={Math.min(preview.value, total - filledValue) / total}
-          colorIndex={preview.colorIndex}
+          color={getMemberColor(preview.colorIndex)}
           isFirst={segments.length === 0}
         />
       )}
-    </View>
+    </ProgressTrack>
   );
 }

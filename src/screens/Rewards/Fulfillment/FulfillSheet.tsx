@@ -1,38 +1,44 @@
-import { buildTextSchema, MAX_FULFILLMENT_NOTE_LENGTH, type Redemption } from '@tallystar/domain';
+import {
+  MAX_FULFILLMENT_NOTE_LENGTH,
+  settlementNoteSchema,
+  type Redemption,
+} from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { formatRewardCash } from '../../../format/formatRewards';
+import { formatRedemption } from '../../../format/formatRewards';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
-import { useMembers } from '../../../hooks/groups/useMembers';
+import type { MembersState } from '../../../hooks/groups/useMembers';
 import { showToast } from '../../../toast/showToast';
 import { useSettlementConflict } from './useSettlementConflict';
 
 interface FulfillSheetProps {
   redemption: Redemption;
+  getMember: MembersState['getMember'];
   /** The sheet stays mounted while hidden, so that a dismissal does not lose the typed note. */
   isVisible: boolean;
   onClose(): void;
 }
 
-const resolver = createSchemaResolver(
-  z.object({ note: buildTextSchema(MAX_FULFILLMENT_NOTE_LENGTH) }),
-);
+const resolver = createSchemaResolver(z.object({ note: settlementNoteSchema }));
 
-export function FulfillSheet({ redemption, isVisible, onClose }: FulfillSheetProps): ReactElement {
-  const { id: redemptionId, groupId, userId, title, cashAmount, currency } = redemption;
-  const { getMember } = useMembers(groupId);
+export function FulfillSheet({
+  redemption,
+  getMember,
+  isVisible,
+  onClose,
+}: FulfillSheetProps): ReactElement {
+  const { id: redemptionId, groupId, userId, title } = redemption;
   const conflictMessage = useSettlementConflict(redemption);
   const offlineReason = useOfflineReason();
   const disabledReason = conflictMessage ?? offlineReason;
   const command = useCommand('fulfillRedemption', { errorDisplay: 'inline' });
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { note: '' } });
   const recipient = userId === null ? 'the group' : getMember(userId).name;
-  const cash = cashAmount === null ? '' : ` (${formatRewardCash(cashAmount, currency)})`;
 
   const markFulfilled = handleSubmit(async ({ note }) => {
     const { isSuccess } = await command.run({ groupId, redemptionId, note: note || null });
@@ -46,7 +52,7 @@ export function FulfillSheet({ redemption, isVisible, onClose }: FulfillSheetPro
     <ConfirmSheet
       isVisible={isVisible}
       title="Handed over?"
-      message={`Confirm that ${recipient} got “${title}”${cash}. After this it can't be refunded.`}
+      message={`Confirm that ${recipient} got ${formatRedemption(redemption)}. After this it can't be refunded.`}
       confirmLabel="Mark fulfilled"
       cancelLabel="Not yet"
       isLoading={command.isRunning}

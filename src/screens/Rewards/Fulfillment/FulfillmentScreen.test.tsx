@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildRedemption } from '../../../../tests/support/buildRedemption';
 import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
@@ -73,13 +74,41 @@ describe('FulfillmentScreen', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('paid');
   });
 
-  it('cancels a redemption after the confirmation', async () => {
+  it('cancels a redemption with the trimmed reason', async () => {
     const { services } = await renderFulfillment([buildRedemption()]);
 
     await pressControl('Cancel and refund');
+    await fillField('Reason (optional)', ' Cinema is closed ');
     await pressControl('Cancel and refund');
 
-    expect(listSentCommands(services)).toEqual([['cancelRedemption', REDEMPTION_INPUT]]);
+    expect(listSentCommands(services)).toEqual([
+      ['cancelRedemption', { ...REDEMPTION_INPUT, reason: 'Cinema is closed' }],
+    ]);
+  });
+
+  it('reports success when the first reply to Mark fulfilled is lost', async () => {
+    const { services } = await renderFulfillment([buildRedemption()]);
+    rejectNextCommand(services, 'UNREACHABLE');
+
+    await pressControl('Mark fulfilled');
+    await pressControl('Mark fulfilled');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(screen.getByTestId('toast')).toHaveTextContent('“Movie night” is fulfilled');
+  });
+
+  it.each([
+    ['Noor', 'Noor (Former member): €9.50'],
+    ['', 'Former member: €9.50'],
+  ])('lists a former member with displayName "%s" as "%s"', async (displayName, expectedLabel) => {
+    const { services } = await renderFulfillment([
+      buildRedemption({ userId: 'user-3', cashAmount: '9.50', currency: 'EUR' }),
+    ]);
+    const membership = buildMembership({ userId: 'user-3', status: 'former', displayName });
+
+    await act(async () => services.database.setDocument('memberships', membership));
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   it('says that cancelling a funded reward refunds every share and archives it', async () => {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { PartialListNotice } from '../../../components/common/PartialListNotice/PartialListNotice';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
 import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
@@ -14,7 +15,7 @@ import { useNow } from '../../../hooks/common/useNow';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useMembers } from '../../../hooks/groups/useMembers';
+import { useQueueMembers } from '../../../hooks/groups/useQueueMembers';
 import {
   buildPendingRedemptionsQuery,
   buildSettledRedemptionsQuery,
@@ -33,9 +34,12 @@ export function FulfillmentScreen({
   const { groupId } = route.params;
   const now = useNow();
   const { membership, isAdmin } = useGroup(groupId);
-  const { getMember } = useMembers(groupId);
   const queue = useQuery(buildPendingRedemptionsQuery(groupId));
   const history = usePagedQuery(buildSettledRedemptionsQuery(groupId));
+  const { getMember } = useQueueMembers(
+    groupId,
+    queue.documents.flatMap(({ userId }) => userId ?? []),
+  );
   // The sheets belong to the screen, since a row can leave the list before its reply arrives.
   const [selection, setSelection] = useState<SettlementSelection | null>(null);
   const pendingCount = queue.documents.length;
@@ -54,6 +58,8 @@ export function FulfillmentScreen({
 
   function renderRow({ item: row }: { item: FulfillmentRow }): ReactElement {
     switch (row.type) {
+      case 'partialNotice':
+        return <PartialListNotice isPartial />;
       case 'cashOwed':
         return <CashOwedCard totals={row.totals} getMember={getMember} />;
       case 'pending':
@@ -97,7 +103,7 @@ export function FulfillmentScreen({
     >
       {queue.status === 'ready' ? (
         <CardList
-          data={buildFulfillmentRows(queue.documents, history.documents)}
+          data={buildFulfillmentRows(queue.documents, history.documents, queue.isPartial)}
           getItemType={row => row.type}
           renderItem={renderRow}
           ListFooterComponent={<PagingIndicator paging={history} />}
@@ -110,12 +116,17 @@ export function FulfillmentScreen({
         <FulfillSheet
           key={selection.redemption.id}
           redemption={selection.redemption}
+          getMember={getMember}
           isVisible={selection.action === 'fulfill'}
           onClose={closeSheet}
         />
       )}
       {selection?.action === 'cancel' && (
-        <CancelRedemptionSheet redemption={selection.redemption} onClose={closeSheet} />
+        <CancelRedemptionSheet
+          redemption={selection.redemption}
+          getMember={getMember}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { RedemptionCard } from '../../../components/rewards/RedemptionCard/Redem
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
-import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import type { MembersState } from '../../../hooks/groups/useMembers';
 
 export interface SettlementSelection {
@@ -28,7 +28,7 @@ export const PendingRedemptionCard = memo(function PendingRedemptionCard({
   const { redemption } = cardProps;
   const { id, groupId, title } = redemption;
   // An unconfirmed cancellation also blocks fulfillment, since the stars may be refunded already.
-  const { disabledReason } = useStarTransfer('cancelRedemption', { subjectId: id, title });
+  const { disabledReason } = useStarCommand('cancelRedemption', { subjectId: id, title });
   return (
     <RedemptionCard
       {...cardProps}

@@ -2,7 +2,7 @@ import { listCashOwed, type CashOwed, type Redemption } from '@tallystar/domain'
 
 export type FulfillmentRow =
   | { id: string; type: 'cashOwed'; totals: CashOwed[] }
-  | { id: string; type: 'emptyQueue' | 'historyHeading' }
+  | { id: string; type: 'partialNotice' | 'emptyQueue' | 'historyHeading' }
   | { id: string; type: 'pending' | 'settled'; redemption: Redemption };
 
 function buildRedemptionRow(redemption: Redemption): FulfillmentRow {
@@ -14,6 +14,7 @@ function buildRedemptionRow(redemption: Redemption): FulfillmentRow {
 export function buildFulfillmentRows(
   pendingRedemptions: Redemption[],
   settledRedemptions: Redemption[],
+  isQueuePartial: boolean,
 ): FulfillmentRow[] {
   // The two listeners report separately, so a redemption just settled can be in both lists.
   const settledIds = new Set(settledRedemptions.map(({ id }) => id));
@@ -23,7 +24,10 @@ export function buildFulfillmentRows(
   const totals = listCashOwed(queue);
 
   const rows = queue.map(buildRedemptionRow);
-  if (totals.length > 0) {
+  // The totals of a partial queue would be too low.
+  if (isQueuePartial) {
+    rows.unshift({ id: 'partialNotice', type: 'partialNotice' });
+  } else if (totals.length > 0) {
     rows.unshift({ id: 'cashOwed', type: 'cashOwed', totals });
   }
   if (queue.length === 0) {

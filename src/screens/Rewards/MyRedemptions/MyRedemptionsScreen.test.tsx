@@ -30,6 +30,17 @@ describe('MyRedemptionsScreen', () => {
     expect(screen.getByText('“paid”')).toBeOnTheScreen();
   });
 
+  it("shows the member's share of 40 in a group reward of 100", async () => {
+    const shares = [
+      { userId: 'user-1', stars: 40 },
+      { userId: 'user-2', stars: 60 },
+    ];
+    await renderRedemptions([buildRedemption({ userId: null, stars: 100, shares })]);
+
+    expect(screen.getByLabelText('40 stars')).toBeOnTheScreen();
+    expect(screen.getByText(/^Your share of 100 stars/)).toBeOnTheScreen();
+  });
+
   it('leads to the rewards when it is empty', async () => {
     await renderRedemptions([]);
 

@@ -20,8 +20,9 @@ export function MyRedemptionsScreen({
 }: RootScreenProps<'MyRedemptions'>): ReactElement {
   const { groupId } = route.params;
   const now = useNow();
+  const userId = useUserId();
   const { getMember } = useMembers(groupId);
-  const redemptions = usePagedQuery(buildMemberRedemptionsQuery(groupId, useUserId()));
+  const redemptions = usePagedQuery(buildMemberRedemptionsQuery(groupId, userId));
 
   return (
     <Screen header={<ScreenHeader title="My redemptions" onBack={navigation.goBack} />}>
@@ -29,7 +30,7 @@ export function MyRedemptionsScreen({
         <CardList
           data={redemptions.documents}
           renderItem={({ item }) => (
-            <RedemptionCard redemption={item} getMember={getMember} now={now} />
+            <RedemptionCard redemption={item} payerId={userId} getMember={getMember} now={now} />
           )}
           ListFooterComponent={<PagingIndicator paging={redemptions} />}
           onEndReached={redemptions.loadMore}

@@ -2,6 +2,7 @@ import { getArchiveRefund, type Reward } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { StarTransferSheet } from '../../../components/rewards/RewardSheets/StarTransferSheet';
 import { formatCount } from '../../../format';
+import { showToast } from '../../../toast/showToast';
 
 interface ArchiveRewardSheetProps {
   reward: Reward;
@@ -11,6 +12,9 @@ interface ArchiveRewardSheetProps {
 function describeArchiving(reward: Reward): string {
   if (reward.type === 'individual') {
     return 'Nobody can redeem it any more. Redemptions that are waiting are still owed.';
+  }
+  if (reward.fulfilledAt !== null) {
+    return 'It stays under Ended as fulfilled, and no stars are returned.';
   }
   const { stars, memberCount } = getArchiveRefund(reward);
   return stars === 0
@@ -30,7 +34,7 @@ export function ArchiveRewardSheet({ reward, onClose }: ArchiveRewardSheetProps)
       title="Archive this reward?"
       message={`${describeArchiving(confirmedReward ?? reward)} This can't be undone.`}
       confirmLabel="Archive reward"
-      successToast={{ title: 'Reward archived' }}
+      onSuccess={() => showToast({ tone: 'success', title: 'Reward archived' })}
       onConfirm={() => setConfirmedReward(reward)}
       onClose={onClose}
     />

@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
 import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
 import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
+import { PinGoalButton } from '../../../components/rewards/PinGoalButton/PinGoalButton';
 import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
 import { ContributeSheet } from '../../../components/rewards/RewardSheets/ContributeSheet';
 import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
@@ -71,11 +73,12 @@ export function GroupRewardContent({
         <RewardProgressBar
           isOnTint
           reward={reward}
-          previewStars={canContribute && field.draft ? field.draft.stars : 0}
+          previewStars={canContribute ? field.previewStars : 0}
           isDimmed={REWARD_APPEARANCES[status].isDimmed}
         />
       </RewardHero>
       <View style={styles.sections}>
+        <PendingStarsNotice groupId={groupId} rewardId={reward.id} />
         {!isAvailable && <RewardStatusNotice reward={reward} status={status} />}
         {isAvailable && !isPremium && <LockedRewardsCard groupId={groupId} hasLapsed />}
         {description !== '' && <AppText>{description}</AppText>}
@@ -83,6 +86,7 @@ export function GroupRewardContent({
         {canContribute && !hasShares && (
           <Notice icon={Sparkles} text="Nobody has chipped in yet. Be the first!" />
         )}
+        <PinGoalButton reward={reward} />
         {isAvailable && <RewardMetadata reward={reward} now={now} />}
         {hasShares && <SectionTitle variant="overline" title="Contributions" />}
       </View>

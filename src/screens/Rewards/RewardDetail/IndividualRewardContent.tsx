@@ -1,20 +1,25 @@
-import { getMissingStars, getRewardStatus, type Membership, type Reward } from '@tallystar/domain';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
 import {
-  RedeemSheet,
-  type RedemptionDraft,
-} from '../../../components/rewards/RewardSheets/RedeemSheet';
+  getMissingStars,
+  getRewardStatus,
+  isEligible,
+  type Membership,
+  type Reward,
+} from '@tallystar/domain';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
+import { PinGoalButton } from '../../../components/rewards/PinGoalButton/PinGoalButton';
+import { SavingsProgressBar } from '../../../components/rewards/RewardProgressBar/SavingsProgressBar';
+import { useRedeemFlow } from '../../../components/rewards/RewardSheets/useRedeemFlow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
 import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
-import { SegmentedProgressBar } from '../../../components/ui/SegmentedProgressBar/SegmentedProgressBar';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { formatStars } from '../../../format';
 import { describeRewardStatus } from '../../../format/formatRewards';
-import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './RewardDetail.styles';
@@ -30,21 +35,22 @@ interface IndividualRewardContentProps {
 
 export function IndividualRewardContent({
   reward,
-  membership: { userId, starBalance, colorIndex },
+  membership: { userId, starBalance },
   now,
 }: IndividualRewardContentProps): ReactElement {
   const { groupId, title, description, cost } = reward;
   const styles = useStyles(buildStyles);
   const contentStyle = useListContentStyle();
   const navigation = useAppNavigation();
-  const { disabledReason } = useStarTransfer('redeemReward', { subjectId: reward.id, title });
-  const [draft, setDraft] = useState<RedemptionDraft | null>(null);
+  const { disabledReason } = useStarCommand('redeemReward', { subjectId: reward.id, title });
+  const { openRedeemSheet, redeemOverlays } = useRedeemFlow();
   const status = getRewardStatus(reward, now);
   const isAvailable = status === 'available';
+  const isOffered = isAvailable && isEligible(reward, userId);
   const missingStars = getMissingStars(cost, starBalance);
   const savingProgress =
     missingStars > 0 ? `${formatStars(missingStars)} to go` : 'You have enough stars';
-  const caption = isAvailable ? savingProgress : describeRewardStatus(reward, now);
+  const caption = isOffered ? savingProgress : describeRewardStatus(reward, now);
 
   return (
     <>
@@ -53,18 +59,15 @@ export function IndividualRewardContent({
           <View style={styles.centered}>
             <StarPill size="large" stars={cost} accessibilityLabel={`Costs ${formatStars(cost)}`} />
           </View>
-          {isAvailable && missingStars > 0 && (
-            <SegmentedProgressBar
-              isOnTint
-              label={`Your stars toward ${title}`}
-              total={cost}
-              segments={[{ id: userId, value: starBalance, colorIndex }]}
-            />
+          {isOffered && missingStars > 0 && (
+            <SavingsProgressBar isOnTint reward={reward} starBalance={starBalance} />
           )}
         </RewardHero>
         <View style={styles.sections}>
+          <PendingStarsNotice groupId={groupId} rewardId={reward.id} />
           {!isAvailable && <RewardStatusNotice reward={reward} status={status} />}
           {description !== '' && <AppText>{description}</AppText>}
+          <PinGoalButton reward={reward} />
           {isAvailable && <RewardMetadata reward={reward} now={now} />}
           <Button
             variant="surface"
@@ -74,17 +77,17 @@ export function IndividualRewardContent({
           />
         </View>
       </ScrollView>
-      {isAvailable && (
+      {isOffered && (
         <BottomActionBar hint={disabledReason ?? `You have ${formatStars(starBalance)}`}>
           <Button
-            variant={missingStars > 0 ? 'tint' : 'primary'}
+            variant={missingStars > 0 ? 'muted' : 'primary'}
             label="Redeem"
             disabled={!!disabledReason}
-            onPress={() => setDraft({ reward, starBalance })}
+            onPress={() => openRedeemSheet({ reward, starBalance })}
           />
         </BottomActionBar>
       )}
-      {draft && <RedeemSheet {...draft} onClose={() => setDraft(null)} />}
+      {redeemOverlays}
     </>
   );
 }

@@ -53,10 +53,10 @@ describe('a group reward', () => {
     expect(screen.getByText('35 stars went back because it expired.')).toBeOnTheScreen();
   });
 
-  it("shows the admin's note once it is fulfilled", async () => {
+  it.each(['funded', 'archived'])("shows the admin's fulfillment note in state %s", async state => {
     const { services } = await renderDetail({
       ...GROUP_REWARD,
-      state: 'funded',
+      state,
       fulfilledAt: 1,
       redemptionId: 'redemption-1',
     });

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ui/ActionSheet/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { describeError } from '../../../errors/errorMessages';
-import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { ArchiveRewardSheet } from './ArchiveRewardSheet';
 
@@ -16,7 +16,7 @@ export function RewardMenu({ reward, now }: { reward: Reward; now: number }): Re
   const { id: rewardId, groupId, title } = reward;
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'archive' | null>(null);
-  const { disabledReason } = useStarTransfer('archiveReward', { subjectId: rewardId, title });
+  const { disabledReason } = useStarCommand('archiveReward', { subjectId: rewardId, title });
   const editError = findEditRewardError(reward, {}, now);
   const archiveError = findArchiveRewardError(reward);
   const archiveDisabledReason = archiveError ? describeError(archiveError) : disabledReason;

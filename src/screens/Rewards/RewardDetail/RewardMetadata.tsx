@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Package from 'lucide-react-native/icons/package';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
@@ -10,6 +11,7 @@ import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatDayAndTime, formatNumber } from '../../../format';
 import { describeRewardStatus, formatRewardCash } from '../../../format/formatRewards';
+import { useEligibleNames } from '../../../hooks/rewards/useEligibleNames';
 
 const REFUND_TERMS = {
   group:
@@ -17,13 +19,21 @@ const REFUND_TERMS = {
   individual: 'If an admin cancels your redemption, you get back every star you paid.',
 };
 
-/** The time left, stock, cash amount and refund terms of an available reward. */
+/** The eligible members, time left, stock, cash amount and refund terms of an available reward. */
 export function RewardMetadata({ reward, now }: { reward: Reward; now: number }): ReactElement {
   const { type, expiresAt, stock, cashAmount, currency } = reward;
+  const eligibleNames = useEligibleNames(reward);
   return (
     <>
       <SectionTitle variant="overline" title="Good to know" />
       <ListCard>
+        {eligibleNames !== null && (
+          <ListRow
+            leading={<IconTile icon={UserCheck} />}
+            title={`For ${eligibleNames}`}
+            subtitle="Nobody else can redeem it"
+          />
+        )}
         {expiresAt !== null && (
           <ListRow
             leading={<IconTile icon={Clock} />}

@@ -29,7 +29,7 @@ function explainStatus({ reward, status }: RewardStatusNoticeProps, note?: strin
     case 'refunded':
     case 'archived':
       return refundCause
-        ? `${formatStars(contributedStars)} went back because ${REFUND_CAUSE_LABELS[refundCause]}.`
+        ? `${formatStars(contributedStars)} went back because ${REFUND_CAUSE_LABELS[refundCause]}${note ? `: “${note}”` : '.'}`
         : 'An admin took this reward off the list.';
   }
 }

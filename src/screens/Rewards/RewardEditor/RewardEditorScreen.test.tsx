@@ -123,13 +123,56 @@ describe('a new reward', () => {
 
   it('keeps the typed title after a failed save', async () => {
     const { services } = await renderEditor();
-    rejectNextCommand(services, 'UNREACHABLE');
+    rejectNextCommand(services, 'ACTIVE_REWARD_LIMIT', { maxActiveRewards: 500 });
 
     await fillField('Title', 'Movie night');
     await pressControl('Save reward');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/can't reach Tallystar/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/500 rewards at a time/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Movie night');
+  });
+
+  it('is added once and then edited when a field changes after a lost reply', async () => {
+    const { services } = await renderEditor();
+    rejectNextCommand(services, 'TIMEOUT');
+    await fillField('Title', 'Movie night');
+    await pressControl('Save reward');
+    await act(async () => services.connectivity.setOnline(false));
+
+    await fillField('Cost', '45');
+    await act(async () => services.connectivity.setOnline(true));
+    await pressControl('Save reward');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    const addCalls = services.commands.runCommand.mock.calls.filter(
+      ([name]) => name === 'addReward',
+    );
+    expect(new Set(addCalls.map(([, , requestId]) => requestId)).size).toBe(1);
+    expect(listSentCommands(services).at(-1)).toEqual([
+      'editReward',
+      { groupId: 'group-1', rewardId: 'reward-2', cost: 45 },
+    ]);
+  });
+
+  it('is limited to the members chosen under For', async () => {
+    const { services } = await renderEditor();
+
+    await fillField('Title', 'Skateboard');
+    await pressControl('Leo', 'checkbox');
+    await pressControl('Save reward');
+
+    expect(getLastInput(services).eligibleUserIds).toEqual(['user-2']);
+  });
+
+  it('is for everyone again when the type changes to Group', async () => {
+    const { services } = await renderEditor();
+
+    await fillField('Title', 'Zoo');
+    await pressControl('Leo', 'checkbox');
+    await pressControl('Group', 'radio');
+    await pressControl('Save reward');
+
+    expect(getLastInput(services).eligibleUserIds).toBeNull();
   });
 
   it('duplicates an expired, sold out reward as an available one', async () => {
@@ -152,6 +195,16 @@ describe('a template', () => {
     await pressControl(/Pick the movie/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pick the movie');
+  });
+
+  it('keeps a typed cost', async () => {
+    await renderEditor();
+
+    await fillField('Cost', '77');
+    await pressControl('Templates');
+    await pressControl(/Pick the movie/);
+
+    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('77');
   });
 
   it('asks before it replaces a typed title', async () => {

@@ -20,6 +20,6 @@ export function RewardEditorScreen({ route }: RootScreenProps<'RewardEditor'>): 
   if (reward && rewardId) {
     return <RewardForm group={group} reward={reward} initialFields={reward} now={now} />;
   }
-  const initialFields = reward ? buildDuplicateFields(reward, now) : buildBlankFields(type);
+  const initialFields = reward ? buildDuplicateFields(reward, group, now) : buildBlankFields(type);
   return <RewardForm group={group} reward={null} initialFields={initialFields} now={now} />;
 }

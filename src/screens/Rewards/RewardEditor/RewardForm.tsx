@@ -6,7 +6,6 @@ import {
   type Reward,
   type RewardFieldName,
   type RewardFields,
-  type RewardTemplateFields,
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -22,11 +21,13 @@ import { describeError } from '../../../errors/errorMessages';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { AvailabilityFields } from './AvailabilityFields';
+import { EligibilityField } from './EligibilityField';
 import { PriceFields } from './PriceFields';
 import { buildRewardFormSchema, convertToFormValues } from './rewardFormValues';
 import { RewardTypeField } from './RewardTypeField';
 import { useLockedPriceReset } from './useLockedPriceReset';
 import { useRewardSave } from './useRewardSave';
+import { useRewardTemplate } from './useRewardTemplate';
 
 interface RewardFormProps {
   group: Group;
@@ -56,11 +57,7 @@ export function RewardForm({ group, reward, initialFields, now }: RewardFormProp
     saveState.isSaving,
   );
   useLockedPriceReset(form, reward);
-
-  function applyTemplate(fields: RewardTemplateFields): void {
-    const expiresAt = form.getValues('expiresAt');
-    form.reset(convertToFormValues({ ...fields, expiresAt }), { keepDefaultValues: true });
-  }
+  const applyTemplate = useRewardTemplate(form);
 
   async function saveAndOpenReward(fields: RewardFields): Promise<void> {
     const rewardId = await saveFields(fields);
@@ -94,6 +91,7 @@ export function RewardForm({ group, reward, initialFields, now }: RewardFormProp
           <EditorTextFields subject="reward" />
           <RewardTypeField control={control} lockMessage={describeLock(reward, 'type')} />
           {planLimitError && <PlanLimitNotice groupId={groupId} error={planLimitError} />}
+          <EligibilityField control={control} groupId={groupId} />
           <PriceFields control={control} lockMessage={describeLock(reward, 'cost')} />
           <AvailabilityFields control={control} now={now} />
         </FormScrollView>

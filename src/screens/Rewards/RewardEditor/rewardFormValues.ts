@@ -2,6 +2,7 @@ import {
   buildRewardSchema,
   DEFAULT_REWARD_EMOJI,
   parseInteger,
+  type Group,
   type Reward,
   type RewardFields,
 } from '@tallystar/domain';
@@ -19,6 +20,7 @@ interface RewardFormValues {
   expiresAt: number | null;
   hasStock: boolean;
   stock: string;
+  eligibleUserIds: string[] | null;
   isCash: boolean;
   cashAmount: string;
   currency: string | null;
@@ -43,13 +45,14 @@ export function buildBlankFields(type: Reward['type']): RewardFields {
   };
 }
 
-/** A copy starts neither expired nor sold out. */
-export function buildDuplicateFields(reward: Reward, now: number): RewardFields {
+/** A copy starts neither expired nor sold out, and is for no former member. */
+export function buildDuplicateFields(reward: Reward, group: Group, now: number): RewardFields {
   const { expiresAt, stock } = reward;
   return {
     ...reward,
     expiresAt: expiresAt !== null && expiresAt > now ? expiresAt : null,
     stock: stock === 0 ? DEFAULT_STOCK : stock,
+    eligibleUserIds: reward.eligibleUserIds?.filter(userId => group.memberIds.includes(userId)),
   };
 }
 
@@ -63,6 +66,7 @@ export function convertToFormValues(fields: RewardFields): RewardFormValues {
     expiresAt: fields.expiresAt,
     hasStock: fields.stock !== null,
     stock: String(fields.stock ?? DEFAULT_STOCK),
+    eligibleUserIds: fields.eligibleUserIds ?? null,
     isCash: fields.isCash,
     cashAmount: fields.cashAmount ?? '',
     currency: fields.currency ?? getDeviceCurrency(),
@@ -75,6 +79,7 @@ function convertToFields({ hasStock, ...values }: RewardFormValues): RewardField
     ...values,
     cost: parseInteger(values.cost),
     stock: hasStock && values.type === 'individual' ? parseInteger(values.stock) : null,
+    eligibleUserIds: values.type === 'individual' ? values.eligibleUserIds : null,
     cashAmount: hasCashAmount ? values.cashAmount : null,
     currency: values.isCash ? values.currency : null,
   };

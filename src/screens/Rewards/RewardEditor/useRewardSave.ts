@@ -3,6 +3,7 @@ import {
   findGroupRewardPlanError,
   getRewardChanges,
   hasErrorCode,
+  normalizeRewardFields,
   type DomainError,
   type Group,
   type Reward,
@@ -14,6 +15,7 @@ import type { EditorSaveState } from '../../../components/forms/Editor/EditorSav
 import { describeError } from '../../../errors/errorMessages';
 import { formatNumber } from '../../../format';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useCreateCommand } from '../../../hooks/actions/useCreateCommand';
 import type { RewardFormApi } from './rewardFormValues';
 
 interface RewardSaveOptions {
@@ -33,7 +35,14 @@ interface RewardSave extends EditorSaveState {
 
 export function useRewardSave({ group, reward, form, now }: RewardSaveOptions): RewardSave {
   const groupId = group.id;
-  const addReward = useCommand('addReward', { errorDisplay: 'inline' });
+  const addReward = useCreateCommand(
+    'addReward',
+    (fields, { rewardId }, savedFields) => ({
+      name: 'editReward',
+      input: { groupId, rewardId, ...getRewardChanges(normalizeRewardFields(savedFields), fields) },
+    }),
+    { errorDisplay: 'inline' },
+  );
   const editReward = useCommand('editReward', { errorDisplay: 'inline' });
   const command = reward ? editReward : addReward;
   const initialRewardRef = useRef(reward);

@@ -1,78 +1,51 @@
-import { getMissingStars, getRewardStatus, type Reward } from '@tallystar/domain';
+import {
+  getMissingStars,
+  getRewardStatus,
+  isEligible,
+  isGoal,
+  type Membership,
+  type Reward,
+} from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
+import { SavingsProgressBar } from '../../../components/rewards/RewardProgressBar/SavingsProgressBar';
 import type { RedemptionDraft } from '../../../components/rewards/RewardSheets/RedeemSheet';
 import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { Badge } from '../../../components/ui/Badge/Badge';
 import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
-import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
-import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
-import { formatNumber, formatStars, joinDetails } from '../../../format';
-import { describeRewardStatus, formatRewardCash } from '../../../format/formatRewards';
-import { useStarTransfer } from '../../../hooks/actions/useStarTransfer';
+import { describeRewardStatus } from '../../../format/formatRewards';
+import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
-import { useIsOnline } from '../../../hooks/common/useConnectivity';
-import { useAppTheme, useStyles } from '../../../theme';
-import { buildStyles } from './CompactRewardCard.styles';
+import { usePendingStars } from '../../../hooks/outbox/usePendingStars';
+import { RewardPrice } from './RewardPrice';
 import { RewardTitleRow } from './RewardTitleRow';
 
-interface RewardPriceProps {
+interface CompactRewardCardProps {
   reward: Reward;
-  starBalance: number;
+  membership: Membership;
   now: number;
-}
-
-interface CompactRewardCardProps extends RewardPriceProps {
   onRedeem(draft: RedemptionDraft): void;
-}
-
-function RewardPrice({ reward, starBalance, now }: RewardPriceProps): ReactElement {
-  const styles = useStyles(buildStyles);
-  const { sizes } = useAppTheme();
-  const { cost, stock, cashAmount, currency, expiresAt } = reward;
-  const missingStars = getMissingStars(cost, starBalance);
-  const details = [
-    cashAmount !== null && formatRewardCash(cashAmount, currency),
-    missingStars > 0 && `${formatNumber(missingStars)} more to go`,
-    stock !== null && `${formatNumber(stock)} left`,
-  ].filter(Boolean);
-  return (
-    <>
-      <View style={styles.price}>
-        <StarIcon size={sizes.iconSmall} />
-        <AppText
-          variant="caption"
-          tone="secondary"
-          aria-label={[formatStars(cost), ...details].join(', ')}
-          style={styles.priceText}
-        >
-          {joinDetails(formatNumber(cost), ...details)}
-        </AppText>
-      </View>
-      {expiresAt !== null && (
-        <AppText variant="caption" tone="secondary">
-          {describeRewardStatus(reward, now)}
-        </AppText>
-      )}
-    </>
-  );
 }
 
 /** An individual reward, or an ended reward of either type. */
 export const CompactRewardCard = memo(function CompactRewardCard({
   reward,
-  starBalance,
+  membership,
   now,
   onRedeem,
 }: CompactRewardCardProps): ReactElement {
   const { id: rewardId, groupId, title } = reward;
+  const { userId, starBalance } = membership;
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const { disabledReason } = useStarTransfer('redeemReward', { subjectId: rewardId, title });
+  // The pending notice gives this reason. Offline, the section's heading does for every card.
+  const { disabledReason } = useStarCommand('redeemReward', { subjectId: rewardId, title });
+  const hasPendingStars = usePendingStars(groupId, rewardId) > 0;
   const status = getRewardStatus(reward, now);
   const isAvailable = status === 'available';
+  const isOffered = isAvailable && isEligible(reward, userId);
+  const isSavingUp = isOffered && getMissingStars(reward.cost, starBalance) > 0;
+  const isPinned = isGoal(reward, membership, now);
   const { label, tone, isDimmed } = REWARD_APPEARANCES[status];
 
   return (
@@ -80,10 +53,10 @@ export const CompactRewardCard = memo(function CompactRewardCard({
       variant={isDimmed ? 'muted' : 'surface'}
       onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
       action={
-        isAvailable && (
+        isOffered && (
           <Button
             size="small"
-            variant={getMissingStars(reward.cost, starBalance) > 0 ? 'tint' : 'primary'}
+            variant={isSavingUp ? 'muted' : 'primary'}
             label="Redeem"
             accessibilityLabel={`Redeem ${title}`}
             disabled={!!disabledReason}
@@ -91,15 +64,28 @@ export const CompactRewardCard = memo(function CompactRewardCard({
           />
         )
       }
-      // Offline, the section's heading gives the reason once for every card.
-      footer={isOnline && !!disabledReason && <FieldMessage hint={disabledReason} />}
+      footer={
+        hasPendingStars ? (
+          <PendingStarsNotice groupId={groupId} rewardId={rewardId} />
+        ) : (
+          isSavingUp && (
+            <SavingsProgressBar key={rewardId} reward={reward} starBalance={starBalance} />
+          )
+        )
+      }
     >
       <RewardTitleRow
         reward={reward}
         isDimmed={isDimmed}
+        isPinned={isPinned}
         subtitle={
           isAvailable ? (
-            <RewardPrice reward={reward} starBalance={starBalance} now={now} />
+            <RewardPrice
+              reward={reward}
+              savedStars={isSavingUp ? starBalance : null}
+              isPinned={isPinned}
+              now={now}
+            />
           ) : (
             describeRewardStatus(reward, now)
           )

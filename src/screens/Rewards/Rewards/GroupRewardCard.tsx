@@ -1,6 +1,7 @@
-import { getRewardStatus, type Reward } from '@tallystar/domain';
+import { getRewardStatus, isGoal, type Membership, type Reward } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
 import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
 import { REWARD_APPEARANCES } from '../../../components/rewards/RewardStatusBadge/rewardAppearances';
 import { RewardStatusBadge } from '../../../components/rewards/RewardStatusBadge/RewardStatusBadge';
@@ -9,9 +10,10 @@ import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
 import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
 import { TextField } from '../../../components/ui/TextField/TextField';
-import { formatNumber } from '../../../format';
+import { formatNumber, joinDetails } from '../../../format';
 import { describeRewardStatus } from '../../../format/formatRewards';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { usePendingStars } from '../../../hooks/outbox/usePendingStars';
 import {
   useContributionField,
   type ContributionDraft,
@@ -23,7 +25,7 @@ import { ShareLegend } from './ShareLegend';
 
 interface GroupRewardCardProps {
   reward: Reward;
-  starBalance: number;
+  membership: Membership;
   isPremium: boolean;
   now: number;
   onContribute(draft: ContributionDraft): void;
@@ -34,7 +36,7 @@ const MAX_SINGLE_LINE_COST = 999;
 
 export const GroupRewardCard = memo(function GroupRewardCard({
   reward,
-  starBalance,
+  membership,
   isPremium,
   now,
   onContribute,
@@ -42,7 +44,12 @@ export const GroupRewardCard = memo(function GroupRewardCard({
   const { id: rewardId, groupId, title, cost } = reward;
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const { text, setText, isDisabled, message, draft } = useContributionField(reward, starBalance);
+  const { text, setText, isDisabled, message, previewStars, draft } = useContributionField(
+    reward,
+    membership.starBalance,
+  );
+  const hasPendingStars = usePendingStars(groupId, rewardId) > 0;
+  const isPinned = isGoal(reward, membership, now);
   const status = getRewardStatus(reward, now);
   const { isDimmed } = REWARD_APPEARANCES[status];
   const canContribute = status === 'available' && isPremium;
@@ -83,12 +90,19 @@ export const GroupRewardCard = memo(function GroupRewardCard({
     <Card
       variant={isDimmed ? 'muted' : 'surface'}
       onPress={() => navigation.navigate('RewardDetail', { groupId, rewardId })}
-      footer={canContribute && contributeControls}
+      footer={
+        hasPendingStars ? (
+          <PendingStarsNotice groupId={groupId} rewardId={rewardId} />
+        ) : (
+          canContribute && contributeControls
+        )
+      }
     >
       <RewardTitleRow
         reward={reward}
         isDimmed={isDimmed}
-        subtitle={describeRewardStatus(reward, now)}
+        isPinned={isPinned}
+        subtitle={joinDetails(describeRewardStatus(reward, now), isPinned && 'your goal')}
         trailing={
           <AppText variant="heading" tone={isDimmed ? 'secondary' : 'default'} style={styles.total}>
             {formatNumber(reward.contributedStars)}
@@ -100,7 +114,7 @@ export const GroupRewardCard = memo(function GroupRewardCard({
       />
       <RewardProgressBar
         reward={reward}
-        previewStars={canContribute && draft ? draft.stars : 0}
+        previewStars={canContribute ? previewStars : 0}
         isDimmed={isDimmed}
       />
       {reward.shares.length > 0 && <ShareLegend reward={reward} />}

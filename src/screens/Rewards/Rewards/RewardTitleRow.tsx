@@ -1,4 +1,5 @@
 import type { Reward } from '@tallystar/domain';
+import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow, type ListRowProps } from '../../../components/ui/ListRow/ListRow';
@@ -7,12 +8,14 @@ import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 interface RewardTitleRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
   reward: Reward;
   isDimmed: boolean;
+  isPinned: boolean;
 }
 
 /** The top row of a reward's card. */
 export function RewardTitleRow({
   reward,
   isDimmed,
+  isPinned,
   ...rowProps
 }: RewardTitleRowProps): ReactElement {
   const tileSize = useIsNarrowWindow() ? 'small' : 'medium';
@@ -22,6 +25,7 @@ export function RewardTitleRow({
       isCompact
       leading={<EmojiTile emoji={reward.emoji} size={tileSize} isDimmed={isDimmed} />}
       title={reward.title}
+      titleIcon={isPinned ? Pin : undefined}
       titleTone={isDimmed ? 'secondary' : 'default'}
       titleLineCount={3}
     />

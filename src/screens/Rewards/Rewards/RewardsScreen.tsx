@@ -4,13 +4,11 @@ import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { PartialListNotice } from '../../../components/common/PartialListNotice/PartialListNotice';
 import { FundingCelebration } from '../../../components/rewards/FundingCelebration/FundingCelebration';
 import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard/LockedRewardsCard';
 import { ContributeSheet } from '../../../components/rewards/RewardSheets/ContributeSheet';
-import {
-  RedeemSheet,
-  type RedemptionDraft,
-} from '../../../components/rewards/RewardSheets/RedeemSheet';
+import { useRedeemFlow } from '../../../components/rewards/RewardSheets/useRedeemFlow';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
@@ -40,7 +38,7 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
   const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
   const currentRewards = useQuery(buildCurrentRewardsQuery(groupId));
   const endedRewards = usePagedQuery(buildEndedRewardsQuery(groupId));
-  const [redemptionDraft, setRedemptionDraft] = useState<RedemptionDraft | null>(null);
+  const { openRedeemSheet, redeemOverlays } = useRedeemFlow();
   const [contributionDraft, setContributionDraft] = useState<ContributionDraft | null>(null);
 
   if (!group || !membership || currentRewards.status !== 'ready') {
@@ -50,10 +48,12 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
   }
 
   const isPremium = isPremiumGroup(group, now);
-  const { starBalance } = membership;
+  const cardProps = { membership, now };
 
   function renderRow({ item: row }: { item: RewardRow }): ReactElement {
     switch (row.type) {
+      case 'partialNotice':
+        return <PartialListNotice isPartial />;
       case 'groupHeading':
         return <SectionTitle title="Together" />;
       case 'groupLocked':
@@ -67,9 +67,8 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
           <GroupRewardCard
             key={row.id}
             reward={row.reward}
-            starBalance={starBalance}
+            {...cardProps}
             isPremium={isPremium}
-            now={now}
             onContribute={setContributionDraft}
           />
         );
@@ -77,17 +76,12 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
         return <IndividualRewardsHeading groupId={groupId} />;
       case 'individualEmpty':
         return <EmptyRewardsCard groupId={groupId} type="individual" isAdmin={isAdmin} />;
+      case 'othersHeading':
+        return <SectionTitle title="For others" />;
       case 'endedHeading':
         return <SectionTitle title="Ended" />;
       case 'compactReward':
-        return (
-          <CompactRewardCard
-            reward={row.reward}
-            starBalance={starBalance}
-            now={now}
-            onRedeem={setRedemptionDraft}
-          />
-        );
+        return <CompactRewardCard reward={row.reward} {...cardProps} onRedeem={openRedeemSheet} />;
     }
   }
 
@@ -99,6 +93,8 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
         data={buildRewardRows({
           currentRewards: currentRewards.documents,
           endedRewards: endedRewards.documents,
+          isPartial: currentRewards.isPartial,
+          membership,
           isPremium,
           now,
         })}
@@ -113,9 +109,7 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
           onPress={() => navigation.navigate('RewardEditor', { groupId })}
         />
       )}
-      {redemptionDraft && (
-        <RedeemSheet {...redemptionDraft} onClose={() => setRedemptionDraft(null)} />
-      )}
+      {redeemOverlays}
       {contributionDraft && (
         <ContributeSheet {...contributionDraft} onClose={() => setContributionDraft(null)} />
       )}

@@ -1,12 +1,20 @@
-import { sortRewards, type Reward } from '@tallystar/domain';
+import {
+  isEligible,
+  listVisibleRewards,
+  sortRewards,
+  type Membership,
+  type Reward,
+} from '@tallystar/domain';
 
 type FixedRowType =
+  | 'partialNotice'
   | 'groupHeading'
   | 'groupLocked'
   | 'groupPaused'
   | 'groupEmpty'
   | 'individualHeading'
   | 'individualEmpty'
+  | 'othersHeading'
   | 'endedHeading';
 
 export type RewardRow =
@@ -16,6 +24,8 @@ export type RewardRow =
 interface RewardRowSources {
   currentRewards: Reward[];
   endedRewards: Reward[];
+  isPartial: boolean;
+  membership: Membership;
   isPremium: boolean;
   now: number;
 }
@@ -37,18 +47,29 @@ function buildGroupRows(rewards: Reward[], isPremium: boolean): RewardRow[] {
   return isPremium ? rows : [buildFixedRow('groupPaused'), ...rows];
 }
 
+function buildOptionalSection(heading: FixedRowType, rewards: Reward[]): RewardRow[] {
+  return rewards.length > 0 ? [buildFixedRow(heading), ...rewards.map(buildRewardRow)] : [];
+}
+
 /** The sections of the Rewards tab, flattened for one virtualized list. */
 export function buildRewardRows({
   currentRewards,
   endedRewards,
+  isPartial,
+  membership,
   isPremium,
   now,
 }: RewardRowSources): RewardRow[] {
   // The two listeners report separately, so a reward that has just ended can be in both lists.
   const endedIds = new Set(endedRewards.map(({ id }) => id));
-  const rewards = sortRewards(currentRewards, now).filter(({ id }) => !endedIds.has(id));
+  const rewards = sortRewards(listVisibleRewards(currentRewards, membership), now).filter(
+    ({ id }) => !endedIds.has(id),
+  );
   const groupRewards = rewards.filter(({ type }) => type === 'group');
-  const individualRewards = rewards.filter(({ type }) => type === 'individual');
+  const individualRewards = rewards.filter(
+    reward => reward.type === 'individual' && isEligible(reward, membership.userId),
+  );
+  const othersRewards = rewards.filter(reward => !isEligible(reward, membership.userId));
 
   const groupSection = [buildFixedRow('groupHeading'), ...buildGroupRows(groupRewards, isPremium)];
   const individualSection = [
@@ -59,10 +80,11 @@ export function buildRewardRows({
   const isGroupSectionLocked = !isPremium && groupRewards.length === 0;
 
   return [
+    ...(isPartial ? [buildFixedRow('partialNotice')] : []),
     ...(isGroupSectionLocked
       ? [...individualSection, ...groupSection]
       : [...groupSection, ...individualSection]),
-    ...(endedRewards.length > 0 ? [buildFixedRow('endedHeading')] : []),
-    ...endedRewards.map(buildRewardRow),
+    ...buildOptionalSection('othersHeading', othersRewards),
+    ...buildOptionalSection('endedHeading', listVisibleRewards(endedRewards, membership)),
   ];
 }

@@ -31,6 +31,27 @@ describe('Contribute', () => {
     expect(screen.getByText('Enter a whole number from 1 to 45.')).toBeOnTheScreen();
   });
 
+  it('previews the amount in the bar only after an edit', async () => {
+    await renderRewards([buildGroupReward(40)]);
+    expect(screen.queryByTestId('progress-preview')).toBeNull();
+
+    await fillField('Stars for Zoo', '20');
+
+    expect(screen.getByTestId('progress-preview')).toBeOnTheScreen();
+  });
+
+  it('shows the stars that wait to be confirmed after the connection is lost', async () => {
+    const { services } = await renderRewards([buildGroupReward(40)]);
+    rejectNextCommand(services, 'TIMEOUT');
+
+    await fillField('Stars for Zoo', '4');
+    await pressControl('Contribute to Zoo');
+    await pressControl('Contribute 4 stars');
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(screen.getByText('4 stars are waiting to be confirmed')).toBeOnTheScreen();
+  });
+
   it('is disabled on a balance of 0, with the reason', async () => {
     await renderRewards([buildGroupReward(40)], { starBalance: 0 });
 
@@ -85,14 +106,17 @@ describe('Contribute', () => {
     ]);
   });
 
-  it('says that nothing was taken when another member funded the reward first', async () => {
+  it('keeps saying that nothing was taken when another member funded the reward first', async () => {
     const { services } = await renderRewards([buildGroupReward(90)]);
     rejectNextCommand(services, 'EXCEEDS_REMAINING_COST', { remainingCost: 0 });
 
     await pressControl('Contribute to Zoo');
     await pressControl('Contribute 10 stars');
 
-    expect(screen.getByTestId('toast')).toHaveTextContent(/You keep your stars/);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You keep your 10 stars/);
+    expect(getButton('Contribute 10 stars')).toBeDisabled();
   });
 
   it('is disabled offline, with the reason', async () => {

@@ -26,8 +26,8 @@ describe('Redeem', () => {
     ]);
   });
 
-  it('sends the cash amount of £5 that the confirmation shows', async () => {
-    const expectedTerms = { cost: 30, cashAmount: '5.00', currency: 'GBP' };
+  it('sends the title and the cash amount of £5 that the confirmation shows', async () => {
+    const expectedTerms = { title: 'Movie night', cost: 30, cashAmount: '5.00', currency: 'GBP' };
     const { services } = await renderRewards([buildReward({ isCash: true, ...expectedTerms })]);
 
     await pressControl('Redeem Movie night');
@@ -85,9 +85,39 @@ describe('Redeem', () => {
 
     await pressControl('Redeem Movie night');
     await pressControl('Redeem for 30 stars');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
 
     expect(getButton('Redeem Movie night')).toBeDisabled();
-    expect(screen.getByText('Checking whether that went through…')).toBeOnTheScreen();
+    expect(screen.getByText('30 stars are waiting to be confirmed')).toBeOnTheScreen();
+  });
+
+  it('disables the pay button after OUT_OF_STOCK', async () => {
+    const { services } = await renderRewards([buildReward({ stock: 1 })]);
+    rejectNextCommand(services, 'OUT_OF_STOCK');
+
+    await pressControl('Redeem Movie night');
+    await pressControl('Redeem for 30 stars');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This reward is sold out.');
+    expect(getButton('Redeem for 30 stars')).toBeDisabled();
+  });
+
+  it('celebrates once the server has confirmed it', async () => {
+    await renderRewards([buildReward()]);
+
+    await pressControl('Redeem Movie night');
+    await pressControl('Redeem for 30 stars');
+
+    expect(screen.getByText("It's yours!")).toBeOnTheScreen();
+  });
+
+  it('offers to pin a reward that the member cannot afford yet', async () => {
+    const { services } = await renderRewards([buildReward({ cost: 50 })], { starBalance: 30 });
+
+    await pressControl('Redeem Movie night');
+    await pressControl('Make it my goal');
+
+    expect(listSentCommands(services)).toEqual([['setPinnedReward', REWARD_INPUT]]);
   });
 
   it('is disabled offline, with the reason', async () => {
