@@ -1,7 +1,49 @@
-import type { DocumentQuery } from '../services/database/DocumentQuery';
+import type { DayRange, Enrollment } from '@tallystar/domain';
+import type { DocumentQuery, FieldFilter, PagedQuery } from '../services/database/DocumentQuery';
 
-export function buildPendingSubmissionsQuery(groupId: string): DocumentQuery<'enrollments'> {
-  return { collection: 'enrollments', groupId, where: [['state', '==', 'submitted']] };
+const ENROLLMENT_PAGE_SIZE = 30;
+
+export function buildPendingSubmissionsQuery(groupId: string): PagedQuery<'enrollments'> {
+  return {
+    collection: 'enrollments',
+    groupId,
+    where: [['state', '==', 'submitted']],
+    orderBy: 'submittedAt',
+    limit: ENROLLMENT_PAGE_SIZE,
+  };
+}
+
+function buildDueDayQuery(
+  groupId: string,
+  { firstDay, lastDay }: DayRange,
+  filters: FieldFilter<keyof Enrollment>[],
+): PagedQuery<'enrollments'> {
+  return {
+    collection: 'enrollments',
+    groupId,
+    where: [...filters, ['dueDay', '>=', firstDay], ['dueDay', '<=', lastDay]],
+    orderBy: 'dueDay',
+    limit: ENROLLMENT_PAGE_SIZE,
+  };
+}
+
+/** The work of `userId` that is due within `range`. */
+export function buildDueEnrollmentsQuery(
+  groupId: string,
+  range: DayRange,
+  userId: string,
+): PagedQuery<'enrollments'> {
+  return buildDueDayQuery(groupId, range, [
+    ['userId', '==', userId],
+    ['state', 'in', ['enrolled', 'submitted', 'approved', 'missed']],
+  ]);
+}
+
+export function buildMissedEnrollmentsQuery(
+  groupId: string,
+  range: DayRange,
+): PagedQuery<'enrollments'> {
+  return buildDueDayQuery(groupId, range, [['state', '==', 'missed']]);
 }
 
 export function buildMyEnrollmentsQuery(
@@ -13,14 +55,25 @@ export function buildMyEnrollmentsQuery(
     groupId,
     where: [
       ['userId', '==', userId],
-      ['state', 'in', ['enrolled', 'submitted']],
+      ['state', '==', 'enrolled'],
     ],
   };
 }
 
-/** Does not grow with history: approval and withdrawal delete an enrollment's progress. */
-export function buildMyProgressQuery(groupId: string, userId: string): DocumentQuery<'progress'> {
-  return { collection: 'progress', groupId, where: [['userId', '==', userId]] };
+/** By task, since the progress of missed work is kept and would grow with history. */
+export function buildMyProgressQuery(
+  groupId: string,
+  userId: string,
+  taskId: string,
+): DocumentQuery<'progress'> {
+  return {
+    collection: 'progress',
+    groupId,
+    where: [
+      ['userId', '==', userId],
+      ['taskId', '==', taskId],
+    ],
+  };
 }
 
 /** Includes withdrawn enrollments, which keep their history. */

@@ -20,15 +20,8 @@ export function buildInviteCodeQuery(groupId: string): DocumentQuery<'inviteCode
   return { collection: 'inviteCodes', groupId };
 }
 
-export function buildLeaderboardQuery(groupId: string, startTime: number): DocumentQuery<'ledger'> {
-  return {
-    collection: 'ledger',
-    groupId,
-    where: [
-      ['reason', '==', 'approval'],
-      ['at', '>=', startTime],
-    ],
-  };
+export function buildDayTasksQuery(groupId: string, day: string): DocumentQuery<'tasks'> {
+  return { collection: 'tasks', groupId, where: [['dueDay', '==', day]] };
 }
 
 export function buildGroupExportsQuery(groupId: string): DocumentQuery<'calendarExports'> {

@@ -57,13 +57,17 @@ test('acceptance 4: approving twice quickly pays 20 stars once', async ({ openAp
   const group = await backend.createTestGroup();
   const taskerId = await backend.addMember(group);
   await backend.enrollAndSubmit(group, await backend.addTask(group, { stars: 20 }), taskerId);
-  await backend.enrollAndSubmit(group, await backend.addTask(group, { stars: 5 }), taskerId);
+  await backend.enrollAndSubmit(
+    group,
+    await backend.addTask(group, { title: 'Bins', stars: 5 }),
+    taskerId,
+  );
   const adminPage = await openApprovals(openApp, group);
 
-  await getButton(adminPage, 'Approve · 20 stars').dblclick();
+  await getButton(adminPage, 'Approve Clean the kitchen for Leo').dblclick();
 
   await expect(getVisibleText(adminPage, '1 waiting')).toBeVisible();
-  await expect(getButton(adminPage, 'Approve · 5 stars')).toBeEnabled();
+  await expect(getButton(adminPage, 'Approve Bins for Leo')).toBeEnabled();
   expect(await backend.getStarBalance(group, taskerId)).toBe(20);
   expect(await backend.listDocuments('ledger', { userId: taskerId })).toMatchObject([
     { delta: 20 },
@@ -76,7 +80,7 @@ test('acceptance 5: a rejection keeps the ticks and shows its reason', async ({ 
   await getButton(taskerPage, 'Submit').click();
   const adminPage = await openApprovals(openApp, group);
 
-  await getButton(adminPage, 'Reject').click();
+  await getButton(adminPage, 'Reject Clean the kitchen for Leo').click();
   await adminPage.getByRole('textbox', { name: 'Reason' }).fill('blurry');
   await getButton(adminPage.getByRole('dialog'), 'Reject').click();
 

@@ -62,7 +62,7 @@ test('two new users get from sign-up to a redeemed reward', async ({ openApp }) 
   await test.step("the approval raises the member's balance without a reload", async () => {
     await getButton(creatorPage, 'Back').click();
     await getButton(creatorPage, 'Approvals, 1 waiting').click();
-    await getButton(creatorPage, 'Approve · 20 stars').click();
+    await getButton(creatorPage, 'Approve Paint the fence for Leo').click();
     await expect(getButton(memberPage, '20 stars, Star history')).toBeVisible();
   });
 

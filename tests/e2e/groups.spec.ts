@@ -43,19 +43,27 @@ async function removeActiveMember(openApp) {
   await expect.poll(() => readDeviceStorage(page)).toContain('Clean the kitchen');
 
   await backend.runCommand(creatorId, 'removeMember', { groupId, userId });
-  return { page, groupId };
+  return page;
 }
 
 test("a removed member's screens close", async ({ openApp }) => {
-  const { page } = await removeActiveMember(openApp);
+  const page = await removeActiveMember(openApp);
 
   await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
 });
 
-test("a removed member's device erases the group", async ({ openApp }) => {
-  const { page, groupId } = await removeActiveMember(openApp);
+test("a removed member's Activity names the group", async ({ openApp }) => {
+  const page = await removeActiveMember(openApp);
 
-  await expect.poll(() => readDeviceStorage(page)).not.toContain(groupId);
+  await page.getByRole('tab', { name: /^Activity/ }).click();
+
+  await expect(getVisibleText(page, 'You were removed from Home').first()).toBeVisible();
+});
+
+test("a removed member's device erases the group's tasks", async ({ openApp }) => {
+  const page = await removeActiveMember(openApp);
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Clean the kitchen');
 });
 
 test('subscribing makes the group Premium for another member', async ({ openApp }) => {

@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { buildActiveMembersQuery } from '../../queries/groupQueries';
 import { useUserId } from '../common/useUserId';
 import { useQuery, type LoadState } from '../data/useQuery';
+import { numberDuplicateNames } from './numberDuplicateNames';
 
 /** How a person appears in a group. `name` and `colorIndex` are the props of `Avatar`. */
 export interface MemberIdentity {
@@ -13,7 +14,7 @@ export interface MemberIdentity {
 }
 
 export interface MembersState extends LoadState {
-  /** The active members in join order. */
+  /** The active members in join order, each with a distinct name. */
   members: Membership[];
   getMember(userId: string): MemberIdentity;
 }
@@ -22,7 +23,10 @@ export function useMembers(groupId: string): MembersState {
   const myUserId = useUserId();
   const { documents, status, retry } = useQuery(buildActiveMembersQuery(groupId));
   const members = useMemo(
-    () => [...documents].sort((first, second) => first.colorIndex - second.colorIndex),
+    () =>
+      numberDuplicateNames(
+        [...documents].sort((first, second) => first.colorIndex - second.colorIndex),
+      ),
     [documents],
   );
   const unknownName = status === 'ready' ? 'Former member' : '…';

@@ -6,6 +6,7 @@ import { formatStars } from '../../../format';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { showToast } from '../../../toast/showToast';
 import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
+import { OwedRewardsNotice } from '../../rewards/OwedRewardsNotice/OwedRewardsNotice';
 import { IconTile } from '../../ui/IconTile/IconTile';
 import { ListRow } from '../../ui/ListRow/ListRow';
 
@@ -54,7 +55,9 @@ export function LeaveGroupRow({ group, membership }: LeaveGroupRowProps): ReactE
           isDestructive
           onConfirm={confirmLeaving}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <OwedRewardsNotice groupIds={[group.id]} />
+        </CommandConfirmSheet>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { showToast } from '../../../toast/showToast';
 import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
 import { Notice } from '../../ui/Notice/Notice';
 import { describeMemberChange, type MemberChange } from './describeMemberChange';
+import { MemberSummaryRow } from './MemberSummaryRow';
 
 interface MemberChangeSheetProps {
   member: Membership;
@@ -68,6 +69,7 @@ export function MemberChangeSheet({
       onConfirm={confirmChange}
       onClose={onClose}
     >
+      <MemberSummaryRow member={member} now={now} />
       {change === 'transfer' && isPremium && <DowngradeNotice displayName={member.displayName} />}
     </CommandConfirmSheet>
   );

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ROLE_LABELS } from '../../../format/roleLabels';
+import { useNow } from '../../../hooks/common/useNow';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { LoadFallback } from '../../common/LoadFallback/LoadFallback';
-import { Avatar } from '../../ui/Avatar/Avatar';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { DividedList } from '../../ui/DividedList/DividedList';
-import { ListRow } from '../../ui/ListRow/ListRow';
 import { MemberChangeSheet } from './MemberChangeSheet';
+import { MemberSummaryRow } from './MemberSummaryRow';
 import { sortMembers } from './sortMembers';
 
 interface TransferCreatorSheetProps {
@@ -20,6 +19,7 @@ export function TransferCreatorSheet({
   onClose,
 }: TransferCreatorSheetProps): ReactElement {
   const { members, ...loadState } = useMembers(groupId);
+  const now = useNow();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = members.find(({ id }) => id === selectedId);
   if (selectedMember) {
@@ -31,14 +31,12 @@ export function TransferCreatorSheet({
     <BottomSheet isVisible title="Choose the new creator" onClose={onClose}>
       <LoadFallback state={loadState}>
         <DividedList>
-          {candidates.map(({ id, displayName, colorIndex, role }) => (
-            <ListRow
-              key={id}
-              leading={<Avatar name={displayName} colorIndex={colorIndex} />}
-              title={displayName}
-              subtitle={ROLE_LABELS[role]}
-              hasChevron
-              onPress={() => setSelectedId(id)}
+          {candidates.map(member => (
+            <MemberSummaryRow
+              key={member.id}
+              member={member}
+              now={now}
+              onPress={() => setSelectedId(member.id)}
             />
           ))}
         </DividedList>

@@ -14,6 +14,8 @@ export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => (
     alignItems: 'center',
     gap: spacing.md,
   },
+  denseHeader: { gap: spacing.sm, paddingBottom: spacing.lg },
+  denseRow: { gap: spacing.sm },
   titles: { flex: 1 },
   reversed: { flexDirection: 'column-reverse', gap: spacing.xxs },
 }));

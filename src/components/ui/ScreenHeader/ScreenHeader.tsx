@@ -11,10 +11,12 @@ export interface ScreenHeaderProps {
   /** `large` is a plain header with the display title of a top-level tab. */
   variant?: 'tinted' | 'plain' | 'large';
   title?: string;
-  /** Smaller and on up to two lines, for a title that the actions leave little room for. */
-  isTitleCompact?: boolean;
   /** Shown below the title, or above it in the `large` variant. */
   subtitle?: string;
+  /** Replaces `title` and `subtitle`. */
+  titleContent?: ReactNode;
+  /** Reduces the spacing, for a header that stays above a list. */
+  isDense?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
   children?: ReactNode;
@@ -23,8 +25,9 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   variant = 'plain',
   title,
-  isTitleCompact = false,
   subtitle,
+  titleContent,
+  isDense = false,
   onBack,
   actions,
   children,
@@ -34,24 +37,25 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const isTinted = variant === 'tinted';
   const isLarge = variant === 'large';
-  const regularTitleVariant = isLarge ? 'display' : 'title';
   return (
     <View
       style={[
         styles.header,
         isTinted && styles.tinted,
+        isDense && styles.denseHeader,
         { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) },
       ]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, isDense && styles.denseRow]}>
         {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
         <View style={[styles.titles, isLarge && styles.reversed]}>
+          {titleContent}
           {!!title && (
             <AppText
               role="heading"
-              variant={isTitleCompact ? 'subheading' : regularTitleVariant}
+              variant={isLarge ? 'display' : 'title'}
               tone={isTinted ? 'onTint' : 'default'}
-              numberOfLines={subtitle && !isTitleCompact ? 1 : 2}
+              numberOfLines={subtitle ? 1 : 2}
             >
               {title}
             </AppText>

@@ -1,22 +1,38 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  buildApprovedEnrollment,
   buildEnrollmentEvent,
   buildSubmittedEnrollment,
 } from '../../../../tests/support/buildEnrollment';
+import { buildMembership } from '../../../../tests/support/buildMembership';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
-import { pressControl } from '../../../../tests/support/interactions';
+import { getButton, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { TAP_GUARD_DURATION_MS } from '../../../components/ui/TapGuard/TapGuard';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
 const buildMemberSubmission = overrides =>
   buildSubmittedEnrollment({ userId: 'user-2', ...overrides });
 
+const buildTitledSubmission = (taskTitle, overrides) =>
+  buildMemberSubmission({
+    taskId: taskTitle,
+    submittedAt: 1,
+    submission: { taskTitle, stars: 3 },
+    ...overrides,
+  });
+
+const ROW_APPROVAL = /^Approve Clean the kitchen/;
+
 let services;
 
 const listCommandInputs = () => services.commands.runCommand.mock.calls.map(([, input]) => input);
+const listRowSubjects = () =>
+  screen
+    .getAllByLabelText(/^Reject /)
+    .map(({ props }) => props.accessibilityLabel.slice('Reject '.length));
 const getReasonField = () => screen.getByLabelText('Reason');
 
 function setSubmissions(enrollments) {
@@ -30,7 +46,7 @@ function renderApprovals(enrollments = [buildMemberSubmission()], role = 'creato
 }
 
 async function typeReason(reason) {
-  await pressControl('Reject');
+  await pressControl(/^Reject .* for Leo/);
   fireEvent.changeText(getReasonField(), reason);
 }
 
@@ -50,32 +66,29 @@ describe('the list', () => {
   });
 
   it('starts with the submission that Review was pressed for, ahead of an older one', async () => {
-    const older = buildMemberSubmission({ submittedAt: 1, submission: { stars: 5 } });
+    const older = buildMemberSubmission({ submittedAt: 1 });
     const newer = buildMemberSubmission({
       taskId: 'task-2',
       submittedAt: 2,
-      submission: { stars: 40 },
+      submission: { taskTitle: 'Bins' },
     });
 
     await renderApprovals([older, newer], 'creator', { enrollmentId: newer.id });
 
-    expect(screen.getAllByRole('button', { name: /^Approve/ })[0]).toHaveTextContent(
-      'Approve · 40 stars',
-    );
+    expect(listRowSubjects()[0]).toBe('Bins for Leo');
   });
 
   it('marks a late submission', async () => {
     await renderApprovals([buildMemberSubmission({ submission: { isLate: true } })]);
 
-    expect(screen.getByText('Late')).toBeOnTheScreen();
+    expect(screen.getByText('20 · late')).toBeOnTheScreen();
   });
 
   it.each([
-    ['Subtask done, on time', true],
-    ['Subtask done', false],
+    ['20 · on time', true],
+    ['20 · just now', false],
   ])('says "%s" when hasDeadline is %s', async (expectedText, hasDeadline) => {
-    const subtasks = [{ id: 'subtask-1', title: 'Mop' }];
-    await renderApprovals([buildMemberSubmission({ submission: { subtasks, hasDeadline } })]);
+    await renderApprovals([buildMemberSubmission({ submission: { hasDeadline } })]);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -84,51 +97,139 @@ describe('the list', () => {
     const history = [buildEnrollmentEvent('rejected', { reason: 'blurry' })];
     await renderApprovals([buildMemberSubmission({ history })]);
 
-    expect(screen.getByText('Leo · just now · second try')).toBeOnTheScreen();
+    expect(screen.getByText('20 · second try')).toBeOnTheScreen();
     expect(screen.getByText('Sent back before: “blurry”')).toBeOnTheScreen();
   });
 
-  it('names a tasker who has left "Former member"', async () => {
+  it("shows a former member's name", async () => {
     await renderApprovals([buildSubmittedEnrollment({ userId: 'user-9' })]);
 
-    expect(screen.getByText('Former member · just now')).toBeOnTheScreen();
+    await act(async () =>
+      services.database.setDocument(
+        'memberships',
+        buildMembership({ userId: 'user-9', displayName: 'Sam', status: 'former' }),
+      ),
+    );
+
+    expect(screen.getByText('Sam (Former member)')).toBeOnTheScreen();
+  });
+
+  it('groups by task', async () => {
+    await renderApprovals([
+      buildTitledSubmission('Bed'),
+      buildTitledSubmission('Bins'),
+      buildTitledSubmission('Bed', { userId: 'user-1' }),
+    ]);
+
+    await pressControl('By task', 'radio');
+
+    expect(listRowSubjects()).toEqual(['Bed for Leo', 'Bed for Maya', 'Bins for Leo']);
+  });
+
+  it("adds a new submission at the end, not to its person's section", async () => {
+    const enrollments = [
+      buildTitledSubmission('Bed'),
+      buildTitledSubmission('Bed', { userId: 'user-1' }),
+    ];
+    await renderApprovals(enrollments);
+
+    await act(async () => setSubmissions([buildTitledSubmission('Bins'), ...enrollments]));
+
+    expect(listRowSubjects()).toEqual(['Bed for Leo', 'Bed for Maya', 'Bins for Leo']);
+  });
+});
+
+describe('a batch', () => {
+  it("approves only a section's submissions", async () => {
+    await renderApprovals([
+      buildTitledSubmission('Bed'),
+      buildTitledSubmission('Bins'),
+      buildTitledSubmission('Bed', { userId: 'user-1' }),
+    ]);
+    services.commands.runCommand.mockResolvedValue({ errorCodes: [null, null] });
+
+    await pressControl('Approve 2 for Leo');
+
+    expect(listCommandInputs()[0].decisions).toEqual([
+      { taskId: 'Bed', userId: 'user-2', submissionNumber: 1 },
+      { taskId: 'Bins', userId: 'user-2', submissionNumber: 1 },
+    ]);
+  });
+
+  it('omits a submission that arrives during the confirmation', async () => {
+    const enrollments = [buildTitledSubmission('Bed'), buildTitledSubmission('Bins')];
+    await renderApprovals(enrollments);
+    services.commands.runCommand.mockResolvedValue({ errorCodes: [null, null] });
+    await pressControl('Approve all 2 · 6 stars');
+    await act(async () => setSubmissions([...enrollments, buildTitledSubmission('Cat')]));
+
+    await pressControl('Approve');
+
+    expect(listCommandInputs()[0].decisions).toMatchObject([{ taskId: 'Bed' }, { taskId: 'Bins' }]);
+  });
+
+  it('splits 55 submissions of two pages into commands of 50 and 5', async () => {
+    await renderApprovals(
+      Array.from({ length: 55 }, (_, index) =>
+        buildTitledSubmission(`task-${index}`, { submittedAt: 55 - index }),
+      ),
+    );
+    services.commands.runCommand.mockImplementation(async (_name, { decisions }) => ({
+      errorCodes: decisions.map(() => null),
+    }));
+    await pressText('Show older');
+    await pressText('Approve all 55 · 165 stars');
+
+    await pressText('Approve');
+
+    expect(listCommandInputs().map(({ decisions }) => decisions.length)).toEqual([50, 5]);
+  });
+
+  it('reports a stale decision', async () => {
+    await renderApprovals([buildTitledSubmission('Bed'), buildTitledSubmission('Bins')]);
+    services.commands.runCommand.mockResolvedValue({ errorCodes: [null, 'STALE_SUBMISSION'] });
+
+    await pressControl('Approve 2 for Leo');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/1 task wasn't approved/);
+  });
+});
+
+describe('an approved row', () => {
+  beforeEach(async () => {
+    await renderApprovals();
+    services.database.setDocument('enrollments', buildApprovedEnrollment({ userId: 'user-2' }));
+    await act(async () => setSubmissions([]));
+  });
+
+  it('is undone in one tap', async () => {
+    await pressControl('Undo Clean the kitchen for Leo');
+
+    expect(listSentCommands(services)).toEqual([
+      [
+        'revokeApproval',
+        { groupId: 'group-1', taskId: 'task-1', userId: 'user-2', submissionNumber: 1 },
+      ],
+    ]);
+  });
+
+  it('is approved under its new submissionNumber after an undo', async () => {
+    await act(async () => setSubmissions([buildMemberSubmission({ submissionNumber: 2 })]));
+
+    await pressControl(ROW_APPROVAL);
+
+    expect(listCommandInputs()).toMatchObject([{ submissionNumber: 2 }]);
   });
 });
 
 describe('Approve', () => {
-  const nextSubmission = buildMemberSubmission({ taskId: 'task-2', submissionNumber: 3 });
-
-  it('ignores a tap on a card that has just moved into position', async () => {
-    await renderApprovals();
-    await pressControl(/^Approve/);
-    act(() => setSubmissions([nextSubmission]));
-
-    expect(screen.getByTestId('tap-guard')).toBeOnTheScreen();
-  });
-
-  it('approves the next card, with its submissionNumber, once the tap guard has ended', async () => {
-    await renderApprovals();
-    await pressControl(/^Approve/);
-    act(() => setSubmissions([nextSubmission]));
-    await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_DURATION_MS));
-
-    await pressControl(/^Approve/);
-
-    expect(listCommandInputs()[1]).toEqual({
-      groupId: 'group-1',
-      taskId: 'task-2',
-      userId: 'user-2',
-      submissionNumber: 3,
-    });
-  });
-
   it('reports an error that arrives after the card has left the list', async () => {
     await renderApprovals();
     let rejectCommand;
     services.commands.runCommand.mockReturnValue(
       new Promise((_, reject) => (rejectCommand = reject)),
     );
-    await pressControl(/^Approve/);
+    await pressControl(ROW_APPROVAL);
     act(() => setSubmissions([]));
 
     await act(async () => rejectCommand(new DomainError('STALE_SUBMISSION', 'decided')));
@@ -141,20 +242,20 @@ describe('Approve', () => {
 
     act(() => services.connectivity.setOnline(false));
 
-    expect(screen.getByRole('button', { name: /^Approve/ })).toBeDisabled();
+    expect(getButton(ROW_APPROVAL)).toBeDisabled();
   });
 
-  it("is disabled for an admin's own work, with the reason", async () => {
+  it("is absent for an admin's own work, with the reason", async () => {
     await renderApprovals([buildSubmittedEnrollment({ userId: 'user-1' })], 'admin');
 
-    expect(screen.getByRole('button', { name: /^Approve/ })).toBeDisabled();
+    expect(screen.queryByLabelText(/^Approve /)).toBeNull();
     expect(screen.getByText('Another admin reviews your own work.')).toBeOnTheScreen();
   });
 
   it("is enabled for the only admin's own work", async () => {
     await renderApprovals([buildSubmittedEnrollment({ userId: 'user-1' })], 'creator');
 
-    expect(screen.getByRole('button', { name: /^Approve/ })).toBeEnabled();
+    expect(getButton(ROW_APPROVAL)).toBeEnabled();
   });
 });
 
@@ -209,12 +310,14 @@ describe('Reject', () => {
   });
 
   it('keeps the reason after a failure', async () => {
-    services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'no route'));
+    services.commands.runCommand.mockRejectedValue(
+      new DomainError('GROUP_DELETING', 'isDeleting=true'),
+    );
     await typeReason('blurry');
 
     await pressControl('Reject');
 
-    expect(screen.getByText(/We can't reach Tallystar/)).toBeOnTheScreen();
+    expect(screen.getByText('This group is being deleted.')).toBeOnTheScreen();
     expect(getReasonField()).toHaveDisplayValue('blurry');
   });
 

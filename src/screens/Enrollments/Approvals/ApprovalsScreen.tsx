@@ -1,36 +1,38 @@
-import {
-  getSubmissionId,
-  listSubmissionsOldestFirst,
-  type SubmittedEnrollment,
-} from '@tallystar/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { SubmittedEnrollment } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
 import { Badge } from '../../../components/ui/Badge/Badge';
 import { Button } from '../../../components/ui/Button/Button';
+import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup/ChipGroup';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
-import { useQuery } from '../../../hooks/data/useQuery';
+import { formatPagedCount } from '../../../format/formatPagedCount';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 import type { RootScreenProps } from '../../../routes/routes';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './Approvals.styles';
 import { RejectSheet } from './RejectSheet';
 import { SubmissionList } from './SubmissionList';
+import type { Grouping } from './useSubmissionItems';
+import { useSubmissionQueue } from './useSubmissionQueue';
+
+const GROUPING_OPTIONS: ChipOption<Grouping>[] = [
+  { value: 'person', label: 'By person' },
+  { value: 'task', label: 'By task' },
+];
 
 export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approvals'>): ReactElement {
   const { groupId, enrollmentId } = route.params;
   const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
-  const query = useQuery(buildPendingSubmissionsQuery(groupId));
-  const enrollments = useMemo(() => {
-    const submissions = listSubmissionsOldestFirst(query.documents);
-    return [
-      ...submissions.filter(({ id }) => id === enrollmentId),
-      ...submissions.filter(({ id }) => id !== enrollmentId),
-    ];
-  }, [enrollmentId, query.documents]);
+  const styles = useStyles(buildStyles);
+  const queue = useSubmissionQueue(groupId, enrollmentId);
+  const pendingCount = queue.enrollments.filter(queue.isPending).length;
+  const [grouping, setGrouping] = useState<Grouping>('person');
   const [enrollmentToReject, setEnrollmentToReject] = useState<SubmittedEnrollment | null>(null);
 
   function renderContent(): ReactElement {
@@ -40,9 +42,9 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
     if (membership && !isAdmin) {
       return <AdminOnlyState />;
     }
-    if (enrollments.length === 0) {
+    if (queue.enrollments.length === 0) {
       return (
-        <ScrollableLoadFallback state={query}>
+        <ScrollableLoadFallback state={queue}>
           <EmptyState
             emoji="🙌"
             title="All caught up"
@@ -54,11 +56,21 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
     }
     return (
       <SubmissionList
-        // The key resets the scroll position when another submission moves to the top.
-        key={enrollmentId}
+        // The key starts a new order, and resets the scroll position.
+        key={`${grouping}/${enrollmentId}`}
         group={group}
-        enrollments={enrollments}
-        getMember={getMember}
+        queue={queue}
+        grouping={grouping}
+        header={
+          <View style={styles.groupings}>
+            <ChipGroup
+              label="Group by"
+              options={GROUPING_OPTIONS}
+              value={grouping}
+              onChange={setGrouping}
+            />
+          </View>
+        }
         onReject={setEnrollmentToReject}
       />
     );
@@ -72,7 +84,12 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
           onBack={navigation.goBack}
           actions={
             isAdmin &&
-            enrollments.length > 0 && <Badge tone="info" label={`${enrollments.length} waiting`} />
+            pendingCount > 0 && (
+              <Badge
+                tone="info"
+                label={`${formatPagedCount(pendingCount, queue.hasMore)} waiting`}
+              />
+            )
           }
         />
       }
@@ -81,7 +98,7 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
       {isAdmin && enrollmentToReject && (
         <RejectSheet
           enrollment={enrollmentToReject}
-          isPending={enrollments.map(getSubmissionId).includes(getSubmissionId(enrollmentToReject))}
+          isPending={queue.isPending(enrollmentToReject)}
           tasker={getMember(enrollmentToReject.userId)}
           onClose={() => setEnrollmentToReject(null)}
         />

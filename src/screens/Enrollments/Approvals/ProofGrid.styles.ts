@@ -5,10 +5,10 @@ export const buildStyles = defineStyles(({ radii, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: spacing.md,
+    rowGap: spacing.sm,
   },
   cell: { width: '48%', gap: spacing.xs },
   onlyCell: { width: '100%' },
-  photo: { width: '100%', aspectRatio: 6 / 5, borderRadius: radii.control },
-  onlyPhoto: { aspectRatio: 16 / 9 },
+  photo: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.control },
+  onlyPhoto: { aspectRatio: 5 / 2 },
 }));

@@ -1,52 +1,91 @@
-import {
-  findDecisionError,
-  getSubmissionId,
-  type Group,
-  type SubmittedEnrollment,
-} from '@tallystar/domain';
+import { findSelfApprovalError, type Group, type SubmittedEnrollment } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
 import { CardList } from '../../../components/ui/CardList/CardList';
-import { TAP_GUARD_DURATION_MS } from '../../../components/ui/TapGuard/TapGuard';
+import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
+import { TAP_GUARD_DURATION_MS, TapGuard } from '../../../components/ui/TapGuard/TapGuard';
 import { describeError } from '../../../errors/errorMessages';
 import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
-import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
-import { SubmissionCard } from './SubmissionCard';
+import { ApproveAllBar } from './ApproveAllBar';
+import { SectionHeading } from './SectionHeading';
+import { SubmissionRow } from './SubmissionRow';
+import { useSubmissionItems, type Grouping, type SubmissionItem } from './useSubmissionItems';
+import type { SubmissionQueue } from './useSubmissionQueue';
 
-interface SubmissionListProps extends Pick<MembersState, 'getMember'> {
+interface SubmissionListProps {
   group: Group;
-  enrollments: SubmittedEnrollment[];
+  queue: SubmissionQueue;
+  grouping: Grouping;
+  header: ReactElement;
   onReject(enrollment: SubmittedEnrollment): void;
 }
 
 export function SubmissionList({
   group,
-  enrollments,
-  getMember,
+  queue,
+  grouping,
+  header,
   onReject,
 }: SubmissionListProps): ReactElement {
   const adminId = useUserId();
   const now = useNow();
-  // Any admin's decision moves the next card under a finger that was aimed at the previous one.
-  const hasListChanged = useHasRecentlyChanged(
-    enrollments.map(getSubmissionId).join(),
-    TAP_GUARD_DURATION_MS,
-  );
+  const items = useSubmissionItems(queue.enrollments, grouping);
+  const hasGrown = useHasRecentlyChanged(items.length, TAP_GUARD_DURATION_MS, {
+    includesMount: true,
+  });
+  const batchProps = { groupId: group.id, onApproved: queue.markApproved };
 
-  function renderCard(enrollment: SubmittedEnrollment): ReactElement {
-    const error = findDecisionError(enrollment, enrollment.submissionNumber, adminId, group);
+  function getForbiddenReason({ userId }: SubmittedEnrollment): string | undefined {
+    const error = findSelfApprovalError(userId, adminId, group);
+    return error ? describeError(error) : undefined;
+  }
+
+  function isDecidable(enrollment: SubmittedEnrollment): boolean {
+    return queue.isPending(enrollment) && !getForbiddenReason(enrollment);
+  }
+
+  function renderItem({ id, enrollment, section, isLatestArrival }: SubmissionItem): ReactElement {
+    const isFirst = enrollment === section[0];
     return (
-      <SubmissionCard
-        enrollment={enrollment}
-        now={now}
-        forbiddenReason={error ? describeError(error) : undefined}
-        isTapGuardActive={hasListChanged}
-        getMember={getMember}
-        onReject={onReject}
-      />
+      // Neither state nor a press in progress may carry over when the list recycles a cell.
+      <View key={id}>
+        {isFirst && (
+          <SectionHeading
+            {...batchProps}
+            grouping={grouping}
+            firstEnrollment={enrollment}
+            enrollments={section.filter(isDecidable)}
+          />
+        )}
+        <ListCardCell isFirst={isFirst} isLast={enrollment === section.at(-1)}>
+          <SubmissionRow
+            enrollment={enrollment}
+            grouping={grouping}
+            isPending={queue.isPending(enrollment)}
+            forbiddenReason={getForbiddenReason(enrollment)}
+            now={now}
+            onApproved={queue.markApproved}
+            onReject={onReject}
+          />
+        </ListCardCell>
+        <TapGuard isActive={hasGrown && isLatestArrival} />
+      </View>
     );
   }
 
-  return <CardList data={enrollments} renderItem={({ item }) => renderCard(item)} />;
+  return (
+    <>
+      <CardList
+        isJoined
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header}
+        ListFooterComponent={<PagingIndicator paging={queue} />}
+      />
+      <ApproveAllBar {...batchProps} enrollments={queue.enrollments.filter(isDecidable)} />
+    </>
+  );
 }

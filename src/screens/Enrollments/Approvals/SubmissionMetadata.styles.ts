@@ -1,7 +1,8 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  fact: { flexDirection: 'row', gap: spacing.sm },
+  metadata: { gap: spacing.sm, paddingBottom: spacing.md },
+  line: { flexDirection: 'row', gap: spacing.sm },
   icon: { flexShrink: 0, marginTop: spacing.xxs },
   text: { flex: 1 },
 }));

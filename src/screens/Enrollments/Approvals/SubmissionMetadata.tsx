@@ -1,61 +1,70 @@
-import type { EnrollmentEvent, Submission } from '@tallystar/domain';
+import { listRejections, type SubmittedEnrollment } from '@tallystar/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { useAppTheme, useStyles, type TextTone } from '../../../theme';
+import { ProofGrid } from './ProofGrid';
 import { buildStyles } from './SubmissionMetadata.styles';
 
 /** The task's history lists the older ones. */
 const MAX_VISIBLE_REJECTIONS = 3;
 
 interface SubmissionMetadataProps {
-  submission: Submission;
-  /** Newest first. */
-  rejections: EnrollmentEvent[];
+  enrollment: SubmittedEnrollment;
+  forbiddenReason: string | undefined;
 }
 
-interface FactProps {
+interface MetadataLineProps {
   icon: LucideIcon;
   tone: TextTone;
   text: string;
 }
 
-function describeSubtasks({ subtasks, hasDeadline, isLate }: Submission): string {
-  const summary = subtasks.length === 1 ? 'Subtask done' : `All ${subtasks.length} subtasks done`;
-  return hasDeadline && !isLate ? `${summary}, on time` : summary;
-}
-
+/** The photos and notes below a submission's row. */
 export function SubmissionMetadata({
-  submission,
-  rejections,
-}: SubmissionMetadataProps): ReactElement {
+  enrollment,
+  forbiddenReason,
+}: SubmissionMetadataProps): ReactElement | null {
+  const styles = useStyles(buildStyles);
+  const { photos, subtasks } = enrollment.submission;
+  const rejections = listRejections(enrollment).slice(0, MAX_VISIBLE_REJECTIONS);
+  if (photos.length + subtasks.length + rejections.length === 0 && !forbiddenReason) {
+    return null;
+  }
   return (
-    <>
-      {submission.subtasks.length > 0 && (
-        <Fact icon={CircleCheck} tone="primary" text={describeSubtasks(submission)} />
+    <View style={styles.metadata}>
+      {photos.length > 0 && <ProofGrid groupId={enrollment.groupId} photos={photos} />}
+      {subtasks.length > 0 && (
+        <MetadataLine
+          icon={CircleCheck}
+          tone="primary"
+          text={subtasks.length === 1 ? 'Subtask done' : `All ${subtasks.length} subtasks done`}
+        />
       )}
-      {rejections.slice(0, MAX_VISIBLE_REJECTIONS).map(({ submissionNumber, reason }) => (
-        <Fact
+      {rejections.map(({ submissionNumber, reason }) => (
+        <MetadataLine
           key={submissionNumber}
           icon={Undo2}
           tone="secondary"
           text={`Sent back before: “${reason}”`}
         />
       ))}
-    </>
+      {!!forbiddenReason && <MetadataLine icon={Info} tone="secondary" text={forbiddenReason} />}
+    </View>
   );
 }
 
-function Fact({ icon: Icon, tone, text }: FactProps): ReactElement {
+function MetadataLine({ icon: Icon, tone, text }: MetadataLineProps): ReactElement {
   const { sizes, textColors } = useAppTheme();
   const styles = useStyles(buildStyles);
   return (
-    <View style={styles.fact}>
+    <View style={styles.line}>
       <Icon size={sizes.iconSmall} color={textColors[tone]} style={styles.icon} />
-      <AppText variant="label" tone={tone} style={styles.text}>
+      <AppText variant="caption" tone={tone} style={styles.text}>
         {text}
       </AppText>
     </View>

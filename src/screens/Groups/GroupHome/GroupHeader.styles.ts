@@ -1,7 +1,15 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ sizes, spacing }) => ({
+  title: { paddingLeft: spacing.xs },
   balance: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  // It takes up part of the header's gaps, which leaves more width to the title.
-  narrowBalance: { marginHorizontal: -spacing.xs },
+  // The row overlaps the name, so that the balance keeps a full touch target in a low header.
+  stackedRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  role: { flexShrink: 1 },
 }));

@@ -1,16 +1,16 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
-import { AppText } from '../../../components/ui/AppText/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
-import { formatCount, formatStars, joinDetails } from '../../../format';
+import { formatStars } from '../../../format';
 import { ROLE_LABELS } from '../../../format/roleLabels';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import type { GroupTabParams } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './GroupHeader.styles';
@@ -22,45 +22,69 @@ interface GroupHeaderProps {
   tabName: keyof GroupTabParams | undefined;
 }
 
-/** In a narrow window, a balance of this size leaves no room for the title in the top row. */
-const MIN_WIDE_BALANCE = 10_000;
+// Outside these limits the balance leaves no room for the name beside it, and moves below it.
+const MIN_INLINE_WINDOW_WIDTH = 375;
+const MAX_INLINE_BALANCE = 999;
 /** The longest group name that fits beside the balance at the regular title size. */
-const MAX_TITLE_LENGTHS = { narrow: 8, regular: 12 };
+const MAX_REGULAR_TITLE_LENGTH = 7;
+
+const TEXT_PROPS = { tone: 'onTint', maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE } as const;
 
 export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const { width, fontScale } = useWindowDimensions();
   const { group, membership, isAdmin } = useGroup(groupId);
   if (!group || !membership) {
-    return <ScreenHeader variant="tinted" title="Group" onBack={navigation.goBack} />;
+    return <ScreenHeader isDense variant="tinted" title="Group" onBack={navigation.goBack} />;
   }
 
   const { userId, role, starBalance } = membership;
-  const memberCount = formatCount(group.memberIds.length, 'member');
-  const hasTitleRow = isNarrow && starBalance >= MIN_WIDE_BALANCE;
-  const roleLabel = ROLE_LABELS[role];
-  const titles = {
-    title: group.name,
-    isTitleCompact: group.name.length > MAX_TITLE_LENGTHS[isNarrow ? 'narrow' : 'regular'],
-    subtitle: isNarrow && !hasTitleRow ? roleLabel : joinDetails(roleLabel, memberCount),
-  };
+  const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH || starBalance > MAX_INLINE_BALANCE;
+  const isTitleCompact = isStacked || group.name.length > MAX_REGULAR_TITLE_LENGTH;
+  const balance = (
+    <AppPressable
+      aria-label={`${formatStars(starBalance)}, Star history`}
+      onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
+      style={styles.balance}
+    >
+      <View aria-hidden>
+        <StarPill size={isStacked ? 'small' : 'large'} stars={starBalance} />
+      </View>
+    </AppPressable>
+  );
+
   return (
     <ScreenHeader
-      {...(!hasTitleRow && titles)}
+      isDense
       variant="tinted"
       onBack={navigation.goBack}
+      titleContent={
+        <View style={styles.title}>
+          <AppText
+            {...TEXT_PROPS}
+            role="heading"
+            variant={isTitleCompact ? 'subheading' : 'title'}
+            numberOfLines={isStacked ? 1 : 2}
+          >
+            {group.name}
+          </AppText>
+          <View style={isStacked && styles.stackedRow}>
+            {isStacked && balance}
+            <AppText {...TEXT_PROPS} variant="caption" numberOfLines={1} style={styles.role}>
+              {ROLE_LABELS[role]}
+            </AppText>
+          </View>
+        </View>
+      }
       actions={
         <>
-          <AppPressable
-            aria-label={`${formatStars(starBalance)}, Star history`}
-            onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
-            style={[styles.balance, isNarrow && styles.narrowBalance]}
-          >
-            <View aria-hidden>
-              <StarPill size={isNarrow ? 'small' : 'large'} stars={starBalance} />
-            </View>
-          </AppPressable>
+          {!isStacked && balance}
+          <IconButton
+            icon={ChartColumn}
+            label="Insights"
+            onPress={() => navigation.navigate('Insights', { groupId })}
+          />
           <IconButton
             icon={Users}
             label="Members"
@@ -69,16 +93,6 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
         </>
       }
     >
-      {hasTitleRow && (
-        <View>
-          <AppText role="heading" variant="title" tone="onTint" numberOfLines={1}>
-            {titles.title}
-          </AppText>
-          <AppText variant="caption" tone="onTint">
-            {titles.subtitle}
-          </AppText>
-        </View>
-      )}
       {tabName !== 'Chat' && isAdmin && <QueueLinks groupId={groupId} />}
       {tabName === 'Tasks' && <LapseLink group={group} />}
     </ScreenHeader>

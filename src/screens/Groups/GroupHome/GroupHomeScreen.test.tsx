@@ -5,7 +5,7 @@ import { buildMessage } from '../../../../tests/support/buildMessage';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { buildRecentMessagesQuery } from '../../../queries/chatQueries';
+import { setNewMessages } from '../../../../tests/support/setNewMessages';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
@@ -74,13 +74,13 @@ it('opens the tab in the screen parameter', async () => {
 it("omits an admin's queues on the Chat tab", async () => {
   await renderGroupHome(createGroupServices({ role: 'admin' }), 'Chat');
 
-  expect(screen.getByText('Admin · 2 members')).toBeOnTheScreen();
+  expect(screen.getByText('Admin')).toBeOnTheScreen();
   expect(screen.queryByText('Approvals')).toBeNull();
 });
 
 it('shows the unread count on the Chat tab', async () => {
   const services = createGroupServices();
-  services.database.setQueryResult(buildRecentMessagesQuery('group-1'), [buildMessage()]);
+  setNewMessages(services, [buildMessage()]);
 
   await renderGroupHome(services);
 

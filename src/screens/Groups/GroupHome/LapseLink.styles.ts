@@ -6,7 +6,6 @@ export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => (
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: -spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,

@@ -4,7 +4,7 @@ export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => (
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   link: {
     flexGrow: 1,
-    minHeight: sizes.control,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

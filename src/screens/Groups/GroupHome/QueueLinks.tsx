@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
-import { formatNumber } from '../../../format';
+import { formatPagedCount } from '../../../format/formatPagedCount';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
 import { buildPendingRedemptionsQuery } from '../../../queries/rewardQueries';
@@ -18,28 +19,28 @@ export function QueueLinks({ groupId }: { groupId: string }): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const pendingSubmissions = useQuery(buildPendingSubmissionsQuery(groupId));
+  const pendingSubmissions = usePagedQuery(buildPendingSubmissionsQuery(groupId));
   const pendingRedemptions = useQuery(buildPendingRedemptionsQuery(groupId));
   const queues = [
     { routeName: 'Approvals', ...pendingSubmissions },
-    { routeName: 'Fulfillment', ...pendingRedemptions },
+    { routeName: 'Fulfillment', hasMore: false, ...pendingRedemptions },
   ] as const;
 
   return (
     <View style={styles.links}>
-      {queues.map(({ routeName, status, documents }) => (
+      {queues.map(({ routeName, status, documents, hasMore }) => (
         <AppPressable
           key={routeName}
           aria-label={
             status === 'ready'
-              ? `${routeName}, ${formatNumber(documents.length)} waiting`
+              ? `${routeName}, ${formatPagedCount(documents.length, hasMore)} waiting`
               : routeName
           }
           onPress={() => navigation.navigate(routeName, { groupId })}
           style={styles.link}
         >
           <AppText {...TEXT_PROPS} variant="title">
-            {status === 'ready' ? formatNumber(documents.length) : '–'}
+            {status === 'ready' ? formatPagedCount(documents.length, hasMore) : '–'}
           </AppText>
           <AppText {...TEXT_PROPS} variant="label" style={styles.label}>
             {routeName}

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { buildPositiveBalancesQuery } from '../../../queries/groupQueries';
+import { buildActiveMembersQuery, buildPositiveBalancesQuery } from '../../../queries/groupQueries';
 import {
   buildCurrentRewardsQuery,
   buildPendingRedemptionsQuery,
@@ -24,11 +24,9 @@ it('lets an admin rename the group', async () => {
 
   await pressControl('Save changes');
 
-  expect(services.commands.runCommand).toHaveBeenCalledWith(
-    'editGroup',
-    { groupId: 'group-1', name: 'Flat 4', emoji: '🏡' },
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toEqual([
+    ['editGroup', { groupId: 'group-1', name: 'Flat 4', emoji: '🏡' }],
+  ]);
 });
 
 it("shows another admin's rename", async () => {
@@ -72,6 +70,66 @@ it('transfers the creator role to the chosen member', async () => {
   ]);
 });
 
+it('reports success when the reply to a transfer is lost', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'creator' }));
+  rejectNextCommand(services, 'UNREACHABLE');
+  await pressText('Transfer creator role');
+  await pressText('Leo');
+  await pressControl('Transfer creator role');
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(screen.getByTestId('toast')).toHaveTextContent('Leo is now the creator');
+});
+
+it('distinguishes two members with one name in a transfer', async () => {
+  const services = createGroupServices({ role: 'creator' });
+  services.database.setQueryResult(buildActiveMembersQuery('group-1'), [
+    buildMembership({ userId: 'user-2', displayName: 'Sam', colorIndex: 1 }),
+    buildMembership({ userId: 'user-3', displayName: 'Sam', colorIndex: 2, starBalance: 45 }),
+  ]);
+  await renderSettings(services);
+  await pressText('Transfer creator role');
+
+  await pressText('Sam (2)');
+
+  expect(screen.getByLabelText('Make Sam (2) the creator?')).toHaveTextContent(
+    /45\sstars\s· joined/,
+  );
+});
+
+it('saves the Needs approval default alone', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+
+  await pressText('Needs approval');
+
+  expect(listSentCommands(services)).toEqual([
+    ['editGroup', { groupId: 'group-1', isApprovalRequiredByDefault: false }],
+  ]);
+});
+
+it('resets the Needs approval switch after a failure', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+  rejectNextCommand(services, 'FORBIDDEN');
+
+  await pressText('Needs approval');
+
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+it('saves the time zone of a searched city', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+  await pressText('Time zone');
+  await fillField('Search for a city', 'new york');
+  await pressText('New York');
+
+  await pressControl('Use New York time');
+
+  expect(listSentCommands(services)).toEqual([
+    ['editGroup', { groupId: 'group-1', timeZone: 'America/New_York' }],
+  ]);
+});
+
 it('is read-only for an ordinary member', async () => {
   await renderSettings(createGroupServices({ role: 'member' }));
 
@@ -94,11 +152,7 @@ it('leaves after a confirmation', async () => {
 
   await pressControl('Leave group');
 
-  expect(services.commands.runCommand).toHaveBeenCalledWith(
-    'leaveGroup',
-    { groupId: 'group-1' },
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toEqual([['leaveGroup', { groupId: 'group-1' }]]);
 });
 
 it('confirms leaving before the listener update closes the screen', async () => {
@@ -164,16 +218,23 @@ describe('Delete group', () => {
     expect(screen.getByLabelText('Delete group')).toBeDisabled();
   });
 
+  it('reports success when the reply is lost', async () => {
+    const services = await openDeleteSheet();
+    rejectNextCommand(services, 'TIMEOUT');
+    await fillField('Type the group name to confirm', 'Home');
+    await pressControl('Delete group');
+
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(screen.getByTestId('toast')).toHaveTextContent('Group deleted');
+  });
+
   it('deletes the group once its name is typed', async () => {
     const services = await openDeleteSheet();
     fireEvent.changeText(screen.getByLabelText('Type the group name to confirm'), 'Home');
 
     await pressControl('Delete group');
 
-    expect(services.commands.runCommand).toHaveBeenCalledWith(
-      'deleteGroup',
-      { groupId: 'group-1' },
-      expect.any(String),
-    );
+    expect(listSentCommands(services)).toEqual([['deleteGroup', { groupId: 'group-1' }]]);
   });
 });

@@ -20,6 +20,7 @@ import { useGroup } from '../../../hooks/groups/useGroup';
 import type { RootScreenProps } from '../../../routes/routes';
 import { DeleteGroupSheet } from './DeleteGroupSheet';
 import { GroupDetailsForm } from './GroupDetailsForm';
+import { TaskSettingsCard } from './TaskSettingsCard';
 
 export function GroupSettingsScreen({
   navigation,
@@ -55,6 +56,9 @@ export function GroupSettingsScreen({
             />
           </ListCard>
         )}
+
+        <SectionTitle variant="overline" title="Tasks" />
+        <TaskSettingsCard group={group} isAdmin={isAdmin} />
 
         <SectionTitle variant="overline" title="Subscription" />
         <ListCard>

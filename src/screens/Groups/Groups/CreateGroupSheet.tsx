@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 import { CommandFormSheet } from '../../../components/forms/CommandFormSheet/CommandFormSheet';
 import { GroupFields } from '../../../components/groups/GroupFields/GroupFields';
 import { AppText } from '../../../components/ui/AppText/AppText';
+import { getDeviceTimeZone } from '../../../format/timeZones';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useCommand } from '../../../hooks/actions/useCommand';
+import { useCreateCommand } from '../../../hooks/actions/useCreateCommand';
 import { useMembershipWait } from './useMembershipWait';
 
 interface CreateGroupSheetProps {
@@ -15,22 +16,29 @@ interface CreateGroupSheetProps {
 
 /** Stays mounted while closed, so that dismissing it keeps the typed name. */
 export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps): ReactElement {
-  const createGroup = useCommand('createGroup', { errorDisplay: 'inline' });
+  const createGroup = useCreateCommand(
+    'createGroup',
+    (input, { groupId }) => ({ name: 'editGroup', input: { ...input, groupId } }),
+    { errorDisplay: 'inline' },
+  );
   const form = useForm<CreateGroupInput>({
     resolver: createSchemaResolver(createGroupSchema),
     defaultValues: { name: '', emoji: DEFAULT_GROUP_EMOJI },
   });
-  const { isWaiting, waitForMembership } = useMembershipWait(() => {
+  const { isWaiting, waitForMembership } = useMembershipWait(resetAndClose);
+
+  function resetAndClose(): void {
     form.reset();
+    createGroup.reset();
     onClose();
-  });
+  }
 
   const submitForm = form.handleSubmit(async input => {
     // The keyboard's return key stays enabled while the button shows progress.
     if (isWaiting) {
       return;
     }
-    const outcome = await createGroup.run(input);
+    const outcome = await createGroup.run({ ...input, timeZone: getDeviceTimeZone() });
     if (outcome.isSuccess) {
       waitForMembership(outcome.result.groupId);
     }
@@ -44,7 +52,8 @@ export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps):
       command={createGroup}
       isWaiting={isWaiting}
       onSubmit={submitForm}
-      onClose={onClose}
+      // A later save must create another group, not rename the unconfirmed one.
+      onClose={createGroup.hasUnconfirmedSave ? resetAndClose : onClose}
     >
       <AppText tone="secondary">Give it a name and an emoji. You can invite people next.</AppText>
       <GroupFields control={form.control} autoFocus onSubmit={submitForm} />

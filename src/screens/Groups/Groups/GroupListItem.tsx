@@ -8,7 +8,8 @@ import { CountBadge } from '../../../components/ui/CountBadge/CountBadge';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
-import { formatCount, formatNumber, formatStars } from '../../../format';
+import { formatCount, formatStars } from '../../../format';
+import { formatPagedCount } from '../../../format/formatPagedCount';
 import { ROLE_LABELS } from '../../../format/roleLabels';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
@@ -33,7 +34,7 @@ export const GroupListItem = memo(function GroupListItem({
   const navigation = useAppNavigation();
   const { group, status, retry } = useGroup(groupId);
   const { members, getMember } = useMembers(groupId);
-  const approvalCount = useApprovalCount(groupId);
+  const approvals = useApprovalCount(groupId);
   const unreadCount = useUnreadCounts(groupId).totalCount;
 
   if (!group) {
@@ -46,7 +47,8 @@ export const GroupListItem = memo(function GroupListItem({
   const subtitle = isPremiumGroup(group, now)
     ? `${ROLE_LABELS[role]} · Premium`
     : ROLE_LABELS[role];
-  const approvalLabel = approvalCount > 0 && `${formatNumber(approvalCount)} to approve`;
+  const approvalLabel =
+    approvals.count > 0 && `${formatPagedCount(approvals.count, approvals.hasMore)} to approve`;
   const unreadLabel = unreadCount > 0 && formatCount(unreadCount, 'unread message');
   return (
     <Card

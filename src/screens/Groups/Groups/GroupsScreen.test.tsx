@@ -7,10 +7,11 @@ import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildMessage } from '../../../../tests/support/buildMessage';
 import { buildTask } from '../../../../tests/support/buildTask';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { buildRecentMessagesQuery } from '../../../queries/chatQueries';
+import { setNewMessages } from '../../../../tests/support/setNewMessages';
 import {
   buildMyProgressQuery,
   buildPendingSubmissionsQuery,
@@ -60,7 +61,7 @@ it('counts only the submissions that the admin may approve', async () => {
 
 it('marks a group that has an unread message', async () => {
   const services = createGroupServices();
-  services.database.setQueryResult(buildRecentMessagesQuery('group-1'), [buildMessage()]);
+  setNewMessages(services, [buildMessage()]);
 
   await renderScreen(GroupsScreen, { services });
 
@@ -100,7 +101,7 @@ it('shows how many subtasks of the next task are ticked', async () => {
   services.database.setQueryResult(buildEnrolledTasksQuery('group-1', 'user-1'), [
     buildTask({ id: 'task-1', groupId: 'group-1', subtasks, enrolledUserIds: ['user-1'] }),
   ]);
-  services.database.setQueryResult(buildMyProgressQuery('group-1', 'user-1'), [
+  services.database.setQueryResult(buildMyProgressQuery('group-1', 'user-1', 'task-1'), [
     buildSubtaskProgress('a'),
     buildSubtaskProgress('b'),
   ]);
@@ -117,9 +118,5 @@ it('lets the creator finish an interrupted deletion', async () => {
 
   await pressControl('Finish deleting Home');
 
-  expect(services.commands.runCommand).toHaveBeenCalledWith(
-    'deleteGroup',
-    { groupId: 'group-1' },
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toEqual([['deleteGroup', { groupId: 'group-1' }]]);
 });

@@ -18,6 +18,7 @@ import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
+import { useOptimisticTasks } from '../../../hooks/outbox/useOptimisticTasks';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { buildEnrolledTasksQuery } from '../../../queries/taskQueries';
 import { useStyles } from '../../../theme';
@@ -45,7 +46,7 @@ export function GroupsScreen(): ReactElement {
   const enrolledTasks = useQuery(
     memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
   );
-  const nextTask = findNextTask(enrolledTasks.documents, userId);
+  const nextTask = findNextTask(useOptimisticTasks(enrolledTasks.documents), userId);
 
   const groupActions = (
     <ButtonRow>

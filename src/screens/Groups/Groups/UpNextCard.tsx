@@ -34,7 +34,7 @@ export function UpNextCard({ task, now }: UpNextCardProps): ReactElement | null 
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const { group } = useGroup(groupId);
-  const myProgress = useMyProgress(groupId);
+  const myProgress = useMyProgress(groupId, task);
   if (!group || group.isDeleting) {
     return null;
   }

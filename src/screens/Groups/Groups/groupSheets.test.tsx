@@ -1,6 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../../tests/support/buildMembership';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -29,13 +30,25 @@ describe('Create group', () => {
     expect(services.commands.runCommand).not.toHaveBeenCalled();
   });
 
-  it('keeps the name after a failure', async () => {
+  it("sends the device's time zone", async () => {
     const services = await enterName('Flat 4');
-    services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No reply'));
 
     await pressControl('Create group');
 
-    expect(screen.getByText(/We can't reach Tallystar/)).toBeOnTheScreen();
+    expect(listSentCommands(services)).toMatchObject([
+      ['createGroup', { timeZone: 'Europe/Berlin' }],
+    ]);
+  });
+
+  it('keeps the name after a failure', async () => {
+    const services = await enterName('Flat 4');
+    services.commands.runCommand.mockRejectedValue(
+      new DomainError('GROUP_LIMIT', 'groupCount=50', { maxGroups: 50 }),
+    );
+
+    await pressControl('Create group');
+
+    expect(screen.getByText(/You can be in up to 50 groups/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Flat 4')).toBeOnTheScreen();
   });
 
@@ -104,11 +117,7 @@ describe('Join by code', () => {
 
       await pressControl('Join group');
 
-      expect(services.commands.runCommand).toHaveBeenCalledWith(
-        'joinGroup',
-        { inviteCode: 'ABCD2345' },
-        expect.any(String),
-      );
+      expect(listSentCommands(services)).toEqual([['joinGroup', { inviteCode: 'ABCD2345' }]]);
     },
   );
 

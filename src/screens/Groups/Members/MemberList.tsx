@@ -1,15 +1,20 @@
 import {
   findLeaveGroupError,
+  getDay,
   hasRole,
+  isAbsent,
   searchItems,
   type Group,
   type Membership,
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { AbsenceRow } from '../../../components/absences/AbsenceRow/AbsenceRow';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { LeaveGroupRow } from '../../../components/groups/LeaveGroupRow/LeaveGroupRow';
+import { MemberMenu } from '../../../components/groups/MemberSheets/MemberMenu';
 import { sortMembers } from '../../../components/groups/MemberSheets/sortMembers';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
@@ -20,10 +25,8 @@ import { useNow } from '../../../hooks/common/useNow';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { InviteCard } from './InviteCard';
-import { Leaderboard } from './Leaderboard';
 import { buildStyles } from './MemberList.styles';
 import { MemberListItem } from './MemberListItem';
-import { MemberMenu } from './MemberMenu';
 
 interface MemberListProps {
   group: Group;
@@ -43,6 +46,7 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
     return <ScrollableLoadFallback state={loadState} />;
   }
 
+  const today = getDay(now, group.timeZone);
   const isSearching = searchText !== null;
   const rows = searchItems(sortMembers(members), searchText ?? '', member => member.displayName);
   return (
@@ -55,7 +59,12 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
         onScrollBeginDrag={Keyboard.dismiss}
         renderItem={({ item, index }) => (
           <ListCardCell isFirst={index === 0} isLast={index === rows.length - 1}>
-            <MemberListItem member={item} myMembership={membership} onManage={setManagedId} />
+            <MemberListItem
+              member={item}
+              myMembership={membership}
+              isAbsent={isAbsent(group, item.userId, today)}
+              onManage={setManagedId}
+            />
           </ListCardCell>
         )}
         ListHeaderComponent={
@@ -64,9 +73,19 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
           ) : (
             <View style={styles.listHeader}>
               {hasRole(membership, 'admin') && <InviteCard group={group} now={now} />}
-              <SectionTitle title="Leaderboard" />
-              <Leaderboard groupId={group.id} now={now} />
-              <SectionTitle title={formatCount(members.length, 'member')} />
+              {hasRole(membership, 'admin') && (
+                <ListCard>
+                  <AbsenceRow group={group} member={null} />
+                </ListCard>
+              )}
+              <SectionTitle
+                title={formatCount(members.length, 'member')}
+                trailing={
+                  <AppText variant="caption" tone="secondary">
+                    Stars to spend
+                  </AppText>
+                }
+              />
             </View>
           )
         }

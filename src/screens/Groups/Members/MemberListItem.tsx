@@ -6,7 +6,7 @@ import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
-import { formatStars } from '../../../format';
+import { formatStars, joinDetails } from '../../../format';
 import { ROLE_LABELS } from '../../../format/roleLabels';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
@@ -15,19 +15,24 @@ import { buildStyles } from './MemberListItem.styles';
 interface MemberListItemProps {
   member: Membership;
   myMembership: Membership;
+  isAbsent: boolean;
   onManage: (membershipId: string) => void;
 }
 
 export const MemberListItem = memo(function MemberListItem({
   member,
   myMembership,
+  isAbsent,
   onManage,
 }: MemberListItemProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const { groupId, userId, displayName, colorIndex, role, starBalance } = member;
-  const subtitle =
-    userId === myMembership.userId ? `${ROLE_LABELS[role]} · You` : ROLE_LABELS[role];
+  const subtitle = joinDetails(
+    ROLE_LABELS[role],
+    userId === myMembership.userId && 'You',
+    isAbsent && 'Away',
+  );
   return (
     <ListRow
       leading={<Avatar name={displayName} colorIndex={colorIndex} />}
@@ -36,7 +41,7 @@ export const MemberListItem = memo(function MemberListItem({
       subtitle={subtitle}
       trailing={<StarPill stars={starBalance} />}
       accessibilityLabel={`${displayName}, ${subtitle}, ${formatStars(starBalance)}`}
-      onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
+      onPress={() => navigation.navigate('MemberDetail', { groupId, userId })}
       action={
         hasRole(myMembership, 'creator') && (
           <View style={styles.menuSlot}>

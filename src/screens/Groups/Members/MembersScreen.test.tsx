@@ -2,6 +2,7 @@ import { DomainError, extractInviteCode } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -22,13 +23,13 @@ async function openConfirmation(actionLabel) {
   fireEvent.press(screen.getByText(actionLabel));
 }
 
-it("opens a member's Star history from their row", async () => {
+it("opens Member detail from a member's row", async () => {
   const { navigationActions } = await renderMembers(createGroupServices());
 
   await pressControl('Leo, Creator, 0 stars');
 
   expect(navigationActions).toMatchObject([
-    { payload: { name: 'StarHistory', params: { groupId: 'group-1', userId: 'user-2' } } },
+    { payload: { name: 'MemberDetail', params: { groupId: 'group-1', userId: 'user-2' } } },
   ]);
 });
 
@@ -154,12 +155,8 @@ describe('member menu', () => {
 
       await pressControl(actionLabel);
 
-      expect(services.commands.runCommand.mock.calls).toEqual([
-        [
-          expectedCommand,
-          { groupId: 'group-1', userId: 'user-2', ...expectedInput },
-          expect.any(String),
-        ],
+      expect(listSentCommands(services)).toEqual([
+        [expectedCommand, { groupId: 'group-1', userId: 'user-2', ...expectedInput }],
       ]);
     },
   );

@@ -1,5 +1,7 @@
 import { defineStyles } from '../../../theme';
 
+const ROW_TEXT_INSET = 49;
+
 export const buildStyles = defineStyles(({ spacing }) => ({
   balance: {
     flexDirection: 'row',
@@ -7,8 +9,14 @@ export const buildStyles = defineStyles(({ spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
-  total: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
+  pendingStars: { marginTop: spacing.lg },
+  // Below the row's text. The margins give the button's transparent edges back to the row.
+  undoButton: {
+    alignSelf: 'flex-start',
+    marginLeft: ROW_TEXT_INSET,
+    marginTop: -spacing.gutter,
+    marginBottom: -spacing.xs,
+  },
   listHeader: { paddingBottom: spacing.lg },
   amounts: { alignItems: 'flex-end' },
 }));

@@ -1,6 +1,11 @@
+import { MINUTE_MS } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
+import { buildApproval } from '../../../../tests/support/buildEnrollment';
+import { buildLedgerEntry } from '../../../../tests/support/buildLedgerEntry';
 import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildRedemption } from '../../../../tests/support/buildRedemption';
+import { buildTask } from '../../../../tests/support/buildTask';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -10,22 +15,7 @@ import {
 } from '../../../queries/rewardQueries';
 import { StarHistoryScreen } from './StarHistoryScreen';
 
-const ENTRY = {
-  id: 'entry-1',
-  groupId: 'group-1',
-  userId: 'user-1',
-  delta: 20,
-  balanceAfter: 45,
-  reason: 'approval',
-  refundCause: null,
-  refId: 'enrollment-1',
-  at: 0,
-  subjectType: 'task',
-  subjectId: 'subject-1',
-  title: 'Dishes',
-  emoji: '🍽️',
-  actorId: 'user-2',
-};
+const ENTRY = buildLedgerEntry({ subjectId: 'subject-1', title: 'Dishes', actorId: 'user-2' });
 
 function renderHistory(entries, { userId = 'user-1', services = createGroupServices() } = {}) {
   services.database.setQueryResult(buildMemberLedgerQuery('group-1', userId), entries);
@@ -47,6 +37,13 @@ describe('StarHistoryScreen', () => {
   });
 
   it.each([
+    ['Marked done by Leo', { approval: buildApproval({ method: 'recorded' }) }],
+    ['No approval needed', { approval: buildApproval({ method: 'automatic' }), actorId: null }],
+    [/^Leo undid the approval from .*1970/, { reason: 'reversal' }],
+    ['Bonus from Leo', { reason: 'adjustment', delta: 5 }],
+    ['Taken by Leo', { reason: 'adjustment', delta: -5 }],
+    ['“Helped Grandma”', { reason: 'adjustment', note: 'Helped Grandma' }],
+    ['Refunded by Leo: “Sold out”', { reason: 'refund', note: 'Sold out' }],
     ['You chipped in', { reason: 'contribution' }],
     ['Refunded: it expired', { reason: 'refund', refundCause: 'expired' }],
     ['Redeemed · fulfilled', { reason: 'redeem', refId: 'redemption-1' }],
@@ -92,4 +89,60 @@ describe('StarHistoryScreen', () => {
     expect(screen.getByLabelText('Spent: 80 stars')).toBeOnTheScreen();
     expect(screen.getByLabelText('Contributed: 110 stars')).toBeOnTheScreen();
   });
+});
+
+describe('Undo', () => {
+  it("revokes the row's approval after a confirmation", async () => {
+    const services = createGroupServices({ role: 'admin', starBalance: 20 });
+    await renderHistory([ENTRY], { services });
+    await pressControl('Undo Dishes');
+
+    await pressControl('Undo');
+
+    expect(listSentCommands(services)).toEqual([
+      [
+        'revokeApproval',
+        { groupId: 'group-1', taskId: 'subject-1', userId: 'user-1', submissionNumber: 1 },
+      ],
+    ]);
+  });
+
+  it('is disabled once the stars are spent', async () => {
+    const services = createGroupServices({ role: 'admin', starBalance: 19 });
+    services.database.setDocument(
+      'tasks',
+      buildTask({ id: 'subject-1', approvals: [buildApproval({ userId: 'user-1' })] }),
+    );
+    await renderHistory([ENTRY], { services });
+
+    await pressControl('Undo Dishes');
+
+    expect(getButton('Undo')).toBeDisabled();
+  });
+
+  it('is replaced by "undone" on a reversed approval', async () => {
+    const reversal = { ...ENTRY, id: 'entry-2', reason: 'reversal', delta: -20 };
+
+    await renderHistory([reversal, ENTRY], { services: createGroupServices({ role: 'admin' }) });
+
+    expect(screen.getByText('Approved by Leo · undone')).toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  it.each([
+    [9, 1],
+    [11, 0],
+  ])(
+    "after %i minutes, a member's own automatic approval has %i Undo buttons",
+    async (minuteCount, expectedCount) => {
+      const approval = buildApproval({
+        method: 'automatic',
+        at: Date.now() - minuteCount * MINUTE_MS,
+      });
+
+      await renderHistory([{ ...ENTRY, approval }]);
+
+      expect(screen.queryAllByText('Undo')).toHaveLength(expectedCount);
+    },
+  );
 });

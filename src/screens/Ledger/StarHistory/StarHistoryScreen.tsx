@@ -1,19 +1,22 @@
-import { getMembershipId } from '@tallystar/domain';
-import type { ReactElement } from 'react';
+import { getMembershipId, isRevocableByTasker, type LedgerEntry } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
 import { DayList } from '../../../components/common/DayList/DayList';
 import {
   LoadFallback,
   ScrollableLoadFallback,
 } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
 import { Button } from '../../../components/ui/Button/Button';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import {
   buildMemberLedgerQuery,
@@ -24,6 +27,12 @@ import { useStyles } from '../../../theme';
 import { LedgerRow } from './LedgerRow';
 import { buildStyles } from './StarHistory.styles';
 import { StarTotals } from './StarTotals';
+import { UndoApprovalSheet } from './UndoApprovalSheet';
+
+/** Equal for an approval row and its reversal. */
+function getApprovalKey({ refId, approval }: LedgerEntry): string {
+  return `${refId}_${approval?.submissionNumber}`;
+}
 
 export function StarHistoryScreen({
   navigation,
@@ -36,6 +45,13 @@ export function StarHistoryScreen({
   const membership = useDocument('memberships', getMembershipId(groupId, userId), groupId);
   const ledger = usePagedQuery(buildMemberLedgerQuery(groupId, userId));
   const redemptions = useQuery(buildMemberRedemptionsQuery(groupId, userId)).documents;
+  const { membership: myMembership, isAdmin } = useGroup(groupId);
+  const now = useNow();
+  const [entryToUndo, setEntryToUndo] = useState<LedgerEntry | null>(null);
+  // A reversal is newer than its approval, so it has loaded whenever the approval has.
+  const reversedKeys = new Set(
+    ledger.documents.filter(({ reason }) => reason === 'reversal').map(getApprovalKey),
+  );
   const headerProps = {
     title: 'Star history',
     subtitle: isOwnHistory ? undefined : getMember(userId).name,
@@ -58,6 +74,24 @@ export function StarHistoryScreen({
     />
   );
 
+  function renderRow(entry: LedgerEntry): ReactElement {
+    const isReversed = reversedKeys.has(getApprovalKey(entry));
+    const canUndo =
+      entry.approval !== null &&
+      !isReversed &&
+      (isAdmin || (isOwnHistory && isRevocableByTasker(entry.approval, now)));
+    return (
+      <LedgerRow
+        entry={entry}
+        isReversed={isReversed}
+        redemptionState={redemptions.find(({ id }) => id === entry.refId)?.state}
+        now={now}
+        getMember={getMember}
+        onUndo={canUndo ? setEntryToUndo : undefined}
+      />
+    );
+  }
+
   if (!membership.document) {
     return (
       <Screen header={<ScreenHeader variant="tinted" {...headerProps} />}>
@@ -71,17 +105,26 @@ export function StarHistoryScreen({
       <DayList
         pages={ledger}
         getTime={entry => entry.at}
-        renderRow={entry => (
-          <LedgerRow
-            entry={entry}
-            redemptionState={redemptions.find(({ id }) => id === entry.refId)?.state}
-            getMember={getMember}
-          />
-        )}
-        ListHeaderComponent={<StarTotals membership={membership.document} />}
+        renderRow={renderRow}
+        ListHeaderComponent={
+          <>
+            <StarTotals membership={membership.document} />
+            {isOwnHistory && <PendingStarsNotice groupId={groupId} style={styles.pendingStars} />}
+          </>
+        }
         ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={<LoadFallback state={ledger}>{emptyState}</LoadFallback>}
       />
+      {myMembership && entryToUndo?.approval && (
+        <UndoApprovalSheet
+          entry={entryToUndo}
+          approval={entryToUndo.approval}
+          tasker={membership.document}
+          actor={myMembership}
+          now={now}
+          onClose={() => setEntryToUndo(null)}
+        />
+      )}
     </Screen>
   );
 }

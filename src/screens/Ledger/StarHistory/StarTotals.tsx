@@ -2,10 +2,9 @@ import type { Membership } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AnimatedNumber } from '../../../components/ui/AnimatedNumber/AnimatedNumber';
-import { AppText } from '../../../components/ui/AppText/AppText';
-import { Card } from '../../../components/ui/Card/Card';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
 import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
+import { StatGrid } from '../../../components/ui/StatGrid/StatGrid';
 import { formatNumber, formatStars } from '../../../format';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './StarHistory.styles';
@@ -26,23 +25,13 @@ export function StarTotals({ membership }: { membership: Membership }): ReactEle
         <StarIcon size={BALANCE_ICON_SIZE} />
         <AnimatedNumber variant="hero" tone="onTint" value={starBalance} />
       </View>
-      <Card variant="onTint" contentStyle={styles.totals}>
-        {totals.map(({ label, stars }) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${formatStars(stars)}`}
-            style={styles.total}
-          >
-            <AppText variant="heading" tone="onTint">
-              {formatNumber(stars)}
-            </AppText>
-            <AppText variant="caption" tone="onTint">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </Card>
+      <StatGrid
+        items={totals.map(({ label, stars }) => ({
+          label,
+          value: formatNumber(stars),
+          accessibilityLabel: `${label}: ${formatStars(stars)}`,
+        }))}
+      />
     </HeroPanel>
   );
 }

@@ -5,13 +5,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
-import {
-  describeMemberChange,
-  type MemberChange,
-} from '../../../components/groups/MemberSheets/describeMemberChange';
-import { MemberChangeSheet } from '../../../components/groups/MemberSheets/MemberChangeSheet';
-import { ActionSheet } from '../../../components/ui/ActionSheet/ActionSheet';
 import { ROLE_LABELS } from '../../../format/roleLabels';
+import { ActionSheet } from '../../ui/ActionSheet/ActionSheet';
+import { describeMemberChange, type MemberChange } from './describeMemberChange';
+import { MemberChangeSheet } from './MemberChangeSheet';
 
 interface MemberMenuProps {
   members: Membership[];

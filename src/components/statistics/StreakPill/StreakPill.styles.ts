@@ -1,0 +1,5 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ colors }) => ({
+  onTint: { backgroundColor: colors.tintSurface },
+}));

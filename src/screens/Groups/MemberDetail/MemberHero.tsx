@@ -1,0 +1,71 @@
+import {
+  addDays,
+  getPeriodTotals,
+  type Group,
+  type Membership,
+  type MemberStatistics,
+} from '@tallystar/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
+import { StatGrid } from '../../../components/ui/StatGrid/StatGrid';
+import { formatNumber, formatStars, joinDetails } from '../../../format';
+import { formatPercent } from '../../../format/formatPercent';
+import { ROLE_LABELS } from '../../../format/roleLabels';
+import { useRecentStatistics } from '../../../hooks/statistics/useRecentStatistics';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './MemberDetail.styles';
+
+interface MemberHeroProps {
+  group: Group;
+  member: Membership;
+  streak: number | null;
+  today: string;
+}
+
+const DONE_RATE_DAY_COUNT = 30;
+const NO_VALUE = '–';
+
+/** Work that can still be done on time counts neither way. */
+function formatDoneRate(statistics: MemberStatistics[], today: string): string {
+  const range = { firstDay: addDays(today, 1 - DONE_RATE_DAY_COUNT), lastDay: today };
+  const { doneCount, missedCount } = getPeriodTotals(statistics, range);
+  const settledCount = doneCount + missedCount;
+  return settledCount === 0 ? NO_VALUE : formatPercent(doneCount / settledCount);
+}
+
+export function MemberHero({ group, member, streak, today }: MemberHeroProps): ReactElement {
+  const { userId, displayName, colorIndex, role, starBalance } = member;
+  const styles = useStyles(buildStyles);
+  const doneRate = formatDoneRate(useRecentStatistics(group.id, userId, today) ?? [], today);
+  return (
+    <HeroPanel>
+      <View style={styles.identity}>
+        <Avatar name={displayName} colorIndex={colorIndex} size="huge" />
+        <AppText role="heading" variant="title" tone="onTint" isCentered>
+          {displayName}
+        </AppText>
+        <AppText variant="caption" tone="onTint" isCentered>
+          {joinDetails(ROLE_LABELS[role], group.name)}
+        </AppText>
+      </View>
+      <StatGrid
+        items={[
+          {
+            label: 'Stars',
+            value: formatNumber(starBalance),
+            accessibilityLabel: `Balance: ${formatStars(starBalance)}`,
+          },
+          { label: 'Day streak', value: streak === null ? NO_VALUE : formatNumber(streak) },
+          {
+            label: 'Done',
+            value: doneRate,
+            accessibilityLabel: `Done in the last ${DONE_RATE_DAY_COUNT} days: ${doneRate}`,
+          },
+        ]}
+      />
+    </HeroPanel>
+  );
+}

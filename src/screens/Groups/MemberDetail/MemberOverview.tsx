@@ -1,0 +1,96 @@
+import { isAbsent, type Group, type Membership } from '@tallystar/domain';
+import History from 'lucide-react-native/icons/history';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AbsenceRow } from '../../../components/absences/AbsenceRow/AbsenceRow';
+import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { MemberTaskRow } from '../../../components/enrollments/MemberTaskRow/MemberTaskRow';
+import { GoalCard } from '../../../components/rewards/GoalCard/GoalCard';
+import { StreakPill } from '../../../components/statistics/StreakPill/StreakPill';
+import { CardList } from '../../../components/ui/CardList/CardList';
+import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
+import { ListCard } from '../../../components/ui/ListCard/ListCard';
+import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useNow } from '../../../hooks/common/useNow';
+import { useStreak } from '../../../hooks/statistics/useStreak';
+import { useStyles } from '../../../theme';
+import { AdjustBalanceButton } from './AdjustBalanceButton';
+import { buildStyles } from './MemberDetail.styles';
+import { MemberHero } from './MemberHero';
+import { useMemberDay } from './useMemberDay';
+
+interface MemberOverviewProps {
+  group: Group;
+  member: Membership;
+  today: string;
+  /** Whether the user is, not `member`. */
+  isAdmin: boolean;
+}
+
+export function MemberOverview({
+  group,
+  member,
+  today,
+  isAdmin,
+}: MemberOverviewProps): ReactElement {
+  const { groupId, userId } = member;
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const streak = useStreak(groupId, userId);
+  const { tasks, ...loadState } = useMemberDay(groupId, userId, today);
+  const emptyDay = isAbsent(group, userId, today)
+    ? { emoji: '🧳', title: 'Away today' }
+    : { emoji: '🌤️', title: 'Nothing due today' };
+
+  return (
+    <CardList
+      isJoined
+      data={tasks}
+      renderItem={({ item, index }) => (
+        <ListCardCell isFirst={index === 0} isLast={index === tasks.length - 1}>
+          <MemberTaskRow groupId={groupId} taskId={item.id} userId={userId} now={now} />
+        </ListCardCell>
+      )}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <MemberHero group={group} member={member} streak={streak} today={today} />
+          {isAdmin && <AdjustBalanceButton group={group} member={member} />}
+          <SectionTitle
+            variant="overline"
+            title="Today"
+            trailing={<StreakPill dayCount={streak} />}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <LoadFallback state={loadState}>
+          <ListCard>
+            <ListRow
+              leading={<EmojiTile emoji={emptyDay.emoji} size="small" />}
+              title={emptyDay.title}
+            />
+          </ListCard>
+        </LoadFallback>
+      }
+      ListFooterComponent={
+        <View style={styles.listFooter}>
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon={History} />}
+              title="Star history"
+              hasChevron
+              onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
+            />
+            <AbsenceRow group={group} member={member} />
+          </ListCard>
+          <GoalCard membership={member} />
+        </View>
+      }
+    />
+  );
+}

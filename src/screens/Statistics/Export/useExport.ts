@@ -1,0 +1,60 @@
+import type { ExportGroupDataInput } from '@tallystar/domain';
+import { useEffect, useRef, useState } from 'react';
+import { convertToDomainError } from '../../../errors/convertToDomainError';
+import { describeError } from '../../../errors/errorMessages';
+import { useServices } from '../../../hooks/common/useServices';
+import { writeExportFile } from './writeExportFile';
+
+export type ExportState =
+  | { status: 'idle' }
+  | { status: 'running' | 'finished'; rowCount: number }
+  | { status: 'failed'; errorMessage: string };
+
+interface ExportAction {
+  state: ExportState;
+  /** Opens the share sheet, unless the export has no rows. */
+  start(input: ExportGroupDataInput): Promise<void>;
+  cancel(): void;
+}
+
+export function useExport(): ExportAction {
+  const services = useServices();
+  const [state, setState] = useState<ExportState>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function start(input: ExportGroupDataInput): Promise<void> {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    function reportState(nextState: ExportState): void {
+      if (!signal.aborted) {
+        setState(nextState);
+      }
+    }
+
+    reportState({ status: 'running', rowCount: 0 });
+    try {
+      const result = await writeExportFile(services, input, {
+        signal,
+        onProgress: rowCount => reportState({ status: 'running', rowCount }),
+      });
+      if (result && !signal.aborted) {
+        reportState({ status: 'finished', rowCount: result.rowCount });
+        if (result.rowCount > 0) {
+          await result.file.share();
+        }
+      }
+    } catch (error) {
+      reportState({ status: 'failed', errorMessage: describeError(convertToDomainError(error)) });
+    }
+  }
+
+  function cancel(): void {
+    controllerRef.current?.abort();
+    setState({ status: 'idle' });
+  }
+
+  return { state, start, cancel };
+}

@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import Plane from 'lucide-react-native/icons/plane';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { useAppTheme, useStyles } from '../../../theme';
+import { buildStyles } from './DayCell.styles';
+import type { GridDay } from './gridDays';
+
+const COUNT_TONES = { pending: 'default', partlyDone: 'warning', notDone: 'danger' } as const;
+
+type DayVariant = 'done' | 'absent' | 'nothingDue' | keyof typeof COUNT_TONES;
+
+function getVariant({ result, doneCount }: GridDay): DayVariant {
+  if (result === 'incomplete') {
+    return doneCount > 0 ? 'partlyDone' : 'notDone';
+  }
+  return result;
+}
+
+/** One day of a week. */
+export function DayCell({ day }: { day: GridDay }): ReactElement {
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles(buildStyles);
+  const variant = getVariant(day);
+  switch (variant) {
+    case 'done':
+      return (
+        <View style={[styles.cell, styles.done]}>
+          <Check size={sizes.iconSmall} color={colors.onPrimary} />
+        </View>
+      );
+    case 'absent':
+      return (
+        <View style={styles.cell}>
+          <Plane size={sizes.iconSmall} color={colors.textSecondary} />
+        </View>
+      );
+    case 'nothingDue':
+      return (
+        <View style={styles.cell}>
+          <AppText tone="secondary" allowFontScaling={false}>
+            ·
+          </AppText>
+        </View>
+      );
+    default:
+      return (
+        <View style={[styles.cell, styles[variant]]}>
+          <AppText
+            variant="captionStrong"
+            tone={COUNT_TONES[variant]}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {`${day.doneCount}/${day.dueCount}`}
+          </AppText>
+        </View>
+      );
+  }
+}
+
+/** One day of a month. Too narrow for an icon, so its height and outline repeat what its color says. */
+export function DayBar({ day }: { day: GridDay }): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View style={styles.barTrack}>
+      <View style={[styles.bar, styles[`${getVariant(day)}Bar`]]} />
+    </View>
+  );
+}
