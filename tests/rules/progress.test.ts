@@ -111,6 +111,12 @@ describe('existing progress', () => {
   it('can be changed by the tasker', () =>
     assertSucceeds(updateDoc(getReference('member', PATH), { done: false })));
 
+  it('can be changed in state missed', async () => {
+    await seedEnrollment('task1_member', { state: 'missed' });
+
+    await assertSucceeds(updateDoc(getReference('member', PATH), { done: false }));
+  });
+
   it('cannot be changed by the creator', () =>
     assertFails(updateDoc(getReference('creator', PATH), { done: false })));
 

@@ -8,12 +8,16 @@ export function buildEnrollment({ taskId = 'task-1', userId = 'user-1', ...overr
     userId,
     state: 'enrolled',
     enrolledAt: 0,
+    dueDay: null,
     submissionNumber: 0,
     submission: null,
     submittedAt: null,
     rejectReason: null,
     decidedBy: null,
     decidedAt: null,
+    approval: null,
+    isReviewRequired: false,
+    fieldsBeforeApproval: null,
     history: [],
     ...overrides,
   };
@@ -45,6 +49,27 @@ export function buildSubmittedEnrollment({
       isLate: false,
       ...submission,
     },
+    ...overrides,
+  });
+}
+
+/** An admin's approval of submission 1, for 20 stars. */
+export function buildApproval(overrides = {}) {
+  return {
+    method: 'reviewed',
+    stars: 20,
+    submissionNumber: 1,
+    at: 0,
+    day: '1970-01-01',
+    ...overrides,
+  };
+}
+
+/** `approval` overrides single fields of `buildApproval`. */
+export function buildApprovedEnrollment({ approval = {}, ...overrides } = {}) {
+  return buildSubmittedEnrollment({
+    state: 'approved',
+    approval: buildApproval(approval),
     ...overrides,
   });
 }

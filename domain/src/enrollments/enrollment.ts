@@ -6,7 +6,7 @@ const MAX_HISTORY_LENGTH = 100;
 /** The `subtaskId` of the progress document that holds the task-level photo. */
 export const TASK_PHOTO_SUBTASK_ID = 'task-photo';
 
-export type EnrollmentState = 'enrolled' | 'submitted' | 'approved' | 'withdrawn';
+export type EnrollmentState = 'enrolled' | 'submitted' | 'approved' | 'missed' | 'withdrawn';
 
 export interface SubmittedPhoto {
   storageKey: string;
@@ -26,8 +26,20 @@ export interface Submission {
   isLate: boolean;
 }
 
+/** One payment for an enrollment. */
+export interface Approval {
+  /** By an admin's decision on a submission, by the server, or by `recordCompletion`. */
+  method: 'reviewed' | 'automatic' | 'recorded';
+  stars: number;
+  submissionNumber: number;
+  at: number;
+  /** The day of `at` in the time zone that the group had then. */
+  day: string;
+}
+
 export interface EnrollmentEvent {
-  type: 'submitted' | 'retracted' | 'approved' | 'rejected';
+  type:
+    'submitted' | 'retracted' | 'approved' | 'autoApproved' | 'recorded' | 'rejected' | 'revoked';
   actorId: string;
   at: number;
   submissionNumber: number;
@@ -41,17 +53,32 @@ export interface Enrollment {
   userId: string;
   state: EnrollmentState;
   enrolledAt: number;
+  /** A copy of the task's. */
+  dueDay: string | null;
   submissionNumber: number;
   /** The pending or most recently decided submission. */
   submission: Submission | null;
   submittedAt: number | null;
   /** Set from a rejection until the next submission. */
   rejectReason: string | null;
+  /** Null for an automatic approval. */
   decidedBy: string | null;
   decidedAt: number | null;
+  /** Null unless `state` is 'approved'. */
+  approval: Approval | null;
+  /** True once an admin has rejected or revoked. It rules out an automatic approval. */
+  isReviewRequired: boolean;
+  /** What revoking restores. Null unless `approval.method` is 'recorded'. */
+  fieldsBeforeApproval: Pick<
+    Enrollment,
+    'state' | 'rejectReason' | 'decidedBy' | 'decidedAt'
+  > | null;
   /** The latest `MAX_HISTORY_LENGTH` events, oldest first. */
   history: EnrollmentEvent[];
 }
+
+/** The new state of one user's enrollment, with any other fields that change. */
+export type EnrollmentChange = Pick<Enrollment, 'userId' | 'state'> & Partial<Enrollment>;
 
 export interface SubtaskProgress {
   id: string;
@@ -70,6 +97,11 @@ export function getEnrollmentId(taskId: string, userId: string): string {
 
 export function getProgressId(enrollmentId: string, subtaskId: string): string {
   return `${enrollmentId}_${subtaskId}`;
+}
+
+/** True for work that still takes ticks and photos, and can be submitted. */
+export function isUnsubmittedState(state: EnrollmentState | null | undefined): boolean {
+  return state === 'enrolled' || state === 'missed';
 }
 
 export function appendHistoryEvent(

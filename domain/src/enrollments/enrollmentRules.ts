@@ -1,7 +1,13 @@
 import { DomainError } from '../common';
-import { hasRole, type Group, type Membership } from '../groups';
-import { findTaskAvailabilityError, getEnrolleeState, type Task } from '../tasks';
-import type { Enrollment } from './enrollment';
+import { hasRole, type Membership } from '../groups';
+import {
+  findTaskAvailabilityError,
+  getEnrolleeState,
+  getRemainingCapacity,
+  hasDeadlinePassed,
+  type Task,
+} from '../tasks';
+import { isUnsubmittedState } from './enrollment';
 import { getMissingRequirements, type ProgressEntries } from './submission';
 
 function findAlreadyApprovedError(task: Task, userId: string): DomainError | null {
@@ -10,15 +16,16 @@ function findAlreadyApprovedError(task: Task, userId: string): DomainError | nul
     : null;
 }
 
+/** Why `userId` has no unsubmitted work in `task`. Missed work is unsubmitted. */
 export function findNotEnrolledError(task: Task, userId: string): DomainError | null {
-  const state = getEnrolleeState(task, userId) ?? 'none';
-  if (state === 'enrolled') {
+  const state = getEnrolleeState(task, userId);
+  if (isUnsubmittedState(state)) {
     return null;
   }
   return new DomainError(
     'NOT_ENROLLED',
-    `userId=${userId} has state=${state} in taskId=${task.id}, expected state=enrolled`,
-    { state },
+    `userId=${userId} has state=${state} in taskId=${task.id}, expected enrolled or missed`,
+    { state: state ?? 'none' },
   );
 }
 
@@ -35,11 +42,33 @@ function findIncompleteError(task: Task, progress: ProgressEntries): DomainError
   );
 }
 
+/** The enrollee whose offer the next member to enroll takes. */
+export function findReplacedUserId(task: Task): string | undefined {
+  return getRemainingCapacity(task) > 0 ? undefined : task.offeredUserIds[0];
+}
+
 export function findEnrollError(task: Task, userId: string, now: number): DomainError | null {
   if (task.status !== 'open') {
     return new DomainError('TASK_NOT_OPEN', `taskId=${task.id} has status=${task.status}`);
   }
-  return findAlreadyApprovedError(task, userId) ?? findTaskAvailabilityError(task, now);
+  const hasOpenOffer = findReplacedUserId(task) !== undefined && !hasDeadlinePassed(task, now);
+  return (
+    findAlreadyApprovedError(task, userId) ??
+    (hasOpenOffer ? null : findTaskAvailabilityError(task, now))
+  );
+}
+
+function findLeaveTaskError(task: Task, userId: string): DomainError | null {
+  if (task.assignment !== null) {
+    return new DomainError(
+      'ENROLLMENT_ASSIGNED',
+      `taskId=${task.id} is assigned to userId=${userId}`,
+    );
+  }
+  // Leaving would erase the miss from the member's statistics.
+  return task.missedUserIds.includes(userId)
+    ? new DomainError('ENROLLMENT_MISSED', `userId=${userId} has missed taskId=${task.id}`)
+    : null;
 }
 
 /** Why the user of `actorMembership` cannot leave `task`, or release `userId` from it. */
@@ -48,20 +77,52 @@ export function findWithdrawError(
   userId: string,
   actorMembership: Membership,
 ): DomainError | null {
-  if (userId !== actorMembership.userId && !hasRole(actorMembership, 'admin')) {
+  if (hasRole(actorMembership, 'admin')) {
+    return findNotEnrolledError(task, userId);
+  }
+  if (userId !== actorMembership.userId) {
     return new DomainError('FORBIDDEN', `Withdrawing userId=${userId} requires role=admin`);
   }
-  return findNotEnrolledError(task, userId);
+  return findNotEnrolledError(task, userId) ?? findLeaveTaskError(task, userId);
+}
+
+export function findBeforeDueDayError(task: Task, now: number): DomainError | null {
+  const { isDueDayOnly, dueDayStartAt } = task;
+  if (!isDueDayOnly || dueDayStartAt === null || now >= dueDayStartAt) {
+    return null;
+  }
+  return new DomainError('BEFORE_DUE_DAY', `now=${now} is before dueDayStartAt=${dueDayStartAt}`, {
+    dueDayStartAt,
+  });
 }
 
 export function findSubmitError(
   task: Task,
   userId: string,
   progress: ProgressEntries,
+  now: number,
 ): DomainError | null {
   return (
     findAlreadyApprovedError(task, userId) ??
     findNotEnrolledError(task, userId) ??
+    findBeforeDueDayError(task, now) ??
+    findIncompleteError(task, progress)
+  );
+}
+
+/** As `findSubmitError`, for a user who first enrolls if they have not. */
+export function findCompleteTaskError(
+  task: Task,
+  userId: string,
+  progress: ProgressEntries,
+  now: number,
+): DomainError | null {
+  if (getEnrolleeState(task, userId) !== null) {
+    return findSubmitError(task, userId, progress, now);
+  }
+  return (
+    findEnrollError(task, userId, now) ??
+    findBeforeDueDayError(task, now) ??
     findIncompleteError(task, progress)
   );
 }
@@ -77,27 +138,4 @@ export function findRetractError(task: Task, userId: string): DomainError | null
       `userId=${userId} has no pending submission in taskId=${task.id}`,
     )
   );
-}
-
-/** Why `adminId` cannot approve or reject `submissionNumber` of `enrollment`. */
-export function findDecisionError(
-  enrollment: Pick<Enrollment, 'userId' | 'state' | 'submissionNumber'>,
-  submissionNumber: number,
-  adminId: string,
-  { adminIds }: Pick<Group, 'adminIds'>,
-): DomainError | null {
-  if (enrollment.state !== 'submitted' || enrollment.submissionNumber !== submissionNumber) {
-    return new DomainError(
-      'STALE_SUBMISSION',
-      `submissionNumber=${submissionNumber} is not pending: the enrollment has ` +
-        `state=${enrollment.state} and submissionNumber=${enrollment.submissionNumber}`,
-    );
-  }
-  if (enrollment.userId === adminId && adminIds.length > 1) {
-    return new DomainError(
-      'SELF_APPROVAL',
-      `adminId=${adminId} is the submitter, and the group has adminCount=${adminIds.length}`,
-    );
-  }
-  return null;
 }

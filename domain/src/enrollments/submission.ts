@@ -59,3 +59,16 @@ export function buildSubmission(task: Task, progress: ProgressEntries, now: numb
     isLate: hasDeadlinePassed(task, now),
   };
 }
+
+/** The ticks and photos that `submission` was built from. */
+export function listSubmittedProgress({ subtasks, photos }: Submission): ProgressEntries {
+  const photoKeys = new Map(
+    photos.map(({ subtaskId, storageKey }) => [subtaskId ?? TASK_PHOTO_SUBTASK_ID, storageKey]),
+  );
+  const subtaskIds = new Set([...subtasks.map(({ id }) => id), ...photoKeys.keys()]);
+  return [...subtaskIds].map(subtaskId => ({
+    subtaskId,
+    done: true,
+    photoKey: photoKeys.get(subtaskId) ?? null,
+  }));
+}

@@ -1,2 +1,3 @@
-export * from './leaderboard';
 export * from './ledgerEntry';
+export * from './ledgerRules';
+export * from './ledgerSchemas';

@@ -1,4 +1,10 @@
-import { getTargetTime, isTargetExportable, isTargetFinished } from './targetRules';
+import { buildTask } from '../../../tests/support/buildTask';
+import {
+  getTargetStatus,
+  getTargetTime,
+  isTargetExportable,
+  isTargetFinished,
+} from './targetRules';
 
 const NOW = 1000;
 const TASK = { status: 'open', deadline: 2000, enrolledUserIds: [], submittedUserIds: [] };
@@ -41,4 +47,10 @@ it.each([
   ['reward', { ...REWARD, expiresAt: null }],
 ])('cannot export a %s without a date', (_, target) => {
   expect(isTargetExportable(target, NOW)).toBe(false);
+});
+
+it('treats a task as finished for a user who missed it', () => {
+  const task = buildTask({ deadline: 0, missedUserIds: ['user1'], enrolledUserIds: ['user2'] });
+
+  expect(getTargetStatus(task, 'user1', NOW)).toBe('finished');
 });

@@ -59,6 +59,7 @@ export function getTargetStatus(target: TargetDocument, userId: string, now: num
     case 'submitted':
       return 'submitted';
     case 'approved':
+    case 'missed':
       return 'finished';
     case null:
       return target.status === 'open' && !hasDeadlinePassed(target, now) ? 'pending' : 'finished';

@@ -1,30 +1,31 @@
 import fc from 'fast-check';
 import { buildTask } from '../../../tests/support/buildTask';
 import { getRemainingCapacity, listEnrolleeIds } from './task';
-import { getEnrolleeState, moveEnrollees } from './taskEnrollees';
+import { getEnrolleeState, moveEnrollee } from './taskEnrollees';
 
 const SEED = 20270108;
 
 const transitionsArbitrary = fc.array(
   fc.tuple(
     fc.constantFrom('a', 'b', 'c'),
-    fc.constantFrom('enrolled', 'submitted', 'approved', 'withdrawn'),
+    fc.constantFrom('enrolled', 'submitted', 'approved', 'missed', 'withdrawn'),
   ),
 );
 
 function applyTransitions(transitions) {
   return transitions.reduce(
-    (task, [userId, state]) => ({ ...task, ...moveEnrollees(task, [userId], state) }),
+    (task, [userId, state]) => moveEnrollee(task, { userId, state }),
     buildTask(),
   );
 }
 
-it('counts enrolled, submitted and approved members toward the capacity', () => {
+it('counts enrolled, submitted, approved and missed members toward the capacity', () => {
   const task = buildTask({
-    maxEnrollees: 5,
+    maxEnrollees: 6,
     enrolledUserIds: ['a'],
     submittedUserIds: ['b'],
     approvedUserIds: ['c'],
+    missedUserIds: ['d'],
   });
 
   expect(getRemainingCapacity(task)).toBe(2);

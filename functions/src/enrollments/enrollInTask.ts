@@ -1,41 +1,47 @@
 import {
+  buildNewEnrollment,
   findEnrollError,
-  getEnrollmentId,
-  moveEnrollees,
+  findReplacedUserId,
+  isUnsubmittedState,
   throwIfError,
+  type Enrollment,
+  type Task,
   type TaskInput,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { updateTaskDocument } from '../tasks/taskDocuments';
+import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { readTaskAndEnrollment } from './enrollmentDocuments';
+import { saveTask } from './saveTask';
+import { readUserWithdrawal, writeWithdrawal } from './withdrawal';
+
+/**
+ * Saves the caller's new `enrollment`, in place of an enrollee who has offered theirs. It may read
+ * before it writes, so call it after the transaction's other reads and before its other writes.
+ */
+export async function addEnrollment(
+  context: GroupCommandContext,
+  task: Task,
+  enrollment: Enrollment,
+): Promise<Task> {
+  const replacedUserId = findReplacedUserId(task);
+  if (replacedUserId === undefined) {
+    return saveTask(context, task, task, [enrollment]);
+  }
+  const withdrawal = await readUserWithdrawal(context, task, replacedUserId);
+  notifyAboutTask(context, task, [replacedUserId], { type: 'offerTaken', actorId: context.userId });
+  return writeWithdrawal(context, withdrawal, [enrollment]);
+}
 
 export async function enrollInTask(
   context: GroupCommandContext,
-  { groupId, taskId }: TaskInput,
+  { taskId }: TaskInput,
 ): Promise<void> {
-  const { database, transaction, userId, now } = context;
+  const { userId, now } = context;
   const { task, enrollment } = await readTaskAndEnrollment(context, taskId, userId);
-  if (enrollment?.state === 'enrolled' || enrollment?.state === 'submitted') {
+  if (isUnsubmittedState(enrollment?.state) || enrollment?.state === 'submitted') {
     return;
   }
   throwIfError(findEnrollError(task, userId, now));
 
-  const id = getEnrollmentId(taskId, userId);
-  transaction.set(database.enrollments.doc(id), {
-    id,
-    groupId,
-    taskId,
-    userId,
-    state: 'enrolled',
-    enrolledAt: now,
-    // A reset would let a decision on an earlier submission match a new one.
-    submissionNumber: enrollment?.submissionNumber ?? 0,
-    submission: null,
-    submittedAt: null,
-    rejectReason: null,
-    decidedBy: null,
-    decidedAt: null,
-    history: enrollment?.history ?? [],
-  });
-  updateTaskDocument(context, task, moveEnrollees(task, [userId], 'enrolled'));
+  await addEnrollment(context, task, buildNewEnrollment(task, userId, now, enrollment));
 }

@@ -1,22 +1,36 @@
 import {
-  appendHistoryEvent,
   getEnrollmentId,
+  getMembershipId,
   type Enrollment,
-  type SubtaskProgress,
+  type EnrollmentInput,
+  type Membership,
   type Task,
 } from '@tallystar/domain';
-import type { Query } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type {
-  GroupCommandContext,
+  CommandContext,
   GroupTransactionContext,
   TransactionContext,
 } from '../commands/commandContext';
-import type { Database } from '../database/database';
-import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
+import { assertInGroup, readDocuments } from '../database/documents';
 
-// An enrollment needs one document per subtask and one for the task photo. Clients create them, so
-// without a limit a member could make the transaction that removes them too large to commit.
-const MAX_PROGRESS_DOCUMENTS = 100;
+/** A task, an enrollment in it and the enrollee's membership. */
+export type ApprovalReferences = [
+  DocumentReference<Task>,
+  DocumentReference<Enrollment>,
+  DocumentReference<Membership>,
+];
+
+export function listApprovalReferences(
+  { database }: CommandContext,
+  { groupId, taskId, userId }: EnrollmentInput,
+): ApprovalReferences {
+  return [
+    database.tasks.doc(taskId),
+    database.enrollments.doc(getEnrollmentId(taskId, userId)),
+    database.memberships.doc(getMembershipId(groupId, userId)),
+  ];
+}
 
 /** `enrollment` is undefined when `userId` has never enrolled in the task. */
 export async function readTaskAndEnrollment(
@@ -33,41 +47,14 @@ export async function readTaskAndEnrollment(
   return { task, enrollment };
 }
 
-export function queryProgress(
-  database: Database,
-  taskId: string,
-  userId: string,
-): Query<SubtaskProgress> {
-  return database.progress
-    .where('enrollmentId', '==', getEnrollmentId(taskId, userId))
-    .limit(MAX_PROGRESS_DOCUMENTS);
-}
-
-export function updateEnrollment(
+/** In the order of `userIds`, with undefined for a user who has never enrolled in the task. */
+export function readEnrollments(
   { database, transaction }: TransactionContext,
-  enrollmentId: string,
-  changes: Partial<Enrollment>,
-): void {
-  updateDocument(transaction, database.enrollments.doc(enrollmentId), changes);
-}
-
-/** The fields that record the caller's decision on the pending submission of `enrollment`. */
-export function buildDecisionFields(
-  { userId, now }: GroupCommandContext,
-  { history, submissionNumber }: Enrollment,
-  type: 'approved' | 'rejected',
-  reason: string | null,
-): Pick<Enrollment, 'decidedBy' | 'decidedAt' | 'rejectReason' | 'history'> {
-  return {
-    decidedBy: userId,
-    decidedAt: now,
-    rejectReason: reason,
-    history: appendHistoryEvent(history, {
-      type,
-      actorId: userId,
-      at: now,
-      submissionNumber,
-      reason,
-    }),
-  };
+  taskId: string,
+  userIds: string[],
+): Promise<(Enrollment | undefined)[]> {
+  return readDocuments(
+    transaction,
+    ...userIds.map(userId => database.enrollments.doc(getEnrollmentId(taskId, userId))),
+  );
 }

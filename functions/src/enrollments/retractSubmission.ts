@@ -1,14 +1,8 @@
-import {
-  appendHistoryEvent,
-  findRetractError,
-  moveEnrollees,
-  throwIfError,
-  type TaskInput,
-} from '@tallystar/domain';
+import { applyRetraction, findRetractError, throwIfError, type TaskInput } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup } from '../database/documents';
-import { updateTaskDocument } from '../tasks/taskDocuments';
-import { readTaskAndEnrollment, updateEnrollment } from './enrollmentDocuments';
+import { readTaskAndEnrollment } from './enrollmentDocuments';
+import { saveTask } from './saveTask';
 
 export async function retractSubmission(
   context: GroupCommandContext,
@@ -19,17 +13,5 @@ export async function retractSubmission(
   assertInGroup(enrollment, groupId, `The enrollment of userId=${userId}`);
   throwIfError(findRetractError(task, userId));
 
-  updateEnrollment(context, enrollment.id, {
-    state: 'enrolled',
-    submission: null,
-    submittedAt: null,
-    history: appendHistoryEvent(enrollment.history, {
-      type: 'retracted',
-      actorId: userId,
-      at: now,
-      submissionNumber: enrollment.submissionNumber,
-      reason: null,
-    }),
-  });
-  updateTaskDocument(context, task, moveEnrollees(task, [userId], 'enrolled'));
+  saveTask(context, task, task, [applyRetraction(enrollment, now)]);
 }

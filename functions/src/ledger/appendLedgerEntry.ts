@@ -1,21 +1,31 @@
-import type { LedgerEntry, Membership, RefundCause } from '@tallystar/domain';
+import {
+  getDay,
+  getLedgerEntryCounts,
+  isEarningEntry,
+  type LedgerEntry,
+  type Membership,
+} from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import type { TransactionContext } from '../commands/commandContext';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
 import { updateDocument } from '../database/documents';
+import { incrementStatistics } from '../statistics/writeStatistics';
 
 type LedgerEntryFields = Pick<
   LedgerEntry,
   'delta' | 'reason' | 'refId' | 'subjectType' | 'subjectId' | 'title' | 'emoji' | 'actorId'
-> & { refundCause?: RefundCause };
+> &
+  Partial<Pick<LedgerEntry, 'refundCause' | 'approval' | 'note'>>;
 
-function getEntryReference(
+export function getEntryReference(
   database: Database,
   userId: string,
-  { reason, refId }: LedgerEntryFields,
+  { reason, refId, approval }: Pick<LedgerEntryFields, 'reason' | 'refId' | 'approval'>,
 ): DocumentReference<LedgerEntry> {
-  return database.ledger.doc(deriveId(userId, reason, refId));
+  // A revoked enrollment is paid again, under its next submission number.
+  const cause = approval ? [refId, approval.submissionNumber] : [refId];
+  return database.ledger.doc(deriveId(userId, reason, ...cause));
 }
 
 function getChangedTotal(
@@ -24,6 +34,7 @@ function getChangedTotal(
 ): Partial<Membership> {
   switch (subjectType) {
     case 'task':
+    case 'group':
       return { earnedStars: membership.earnedStars + delta };
     case 'individualReward':
       return { spentStars: membership.spentStars - delta };
@@ -33,37 +44,48 @@ function getChangedTotal(
 }
 
 /**
- * The only code that changes a balance. `membership` must have been read in this transaction, and
- * a transaction appends at most one row per member.
+ * The only code that changes a balance. `membership` must have been read in this transaction, or
+ * be the result of its previous call for that member.
  *
  * The row's id derives from its cause, so a second payment for that cause fails the whole commit.
  */
 export function appendLedgerEntry(
-  { database, transaction, now }: TransactionContext,
+  context: GroupTransactionContext,
   membership: Membership,
   fields: LedgerEntryFields,
-): void {
+): Membership {
+  const { database, transaction, group, now } = context;
   const { groupId, userId, starBalance } = membership;
-  const balanceAfter = starBalance + fields.delta;
+  const { delta, refundCause = null, approval = null, note = null } = fields;
+  const balanceAfter = starBalance + delta;
   if (!Number.isInteger(balanceAfter) || balanceAfter < 0) {
-    throw new RangeError(`delta=${fields.delta} is invalid for starBalance=${starBalance}`);
+    throw new RangeError(`delta=${delta} is invalid for starBalance=${starBalance}`);
   }
 
-  const sequence = membership.ledgerEntryCount + 1;
   const reference = getEntryReference(database, userId, fields);
-  transaction.create(reference, {
+  const entry: LedgerEntry = {
     ...fields,
     id: reference.id,
     groupId,
     userId,
-    refundCause: fields.refundCause ?? null,
+    refundCause,
+    approval,
+    note,
     at: now,
-    sequence,
+    day: approval?.day ?? getDay(now, group.timeZone),
+    sequence: membership.ledgerEntryCount + 1,
     balanceAfter,
-  });
-  updateDocument(transaction, database.memberships.doc(membership.id), {
+  };
+  const membershipChanges = {
     starBalance: balanceAfter,
-    ledgerEntryCount: sequence,
+    ledgerEntryCount: entry.sequence,
     ...getChangedTotal(membership, fields),
-  });
+  };
+
+  transaction.create(reference, entry);
+  updateDocument(transaction, database.memberships.doc(membership.id), membershipChanges);
+  if (isEarningEntry(entry)) {
+    incrementStatistics(context, { userId, day: entry.day, counts: getLedgerEntryCounts(entry) });
+  }
+  return { ...membership, ...membershipChanges };
 }

@@ -1,15 +1,15 @@
-import type { Membership } from '@tallystar/domain';
-import { AggregateField, type Query, type Transaction } from 'firebase-admin/firestore';
+import { EARNING_REASONS, MINUTE_MS, type Membership } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { readDocuments, readQuery } from '../database/documents';
-import { processDocuments, type JobSummary } from '../jobs/processDocuments';
+import { sumField } from '../database/sumField';
+import type { JobSummary } from '../jobs/processDocuments';
+import { runResumableJob } from '../jobs/runResumableJob';
+import { listStatisticsMismatches, type StatisticsMismatch } from '../statistics/auditStatistics';
 
-interface AuditContext {
-  database: Database;
-  transaction: Transaction;
-  groupId: string;
-}
+/** Within the scheduled function's timeout of 30 minutes. */
+const TIME_LIMIT_MS = 25 * MINUTE_MS;
 
 interface MemberMismatch {
   invariant: 'memberBalance';
@@ -20,87 +20,87 @@ interface MemberMismatch {
 
 interface GroupMismatch {
   invariant: 'groupTotal';
-  approvedStars: number;
+  earnedStars: number;
   balanceSum: number;
   contributedStars: number;
   redeemedStars: number;
 }
 
-async function sumField<Document>(
-  transaction: Transaction,
-  query: Query<Document>,
-  fieldName: keyof Document & string,
-): Promise<number> {
-  const snapshot = await transaction.get(query.aggregate({ sum: AggregateField.sum(fieldName) }));
-  return snapshot.data().sum;
-}
+type Mismatch = MemberMismatch | GroupMismatch | StatisticsMismatch;
 
 /** A balance equals the sum of the member's ledger deltas and is not negative. */
 async function findMemberMismatch(
-  { database, transaction, groupId }: AuditContext,
+  { database, transaction, group }: GroupTransactionContext,
   { userId, starBalance }: Membership,
 ): Promise<MemberMismatch | null> {
-  const entries = database.ledger.where('groupId', '==', groupId).where('userId', '==', userId);
+  const entries = database.ledger.where('groupId', '==', group.id).where('userId', '==', userId);
   const ledgerSum = await sumField(transaction, entries, 'delta');
   return starBalance === ledgerSum && starBalance >= 0
     ? null
     : { invariant: 'memberBalance', userId, starBalance, ledgerSum };
 }
 
-/** Every approved star is in a balance, an active group reward or an uncancelled redemption. */
+/** Every earned star is in a balance, an active group reward or an uncancelled redemption. */
 async function findGroupMismatch(
-  { database, transaction, groupId }: AuditContext,
+  { database, transaction, group }: GroupTransactionContext,
   memberships: Membership[],
+  earnedStars: number,
 ): Promise<GroupMismatch | null> {
-  const approvals = database.ledger
-    .where('groupId', '==', groupId)
-    .where('reason', '==', 'approval');
   const activeRewards = database.rewards
-    .where('groupId', '==', groupId)
+    .where('groupId', '==', group.id)
     .where('state', '==', 'active');
   const uncancelledRedemptions = database.redemptions
-    .where('groupId', '==', groupId)
+    .where('groupId', '==', group.id)
     .where('state', 'in', ['redeemed', 'fulfilled']);
-  const [approvedStars, contributedStars, redeemedStars] = await Promise.all([
-    sumField(transaction, approvals, 'delta'),
+  const [contributedStars, redeemedStars] = await Promise.all([
     sumField(transaction, activeRewards, 'contributedStars'),
     sumField(transaction, uncancelledRedemptions, 'stars'),
   ]);
 
   const balanceSum = memberships.reduce((sum, { starBalance }) => sum + starBalance, 0);
-  return approvedStars === balanceSum + contributedStars + redeemedStars
+  return earnedStars === balanceSum + contributedStars + redeemedStars
     ? null
-    : { invariant: 'groupTotal', approvedStars, balanceSum, contributedStars, redeemedStars };
+    : { invariant: 'groupTotal', earnedStars, balanceSum, contributedStars, redeemedStars };
 }
 
-async function listMismatches(context: AuditContext): Promise<(MemberMismatch | GroupMismatch)[]> {
-  const { database, transaction, groupId } = context;
-  const [group] = await readDocuments(transaction, database.groups.doc(groupId));
-  if (!group || group.isDeleting) {
-    return [];
-  }
-
-  const memberships = await readQuery(
-    transaction,
-    database.memberships.where('groupId', '==', groupId),
-  );
+async function listMismatches(context: GroupTransactionContext): Promise<Mismatch[]> {
+  const { database, transaction, group } = context;
+  const earningEntries = database.ledger
+    .where('groupId', '==', group.id)
+    .where('reason', 'in', EARNING_REASONS);
+  const [memberships, earnedStars] = await Promise.all([
+    readQuery(transaction, database.memberships.where('groupId', '==', group.id)),
+    sumField(transaction, earningEntries, 'delta'),
+  ]);
   const results = await Promise.all([
     ...memberships.map(membership => findMemberMismatch(context, membership)),
-    findGroupMismatch(context, memberships),
+    findGroupMismatch(context, memberships, earnedStars),
+    listStatisticsMismatches(context, earnedStars),
   ]);
-  return results.filter(mismatch => mismatch !== null);
+  return results.flat().filter(mismatch => mismatch !== null);
 }
 
-/** Logs one error for each group that violates a ledger invariant. It repairs nothing. */
-export function auditBalances(database: Database): Promise<JobSummary> {
-  return processDocuments(database.groups, async ({ id: groupId }) => {
-    // A read-only transaction sees one snapshot and takes no locks, so commands run meanwhile.
-    const mismatches = await database.firestore.runTransaction(
-      transaction => listMismatches({ database, transaction, groupId }),
-      { readOnly: true },
-    );
-    if (mismatches.length > 0) {
-      logger.error(`Balance mismatch in groupId=${groupId}`, { groupId, mismatches });
-    }
-  });
+async function auditGroup(database: Database, groupId: string, now: number): Promise<void> {
+  // A read-only transaction sees one snapshot and takes no locks, so commands run meanwhile.
+  const mismatches = await database.firestore.runTransaction(
+    async transaction => {
+      const [group] = await readDocuments(transaction, database.groups.doc(groupId));
+      return group && !group.isDeleting
+        ? listMismatches({ database, transaction, group, now })
+        : [];
+    },
+    { readOnly: true },
+  );
+  if (mismatches.length > 0) {
+    logger.error(`Balance mismatch in groupId=${groupId}`, { groupId, mismatches });
+  }
+}
+
+/** Logs one error for each group whose balances or statistics are wrong. It repairs nothing. */
+export function auditBalances(database: Database, now: number): Promise<JobSummary> {
+  return runResumableJob(
+    database,
+    { name: 'auditBalances', query: database.groups, timeLimitMs: TIME_LIMIT_MS },
+    group => auditGroup(database, group.id, now),
+  );
 }

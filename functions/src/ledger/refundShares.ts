@@ -12,7 +12,7 @@ import { appendLedgerEntry } from './appendLedgerEntry';
 type RefundFields = Pick<
   LedgerEntry,
   'refId' | 'subjectType' | 'subjectId' | 'title' | 'emoji' | 'actorId'
-> & { refundCause: RefundCause };
+> & { refundCause: RefundCause; note?: string };
 
 /**
  * Returns each share to its payer, former members included. It reads their memberships before it
@@ -24,7 +24,7 @@ export async function refundShares(
   fields: RefundFields,
 ): Promise<void> {
   const { database, transaction, group } = context;
-  const { actorId, subjectId, title, emoji } = fields;
+  const { actorId, subjectId, title, emoji, refundCause, note } = fields;
   const memberships = await readDocuments(
     transaction,
     ...shares.map(({ userId }) => database.memberships.doc(getMembershipId(group.id, userId))),
@@ -43,6 +43,8 @@ export async function refundShares(
       title,
       emoji,
       stars,
+      refundCause,
+      ...(note ? { note } : {}),
     });
   });
 }

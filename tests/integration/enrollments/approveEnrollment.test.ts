@@ -13,6 +13,7 @@ import {
   createApprovedFixture,
   createEnrolledFixture,
   createSubmittedFixture,
+  editTask,
   getEnrollment,
   getTask,
   insertProofPhoto,
@@ -92,4 +93,12 @@ it('deletes the progress, leaving the photo in the submission', async () => {
 
   expect(await listProgress(fixture)).toEqual([]);
   expect((await getEnrollment(fixture)).submission.photos).toMatchObject([{ storageKey }]);
+});
+
+it('keeps the 12 stars that were paid on a task that is now worth 50', async () => {
+  const fixture = await createApprovedFixture({ stars: 12 });
+
+  await editTask(fixture, { stars: 50 });
+
+  expect((await getTask(fixture)).approvals).toMatchObject([{ userId: fixture.userId, stars: 12 }]);
 });

@@ -1,3 +1,4 @@
+import { expectStatistics } from '../statistics/expectStatistics';
 import { listDocuments } from '../support/testBackend';
 
 function sumField(documents, fieldName) {
@@ -19,30 +20,39 @@ function expectMemberInvariant(membership, ledger) {
   expect(starBalance).toBe(earnedStars - spentStars - contributedStars);
 }
 
+function expectPaidOnce({ id, state, approval }, ledger) {
+  const entries = ledger.filter(entry => entry.refId === id);
+  expect(sumField(entries, 'delta')).toBe(state === 'approved' ? approval.stars : 0);
+}
+
 /**
- * Asserts both ledger invariants on a group's documents, and returns those documents. It shares no
+ * Asserts the ledger invariants on a group's documents, and returns those documents. It shares no
  * code with `auditBalances`, and sums the contributions themselves, not the rewards' totals.
  */
 export async function expectInvariants({ groupId }) {
-  const [memberships, ledger, rewards, contributions, redemptions] = await Promise.all(
-    ['memberships', 'ledger', 'rewards', 'contributions', 'redemptions'].map(collectionName =>
-      listDocuments(collectionName, { groupId }),
+  const [memberships, ledger, rewards, contributions, redemptions, enrollments] = await Promise.all(
+    ['memberships', 'ledger', 'rewards', 'contributions', 'redemptions', 'enrollments'].map(
+      collectionName => listDocuments(collectionName, { groupId }),
     ),
   );
 
   memberships.forEach(membership => expectMemberInvariant(membership, ledger));
+  enrollments.forEach(enrollment => expectPaidOnce(enrollment, ledger));
+  await expectStatistics(groupId, ledger, enrollments);
 
-  const approvals = ledger.filter(entry => entry.reason === 'approval');
+  const earnings = ledger.filter(({ reason }) =>
+    ['approval', 'reversal', 'adjustment'].includes(reason),
+  );
   const activeRewardIds = rewards.filter(({ state }) => state === 'active').map(({ id }) => id);
   const activeContributions = contributions.filter(({ rewardId }) =>
     activeRewardIds.includes(rewardId),
   );
   const uncancelledRedemptions = redemptions.filter(({ state }) => state !== 'cancelled');
-  expect(sumField(approvals, 'delta')).toBe(
+  expect(sumField(earnings, 'delta')).toBe(
     sumField(memberships, 'starBalance') +
       sumField(activeContributions, 'stars') +
       sumField(uncancelledRedemptions, 'stars'),
   );
 
-  return { memberships, ledger, rewards, contributions, redemptions };
+  return { memberships, ledger, rewards, contributions, redemptions, enrollments };
 }

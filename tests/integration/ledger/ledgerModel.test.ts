@@ -1,14 +1,16 @@
 import { HOUR_MS } from '@tallystar/domain';
 import fc from 'fast-check';
 import { runAs } from '../rewards/rewardFixtures';
-import { createModel, expectModelState } from './ledgerModel';
+import { APPROVAL_OPERATIONS } from './approvalOperations';
+import { closeFullyApprovedTasks, createModel, expectModelState } from './ledgerModel';
 import { MEMBER_OPERATIONS } from './memberOperations';
 import { REWARD_OPERATIONS } from './rewardOperations';
+import { TASK_OPERATIONS } from './taskOperations';
 
 const SEED = 1;
 const SEQUENCE_LENGTH = 50;
-/** Rounded up to whole sequences. Fewer than the default may not reach every kind of refund. */
-const COMMAND_COUNT = Number(process.env.MODEL_TEST_COMMAND_COUNT ?? 200);
+/** Rounded up to whole sequences. Fewer than the default may not reach every kind of row. */
+const COMMAND_COUNT = Number(process.env.MODEL_TEST_COMMAND_COUNT ?? 400);
 const TIMEOUT_PER_COMMAND_MS = 1000;
 const MIN_ACCEPTED_RATIO = 0.6;
 
@@ -16,7 +18,12 @@ const MIN_ACCEPTED_RATIO = 0.6;
  * An operation is chosen by `weight` among those whose `listTargets` is not empty. Its `run` sends
  * the real command, applies the expected effect to the model and returns whether it was accepted.
  */
-const OPERATIONS = { ...REWARD_OPERATIONS, ...MEMBER_OPERATIONS };
+const OPERATIONS = {
+  ...REWARD_OPERATIONS,
+  ...MEMBER_OPERATIONS,
+  ...TASK_OPERATIONS,
+  ...APPROVAL_OPERATIONS,
+};
 
 const rareBooleanArbitrary = fc.nat(5).map(value => value === 0);
 
@@ -26,6 +33,9 @@ const stepArbitrary = fc.record({
   memberIndex: fc.nat(2),
   includesEnded: rareBooleanArbitrary,
   hasOutdatedCost: rareBooleanArbitrary,
+  isAssigned: fc.boolean(),
+  approvalRequired: fc.boolean(),
+  delta: fc.integer({ min: -40, max: 40 }).filter(delta => delta !== 0),
   stars: fc.integer({ min: 1, max: 20 }),
   taskStars: fc.integer({ min: 1, max: 60 }),
   cost: fc.integer({ min: 1, max: 40 }),
@@ -56,6 +66,7 @@ async function runSequence(steps) {
       if (await OPERATIONS[name].run(model, targets[step.targetIndex % targets.length], step)) {
         acceptedNames.push(name);
       }
+      closeFullyApprovedTasks(model);
       ({ ledger } = await expectModelState(model));
     } catch (cause) {
       throw new Error(`The last of operations=${executedNames} failed`, { cause });
@@ -68,7 +79,7 @@ async function runSequence(steps) {
 }
 
 it(
-  `matches the model and keeps both invariants after each of ${COMMAND_COUNT} random commands`,
+  `matches the model and keeps the invariants after each of ${COMMAND_COUNT} random commands`,
   async () => {
     const results = [];
     const sequenceArbitrary = fc.array(stepArbitrary, {
@@ -91,12 +102,16 @@ it(
 
     // Rejected commands keep the invariants trivially, so the run must also have moved stars.
     const acceptedNames = results.flatMap(result => result.acceptedNames);
-    const refundKinds = results
-      .flatMap(result => result.ledger)
+    const ledger = results.flatMap(result => result.ledger);
+    const reversedMethods = ledger
+      .filter(entry => entry.reason === 'reversal')
+      .map(entry => entry.approval.method);
+    const refundKinds = ledger
       .filter(entry => entry.reason === 'refund')
       .map(entry => `${entry.subjectType} ${entry.refundCause}`);
     expect(acceptedNames.length / COMMAND_COUNT).toBeGreaterThan(MIN_ACCEPTED_RATIO);
     expect(new Set(acceptedNames)).toEqual(new Set(Object.keys(OPERATIONS)));
+    expect(new Set(reversedMethods)).toEqual(new Set(['reviewed', 'automatic', 'recorded']));
     expect(new Set(refundKinds)).toEqual(
       new Set([
         'groupReward expired',

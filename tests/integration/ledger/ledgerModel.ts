@@ -18,6 +18,7 @@ export async function createModel() {
       balance: INITIAL_BALANCES[index],
       isActive: true,
     })),
+    tasks: [],
     rewards: [],
     redemptions: [],
     acceptedRequests: [],
@@ -61,11 +62,32 @@ export function isPastExpiry(model, { state, expiresAt }) {
   return state === 'active' && expiresAt !== null && model.now >= expiresAt;
 }
 
+/** Every member has an enrollment in every task. One who never enrolled is withdrawn. */
+export function listEnrollments(model, ...states) {
+  return model.tasks
+    .flatMap(task => task.enrollments)
+    .filter(({ state }) => states.includes(state));
+}
+
+export function countEnrollees(task) {
+  return task.enrollments.filter(({ state }) => state !== 'withdrawn').length;
+}
+
+export function closeFullyApprovedTasks(model) {
+  for (const task of model.tasks) {
+    const capacity = task.isAssigned ? countEnrollees(task) : task.maxEnrollees;
+    const approvedCount = task.enrollments.filter(({ state }) => state === 'approved').length;
+    if (task.isOpen && approvedCount > 0 && approvedCount === capacity) {
+      Object.assign(task, { isOpen: false, isClosedByApproval: true });
+    }
+  }
+}
+
 function indexBy(items, keyField, getValue) {
   return Object.fromEntries(items.map(item => [item[keyField], getValue(item)]));
 }
 
-/** Asserts both invariants and that Firestore agrees with `model`. Returns the group's documents. */
+/** Asserts the invariants and that Firestore agrees with `model`. Returns the group's documents. */
 export async function expectModelState(model) {
   const documents = await expectInvariants(model.group);
 
@@ -89,6 +111,14 @@ export async function expectModelState(model) {
   );
   expect(indexBy(documents.redemptions, 'id', ({ state, stars }) => [state, stars])).toEqual(
     indexBy(model.redemptions, 'id', ({ state, payments }) => [state, sumPayments(payments)]),
+  );
+  const activeEnrollments = documents.enrollments.filter(({ state }) => state !== 'withdrawn');
+  expect(indexBy(activeEnrollments, 'id', ({ state }) => state)).toEqual(
+    indexBy(
+      listEnrollments(model, 'enrolled', 'submitted', 'approved', 'missed'),
+      'id',
+      ({ state }) => state,
+    ),
   );
   return documents;
 }

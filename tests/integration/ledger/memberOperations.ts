@@ -1,17 +1,19 @@
 import { deleteReceipt, runAs } from '../rewards/rewardFixtures';
-import { addTask, enrollAndSubmit } from '../support/testBackend';
-import { sendCommand } from './ledgerModel';
+import { collectOutcomes } from '../support/testBackend';
+import { listEnrollments, sendCommand } from './ledgerModel';
 
 // `ledgerModel.test.ts` describes the shape of an operation.
 
 /** How each command that moves stars answers a repeat without a receipt. Null is the first result. */
 const REPEAT_ERROR_CODES = {
-  approveEnrollment: null,
+  adjustBalance: null,
   redeemReward: null,
   contributeStars: null,
   archiveReward: 'REWARD_ARCHIVED',
   cancelRedemption: 'REDEMPTION_SETTLED',
 };
+
+const DECISION_COMMAND_NAMES = ['approveEnrollment', 'approveEnrollments', 'revokeApproval'];
 
 function listActiveMembers(model) {
   return model.members.filter(member => member.isActive);
@@ -21,15 +23,25 @@ function resendRequest(model, { caller, name, input, requestId }) {
   return runAs(caller, name, input, { requestId, now: model.now });
 }
 
+async function expireReceipt(model, request) {
+  await deleteReceipt(request.caller, request.requestId);
+  model.acceptedRequests = model.acceptedRequests.filter(other => other !== request);
+}
+
 export const MEMBER_OPERATIONS = {
-  approveEnrollment: {
-    weight: 3,
-    listTargets: listActiveMembers,
-    async run(model, member, { taskStars }) {
-      const taskId = await addTask(model.group, { stars: taskStars });
-      const submission = await enrollAndSubmit(model.group, taskId, member.userId);
-      await sendCommand(model, model.admin, 'approveEnrollment', submission);
-      member.balance += taskStars;
+  adjustBalance: {
+    weight: 4,
+    listTargets: model => model.members,
+    async run(model, member, { delta }) {
+      const input = { userId: member.userId, delta, note: 'Agreed at dinner' };
+      const request = await sendCommand(model, model.admin, 'adjustBalance', input, {
+        NOT_FOUND: !member.isActive,
+        INSUFFICIENT_STARS: member.balance + delta < 0,
+      });
+      if (!request) {
+        return false;
+      }
+      member.balance += delta;
       return true;
     },
   },
@@ -40,6 +52,11 @@ export const MEMBER_OPERATIONS = {
     async run(model, member) {
       await sendCommand(model, member, 'leaveGroup', {});
       member.isActive = false;
+      for (const enrollment of listEnrollments(model, 'enrolled')) {
+        if (enrollment.member === member) {
+          enrollment.state = 'withdrawn';
+        }
+      }
       return true;
     },
   },
@@ -63,13 +80,28 @@ export const MEMBER_OPERATIONS = {
     },
   },
 
+  // Its answer depends on what has happened to the work since. It never changes the model.
+  repeatDecisionWithoutReceipt: {
+    weight: 3,
+    listTargets: model =>
+      model.acceptedRequests.filter(
+        ({ name, caller }) => DECISION_COMMAND_NAMES.includes(name) && caller.isActive,
+      ),
+    async run(model, request) {
+      await expireReceipt(model, request);
+
+      const [outcome] = await collectOutcomes([resendRequest(model, request)]);
+      expect(['OK', 'STALE_SUBMISSION']).toContain(outcome);
+      return true;
+    },
+  },
+
   repeatRequestWithoutReceipt: {
     weight: 3,
     listTargets: model => model.acceptedRequests.filter(({ name }) => name in REPEAT_ERROR_CODES),
     async run(model, request) {
-      const { caller, name, requestId, result } = request;
-      await deleteReceipt(caller, requestId);
-      model.acceptedRequests = model.acceptedRequests.filter(other => other !== request);
+      const { caller, name, result } = request;
+      await expireReceipt(model, request);
 
       const code = caller.isActive ? REPEAT_ERROR_CODES[name] : 'FORBIDDEN';
       if (code) {
