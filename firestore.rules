@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. Clients write only their own profile, progress, messages,
-// reminders and read flags; commands write everything else. The limits repeat those in domain/, and
-// tests/rules checks them against its constants.
+// reminders, read marks and read flags; commands write everything else. The limits repeat those in
+// domain/, and tests/rules checks them against its constants.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getDocument(collectionName, documentId) {
@@ -111,12 +111,18 @@ service cloud.firestore {
         return text.matches('[\\p{Z}\\p{Cc}\\p{Cf}\\x{2800}\\x{3164}]*');
       }
 
+      // Includes the direction overrides, embeddings and isolates, which reorder the text after them.
+      function hasControlCharacter(text) {
+        return !text.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*');
+      }
+
       function isValidNewUser(user) {
         return user.keys().hasOnly([
             'displayName', 'email', 'createdAt', 'pushToken', 'blockedUserIds', 'mutedCategories'
           ])
           && isText(user.displayName, 40)
           && !isInvisible(user.displayName)
+          && !hasControlCharacter(user.displayName)
           && user.email == request.auth.token.email
           && user.createdAt == request.time
           && hasValidSettings(user);
@@ -130,11 +136,34 @@ service cloud.firestore {
         && hasValidSettings(request.resource.data);
     }
 
+    // A revoked session may read this too, to learn that it has ended and why.
+    match /sessionRevocations/{userId} {
+      allow get: if isSignedIn() && request.auth.uid == userId;
+    }
+
     match /entitlements/{userId} {
       allow get: if isCaller(userId);
     }
 
+    match /readMarks/{readMarksId} {
+      function isValidReadMarks(marks) {
+        return hasExactFields(marks, ['userId', 'groupId', 'groupReadTime', 'channelReadTimes'])
+          && isCaller(marks.userId)
+          && canWriteInGroup(marks.groupId)
+          && readMarksId == marks.userId + '_' + marks.groupId
+          && marks.groupReadTime is number
+          && marks.channelReadTimes is map
+          && marks.channelReadTimes.size() <= 200;
+      }
+
+      allow read: if isCaller(resource.data.userId);
+      allow get: if isMissingDocument() && readMarksId.matches(request.auth.uid + '_.+');
+      allow create, update: if isValidReadMarks(request.resource.data);
+    }
+
     match /notifications/{notificationId} {
+      // Settling a subject deletes its notification, which an outbox may still be marking as read.
+      allow get: if isMissingDocument() && notificationId.matches(request.auth.uid + '_.+');
       allow read: if isCaller(resource.data.userId);
       allow update: if isCaller(resource.data.userId)
         && changesOnly(['read'])
@@ -183,7 +212,7 @@ service cloud.firestore {
 
       function isEnrolled(progress) {
         let enrollment = getDocument('enrollments', progress.enrollmentId);
-        return enrollment.groupId == progress.groupId && enrollment.state == 'enrolled';
+        return enrollment.groupId == progress.groupId && enrollment.state in ['enrolled', 'missed'];
       }
 
       function hasValidPhotoKey(progress) {
@@ -258,6 +287,11 @@ service cloud.firestore {
       allow get: if isMissingDocument();
     }
 
+    match /taskSeries/{seriesId} {
+      allow read: if isMember(resource.data.groupId);
+      allow get: if isMissingDocument();
+    }
+
     match /enrollments/{enrollmentId} {
       allow read: if isMember(resource.data.groupId);
       // The id is {taskId}_{userId}, so its absence tells who has not enrolled.
@@ -281,6 +315,10 @@ service cloud.firestore {
     match /redemptions/{redemptionId} {
       allow read: if isMember(resource.data.groupId);
       allow get: if isMissingDocument();
+    }
+
+    match /memberStatistics/{statisticsId} {
+      allow read: if isMember(resource.data.groupId);
     }
 
     match /ledger/{entryId} {

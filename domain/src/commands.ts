@@ -1,11 +1,15 @@
 import type * as z from 'zod/mini';
+import type { setAbsenceSchema } from './absences';
 import type { setDisplayNameSchema } from './accounts';
-import type { messageInputSchema } from './chat';
-import type { emptyInputSchema, groupInputSchema } from './common';
+import type { messageInputSchema, ReportResult } from './chat';
+import type { emptyInputSchema, ErrorCode, groupInputSchema } from './common';
 import type {
+  approveEnrollmentsSchema,
   decisionInputSchema,
   enrollmentInputSchema,
+  reassignEnrollmentSchema,
   rejectEnrollmentSchema,
+  setEnrollmentOfferSchema,
 } from './enrollments';
 import type {
   createGroupSchema,
@@ -14,17 +18,21 @@ import type {
   memberInputSchema,
   setMemberRoleSchema,
 } from './groups';
+import type { adjustBalanceSchema } from './ledger';
 import type { EntitlementStatus, syncEntitlementSchema } from './plans';
 import type { reminderTargetSchema } from './reminders';
 import type {
   addRewardSchema,
+  cancelRedemptionSchema,
   contributeStarsSchema,
   editRewardSchema,
   fulfillRedemptionSchema,
   redeemRewardSchema,
-  redemptionInputSchema,
   rewardInputSchema,
+  setPinnedRewardSchema,
 } from './rewards';
+import type { pauseSeriesSchema, seriesInputSchema } from './series';
+import type { exportGroupDataSchema, ExportPage } from './statistics';
 import type { addTaskSchema, editTaskSchema, taskInputSchema } from './tasks';
 
 export const FUNCTIONS_REGION = 'us-central1';
@@ -55,20 +63,40 @@ interface CommandContracts {
   closeTask: Contract<typeof taskInputSchema>;
   reopenTask: Contract<typeof taskInputSchema>;
   archiveTask: Contract<typeof taskInputSchema>;
+  skipOccurrence: Contract<typeof taskInputSchema>;
+  pauseSeries: Contract<typeof pauseSeriesSchema>;
+  resumeSeries: Contract<typeof seriesInputSchema>;
+  endSeries: Contract<typeof seriesInputSchema>;
+  setAbsence: Contract<typeof setAbsenceSchema>;
   enrollInTask: Contract<typeof taskInputSchema>;
   withdrawEnrollment: Contract<typeof enrollmentInputSchema>;
   submitEnrollment: Contract<typeof taskInputSchema, { submissionNumber: number }>;
   retractSubmission: Contract<typeof taskInputSchema>;
+  requestTaskCredit: Contract<typeof taskInputSchema>;
   approveEnrollment: Contract<typeof decisionInputSchema>;
   rejectEnrollment: Contract<typeof rejectEnrollmentSchema>;
+  completeTask: Contract<typeof taskInputSchema, { submissionNumber: number }>;
+  setEnrollmentOffer: Contract<typeof setEnrollmentOfferSchema>;
+  reassignEnrollment: Contract<typeof reassignEnrollmentSchema>;
+  notifyEnrollees: Contract<typeof taskInputSchema>;
+  recordCompletion: Contract<typeof enrollmentInputSchema>;
+  approveEnrollments: Contract<
+    typeof approveEnrollmentsSchema,
+    { errorCodes: (ErrorCode | null)[] }
+  >;
+  revokeApproval: Contract<typeof decisionInputSchema>;
+  adjustBalance: Contract<typeof adjustBalanceSchema>;
+  exportGroupData: Contract<typeof exportGroupDataSchema, ExportPage>;
   addReward: Contract<typeof addRewardSchema, { rewardId: string }>;
   editReward: Contract<typeof editRewardSchema>;
   archiveReward: Contract<typeof rewardInputSchema>;
   redeemReward: Contract<typeof redeemRewardSchema, { redemptionId: string }>;
   contributeStars: Contract<typeof contributeStarsSchema>;
   fulfillRedemption: Contract<typeof fulfillRedemptionSchema>;
-  cancelRedemption: Contract<typeof redemptionInputSchema>;
-  reportMessage: Contract<typeof messageInputSchema>;
+  cancelRedemption: Contract<typeof cancelRedemptionSchema>;
+  setPinnedReward: Contract<typeof setPinnedRewardSchema>;
+  reportMessage: Contract<typeof messageInputSchema, ReportResult>;
+  dismissReport: Contract<typeof messageInputSchema>;
   removeMessage: Contract<typeof messageInputSchema>;
   reserveCalendarExport: Contract<typeof reminderTargetSchema>;
   releaseCalendarExport: Contract<typeof reminderTargetSchema>;

@@ -1,5 +1,5 @@
 import type { User } from './accounts';
-import type { Message } from './chat';
+import type { Message, ReadMarks } from './chat';
 import type { Enrollment, SubtaskProgress } from './enrollments';
 import type { Group, InviteCode, Membership } from './groups';
 import type { LedgerEntry } from './ledger';
@@ -8,6 +8,8 @@ import type { UserNotification } from './notifications';
 import type { Entitlement } from './plans';
 import type { CalendarExport, Reminder } from './reminders';
 import type { Contribution, Redemption, Reward } from './rewards';
+import type { TaskSeries } from './series';
+import type { MemberStatistics } from './statistics';
 import type { Task } from './tasks';
 
 /** The document type of each collection that the app reads. */
@@ -18,6 +20,7 @@ export interface Documents {
   inviteCodes: InviteCode;
   memberships: Membership;
   tasks: Task;
+  taskSeries: TaskSeries;
   enrollments: Enrollment;
   progress: SubtaskProgress;
   proofPhotos: ProofPhoto;
@@ -25,7 +28,9 @@ export interface Documents {
   contributions: Contribution;
   redemptions: Redemption;
   ledger: LedgerEntry;
+  memberStatistics: MemberStatistics;
   messages: Message;
+  readMarks: ReadMarks;
   reminders: Reminder;
   calendarExports: CalendarExport;
   notifications: UserNotification;

@@ -1,7 +1,9 @@
+export * from './absences';
 export * from './accounts';
 export * from './chat';
 export * from './commands';
 export * from './common';
+export * from './days';
 export * from './documents';
 export * from './enrollments';
 export * from './groups';
@@ -11,5 +13,7 @@ export * from './notifications';
 export * from './plans';
 export * from './reminders';
 export * from './rewards';
+export * from './series';
+export * from './statistics';
 export * from './tasks';
 export * from './templates';

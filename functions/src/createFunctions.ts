@@ -7,10 +7,16 @@ import {
   type ScheduleFunction,
   type ScheduleOptions,
 } from 'firebase-functions/scheduler';
+import { changePassword } from './accounts/changePassword';
+import { finishAccountDeletions } from './accounts/finishAccountDeletions';
+import { serveDeletionPage } from './accounts/serveDeletionPage';
 import { refreshEntitlements } from './billing/refreshEntitlements';
 import { throwHttpsError } from './callableErrors';
+import { limitCommandRate } from './commands/commandRateLimit';
 import { executeCommand } from './commands/executeCommand';
+import { resolveCommand } from './commands/resolveCommand';
 import type { Dependencies } from './dependencies';
+import { markMissedEnrollments } from './enrollments/markMissedEnrollments';
 import type { JobSummary } from './jobs/processDocuments';
 import { auditBalances } from './ledger/auditBalances';
 import { sendMagicLink } from './magicLinks/sendMagicLink';
@@ -18,9 +24,12 @@ import { serveLinkPage } from './magicLinks/serveLinkPage';
 import { verifyMagicLink } from './magicLinks/verifyMagicLink';
 import { deleteOrphanedPhotos } from './media/deleteOrphanedPhotos';
 import { handleMediaRequest } from './media/handleMediaRequest';
+import { renderPrivacyPage } from './pages/renderPrivacyPage';
+import { sendPage } from './pages/sendPage';
 import { getClientAddress } from './rateLimits/getClientAddress';
 import { expireRewards } from './rewards/expireRewards';
 import { getCaller } from './sessions/caller';
+import { carryOverStreaks } from './statistics/carryOverStreaks';
 import { closeOverdueTasks } from './tasks/closeOverdueTasks';
 import { createTaskOccurrences } from './tasks/createTaskOccurrences';
 
@@ -44,15 +53,23 @@ export function createFunctions(
   secrets: FunctionSecrets,
 ): Record<string, unknown> {
   const { database } = dependencies;
+  const executeWithinLimit = limitCommandRate(executeCommand);
+  const resolveWithinLimit = limitCommandRate(resolveCommand);
   setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 });
 
   return {
     runCommand: onCall(
       { maxInstances: 50, timeoutSeconds: 540, secrets: secrets.billing },
       ({ auth, data }) =>
-        executeCommand(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
+        executeWithinLimit(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
           throwHttpsError,
         ),
+    ),
+    // A function of its own, so that it answers while `runCommand` is failing.
+    resolveCommand: onCall(({ auth, data }) =>
+      resolveWithinLimit(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
+        throwHttpsError,
+      ),
     ),
     sendMagicLink: onCall({ secrets: secrets.mail }, request =>
       sendMagicLink(
@@ -68,9 +85,22 @@ export function createFunctions(
         request.data,
         getClientAddress(request.rawRequest),
         Date.now(),
+        request.auth?.uid,
       ).catch(throwHttpsError),
     ),
+    changePassword: onCall(({ auth, data }) =>
+      changePassword(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
+        throwHttpsError,
+      ),
+    ),
     serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
+    serveDeletionPage: onRequest(
+      { timeoutSeconds: 540, secrets: secrets.mail },
+      (request, response) => serveDeletionPage(dependencies, request, response, Date.now()),
+    ),
+    servePrivacyPage: onRequest({ memory: '256MiB' }, (_request, response) =>
+      sendPage(response, renderPrivacyPage(dependencies.readOperator())),
+    ),
     handleMediaRequest: onRequest(
       { memory: '1GiB', concurrency: 10, maxInstances: 50 },
       (request, response) => handleMediaRequest(dependencies, request, response, Date.now()),
@@ -83,7 +113,16 @@ export function createFunctions(
       createTaskOccurrences(database, now),
     ),
     expireRewards: scheduleJob({ schedule: '0 * * * *' }, now => expireRewards(database, now)),
-    auditBalances: scheduleJob({ schedule: '0 3 * * *' }, () => auditBalances(database)),
+    markMissedEnrollments: scheduleJob({ schedule: '*/15 * * * *' }, now =>
+      markMissedEnrollments(database, now),
+    ),
+    carryOverStreaks: scheduleJob({ schedule: '*/15 * * * *' }, now =>
+      carryOverStreaks(database, now),
+    ),
+    auditBalances: scheduleJob({ schedule: '0 3 * * *' }, now => auditBalances(database, now)),
+    finishAccountDeletions: scheduleJob({ schedule: '30 * * * *' }, now =>
+      finishAccountDeletions(dependencies, now),
+    ),
     refreshEntitlements: scheduleJob({ schedule: '0 4 * * *', secrets: secrets.billing }, now =>
       refreshEntitlements(dependencies, now),
     ),

@@ -24,7 +24,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
     `Too many attempts. Try again in ${retryAfterMinutes ? formatCount(Number(retryAfterMinutes), 'minute') : 'a few minutes'}.`,
   REQUEST_ID_REUSED: "That didn't go through. Please try again.",
   TRANSACTION_ABORTED: 'Lots of people are doing this at once. Try again in a moment.',
+  COMMAND_EXPIRED: "It didn't reach Tallystar in time, so nothing changed.",
 
+  OUTCOME_UNKNOWN: "No answer yet. We'll keep checking and let you know.",
   OFFLINE: "You're offline. Reconnect to do this.",
   TIMEOUT: "No answer yet, so we can't tell if that went through. It's safe to try again.",
   UNREACHABLE: "We can't reach Tallystar. Check your connection and try again.",
@@ -39,9 +41,15 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   MAGIC_LINK_EXPIRED: 'That link has expired. Ask for a new one.',
   MAGIC_LINK_USED: 'That link has already been used. Ask for a new one.',
   MAGIC_LINK_OTHER_ACCOUNT: 'That code is for a different account.',
+  PASSWORD_DECISION_REQUIRED: 'Choose whether to keep your password first.',
+  NEW_PASSWORD_REQUIRED: 'That code is for resetting your password. Ask for a new one.',
+  MAIL_UNAVAILABLE: "We couldn't send the email just now. Try again in a few minutes.",
+  ACCOUNT_NOT_FOUND: 'That email has no Tallystar account.',
+  ACCOUNT_DELETING: 'That account is being deleted.',
 
   INVALID_INVITE_CODE: "That code isn't valid. Check it, or ask for a new one.",
   GROUP_FULL: 'Group is full',
+  GROUP_LIMIT: ({ maxGroups }) => `You can be in up to ${maxGroups} groups. Leave one first.`,
   CREATOR_MUST_TRANSFER: 'Make someone else the creator first, or delete the group.',
   GROUP_DELETING: 'This group is being deleted.',
 
@@ -61,7 +69,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   TASK_HAS_SUBMISSIONS: ({ submissionCount }) =>
     `First approve or reject the ${formatCount(Number(submissionCount), 'submission')} waiting for this task.`,
   CAPACITY_BELOW_ENROLLEES: ({ enrolleeCount }) => `${enrolleeCount} spots are already taken.`,
-  OCCURRENCE_SUPERSEDED: 'This task has already repeated. Change Repeat on the newest one.',
+  SERIES_ENDED: 'This task has stopped repeating.',
   ALREADY_APPROVED: 'This work is already approved.',
   NOT_ENROLLED: ({ state }) =>
     state === 'submitted'
@@ -70,19 +78,35 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   SUBMISSION_INCOMPLETE: describeIncompleteSubmission,
   STALE_SUBMISSION: 'This submission has changed or was already decided.',
   SELF_APPROVAL: 'Another admin reviews your own work.',
+  ALREADY_ENROLLED: 'They already have this task.',
+  ENROLLMENT_ASSIGNED: 'This task was given to you. You can ask someone else to take it.',
+  ENROLLMENT_MISSED: "It's too late to leave this task, but you can still finish it.",
+  BEFORE_DUE_DAY: "This can only be done on the day it's due.",
+  MEMBER_ABSENT: "They're away on that day.",
+  NO_UNFINISHED_WORK: 'Nobody else is still working on this.',
 
-  PHOTO_TOO_LARGE: 'That photo is too large. The limit is 5 MB.',
+  PHOTO_TOO_LARGE: ({ maxMegapixels }) =>
+    maxMegapixels
+      ? `That picture has more than ${maxMegapixels} megapixels. Crop it or choose a smaller one.`
+      : 'That photo is too large. The limit is 5 MB.',
+  PHOTO_UPLOAD_LIMIT: ({ maxDailyUploads }) =>
+    `You can add ${maxDailyUploads} photos a day. Try again tomorrow.`,
   PHOTO_INVALID: "We couldn't read that photo. Try another one.",
   PHOTO_MISSING: 'That photo is no longer on this phone. Add it again.',
   PROOF_LOCKED: "Submitted photos can't be changed.",
 
-  INSUFFICIENT_STARS: ({ missingStars }) =>
-    `Not enough stars. You need ${formatNumber(Number(missingStars))} more.`,
+  INSUFFICIENT_STARS: ({ missingStars, deductedStars, starBalance }) =>
+    deductedStars
+      ? `That would take back ${formatStars(Number(deductedStars))}, but the balance is ${formatNumber(Number(starBalance))}.`
+      : `Not enough stars. You need ${formatNumber(Number(missingStars))} more.`,
   COST_CHANGED: ({ cost }) =>
     `This reward now costs ${formatStars(Number(cost))}. Nothing was spent.`,
   REWARD_CHANGED: 'An admin just changed this reward. Nothing was spent.',
   STOCK_CHANGED: 'The stock changed while you were editing. Check it and save again.',
   OUT_OF_STOCK: 'This reward is sold out.',
+  NOT_ELIGIBLE: 'This reward is for someone else.',
+  ACTIVE_REWARD_LIMIT: ({ maxActiveRewards }) =>
+    `A group can offer ${maxActiveRewards} rewards at a time. Archive one to add another.`,
   EXCEEDS_REMAINING_COST: ({ remainingCost }) =>
     remainingCost === 0
       ? 'Someone just finished this one. None of your stars were taken.'

@@ -10,16 +10,23 @@ import { TaskChatScreen } from '../screens/Chat/TaskChat/TaskChatScreen';
 import { ApprovalsScreen } from '../screens/Enrollments/Approvals/ApprovalsScreen';
 import { GroupHomeScreen } from '../screens/Groups/GroupHome/GroupHomeScreen';
 import { GroupSettingsScreen } from '../screens/Groups/GroupSettings/GroupSettingsScreen';
+import { MemberDetailScreen } from '../screens/Groups/MemberDetail/MemberDetailScreen';
 import { MembersScreen } from '../screens/Groups/Members/MembersScreen';
 import { StarHistoryScreen } from '../screens/Ledger/StarHistory/StarHistoryScreen';
 import { PhotoViewerScreen } from '../screens/Media/PhotoViewer/PhotoViewerScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettings/NotificationSettingsScreen';
+import { CreditRequestScreen } from '../screens/Outbox/CreditRequest/CreditRequestScreen';
+import { OutboxScreen } from '../screens/Outbox/Outbox/OutboxScreen';
 import { PlanScreen } from '../screens/Plans/Plan/PlanScreen';
 import { ReminderEditorScreen } from '../screens/Reminders/ReminderEditor/ReminderEditorScreen';
 import { FulfillmentScreen } from '../screens/Rewards/Fulfillment/FulfillmentScreen';
 import { MyRedemptionsScreen } from '../screens/Rewards/MyRedemptions/MyRedemptionsScreen';
 import { RewardDetailScreen } from '../screens/Rewards/RewardDetail/RewardDetailScreen';
 import { RewardEditorScreen } from '../screens/Rewards/RewardEditor/RewardEditorScreen';
+import { ExportScreen } from '../screens/Statistics/Export/ExportScreen';
+import { InsightsScreen } from '../screens/Statistics/Insights/InsightsScreen';
+import { TaskResultsScreen } from '../screens/Statistics/TaskResults/TaskResultsScreen';
+import { SeriesListScreen } from '../screens/Tasks/SeriesList/SeriesListScreen';
 import { TaskDetailScreen } from '../screens/Tasks/TaskDetail/TaskDetailScreen';
 import { TaskEditorScreen } from '../screens/Tasks/TaskEditor/TaskEditorScreen';
 import { MainTabs } from './MainTabs';
@@ -32,10 +39,15 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="MainTabs" component={MainTabs} />
       <Stack.Screen name="GroupHome" component={GroupHomeScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
       <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
+      <Stack.Screen name="TaskResults" component={TaskResultsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+      <Stack.Screen name="SeriesList" component={SeriesListScreen} />
       <Stack.Screen name="TaskChat" component={TaskChatScreen} />
       <Stack.Screen name="Approvals" component={ApprovalsScreen} />
       <Stack.Screen
@@ -51,6 +63,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Fulfillment" component={FulfillmentScreen} />
       <Stack.Screen name="ReportedMessage" component={ReportedMessageScreen} />
       <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
+      <Stack.Screen name="Outbox" component={OutboxScreen} />
+      <Stack.Screen name="CreditRequest" component={CreditRequestScreen} />
       <Stack.Screen name="Appearance" component={AppearanceScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />

@@ -6,7 +6,6 @@ import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
 import { useForegroundReconnect } from '../hooks/session/useForegroundReconnect';
 import { useMembershipEndRedirect } from '../hooks/session/useMembershipEndRedirect';
-import { useTransferAnnouncements } from '../hooks/session/useTransferAnnouncements';
 import { rootNavigationRef } from '../routes/navigationRef';
 
 /** The work that runs while a user is signed in, whichever screen is open. */
@@ -14,7 +13,6 @@ export function SessionEffects(): ReactElement {
   useMyMemberships();
   useForegroundReconnect();
   useMembershipEndRedirect(rootNavigationRef);
-  useTransferAnnouncements();
   useCorruptItemAnnouncement();
   usePurchaseSync();
   return (

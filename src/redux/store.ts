@@ -14,27 +14,32 @@ import type { Services } from '../services/Services';
 import { STORAGE_VERSION } from '../services/storage/userStorage';
 import { appearanceSchema, appearanceSlice } from './appearance/appearanceSlice';
 import { channelsSchema, channelsSlice } from './chat/channelsSlice';
+import { registerChatListeners } from './chat/chatListeners';
+import { newMessagesSchema, newMessagesSlice } from './chat/newMessagesSlice';
 import type { TimerStarter } from './common/timers';
 import { registerGroupListeners } from './groups/groupListeners';
+import { registerTimeZoneListeners } from './groups/timeZoneListeners';
+import { registerNotificationListeners } from './notifications/notificationListeners';
+import { registerOutboxListeners } from './outbox/outboxListeners';
+import { outboxSlice } from './outbox/outboxSlice';
 import { persistSlice } from './persistSlice';
+import { purchaseSchema, purchaseSlice } from './plans/purchaseSlice';
 import { registerQueryCacheListeners } from './queryCache/queryCacheListeners';
 import { queryCacheSlice } from './queryCache/queryCacheSlice';
 import type { QuerySubscription } from './queryCache/querySubscriptions';
 import { reminderDeviceSchema, reminderDeviceSlice } from './reminders/reminderDeviceSlice';
 import { sessionSlice } from './session/sessionSlice';
 import type { SessionStorage, StoredState } from './sessionStorage';
-import { starTransfersSlice } from './starTransfers/starTransfersSlice';
-import { registerWriteQueueListeners } from './writeQueue/writeQueueListeners';
-import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 const DEVICE_KEY_PREFIX = `${STORAGE_VERSION}/`;
 
 export interface RootState {
   session: ReturnType<typeof sessionSlice.reducer>;
   queryCache: ReturnType<typeof queryCacheSlice.reducer>;
-  writeQueue: ReturnType<typeof writeQueueSlice.reducer>;
-  starTransfers: ReturnType<typeof starTransfersSlice.reducer>;
+  outbox: ReturnType<typeof outboxSlice.reducer>;
   channels: ReturnType<typeof channelsSlice.reducer>;
+  newMessages: ReturnType<typeof newMessagesSlice.reducer>;
+  purchase: ReturnType<typeof purchaseSlice.reducer>;
   appearance: ReturnType<typeof appearanceSlice.reducer>;
   reminderDevice: ReturnType<typeof reminderDeviceSlice.reducer>;
 }
@@ -62,7 +67,10 @@ export type AppStartListening = TypedStartListening<RootState, AppDispatch, Thun
 const LISTENER_REGISTRATIONS = [
   registerQueryCacheListeners,
   registerGroupListeners,
-  registerWriteQueueListeners,
+  registerTimeZoneListeners,
+  registerOutboxListeners,
+  registerChatListeners,
+  registerNotificationListeners,
 ];
 
 export function createAppStore(context: ThunkContext, storedState: StoredState): AppStore {
@@ -70,9 +78,10 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
   const reducer = combineReducers({
     session: sessionSlice.reducer,
     queryCache: queryCacheSlice.reducer,
-    writeQueue: writeQueueSlice.reducer,
-    starTransfers: starTransfersSlice.reducer,
+    outbox: outboxSlice.reducer,
     channels: persistSlice(channelsSlice, channelsSchema, storage.user),
+    newMessages: persistSlice(newMessagesSlice, newMessagesSchema, storage.user),
+    purchase: persistSlice(purchaseSlice, purchaseSchema, storage.user),
     // These belong to the device, so they survive a sign-out.
     appearance: persistSlice(
       appearanceSlice,

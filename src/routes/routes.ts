@@ -15,23 +15,33 @@ export type MainTabParams = {
 export type GroupTabParams = {
   Tasks: undefined;
   Rewards: undefined;
-  Chat: undefined;
+  Chat: { reportedMessageId: string } | undefined;
 };
 
 /** A screen with a `groupId` parameter closes when the user loses that membership. */
 export type RootStackParams = {
   MainTabs: NavigatorScreenParams<MainTabParams> | undefined;
 
-  GroupHome: { groupId: string; screen?: keyof GroupTabParams };
+  GroupHome: { groupId: string; screen?: keyof GroupTabParams; params?: GroupTabParams['Chat'] };
   Members: { groupId: string };
+  MemberDetail: { groupId: string; userId: string };
   GroupSettings: { groupId: string };
+  Insights: { groupId: string };
+  /** The work of `userId` that was due in the range. Without a user, everyone's missed work. */
+  TaskResults: { groupId: string; userId?: string; firstDay: string; lastDay: string };
+  Export: { groupId: string };
   /** Without a group it shows the user's own subscription. */
   Plan: { groupId?: string };
 
-  TaskDetail: { groupId: string; taskId: string };
-  /** `taskId` edits a task, and `sourceTaskId` starts a new one as its copy. */
-  TaskEditor: { groupId: string; taskId?: string; sourceTaskId?: string };
-  TaskChat: { groupId: string; taskId: string };
+  /** `isNew` is set by the editor that has just added the task. */
+  TaskDetail: { groupId: string; taskId: string; isNew?: boolean };
+  SeriesList: { groupId: string };
+  /**
+   * `taskId` edits a task. A new task copies all of `sourceTaskId`, or only the assignment and
+   * schedule of `previousTaskId`.
+   */
+  TaskEditor: { groupId: string; taskId?: string; sourceTaskId?: string; previousTaskId?: string };
+  TaskChat: { groupId: string; taskId: string; reportedMessageId?: string };
   /** `enrollmentId` moves that submission to the top. */
   Approvals: { groupId: string; enrollmentId?: string };
   PhotoViewer: {
@@ -55,6 +65,10 @@ export type RootStackParams = {
   ReportedMessage: { groupId: string; messageId: string };
   /** `reminderId` edits a reminder, and a target presets a new one. */
   ReminderEditor: { reminderId?: string } & Partial<ReminderTarget>;
+
+  Outbox: undefined;
+  /** `userId` asks to be credited for work that arrived too late. */
+  CreditRequest: { groupId: string; taskId: string; userId: string };
 
   Appearance: undefined;
   NotificationSettings: undefined;

@@ -8,6 +8,7 @@ import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DatabaseService } from './database/DatabaseService';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { ErrorReporter } from './errorReporter/ErrorReporter';
+import type { HapticsService } from './haptics/HapticsService';
 import type { MediaStore } from './media/MediaStore';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
@@ -30,6 +31,7 @@ export interface DeviceServices {
   connectivity: ConnectivityService;
   DatePicker: DatePicker;
   errorReporter: ErrorReporter;
+  haptics: HapticsService;
   notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
   share: ShareService;

@@ -8,6 +8,7 @@ const USERS_WITHOUT_ACCESS = ['formerMember', 'nonMember', null];
 describe.each([
   'memberships',
   'tasks',
+  'taskSeries',
   'enrollments',
   'progress',
   'proofPhotos',
@@ -15,6 +16,7 @@ describe.each([
   'contributions',
   'redemptions',
   'ledger',
+  'memberStatistics',
   'messages',
   'calendarExports',
 ])('%s', collectionName => {

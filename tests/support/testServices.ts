@@ -44,14 +44,22 @@ function createObservable(value) {
   };
 }
 
-/** Evaluates no query: a listener gets what `setQueryResult` was given, or keeps loading. */
+function selectPage(documents, { startAfter, endAt, limit }) {
+  const getIndexAfter = cursor => cursor && documents.findIndex(({ id }) => id === cursor[1]) + 1;
+  return documents.slice(getIndexAfter(startAfter), getIndexAfter(endAt)).slice(0, limit);
+}
+
+/**
+ * Evaluates no filter or order: a listener gets its page of what `setQueryResult` was given, or
+ * keeps loading.
+ */
 function createStubDatabase() {
   const results = new Map();
 
   function getResult(query) {
     const queryKey = query.documentId
       ? `${query.collection}/${query.documentId}`
-      : getQueryKey(query);
+      : getQueryKey({ ...query, startAfter: undefined, endAt: undefined, limit: undefined });
     results.set(queryKey, results.get(queryKey) ?? createObservable(undefined));
     return results.get(queryKey);
   }
@@ -64,12 +72,15 @@ function createStubDatabase() {
       'createMessage',
       'saveReminder',
       'deleteReminder',
+      'saveReadMark',
       'markNotificationsRead',
       'reconnectListeners',
     ),
     updateProgress: jest.fn().mockResolvedValue({ done: false, photoKey: null }),
     fetchNextPage: jest.fn().mockResolvedValue([]),
-    listenToQuery: jest.fn((query, onResult) => getResult(query).subscribe(onResult)),
+    listenToQuery: jest.fn((query, onResult) =>
+      getResult(query).subscribe(documents => onResult(selectPage(documents, query))),
+    ),
     setQueryResult: (query, documents) => getResult(query).setValue(documents),
     setDocument: (collection, document) =>
       getResult({ collection, documentId: document.id }).setValue([document]),
@@ -87,13 +98,15 @@ export function createTestServices(overrides = {}) {
         'registerWithPassword',
         'sendMagicLink',
         'signInWithMagicLink',
-        'sendPasswordReset',
+        'resetPassword',
         'changePassword',
         'verifyLogin',
         'reauthenticateWithPassword',
         'reauthenticateWithMagicLink',
       ),
       hasKnownPassword: jest.fn().mockResolvedValue(true),
+      isEmailVerified: jest.fn().mockResolvedValue(true),
+      onSessionRevoked: jest.fn(() => jest.fn()),
       onUserChange: user.subscribe,
       setUser: user.setValue,
       signOut: jest.fn(async () => user.setValue(null)),
@@ -105,7 +118,11 @@ export function createTestServices(overrides = {}) {
     },
     calendar: createTestCalendar(),
     clipboard: mockAsyncMethods('copyText'),
-    commands: mockAsyncMethods('runCommand'),
+    haptics: mockAsyncMethods('playFeedback'),
+    commands: {
+      ...mockAsyncMethods('runCommand'),
+      resolveCommand: jest.fn().mockResolvedValue({ isExecuted: false }),
+    },
     connectivity: { onChange: isOnline.subscribe, setOnline: isOnline.setValue },
     database: createStubDatabase(),
     DatePicker: ({ accessibilityLabel, onChange }) =>
@@ -135,7 +152,7 @@ export function createTestServices(overrides = {}) {
     },
     push: createFakePushService(),
     setNativeAppearance: jest.fn(),
-    share: mockAsyncMethods('shareText'),
+    share: mockAsyncMethods('shareText', 'createFile'),
     storage: createMemoryStorage(),
     ...mockAsyncMethods('openSystemSettings', 'openUrl'),
     ...overrides,

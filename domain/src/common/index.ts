@@ -1,4 +1,5 @@
 export * from './codes';
+export * from './commandDeadline';
 export * from './createKeyedQueue';
 export * from './errors';
 export * from './fieldSchemas';

@@ -1,3 +1,5 @@
+import type { RefundCause } from '../ledger';
+
 export type NotificationCategory = 'approvals' | 'tasks' | 'rewards' | 'members';
 
 export const NOTIFICATION_CATEGORIES = {
@@ -5,19 +7,39 @@ export const NOTIFICATION_CATEGORIES = {
   submissionReceived: 'approvals',
   submissionApproved: 'approvals',
   submissionRejected: 'approvals',
+  completionRecorded: 'approvals',
+  approvalRevoked: 'approvals',
+  taskCreditRequested: 'approvals',
+  enrollmentOffered: 'tasks',
+  offerTaken: 'tasks',
+  enrollmentReassigned: 'tasks',
+  completionRequested: 'tasks',
+  taskAdded: 'tasks',
+  taskAssigned: 'tasks',
+  turnAssigned: 'tasks',
+  taskSubtasksChanged: 'tasks',
   taskStarsChanged: 'tasks',
   taskDeadlineChanged: 'tasks',
   taskArchived: 'tasks',
   enrollmentReleased: 'tasks',
-  seriesPaused: 'tasks',
+  seriesUnassigned: 'tasks',
   // `subjectId` is a reward id.
+  rewardAdded: 'rewards',
+  rewardRenamed: 'rewards',
+  rewardExpiryChanged: 'rewards',
   rewardFunded: 'rewards',
   starsRefunded: 'rewards',
   // `subjectId` is a redemption id.
   redemptionRequested: 'rewards',
   redemptionFulfilled: 'rewards',
   // `subjectId` is the group id.
+  seriesPaused: 'tasks',
+  balanceAdjusted: 'approvals',
   memberJoined: 'members',
+  memberLeft: 'members',
+  groupLeft: 'members',
+  memberRemoved: 'members',
+  groupDeleted: 'members',
   joinDenied: 'members',
   roleChanged: 'members',
   // `subjectId` is a message id.
@@ -38,12 +60,16 @@ export interface NotificationContent {
   stars?: number;
   /** A rejection reason, a fulfillment note or the new role. */
   note?: string;
+  previousTitle?: string;
+  refundCause?: RefundCause;
 }
 
 export interface UserNotification extends NotificationContent {
   id: string;
   userId: string;
   groupId: string;
+  /** The number of events in a batch, whose other fields are the latest event's. Absent for one. */
+  eventCount?: number;
   read: boolean;
   createdAt: number;
   /** The field of the TTL policy. */

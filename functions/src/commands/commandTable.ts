@@ -1,6 +1,9 @@
 import {
   addRewardSchema,
   addTaskSchema,
+  adjustBalanceSchema,
+  approveEnrollmentsSchema,
+  cancelRedemptionSchema,
   contributeStarsSchema,
   createGroupSchema,
   decisionInputSchema,
@@ -9,38 +12,58 @@ import {
   editTaskSchema,
   emptyInputSchema,
   enrollmentInputSchema,
+  exportGroupDataSchema,
   fulfillRedemptionSchema,
   groupInputSchema,
   joinGroupSchema,
   memberInputSchema,
   messageInputSchema,
+  pauseSeriesSchema,
+  reassignEnrollmentSchema,
   redeemRewardSchema,
-  redemptionInputSchema,
   rejectEnrollmentSchema,
   reminderTargetSchema,
   rewardInputSchema,
+  seriesInputSchema,
+  setAbsenceSchema,
   setDisplayNameSchema,
+  setEnrollmentOfferSchema,
   setMemberRoleSchema,
+  setPinnedRewardSchema,
   syncEntitlementSchema,
   taskInputSchema,
   type CommandName,
   type CommandResult,
 } from '@tallystar/domain';
+import { setAbsence } from '../absences/setAbsence';
 import { deleteAccount } from '../accounts/deleteAccount';
 import { setDisplayName } from '../accounts/setDisplayName';
+import { withAvailabilityChanges } from '../availability/applyAvailabilityChanges';
 import { getAccountToken } from '../billing/getAccountToken';
 import { getEntitlement } from '../billing/getEntitlement';
 import { syncEntitlement } from '../billing/syncEntitlement';
 import { releaseCalendarExport } from '../calendar/releaseCalendarExport';
 import { reserveCalendarExport } from '../calendar/reserveCalendarExport';
+import { dismissReport } from '../chat/dismissReport';
 import { removeMessage } from '../chat/removeMessage';
 import { reportMessage } from '../chat/reportMessage';
-import { approveEnrollment, listApprovalReferences } from '../enrollments/approveEnrollment';
+import { requestTaskCredit } from '../creditRequests/requestTaskCredit';
+import { approveEnrollment } from '../enrollments/approveEnrollment';
+import { approveEnrollments, listBatchReferences } from '../enrollments/approveEnrollments';
+import { completeTask } from '../enrollments/completeTask';
 import { enrollInTask } from '../enrollments/enrollInTask';
+import { listApprovalReferences } from '../enrollments/enrollmentDocuments';
+import { notifyEnrollees } from '../enrollments/notifyEnrollees';
+import { reassignEnrollment } from '../enrollments/reassignEnrollment';
+import { recordCompletion } from '../enrollments/recordCompletion';
 import { rejectEnrollment } from '../enrollments/rejectEnrollment';
 import { retractSubmission } from '../enrollments/retractSubmission';
+import { revokeApproval } from '../enrollments/revokeApproval';
+import { setEnrollmentOffer } from '../enrollments/setEnrollmentOffer';
+import { listSubmissionReferences } from '../enrollments/submissions';
 import { submitEnrollment } from '../enrollments/submitEnrollment';
 import { withdrawEnrollment } from '../enrollments/withdrawEnrollment';
+import { exportGroupData } from '../exports/exportGroupData';
 import { createGroup } from '../groups/createGroup';
 import { deleteGroup } from '../groups/deleteGroup';
 import { editGroup } from '../groups/editGroup';
@@ -50,6 +73,7 @@ import { regenerateInviteCode } from '../groups/regenerateInviteCode';
 import { removeMember } from '../groups/removeMember';
 import { setMemberRole } from '../groups/setMemberRole';
 import { transferCreatorRole } from '../groups/transferCreatorRole';
+import { adjustBalance, listAdjustmentReferences } from '../ledger/adjustBalance';
 import { cancelRedemption } from '../redemptions/cancelRedemption';
 import { fulfillRedemption } from '../redemptions/fulfillRedemption';
 import { addReward } from '../rewards/addReward';
@@ -57,6 +81,9 @@ import { archiveReward } from '../rewards/archiveReward';
 import { contributeStars, listContributionReferences } from '../rewards/contributeStars';
 import { editReward } from '../rewards/editReward';
 import { listRedemptionReferences, redeemReward } from '../rewards/redeemReward';
+import { setPinnedReward } from '../rewards/setPinnedReward';
+import { endSeries, pauseSeries, resumeSeries } from '../series/seriesCommands';
+import { skipOccurrence } from '../series/skipOccurrence';
 import { addTask } from '../tasks/addTask';
 import { archiveTask } from '../tasks/archiveTask';
 import { closeTask } from '../tasks/closeTask';
@@ -73,12 +100,14 @@ import {
 export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>> } = {
   createGroup: defineUserCommand(createGroupSchema, createGroup),
   joinGroup: defineCommand(joinGroupSchema, joinGroup),
-  editGroup: defineGroupCommand(editGroupSchema, 'admin', editGroup),
+  editGroup: withAvailabilityChanges(defineGroupCommand(editGroupSchema, 'admin', editGroup)),
   regenerateInviteCode: defineGroupCommand(groupInputSchema, 'admin', regenerateInviteCode),
   setMemberRole: defineGroupCommand(setMemberRoleSchema, 'creator', setMemberRole),
-  removeMember: defineGroupCommand(memberInputSchema, 'creator', removeMember),
+  removeMember: withAvailabilityChanges(
+    defineGroupCommand(memberInputSchema, 'creator', removeMember),
+  ),
   transferCreatorRole: defineGroupCommand(memberInputSchema, 'creator', transferCreatorRole),
-  leaveGroup: defineGroupCommand(groupInputSchema, 'member', leaveGroup),
+  leaveGroup: withAvailabilityChanges(defineGroupCommand(groupInputSchema, 'member', leaveGroup)),
   deleteGroup: defineCommand(groupInputSchema, deleteGroup),
 
   setDisplayName: defineUserCommand(setDisplayNameSchema, setDisplayName),
@@ -94,21 +123,69 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   reopenTask: defineGroupCommand(taskInputSchema, 'admin', reopenTask),
   archiveTask: defineGroupCommand(taskInputSchema, 'admin', archiveTask),
 
+  skipOccurrence: defineGroupCommand(taskInputSchema, 'admin', skipOccurrence),
+  pauseSeries: defineGroupCommand(pauseSeriesSchema, 'admin', pauseSeries),
+  resumeSeries: defineGroupCommand(seriesInputSchema, 'admin', resumeSeries),
+  endSeries: defineGroupCommand(seriesInputSchema, 'admin', endSeries),
+  setAbsence: withAvailabilityChanges(defineGroupCommand(setAbsenceSchema, 'member', setAbsence)),
+
   enrollInTask: defineGroupCommand(taskInputSchema, 'member', enrollInTask),
   withdrawEnrollment: defineGroupCommand(enrollmentInputSchema, 'member', withdrawEnrollment),
-  submitEnrollment: defineGroupCommand(taskInputSchema, 'member', submitEnrollment),
+  setEnrollmentOffer: defineGroupCommand(setEnrollmentOfferSchema, 'member', setEnrollmentOffer),
+  reassignEnrollment: defineGroupCommand(reassignEnrollmentSchema, 'admin', reassignEnrollment),
+  notifyEnrollees: defineGroupCommand(taskInputSchema, 'admin', notifyEnrollees),
+  submitEnrollment: definePrefetchingCommand(
+    taskInputSchema,
+    'member',
+    listSubmissionReferences,
+    submitEnrollment,
+  ),
+  completeTask: definePrefetchingCommand(
+    taskInputSchema,
+    'member',
+    listSubmissionReferences,
+    completeTask,
+  ),
   retractSubmission: defineGroupCommand(taskInputSchema, 'member', retractSubmission),
+  requestTaskCredit: defineGroupCommand(taskInputSchema, 'member', requestTaskCredit),
   approveEnrollment: definePrefetchingCommand(
     decisionInputSchema,
     'admin',
     listApprovalReferences,
     approveEnrollment,
   ),
+  approveEnrollments: definePrefetchingCommand(
+    approveEnrollmentsSchema,
+    'admin',
+    listBatchReferences,
+    approveEnrollments,
+  ),
   rejectEnrollment: defineGroupCommand(rejectEnrollmentSchema, 'admin', rejectEnrollment),
+  recordCompletion: definePrefetchingCommand(
+    enrollmentInputSchema,
+    'admin',
+    listApprovalReferences,
+    recordCompletion,
+  ),
+  revokeApproval: definePrefetchingCommand(
+    decisionInputSchema,
+    'member',
+    listApprovalReferences,
+    revokeApproval,
+  ),
+
+  adjustBalance: definePrefetchingCommand(
+    adjustBalanceSchema,
+    'admin',
+    listAdjustmentReferences,
+    adjustBalance,
+  ),
+  exportGroupData: defineCommand(exportGroupDataSchema, exportGroupData),
 
   addReward: defineGroupCommand(addRewardSchema, 'admin', addReward),
   editReward: defineGroupCommand(editRewardSchema, 'admin', editReward),
   archiveReward: defineGroupCommand(rewardInputSchema, 'admin', archiveReward),
+  setPinnedReward: defineGroupCommand(setPinnedRewardSchema, 'member', setPinnedReward),
   redeemReward: definePrefetchingCommand(
     redeemRewardSchema,
     'member',
@@ -123,9 +200,10 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   ),
 
   fulfillRedemption: defineGroupCommand(fulfillRedemptionSchema, 'admin', fulfillRedemption),
-  cancelRedemption: defineGroupCommand(redemptionInputSchema, 'admin', cancelRedemption),
+  cancelRedemption: defineGroupCommand(cancelRedemptionSchema, 'admin', cancelRedemption),
 
   reportMessage: defineGroupCommand(messageInputSchema, 'member', reportMessage),
+  dismissReport: defineGroupCommand(messageInputSchema, 'admin', dismissReport),
   removeMessage: defineGroupCommand(messageInputSchema, 'member', removeMessage),
 
   reserveCalendarExport: defineGroupCommand(reminderTargetSchema, 'member', reserveCalendarExport),

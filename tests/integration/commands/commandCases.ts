@@ -8,13 +8,16 @@ export const RECURRENCE = {
   timeZone: 'Europe/Berlin',
 };
 
-const GROUP_FIELDS = { name: 'Home', emoji: '🏡' };
+const GROUP_FIELDS = { name: 'Home', emoji: '🏡', timeZone: 'Europe/Berlin' };
 const TASK_FIELDS = {
   ...TASK_DEFAULTS,
   emoji: '🧽',
   deadline: Date.UTC(2100, 0, 4),
   subtasks: [SUBTASK],
   recurrence: RECURRENCE,
+  assignment: null,
+  approvalRequired: true,
+  isDueDayOnly: false,
 };
 const REWARD_FIELDS = {
   ...REWARD_DEFAULTS,
@@ -50,14 +53,39 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['transferCreatorRole', 'creator', { groupId, userId }],
     ['deleteGroup', 'creator', { groupId }],
 
-    ['editGroup', 'admin', { groupId, ...GROUP_FIELDS }],
+    ['editGroup', 'admin', { groupId, ...GROUP_FIELDS, isApprovalRequiredByDefault: true }],
     ['regenerateInviteCode', 'admin', { groupId }],
     ['addTask', 'admin', { groupId, ...TASK_FIELDS }],
-    ['editTask', 'admin', { groupId, taskId, ...TASK_FIELDS }],
+    [
+      'editTask',
+      'admin',
+      { groupId, taskId, ...TASK_FIELDS, scope: 'series', baseSubtasks: [], clearedSubtaskIds: [] },
+    ],
     ['closeTask', 'admin', { groupId, taskId }],
     ['reopenTask', 'admin', { groupId, taskId }],
     ['archiveTask', 'admin', { groupId, taskId }],
+    ['skipOccurrence', 'admin', { groupId, taskId }],
+    ['pauseSeries', 'admin', { groupId, seriesId: taskId, resumeAt: null }],
+    ['resumeSeries', 'admin', { groupId, seriesId: taskId }],
+    ['endSeries', 'admin', { groupId, seriesId: taskId }],
+    // `userId` is not the caller. Members may set only their own absence.
+    [
+      'setAbsence',
+      'admin',
+      { groupId, userId, startAt: Date.UTC(2100, 0, 4), endAt: Date.UTC(2100, 0, 5) },
+    ],
     ['approveEnrollment', 'admin', decision],
+    [
+      'approveEnrollments',
+      'admin',
+      { groupId, decisions: [{ taskId, userId, submissionNumber: 1 }] },
+    ],
+    ['recordCompletion', 'admin', { groupId, taskId, userId }],
+    ['reassignEnrollment', 'admin', { groupId, taskId, userId, newUserId: 'otherUser' }],
+    ['notifyEnrollees', 'admin', { groupId, taskId }],
+    ['adjustBalance', 'admin', { groupId, userId, delta: 5, note: 'Bonus' }],
+    // `userId` is not the caller. Members may revoke only their own automatic approval.
+    ['revokeApproval', 'admin', decision],
     ['rejectEnrollment', 'admin', { ...decision, reason: 'Blurry' }],
     // `userId` is not the caller. Members may withdraw only themselves.
     ['withdrawEnrollment', 'admin', { groupId, taskId, userId }],
@@ -66,13 +94,22 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['archiveReward', 'admin', { groupId, rewardId }],
     ['fulfillRedemption', 'admin', { groupId, redemptionId, note: 'Paid' }],
     ['cancelRedemption', 'admin', { groupId, redemptionId }],
+    ['dismissReport', 'admin', { groupId, messageId }],
     // The message is not the caller's. Members may remove only their own.
     ['removeMessage', 'admin', { groupId, messageId }],
 
     ['leaveGroup', 'member', { groupId }],
     ['enrollInTask', 'member', { groupId, taskId }],
     ['submitEnrollment', 'member', { groupId, taskId }],
+    ['completeTask', 'member', { groupId, taskId }],
+    ['setEnrollmentOffer', 'member', { groupId, taskId, isOffered: true }],
+    [
+      'exportGroupData',
+      'member',
+      { groupId, dataset: 'ledger', startAt: 0, endAt: 1000, cursor: '500_entry1' },
+    ],
     ['retractSubmission', 'member', { groupId, taskId }],
+    ['requestTaskCredit', 'member', { groupId, taskId }],
     ['redeemReward', 'member', { groupId, rewardId, expectedCost: 30, expectedTerms }],
     ['contributeStars', 'member', { groupId, rewardId, stars: 10, expectedTerms }],
     ['reportMessage', 'member', { groupId, messageId }],
