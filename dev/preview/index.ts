@@ -5,6 +5,7 @@ import { showToast } from '../../src/toast/showToast';
 import { subscribeToDevSetting } from '../app/devSettings';
 import { registerDevApp } from '../app/registerDevApp';
 import { consoleErrorReporter } from '../fakes/consoleErrorReporter';
+import { fakeHaptics } from '../fakes/fakeHaptics';
 import { mountSideMenu } from './mountSideMenu';
 import { browserClipboard } from './services/browserClipboard';
 import { browserConnectivity } from './services/browserConnectivity';
@@ -27,6 +28,7 @@ void registerDevApp({
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
     errorReporter: consoleErrorReporter,
+    haptics: fakeHaptics,
     notificationScheduler: createBrowserScheduler(),
     photoPicker: createBrowserPhotoPicker(),
     share: browserShare,

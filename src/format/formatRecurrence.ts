@@ -1,4 +1,5 @@
-import type { Recurrence } from '@tallystar/domain';
+import type { Recurrence, TaskSeries } from '@tallystar/domain';
+import { formatInlineDayLabel } from './formatDates';
 
 // Constructing an Intl formatter is slow on Hermes, and lists format many weekdays.
 const WEEKDAY_FORMATS = {
@@ -42,4 +43,17 @@ export function describeRecurrence({
   return interval === 1
     ? `every ${WEEKDAY_SET_NAMES[sortedWeekdays.join()] ?? weekdayNames}`
     : `every ${period} on ${weekdayNames}`;
+}
+
+/** `describeRecurrence` for the start of a line: "Every day". */
+export function formatRecurrenceLabel(recurrence: Omit<Recurrence, 'timeZone'>): string {
+  return describeRecurrence(recurrence).replace('every', 'Every');
+}
+
+/** "Paused", "Paused until Monday" or "Paused until there is room". */
+export function describeSeriesPause({ pauseReason, resumeAt }: TaskSeries, now: number): string {
+  if (pauseReason === 'planLimit') {
+    return 'Paused until there is room';
+  }
+  return resumeAt === null ? 'Paused' : `Paused until ${formatInlineDayLabel(resumeAt, now)}`;
 }

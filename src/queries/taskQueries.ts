@@ -1,15 +1,14 @@
 import type { DocumentQuery, PagedQuery } from '../services/database/DocumentQuery';
 
-const DONE_PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
-/** Every task of the Open, Mine and Submitted filters. */
+/** The open tasks, and the closed ones that the user has still to finish. */
 export function buildCurrentTasksQuery(groupId: string, userId: string): DocumentQuery<'tasks'> {
   return {
     collection: 'tasks',
     groupId,
     whereAny: [
       ['status', '==', 'open'],
-      ['hasSubmissions', '==', true],
       ['enrolledUserIds', 'array-contains', userId],
     ],
   };
@@ -18,6 +17,36 @@ export function buildCurrentTasksQuery(groupId: string, userId: string): Documen
 /** The tasks that the user has still to finish. */
 export function buildEnrolledTasksQuery(groupId: string, userId: string): DocumentQuery<'tasks'> {
   return { collection: 'tasks', groupId, where: [['enrolledUserIds', 'array-contains', userId]] };
+}
+
+/** The closed tasks with anyone's unsubmitted work. Each leaves when that work is missed. */
+export function buildOverdueTasksQuery(groupId: string): DocumentQuery<'tasks'> {
+  return {
+    collection: 'tasks',
+    groupId,
+    where: [
+      ['status', '==', 'closed'],
+      ['missCheckAt', '>', 0],
+    ],
+    orderBy: 'missCheckAt',
+  };
+}
+
+export function buildSubmittedTasksQuery(groupId: string): PagedQuery<'tasks'> {
+  return {
+    collection: 'tasks',
+    groupId,
+    where: [['hasSubmissions', '==', true]],
+    orderBy: 'createdAt',
+    limit: PAGE_SIZE,
+  };
+}
+
+export function buildMySubmittedTasksQuery(groupId: string, userId: string): PagedQuery<'tasks'> {
+  return {
+    ...buildSubmittedTasksQuery(groupId),
+    where: [['submittedUserIds', 'array-contains', userId]],
+  };
 }
 
 export function buildDoneTasksQuery(groupId: string, userId: string): PagedQuery<'tasks'> {
@@ -29,20 +58,16 @@ export function buildDoneTasksQuery(groupId: string, userId: string): PagedQuery
       ['approvedUserIds', 'array-contains', userId],
     ],
     orderBy: 'finishedAt',
-    limit: DONE_PAGE_SIZE,
+    limit: PAGE_SIZE,
   };
 }
 
-export function buildNewestOccurrenceQuery(
-  groupId: string,
-  seriesId: string,
-): DocumentQuery<'tasks'> {
+export function buildArchivedTasksQuery(groupId: string): PagedQuery<'tasks'> {
   return {
     collection: 'tasks',
     groupId,
-    where: [
-      ['seriesId', '==', seriesId],
-      ['nextOccurrenceId', '==', null],
-    ],
+    where: [['status', '==', 'archived']],
+    orderBy: 'finishedAt',
+    limit: PAGE_SIZE,
   };
 }

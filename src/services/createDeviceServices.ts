@@ -5,6 +5,7 @@ import { deviceClipboard } from './clipboard/deviceClipboard';
 import { createDeviceConnectivity } from './connectivity/createDeviceConnectivity';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import type { ErrorReporter } from './errorReporter/ErrorReporter';
+import { deviceHaptics } from './haptics/deviceHaptics';
 import { createNotifeeScheduler } from './notifications/createNotifeeScheduler';
 import { createDevicePhotoPicker } from './photoPicker/createDevicePhotoPicker';
 import type { DeviceServices } from './Services';
@@ -17,6 +18,7 @@ export function createDeviceServices(errorReporter: ErrorReporter): DeviceServic
     connectivity: createDeviceConnectivity(),
     DatePicker: DeviceDatePicker,
     errorReporter,
+    haptics: deviceHaptics,
     notificationScheduler: createNotifeeScheduler(),
     photoPicker: createDevicePhotoPicker(errorReporter),
     share: deviceShare,

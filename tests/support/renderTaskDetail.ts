@@ -18,7 +18,10 @@ export function setTaskData({ database }, { task = {}, enrollments = [], progres
   database.setDocument('tasks', buildTask({ id: 'task-1', groupId: 'group-1', ...task }));
   database.setQueryResult(buildTaskEnrollmentsQuery('group-1', 'task-1'), enrollments);
   database.setQueryResult(buildTaskProgressQuery('group-1', 'task-1'), progress);
-  database.setQueryResult(buildMyProgressQuery('group-1', 'user-1'), progress.filter(isMine));
+  database.setQueryResult(
+    buildMyProgressQuery('group-1', 'user-1', 'task-1'),
+    progress.filter(isMine),
+  );
 }
 
 export function renderTaskDetail({ role = 'member', ...taskData } = {}) {

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { MINUTE_MS } from '../common';
 
-const DEFAULT_DEADLINE_HOUR = 18;
+export const DEFAULT_DEADLINE_HOUR = 18;
 const TONIGHT_HOUR = 21;
 const SUNDAY = 0;
 const MIN_LEAD_TIME_MS = 30 * MINUTE_MS;

@@ -1,4 +1,6 @@
+export * from './buildTaskFromTemplate';
 export * from './groupSetup';
 export * from './rewardTemplateCatalog';
+export * from './suggestTaskEmoji';
 export * from './taskTemplateCatalog';
 export * from './template';

@@ -103,6 +103,7 @@ const REWARD_TEMPLATE_CATALOG: Template<RewardTemplateFields>[] = Object.entries
     isCash: false,
     cashAmount: null,
     currency: null,
+    eligibleUserIds: null,
   },
 }));
 

@@ -1,10 +1,24 @@
-import type { TaskTemplateFields, Template, TemplateCategory } from './template';
+import type { TaskTemplateFields, Template, TemplateCategory, TemplateSchedule } from './template';
 
 interface TaskDefinition extends Pick<TaskTemplateFields, 'emoji' | 'title' | 'stars'> {
   categories: TemplateCategory[];
-  subtaskTitles: string[];
+  schedule?: TemplateSchedule;
+  subtaskTitles?: string[];
   maxEnrollees?: number;
   photoRequired?: boolean;
+}
+
+const SCHOOL_DAYS = [1, 2, 3, 4, 5];
+const SCHOOL_NIGHTS = [1, 2, 3, 4, 7];
+const SATURDAYS = [6];
+const SUNDAYS = [7];
+
+function buildDailySchedule(hour: number): TemplateSchedule {
+  return { frequency: 'daily', interval: 1, weekdays: [], hour };
+}
+
+function buildWeeklySchedule(weekdays: number[], hour: number, interval = 1): TemplateSchedule {
+  return { frequency: 'weekly', interval, weekdays, hour };
 }
 
 // One star is about two minutes of work.
@@ -14,6 +28,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Do the dishes',
     stars: 10,
     categories: ['family', 'flatShare'],
+    schedule: buildDailySchedule(21),
     subtaskTitles: ['Wash up', 'Dry and put away', 'Wipe the sink'],
   },
   bedroom: {
@@ -21,6 +36,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Tidy your room',
     stars: 10,
     categories: ['family'],
+    schedule: buildWeeklySchedule(SATURDAYS, 18),
     maxEnrollees: 3,
     photoRequired: true,
     subtaskTitles: ['Make the bed', 'Put clothes away', 'Clear the floor and desk'],
@@ -30,6 +46,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Take out the trash',
     stars: 5,
     categories: ['family', 'flatShare'],
+    schedule: buildWeeklySchedule(SUNDAYS, 19),
     subtaskTitles: ['Empty every bin', 'Put in new bags'],
   },
   homework: {
@@ -37,6 +54,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Finish your homework',
     stars: 15,
     categories: ['family'],
+    schedule: buildWeeklySchedule(SCHOOL_DAYS, 18),
     maxEnrollees: 3,
     subtaskTitles: ['Do every assignment', 'Pack your bag for tomorrow'],
   },
@@ -45,6 +63,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Clean the kitchen',
     stars: 20,
     categories: ['family', 'flatShare'],
+    schedule: buildWeeklySchedule(SATURDAYS, 18),
     photoRequired: true,
     subtaskTitles: ['Empty the dishwasher', 'Wipe the counters', 'Mop the floor'],
   },
@@ -53,6 +72,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Do the laundry',
     stars: 15,
     categories: ['family'],
+    schedule: buildWeeklySchedule(SUNDAYS, 18),
     subtaskTitles: ['Sort and wash', 'Hang up or dry', 'Fold and put away'],
   },
   dog: {
@@ -60,6 +80,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Walk the dog',
     stars: 10,
     categories: ['family'],
+    schedule: buildDailySchedule(19),
     subtaskTitles: ['Walk for 20 minutes', 'Refill the water bowl'],
   },
   dinner: {
@@ -67,6 +88,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Cook dinner',
     stars: 25,
     categories: ['family', 'flatShare'],
+    schedule: buildDailySchedule(19),
     maxEnrollees: 2,
     subtaskTitles: ['Cook the meal', 'Set the table', 'Put leftovers away'],
   },
@@ -75,6 +97,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Water the plants',
     stars: 5,
     categories: ['family', 'flatShare'],
+    schedule: buildWeeklySchedule(SUNDAYS, 18),
     subtaskTitles: ['Water every pot', 'Pick off dead leaves'],
   },
   car: {
@@ -86,11 +109,82 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     photoRequired: true,
     subtaskTitles: ['Wash the outside', 'Clean the windows', 'Vacuum the inside'],
   },
+  bed: {
+    emoji: '🛏️',
+    title: 'Make your bed',
+    stars: 2,
+    categories: ['children'],
+    schedule: buildDailySchedule(9),
+    maxEnrollees: 3,
+  },
+  morningTeeth: {
+    emoji: '🦷',
+    title: 'Brush your teeth (morning)',
+    stars: 1,
+    categories: ['children'],
+    schedule: buildDailySchedule(9),
+    maxEnrollees: 3,
+  },
+  clothes: {
+    emoji: '👕',
+    title: 'Get dressed by yourself',
+    stars: 2,
+    categories: ['children'],
+    schedule: buildWeeklySchedule(SCHOOL_DAYS, 8),
+    maxEnrollees: 3,
+  },
+  pet: {
+    emoji: '🐱',
+    title: 'Feed the pet',
+    stars: 3,
+    categories: ['children'],
+    schedule: buildDailySchedule(18),
+  },
+  table: {
+    emoji: '🍽️',
+    title: 'Set the table',
+    stars: 3,
+    categories: ['children'],
+    schedule: buildDailySchedule(18),
+  },
+  toys: {
+    emoji: '🧸',
+    title: 'Put your toys away',
+    stars: 3,
+    categories: ['children'],
+    schedule: buildDailySchedule(19),
+    maxEnrollees: 3,
+  },
+  reading: {
+    emoji: '📚',
+    title: 'Read for 15 minutes',
+    stars: 5,
+    categories: ['children'],
+    schedule: buildDailySchedule(20),
+    maxEnrollees: 3,
+  },
+  schoolBag: {
+    emoji: '🎒',
+    title: 'Pack your school bag',
+    stars: 2,
+    categories: ['children'],
+    schedule: buildWeeklySchedule(SCHOOL_NIGHTS, 20),
+    maxEnrollees: 3,
+  },
+  eveningTeeth: {
+    emoji: '🌙',
+    title: 'Brush your teeth (bedtime)',
+    stars: 1,
+    categories: ['children'],
+    schedule: buildDailySchedule(21),
+    maxEnrollees: 3,
+  },
   bathroom: {
     emoji: '🛁',
     title: 'Clean the bathroom',
     stars: 25,
     categories: ['flatShare'],
+    schedule: buildWeeklySchedule(SUNDAYS, 18),
     photoRequired: true,
     subtaskTitles: ['Scrub the toilet', 'Clean the shower', 'Wipe the sink', 'Mop the floor'],
   },
@@ -99,6 +193,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Vacuum the shared rooms',
     stars: 15,
     categories: ['flatShare'],
+    schedule: buildWeeklySchedule(SATURDAYS, 18),
     subtaskTitles: ['Living room', 'Kitchen', 'Hallway'],
   },
   groceries: {
@@ -106,6 +201,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Restock the basics',
     stars: 20,
     categories: ['flatShare'],
+    schedule: buildWeeklySchedule(SATURDAYS, 18),
     subtaskTitles: ['Check what is running low', 'Go shopping', 'Put everything away'],
   },
   recycling: {
@@ -113,6 +209,7 @@ const TASK_DEFINITIONS: Record<string, TaskDefinition> = {
     title: 'Drop off the recycling',
     stars: 10,
     categories: ['flatShare'],
+    schedule: buildWeeklySchedule(SATURDAYS, 18, 2),
     subtaskTitles: ['Paper and cardboard', 'Glass', 'Cans and plastic'],
   },
   setup: {
@@ -168,7 +265,8 @@ function buildTaskFields({
   emoji,
   title,
   stars,
-  subtaskTitles,
+  schedule,
+  subtaskTitles = [],
   maxEnrollees = 1,
   photoRequired = false,
 }: TaskDefinition): TaskTemplateFields {
@@ -177,7 +275,7 @@ function buildTaskFields({
     title,
     description: '',
     stars,
-    deadline: null,
+    schedule: schedule ?? null,
     maxEnrollees,
     photoRequired,
     subtasks: subtaskTitles.map((subtaskTitle, index) => ({

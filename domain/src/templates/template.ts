@@ -1,9 +1,22 @@
 import type { RewardFields } from '../rewards';
-import type { TaskFields } from '../tasks';
+import type { Recurrence, SubtaskInput, TaskContent } from '../tasks';
 
-export type TemplateCategory = 'family' | 'flatShare' | 'club';
+export type TemplateCategory = 'family' | 'children' | 'flatShare' | 'club';
 
-export type TaskTemplateFields = Required<Omit<TaskFields, 'recurrence'>>;
+export interface TemplateSchedule extends Omit<Recurrence, 'timeZone'> {
+  /** The deadline's hour of the day. */
+  hour: number;
+}
+
+export interface TaskTemplateFields extends Pick<
+  TaskContent,
+  'title' | 'description' | 'emoji' | 'stars' | 'maxEnrollees' | 'photoRequired'
+> {
+  subtasks: SubtaskInput[];
+  /** Null for a task that does not repeat. */
+  schedule: TemplateSchedule | null;
+}
+
 export type RewardTemplateFields = Required<RewardFields>;
 export type TemplateFields = TaskTemplateFields | RewardTemplateFields;
 
@@ -11,6 +24,6 @@ export interface Template<Fields extends TemplateFields> {
   id: string;
   /** The kinds of group that it is listed for. */
   categories: TemplateCategory[];
-  /** With a `groupId`, the complete input of `addTask` or `addReward`. */
+  /** A reward's are the input of `addReward`. A task's go through `buildTaskFromTemplate`. */
   fields: Fields;
 }

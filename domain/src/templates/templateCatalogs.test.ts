@@ -1,15 +1,29 @@
+import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildRewardSchema } from '../rewards';
 import { taskFieldsSchema } from '../tasks';
+import { buildTaskFromTemplate } from './buildTaskFromTemplate';
 import { listRewardTemplates } from './rewardTemplateCatalog';
 import { TASK_TEMPLATE_CATALOG } from './taskTemplateCatalog';
 
-it('has 20 task templates and 10 reward templates', () => {
-  expect(TASK_TEMPLATE_CATALOG).toHaveLength(20);
-  expect(listRewardTemplates(true)).toHaveLength(10);
-});
+const FRIDAY_NOON = Date.parse('2027-01-08T12:00');
 
 it.each(TASK_TEMPLATE_CATALOG)('task template $id passes its schema unchanged', ({ fields }) => {
-  expect(taskFieldsSchema.parse(fields)).toEqual(fields);
+  const task = buildTaskFromTemplate(fields, buildGroup(), FRIDAY_NOON);
+
+  expect(taskFieldsSchema.parse(task)).toEqual(task);
+});
+
+it.each([
+  ['dishes', 'daily', '2027-01-08T21:00'],
+  ['bed', 'daily', '2027-01-09T09:00'],
+  ['trash', 'weekly', '2027-01-10T19:00'],
+])('schedules template %s %s from %s', (templateId, frequency, expectedDeadline) => {
+  const { fields } = TASK_TEMPLATE_CATALOG.find(({ id }) => id === templateId);
+
+  expect(buildTaskFromTemplate(fields, buildGroup(), FRIDAY_NOON)).toMatchObject({
+    deadline: Date.parse(expectedDeadline),
+    recurrence: { frequency, timeZone: 'Europe/Berlin' },
+  });
 });
 
 it.each(listRewardTemplates(true))(

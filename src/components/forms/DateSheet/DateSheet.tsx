@@ -18,6 +18,8 @@ interface DateSheetProps {
   /** When it is null or has passed, the sheet starts at tomorrow evening. */
   value: number | null;
   shortcuts?: ChipOption<number>[];
+  /** Maps the picker's time to the one that the sheet shows and confirms. */
+  resolveTime?: (pickedTime: number) => number;
   /** Receives a future time: a whole minute, or in `date` mode the end of the chosen day. */
   onConfirm: (value: number) => void;
   /** Adds a Remove button while `value` is set. */
@@ -49,6 +51,7 @@ function VisibleDateSheet({
   mode,
   value,
   shortcuts = [],
+  resolveTime,
   onConfirm,
   onClear,
   onClose,
@@ -57,9 +60,10 @@ function VisibleDateSheet({
   const { colors, colorScheme } = useAppTheme();
   const { normalizeTime, formatTime, pastTimeMessage } = MODES[mode];
   const [openedAt] = useState(Date.now);
-  const [selectedTime, setSelectedTime] = useState(
+  const [pickedTime, setPickedTime] = useState(
     value !== null && value > openedAt ? value : normalizeTime(getDefaultDeadline(openedAt)),
   );
+  const selectedTime = resolveTime?.(pickedTime) ?? pickedTime;
   const [error, setError] = useState<string | null>(null);
   // Two shortcuts can coincide, as Tomorrow and Weekend do on a Saturday.
   const shortcutOptions = shortcuts
@@ -70,7 +74,7 @@ function VisibleDateSheet({
     );
 
   function selectTime(time: number): void {
-    setSelectedTime(normalizeTime(time));
+    setPickedTime(normalizeTime(time));
     setError(null);
   }
 
@@ -117,8 +121,9 @@ function VisibleDateSheet({
       )}
       <DatePicker
         mode={mode}
-        value={selectedTime}
-        minimum={openedAt}
+        value={pickedTime}
+        // `resolveTime` can move a clock time that has passed today to a later day.
+        minimum={resolveTime ? dayjs(openedAt).startOf('day').valueOf() : openedAt}
         accessibilityLabel={title}
         accentColor={colors.primary}
         isDark={colorScheme === 'dark'}

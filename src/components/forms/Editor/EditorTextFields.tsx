@@ -17,34 +17,56 @@ const CHARACTER_LIMITS = {
   reward: { title: MAX_REWARD_TITLE_LENGTH, description: MAX_REWARD_DESCRIPTION_LENGTH },
 };
 
-/** The emoji, title and description of the form in the enclosing `FormProvider`. */
-export function EditorTextFields({ subject }: { subject: 'task' | 'reward' }): ReactElement {
+interface EditorFieldProps {
+  subject: 'task' | 'reward';
+}
+
+/** The emoji and title of the form in the enclosing `FormProvider`. */
+export function EditorTitleField({
+  subject,
+  autoFocus,
+}: EditorFieldProps & { autoFocus?: boolean }): ReactElement {
   const styles = useStyles(buildStyles);
-  const { control } = useFormContext<{ emoji: string; title: string; description: string }>();
+  const { control } = useFormContext<{ emoji: string; title: string }>();
   const emoji = useController({ control, name: 'emoji' }).field;
 
   return (
-    <>
-      <View style={styles.titleRow}>
-        <EmojiPicker subject={subject} value={emoji.value} onChange={emoji.onChange} />
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          isLabelHidden
-          characterLimit={CHARACTER_LIMITS[subject].title}
-          enterKeyHint="done"
-          style={styles.titleField}
-        />
-      </View>
+    <View style={styles.titleRow}>
+      <EmojiPicker subject={subject} value={emoji.value} onChange={emoji.onChange} />
       <FormTextField
         control={control}
-        name="description"
-        label="Description (optional)"
+        name="title"
+        label="Title"
         isLabelHidden
-        multiline
-        characterLimit={CHARACTER_LIMITS[subject].description}
+        autoFocus={autoFocus}
+        characterLimit={CHARACTER_LIMITS[subject].title}
+        enterKeyHint="done"
+        style={styles.titleField}
       />
+    </View>
+  );
+}
+
+/** The description of the form in the enclosing `FormProvider`. */
+export function EditorDescriptionField({ subject }: EditorFieldProps): ReactElement {
+  const { control } = useFormContext<{ description: string }>();
+  return (
+    <FormTextField
+      control={control}
+      name="description"
+      label="Description (optional)"
+      isLabelHidden
+      multiline
+      characterLimit={CHARACTER_LIMITS[subject].description}
+    />
+  );
+}
+
+export function EditorTextFields({ subject }: EditorFieldProps): ReactElement {
+  return (
+    <>
+      <EditorTitleField subject={subject} />
+      <EditorDescriptionField subject={subject} />
     </>
   );
 }

@@ -17,12 +17,14 @@ interface PhotoRequest {
 }
 
 interface PickAttempt {
-  request: PhotoRequest;
+  request: Pick<PhotoRequest, 'onPick'>;
   source: PhotoSource;
 }
 
 interface PhotoPrompt {
   requestPhoto(request: PhotoRequest): void;
+  /** Opens the camera without offering the library. */
+  takePhoto(onPick: PhotoRequest['onPick']): void;
   /** The caller renders this. */
   promptSheet: ReactElement;
 }
@@ -75,5 +77,9 @@ export function usePhotoPrompt(): PhotoPrompt {
     </>
   );
 
-  return { requestPhoto: setRequest, promptSheet };
+  return {
+    requestPhoto: setRequest,
+    takePhoto: onPick => void picker.run({ request: { onPick }, source: 'camera' }),
+    promptSheet,
+  };
 }

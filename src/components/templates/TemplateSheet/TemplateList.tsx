@@ -13,6 +13,7 @@ interface TemplateListProps<Fields extends TemplateFields> {
 
 const CATEGORY_OPTIONS: ChipOption<TemplateCategory>[] = [
   { value: 'family', label: 'Family' },
+  { value: 'children', label: 'Kids' },
   { value: 'flatShare', label: 'Flat-share' },
   { value: 'club', label: 'Club' },
 ];
@@ -24,13 +25,17 @@ export function TemplateList<Fields extends TemplateFields>({
 }: TemplateListProps<Fields>): ReactElement {
   const styles = useStyles(buildStyles);
   const [category, setCategory] = useState<TemplateCategory>('family');
+  const options = CATEGORY_OPTIONS.filter(({ value }) =>
+    templates.some(({ categories }) => categories.includes(value)),
+  );
   return (
     <>
       <View style={styles.categories}>
         <ChipGroup
           label="Kind of group"
           isOutlined
-          options={CATEGORY_OPTIONS}
+          isFilled
+          options={options}
           value={category}
           onChange={setCategory}
         />

@@ -1,6 +1,6 @@
 import type { TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { formatCount, joinDetails } from '../../../format';
+import { formatCount, formatRecurrenceLabel, joinDetails } from '../../../format';
 import { CheckIndicator } from '../../ui/Checkbox/CheckIndicator';
 import { EmojiTile } from '../../ui/EmojiTile/EmojiTile';
 import { ListRow, type ListRowProps } from '../../ui/ListRow/ListRow';
@@ -17,7 +17,8 @@ function summarizeTemplate(fields: TemplateFields): string {
     return fields.type === 'group' ? 'Everyone chips in' : 'For one person';
   }
   return joinDetails(
-    formatCount(fields.subtasks.length, 'subtask'),
+    fields.schedule && formatRecurrenceLabel(fields.schedule),
+    fields.subtasks.length > 0 && formatCount(fields.subtasks.length, 'subtask'),
     fields.photoRequired && 'photo',
   );
 }

@@ -1,6 +1,6 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  growingChip: { flexGrow: 1, paddingHorizontal: spacing.md },
+  growingChip: { flexGrow: 1, paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

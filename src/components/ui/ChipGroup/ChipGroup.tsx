@@ -19,6 +19,8 @@ interface ChipGroupProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   isOutlined?: boolean;
+  /** Whether the chips share the row's width. By default, up to three do. */
+  isFilled?: boolean;
   disabled?: boolean;
 }
 
@@ -30,10 +32,10 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
   isOutlined = false,
+  isFilled = options.length <= MAX_SINGLE_ROW_OPTION_COUNT,
   disabled = false,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
-  const shouldFillRow = options.length <= MAX_SINGLE_ROW_OPTION_COUNT;
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map(option => (
@@ -46,7 +48,7 @@ export function ChipGroup<Value extends string | number>({
           isOutlined={isOutlined}
           disabled={disabled || option.disabled}
           onPress={() => onChange(option.value)}
-          style={shouldFillRow && styles.growingChip}
+          style={isFilled && styles.growingChip}
         />
       ))}
     </View>

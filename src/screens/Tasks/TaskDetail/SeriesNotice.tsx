@@ -1,37 +1,35 @@
-import type { Task } from '@tallystar/domain';
-import Repeat from 'lucide-react-native/icons/repeat';
+import type { TaskSeries } from '@tallystar/domain';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
-import { ListCard } from '../../../components/ui/ListCard/ListCard';
-import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { describeSeriesPause } from '../../../format';
 
-/** What became of the next occurrence of a repeating task whose deadline has passed. */
-export function SeriesNotice({ task }: { task: Task }): ReactElement | null {
-  const navigation = useAppNavigation();
-  const { groupId, isSeriesPaused, nextOccurrenceId } = task;
-  if (isSeriesPaused) {
-    return (
-      <Notice
-        tone="warning"
-        icon={Repeat}
-        title="Repeating is paused"
-        text="This group has as many open tasks as its plan allows. The next one appears once there is room."
-      />
-    );
+/** Why a series has no next occurrence. */
+export function SeriesNotice({
+  series,
+  now,
+}: {
+  series: TaskSeries;
+  now: number;
+}): ReactElement | null {
+  switch (series.status) {
+    case 'running':
+      return null;
+    case 'ended':
+      return <Notice tone="neutral" icon={CircleStop} text="This task has stopped repeating." />;
+    case 'paused':
+      return (
+        <Notice
+          tone="warning"
+          icon={Pause}
+          title={describeSeriesPause(series, now)}
+          text={
+            series.pauseReason === 'planLimit'
+              ? 'This group has as many open tasks as its plan allows.'
+              : 'Nobody misses it meanwhile.'
+          }
+        />
+      );
   }
-  if (nextOccurrenceId === null) {
-    return null;
-  }
-  return (
-    <ListCard>
-      <ListRow
-        icon={Repeat}
-        title="Open the next one"
-        subtitle="This task has repeated"
-        hasChevron
-        onPress={() => navigation.push('TaskDetail', { groupId, taskId: nextOccurrenceId })}
-      />
-    </ListCard>
-  );
 }

@@ -1,5 +1,5 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md },
 }));

@@ -1,7 +1,11 @@
 import { DomainError } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
-import { buildSubtaskProgress } from '../../../../tests/support/buildEnrollment';
+import {
+  buildSubmittedEnrollment,
+  buildSubtaskProgress,
+} from '../../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../../tests/support/buildTask';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { pressControl } from '../../../../tests/support/interactions';
 import {
   MOP_PHOTO_SUBTASK,
@@ -26,20 +30,117 @@ it("shows a member another enrollee's progress, without the admin actions", asyn
   await renderTaskDetail({ role: 'member', ...OTHER_MEMBER_WORK });
 
   expect(screen.getByText('In progress · 1 of 2 done')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Release|Task options/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Options for|Mark done|Nudge|Task options/ }),
+  ).toBeNull();
 });
 
 it('releases an enrollee after a confirmation', async () => {
   const { services } = await renderTaskDetail({ role: 'admin', ...OTHER_MEMBER_WORK });
 
-  await pressControl('Release Leo');
+  await pressControl('Options for Leo');
+  await pressControl('Release');
   await pressControl('Release');
 
-  expect(services.commands.runCommand).toHaveBeenCalledWith(
-    'withdrawEnrollment',
-    { ...TASK_PARAMS, userId: 'user-2' },
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toEqual([
+    ['withdrawEnrollment', { ...TASK_PARAMS, userId: 'user-2' }],
+  ]);
+});
+
+it('reassigns work to another member', async () => {
+  const { services } = await renderTaskDetail({ role: 'admin', ...OTHER_MEMBER_WORK });
+  await pressControl('Options for Leo');
+  await pressControl('Reassign');
+
+  await pressControl('You');
+
+  expect(listSentCommands(services)).toEqual([
+    ['reassignEnrollment', { ...TASK_PARAMS, userId: 'user-2', newUserId: 'user-1' }],
+  ]);
+});
+
+it('marks missed work as done', async () => {
+  const { services } = await renderTaskDetail({
+    role: 'admin',
+    task: { status: 'closed', missedUserIds: ['user-2'] },
+  });
+
+  await pressControl('Mark done for Leo');
+
+  expect(listSentCommands(services)).toEqual([
+    ['recordCompletion', { ...TASK_PARAMS, userId: 'user-2' }],
+  ]);
+});
+
+it('marks the task as done for a member who never enrolled', async () => {
+  const { services } = await openTaskMenu({});
+  await pressControl('Mark done for someone');
+
+  await pressControl('Mark done for Leo');
+
+  expect(listSentCommands(services)).toEqual([
+    ['recordCompletion', { ...TASK_PARAMS, userId: 'user-2' }],
+  ]);
+});
+
+it('undoes an approval', async () => {
+  const approval = { userId: 'user-2', method: 'reviewed', stars: 20, submissionNumber: 2, at: 0 };
+  const { services } = await renderTaskDetail({
+    role: 'admin',
+    task: { approvedUserIds: ['user-2'], approvals: [approval] },
+  });
+
+  await pressControl('Undo for Leo');
+
+  expect(listSentCommands(services)).toEqual([
+    ['revokeApproval', { ...TASK_PARAMS, userId: 'user-2', submissionNumber: 2 }],
+  ]);
+});
+
+it("opens a rejected submission's photos", async () => {
+  const rejectedEnrollment = buildSubmittedEnrollment({
+    userId: 'user-2',
+    state: 'enrolled',
+    rejectReason: 'blurry',
+    submission: { photos: [{ storageKey: 'rejected-key', subtaskId: null, subtaskTitle: null }] },
+  });
+  const { navigationActions } = await renderTaskDetail({
+    role: 'admin',
+    ...OTHER_MEMBER_WORK,
+    enrollments: [rejectedEnrollment],
+  });
+  await pressControl('Options for Leo');
+
+  await pressControl('View the photos sent back');
+
+  expect(navigationActions[0].payload.params.photos).toMatchObject([
+    { storageKey: 'rejected-key' },
+  ]);
+});
+
+describe('Nudge', () => {
+  it('runs notifyEnrollees', async () => {
+    const { services } = await renderTaskDetail({ role: 'admin', ...OTHER_MEMBER_WORK });
+
+    await pressControl('Nudge');
+
+    expect(listSentCommands(services)).toEqual([['notifyEnrollees', TASK_PARAMS]]);
+  });
+
+  it('is disabled within an hour of the previous one', async () => {
+    await renderTaskDetail({
+      role: 'admin',
+      task: { enrolledUserIds: ['user-2'], enrolleesNotifiedAt: Date.now() },
+    });
+
+    expect(screen.getByRole('button', { name: 'Nudged just now' })).toBeDisabled();
+  });
+});
+
+it('offers to reopen a closed task without remaining capacity', async () => {
+  await openTaskMenu({ status: 'closed', enrolledUserIds: ['user-2'] });
+
+  expect(screen.getByRole('button', { name: 'Reopen task' })).toBeEnabled();
 });
 
 it('opens a copy of the task in the editor', async () => {
@@ -63,9 +164,7 @@ it.each([
 
   await pressControl(label);
 
-  expect(services.commands.runCommand.mock.calls).toEqual([
-    [expectedCommand, TASK_PARAMS, expect.any(String)],
-  ]);
+  expect(listSentCommands(services)).toEqual([[expectedCommand, TASK_PARAMS]]);
 });
 
 it.each([
@@ -78,17 +177,6 @@ it.each([
   expect(screen.getByRole('button', { name: label, disabled: true })).toHaveTextContent(
     expectedReason,
   );
-});
-
-it('warns that archiving a repeating task ends its series', async () => {
-  await openTaskMenu({
-    deadline: 1,
-    recurrence: { frequency: 'daily', interval: 1, weekdays: [] },
-  });
-
-  await pressControl('Archive task');
-
-  expect(screen.getByText(/This ends the series/)).toBeOnTheScreen();
 });
 
 it('disables reopening in a free group with 10 open tasks', async () => {

@@ -1,4 +1,9 @@
-import { hasDeadlinePassed, listDeadlineShortcuts, type DeadlineShortcut } from '@tallystar/domain';
+import {
+  getDailySeriesStart,
+  hasDeadlinePassed,
+  listDeadlineShortcuts,
+  type DeadlineShortcut,
+} from '@tallystar/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -6,6 +11,13 @@ import { DateSheet } from '../../../components/forms/DateSheet/DateSheet';
 import { OptionalValueRow } from '../../../components/forms/Editor/OptionalValueRow';
 import { formatDayAndTime } from '../../../format';
 import type { TaskFormApi } from './taskFormValues';
+import type { ScheduleFields } from './useScheduleFields';
+
+interface DeadlineFieldProps {
+  form: TaskFormApi;
+  schedule: ScheduleFields;
+  now: number;
+}
 
 const SHORTCUT_LABELS: Record<DeadlineShortcut['name'], string> = {
   tonight: 'Tonight',
@@ -13,10 +25,11 @@ const SHORTCUT_LABELS: Record<DeadlineShortcut['name'], string> = {
   weekend: 'Weekend',
 };
 
-export function DeadlineField({ form, now }: { form: TaskFormApi; now: number }): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name: 'deadline' });
+export function DeadlineField({ form, schedule, now }: DeadlineFieldProps): ReactElement {
+  const { fieldState } = useController({ control: form.control, name: 'deadline' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const deadline = field.value;
+  const { deadline, recurrence, isNewSeries, setDeadline } = schedule;
+  const isDailyStart = isNewSeries && recurrence?.frequency === 'daily' && deadline !== null;
   const shortcuts = listDeadlineShortcuts(now).map(shortcut => ({
     label: SHORTCUT_LABELS[shortcut.name],
     value: shortcut.deadline,
@@ -38,9 +51,12 @@ export function DeadlineField({ form, now }: { form: TaskFormApi; now: number })
         title="Deadline"
         mode="datetime"
         value={deadline}
-        shortcuts={shortcuts}
-        onConfirm={field.onChange}
-        onClear={() => field.onChange(null)}
+        shortcuts={isDailyStart ? [] : shortcuts}
+        resolveTime={
+          isDailyStart ? time => getDailySeriesStart(deadline, time, Date.now()) : undefined
+        }
+        onConfirm={setDeadline}
+        onClear={() => setDeadline(null)}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -1,8 +1,4 @@
-import {
-  getFirstSeriesDeadline,
-  MAX_RECURRENCE_INTERVAL,
-  type Recurrence,
-} from '@tallystar/domain';
+import { MAX_RECURRENCE_INTERVAL, type Recurrence } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
@@ -11,15 +7,14 @@ import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup/ChipGroup';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { describeRecurrence, formatInlineDayAndTime } from '../../../format';
-import { getDeviceTimeZone } from './taskFormValues';
-import { useRecurrenceDraft, type RecurrenceDraftOptions } from './useRecurrenceDraft';
+import { formatTimeZone, getDeviceTimeZone } from '../../../format/timeZones';
+import { useRecurrenceDraft } from './useRecurrenceDraft';
+import type { ScheduleFields } from './useScheduleFields';
 import { WeekdayPicker } from './WeekdayPicker';
 
-interface RecurrenceSheetProps extends RecurrenceDraftOptions {
-  /** A series needs a deadline, so it receives one even when the task had none. */
-  onConfirm: (recurrence: Recurrence, deadline: number) => void;
-  onClear: () => void;
-  /** Also called just before `onConfirm` and `onClear`. */
+interface RecurrenceSheetProps {
+  schedule: ScheduleFields;
+  now: number;
   onClose: () => void;
 }
 
@@ -43,47 +38,36 @@ function describeSeriesTiming(timeZone: string): string {
   const timing = 'The next one appears when the deadline passes.';
   return timeZone === getDeviceTimeZone()
     ? timing
-    : `${timing} It follows the clock in ${timeZone.replaceAll('_', ' ')}.`;
+    : `${timing} It follows the clock in ${formatTimeZone(timeZone)}.`;
 }
 
 /** It is open for as long as it is mounted. */
-export function RecurrenceSheet({
-  onConfirm,
-  onClear,
-  onClose,
-  ...options
-}: RecurrenceSheetProps): ReactElement {
-  const { recurrence, deadline, timeZone, now } = options;
-  const { draft, updateDraft, result, getError } = useRecurrenceDraft(options);
-  const schedule = result && {
-    recurrence: result,
-    deadline: deadline ?? getFirstSeriesDeadline(result, now),
-  };
+export function RecurrenceSheet({ schedule, now, onClose }: RecurrenceSheetProps): ReactElement {
+  const { recurrence, deadline, timeZone } = schedule;
+  const { draft, updateDraft, result, getError } = useRecurrenceDraft({
+    recurrence,
+    deadline,
+    timeZone,
+    now,
+  });
 
-  function confirmSchedule(): void {
-    if (schedule) {
-      onClose();
-      onConfirm(schedule.recurrence, schedule.deadline);
-    }
-  }
-
-  function clearRecurrence(): void {
+  function applyRecurrence(nextRecurrence: Recurrence | null): void {
     onClose();
-    onClear();
+    schedule.setRecurrence(nextRecurrence);
   }
 
   return (
     <BottomSheet
       isVisible
       title="Repeat"
-      subtitle={
-        schedule ? describeSchedule(schedule.recurrence, schedule.deadline, now) : undefined
-      }
+      subtitle={result ? describeSchedule(result, schedule.getDeadlineFor(result), now) : undefined}
       onClose={onClose}
       footer={
         <ButtonRow isLastWide>
-          {recurrence && <Button variant="outline" label="Turn off" onPress={clearRecurrence} />}
-          <Button label="Done" disabled={!schedule} onPress={confirmSchedule} />
+          {recurrence && (
+            <Button variant="outline" label="Turn off" onPress={() => applyRecurrence(null)} />
+          )}
+          <Button label="Done" disabled={!result} onPress={() => applyRecurrence(result)} />
         </ButtonRow>
       }
     >

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildSubtaskProgress } from '../../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../../tests/support/buildTask';
 import {
   fillField,
@@ -9,14 +10,14 @@ import {
 import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
 
 /** Each subtask's title is its id. */
-function renderWithSubtasks(subtaskIds) {
+function renderWithSubtasks(subtaskIds, progress = []) {
   const subtasks = subtaskIds.map((id, position) => ({
     id,
     title: id,
     photoRequired: false,
     position,
   }));
-  return renderTaskEditor({ task: buildTask({ subtasks }) });
+  return renderTaskEditor({ task: buildTask({ subtasks, enrolledUserIds: ['user-2'] }), progress });
 }
 
 it('inserts the next subtask on Enter', async () => {
@@ -35,6 +36,7 @@ it('inserts the next subtask on Enter', async () => {
 
 it('turns each line of a pasted list into a subtask', async () => {
   const { getSavedInput } = await renderWithSubtasks([]);
+  await pressText('Description and subtasks');
 
   await pressText('Add a subtask');
   await fillField('Subtask 1', 'wash\r\n\r\ndry\n');
@@ -112,4 +114,72 @@ it('keeps the pasted lines past the limit in the 30th subtask', async () => {
   await fillField('Subtask 29', 'wash\ndry\nstore');
 
   expect(screen.getByLabelText('Subtask 30')).toHaveDisplayValue('dry store');
+});
+
+it('restores a removed subtask at its index on Undo', async () => {
+  const { getSavedInput } = await renderWithSubtasks(['wash', 'dry']);
+  await pressControl('Remove subtask 1');
+
+  await pressControl('Undo removing wash');
+  await pressText('Save task');
+
+  expect(getSavedInput().subtasks).toMatchObject([{ id: 'wash' }, { id: 'dry' }]);
+});
+
+it("sends the subtasks that it opened with as the merge base, without another admin's addition", async () => {
+  const { getSavedInput, updateStoredTask } = await renderWithSubtasks([]);
+
+  await updateStoredTask({
+    subtasks: [{ id: 'dry', title: 'dry', photoRequired: false, position: 0 }],
+  });
+  await pressText('Save task');
+
+  expect(getSavedInput()).toMatchObject({ baseSubtasks: [], subtasks: [] });
+});
+
+describe('a subtask that Leo has ticked', () => {
+  let editor;
+
+  beforeEach(async () => {
+    editor = await renderWithSubtasks(
+      ['wash'],
+      [buildSubtaskProgress('wash', { userId: 'user-2' })],
+    );
+  });
+
+  it('names his work before its removal is saved', async () => {
+    await pressControl('Remove subtask 1');
+    await pressText('Save task');
+
+    expect(screen.getByText('Leo already worked on it.')).toBeOnTheScreen();
+    expect(editor.runCommand).not.toHaveBeenCalled();
+  });
+
+  it('saves without a question when it is removed and retyped', async () => {
+    await pressControl('Remove subtask 1');
+    await pressText('Add a subtask');
+    await fillField('Subtask 1', 'wash');
+    await pressText('Save task');
+
+    expect(editor.runCommand).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the ticks by default when it is reworded', async () => {
+    await fillField('Subtask 1', 'rinse');
+    await pressText('Save task');
+
+    await pressControl('Save changes');
+
+    expect(editor.getSavedInput().clearedSubtaskIds).toEqual([]);
+  });
+
+  it('clears the ticks on request when it is reworded', async () => {
+    await fillField('Subtask 1', 'rinse');
+    await pressText('Save task');
+
+    await pressText('Keep the ticks for “rinse”');
+    await pressControl('Save changes');
+
+    expect(editor.getSavedInput().clearedSubtaskIds).toEqual(['wash']);
+  });
 });

@@ -1,21 +1,29 @@
-import { MAX_SUBTASKS } from '@tallystar/domain';
+import { MAX_SUBTASKS, restoreRetypedIds } from '@tallystar/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../../components/ui/Button/Button';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { SortableList } from '../../../components/ui/SortableList/SortableList';
 import { SubtaskInput } from './SubtaskInput';
 import { SubtaskMoveSheet } from './SubtaskMoveSheet';
-import type { TaskFormApi } from './taskFormValues';
+import type { TaskFormApi, TaskFormValues } from './taskFormValues';
 import type { SubtaskArray } from './useSubtaskArray';
 
 interface SubtaskFieldsProps {
   form: TaskFormApi;
   subtasks: SubtaskArray;
+  /** Removing one of these offers Undo. */
+  storedSubtasks: TaskFormValues['subtasks'];
 }
 
-export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElement {
+export function SubtaskFields({
+  form,
+  subtasks,
+  storedSubtasks,
+}: SubtaskFieldsProps): ReactElement {
   const {
     rowKeys,
     isFull,
@@ -24,7 +32,11 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
     submitSubtask,
     moveSubtask,
     removeSubtask,
+    restoreSubtask,
   } = subtasks;
+  const editedSubtasks = useWatch({ control: form.control, name: 'subtasks' });
+  const retainedIds = restoreRetypedIds(storedSubtasks, editedSubtasks).map(({ id }) => id);
+  const removedSubtasks = storedSubtasks.filter(({ id }) => !retainedIds.includes(id));
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const rows = rowKeys.map((key, index) => ({
     key,
@@ -55,6 +67,23 @@ export function SubtaskFields({ form, subtasks }: SubtaskFieldsProps): ReactElem
           disabled={isFull}
           onPress={appendSubtask}
         />
+        {removedSubtasks.map(subtask => (
+          <ListRow
+            key={subtask.id}
+            title={subtask.title}
+            subtitle="Removed"
+            isStruckThrough
+            action={
+              <Button
+                label="Undo"
+                accessibilityLabel={`Undo removing ${subtask.title}`}
+                variant="text"
+                disabled={isFull}
+                onPress={() => restoreSubtask(subtask)}
+              />
+            }
+          />
+        ))}
       </ListCard>
       {selectedIndex !== null && (
         <SubtaskMoveSheet

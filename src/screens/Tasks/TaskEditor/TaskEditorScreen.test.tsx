@@ -1,6 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../../tests/support/buildTask';
+import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
 
@@ -25,6 +26,9 @@ describe('a new task', () => {
       photoRequired: true,
       subtasks: [],
       recurrence: null,
+      assignment: null,
+      approvalRequired: true,
+      isDueDayOnly: false,
     });
   });
 
@@ -58,6 +62,7 @@ describe('a new task', () => {
   ])('rejects $label with $message', async ({ label, text, message }) => {
     const { runCommand } = await renderTaskEditor();
     await fillField('Title', 'Dishes');
+    await pressText('Description and subtasks');
 
     await fillField(label, text);
     await pressText('Save task');
@@ -68,13 +73,60 @@ describe('a new task', () => {
 
   it('keeps the text and shows the reason after a failed save', async () => {
     const { runCommand } = await renderTaskEditor();
-    runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'No route'));
+    runCommand.mockRejectedValue(new DomainError('COMMAND_EXPIRED', 'Past its deadline'));
 
     await fillField('Title', 'Dishes');
     await pressText('Save task');
 
-    expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
+    expect(screen.getByText(/didn't reach Tallystar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dishes');
+  });
+
+  it('edits the task of a save whose reply was lost, instead of adding another', async () => {
+    const { runCommand, services } = await renderTaskEditor();
+    runCommand.mockRejectedValue(new DomainError('TIMEOUT', 'No reply'));
+    await fillField('Title', 'Dishes');
+    await pressText('Save task');
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    runCommand.mockResolvedValue({ taskId: 'new-task' });
+
+    await fillField('Stars', '15');
+    await pressText('Save task');
+
+    expect(listSentCommands(services).at(-1)).toMatchObject([
+      'editTask',
+      { taskId: 'new-task', stars: 15 },
+    ]);
+  });
+
+  it('turns off Needs approval', async () => {
+    const { getSavedInput } = await renderTaskEditor();
+    await fillField('Title', 'Dishes');
+
+    await pressText('Needs approval');
+    await pressText('Save task');
+
+    expect(getSavedInput().approvalRequired).toBe(false);
+  });
+
+  it('suggests the emoji of the latest title', async () => {
+    await renderTaskEditor();
+
+    await fillField('Title', 'Wash');
+    await fillField('Title', 'Wash the car');
+
+    expect(screen.getByLabelText('Change emoji')).toHaveTextContent('🚗');
+  });
+
+  it('keeps a chosen emoji when the title changes', async () => {
+    await renderTaskEditor();
+    await pressControl('Change emoji');
+    await pressText('🐟');
+    await screen.findByText('Save task');
+
+    await fillField('Title', 'Wash the car');
+
+    expect(screen.getByLabelText('Change emoji')).toHaveTextContent('🐟');
   });
 
   it('disables Save offline and says why', async () => {
@@ -120,8 +172,21 @@ describe('templates', () => {
     expect(getSavedInput()).toMatchObject({
       title: 'Take out the trash',
       stars: 5,
+      recurrence: { frequency: 'weekly' },
       subtasks: [{ title: 'Empty every bin' }, { title: 'Put in new bags' }],
     });
+  });
+
+  it('keeps typed stars and capacity', async () => {
+    await renderTaskEditor();
+    await fillField('Stars', '7');
+    await fillField('Spots', '4');
+
+    await pressText('Templates');
+    await pressText('Take out the trash');
+
+    expect(await screen.findByLabelText('Stars')).toHaveDisplayValue('7');
+    expect(screen.getByLabelText('Spots')).toHaveDisplayValue('4');
   });
 
   it('asks before replacing typed text', async () => {
@@ -202,15 +267,13 @@ describe('editing', () => {
 });
 
 it('adds a duplicate as a new task, without the passed deadline', async () => {
-  const { runCommand } = await renderTaskEditor({
+  const { services } = await renderTaskEditor({
     sourceTask: buildTask({ title: 'Dishes', deadline: 1 }),
   });
 
   await pressText('Save task');
 
-  expect(runCommand).toHaveBeenCalledWith(
-    'addTask',
-    expect.objectContaining({ title: 'Dishes', deadline: null }),
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toMatchObject([
+    ['addTask', { title: 'Dishes', deadline: null }],
+  ]);
 });

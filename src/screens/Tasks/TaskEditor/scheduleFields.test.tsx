@@ -1,8 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildTask } from '../../../../tests/support/buildTask';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
-import { buildNewestOccurrenceQuery } from '../../../queries/taskQueries';
 
 const FRIDAY_NOON = Date.parse('2027-01-08T12:00');
 const SATURDAY_EVENING = Date.parse('2027-01-09T18:00');
@@ -61,29 +60,54 @@ describe('Deadline', () => {
   });
 });
 
-describe('Repeat', () => {
-  it("starts a series in the device's time zone, due on its next weekday", async () => {
-    const { getSavedInput } = await renderTaskEditor({ task: buildTask({ deadline: null }) });
+describe('When', () => {
+  it("starts a daily series today, in the group's zone and only on the day", async () => {
+    const { getSavedInput } = await renderTaskEditor({ task: buildTask() });
 
-    await pressText('Repeat');
-    await pressControl('Saturday', 'checkbox');
+    await pressText('Daily');
+    await pressText('Save task');
+
+    expect(getSavedInput()).toMatchObject({
+      deadline: Date.parse('2027-01-08T18:00'),
+      recurrence: { frequency: 'daily', interval: 1, timeZone: 'Europe/Berlin' },
+      isDueDayOnly: true,
+    });
+  });
+
+  it("moves a weekly series to a changed deadline's weekday", async () => {
+    await renderTaskEditor();
+    await pressText('Weekly');
+
+    await pressText('Deadline');
+    await pressText('Weekend');
+    await closeSheetWith('Done');
+
+    expect(screen.getByText('Every Sunday')).toBeOnTheScreen();
+  });
+
+  it('starts a custom series on its next weekday', async () => {
+    const { getSavedInput } = await renderTaskEditor({ task: buildTask() });
+
+    await pressText('More');
+    await pressControl('Friday', 'checkbox');
     await pressControl('Tuesday', 'checkbox');
     await closeSheetWith('Done');
     await pressText('Save task');
 
     expect(getSavedInput()).toMatchObject({
       deadline: Date.parse('2027-01-12T18:00'),
-      recurrence: { frequency: 'weekly', interval: 1, weekdays: [2], timeZone: 'Europe/Berlin' },
+      recurrence: { frequency: 'weekly', weekdays: [2] },
     });
   });
 
   it('keeps the stored time zone when the interval changes', async () => {
     const { getSavedInput } = await renderTaskEditor({ task: DAILY_TASK });
 
-    await pressText('Repeat');
+    await pressText('More');
     await fillField('Days apart', '3');
     await closeSheetWith('Done');
     await pressText('Save task');
+    await pressText('This and future ones');
 
     expect(getSavedInput().recurrence).toEqual({ ...DAILY_IN_TOKYO, interval: 3 });
   });
@@ -91,51 +115,51 @@ describe('Repeat', () => {
   it('needs at least one weekday', async () => {
     await renderTaskEditor();
 
-    await pressText('Repeat');
-    await pressControl('Saturday', 'checkbox');
+    await pressText('More');
+    await pressControl('Friday', 'checkbox');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
     expect(screen.getByText('Done')).toBeDisabled();
   });
+});
 
-  it('ends the series when it is turned off', async () => {
+describe('the scope of an edit', () => {
+  it.each([
+    ['This one', 'occurrence'],
+    ['This and future ones', 'series'],
+  ])('sends "%s" as scope=%s', async (label, expectedScope) => {
     const { getSavedInput } = await renderTaskEditor({ task: DAILY_TASK });
+    await fillField('Stars', '5');
 
-    await pressText('Repeat');
-    await closeSheetWith('Turn off');
     await pressText('Save task');
+    await pressText(label);
 
-    expect(getSavedInput().recurrence).toBeNull();
+    expect(getSavedInput()).toMatchObject({ stars: 5, scope: expectedScope });
   });
 
-  it('is dropped when the next occurrence appears during the edit', async () => {
-    const { getSavedInput, updateStoredTask } = await renderTaskEditor({ task: DAILY_TASK });
+  it('cannot be one occurrence when the recurrence has changed', async () => {
+    await renderTaskEditor({ task: DAILY_TASK });
 
-    await updateStoredTask({ recurrence: null, nextOccurrenceId: 'second' });
+    await pressText('Once');
     await pressText('Save task');
 
-    expect(screen.queryByText('Repeat')).toBeNull();
-    expect(getSavedInput().recurrence).toBeNull();
+    expect(screen.getByText('This one')).toBeDisabled();
   });
 
-  it('points from the first of three occurrences to the third', async () => {
-    const task = buildTask({
-      id: 'first',
-      groupId: 'group-1',
-      seriesId: 'first',
-      nextOccurrenceId: 'second',
-    });
-    const { services, navigationActions } = await renderTaskEditor({ task });
-    await act(async () =>
-      services.database.setQueryResult(buildNewestOccurrenceQuery('group-1', 'first'), [
-        buildTask({ id: 'third' }),
-      ]),
-    );
+  it('can be one occurrence of a weekly series that moves to another weekday', async () => {
+    const recurrence = {
+      frequency: 'weekly',
+      interval: 1,
+      weekdays: [6],
+      timeZone: 'Europe/Berlin',
+    };
+    await renderTaskEditor({ task: { ...DAILY_TASK, recurrence } });
+    await pressText('Deadline');
+    await pressText('Tonight');
+    await closeSheetWith('Done');
 
-    await pressText('Open the newest one');
+    await pressText('Save task');
 
-    expect(navigationActions).toMatchObject([
-      { payload: { name: 'TaskDetail', params: { taskId: 'third' } } },
-    ]);
+    expect(screen.getByText('This one')).toBeEnabled();
   });
 });

@@ -1,6 +1,5 @@
 import {
-  getDefaultDeadline,
-  getIsoWeekday,
+  getZonedWeekday,
   parseInteger,
   recurrenceSchema,
   type Recurrence,
@@ -39,7 +38,7 @@ export function useRecurrenceDraft({
     weekdays:
       recurrence?.frequency === 'weekly'
         ? recurrence.weekdays
-        : [getIsoWeekday(deadline ?? getDefaultDeadline(now))],
+        : [getZonedWeekday(deadline ?? now, timeZone)],
   });
   const candidate: Recurrence = {
     frequency: draft.frequency,

@@ -1,4 +1,4 @@
-import { MAX_SUBTASKS } from '@tallystar/domain';
+import { MAX_SUBTASKS, type SubtaskInput } from '@tallystar/domain';
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { createClientId } from '../../../services/common/createClientId';
@@ -16,6 +16,8 @@ export interface SubtaskArray {
   submitSubtask(index: number): void;
   moveSubtask(sourceIndex: number, targetIndex: number): void;
   removeSubtask(index: number): void;
+  /** Puts a removed one of the stored subtasks back at its former index. */
+  restoreSubtask(subtask: SubtaskInput): void;
   removeUnusedSubtasks(): void;
 }
 
@@ -32,16 +34,16 @@ function splitLines(text: string, maxLineCount: number): string[] {
   return [...lines.slice(0, lastIndex), lines.slice(lastIndex).join(' ')];
 }
 
-export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): SubtaskArray {
+export function useSubtaskArray(form: TaskFormApi, storedSubtasks: SubtaskInput[]): SubtaskArray {
   const { fields, insert, move, remove } = useFieldArray({
     control: form.control,
     name: 'subtasks',
   });
   const isFull = fields.length >= MAX_SUBTASKS;
 
-  // Removing a stored subtask deletes its ticks, so one without a title fails validation instead.
+  // A stored subtask can have ticks, so one without a title fails validation instead.
   function isSubtaskUnused({ id, title }: TaskFormValues['subtasks'][number]): boolean {
-    return title.trim() === '' && !storedSubtaskIds.includes(id);
+    return title.trim() === '' && !storedSubtasks.some(subtask => subtask.id === id);
   }
 
   function insertSubtasks(index: number, titles: string[]): void {
@@ -70,6 +72,11 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): 
     }
   }
 
+  function restoreSubtask(subtask: SubtaskInput): void {
+    const index = Math.min(storedSubtasks.indexOf(subtask), fields.length);
+    insert(index, subtask, { shouldFocus: false });
+  }
+
   function removeUnusedSubtasks(): void {
     remove(
       form
@@ -86,6 +93,7 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtaskIds: string[]): 
     submitSubtask,
     moveSubtask: move,
     removeSubtask: remove,
+    restoreSubtask,
     removeUnusedSubtasks,
   };
 }

@@ -29,20 +29,20 @@ export function GroupSetupGuide({ groupId, progress, now }: GroupSetupGuideProps
           onInvite={() => navigation.navigate('Members', { groupId })}
         />
       )}
-      {isTaskSheetVisible && (
+      {group && isTaskSheetVisible && (
         <TemplateBatchSheet
-          groupId={groupId}
+          group={group}
           subject="task"
           templates={TASK_TEMPLATE_CATALOG}
           onOpenEditor={() => navigation.navigate('TaskEditor', { groupId })}
           onClose={() => setIsTaskSheetVisible(false)}
         />
       )}
-      {isRewardSheetVisible && (
+      {group && isRewardSheetVisible && (
         <TemplateBatchSheet
-          groupId={groupId}
+          group={group}
           subject="reward"
-          templates={listRewardTemplates(group !== null && isPremiumGroup(group, now))}
+          templates={listRewardTemplates(isPremiumGroup(group, now))}
           onOpenEditor={() => navigation.navigate('RewardEditor', { groupId })}
           onClose={() => setIsRewardSheetVisible(false)}
         />

@@ -7,9 +7,9 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 interface TaskListEmptyStateProps {
   filter: TaskListFilter;
   hasSearchText: boolean;
+  /** Whether the filter has pages that the search has not covered. */
+  hasOlderTasks: boolean;
   isAdmin: boolean;
-  /** The setup checklist above then offers the next action. */
-  isNewGroup: boolean;
   onAddTask: () => void;
   onOpenChat: () => void;
   onFilterChange: (filter: TaskListFilter) => void;
@@ -18,18 +18,19 @@ interface TaskListEmptyStateProps {
 export function TaskListEmptyState({
   filter,
   hasSearchText,
+  hasOlderTasks,
   isAdmin,
-  isNewGroup,
   onAddTask,
   onOpenChat,
   onFilterChange,
 }: TaskListEmptyStateProps): ReactElement {
   if (hasSearchText) {
-    return <EmptyState emoji="🔍" title="No open task matches" text="Try fewer or other words." />;
-  }
-  if (isNewGroup) {
     return (
-      <EmptyState emoji="🌱" title="No tasks yet" text="Tasks earn stars. Stars buy rewards." />
+      <EmptyState
+        emoji="🔍"
+        title={hasOlderTasks ? 'No recent task matches' : 'No task matches'}
+        text="Try other words, or another filter."
+      />
     );
   }
 
@@ -72,6 +73,15 @@ export function TaskListEmptyState({
               ? "Everyone's submitted work waits here for approval."
               : 'Work you submit waits here for approval.'
           }
+          actions={openTasksButton}
+        />
+      );
+    case 'archived':
+      return (
+        <EmptyState
+          emoji="🗄️"
+          title="Nothing archived"
+          text="Tasks that an admin archives are kept here."
           actions={openTasksButton}
         />
       );

@@ -1,5 +1,8 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  heading: { paddingBottom: spacing.sm },
+  laterHeading: { paddingTop: spacing.lg },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
 }));

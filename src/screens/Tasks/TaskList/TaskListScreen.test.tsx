@@ -1,106 +1,114 @@
-import { HOUR_MS } from '@tallystar/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildTask } from '../../../../tests/support/buildTask';
+import { act, screen } from '@testing-library/react-native';
+import { buildSubtaskProgress } from '../../../../tests/support/buildEnrollment';
+import { buildMessage } from '../../../../tests/support/buildMessage';
+import { buildSeries } from '../../../../tests/support/buildSeries';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { buildRecentMessagesQuery } from '../../../queries/chatQueries';
-import { buildMyEnrollmentsQuery, buildMyProgressQuery } from '../../../queries/enrollmentQueries';
-import { buildCurrentTasksQuery, buildDoneTasksQuery } from '../../../queries/taskQueries';
+import { MOP_PHOTO_SUBTASK, WIPE_SUBTASK } from '../../../../tests/support/renderTaskDetail';
+import { buildListedTask, renderTaskList } from '../../../../tests/support/renderTaskList';
 import { TaskListScreen } from './TaskListScreen';
 
-const SUBTASKS = ['wash', 'dry', 'store'].map((id, position) => ({
-  id,
-  title: id,
-  photoRequired: false,
-  position,
-}));
+const SUBTASKS = [WIPE_SUBTASK, MOP_PHOTO_SUBTASK];
+const TODAY_EVENING = Date.parse('2027-01-08T18:00');
+const ROTATION = { mode: 'rotation', userIds: ['user-2', 'user-1'] };
 
-function renderList({
-  role = 'member',
-  currentTasks = [],
-  doneTasks = [],
-  enrollments = [],
-  progress = [],
-  messages = [],
-} = {}) {
-  const services = createGroupServices({ role });
-  const { setQueryResult } = services.database;
-  setQueryResult(buildCurrentTasksQuery('group-1', 'user-1'), currentTasks);
-  setQueryResult(buildDoneTasksQuery('group-1', 'user-1'), doneTasks);
-  setQueryResult(buildMyEnrollmentsQuery('group-1', 'user-1'), enrollments);
-  setQueryResult(buildMyProgressQuery('group-1', 'user-1'), progress);
-  setQueryResult(buildRecentMessagesQuery('group-1'), messages);
-  return renderScreen(() => <TaskListScreen groupId="group-1" />, { services });
-}
+const selectFilter = name => pressControl(name, 'radio');
 
-const selectFilter = name => act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00') }));
 
 describe('a row', () => {
   it.each([
-    ['2 spots free', { maxEnrollees: 2 }],
-    ['1 of 2 spots taken', { maxEnrollees: 2, enrolledUserIds: ['user-2'] }],
-    ['Full', { maxEnrollees: 1, enrolledUserIds: ['user-2'] }],
-    ['No deadline · 3 subtasks', { subtasks: SUBTASKS }],
-    ['Due in 3 h', { deadline: Date.now() + 3.5 * HOUR_MS }],
+    ['2 spots', { maxEnrollees: 2, subtasks: SUBTASKS }],
+    ['20 · by 6:00 PM · anyone', { deadline: TODAY_EVENING }],
+    ['20 · Leo to go', { enrolledUserIds: ['user-2'] }],
+    ['20 · yours · Leo done', { enrolledUserIds: ['user-1'], approvedUserIds: ['user-2'] }],
     [
-      /· every day$/,
-      { deadline: 1, recurrence: { frequency: 'daily', interval: 1, weekdays: [] } },
+      '20 · Leo asks for help',
+      { assignment: ROTATION, enrolledUserIds: ['user-2'], offeredUserIds: ['user-2'] },
     ],
-  ])('says %s', async (expectedText, fields) => {
-    await renderList({ currentTasks: [buildTask(fields)] });
+  ])('says "%s"', async (expectedText, fields) => {
+    await renderTaskList({ currentTasks: [buildListedTask(fields)] });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names the current and the next turn', async () => {
+    const series = buildSeries({
+      currentTaskId: 'task-1',
+      upcomingDates: [{ userIds: ['user-1'] }],
+    });
+    const task = buildListedTask({
+      recurrence: series.recurrence,
+      assignment: ROTATION,
+      enrolledUserIds: ['user-2'],
+    });
+    const { services } = await renderTaskList({ currentTasks: [task] });
+
+    await act(async () => services.database.setDocument('taskSeries', series));
+
+    expect(screen.getByText("20 · Leo's turn, you next")).toBeOnTheScreen();
+  });
+
   it("shows the user's own progress", async () => {
-    await renderList({
-      currentTasks: [buildTask({ id: 'task-1', subtasks: SUBTASKS, enrolledUserIds: ['user-1'] })],
-      progress: [
-        { id: 'progress-1', taskId: 'task-1', subtaskId: 'dry', done: true, photoKey: null },
-      ],
+    await renderTaskList({
+      currentTasks: [buildListedTask({ subtasks: SUBTASKS, enrolledUserIds: ['user-1'] })],
+      progress: [buildSubtaskProgress('wipe')],
     });
 
-    expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+    expect(screen.getByText('20 · 1 of 2 done')).toBeOnTheScreen();
   });
 
   it('marks rejected work as sent back', async () => {
-    await renderList({
-      currentTasks: [buildTask({ id: 'task-1', enrolledUserIds: ['user-1'] })],
+    await renderTaskList({
+      currentTasks: [buildListedTask({ enrolledUserIds: ['user-1'] })],
       enrollments: [{ id: 'task-1_user-1', taskId: 'task-1', rejectReason: 'blurry' }],
     });
 
-    expect(screen.getByText('Sent back')).toBeOnTheScreen();
+    expect(screen.getByText('20 · sent back')).toBeOnTheScreen();
   });
 
   it("counts the unread messages of the task's chat", async () => {
-    await renderList({
-      currentTasks: [buildTask({ id: 'task-1' })],
+    await renderTaskList({
+      currentTasks: [buildListedTask()],
       messages: [
-        {
-          id: 'message-1',
+        buildMessage({
           channelType: 'task',
           channelId: 'task-1',
           senderId: 'user-2',
-          text: 'Hi',
-          sentAt: 1,
-        },
+          sentAt: Date.now(),
+        }),
       ],
     });
 
-    expect(screen.getByLabelText(/^Clean the kitchen.*1 new message$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Dishes.*1 new message$/)).toBeOnTheScreen();
   });
 
   it('opens the detail', async () => {
-    const { navigationActions } = await renderList({
-      currentTasks: [buildTask({ id: 'task-1', title: 'Dishes' })],
-    });
+    const { navigationActions } = await renderTaskList({ currentTasks: [buildListedTask()] });
 
-    fireEvent.press(screen.getByText('Dishes'));
+    await pressText('Dishes');
 
     expect(navigationActions).toMatchObject([
       { payload: { name: 'TaskDetail', params: { taskId: 'task-1' } } },
     ]);
   });
+});
+
+it('gives each due period one heading', async () => {
+  const deadlines = [null, TODAY_EVENING, Date.parse('2027-01-10T18:00'), TODAY_EVENING];
+
+  await renderTaskList({
+    currentTasks: deadlines.map((deadline, index) =>
+      buildListedTask({ id: `task-${index}`, deadline }),
+    ),
+  });
+
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Today',
+    'This week',
+    'Anytime',
+  ]);
 });
 
 describe('the filters', () => {
@@ -110,7 +118,7 @@ describe('the filters', () => {
     ['Submitted', 'Nothing is waiting'],
     ['Done', 'Nothing done yet'],
   ])('shows an empty %s as "%s"', async (filterName, expectedTitle) => {
-    await renderList();
+    await renderTaskList();
 
     await selectFilter(filterName);
 
@@ -118,77 +126,102 @@ describe('the filters', () => {
   });
 
   it("lists another member's submission for an admin", async () => {
-    await renderList({
+    await renderTaskList({
       role: 'admin',
-      currentTasks: [buildTask({ status: 'closed', submittedUserIds: ['user-2'] })],
+      submittedTasks: [buildListedTask({ status: 'closed', submittedUserIds: ['user-2'] })],
     });
 
     await selectFilter('Submitted');
 
-    expect(screen.getByText('1 waiting for approval')).toBeOnTheScreen();
+    expect(screen.getByText('20 · Leo submitted')).toBeOnTheScreen();
   });
 
-  it('marks a closed task without approvals as missed', async () => {
-    await renderList({ doneTasks: [buildTask({ status: 'closed', finishedAt: 1 })] });
+  it('pages submissions that are never decided', async () => {
+    const submittedTasks = Array.from({ length: 21 }, (_, index) =>
+      buildListedTask({
+        id: `task-${index}`,
+        submittedUserIds: ['user-2'],
+        createdAt: 100 - index,
+      }),
+    );
+    await renderTaskList({ role: 'admin', submittedTasks });
 
-    await selectFilter('Done');
+    await selectFilter('Submitted');
 
-    expect(screen.getByText('Missed')).toBeOnTheScreen();
+    expect(screen.getByText('Show older')).toBeOnTheScreen();
   });
 
-  it('names who finished a done task', async () => {
-    await renderList({
-      doneTasks: [buildTask({ status: 'closed', finishedAt: 1, approvedUserIds: ['user-2'] })],
+  it.each([
+    ['20 · missed', { deadline: 1 }],
+    ['20 · closed', {}],
+    ['20 · Leo to go', { enrolledUserIds: ['user-2'] }],
+    ['12 · earned', { approvedUserIds: ['user-1'], approvals: [{ userId: 'user-1', stars: 12 }] }],
+  ])('says "%s" under Done for a closed task with %j', async (expectedText, fields) => {
+    await renderTaskList({
+      doneTasks: [buildListedTask({ status: 'closed', finishedAt: 1, ...fields })],
     });
 
     await selectFilter('Done');
 
-    expect(screen.getByText('Done by Leo')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('requests the next page of Done after the 20th task', async () => {
-    const doneTasks = Array.from({ length: 20 }, (_, index) =>
-      buildTask({ id: `task-${index}`, status: 'closed', finishedAt: 100 - index }),
-    );
-    const { services } = await renderList({ doneTasks });
-    await selectFilter('Done');
+  it('lists archived tasks for an admin', async () => {
+    await renderTaskList({
+      role: 'admin',
+      archivedTasks: [buildListedTask({ status: 'archived', finishedAt: 1 })],
+    });
 
-    await act(async () => fireEvent.press(screen.getByText('Show older')));
+    await pressText('Archived tasks');
 
-    expect(services.database.fetchNextPage).toHaveBeenCalledWith(
-      expect.objectContaining({ orderBy: 'finishedAt' }),
-      doneTasks[19],
-    );
+    expect(screen.getByText('Dishes')).toBeOnTheScreen();
   });
 });
 
 describe('the search', () => {
-  const currentTasks = [
-    buildTask({ id: 'task-1', title: 'Café run' }),
-    buildTask({ id: 'task-2', title: 'Dishes' }),
-  ];
-
-  function enterSearchText(text) {
-    fireEvent.press(screen.getByLabelText('Search'));
-    fireEvent.changeText(screen.getByLabelText('Search open tasks'), text);
+  async function enterSearchText(text) {
+    await pressControl('Search');
+    await fillField('Search tasks', text);
   }
 
-  it('narrows the open tasks, whichever filter was selected', async () => {
-    await renderList({ currentTasks });
-    await selectFilter('Mine');
+  it('narrows the selected filter', async () => {
+    await renderTaskList({
+      doneTasks: [
+        buildListedTask({ status: 'closed' }),
+        buildListedTask({ id: 'task-2', title: 'Café run', status: 'closed' }),
+      ],
+    });
+    await selectFilter('Done');
 
-    enterSearchText(' CAFE ');
+    await enterSearchText(' CAFE ');
 
     expect(screen.getByText('Café run')).toBeOnTheScreen();
     expect(screen.queryByText('Dishes')).toBeNull();
   });
 
+  it('finds a task on the third page', async () => {
+    const doneTasks = Array.from({ length: 45 }, (_, index) =>
+      buildListedTask({
+        id: `task-${index}`,
+        title: `Job ${index}`,
+        status: 'closed',
+        finishedAt: 100 - index,
+      }),
+    );
+    await renderTaskList({ doneTasks });
+    await selectFilter('Done');
+
+    await enterSearchText('job 44');
+
+    expect(screen.getByText('Job 44')).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
-    await renderList({ currentTasks });
+    await renderTaskList({ currentTasks: [buildListedTask()] });
 
-    enterSearchText('lawn');
+    await enterSearchText('lawn');
 
-    expect(screen.getByText('No open task matches')).toBeOnTheScreen();
+    expect(screen.getByText('No task matches')).toBeOnTheScreen();
   });
 });
 
@@ -196,7 +229,7 @@ it.each([
   ['admin', 1],
   ['member', 0],
 ])('gives the role %s %i add buttons', async (role, expectedCount) => {
-  await renderList({ role });
+  await renderTaskList({ role });
 
   expect(screen.queryAllByLabelText('New task')).toHaveLength(expectedCount);
 });

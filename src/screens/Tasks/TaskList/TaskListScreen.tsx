@@ -1,70 +1,88 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  countTickedSubtasks,
-  getEnrolleeState,
-  getTaskBadge,
-  type Task,
-  type TaskListFilter,
-} from '@tallystar/domain';
+import { getDay, listFilteredTasks, searchTasks, type TaskListFilter } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { PagingIndicator } from '../../../components/common/PagingIndicator/PagingIndicator';
+import { PartialListNotice } from '../../../components/common/PartialListNotice/PartialListNotice';
+import { CompletableTaskRow } from '../../../components/tasks/CompletableTaskRow/CompletableTaskRow';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
+import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton/ListSkeleton';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useMyProgress } from '../../../hooks/enrollments/useMyProgress';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useMembers } from '../../../hooks/groups/useMembers';
+import { useRetainedTasks } from '../../../hooks/tasks/useRetainedTasks';
 import { useStyles } from '../../../theme';
+import { AdminLinks } from './AdminLinks';
+import { buildTaskListRows, type TaskListRow } from './buildTaskListRows';
 import { GroupSetupGuide } from './GroupSetupGuide';
 import { TaskListEmptyState } from './TaskListEmptyState';
-import { TaskListItem } from './TaskListItem';
 import { buildStyles } from './TaskListScreen.styles';
 import { TaskListToolbar } from './TaskListToolbar';
-import { useFilteredTasks } from './useFilteredTasks';
 import { useGroupSetup } from './useGroupSetup';
+import { useLoadedTasks } from './useLoadedTasks';
 
 export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const now = useNow();
-  const userId = useUserId();
-  const { isAdmin } = useGroup(groupId);
-  const { getMember } = useMembers(groupId);
-  const myProgress = useMyProgress(groupId);
+  const { group, membership, isAdmin } = useGroup(groupId);
   const { countsByChannelId } = useUnreadCounts(groupId);
   const setup = useGroupSetup(groupId, now);
 
-  const [selectedFilter, setSelectedFilter] = useState<TaskListFilter>('open');
+  const [filter, setFilter] = useState<TaskListFilter>('open');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const filter = searchText === null ? selectedFilter : 'open';
-  const { tasks, loadState, paging } = useFilteredTasks(groupId, filter, searchText ?? '');
-  const setupProgress = filter === 'open' && searchText === null ? setup.progress : null;
+  const hasSearchText = !!searchText?.trim();
+  const { tasks, loadState, isPartial, paging } = useLoadedTasks(groupId, filter, hasSearchText);
+  const { positionedTasks, getCurrentTask, retainTask } = useRetainedTasks(tasks, filter);
+  const isDefaultView = filter === 'open' && searchText === null;
+  const setupProgress = isDefaultView ? setup.progress : null;
+  const isNewGroup = setupProgress?.hasTask === false;
+  const rows = buildRows();
+
+  function buildRows(): TaskListRow[] {
+    if (!group || !membership) {
+      return [];
+    }
+    const filteredTasks = listFilteredTasks(positionedTasks, filter, membership, now);
+    return buildTaskListRows(searchTasks(filteredTasks, searchText ?? ''), {
+      filter,
+      userId: membership.userId,
+      today: getDay(now, group.timeZone),
+      now,
+    });
+  }
 
   function openEditor(): void {
     navigation.navigate('TaskEditor', { groupId });
   }
 
-  function renderTask({ item: task }: ListRenderItemInfo<Task>): ReactElement {
-    const hasProgress =
-      myProgress.status === 'ready' && getEnrolleeState(task, userId) === 'enrolled';
+  function renderRow({ item: row, index }: ListRenderItemInfo<TaskListRow>): ReactElement {
+    const isFirst = rows[index - 1]?.heading !== row.heading;
     return (
-      <TaskListItem
-        task={task}
-        filter={filter}
-        badge={getTaskBadge(task, userId, myProgress.getEnrollment(task.id), now)}
-        tickedCount={
-          hasProgress ? countTickedSubtasks(task, myProgress.getProgress(task.id)) : null
-        }
-        unreadCount={countsByChannelId[task.id] ?? 0}
-        now={now}
-        getMember={getMember}
-      />
+      <>
+        {isFirst && (
+          <SectionTitle
+            variant="overline"
+            title={row.heading}
+            style={[styles.heading, index > 0 && styles.laterHeading]}
+          />
+        )}
+        <ListCardCell isFirst={isFirst} isLast={rows[index + 1]?.heading !== row.heading}>
+          <CompletableTaskRow
+            key={row.id}
+            task={getCurrentTask(row.task)}
+            now={now}
+            hasDayHeading={row.hasDayHeading}
+            unreadCount={countsByChannelId[row.id]}
+            onCirclePress={retainTask}
+          />
+        </ListCardCell>
+      </>
     );
   }
 
@@ -72,15 +90,19 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
     if (setup.isLoading) {
       return <ListSkeleton />;
     }
+    // The setup checklist then offers the next action.
+    if (isNewGroup) {
+      return null;
+    }
     return (
       <TaskListEmptyState
         filter={filter}
-        hasSearchText={!!searchText?.trim()}
+        hasSearchText={hasSearchText}
+        hasOlderTasks={paging.hasMore}
         isAdmin={isAdmin}
-        isNewGroup={setupProgress?.hasTask === false}
         onAddTask={openEditor}
         onOpenChat={() => navigation.navigate('GroupHome', { groupId, screen: 'Chat' })}
-        onFilterChange={setSelectedFilter}
+        onFilterChange={setFilter}
       />
     );
   }
@@ -88,24 +110,37 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   return (
     <>
       <CardList
+        isJoined
         hasTabBar
         hasFloatingButton={isAdmin}
-        data={tasks}
-        renderItem={renderTask}
+        data={rows}
+        renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
             <TaskListToolbar
               filter={filter}
-              onFilterChange={setSelectedFilter}
+              onFilterChange={setFilter}
               searchText={searchText}
               onSearchTextChange={setSearchText}
+              isAdmin={isAdmin}
             />
-            <GroupSetupGuide groupId={groupId} progress={setupProgress} now={now} />
+            <PartialListNotice isPartial={isPartial} />
           </View>
         }
         ListEmptyComponent={<LoadFallback state={loadState}>{renderEmptyState()}</LoadFallback>}
-        ListFooterComponent={paging && <PagingIndicator paging={paging} />}
-        onEndReached={paging?.loadMore}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <PagingIndicator
+              paging={paging}
+              label={hasSearchText ? 'Search older tasks' : undefined}
+            />
+            <GroupSetupGuide groupId={groupId} progress={setupProgress} now={now} />
+            {isAdmin && isDefaultView && !isNewGroup && (
+              <AdminLinks groupId={groupId} onOpenArchive={() => setFilter('archived')} />
+            )}
+          </View>
+        }
+        onEndReached={hasSearchText ? undefined : paging.loadMore}
       />
       {isAdmin && <FloatingActionButton label="New task" onPress={openEditor} />}
     </>

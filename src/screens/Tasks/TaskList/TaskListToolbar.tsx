@@ -1,4 +1,4 @@
-import { TASK_LIST_FILTERS, type TaskListFilter } from '@tallystar/domain';
+import type { TaskListFilter } from '@tallystar/domain';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,6 +15,7 @@ interface TaskListToolbarProps {
   /** Null while the search is closed. */
   searchText: string | null;
   onSearchTextChange: (searchText: string | null) => void;
+  isAdmin: boolean;
 }
 
 const FILTER_LABELS: Record<TaskListFilter, string> = {
@@ -22,51 +23,62 @@ const FILTER_LABELS: Record<TaskListFilter, string> = {
   mine: 'Mine',
   submitted: 'Submitted',
   done: 'Done',
+  archived: 'Archived',
 };
+
+const COMMON_FILTERS: TaskListFilter[] = ['open', 'mine', 'submitted', 'done'];
 
 export function TaskListToolbar({
   filter,
   onFilterChange,
   searchText,
   onSearchTextChange,
+  isAdmin,
 }: TaskListToolbarProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const isSearching = searchText !== null;
+  const hasArchivedFilter = filter === 'archived' || (isAdmin && isSearching);
+  const filters: TaskListFilter[] = hasArchivedFilter
+    ? [...COMMON_FILTERS, 'archived']
+    : COMMON_FILTERS;
 
-  if (searchText !== null) {
-    return (
-      <View style={styles.searchRow}>
-        <SearchField
-          label="Search open tasks"
-          value={searchText}
-          onChangeText={onSearchTextChange}
-          autoFocus
-          style={styles.searchField}
-        />
-        <Button variant="text" label="Cancel" onPress={() => onSearchTextChange(null)} />
-      </View>
-    );
-  }
   return (
-    <View style={styles.filterRow}>
-      <View role="radiogroup" aria-label="Filter" style={styles.filters}>
-        {TASK_LIST_FILTERS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={FILTER_LABELS[option]}
-            isSelected={option === filter}
-            onPress={() => onFilterChange(option)}
-            style={styles.filterChip}
+    <>
+      {isSearching && (
+        <View style={styles.searchRow}>
+          <SearchField
+            label="Search tasks"
+            value={searchText}
+            onChangeText={onSearchTextChange}
+            autoFocus
+            style={styles.searchField}
           />
-        ))}
+          <Button variant="text" label="Cancel" onPress={() => onSearchTextChange(null)} />
+        </View>
+      )}
+      <View style={styles.filterRow}>
+        <View role="radiogroup" aria-label="Filter" style={styles.filters}>
+          {filters.map(option => (
+            <Chip
+              key={option}
+              role="radio"
+              label={FILTER_LABELS[option]}
+              isSelected={option === filter}
+              onPress={() => onFilterChange(option)}
+              style={styles.filterChip}
+            />
+          ))}
+        </View>
+        {!isSearching && (
+          <IconButton
+            icon={Search}
+            label="Search"
+            iconTone="secondary"
+            onPress={() => onSearchTextChange('')}
+            style={styles.searchButton}
+          />
+        )}
       </View>
-      <IconButton
-        icon={Search}
-        label="Search"
-        iconTone="secondary"
-        onPress={() => onSearchTextChange('')}
-        style={styles.searchButton}
-      />
-    </View>
+    </>
   );
 }

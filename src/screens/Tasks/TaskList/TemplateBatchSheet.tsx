@@ -1,8 +1,9 @@
-import type { Template, TemplateFields } from '@tallystar/domain';
+import type { Group, Template, TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { SaveErrorNotice } from '../../../components/forms/SaveErrorNotice/SaveErrorNotice';
 import { TemplateList } from '../../../components/templates/TemplateSheet/TemplateList';
 import { TemplateRow } from '../../../components/templates/TemplateSheet/TemplateRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
@@ -13,7 +14,7 @@ import { showToast } from '../../../toast/showToast';
 import { useTemplateBatch } from './useTemplateBatch';
 
 interface TemplateBatchSheetProps {
-  groupId: string;
+  group: Group;
   subject: 'task' | 'reward';
   templates: Template<TemplateFields>[];
   onOpenEditor: () => void;
@@ -23,19 +24,21 @@ interface TemplateBatchSheetProps {
 
 /** Adds several templates to the group as they are. It is open for as long as it is mounted. */
 export function TemplateBatchSheet({
-  groupId,
+  group,
   subject,
   templates,
   onOpenEditor,
   onClose,
 }: TemplateBatchSheetProps): ReactElement {
   const offlineReason = useOfflineReason();
-  const { selectedIds, addedIds, toggleTemplate, addition } = useTemplateBatch(groupId, templates);
+  const { selectedIds, addedIds, toggleTemplate, addSelection, isAdding, error } = useTemplateBatch(
+    group,
+    templates,
+  );
   const selectedCount = selectedIds.length;
 
-  async function addSelection(): Promise<void> {
-    const { isSuccess } = await addition.run();
-    if (isSuccess) {
+  async function addSelectionAndClose(): Promise<void> {
+    if (await addSelection()) {
       showToast({
         tone: 'success',
         title: `${formatCount(addedIds.length + selectedCount, subject)} added`,
@@ -57,7 +60,7 @@ export function TemplateBatchSheet({
         fields={fields}
         subtitle={isAdded ? 'Added' : undefined}
         isChecked={isAdded || selectedIds.includes(id)}
-        disabled={isAdded || addition.isRunning}
+        disabled={isAdded || isAdding}
         onPress={() => toggleTemplate(id)}
       />
     );
@@ -72,22 +75,20 @@ export function TemplateBatchSheet({
       onClose={onClose}
       footer={
         <>
-          {addition.error && (
-            <SaveErrorNotice groupId={groupId} error={addition.error} onNavigate={onClose} />
+          {error && addedIds.length > 0 && (
+            <AppText variant="label" isCentered>
+              {`Added ${addedIds.length} of ${formatCount(addedIds.length + selectedCount, subject)}`}
+            </AppText>
           )}
+          {error && <SaveErrorNotice groupId={group.id} error={error} onNavigate={onClose} />}
           <FieldMessage hint={offlineReason} />
           <ButtonRow isLastWide>
-            <Button
-              variant="tint"
-              label="Write my own"
-              disabled={addition.isRunning}
-              onPress={openEditor}
-            />
+            <Button variant="tint" label="Write my own" disabled={isAdding} onPress={openEditor} />
             <Button
               label={selectedCount === 0 ? 'Add' : `Add ${formatCount(selectedCount, subject)}`}
-              isLoading={addition.isRunning}
+              isLoading={isAdding}
               disabled={selectedCount === 0 || !!offlineReason}
-              onPress={addSelection}
+              onPress={addSelectionAndClose}
             />
           </ButtonRow>
         </>

@@ -1,43 +1,52 @@
-import type { Template, TemplateFields } from '@tallystar/domain';
+import {
+  buildTaskFromTemplate,
+  type DomainError,
+  type Group,
+  type Template,
+  type TemplateFields,
+} from '@tallystar/domain';
 import { useState } from 'react';
-import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useServices } from '../../../hooks/common/useServices';
+import { useCommand } from '../../../hooks/actions/useCommand';
 
 interface TemplateBatch {
   /** The templates that are ticked and not yet added. */
   selectedIds: string[];
   addedIds: string[];
   toggleTemplate(templateId: string): void;
-  /** Adds the selection in order and stops at the first failure. Another run adds the rest. */
-  addition: AsyncAction<[], void>;
+  /** Adds the selection in order, and resolves to false at the first failure. */
+  addSelection(): Promise<boolean>;
+  isAdding: boolean;
+  error: DomainError | null;
 }
 
 export function useTemplateBatch(
-  groupId: string,
+  group: Group,
   templates: Template<TemplateFields>[],
 ): TemplateBatch {
-  const { commands } = useServices();
+  const addTask = useCommand('addTask', { errorDisplay: 'inline' });
+  const addReward = useCommand('addReward', { errorDisplay: 'inline' });
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const selectedIds = tickedIds.filter(id => !addedIds.includes(id));
 
-  // The requestId is derived, so repeating a request whose reply was lost adds no duplicate, even
-  // after the sheet was closed or the app restarted.
-  function addFromTemplate({ id, fields }: Template<TemplateFields>): Promise<unknown> {
+  function addFromTemplate(fields: TemplateFields): Promise<{ isSuccess: boolean }> {
     return 'cost' in fields
-      ? commands.runCommand('addReward', { groupId, ...fields }, `${groupId}-reward-${id}`)
-      : commands.runCommand('addTask', { groupId, ...fields }, `${groupId}-task-${id}`);
+      ? addReward.run({ groupId: group.id, ...fields })
+      : addTask.run({ groupId: group.id, ...buildTaskFromTemplate(fields, group, Date.now()) });
   }
 
-  const addition = useAsyncAction(
-    async () => {
-      for (const template of templates.filter(({ id }) => selectedIds.includes(id))) {
-        await addFromTemplate(template);
-        setAddedIds(ids => [...ids, template.id]);
+  async function addSelection(): Promise<boolean> {
+    // In the order of ticking, so that a retry starts with the request whose outcome is unknown.
+    const selection = selectedIds.flatMap(id => templates.filter(template => template.id === id));
+    for (const { id, fields } of selection) {
+      const { isSuccess } = await addFromTemplate(fields);
+      if (!isSuccess) {
+        return false;
       }
-    },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
+      setAddedIds(ids => [...ids, id]);
+    }
+    return true;
+  }
 
   function toggleTemplate(templateId: string): void {
     setTickedIds(ids =>
@@ -45,5 +54,12 @@ export function useTemplateBatch(
     );
   }
 
-  return { selectedIds, addedIds, toggleTemplate, addition };
+  return {
+    selectedIds,
+    addedIds,
+    toggleTemplate,
+    addSelection,
+    isAdding: addTask.isRunning || addReward.isRunning,
+    error: addTask.error ?? addReward.error,
+  };
 }

@@ -1,23 +1,30 @@
-import { findEnrollError, findTaskArchivedError } from '@tallystar/domain';
+import { findEnrollError, findReplacedUserId, findTaskArchivedError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../../components/ui/Button/Button';
 import { describeError } from '../../../../errors/errorMessages';
 import { formatStars } from '../../../../format';
-import { useOfflineReason } from '../../../../hooks/common/useConnectivity';
 import { useUserId } from '../../../../hooks/common/useUserId';
+import { useMembers } from '../../../../hooks/groups/useMembers';
+import { useEnrollmentActions } from '../../../../hooks/outbox/useEnrollmentActions';
 import type { TaskProps } from '../TaskProps';
-import { useEnrollmentCommand } from './useEnrollmentCommand';
 
-export function EnrollBar({ task, now }: TaskProps): ReactElement {
-  const buttonProps = useEnrollmentCommand('enrollInTask', task);
-  const offlineReason = useOfflineReason();
+export function EnrollBar({ task, now }: TaskProps): ReactElement | null {
   const userId = useUserId();
+  const { getMember } = useMembers(task.groupId);
+  const { enroll } = useEnrollmentActions(task);
+  const offeringUserId = findReplacedUserId(task);
   const error = findTaskArchivedError(task) ?? findEnrollError(task, userId, now);
-  const disabledReason = error ? describeError(error) : offlineReason;
+  if (task.assignment && (error || task.absentUserIds.includes(userId))) {
+    return null;
+  }
+
+  const hint = offeringUserId
+    ? `${getMember(offeringUserId).name} asks for help. Earn ${formatStars(task.stars)}.`
+    : `Take a spot to earn ${formatStars(task.stars)}`;
   return (
-    <BottomActionBar hint={disabledReason ?? `Take a spot to earn ${formatStars(task.stars)}`}>
-      <Button {...buttonProps} label="Enroll" disabled={!!disabledReason} />
+    <BottomActionBar hint={error ? describeError(error) : hint}>
+      <Button label={offeringUserId ? 'Take over' : 'Enroll'} disabled={!!error} onPress={enroll} />
     </BottomActionBar>
   );
 }

@@ -1,69 +1,80 @@
-import { findSubmitError, hasDeadlinePassed } from '@tallystar/domain';
+import {
+  findSubmitError,
+  findWithdrawError,
+  getEnrolleeState,
+  hasDeadlinePassed,
+} from '@tallystar/domain';
+import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { BottomActionBar } from '../../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../../components/ui/ButtonRow/ButtonRow';
+import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { describeError } from '../../../../errors/errorMessages';
 import { formatCount, formatStars } from '../../../../format';
-import { useIsOnline } from '../../../../hooks/common/useConnectivity';
 import { useUserId } from '../../../../hooks/common/useUserId';
-import type { ProgressWrite } from '../../../../hooks/enrollments/progressWrites';
 import { useMyProgress } from '../../../../hooks/enrollments/useMyProgress';
-import { getWritePhoto } from '../../../../redux/writeQueue/queuedWrite';
+import { useGroup } from '../../../../hooks/groups/useGroup';
+import { useEnrollmentActions } from '../../../../hooks/outbox/useEnrollmentActions';
+import { useHaptics } from '../../../../hooks/tasks/useHaptics';
+import { getEntryPhoto, isEntryPending } from '../../../../redux/outbox/outboxEntry';
+import { describeVacatedCapacity } from '../menu/statusConsequences';
 import type { TaskProps } from '../TaskProps';
-import { WithdrawSheet } from '../WithdrawSheet';
-import { useEnrollmentCommand } from './useEnrollmentCommand';
-
-/** The server freezes only what it has received, so Submit waits for every queued write. */
-function describeUnsentWrites(writes: ProgressWrite[]): string | undefined {
-  const unsentWrites = writes.filter(({ status }) => status !== 'sent');
-  if (unsentWrites.some(({ status }) => status === 'failed')) {
-    return 'Retry or discard what failed, then submit';
-  }
-  const photoCount = unsentWrites.filter(({ content }) => getWritePhoto(content)).length;
-  if (photoCount > 0) {
-    return `Waiting for ${formatCount(photoCount, 'photo')} to upload…`;
-  }
-  return unsentWrites.length > 0 ? 'Saving your changes…' : undefined;
-}
 
 export function SubmitBar({ task, now }: TaskProps): ReactElement {
-  const buttonProps = useEnrollmentCommand('submitEnrollment', task);
-  const isOnline = useIsOnline();
   const userId = useUserId();
-  const { status, getProgress, getQueuedWrites } = useMyProgress(task.groupId);
+  const playFeedback = useHaptics();
+  const { membership } = useGroup(task.groupId);
+  const { submit, leave } = useEnrollmentActions(task);
+  const { getProgress, getQueuedWrites } = useMyProgress(task.groupId, task);
   const [isLeaving, setIsLeaving] = useState(false);
+  const writes = getQueuedWrites(task.id);
+  const canLeave = !task.assignment && membership && !findWithdrawError(task, userId, membership);
 
   function getDisabledReason(): string | undefined {
-    if (!isOnline) {
-      return "You're offline. Reconnect to submit or leave.";
+    const error = findSubmitError(task, userId, getProgress(task.id), now);
+    if (error) {
+      return describeError(error);
     }
-    if (status !== 'ready') {
-      return "Your checklist hasn't loaded yet";
+    return writes.some(({ status }) => status === 'failed')
+      ? 'Retry or discard what failed, then submit'
+      : undefined;
+  }
+
+  function getReadyHint(): string {
+    const uploads = writes.filter(write => isEntryPending(write) && getEntryPhoto(write.content));
+    if (uploads.length > 0) {
+      return `It will be sent after uploading ${formatCount(uploads.length, 'photo')}`;
     }
-    const error = findSubmitError(task, userId, getProgress(task.id));
-    return error ? describeError(error) : describeUnsentWrites(getQueuedWrites(task.id));
+    if (getEnrolleeState(task, userId) === 'missed') {
+      return 'You missed this one. You can still submit it for approval.';
+    }
+    return hasDeadlinePassed(task, now)
+      ? 'You can still submit. It will be marked Late.'
+      : `Finished? Submit to earn ${formatStars(task.stars)}`;
+  }
+
+  function submitWork(): void {
+    playFeedback('success');
+    void submit();
   }
 
   const disabledReason = getDisabledReason();
-  const readyHint = hasDeadlinePassed(task, now)
-    ? 'You can still submit. It will be marked Late.'
-    : `Finished? Submit to earn ${formatStars(task.stars)}`;
-
   return (
-    <BottomActionBar hint={disabledReason ?? readyHint}>
+    <BottomActionBar hint={disabledReason ?? getReadyHint()}>
       <ButtonRow isLastWide>
-        <Button
-          label="Leave"
-          variant="tint"
-          disabled={!isOnline || buttonProps.isLoading}
-          onPress={() => setIsLeaving(true)}
-        />
-        <Button {...buttonProps} label="Submit" disabled={!!disabledReason} />
+        {canLeave && <Button label="Leave" variant="tint" onPress={() => setIsLeaving(true)} />}
+        <Button label="Submit" icon={Check} disabled={!!disabledReason} onPress={submitWork} />
       </ButtonRow>
-      {isLeaving && (
-        <WithdrawSheet task={task} enrolleeId={userId} onClose={() => setIsLeaving(false)} />
-      )}
+      <ConfirmSheet
+        isVisible={isLeaving}
+        title="Leave this task?"
+        message={`Your ticks and photos will be cleared. ${describeVacatedCapacity(task)}`}
+        confirmLabel="Leave"
+        isDestructive
+        onConfirm={leave}
+        onClose={() => setIsLeaving(false)}
+      />
     </BottomActionBar>
   );
 }

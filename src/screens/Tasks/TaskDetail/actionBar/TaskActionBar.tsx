@@ -1,4 +1,4 @@
-import { getEnrolleeState } from '@tallystar/domain';
+import { getEnrolleeState, isUnsubmittedState } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TAP_GUARD_DURATION_MS, TapGuard } from '../../../../components/ui/TapGuard/TapGuard';
@@ -16,7 +16,7 @@ export function TaskActionBar({ task, now }: TaskProps): ReactElement {
   return (
     <View>
       {state === null && <EnrollBar task={task} now={now} />}
-      {state === 'enrolled' && <SubmitBar task={task} now={now} />}
+      {isUnsubmittedState(state) && <SubmitBar task={task} now={now} />}
       {state === 'submitted' && <RetractBar task={task} now={now} />}
       <TapGuard isActive={hasStateChanged} />
     </View>

@@ -1,9 +1,9 @@
 import type { Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { TaskPhotoRow } from '../../../../components/tasks/Checklist/TaskPhotoRow';
 import { CheckIndicator } from '../../../../components/ui/Checkbox/CheckIndicator';
 import { ListCard } from '../../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
-import { TaskPhotoRow } from './TaskPhotoRow';
 
 const PHOTO_HINT = 'Needs a photo';
 

@@ -1,6 +1,7 @@
 import { findNotEnrolledError, type Task } from '@tallystar/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+import { getTaskPhotoRequirement } from '../../../../components/tasks/Checklist/checklistItems';
 import { Button } from '../../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../../components/ui/Card/Card';
@@ -9,11 +10,8 @@ import { ListRow } from '../../../../components/ui/ListRow/ListRow';
 import { describeError } from '../../../../errors/errorMessages';
 import { useUserId } from '../../../../hooks/common/useUserId';
 import type { ProgressWrite } from '../../../../hooks/enrollments/progressWrites';
+import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useAnnouncement } from '../../../../hooks/ui/useAnnouncement';
-import { discardWrite } from '../../../../redux/writeQueue/discardWrite';
-import { scheduleWrite } from '../../../../redux/writeQueue/enqueueWrite';
-import { useQueueDispatch } from '../useQueueDispatch';
-import { getTaskPhotoRequirement } from './checklistItems';
 
 interface FailedWriteCardProps {
   task: Task;
@@ -32,11 +30,10 @@ function describeFailure({ content }: ProgressWrite, task: Task): string {
 }
 
 export function FailedWriteCard({ task, write }: FailedWriteCardProps): ReactElement {
-  const updateQueue = useQueueDispatch();
+  const { retry, discard } = useEntryActions(write);
   const title = describeFailure(write, task);
   // The security rules deny with FORBIDDEN alone, so the task gives the more useful reason.
-  const error =
-    findNotEnrolledError(task, useUserId()) ?? (write.errorCode && { code: write.errorCode });
+  const error = findNotEnrolledError(task, useUserId()) ?? write.error;
   useAnnouncement([title]);
 
   return (
@@ -49,18 +46,8 @@ export function FailedWriteCard({ task, write }: FailedWriteCardProps): ReactEle
         leading={<IconTile icon={CircleAlert} tone="danger" />}
       />
       <ButtonRow>
-        <Button
-          label="Discard"
-          size="small"
-          variant="dangerOutline"
-          onPress={() => updateQueue(discardWrite(write))}
-        />
-        <Button
-          label="Retry"
-          size="small"
-          variant="tint"
-          onPress={() => updateQueue(scheduleWrite(write))}
-        />
+        <Button label="Discard" size="small" variant="dangerOutline" onPress={discard} />
+        <Button label="Retry" size="small" variant="tint" onPress={retry} />
       </ButtonRow>
     </Card>
   );

@@ -1,11 +1,11 @@
 import type { Submission } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { TaskPhotoRow } from '../../../../components/tasks/Checklist/TaskPhotoRow';
+import { ProofThumbnail } from '../../../../components/tasks/ProofThumbnail/ProofThumbnail';
 import { CheckIndicator } from '../../../../components/ui/Checkbox/CheckIndicator';
 import { ListCard } from '../../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
 import { getProofLabel, useProofViewer } from '../../../../hooks/enrollments/useProofViewer';
-import { ProofThumbnail } from '../ProofThumbnail';
-import { TaskPhotoRow } from './TaskPhotoRow';
 
 interface SubmittedChecklistProps {
   groupId: string;

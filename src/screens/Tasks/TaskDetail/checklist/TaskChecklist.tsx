@@ -1,32 +1,32 @@
-import { getEnrolleeState, type Enrollment, type Task } from '@tallystar/domain';
+import {
+  getEnrolleeState,
+  isUnsubmittedState,
+  type Enrollment,
+  type Task,
+} from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { LoadFallback } from '../../../../components/common/LoadFallback/LoadFallback';
+import { EditableChecklist } from '../../../../components/tasks/Checklist/EditableChecklist';
+import { ListCard } from '../../../../components/ui/ListCard/ListCard';
 import { useUserId } from '../../../../hooks/common/useUserId';
-import type { LoadState } from '../../../../hooks/data/useQuery';
 import { ChecklistPreview } from './ChecklistPreview';
-import { EditableChecklist } from './EditableChecklist';
 import { SubmittedChecklist } from './SubmittedChecklist';
 
 interface TaskChecklistProps {
   task: Task;
   enrollment: Enrollment | undefined;
-  enrollmentLoadState: LoadState;
 }
 
-export function TaskChecklist({
-  task,
-  enrollment,
-  enrollmentLoadState,
-}: TaskChecklistProps): ReactElement {
-  const state = getEnrolleeState(task, useUserId());
-  if (state === null) {
-    return <ChecklistPreview task={task} />;
+export function TaskChecklist({ task, enrollment }: TaskChecklistProps): ReactElement {
+  if (isUnsubmittedState(getEnrolleeState(task, useUserId()))) {
+    return (
+      <ListCard>
+        <EditableChecklist task={task} hasOptionalPhoto />
+      </ListCard>
+    );
   }
-  if (state === 'enrolled') {
-    return <EditableChecklist task={task} />;
-  }
-  if (!enrollment?.submission) {
-    return <LoadFallback state={enrollmentLoadState} />;
-  }
-  return <SubmittedChecklist groupId={task.groupId} submission={enrollment.submission} />;
+  return enrollment?.submission ? (
+    <SubmittedChecklist groupId={task.groupId} submission={enrollment.submission} />
+  ) : (
+    <ChecklistPreview task={task} />
+  );
 }

@@ -24,14 +24,13 @@ async function tickWithPhoto() {
 }
 
 describe('ticks', () => {
-  it('shows a tick at once, and keeps Submit disabled until the server has it', async () => {
+  it('shows a tick at once, before the server has it', async () => {
     const { services } = await renderChecklist([WIPE_SUBTASK]);
     services.database.updateProgress.mockReturnValue(new Promise(() => {}));
 
     await pressControl('Wipe', 'checkbox');
 
     expect(getCheckbox('Wipe')).toBeChecked();
-    expect(getSubmitButton()).toBeDisabled();
   });
 
   it('undoes a tick that the device could not store, and says so', async () => {
@@ -122,14 +121,15 @@ describe('adding a photo', () => {
     expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
   });
 
-  it('keeps Submit disabled during the upload', async () => {
+  it('sends no submission during the upload', async () => {
     const { services } = await renderChecklist([MOP_PHOTO_SUBTASK]);
     services.mediaStore.upload.mockReturnValue(new Promise(() => {}));
 
     await tickWithPhoto();
+    await pressControl('Submit');
 
-    expect(screen.getByText('Waiting for 1 photo to upload…')).toBeOnTheScreen();
-    expect(getSubmitButton()).toBeDisabled();
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+    expect(services.commands.runCommand).not.toHaveBeenCalled();
   });
 });
 

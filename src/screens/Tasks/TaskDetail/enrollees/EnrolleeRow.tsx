@@ -1,60 +1,83 @@
+import { findApproval, type Task } from '@tallystar/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText } from '../../../../components/ui/AppText/AppText';
+import { View } from 'react-native';
 import { Avatar } from '../../../../components/ui/Avatar/Avatar';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
-import { formatStars, preventBreaksAfterNumbers } from '../../../../format';
-import type { TextTone } from '../../../../theme';
+import { formatDayLabel, formatStars, joinDetails } from '../../../../format';
+import { useStyles, type TextTone } from '../../../../theme';
+import type { TaskProps } from '../TaskProps';
+import { buildStyles } from './EnrolleeRow.styles';
 import type { Enrollee } from './useEnrollees';
 
-interface EnrolleeRowProps {
+interface EnrolleeRowProps extends TaskProps {
   enrollee: Enrollee;
-  subtaskCount: number;
-  action: ReactNode;
+  actions: ReactNode;
+  /** Puts the actions on a line of their own, so that the row keeps its height when they change. */
+  isStacked: boolean;
 }
 
-function getStateLabel({ state, enrollment }: Enrollee): { text: string; tone: TextTone } {
+function getStateLabel(
+  { id, state, enrollment }: Enrollee,
+  task: Task,
+  now: number,
+): { text: string; tone: TextTone } {
   if (state === 'approved') {
-    return { text: 'Approved', tone: 'primary' };
+    return { text: 'Done', tone: 'primary' };
   }
   if (state === 'submitted') {
     return { text: 'Submitted', tone: 'info' };
   }
-  return enrollment?.rejectReason
-    ? { text: 'Sent back', tone: 'danger' }
-    : { text: 'In progress', tone: 'secondary' };
+  if (state === 'missed') {
+    return { text: 'Missed', tone: 'danger' };
+  }
+  if (enrollment?.rejectReason) {
+    return { text: 'Sent back', tone: 'danger' };
+  }
+  if (task.offeredUserIds.includes(id)) {
+    return { text: 'Asking for help', tone: 'warning' };
+  }
+  if (task.assignment?.mode === 'rotation' && task.deadline !== null) {
+    return { text: formatDayLabel(task.deadline, now), tone: 'secondary' };
+  }
+  return { text: task.assignment ? 'To do' : 'In progress', tone: 'secondary' };
 }
 
 function describeProgress(
-  { state, enrollment, tickedCount }: Enrollee,
-  subtaskCount: number,
+  { id, state, enrollment, tickedCount }: Enrollee,
+  task: Task,
 ): string | null {
-  const submission = enrollment?.submission;
-  if (state === 'approved') {
-    return submission ? formatStars(submission.stars) : null;
+  const approval = findApproval(task, id);
+  if (approval) {
+    return formatStars(approval.stars);
   }
   if (state === 'submitted') {
-    return submission?.isLate ? 'Late' : null;
+    return enrollment?.submission?.isLate ? 'Late' : null;
   }
+  const subtaskCount = task.subtasks.length;
   return subtaskCount > 0 && tickedCount !== null ? `${tickedCount} of ${subtaskCount} done` : null;
 }
 
-export function EnrolleeRow({ enrollee, subtaskCount, action }: EnrolleeRowProps): ReactElement {
-  const stateLabel = getStateLabel(enrollee);
-  const progress = describeProgress(enrollee, subtaskCount);
+export function EnrolleeRow({
+  enrollee,
+  task,
+  now,
+  actions,
+  isStacked,
+}: EnrolleeRowProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const stateLabel = getStateLabel(enrollee, task, now);
   return (
-    <ListRow
-      title={enrollee.label}
-      titleLineCount={2}
-      subtitle={
-        <AppText variant="caption" tone="secondary">
-          <AppText variant="captionStrong" tone={stateLabel.tone}>
-            {stateLabel.text}
-          </AppText>
-          {progress !== null && ` · ${preventBreaksAfterNumbers(progress)}`}
-        </AppText>
-      }
-      leading={<Avatar name={enrollee.name} colorIndex={enrollee.colorIndex} />}
-      action={action}
-    />
+    <View style={styles.row}>
+      <View style={[styles.identity, isStacked && styles.fullWidth]}>
+        <ListRow
+          title={enrollee.label}
+          titleLineCount={2}
+          subtitle={joinDetails(stateLabel.text, describeProgress(enrollee, task))}
+          subtitleTone={stateLabel.tone}
+          leading={<Avatar {...enrollee} />}
+        />
+      </View>
+      <View style={[styles.actions, isStacked && styles.stackedActions]}>{actions}</View>
+    </View>
   );
 }

@@ -4,37 +4,46 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText/AppText';
 import { AvatarStack } from '../../../../components/ui/AvatarStack/AvatarStack';
 import { formatCount, joinDetails } from '../../../../format';
-import { useMembers, type MemberIdentity } from '../../../../hooks/groups/useMembers';
+import { formatNames } from '../../../../format/formatEnrollees';
+import { useUserId } from '../../../../hooks/common/useUserId';
+import { useMembers } from '../../../../hooks/groups/useMembers';
+import { useEnrollmentActions } from '../../../../hooks/outbox/useEnrollmentActions';
 import { useStyles } from '../../../../theme';
 import { buildStyles } from './EnrolleeSummary.styles';
 
-const MAX_NAMED_ENROLLEES = 2;
-const MAX_AVATARS = 4;
-
-function describeEnrollees(enrollees: MemberIdentity[]): string {
-  if (enrollees.length === 0) {
-    return 'Nobody enrolled';
-  }
-  return enrollees.length > MAX_NAMED_ENROLLEES
-    ? `${enrollees.length} people`
-    : enrollees.map(({ label }) => label).join(', ');
-}
+const MAX_AVATAR_COUNT = 4;
 
 function describeCapacity(task: Task): string {
   const remainingCapacity = getRemainingCapacity(task);
   return remainingCapacity > 0 ? `${formatCount(remainingCapacity, 'spot')} left` : 'no spots left';
 }
 
-export function EnrolleeSummary({ task }: { task: Task }): ReactElement {
+/** Who has a spot and how many remain. For an assigned task, only what its rows do not show. */
+export function EnrolleeSummary({ task }: { task: Task }): ReactElement | null {
+  const { assignment, absentUserIds, status } = task;
   const styles = useStyles(buildStyles);
+  const userId = useUserId();
   const { getMember } = useMembers(task.groupId);
-  const enrollees = listEnrolleeIds(task).map(getMember);
-  const names = describeEnrollees(enrollees);
-  return (
+  const { pendingCommand } = useEnrollmentActions(task);
+  const enrolleeIds = listEnrolleeIds(task);
+  // The user comes first: "You and Leo".
+  const namedIds = assignment
+    ? []
+    : [...enrolleeIds.filter(id => id === userId), ...enrolleeIds.filter(id => id !== userId)];
+  const summary = joinDetails(
+    enrolleeIds.length === 0 && (assignment ? 'Nobody has this one' : 'Nobody enrolled'),
+    formatNames(namedIds, id => getMember(id).label),
+    pendingCommand === 'enrollInTask'
+      ? 'Spot not confirmed yet'
+      : !assignment && status === 'open' && describeCapacity(task),
+    absentUserIds.length > 0 && `${formatNames(absentUserIds, id => getMember(id).name)} away`,
+  );
+
+  return summary === '' ? null : (
     <View style={styles.row}>
-      {enrollees.length > 0 && <AvatarStack members={enrollees.slice(0, MAX_AVATARS)} />}
+      <AvatarStack members={namedIds.slice(0, MAX_AVATAR_COUNT).map(getMember)} />
       <AppText variant="caption" tone="secondary" style={styles.text}>
-        {joinDetails(names, task.status === 'open' && describeCapacity(task))}
+        {summary}
       </AppText>
     </View>
   );

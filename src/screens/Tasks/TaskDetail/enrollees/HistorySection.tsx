@@ -16,6 +16,9 @@ const EVENT_TILES: Record<TaskHistoryEvent['type'], { icon: LucideIcon; tone: To
   submitted: { icon: Send, tone: 'info' },
   retracted: { icon: Undo2, tone: 'neutral' },
   approved: { icon: Check, tone: 'success' },
+  autoApproved: { icon: Check, tone: 'success' },
+  recorded: { icon: Check, tone: 'success' },
+  revoked: { icon: Undo2, tone: 'neutral' },
   rejected: { icon: Undo2, tone: 'danger' },
 };
 
@@ -50,6 +53,12 @@ export function HistorySection({
         return `${actorLabel} retracted a submission`;
       case 'approved':
         return `${actorLabel} approved ${describeWork(event)}`;
+      case 'autoApproved':
+        return `${getMember(event.userId).label} earned the stars`;
+      case 'recorded':
+        return `${actorLabel} marked ${describeWork(event)} done`;
+      case 'revoked':
+        return `${actorLabel} undid the approval of ${describeWork(event)}`;
       case 'rejected':
         return `${actorLabel} sent back ${describeWork(event)}`;
     }

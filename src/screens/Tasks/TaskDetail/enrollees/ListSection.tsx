@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { BottomSheet } from '../../../../components/ui/BottomSheet/BottomSheet';
 import { Button } from '../../../../components/ui/Button/Button';
 import { Divider } from '../../../../components/ui/Divider/Divider';
@@ -10,16 +10,27 @@ import { buildStyles } from './ListSection.styles';
 
 const MAX_INLINE_ROWS = 5;
 
-interface ListSectionProps<Item> {
+interface ListSectionTitleProps {
   title: string;
+  /** A control beside the title. */
+  action?: ReactNode;
+}
+
+interface ListSectionProps<Item> extends ListSectionTitleProps {
   items: Item[];
   /** Also called inside a sheet, so a row cannot use the navigation context. */
   renderRow(item: Item): ReactElement;
 }
 
+export function ListSectionTitle({ title, action }: ListSectionTitleProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  return <SectionTitle variant="overline" title={title} trailing={action} style={styles.title} />;
+}
+
 /** Shows the first rows in a card, and all of them in a virtualized sheet. */
 export function ListSection<Item extends { id: string }>({
   title,
+  action,
   items,
   renderRow,
 }: ListSectionProps<Item>): ReactElement {
@@ -27,7 +38,7 @@ export function ListSection<Item extends { id: string }>({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <SectionTitle variant="overline" title={title} />
+      <ListSectionTitle title={title} action={action} />
       <ListCard>
         {items.slice(0, MAX_INLINE_ROWS).map(item => (
           <Fragment key={item.id}>{renderRow(item)}</Fragment>

@@ -1,6 +1,8 @@
 import {
   countTickedSubtasks,
   getEnrolleeState,
+  listEnrolleeIds,
+  listUnsubmittedUserIds,
   type Enrollment,
   type EnrollmentState,
   type SubmittedPhoto,
@@ -19,18 +21,18 @@ export interface Enrollee extends MemberIdentity {
   enrollment: Enrollment | undefined;
   /** Null while the enrollee's progress is unknown. */
   tickedCount: number | null;
-  /** The proof of a pending or approved submission. */
+  /** The proof of the latest submission, also after its rejection. */
   photos: SubmittedPhoto[];
 }
 
-/** Pending submissions first, then work in progress, then approved work. */
+/** In join order, so that a row keeps its position when its state changes. */
 export function useEnrollees(task: Task): Enrollee[] {
   const myUserId = useUserId();
   const { getMember } = useMembers(task.groupId);
   const { getEnrollment } = useTaskEnrollments(task);
-  const myProgress = useMyProgress(task.groupId);
+  const myProgress = useMyProgress(task.groupId, task);
   const hasOthersProgress =
-    task.subtasks.length > 0 && task.enrolledUserIds.some(userId => userId !== myUserId);
+    task.subtasks.length > 0 && listUnsubmittedUserIds(task).some(userId => userId !== myUserId);
   const taskProgress = useQuery(
     hasOthersProgress ? buildTaskProgressQuery(task.groupId, task.id) : null,
   );
@@ -44,10 +46,12 @@ export function useEnrollees(task: Task): Enrollee[] {
     return status === 'ready' ? countTickedSubtasks(task, entries) : null;
   }
 
-  return [...task.submittedUserIds, ...task.enrolledUserIds, ...task.approvedUserIds].map(id => {
-    const state = getEnrolleeState(task, id);
-    const enrollment = getEnrollment(id);
-    const photos = state === 'enrolled' ? [] : (enrollment?.submission?.photos ?? []);
-    return { ...getMember(id), id, state, enrollment, tickedCount: getTickedCount(id), photos };
-  });
+  return listEnrolleeIds(task)
+    .map(id => {
+      const state = getEnrolleeState(task, id);
+      const enrollment = getEnrollment(id);
+      const photos = enrollment?.submission?.photos ?? [];
+      return { ...getMember(id), id, state, enrollment, tickedCount: getTickedCount(id), photos };
+    })
+    .sort((first, second) => (first.colorIndex ?? 0) - (second.colorIndex ?? 0));
 }

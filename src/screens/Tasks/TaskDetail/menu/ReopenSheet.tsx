@@ -1,11 +1,11 @@
 import { findOpenTaskLimitError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { StatusChangeSheet } from '../../../../components/tasks/StatusChangeSheet/StatusChangeSheet';
 import { useUserId } from '../../../../hooks/common/useUserId';
 import { useQuery } from '../../../../hooks/data/useQuery';
 import { useGroup } from '../../../../hooks/groups/useGroup';
 import { buildCurrentTasksQuery } from '../../../../queries/taskQueries';
 import type { TaskProps } from '../TaskProps';
-import { StatusChangeSheet } from './StatusChangeSheet';
 
 interface ReopenSheetProps extends TaskProps {
   onClose(): void;
@@ -19,8 +19,12 @@ export function ReopenSheet({ task, now, onClose }: ReopenSheetProps): ReactElem
   return (
     <StatusChangeSheet
       commandName="reopenTask"
-      task={task}
-      message="It goes back to the Open list, and members can enroll again."
+      input={{ groupId: task.groupId, taskId: task.id }}
+      message={
+        task.assignment
+          ? 'It goes back to the Open list.'
+          : 'It goes back to the Open list, and members can take any free spot.'
+      }
       knownLimitError={group && findOpenTaskLimitError(group, otherOpenTasks.length, now)}
       onClose={onClose}
     />

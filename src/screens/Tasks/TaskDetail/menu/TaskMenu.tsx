@@ -1,31 +1,45 @@
 import {
   findPendingSubmissionsError,
+  findReopenTaskError,
+  findSkipOccurrenceError,
   findTaskArchivedError,
-  findTaskAvailabilityError,
+  getRemainingCapacity,
   type DomainError,
 } from '@tallystar/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactElement } from 'react';
+import { useSeriesActions } from '../../../../components/series/SeriesActions/useSeriesActions';
+import { StatusChangeSheet } from '../../../../components/tasks/StatusChangeSheet/StatusChangeSheet';
 import { ActionSheet, type SheetAction } from '../../../../components/ui/ActionSheet/ActionSheet';
 import { IconButton } from '../../../../components/ui/IconButton/IconButton';
 import { describeError } from '../../../../errors/errorMessages';
 import { useAppNavigation } from '../../../../hooks/common/useAppNavigation';
 import { useOfflineReason } from '../../../../hooks/common/useConnectivity';
+import { useGroup } from '../../../../hooks/groups/useGroup';
+import { useSeries } from '../../../../hooks/series/useSeries';
 import type { TaskProps } from '../TaskProps';
+import { RecordCompletionSheet } from './RecordCompletionSheet';
 import { ReopenSheet } from './ReopenSheet';
-import { StatusChangeSheet } from './StatusChangeSheet';
 import { describeArchiving, describeClosing } from './statusConsequences';
+
+type SheetName = 'menu' | 'recordCompletion' | 'skip' | 'close' | 'reopen' | 'archive';
 
 export function TaskMenu({ task, now }: TaskProps): ReactElement {
   const { groupId, id: taskId } = task;
+  const input = { groupId, taskId };
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'close' | 'reopen' | 'archive' | null>(null);
+  const { group } = useGroup(groupId);
+  const series = useSeries(task);
+  const { seriesActions, seriesSheets } = useSeriesActions(series, now);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function getAvailability(ruleError: DomainError | null): Partial<SheetAction> {
@@ -34,13 +48,27 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
     return { description, disabled: description !== undefined };
   }
 
-  const actions: SheetAction[] = [
+  const actions: (SheetAction | false)[] = [
     {
       label: 'Edit task',
       icon: Pencil,
-      onPress: () => navigation.navigate('TaskEditor', { groupId, taskId }),
+      onPress: () => navigation.navigate('TaskEditor', input),
       ...getAvailability(null),
     },
+    getRemainingCapacity(task) > 0 && {
+      label: 'Mark done for someone',
+      icon: CircleCheck,
+      onPress: () => setOpenSheet('recordCompletion'),
+      ...getAvailability(null),
+    },
+    !task.isSkipped &&
+      !findSkipOccurrenceError(task) && {
+        label: 'Skip this one',
+        icon: SkipForward,
+        onPress: () => setOpenSheet('skip'),
+        ...getAvailability(null),
+      },
+    ...seriesActions,
     {
       label: 'Duplicate task',
       icon: Copy,
@@ -59,7 +87,8 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
           label: 'Reopen task',
           icon: LockOpen,
           onPress: () => setOpenSheet('reopen'),
-          ...getAvailability(findTaskAvailabilityError(task, now)),
+          // openTaskCount=0 leaves the plan limit to ReopenSheet, which offers Premium.
+          ...getAvailability(group && findReopenTaskError(task, group, 0, now)),
         },
     {
       label: 'Archive task',
@@ -76,13 +105,24 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
       <ActionSheet
         isVisible={openSheet === 'menu'}
         title={task.title}
-        actions={actions}
+        actions={actions.filter(action => action !== false)}
         onClose={closeSheet}
       />
+      {openSheet === 'recordCompletion' && (
+        <RecordCompletionSheet task={task} onClose={closeSheet} />
+      )}
+      {openSheet === 'skip' && (
+        <StatusChangeSheet
+          commandName="skipOccurrence"
+          input={input}
+          message="Nobody has to do it, and it won't count as missed. Finished work and later dates stay."
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'close' && (
         <StatusChangeSheet
           commandName="closeTask"
-          task={task}
+          input={input}
           message={describeClosing(task)}
           onClose={closeSheet}
         />
@@ -91,11 +131,12 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
       {openSheet === 'archive' && (
         <StatusChangeSheet
           commandName="archiveTask"
-          task={task}
-          message={describeArchiving(task)}
+          input={input}
+          message={describeArchiving(task, series)}
           onClose={closeSheet}
         />
       )}
+      {seriesSheets}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Task } from '@tallystar/domain';
+import type { Task, TaskSeries } from '@tallystar/domain';
 import { formatCount } from '../../../../format';
 
 export function describeClosing({ enrolledUserIds, recurrence }: Task): string {
@@ -11,14 +11,27 @@ export function describeClosing({ enrolledUserIds, recurrence }: Task): string {
     .join(' ');
 }
 
-export function describeArchiving({ enrolledUserIds, recurrence }: Task): string {
+export function describeArchiving(
+  { id, enrolledUserIds }: Task,
+  series: TaskSeries | null,
+): string {
+  const endsSeries = series?.currentTaskId === id && series.status !== 'ended';
   const enrolledCount = enrolledUserIds.length;
   return [
-    recurrence && "This ends the series, so the task won't repeat again.",
+    endsSeries && "This ends the series, so the task won't repeat again.",
     enrolledCount > 0 &&
       `${formatCount(enrolledCount, 'enrolled member loses', 'enrolled members lose')} their spot, ticks and photos.`,
     "Earned stars and the history stay. This can't be undone.",
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+export function describeVacatedCapacity({ assignment, status }: Task): string {
+  if (assignment) {
+    return 'Nobody takes their place.';
+  }
+  return status === 'open'
+    ? 'The spot opens up for someone else.'
+    : 'The task is closed, so nobody can enroll again.';
 }

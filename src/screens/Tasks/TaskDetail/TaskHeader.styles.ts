@@ -1,6 +1,0 @@
-import { defineStyles } from '../../../theme';
-
-export const buildStyles = defineStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: spacing.xxs },
-}));

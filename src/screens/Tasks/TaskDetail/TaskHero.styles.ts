@@ -1,0 +1,8 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  column: { alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { gap: spacing.xxs },
+  rowTitles: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+import { findReassignError, type Task } from '@tallystar/domain';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Avatar } from '../../../../components/ui/Avatar/Avatar';
+import { BottomSheet } from '../../../../components/ui/BottomSheet/BottomSheet';
+import { DividedList } from '../../../../components/ui/DividedList/DividedList';
+import { ListRow } from '../../../../components/ui/ListRow/ListRow';
+import { Notice } from '../../../../components/ui/Notice/Notice';
+import { describeError } from '../../../../errors/errorMessages';
+import { useCommand } from '../../../../hooks/actions/useCommand';
+import { useGroup } from '../../../../hooks/groups/useGroup';
+import { useMembers } from '../../../../hooks/groups/useMembers';
+import { useAppTheme } from '../../../../theme';
+import { showToast } from '../../../../toast/showToast';
+import type { Enrollee } from './useEnrollees';
+
+interface ReassignSheetProps {
+  task: Task;
+  enrollee: Enrollee;
+  onClose(): void;
+}
+
+export function ReassignSheet({ task, enrollee, onClose }: ReassignSheetProps): ReactElement {
+  const { groupId, id: taskId } = task;
+  const { colors } = useAppTheme();
+  const { group } = useGroup(groupId);
+  const { members, getMember } = useMembers(groupId);
+  const command = useCommand('reassignEnrollment', { errorDisplay: 'inline' });
+  const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
+  const candidateIds = members.map(({ userId }) => userId).filter(userId => userId !== enrollee.id);
+
+  async function reassignWork(newUserId: string): Promise<void> {
+    setSelectedUserId(newUserId);
+    const { isSuccess } = await command.run({ groupId, taskId, userId: enrollee.id, newUserId });
+    if (isSuccess) {
+      onClose();
+      showToast({ tone: 'success', title: `${getMember(newUserId).name} has it now` });
+    }
+  }
+
+  function renderCandidate(userId: string): ReactElement {
+    const member = getMember(userId);
+    // The listener can deliver the reassignment before its reply closes the sheet.
+    const error =
+      group && !command.isRunning && findReassignError(task, enrollee.id, userId, group);
+    return (
+      <ListRow
+        key={userId}
+        title={member.label}
+        subtitle={error ? describeError(error) : undefined}
+        leading={<Avatar {...member} />}
+        trailing={
+          command.isRunning &&
+          userId === selectedUserId && <ActivityIndicator color={colors.primary} />
+        }
+        disabled={!!error || command.isRunning}
+        onPress={() => reassignWork(userId)}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={`Who takes over from ${enrollee.name}?`}
+      subtitle={task.recurrence ? 'Only this one changes.' : undefined}
+      footer={command.errorMessage && <Notice tone="danger" text={command.errorMessage} />}
+      onClose={onClose}
+    >
+      {candidateIds.length === 0 && <Notice text="There is nobody else in this group yet." />}
+      <DividedList>{candidateIds.map(renderCandidate)}</DividedList>
+    </BottomSheet>
+  );
+}

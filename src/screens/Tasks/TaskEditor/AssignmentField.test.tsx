@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
+import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
+
+let getSavedInput;
+
+beforeEach(async () => {
+  ({ getSavedInput } = await renderTaskEditor());
+  await fillField('Title', 'Bins');
+});
+
+it('orders a rotation by selection', async () => {
+  await pressText('Take turns');
+  await pressControl('Leo', 'checkbox');
+  await pressControl('Maya', 'checkbox');
+  await pressText('Save task');
+
+  expect(getSavedInput().assignment).toEqual({ mode: 'rotation', userIds: ['user-2', 'user-1'] });
+});
+
+it('makes a rotation weekly when the task does not repeat yet', async () => {
+  await pressText('Take turns');
+
+  expect(screen.getByRole('radio', { name: 'Weekly' })).toBeChecked();
+});
+
+it('leaves the rotation mode when the task stops repeating', async () => {
+  await pressText('Take turns');
+
+  await pressText('Once');
+
+  expect(screen.getByRole('radio', { name: 'Each of them' })).toBeChecked();
+});
+
+it('hides the capacity for an assigned task', async () => {
+  await pressControl('Leo', 'checkbox');
+
+  expect(screen.queryByLabelText('Spots')).toBeNull();
+});
+
+it('ignores an invalid capacity once it is hidden', async () => {
+  await fillField('Spots', '99');
+
+  await pressControl('Leo', 'checkbox');
+  await pressText('Save task');
+
+  expect(getSavedInput().maxEnrollees).toBe(1);
+});
+
+it('requires at least one assignee', async () => {
+  await pressText('Each of them');
+  await pressText('Save task');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one person.');
+});
