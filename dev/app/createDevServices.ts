@@ -7,7 +7,6 @@ import {
 } from '../../src/services/createBackendServices';
 import type { MediaTransport } from '../../src/services/media/MediaTransport';
 import { createPushService } from '../../src/services/push/createPushService';
-import type { PushService } from '../../src/services/push/PushService';
 import type { BackendServices, DeviceServices, Services } from '../../src/services/Services';
 import {
   AUTH_EMULATOR_URL,
@@ -17,7 +16,6 @@ import {
   FUNCTIONS_EMULATOR_URL,
 } from '../emulatorConfig';
 import { createFakeBillingService, type FakeBillingService } from '../fakes/fakeBillingService';
-import { createFakePushService, type FakePushService } from '../fakes/fakePushService';
 import { flushAfterListenerErrors } from './flushAfterListenerErrors';
 import {
   guardConnectivity,
@@ -38,7 +36,6 @@ export interface DevPlatform {
 export interface DevServices extends Services {
   billing: FakeBillingService;
   database: TrackedDatabase;
-  push: PushService & Pick<FakePushService, 'emitMessage'>;
 }
 
 function createEmulatorServices({
@@ -68,25 +65,6 @@ function createEmulatorServices({
   };
 }
 
-/** Delivers both real activity and the messages passed to `emitMessage`. */
-function addFakePush(realPush: PushService): DevServices['push'] {
-  const fakePush = createFakePushService();
-  return {
-    async register() {
-      await fakePush.register();
-      return realPush.register();
-    },
-    onMessage(handler) {
-      const subscriptions = [fakePush.onMessage(handler), realPush.onMessage(handler)];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
-    },
-    async unregister() {
-      await Promise.all([fakePush.unregister(), realPush.unregister()]);
-    },
-    emitMessage: fakePush.emitMessage,
-  };
-}
-
 /** The app's services on the emulators, subject to the offline and permission switches. */
 export function createDevServices(platform: DevPlatform): DevServices {
   const { deviceServices } = platform;
@@ -99,10 +77,10 @@ export function createDevServices(platform: DevPlatform): DevServices {
     notificationScheduler: guardScheduler(deviceServices.notificationScheduler),
     photoPicker: guardPhotoPicker(deviceServices.photoPicker),
     billing: createFakeBillingService(backendServices.commands),
-    push: addFakePush(createPushService({ ...backendServices, ...deviceServices })),
+    push: createPushService({ ...backendServices, ...deviceServices }),
     links: {
       termsUrl: 'https://example.com/terms',
-      privacyUrl: 'https://example.com/privacy',
+      privacyUrl: `${FUNCTIONS_EMULATOR_URL}/servePrivacyPage`,
       supportUrl: 'https://example.com/support',
     },
   };

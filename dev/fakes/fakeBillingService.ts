@@ -6,6 +6,7 @@ import type {
   StoreBillingModule,
   StorePurchase,
 } from '../../src/services/billing/StoreBillingModule';
+import { consoleErrorReporter } from './consoleErrorReporter';
 
 const BILLING_PERIOD_MS = 30 * DAY_MS;
 
@@ -57,7 +58,7 @@ export function createFakeBillingService(commands: CommandService): FakeBillingS
       }
     },
   };
-  const billingService = createBillingService(store, commands);
+  const billingService = createBillingService(store, commands, consoleErrorReporter);
 
   return {
     ...billingService,

@@ -26,6 +26,7 @@ const fakePurchaseVerifier: PurchaseVerifier = {
     purchaseId: `fake-${userId}`,
     accountToken: null,
     hasEnded: false,
+    isSandbox: false,
   }),
 };
 

@@ -5,6 +5,7 @@ import type { MailSettings } from '../../functions/src/magicLinks/mailSettings';
 import { createSmtpMailer } from '../../functions/src/magicLinks/smtpMailer';
 import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { DEV_HOST, DEV_PORTS, FUNCTIONS_EMULATOR_URL } from '../emulatorConfig';
+import { FAKE_OPERATOR } from '../fakes/fakeOperator';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
 
 // This entry must load no module that calls defineString or defineSecret: the emulator would wait
@@ -24,6 +25,7 @@ module.exports = createFunctions(
     auth: getAuth(app),
     mailer: createSmtpMailer(() => MAIL_SETTINGS),
     purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
+    readOperator: () => FAKE_OPERATOR,
   },
   { billing: [], mail: [] },
 );

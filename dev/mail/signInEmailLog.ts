@@ -3,7 +3,8 @@ import path from 'node:path';
 
 interface SignInEmail {
   recipient: string;
-  link: string;
+  /** An account deletion email has no link. */
+  link: string | undefined;
   code: string;
 }
 

@@ -3,14 +3,11 @@ import { DEV_HOST, DEV_PORTS } from '../emulatorConfig';
 import { createSmtpServer } from '../mail/createSmtpServer';
 import { appendSignInEmail } from '../mail/signInEmailLog';
 
-const server = createSmtpServer((recipient, { text = '' }) => {
+const server = createSmtpServer((recipient, { subject, text = '' }) => {
   const link = /https?:\/\/\S+/.exec(text)?.[0];
-  if (!link) {
-    throw new Error(`The email to recipient=${recipient} contains no link`);
-  }
-  const code = formatMagicLinkCode(magicLinkCodeSchema.parse(link));
+  const code = formatMagicLinkCode(magicLinkCodeSchema.parse(text));
   appendSignInEmail({ recipient, link, code });
-  console.log(`Sign-in email for ${recipient}\n  Link: ${link}\n  Code: ${code}`);
+  console.log(`Email for ${recipient}: ${subject}\n  Link: ${link ?? 'none'}\n  Code: ${code}`);
 });
 
 server.listen(DEV_PORTS.smtp, DEV_HOST, () => {

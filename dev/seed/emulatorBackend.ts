@@ -13,6 +13,7 @@ import type { Dependencies } from '../../functions/src/dependencies';
 import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';
 import { createFakeMailer } from '../fakes/fakeMailer';
+import { FAKE_OPERATOR } from '../fakes/fakeOperator';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
 
 export interface CommandOptions {
@@ -45,6 +46,7 @@ export function connectEmulatorBackend(projectId: string): EmulatorBackend {
     auth: getAuth(app),
     mailer: createFakeMailer(),
     purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
+    readOperator: () => FAKE_OPERATOR,
   };
 
   return {

@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { Database } from './database/database';
 import type { Mailer } from './magicLinks/mailer';
+import type { Operator } from './pages/operator';
 
 /** Everything outside the process. An entry point builds it and passes it to `createFunctions`. */
 export interface Dependencies {
@@ -10,4 +11,5 @@ export interface Dependencies {
   auth: Auth;
   mailer: Mailer;
   purchaseVerifiers: Record<BillingStore, PurchaseVerifier>;
+  readOperator(): Operator;
 }

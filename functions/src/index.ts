@@ -6,6 +6,7 @@ import { createFunctions } from './createFunctions';
 import { createDatabase } from './database/database';
 import { MAIL_SECRETS, readMailSettings } from './magicLinks/mailSettings';
 import { createSmtpMailer } from './magicLinks/smtpMailer';
+import { readOperator } from './pages/operator';
 
 const app = initializeApp();
 
@@ -15,6 +16,7 @@ module.exports = createFunctions(
     auth: getAuth(app),
     mailer: createSmtpMailer(readMailSettings),
     purchaseVerifiers: createStoreVerifiers(),
+    readOperator,
   },
   { billing: BILLING_SECRETS, mail: MAIL_SECRETS },
 );

@@ -25,7 +25,11 @@ export function SessionRoot({ services, signInLink }: SessionRootProps): ReactEl
     <AppProviders services={services} store={session.store} signOut={session.signOut}>
       <SignInLinkProvider link={signInLink} isSignInPending={signInFlow.isPending}>
         {session.user && !signInFlow.isPending ? (
-          <SignedInRoot key={session.user.id} signInOutcome={signInFlow.outcome} />
+          <SignedInRoot
+            key={session.user.id}
+            user={session.user}
+            signInOutcome={signInFlow.outcome}
+          />
         ) : (
           <SignInActionsContext value={signInFlow.actions}>
             <SignedOutRoot />

@@ -1,6 +1,6 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
-import { pressControl } from '../../tests/support/interactions';
+import { fillFields, pressControl } from '../../tests/support/interactions';
 import {
   createAccountServices,
   renderApp,
@@ -19,7 +19,7 @@ describe('while signed out', () => {
 
     await renderApp(services, { initialUrl: SIGN_IN_URL });
 
-    expect(services.auth.signInWithMagicLink.mock.calls).toEqual([['ABCD2345EFGH6789']]);
+    expect(services.auth.signInWithMagicLink.mock.calls).toEqual([['ABCD2345EFGH6789', {}]]);
     expect(screen.getByText('No groups yet')).toBeOnTheScreen();
   });
 
@@ -48,6 +48,19 @@ describe('while signed out', () => {
     await renderApp(services, { initialUrl: 'tallystar://join?code=ABCD2345EFGH6789' });
 
     expect(services.auth.signInWithMagicLink).not.toHaveBeenCalled();
+  });
+
+  it('expects the address that Check your email names', async () => {
+    const services = createAccountServices(null);
+    const { emitUrl } = await renderApp(services);
+    await fillFields({ Email: 'sam@example.com' });
+    await pressControl('Email me a sign-in link');
+
+    await emitUrl(SIGN_IN_URL);
+
+    expect(services.auth.signInWithMagicLink).toHaveBeenCalledWith('ABCD2345EFGH6789', {
+      expectedEmail: 'sam@example.com',
+    });
   });
 
   it('explains a used link', async () => {
@@ -86,6 +99,17 @@ describe('while signed in', () => {
 
     expect(services.auth.signInWithMagicLink).not.toHaveBeenCalled();
     expect(screen.getByText("You're already signed in as maya@example.com")).toBeOnTheScreen();
+  });
+
+  it('verifies an unverified email', async () => {
+    const services = createAccountServices(TEST_USER);
+    services.auth.isEmailVerified.mockResolvedValue(false);
+    const { emitUrl } = await renderApp(services);
+
+    await emitUrl(SIGN_IN_URL);
+
+    expect(services.auth.reauthenticateWithMagicLink).toHaveBeenCalledWith('ABCD2345EFGH6789');
+    expect(screen.getByText('Email confirmed')).toBeOnTheScreen();
   });
 
   it('keeps an account whose login is restored after the link arrives', async () => {

@@ -11,10 +11,9 @@ import {
   SignInLinkHandlerContext,
   type SignInLinkHandler,
 } from '../hooks/accounts/useSignInLinkHandler';
-import { useUserEmail } from '../hooks/accounts/useUserEmail';
+import { useVerificationLink } from '../hooks/accounts/useVerificationLink';
 import { useServices } from '../hooks/common/useServices';
 import { useUserId } from '../hooks/common/useUserId';
-import { showToast } from '../toast/showToast';
 
 interface SignInLinkProviderProps {
   link: PendingSignInLink;
@@ -31,8 +30,8 @@ function useIsSessionConfirmed(): boolean {
 }
 
 /**
- * Passes `link` once to the enabled `useSignInLinkHandler`: the Sign-in screen's, or an open
- * reauthentication prompt's. Any other link is dropped, so that it cannot switch accounts.
+ * Passes `link` once to the enabled `useSignInLinkHandler`: the signed-out stack's, or an open
+ * reauthentication prompt's. Any other link can only verify the current user's email.
  */
 export function SignInLinkProvider({
   link,
@@ -40,7 +39,7 @@ export function SignInLinkProvider({
   children,
 }: SignInLinkProviderProps): ReactElement {
   const handlerRef = useRef<SignInLinkHandler | null>(null);
-  const email = useUserEmail();
+  const verificationLink = useVerificationLink();
   const canDeliver = useIsSessionConfirmed() && !isSignInPending;
 
   const deliverCode = useEffectEvent((code: string) => {
@@ -48,11 +47,7 @@ export function SignInLinkProvider({
     if (handlerRef.current) {
       handlerRef.current(code);
     } else {
-      showToast({
-        tone: 'warning',
-        title: `You're already signed in as ${email}`,
-        message: 'To use another account, sign out and open the link again.',
-      });
+      void verificationLink.run(code);
     }
   });
 

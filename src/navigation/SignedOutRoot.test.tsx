@@ -4,8 +4,21 @@ import { fillFields, pressControl } from '../../tests/support/interactions';
 import { createAccountServices, renderApp } from '../../tests/support/renderApp';
 
 const REGISTRATION = { Name: ' Maya ', Email: 'maya@example.com', Password: 'correct horse' };
+const CODE = 'ABCD2345EFGH6789';
 
 let services;
+
+async function enterCode(text) {
+  await pressControl('I have a code');
+  await fillFields({ Code: text });
+  await pressControl('Continue');
+}
+
+function requirePasswordStep(errorCode) {
+  services.auth.signInWithMagicLink.mockRejectedValueOnce(
+    new DomainError(errorCode, 'stubbed failure', { email: 'sam@example.com' }),
+  );
+}
 
 beforeEach(async () => {
   services = createAccountServices(null);
@@ -63,6 +76,15 @@ describe('Sign-up', () => {
     ]);
   });
 
+  it('opens Groups without waiting for the verification email', async () => {
+    services.auth.sendMagicLink.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Create account');
+
+    expect(services.auth.sendMagicLink).toHaveBeenCalledWith('maya@example.com', 'verifyEmail');
+    expect(screen.getByText('No groups yet')).toBeOnTheScreen();
+  });
+
   it('stays open until the profile exists', async () => {
     let resolveCreation;
     services.database.createProfile.mockReturnValue(
@@ -95,8 +117,72 @@ describe('Forgot password', () => {
     await pressControl('Forgot password?');
     await pressControl('Send reset link');
 
-    expect(services.auth.sendPasswordReset).toHaveBeenCalledWith('sam@example.com');
-    expect(screen.getByText(/^If sam@example.com has an account/)).toBeOnTheScreen();
+    expect(services.auth.sendMagicLink).toHaveBeenCalledWith('sam@example.com', 'resetPassword');
+  });
+
+  it('clears the error of the failed sign-in', async () => {
+    services.auth.signInWithPassword.mockRejectedValue(
+      new DomainError('INVALID_CREDENTIALS', 'stubbed failure'),
+    );
+    await fillFields({ Email: 'sam@example.com', Password: 'secret' });
+    await pressControl('Sign in');
+
+    await pressControl('Forgot password?');
+    await pressControl('Back');
+
+    expect(screen.queryByText('Wrong email or password.')).toBeNull();
+  });
+});
+
+describe('I have a code', () => {
+  it('signs in without asking for the email', async () => {
+    await enterCode('abcd-2345-efgh-6789');
+
+    expect(services.auth.signInWithMagicLink).toHaveBeenCalledWith(CODE, {});
+  });
+
+  it('says where an invite code is used', async () => {
+    await enterCode('Code: K7MP-Q2XW');
+
+    expect(screen.getByText(/then tap Join by code/)).toBeOnTheScreen();
+  });
+
+  it('asks for the new password of a reset code', async () => {
+    requirePasswordStep('NEW_PASSWORD_REQUIRED');
+    await enterCode(CODE);
+
+    await fillFields({ 'New password': 'new secret' });
+    await pressControl('Save and sign in');
+
+    expect(services.auth.resetPassword).toHaveBeenCalledWith({
+      email: 'sam@example.com',
+      code: CODE,
+      newPassword: 'new secret',
+    });
+  });
+});
+
+describe('a code for an unverified account with a password', () => {
+  beforeEach(async () => {
+    requirePasswordStep('PASSWORD_DECISION_REQUIRED');
+    await enterCode(CODE);
+  });
+
+  it('verifies the email in a session opened by that password', async () => {
+    await fillFields({ 'Current password': 'secret' });
+    await pressControl('Keep it and sign in');
+
+    expect(services.auth.signInWithPassword).toHaveBeenCalledWith('sam@example.com', 'secret');
+    expect(services.auth.reauthenticateWithMagicLink).toHaveBeenCalledWith(CODE);
+  });
+
+  it('disables the password after a confirmation', async () => {
+    await pressControl('Continue without a password');
+    await pressControl('Turn it off and sign in');
+
+    expect(services.auth.signInWithMagicLink).toHaveBeenLastCalledWith(CODE, {
+      shouldDisablePassword: true,
+    });
   });
 });
 
@@ -110,7 +196,9 @@ describe('Check your email', () => {
     await fillFields({ 'Code from the email': 'https://example.com/#code=ABCD2345EFGH6789' });
     await pressControl('Sign in');
 
-    expect(services.auth.signInWithMagicLink).toHaveBeenCalledWith('ABCD2345EFGH6789');
+    expect(services.auth.signInWithMagicLink).toHaveBeenCalledWith(CODE, {
+      expectedEmail: 'sam@example.com',
+    });
   });
 
   it('explains an expired code', async () => {
@@ -128,8 +216,8 @@ describe('Check your email', () => {
     await pressControl('Send a new link');
 
     expect(services.auth.sendMagicLink.mock.calls).toEqual([
-      ['sam@example.com'],
-      ['sam@example.com'],
+      ['sam@example.com', 'signIn'],
+      ['sam@example.com', 'signIn'],
     ]);
   });
 });

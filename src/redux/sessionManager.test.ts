@@ -10,14 +10,14 @@ import {
 } from '../queries/groupQueries';
 import { appearanceChanged, selectAppearance } from './appearance/appearanceSlice';
 import { draftChanged, selectDraftText } from './chat/channelsSlice';
+import { enqueueEntry } from './outbox/enqueueEntry';
+import { selectOutboxEntries } from './outbox/outboxSelectors';
 import { CACHE_SAVE_DELAY_MS } from './queryCache/queryCacheListeners';
 import { selectQueryResults } from './queryCache/queryCacheSelectors';
 import { subscribeToQuery } from './queryCache/querySubscriptions';
 import { exportToCalendar } from './reminders/calendarExportThunks';
-import { selectCorruptItemCount } from './session/sessionSlice';
+import { selectCorruptItemCount, selectSessionEndReason } from './session/sessionSlice';
 import { startSessionManager } from './sessionManager';
-import { enqueueWrite } from './writeQueue/enqueueWrite';
-import { selectQueuedWrites } from './writeQueue/writeQueueSelectors';
 
 const OTHER_USER = { id: 'user-2', email: 'leo@example.com' };
 
@@ -45,13 +45,19 @@ async function emitAuthUser(user) {
   await waitForStorage();
 }
 
+async function emitRevocation(reason) {
+  const [, reportRevocation] = services.auth.onSessionRevoked.mock.lastCall;
+  reportRevocation(reason);
+  await waitForStorage();
+}
+
 // Each test starts offline, with a cached group and a queued message of TEST_USER.
 beforeEach(async () => {
   await startApp(createGroupServices());
   await emitAuthUser(TEST_USER);
   session.store.dispatch(subscribeToQuery(buildMyMembershipsQuery(TEST_USER.id)));
   session.store.dispatch(subscribeToQuery(buildActiveMembersQuery('group-1')));
-  await session.store.dispatch(enqueueWrite(buildMessageWrite('unsent')));
+  await session.store.dispatch(enqueueEntry(buildMessageWrite('unsent')));
   await waitForStorage();
   services.mediaStore.clearCache.mockClear();
 });
@@ -93,14 +99,14 @@ it("shows the next user none of the first user's lists or queued messages", asyn
   await emitAuthUser(OTHER_USER);
 
   expect(selectQueryResults(session.store.getState())).toEqual([]);
-  expect(selectQueuedWrites(session.store.getState())).toEqual([]);
+  expect(selectOutboxEntries(session.store.getState())).toEqual([]);
 });
 
 it('keeps unsent items through an expired login of the same user', async () => {
   await emitAuthUser(null);
   await emitAuthUser(TEST_USER);
 
-  expect(selectQueuedWrites(session.store.getState())).toHaveLength(1);
+  expect(selectOutboxEntries(session.store.getState())).toHaveLength(1);
 });
 
 it('erases the cached lists and images when the server ends the login', async () => {
@@ -117,8 +123,40 @@ it("erases an expired login's data when another user signs in", async () => {
   expect(listKeys(TEST_USER.id)).toEqual([]);
 });
 
+it('keeps unsent items after a password change on another device', async () => {
+  await emitRevocation('passwordChanged');
+
+  expect(listKeys('outbox')).toHaveLength(1);
+});
+
+it("erases the user's keys after a deletion on another device", async () => {
+  await emitRevocation('accountDeleted');
+
+  expect(listKeys(TEST_USER.id)).toEqual([]);
+});
+
+it('stores loginExpired as the reason when Firebase Auth ends the login', async () => {
+  await emitAuthUser(null);
+
+  expect(selectSessionEndReason(session.store.getState())).toBe('loginExpired');
+});
+
+it('stores no reason for a sign-out', async () => {
+  await manager.signOut();
+
+  expect(selectSessionEndReason(session.store.getState())).toBeNull();
+});
+
+it("keeps the next user signed in when a deletion's reply arrives late", async () => {
+  await emitAuthUser(OTHER_USER);
+
+  await manager.signOut({ deletedUserId: TEST_USER.id });
+
+  expect(session.user).toEqual(OTHER_USER);
+});
+
 it('keeps the files of queued photos at launch', async () => {
-  await session.store.dispatch(enqueueWrite(buildProofPhotoWrite('key-1')));
+  await session.store.dispatch(enqueueEntry(buildProofPhotoWrite('key-1')));
 
   await restartApp();
 
@@ -146,7 +184,7 @@ it('ignores a stored appearance with an unknown accent', async () => {
 });
 
 it('counts a corrupt queued item, for the user to be told', async () => {
-  services.storage.items.set(listKeys('queuedWrites')[0], '{"id":');
+  services.storage.items.set(listKeys('outbox')[0], '{"id":');
 
   await restartApp();
 
@@ -157,7 +195,7 @@ it("erases a group's cache and queue when the membership ends", async () => {
   services.database.setQueryResult(buildMyMembershipsQuery(TEST_USER.id), []);
   await waitForStorage();
 
-  expect([...listKeys('group-1'), ...listKeys('queuedWrites')]).toEqual([]);
+  expect([...listKeys('group-1'), ...listKeys('outbox')]).toEqual([]);
 });
 
 describe('with the invite code cached by a creator', () => {

@@ -5,8 +5,11 @@ export type SignedOutParams = {
   SignIn: { email: string } | undefined;
   SignUp: { email: string };
   ForgotPassword: { email: string };
-  CheckEmail: { email: string };
-  SignInLink: { code: string };
+  CheckEmail: { email: string; purpose: 'signIn' | 'resetPassword' };
+  EnterCode: undefined;
+  SignInLink: { code: string; expectedEmail?: string };
+  KeepPassword: { email: string; code: string };
+  ResetPassword: { email: string; code: string };
 };
 
 export type SignedOutScreenProps<Name extends keyof SignedOutParams> = NativeStackScreenProps<

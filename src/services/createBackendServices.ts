@@ -35,7 +35,7 @@ export function createBackendServices(
   functionsUrl: string,
   transport: MediaTransport,
 ): BackendServices {
-  const auth = createFirebaseAuthService(clients.auth, clients.functions);
+  const auth = createFirebaseAuthService(clients.auth, clients.functions, clients.firestore);
   return {
     auth,
     commands: createCommandService(clients.functions),

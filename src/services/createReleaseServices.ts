@@ -29,7 +29,7 @@ export function createReleaseServices({ firebase, links }: ReleaseSettings): Ser
   return {
     ...backendServices,
     ...deviceServices,
-    billing: createNativeBillingService(backendServices.commands),
+    billing: createNativeBillingService(backendServices.commands, deviceServices.errorReporter),
     push: createPushService({ ...backendServices, ...deviceServices }),
     links,
   };

@@ -41,3 +41,16 @@ describe.each([
     await assertSucceeds(sendRequest());
   });
 });
+
+describe('a revocation', () => {
+  beforeEach(() => revokeSessions(SIGNED_IN_AT + 1000));
+
+  it('is readable by the session that it ended', () =>
+    assertSucceeds(getDoc(getReference('admin', 'sessionRevocations/admin'))));
+
+  it('is not readable by another user', () =>
+    assertFails(getDoc(getReference('member', 'sessionRevocations/admin'))));
+
+  it('is not writable by its user', () =>
+    assertFails(setDoc(getReference('admin', 'sessionRevocations/admin'), {})));
+});

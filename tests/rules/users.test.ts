@@ -27,6 +27,7 @@ describe('creating a profile', () => {
   it.each([
     ['the required fields', {}],
     ['a name of one emoji', { displayName: '🦁' }],
+    ['a name with a zero-width joiner', { displayName: '👩\u200d👧' }],
     ['the longest name', { displayName: 'x'.repeat(MAX_DISPLAY_NAME_LENGTH) }],
     ['settings', { pushToken: 'token', blockedUserIds: [], mutedCategories: [] }],
   ])('allows %s', (_, fields) =>
@@ -42,6 +43,10 @@ describe('creating a profile', () => {
   it.each([
     ['a blank name', { displayName: '  ' }],
     ['an invisible name', { displayName: '\u200b\u00a0\u3164' }],
+    ['a name with NUL', { displayName: 'Le\u0000o' }],
+    ['a name with a line break', { displayName: 'Leo\nAdmin' }],
+    ['a name with a direction override', { displayName: 'Leo\u202e' }],
+    ['the deletion flag', { isDeleting: true }],
     ['an oversized name', { displayName: 'x'.repeat(MAX_DISPLAY_NAME_LENGTH + 1) }],
     ['a name that is not a string', { displayName: ['Leo'] }],
     ["an email other than the token's", { email: 'admin@example.com' }],

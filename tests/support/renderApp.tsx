@@ -25,7 +25,8 @@ export function createAccountServices(user) {
   auth.setUser(user);
   auth.signInWithPassword.mockImplementation(buildSignIn());
   auth.registerWithPassword.mockImplementation(buildSignIn(TEST_USER));
-  auth.signInWithMagicLink.mockImplementation(buildSignIn({ shouldOfferNewPassword: false }));
+  auth.signInWithMagicLink.mockImplementation(buildSignIn());
+  auth.resetPassword.mockImplementation(buildSignIn());
   database.setQueryResult(buildMyMembershipsQuery(TEST_USER.id), []);
   return services;
 }

@@ -1,4 +1,4 @@
-import { currentPasswordSchema, emailSchema, newPasswordSchema } from './credentials';
+import { currentPasswordSchema, emailSchema, formatEmail, newPasswordSchema } from './credentials';
 
 function getErrorMessage(schema, text) {
   return schema.safeParse(text).error?.issues[0].message;
@@ -8,6 +8,11 @@ describe('emailSchema', () => {
   it.each([
     [' Sam@Example.com ', 'sam@example.com'],
     ["sam.o'neil+home@mail.example.co.uk\n", "sam.o'neil+home@mail.example.co.uk"],
+    ['tom&jerry@example.com', 'tom&jerry@example.com'],
+    ['a@müller.de', 'a@xn--mller-kva.de'],
+    ['a@MU\u0308LLER.de', 'a@xn--mller-kva.de'],
+    ['a@пример.рф', 'a@xn--e1afmkfd.xn--p1ai'],
+    ['\u202a\u200esam@\u200bexample.com\u202c\ufeff', 'sam@example.com'],
   ])('parses %j as %j', (text, expectedEmail) => {
     expect(emailSchema.parse(text)).toBe(expectedEmail);
   });
@@ -19,6 +24,7 @@ describe('emailSchema', () => {
   it.each([
     'sam',
     'sam@example',
+    'sam@example.com@example.org',
     'sam@example.com, leo@example.com',
     'sam@example.com\r\nBcc: leo@example.com',
   ])('rejects %j', text => {
@@ -30,6 +36,13 @@ describe('emailSchema', () => {
   it('rejects an address of 255 characters', () => {
     expect(emailSchema.safeParse('@example.com'.padStart(255, 'a')).success).toBe(false);
   });
+});
+
+it.each([
+  ['a@xn--mller-kva.de', 'a@müller.de'],
+  ['a@xn--9.de', 'a@xn--9.de'],
+])('displays the address %s as %s', (email, expectedText) => {
+  expect(formatEmail(email)).toBe(expectedText);
 });
 
 describe('newPasswordSchema', () => {
@@ -46,7 +59,7 @@ describe('newPasswordSchema', () => {
 });
 
 describe('currentPasswordSchema', () => {
-  it('accepts a 6-character password from the reset page', () => {
+  it('accepts a 6-character password', () => {
     expect(currentPasswordSchema.parse('secret')).toBe('secret');
   });
 });

@@ -1,4 +1,6 @@
+import punycode from 'punycode.js';
 import * as z from 'zod/mini';
+import { normalizePastedText } from '../common';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
@@ -6,19 +8,35 @@ const MAX_EMAIL_LENGTH = 254;
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
-export const emailSchema = z.pipe(
-  z
-    .string()
-    .check(
-      z.trim(),
-      z.toLowerCase(),
-      z.minLength(1, 'Enter your email address.'),
-      z.maxLength(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE),
-    ),
-  z.email(INVALID_EMAIL_MESSAGE),
-);
+/** An RFC 5322 dot-atom at an ASCII domain. zod's default pattern rejects `&` and IDN suffixes. */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
 
-/** Has no minimum length, because Firebase's password reset page accepts shorter passwords. */
+/** Both spellings of an internationalized domain name the same account. */
+function normalizeEmail(text: string): string {
+  const email = normalizePastedText(text).trim().toLowerCase();
+  return email.replace(/[^@]{1,253}$/, domain => punycode.toASCII(domain));
+}
+
+export const emailSchema = z
+  .string()
+  .check(
+    z.overwrite(normalizeEmail),
+    z.minLength(1, 'Enter your email address.'),
+    z.maxLength(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE),
+    z.regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE),
+  );
+
+/** Reverses the ASCII encoding of the domain, for display. A malformed encoding stays as it is. */
+export function formatEmail(email: string): string {
+  try {
+    return punycode.toUnicode(email);
+  } catch {
+    return email;
+  }
+}
+
+/** Has no minimum length, because an existing password can be shorter than a new one. */
 export const currentPasswordSchema = z.string().check(z.minLength(1, 'Enter your password.'));
 
 export const newPasswordSchema = z
@@ -27,3 +45,5 @@ export const newPasswordSchema = z
     z.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
     z.maxLength(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`),
   );
+
+export const changePasswordSchema = z.object({ newPassword: newPasswordSchema });

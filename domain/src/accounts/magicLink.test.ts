@@ -8,6 +8,8 @@ describe('magicLinkCodeSchema', () => {
     'ABCD\u20132345\u2011EFGH\u200B6789',
     'https://example.com/serveLinkPage#code=ABCD2345EFGH6789',
     '<https://example.com/?source=mail&code=ABCD2345EFGH6789&medium=email>',
+    'code: abcd2345efgh6789',
+    'Or enter this code in the app: ABCD-2345-EFGH-6789\n\nThe code works once',
     'tallystar://sign-in?code=abcd-2345-efgh-6789',
   ])('parses %j', text => {
     expect(magicLinkCodeSchema.parse(text)).toBe('ABCD2345EFGH6789');

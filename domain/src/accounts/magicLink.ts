@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { idSchema } from '../common';
 import { CODE_ALPHABET, normalizeCode } from '../common/codes';
-import { emailSchema } from './credentials';
+import { emailSchema, newPasswordSchema } from './credentials';
 
 export const MAGIC_LINK_LIFETIME_MINUTES = 15;
 
@@ -9,37 +9,40 @@ export const MAGIC_LINK_LIFETIME_MINUTES = 15;
 export const MAGIC_LINK_CODE_LENGTH = 16;
 
 const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${MAGIC_LINK_CODE_LENGTH}}$`);
-const CODE_PARAMETER_PATTERN = /[?&#]code=([a-z\d-]+)/i;
 
-function extractCode(text: string): string {
-  return normalizeCode(CODE_PARAMETER_PATTERN.exec(text)?.[1] ?? text);
-}
-
-/** Accepts a code in any case, with spaces or hyphens, or a whole link that contains one. */
-export const magicLinkCodeSchema = z
-  .string()
-  .check(
-    z.overwrite(extractCode),
-    z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
-  );
+/** Accepts a code in any case, with spaces or hyphens, or a link or message that contains one. */
+export const magicLinkCodeSchema = z.string().check(
+  z.overwrite(text => normalizeCode(text, MAGIC_LINK_CODE_LENGTH)),
+  z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
+);
 
 /** Splits `code` into groups of four characters for display. */
 export function formatMagicLinkCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
 
-export const sendMagicLinkSchema = z.object({ email: emailSchema });
+const magicLinkPurposeSchema = z.enum(['signIn', 'verifyEmail', 'resetPassword', 'deleteAccount']);
+export type MagicLinkPurpose = z.infer<typeof magicLinkPurposeSchema>;
+
+export const sendMagicLinkSchema = z.object({
+  email: emailSchema,
+  purpose: z._default(magicLinkPurposeSchema, 'signIn'),
+});
 
 export const verifyMagicLinkSchema = z.object({
   code: magicLinkCodeSchema,
   /** Set for reauthentication. A code of any other account is rejected and stays unused. */
   expectedUserId: z.nullish(idSchema),
+  /** Set by a screen that names an address, with the same effect. */
+  expectedEmail: z.nullish(emailSchema),
+  /** Replaces the password and ends every earlier session. A `resetPassword` code requires it. */
+  newPassword: z.nullish(newPasswordSchema),
+  /** The user's consent to invalidate the password of an account whose email is unverified. */
+  shouldDisablePassword: z.nullish(z.boolean()),
 });
 export type VerifyMagicLinkInput = z.infer<typeof verifyMagicLinkSchema>;
 
 export interface VerifyMagicLinkResult {
   /** Carries the claim `hasKnownPassword` into the session's ID tokens. */
   customToken: string;
-  /** True when this sign-in invalidated the account's password. */
-  shouldOfferNewPassword: boolean;
 }

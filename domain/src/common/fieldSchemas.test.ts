@@ -29,3 +29,21 @@ it.each(['Party \ud83c', '\udf89 Party'])('rejects half of an emoji in %j', titl
 it('collapses the spaces and line breaks in a title', () => {
   expect(titleSchema.parse(' Clean   the\r\nkitchen ')).toBe('Clean the kitchen');
 });
+
+it.each(['Ma\u0000ya', 'Maya\u001b', 'Maya\u0085', '\u202eayaM', 'Ma\u202dya'])(
+  'rejects the control character in %j',
+  title => {
+    expect(getErrorMessage(title)).toBe('This has a hidden character. Clear it and type it again.');
+  },
+);
+
+it.each(['\u202aMaya\u202c', '\u2068Maya \u2069'])(
+  'removes the direction delimiters of %j',
+  title => {
+    expect(titleSchema.parse(title)).toBe('Maya');
+  },
+);
+
+it('keeps the zero-width non-joiner of a Persian name', () => {
+  expect(titleSchema.parse('علی\u200cرضا')).toBe('علی\u200cرضا');
+});

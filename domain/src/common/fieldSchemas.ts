@@ -11,6 +11,12 @@ const LONE_SURROGATE = /[\ud800-\udfff]/u;
 /** Excludes spaces, control and zero-width characters, fillers and the blank Braille pattern. */
 const VISIBLE_CHARACTER = /[^\p{Z}\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
+/** Control characters and direction overrides, which garble the text around a name. */
+const CONTROL_CHARACTER = /[\p{Cc}\u202d\u202e]/u;
+
+/** The direction embeddings and isolates that phones put around copied text. */
+const DIRECTION_DELIMITERS = /[\u202a-\u202c\u2066-\u2069]/g;
+
 /** A document id. Firestore treats `/` as a path separator and reserves ids that start with `__`. */
 export const idSchema = z.string().check(z.regex(/^(?!__)[\w-]{1,200}$/));
 
@@ -41,11 +47,15 @@ export function buildSingleLineSchema(
   emptyMessage: string,
 ): z.ZodMiniString<string> {
   return buildRequiredTextSchema(maxLength, emptyMessage).check(
-    z.overwrite(text => text.replace(/\s+/g, ' ')),
+    z.overwrite(text => text.replace(DIRECTION_DELIMITERS, '').replace(/\s+/g, ' ').trim()),
+    z.refine(
+      text => !CONTROL_CHARACTER.test(text),
+      'This has a hidden character. Clear it and type it again.',
+    ),
   );
 }
 
-export const emojiSchema = buildRequiredTextSchema(MAX_EMOJI_LENGTH, 'Choose an emoji.');
+export const emojiSchema = buildSingleLineSchema(MAX_EMOJI_LENGTH, 'Choose an emoji.');
 
 export function buildIntegerSchema(min: number, max: number): z.ZodMiniNumberFormat {
   const params = {

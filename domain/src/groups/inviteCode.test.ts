@@ -30,6 +30,18 @@ it('extracts the code from an invitation whose group name looks like a code', ()
   expect(extractInviteCode('Join “TEACHERS” on Tallystar with ABCD2345.')).toBe('ABCD2345');
 });
 
+it.each([
+  ['code: k7mpq2xw', 'K7MPQ2XW'],
+  ['Code: K7MP-Q2XW', 'K7MPQ2XW'],
+  ['the code is k7mp q2xw, see you', 'K7MPQ2XW'],
+  ['K7MPQ2XW by THURSDAY', 'K7MPQ2XW'],
+  ['Open the app, tap Join by code and enter K7MPQ2XW by THURSDAY', 'K7MPQ2XW'],
+  ['Join “TEAM2345” on Tallystar! Tap Join by code and enter KHMPQZXW by THURSDAY', 'KHMPQZXW'],
+  ['https://example.com/join#code=K7MPQ2XW', 'K7MPQ2XW'],
+])('reads the code in %j', (text, expectedCode) => {
+  expect(inviteCodeSchema.parse(text)).toBe(expectedCode);
+});
+
 it('does not shorten text of nine characters to a code', () => {
   expect(extractInviteCode('ABCD23456')).toBe('ABCD23456');
 });

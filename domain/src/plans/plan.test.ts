@@ -1,5 +1,6 @@
 import {
   copyEntitlementStatus,
+  getGroupEntitlement,
   getPlanLimits,
   isEntitlementActive,
   selectBestEntitlement,
@@ -56,4 +57,23 @@ it.each([true, false])('selects the latest expiry among entitlements with active
   ];
 
   expect(selectBestEntitlement(candidates, NOW)).toEqual({ active, expiresAt: 3000 });
+});
+
+describe("a creator's expired entitlement", () => {
+  const expiredEntitlement = { active: true, expiresAt: NOW - 1 };
+
+  it('gives no expiry date to a group that never had Premium', () => {
+    expect(getGroupEntitlement(expiredEntitlement, NOW)).toEqual({
+      active: false,
+      expiresAt: null,
+    });
+  });
+
+  it('is copied to a group that had Premium', () => {
+    const previousStatus = { active: true, expiresAt: NOW + 1 };
+
+    expect(getGroupEntitlement(expiredEntitlement, NOW, previousStatus)).toEqual(
+      expiredEntitlement,
+    );
+  });
 });

@@ -17,6 +17,8 @@ export interface Entitlement extends EntitlementStatus {
   billingStore: BillingStore;
   /** The renewal date to show; `expiresAt` includes a margin. Null unless set to renew. */
   renewsAt: number | null;
+  /** Bought in a store's test environment, as by App Review, so nobody was charged. */
+  isSandbox: boolean;
 }
 
 export interface PlanLimits {
@@ -37,7 +39,8 @@ export const PREMIUM_PLAN_LIMITS: PlanLimits = {
   maxCalendarExports: Infinity,
 };
 
-/** The part of a creator's entitlement that each of their groups stores. */
+const NO_ENTITLEMENT: EntitlementStatus = { active: false, expiresAt: null };
+
 export function copyEntitlementStatus(
   entitlement: EntitlementStatus | undefined,
 ): EntitlementStatus {
@@ -49,6 +52,20 @@ export function isEntitlementActive(
   now: number,
 ): boolean {
   return active && (expiresAt === null || expiresAt > now);
+}
+
+/**
+ * What a group stores of its creator's entitlement. `previousStatus` is what it stored so far. A group
+ * that never had Premium gets no expiry date, which would read as a lapse.
+ */
+export function getGroupEntitlement(
+  creatorEntitlement: EntitlementStatus | undefined,
+  now: number,
+  previousStatus = NO_ENTITLEMENT,
+): EntitlementStatus {
+  const status = copyEntitlementStatus(creatorEntitlement);
+  const hasHadPremium = previousStatus.active || previousStatus.expiresAt !== null;
+  return hasHadPremium || isEntitlementActive(status, now) ? status : NO_ENTITLEMENT;
 }
 
 /** The active candidate that expires last or, when none is active, the one that expired last. */

@@ -15,8 +15,22 @@ export interface PurchaseRecord extends PurchaseClaim, SubscriptionStatus {
   id: string;
   billingStore: BillingStore;
   hasEnded: boolean;
+  isSandbox: boolean;
   /** When the request that got this answer started. */
   verifiedAt: number;
+}
+
+/** A purchase that its store gave no answer about, kept for `refreshEntitlements`. */
+export interface PurchaseClaimRecord extends PurchaseClaim {
+  /** Derived from `userId` and `billingStore`: a store account has one subscription at a time. */
+  id: string;
+  billingStore: BillingStore;
+  /** The field of the TTL policy. */
+  expiresAt: number;
+}
+
+export function openPurchaseClaims(database: Database): CollectionReference<PurchaseClaimRecord> {
+  return openCollection(database.firestore, 'purchaseClaims');
 }
 
 export function openAccountTokens(database: Database): CollectionReference<AccountTokenRecord> {

@@ -67,6 +67,7 @@ export async function savePurchase(
     expiresAt: purchase.expiresAt,
     renewsAt: purchase.renewsAt,
     hasEnded: purchase.hasEnded,
+    isSandbox: purchase.isSandbox,
     verifiedAt: now,
   };
   const affectedUserIds = new Set([userId, previousRecord?.userId ?? userId]);

@@ -14,6 +14,7 @@ export interface VerifiedPurchase extends SubscriptionStatus {
   accountToken: string | null;
   /** True once expired or refunded. False while a payment is pending, retried or paused. */
   hasEnded: boolean;
+  isSandbox: boolean;
   /** Present while the store awaits confirmation that the purchase was granted. */
   acknowledgePurchase?: () => Promise<void>;
 }

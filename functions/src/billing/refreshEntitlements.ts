@@ -2,8 +2,10 @@ import { hasErrorCode, isEntitlementActive } from '@tallystar/domain';
 import type { Database } from '../database/database';
 import { readDocuments, updateDocument } from '../database/documents';
 import type { Dependencies } from '../dependencies';
-import { processDocuments, type JobSummary } from '../jobs/processDocuments';
-import { openPurchases, type PurchaseRecord } from './billingCollections';
+import { sumSummaries, type JobSummary } from '../jobs/processDocuments';
+import { runResumableJob } from '../jobs/runResumableJob';
+import { openPurchaseClaims, openPurchases, type PurchaseRecord } from './billingCollections';
+import { verifyPurchaseClaim } from './purchaseClaims';
 import { readPurchaseOwnership, savePurchase } from './purchaseRecords';
 
 type RefreshDependencies = Pick<Dependencies, 'database' | 'purchaseVerifiers'>;
@@ -43,13 +45,10 @@ function markPurchaseEnded(database: Database, { id, verifiedAt }: PurchaseRecor
   });
 }
 
-/** Asks the stores about each purchase that can still change. A failed request revokes nothing. */
-export function refreshEntitlements(
-  dependencies: RefreshDependencies,
-  now: number,
-): Promise<JobSummary> {
+function refreshPurchases(dependencies: RefreshDependencies, now: number): Promise<JobSummary> {
   const { database } = dependencies;
-  return processDocuments(openPurchases(database).where('hasEnded', '==', false), async record => {
+  const query = openPurchases(database).where('hasEnded', '==', false);
+  return runResumableJob(database, { name: 'refreshPurchases', query }, async record => {
     try {
       await refreshPurchase(dependencies, record, now);
     } catch (error) {
@@ -62,4 +61,21 @@ export function refreshEntitlements(
       await markPurchaseEnded(database, record);
     }
   });
+}
+
+/**
+ * Asks the stores about each purchase that is unverified or can still change. A failed request
+ * revokes nothing.
+ */
+export async function refreshEntitlements(
+  dependencies: RefreshDependencies,
+  now: number,
+): Promise<JobSummary> {
+  const { database } = dependencies;
+  const claimSummary = await runResumableJob(
+    database,
+    { name: 'verifyPurchaseClaims', query: openPurchaseClaims(database) },
+    claim => verifyPurchaseClaim(dependencies, claim, now),
+  );
+  return sumSummaries(claimSummary, await refreshPurchases(dependencies, now));
 }

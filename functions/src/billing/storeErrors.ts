@@ -7,10 +7,10 @@ function describeError(error: unknown): string {
   return `error=${name} status=${status} code=${code}`;
 }
 
-/** Logs `reason`, because a callable's error is not logged and this one needs an operator. */
+/** Logs an error for the operator's alert: a buyer may have paid, and a broken key looks the same. */
 export function reportStoreUnavailable(billingStore: BillingStore, reason: string): DomainError {
   const message = `billingStore=${billingStore} is unavailable: ${reason}`;
-  logger.warn(message);
+  logger.error(message);
   return new DomainError('STORE_UNAVAILABLE', message);
 }
 

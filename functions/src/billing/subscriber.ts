@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { copyEntitlementStatus, selectBestEntitlement, type Group } from '@tallystar/domain';
+import { getGroupEntitlement, selectBestEntitlement, type Group } from '@tallystar/domain';
 import type { TransactionContext } from '../commands/commandContext';
 import { readQuery, updateDocument } from '../database/documents';
 import { openPurchases, type PurchaseRecord } from './billingCollections';
@@ -27,16 +27,24 @@ export function writeEntitlement(
   { userId, purchases, createdGroups }: Subscriber,
 ): void {
   const bestPurchase = selectBestEntitlement(purchases, now);
-  const status = copyEntitlementStatus(bestPurchase);
   const reference = database.entitlements.doc(userId);
   if (bestPurchase) {
-    const { billingStore, renewsAt } = bestPurchase;
-    transaction.set(reference, { id: userId, userId, billingStore, renewsAt, ...status });
+    const { billingStore, active, expiresAt, renewsAt, isSandbox } = bestPurchase;
+    transaction.set(reference, {
+      id: userId,
+      userId,
+      billingStore,
+      active,
+      expiresAt,
+      renewsAt,
+      isSandbox,
+    });
   } else {
     transaction.delete(reference);
   }
 
   for (const group of createdGroups) {
+    const status = getGroupEntitlement(bestPurchase, now, group.entitlement);
     if (!isDeepStrictEqual(group.entitlement, status)) {
       updateDocument(transaction, database.groups.doc(group.id), { entitlement: status });
     }

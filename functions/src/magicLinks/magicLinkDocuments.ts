@@ -1,3 +1,4 @@
+import type { MagicLinkPurpose } from '@tallystar/domain';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { openCollection, type Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
@@ -6,6 +7,7 @@ export interface MagicLink {
   /** A digest of the code, which is not stored. */
   id: string;
   email: string;
+  purpose: MagicLinkPurpose;
   sentAt: number;
   isUsed: boolean;
   /** The field of the TTL policy. The document outlives its code so that an error has a reason. */

@@ -1,4 +1,6 @@
+import type { MagicLinkPurpose } from '@tallystar/domain';
+
 export interface Mailer {
-  /** Resolves when the mail server has accepted an email with `code` and its link. */
-  sendSignInEmail(email: string, code: string): Promise<void>;
+  /** Resolves when the mail server has accepted the email, or rejects with MAIL_UNAVAILABLE. */
+  sendCodeEmail(email: string, code: string, purpose: MagicLinkPurpose): Promise<void>;
 }

@@ -9,7 +9,7 @@ import {
 import { parseInput } from '../commands/parseInput';
 import type { Dependencies } from '../dependencies';
 import { generateRandomCode } from '../generateRandomCode';
-import { countAttempt, type RateLimit } from '../rateLimits/rateLimits';
+import { countAttempt, refundAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { getMagicLinkReference } from './magicLinkDocuments';
 
 const DOCUMENT_LIFETIME_MS = 7 * DAY_MS;
@@ -34,18 +34,28 @@ export async function sendMagicLink(
   clientAddress: string,
   now: number,
 ): Promise<void> {
-  const { email } = parseInput(sendMagicLinkSchema, rawInput);
-  await countAttempt({ database, now }, SEND_LIMIT_PER_CLIENT, clientAddress);
-  await countAttempt({ database, now }, SEND_LIMIT_PER_EMAIL, email);
+  const { email, purpose } = parseInput(sendMagicLinkSchema, rawInput);
+  const clientCounter = await countAttempt({ database, now }, SEND_LIMIT_PER_CLIENT, clientAddress);
+  const emailCounter = await countAttempt({ database, now }, SEND_LIMIT_PER_EMAIL, email);
 
   const code = generateRandomCode(MAGIC_LINK_CODE_LENGTH);
   const reference = getMagicLinkReference(database, code);
   await reference.create({
     id: reference.id,
     email,
+    purpose,
     sentAt: now,
     isUsed: false,
     expiresAt: now + DOCUMENT_LIFETIME_MS,
   });
-  await mailer.sendSignInEmail(email, code);
+  try {
+    await mailer.sendCodeEmail(email, code, purpose);
+  } catch (error) {
+    // The code stays valid, because a mail server that timed out may still deliver it.
+    await Promise.all([
+      refundAttempt(database, clientCounter),
+      refundAttempt(database, emailCounter),
+    ]);
+    throw error;
+  }
 }

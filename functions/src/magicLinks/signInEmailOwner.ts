@@ -1,58 +1,44 @@
-import { randomBytes } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
-import type { VerifyMagicLinkResult } from '@tallystar/domain';
+import {
+  DomainError,
+  type VerifyMagicLinkInput,
+  type VerifyMagicLinkResult,
+} from '@tallystar/domain';
 import type { UserRecord } from 'firebase-admin/auth';
-import { ignoreAuthError } from '../accounts/ignoreAuthError';
+import { disablePassword, hasKnownPassword, replacePassword } from '../accounts/passwords';
 import type { Dependencies } from '../dependencies';
-import { revokeSessions } from '../sessions/sessionRevocations';
 
-const RANDOM_PASSWORD_BYTES = 48;
-const AUTH_TIME_RESOLUTION_MS = 1000;
-
-function hasPassword(user: UserRecord): boolean {
-  return user.providerData.some(({ providerId }) => providerId === 'password');
-}
-
-/** Every password change or reset advances `tokensValidAfterTime`, which outdates the claim. */
-function hasRandomPassword({ customClaims, tokensValidAfterTime }: UserRecord): boolean {
-  const passwordRandomizedTime: unknown = customClaims?.passwordRandomizedTime;
-  return passwordRandomizedTime !== undefined && passwordRandomizedTime === tokensValidAfterTime;
-}
-
-async function invalidateCredentials(
-  { database, auth }: Dependencies,
-  userId: string,
-): Promise<void> {
-  await auth.updateUser(userId, {
-    password: randomBytes(RANDOM_PASSWORD_BYTES).toString('base64'),
-  });
-  // Auth records times in whole seconds, so a sign-in from the same second would not be revoked.
-  await setTimeout(AUTH_TIME_RESOLUTION_MS);
-  await auth.revokeRefreshTokens(userId);
-  const { tokensValidAfterTime = '' } = await auth.getUser(userId);
-  await revokeSessions(database, userId, Date.parse(tokensValidAfterTime));
-  await auth.setCustomUserClaims(userId, { passwordRandomizedTime: tokensValidAfterTime });
-}
-
-/** Issues a custom token to a caller who has proved that they own `email`. */
+/** Issues a custom token to a caller who has proved that they own the email of `login`. */
 export async function signInEmailOwner(
   dependencies: Dependencies,
-  email: string,
+  login: UserRecord,
+  { newPassword, shouldDisablePassword }: VerifyMagicLinkInput,
+  callerId: string | undefined,
 ): Promise<VerifyMagicLinkResult> {
   const { auth } = dependencies;
-  await ignoreAuthError(
-    'auth/email-already-exists',
-    auth.createUser({ email, emailVerified: true }),
-  );
-  const user = await auth.getUserByEmail(email);
-  const hasKnownPassword = user.emailVerified && hasPassword(user) && !hasRandomPassword(user);
-  const customToken = await auth.createCustomToken(user.uid, { hasKnownPassword });
+  const { uid: userId, email = '', emailVerified } = login;
+  // Anyone can register another person's address with a password. Before verification only that
+  // password opens a session, so a caller who is signed in as `userId` has proved that they know it.
+  const isPasswordTrusted = emailVerified || callerId === userId;
 
-  if (!user.emailVerified) {
-    // Anyone can register another person's address with a password. The email is marked verified
-    // last, so the next sign-in repeats an invalidation that failed midway.
-    await invalidateCredentials(dependencies, user.uid);
-    await auth.updateUser(user.uid, { emailVerified: true });
+  if (newPassword) {
+    await replacePassword(dependencies, userId, newPassword);
+  } else if (!isPasswordTrusted) {
+    if (hasKnownPassword(login) && !shouldDisablePassword) {
+      throw new DomainError(
+        'PASSWORD_DECISION_REQUIRED',
+        `userId=${userId} has a password and an unverified email`,
+        { email },
+      );
+    }
+    await disablePassword(dependencies, userId);
   }
-  return { customToken, shouldOfferNewPassword: !user.emailVerified };
+  // After the password step, so that the next sign-in repeats one that failed midway.
+  if (!emailVerified) {
+    await auth.updateUser(userId, { emailVerified: true });
+  }
+
+  const customToken = await auth.createCustomToken(userId, {
+    hasKnownPassword: !!newPassword || (isPasswordTrusted && hasKnownPassword(login)),
+  });
+  return { customToken };
 }

@@ -1,5 +1,5 @@
 import { DomainError, MINUTE_MS } from '@tallystar/domain';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { openCollection, type Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
 import { readDocuments } from '../database/documents';
@@ -25,12 +25,16 @@ interface Counter {
   expiresAt: number;
 }
 
+function openCounters(database: Database): CollectionReference<Counter> {
+  return openCollection(database.firestore, 'rateLimits');
+}
+
 function getCounterReference(
   database: Database,
   { name }: RateLimit,
   key: string,
 ): DocumentReference<Counter> {
-  return openCollection<Counter>(database.firestore, 'rateLimits').doc(deriveId(name, key));
+  return openCounters(database).doc(deriveId(name, key));
 }
 
 /** Returns the counter of the current window, or throws RATE_LIMITED if no attempt remains. */
@@ -64,6 +68,17 @@ export function countAttempt(
     const counter = { ...stored, attemptCount: stored.attemptCount + 1 };
     transaction.set(reference, counter);
     return counter;
+  });
+}
+
+/** Reverts the `countAttempt` that returned `counter`, unless its window has been replaced. */
+export function refundAttempt(database: Database, counter: Counter): Promise<void> {
+  const reference = openCounters(database).doc(counter.id);
+  return runQueuedTransaction(database, reference.id, async transaction => {
+    const [stored] = await readDocuments(transaction, reference);
+    if (stored?.expiresAt === counter.expiresAt) {
+      transaction.set(reference, { ...stored, attemptCount: stored.attemptCount - 1 });
+    }
   });
 }
 

@@ -1,22 +1,17 @@
-import { DAY_MS, DomainError } from '@tallystar/domain';
+import {
+  DAY_MS,
+  DomainError,
+  isSessionRevoked,
+  type RevocationReason,
+  type SessionRevocation,
+} from '@tallystar/domain';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { openCollection, type Database } from '../database/database';
 import { iteratePages } from '../database/iteratePages';
 import type { Caller } from './caller';
 
-// Firebase accepts an ID token for up to an hour after its session is revoked or its account is
-// deleted. The functions and firestore.rules therefore compare its `auth_time` with a stored time.
-
 /** Longer than an ID token's lifetime. */
 const REVOCATION_LIFETIME_MS = DAY_MS;
-
-interface SessionRevocation {
-  /** The user id. */
-  id: string;
-  sessionsRevokedAt: number;
-  /** The field of the TTL policy. */
-  expiresAt: number;
-}
 
 export function getRevocationReference(
   database: Database,
@@ -25,12 +20,11 @@ export function getRevocationReference(
   return openCollection<SessionRevocation>(database.firestore, 'sessionRevocations').doc(userId);
 }
 
-/** `document` is the caller's revocation, or one of their memberships, which holds a copy. */
 export function assertSessionNotRevoked(
   { userId, authenticatedAt }: Caller,
   document: { sessionsRevokedAt?: number } | undefined,
 ): void {
-  if (authenticatedAt < (document?.sessionsRevokedAt ?? 0)) {
+  if (isSessionRevoked(authenticatedAt, document)) {
     throw new DomainError(
       'UNAUTHENTICATED',
       `The session of userId=${userId} with authenticatedAt=${authenticatedAt} is revoked`,
@@ -43,11 +37,13 @@ export async function revokeSessions(
   database: Database,
   userId: string,
   sessionsRevokedAt: number,
+  reason: RevocationReason,
 ): Promise<void> {
   // Written first, so that a membership created during the loop copies it.
   await getRevocationReference(database, userId).set({
     id: userId,
     sessionsRevokedAt,
+    reason,
     expiresAt: sessionsRevokedAt + REVOCATION_LIFETIME_MS,
   });
 

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import type { MagicLinkSignInResult } from '../../services/auth/AuthService';
+import type { MagicLinkOptions } from '../../services/auth/AuthService';
+import { reportFailures } from '../../services/errorReporter/reportFailures';
 import type { Services } from '../../services/Services';
 
 interface Registration {
@@ -10,13 +11,18 @@ interface Registration {
 
 /** What the signed-in screens need to know about the sign-in that opened them. */
 export type SignInOutcome =
-  | { method: 'registration'; displayName: string }
-  | ({ method: 'magicLink' } & MagicLinkSignInResult);
+  { method: 'registration'; displayName: string } | { method: 'magicLink' };
 
 /** The actions that continue after Firebase Auth has reported the new user. */
 interface SignInActions {
   registerAccount(registration: Registration): Promise<void>;
-  signInWithCode(code: string): Promise<void>;
+  signInWithCode(code: string, options?: MagicLinkOptions): Promise<void>;
+  /** Verifies the email with `code` after a sign-in by password, which keeps that password. */
+  signInAndVerifyEmail(credentials: {
+    email: string;
+    password: string;
+    code: string;
+  }): Promise<void>;
 }
 
 interface SignInFlow {
@@ -38,7 +44,7 @@ export function useSignInActions(): SignInActions {
 
 /** Holds its state outside the store, because a sign-in replaces the store midway. */
 export function useSignInFlow(
-  { auth, database }: Services,
+  { auth, database, errorReporter }: Services,
   userId: string | undefined,
 ): SignInFlow {
   const [isPending, setIsPending] = useState(false);
@@ -61,11 +67,21 @@ export function useSignInFlow(
       trackPending(async () => {
         const user = await auth.registerWithPassword(email, password);
         setOutcome({ method: 'registration', displayName });
+        // The account is usable without this email, and Profile offers a new one.
+        void reportFailures(errorReporter, 'sendVerificationEmail', [
+          auth.sendMagicLink(email, 'verifyEmail'),
+        ]);
         await database.createProfile({ ...user, displayName });
       }),
-    signInWithCode: code =>
+    signInWithCode: (code, options) =>
       trackPending(async () => {
-        setOutcome({ method: 'magicLink', ...(await auth.signInWithMagicLink(code)) });
+        await auth.signInWithMagicLink(code, options);
+        setOutcome({ method: 'magicLink' });
+      }),
+    signInAndVerifyEmail: ({ email, password, code }) =>
+      trackPending(async () => {
+        await auth.signInWithPassword(email, password);
+        await auth.reauthenticateWithMagicLink(code);
       }),
   };
 

@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { purchaseSettled } from '../../redux/plans/purchaseSlice';
+import { useAppDispatch } from '../common/storeHooks';
 import { useIsOnline } from '../common/useConnectivity';
 import { useServices } from '../common/useServices';
 import { useProfile } from '../session/useProfile';
@@ -9,12 +11,18 @@ import { useProfile } from '../session/useProfile';
  */
 export function usePurchaseSync(): void {
   const { billing } = useServices();
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const hasProfile = useProfile().document !== null;
 
-  useEffect(
-    // Screens read the result from the entitlement document, so the listener has nothing to do.
-    () => (isOnline && hasProfile ? billing.onChange(() => undefined) : undefined),
-    [billing, hasProfile, isOnline],
-  );
+  useEffect(() => {
+    if (!isOnline || !hasProfile) {
+      return;
+    }
+    return billing.onChange(({ active }) => {
+      if (active) {
+        dispatch(purchaseSettled());
+      }
+    });
+  }, [billing, dispatch, hasProfile, isOnline]);
 }

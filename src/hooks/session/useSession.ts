@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Session } from '../../redux/openSession';
 import { startSessionManager, type SignOut } from '../../redux/sessionManager';
 import type { Services } from '../../services/Services';
+import { clearToasts } from '../../toast/showToast';
 
 interface ManagedSession extends Session {
   signOut: SignOut;
@@ -15,7 +16,11 @@ export function useSession(services: Services): ManagedSession | null {
   useEffect(() => {
     const { signOut, stop } = startSessionManager(
       services,
-      nextSession => setSession({ ...nextSession, signOut }),
+      nextSession => {
+        // A toast can hold the previous user's text.
+        clearToasts();
+        setSession({ ...nextSession, signOut });
+      },
       setError,
     );
     return stop;

@@ -31,10 +31,3 @@ function throwDomainError(error: AuthError | DomainError): never {
 export function runAuthRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
   return withTimeout(Promise.resolve().then(sendRequest).catch(throwDomainError));
 }
-
-/** Rethrows `error` unless it would reveal that an email has no account. */
-export function ignoreUnknownUser(error: AuthError): void {
-  if (error.code !== 'auth/user-not-found') {
-    throw error;
-  }
-}

@@ -1,6 +1,8 @@
 import {
   DomainError,
   emailSchema,
+  hasErrorCode,
+  isTransientError,
   magicLinkCodeSchema,
   newPasswordSchema,
   type ErrorCode,
@@ -12,20 +14,20 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
-  sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
-  updatePassword,
   updateProfile,
   type Auth,
   type User,
 } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type * as z from 'zod/mini';
 import { callFunction } from '../backend/callFunction';
-import { ignoreUnknownUser, runAuthRequest } from './authErrors';
-import type { AuthService, MagicLinkSignInResult, SessionUser } from './AuthService';
+import { runAuthRequest } from './authErrors';
+import type { AuthService, SessionUser } from './AuthService';
+import { createRevocationMonitor } from './createRevocationMonitor';
 
 function parseText(schema: z.ZodMiniType<string>, text: string, errorCode: ErrorCode): string {
   const result = schema.safeParse(text);
@@ -48,7 +50,13 @@ function toSessionUser({ uid, email }: User): SessionUser {
   return { id: uid, email: email ?? '' };
 }
 
-export function createFirebaseAuthService(auth: Auth, functions: Functions): AuthService {
+export function createFirebaseAuthService(
+  auth: Auth,
+  functions: Functions,
+  firestore: Firestore,
+): AuthService {
+  const { onSessionRevoked, replaceSession } = createRevocationMonitor(auth, firestore);
+
   function getCurrentUser(): User {
     if (!auth.currentUser) {
       throw new DomainError('UNAUTHENTICATED', 'auth.currentUser is null');
@@ -56,22 +64,49 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
     return auth.currentUser;
   }
 
-  async function signInWithCode(
-    code: string,
-    expectedUserId: string | null,
-  ): Promise<MagicLinkSignInResult> {
-    const input: VerifyMagicLinkInput = {
-      code: parseText(magicLinkCodeSchema, code, 'MAGIC_LINK_INVALID'),
-      expectedUserId,
-    };
-    const result = await callFunction<VerifyMagicLinkResult>(functions, 'verifyMagicLink', input);
-    await signInWithCustomToken(auth, result.customToken);
-    return { shouldOfferNewPassword: result.shouldOfferNewPassword };
+  function signInWithPassword(email: string, password: string): Promise<void> {
+    return runAuthRequest(async () => {
+      await signInWithEmailAndPassword(auth, parseEmail(email), password);
+    });
+  }
+
+  function verifyCode(input: VerifyMagicLinkInput): Promise<VerifyMagicLinkResult> {
+    const code = parseText(magicLinkCodeSchema, input.code, 'MAGIC_LINK_INVALID');
+    return callFunction(functions, 'verifyMagicLink', { ...input, code });
+  }
+
+  function signInWithCode(input: VerifyMagicLinkInput): Promise<void> {
+    return runAuthRequest(async () => {
+      const { customToken } = await verifyCode(input);
+      await signInWithCustomToken(auth, customToken);
+    });
+  }
+
+  /** `sendRequest` sets `newPassword` and revokes every session, so this device signs in again. */
+  function savePassword(
+    email: string,
+    newPassword: string,
+    sendRequest: () => Promise<unknown>,
+  ): Promise<void> {
+    return replaceSession(async () => {
+      try {
+        await sendRequest();
+      } catch (error) {
+        // The reply to this request or to an earlier one may be lost. The sign-in tells the outcome.
+        if (isTransientError(error) || hasErrorCode(error, 'MAGIC_LINK_USED')) {
+          return signInWithPassword(email, newPassword).catch(() => Promise.reject(error));
+        }
+        throw error;
+      }
+      await signInWithPassword(email, newPassword);
+    });
   }
 
   return {
     onUserChange: listener =>
       onAuthStateChanged(auth, user => listener(user && toSessionUser(user))),
+
+    onSessionRevoked,
 
     getIdToken: () =>
       runAuthRequest(async () => {
@@ -87,10 +122,13 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
         await updateProfile(getCurrentUser(), { displayName: '' });
       }),
 
-    signInWithPassword: (email, password) =>
+    isEmailVerified: () =>
       runAuthRequest(async () => {
-        await signInWithEmailAndPassword(auth, parseEmail(email), password);
+        await auth.authStateReady();
+        return getCurrentUser().emailVerified;
       }),
+
+    signInWithPassword,
 
     registerWithPassword: (email, password) =>
       runAuthRequest(async () => {
@@ -102,18 +140,18 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
         return toSessionUser(user);
       }),
 
-    sendMagicLink: email =>
+    sendMagicLink: (email, purpose) =>
       runAuthRequest(async () => {
-        await callFunction(functions, 'sendMagicLink', { email: parseEmail(email) });
+        await callFunction(functions, 'sendMagicLink', { email: parseEmail(email), purpose });
       }),
 
-    signInWithMagicLink: code => runAuthRequest(() => signInWithCode(code, null)),
+    signInWithMagicLink: (code, options) => signInWithCode({ ...options, code }),
 
     signOut: () => runAuthRequest(() => signOut(auth)),
 
-    sendPasswordReset: email =>
-      runAuthRequest(() =>
-        sendPasswordResetEmail(auth, parseEmail(email)).catch(ignoreUnknownUser),
+    resetPassword: ({ email, code, newPassword }) =>
+      savePassword(email, newPassword, () =>
+        verifyCode({ code, expectedEmail: email, newPassword: parseNewPassword(newPassword) }),
       ),
 
     hasKnownPassword: () =>
@@ -122,8 +160,10 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
         return signInProvider === EmailAuthProvider.PROVIDER_ID || claims.hasKnownPassword === true;
       }),
 
-    changePassword: newPassword =>
-      runAuthRequest(() => updatePassword(getCurrentUser(), parseNewPassword(newPassword))),
+    changePassword: async newPassword =>
+      savePassword(toSessionUser(getCurrentUser()).email, newPassword, () =>
+        callFunction(functions, 'changePassword', { newPassword: parseNewPassword(newPassword) }),
+      ),
 
     reauthenticateWithPassword: password =>
       runAuthRequest(async () => {
@@ -132,7 +172,7 @@ export function createFirebaseAuthService(auth: Auth, functions: Functions): Aut
         await reauthenticateWithCredential(user, credential);
       }),
 
-    reauthenticateWithMagicLink: code =>
-      runAuthRequest(() => signInWithCode(code, getCurrentUser().uid)),
+    reauthenticateWithMagicLink: async code =>
+      signInWithCode({ code, expectedUserId: getCurrentUser().uid }),
   };
 }

@@ -29,14 +29,16 @@ function createFixture({ entitlement = INACTIVE, entitlementAfterSync = ACTIVE }
       entitlement = entitlementAfterSync;
     }),
   };
-  const billing = createBillingService(store, { runCommand: (name, input) => server[name](input) });
+  const commands = { runCommand: (name, input) => server[name](input) };
+  const errorReporter = { reportError: jest.fn() };
+  const billing = createBillingService(store, commands, errorReporter);
 
   async function emitPurchasesChange() {
     storeListeners.forEach(listener => listener());
     await flushPromises();
   }
 
-  return { billing, store, server, emitPurchasesChange };
+  return { billing, store, server, errorReporter, emitPurchasesChange };
 }
 
 it.each([
@@ -104,6 +106,23 @@ describe('purchase', () => {
     await expect(billing.purchase()).rejects.toMatchObject({
       code: 'PURCHASE_OWNED_BY_OTHER_USER',
     });
+  });
+
+  it("finishes another user's purchase, which would block the next one", async () => {
+    const { billing, store, server } = createFixture();
+    server.syncEntitlement.mockRejectedValue(new DomainError('PURCHASE_OWNED_BY_OTHER_USER', ''));
+
+    await expect(billing.purchase()).rejects.toThrow(DomainError);
+
+    expect(store.finishPurchase).toHaveBeenCalledWith('1001');
+  });
+
+  it('confirms an unfinished purchase instead of charging again', async () => {
+    const { billing, store } = createFixture();
+    store.getUnfinishedPurchases.mockResolvedValue([PAID_PURCHASE]);
+
+    expect(await billing.purchase()).toBe('alreadySubscribed');
+    expect(store.launchPurchaseFlow).not.toHaveBeenCalled();
   });
 
   it('rejects when the store returns an expired purchase', async () => {
@@ -210,6 +229,18 @@ describe('onChange', () => {
     await flushPromises();
 
     expect(store.finishPurchase.mock.calls).toEqual([['2']]);
+  });
+
+  it('reports a purchase that the server rejects', async () => {
+    const { billing, store, server, errorReporter } = createFixture();
+    const error = new DomainError('PURCHASE_INVALID', '');
+    store.getUnfinishedPurchases.mockResolvedValue([PAID_PURCHASE]);
+    server.syncEntitlement.mockRejectedValue(error);
+
+    billing.onChange(jest.fn());
+    await flushPromises();
+
+    expect(errorReporter.reportError).toHaveBeenCalledWith('syncPurchase', error);
   });
 
   it('sends nothing after the last listener unsubscribes', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@tallystar/domain';
 import type { CommandService } from '../backend/CommandService';
 import { runWithErrorCode } from '../common/runWithErrorCode';
+import type { ErrorReporter } from '../errorReporter/ErrorReporter';
 import type {
   BillingService,
   PremiumProduct,
@@ -37,8 +38,13 @@ function rethrowDefiniteError(error: unknown): null {
 export function createBillingService(
   store: StoreBillingModule,
   commands: CommandService,
+  errorReporter: ErrorReporter,
 ): BillingService {
-  const { getEntitlement, syncPurchase, onChange } = createPurchaseSync(store, commands);
+  const { getEntitlement, syncPurchase, syncUnfinishedPurchases, onChange } = createPurchaseSync(
+    store,
+    commands,
+    errorReporter,
+  );
 
   async function getProduct(): Promise<PremiumProduct> {
     const { displayPrice, period } = await store.getProduct(PREMIUM_PRODUCT_ID);
@@ -83,6 +89,8 @@ export function createBillingService(
   }
 
   async function purchasePremium(): Promise<PurchaseOutcome> {
+    // An unfinished purchase may already grant Premium, and on the App Store it blocks a new one.
+    await syncUnfinishedPurchases();
     const [entitlement, { accountToken }] = await Promise.all([
       getEntitlement(),
       commands.runCommand('getAccountToken', {}),

@@ -1,5 +1,7 @@
-import type { EntitlementStatus } from '@tallystar/domain';
+import { hasErrorCode, type EntitlementStatus } from '@tallystar/domain';
 import type { CommandService } from '../backend/CommandService';
+import type { ErrorReporter } from '../errorReporter/ErrorReporter';
+import { reportFailures } from '../errorReporter/reportFailures';
 import type { BillingService } from './BillingService';
 import type { StoreBillingModule, StorePurchase } from './StoreBillingModule';
 
@@ -7,15 +9,18 @@ type EntitlementListener = (entitlement: EntitlementStatus) => void;
 
 interface PurchaseSync extends Pick<BillingService, 'getEntitlement' | 'onChange'> {
   syncPurchase(storePurchase: StorePurchase): Promise<EntitlementStatus>;
+  /** Never rejects: a purchase that fails is tried again at the next `onPurchasesChange`. */
+  syncUnfinishedPurchases(): Promise<void>;
 }
 
 /**
- * Sends store purchases to the server. A purchase stays unfinished until the server accepts it, so
+ * Sends store purchases to the server. A purchase stays unfinished until the server stores it, so
  * the store's list of unfinished purchases is the retry queue, and survives a restart.
  */
 export function createPurchaseSync(
   store: StoreBillingModule,
   commands: CommandService,
+  errorReporter: ErrorReporter,
 ): PurchaseSync {
   const listeners = new Set<EntitlementListener>();
   let storeSubscription: { remove(): void } | undefined;
@@ -25,21 +30,35 @@ export function createPurchaseSync(
   }
 
   async function syncPurchase({ purchaseToken }: StorePurchase): Promise<EntitlementStatus> {
-    await commands.runCommand('syncEntitlement', {
-      billingStore: store.billingStore,
-      purchaseToken,
-    });
+    try {
+      await commands.runCommand('syncEntitlement', {
+        billingStore: store.billingStore,
+        purchaseToken,
+      });
+    } catch (error) {
+      // The server has stored it for its owner. StoreKit would return an unfinished transaction in
+      // place of the next purchase.
+      if (hasErrorCode(error, 'PURCHASE_OWNED_BY_OTHER_USER')) {
+        await store.finishPurchase?.(purchaseToken);
+      }
+      throw error;
+    }
     await store.finishPurchase?.(purchaseToken);
     const entitlement = await getEntitlement();
     listeners.forEach(listener => listener(entitlement));
     return entitlement;
   }
 
-  /** Never rejects: a purchase that fails is tried again at the next `onPurchasesChange`. */
-  async function syncUnfinishedPurchases(): Promise<void> {
-    for (const storePurchase of await store.getUnfinishedPurchases().catch(() => [])) {
-      await syncPurchase(storePurchase).catch(() => undefined);
+  async function syncEachPurchase(storePurchases: StorePurchase[]): Promise<void> {
+    for (const storePurchase of storePurchases) {
+      await reportFailures(errorReporter, 'syncPurchase', [syncPurchase(storePurchase)]);
     }
+  }
+
+  function syncUnfinishedPurchases(): Promise<void> {
+    return reportFailures(errorReporter, 'getUnfinishedPurchases', [
+      store.getUnfinishedPurchases().then(syncEachPurchase),
+    ]);
   }
 
   function onChange(listener: EntitlementListener): () => void {
@@ -57,5 +76,5 @@ export function createPurchaseSync(
     };
   }
 
-  return { getEntitlement, syncPurchase, onChange };
+  return { getEntitlement, syncPurchase, syncUnfinishedPurchases, onChange };
 }

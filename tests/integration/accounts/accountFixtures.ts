@@ -14,16 +14,16 @@ export function waitForNextSecond() {
 
 /** Each call has its own `clientAddress` by default, so tests do not share a rate limit. */
 export function createMagicLinkFixtures(backend) {
-  async function requestCode(email, { clientAddress = randomUUID(), now = Date.now() } = {}) {
-    await sendMagicLink(backend, { email }, clientAddress, now);
+  async function requestCode(
+    email,
+    { clientAddress = randomUUID(), now = Date.now(), purpose } = {},
+  ) {
+    await sendMagicLink(backend, { email, purpose }, clientAddress, now);
     return backend.mailer.sentEmails.at(-1).code;
   }
 
-  function verifyCode(
-    code,
-    { clientAddress = randomUUID(), now = Date.now(), expectedUserId = null } = {},
-  ) {
-    return verifyMagicLink(backend, { code, expectedUserId }, clientAddress, now);
+  function verifyCode(code, { clientAddress = randomUUID(), now = Date.now(), ...input } = {}) {
+    return verifyMagicLink(backend, { code, ...input }, clientAddress, now);
   }
 
   return { requestCode, verifyCode };

@@ -18,8 +18,7 @@ afterEach(() => {
 describe.each([
   ['signInWithPassword', ['sam@example.com', PASSWORD]],
   ['registerWithPassword', ['sam@example.com', PASSWORD]],
-  ['sendPasswordReset', ['sam@example.com']],
-  ['sendMagicLink', ['sam@example.com']],
+  ['sendMagicLink', ['sam@example.com', 'signIn']],
   ['signInWithMagicLink', ['ABCD2345EFGH6789']],
 ])('%s', (method, parameters) => {
   function callService() {

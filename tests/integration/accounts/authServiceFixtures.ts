@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FUNCTIONS_REGION } from '@tallystar/domain';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/emulatorConfig';
 import { connectEmulatorBackend } from '../../../dev/seed/emulatorBackend';
@@ -22,7 +23,9 @@ export function createClient(ports = DEV_PORTS) {
   connectAuthEmulator(auth, `http://${DEV_HOST}:${ports.auth}`, { disableWarnings: true });
   const functions = getFunctions(app, FUNCTIONS_REGION);
   connectFunctionsEmulator(functions, DEV_HOST, ports.functions);
-  return { auth, service: createFirebaseAuthService(auth, functions) };
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, DEV_HOST, DEV_PORTS.firestore);
+  return { auth, service: createFirebaseAuthService(auth, functions, firestore) };
 }
 
 /** Signed in to a new account, which has `PASSWORD` and an unverified email. */

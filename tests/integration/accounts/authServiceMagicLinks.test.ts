@@ -1,4 +1,5 @@
-import { FUNCTIONS_REGION } from '@tallystar/domain';
+import { randomUUID } from 'node:crypto';
+import { formatEmail, FUNCTIONS_REGION } from '@tallystar/domain';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/emulatorConfig';
 import { createEmailAddress, waitForNextSecond } from './accountFixtures';
 import {
@@ -13,11 +14,12 @@ import {
 } from './authServiceFixtures';
 
 const LINK_PAGE_URL = `http://${DEV_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/serveLinkPage`;
+const CONSENT = { shouldDisablePassword: true };
 
-async function createMagicLinkClient(email) {
+async function createMagicLinkClient(email, options = CONSENT) {
   const { service } = createClient();
-  const result = await service.signInWithMagicLink(await requestCode(email));
-  return { service, ...result };
+  await service.signInWithMagicLink(await requestCode(email), options);
+  return { service };
 }
 
 describe('sendMagicLink', () => {
@@ -27,7 +29,7 @@ describe('sendMagicLink', () => {
       await requestCode(email);
     }
 
-    await expect(createClient().service.sendMagicLink(email)).rejects.toMatchObject({
+    await expect(createClient().service.sendMagicLink(email, 'signIn')).rejects.toMatchObject({
       code: 'RATE_LIMITED',
     });
   });
@@ -55,6 +57,17 @@ describe('signInWithMagicLink', () => {
     expect(await getReportedUser(service)).toMatchObject({ email });
   });
 
+  it.each(['tom&jerry@example.com', 'a@müller.de'])(
+    'signs up an address like %s',
+    async address => {
+      const email = `${randomUUID()}${address}`;
+
+      const { service } = await createMagicLinkClient(email, { expectedEmail: email });
+
+      expect(formatEmail((await getReportedUser(service)).email)).toBe(email);
+    },
+  );
+
   it('rejects a truncated code as an invalid link', async () => {
     await expect(createClient().service.signInWithMagicLink('ABCD')).rejects.toMatchObject({
       code: 'MAGIC_LINK_INVALID',
@@ -72,7 +85,38 @@ describe('signInWithMagicLink', () => {
 });
 
 describe('the first magic link sign-in to an unverified account', () => {
-  it('invalidates the password', async () => {
+  it('asks for a decision before it changes the password', async () => {
+    const { user } = await createRegisteredClient();
+
+    await expect(createMagicLinkClient(user.email, {})).rejects.toMatchObject({
+      code: 'PASSWORD_DECISION_REQUIRED',
+      details: { email: user.email },
+    });
+
+    expect(await signInOnNewClient(user.email, PASSWORD)).toEqual(user);
+  });
+
+  it('asks a caller who is signed in to another account for the decision too', async () => {
+    const { user } = await createRegisteredClient();
+    const { service: otherService } = await createRegisteredClient();
+
+    await expect(
+      otherService.signInWithMagicLink(await requestCode(user.email)),
+    ).rejects.toMatchObject({
+      code: 'PASSWORD_DECISION_REQUIRED',
+    });
+  });
+
+  it('keeps the password of a caller who has signed in with it', async () => {
+    const { service, user } = await createRegisteredClient();
+
+    await service.reauthenticateWithMagicLink(await requestCode(user.email));
+
+    expect(await service.isEmailVerified()).toBe(true);
+    expect(await signInOnNewClient(user.email, PASSWORD)).toEqual(user);
+  });
+
+  it('invalidates the password with consent', async () => {
     const { user } = await createRegisteredClient();
 
     await createMagicLinkClient(user.email);
@@ -93,24 +137,16 @@ describe('the first magic link sign-in to an unverified account', () => {
     });
   });
 
-  it('is the only sign-in that offers a new password', async () => {
-    const { user } = await createRegisteredClient();
-
-    expect(await createMagicLinkClient(user.email)).toMatchObject({ shouldOfferNewPassword: true });
-    expect(await createMagicLinkClient(user.email)).toMatchObject({
-      shouldOfferNewPassword: false,
-    });
-  });
-
   it.each(['updateUser', 'revokeRefreshTokens'])(
     'is repeated in full after %s fails',
     async method => {
       const { user } = await createRegisteredClient();
       const code = await requestCode(user.email);
       jest.spyOn(backend.auth, method).mockRejectedValueOnce(new Error('Auth is unavailable'));
-      await expect(verifyCode(code)).rejects.toThrow('Auth is unavailable');
+      await expect(verifyCode(code, CONSENT)).rejects.toThrow('Auth is unavailable');
 
-      expect(await verifyCode(code)).toMatchObject({ shouldOfferNewPassword: true });
+      await verifyCode(code, CONSENT);
+
       await expect(signInOnNewClient(user.email, PASSWORD)).rejects.toMatchObject({
         code: 'INVALID_CREDENTIALS',
       });

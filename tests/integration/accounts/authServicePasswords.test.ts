@@ -1,19 +1,29 @@
-import { confirmPasswordReset } from 'firebase/auth';
-import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/emulatorConfig';
 import { createEmailAddress } from './accountFixtures';
 import {
+  backend,
   createClient,
   createRegisteredClient,
+  getReportedUser,
   PASSWORD,
+  requestCode,
   signInOnNewClient,
 } from './authServiceFixtures';
 
-async function getPasswordResetCode(email) {
-  const response = await fetch(
-    `http://${DEV_HOST}:${DEV_PORTS.auth}/emulator/v1/projects/${DEV_PROJECT_ID}/oobCodes`,
-  );
-  const { oobCodes } = await response.json();
-  return oobCodes.find(entry => entry.email === email).oobCode;
+const NEW_PASSWORD = 'new password';
+
+/** The server handles each call of `functionName`, but its reply never arrives. */
+function dropReplies(functionName) {
+  const sendRequest = globalThis.fetch;
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    return String(url).endsWith(functionName)
+      ? Promise.reject(new TypeError('fetch failed'))
+      : response;
+  });
+}
+
+function waitForRevocation({ service, user }) {
+  return new Promise((resolve, reject) => service.onSessionRevoked(user.id, resolve, reject));
 }
 
 describe('registerWithPassword', () => {
@@ -58,25 +68,74 @@ describe('changePassword', () => {
   it('replaces the password', async () => {
     const { service, user } = await createRegisteredClient();
 
-    await service.changePassword('new password');
+    await service.changePassword(NEW_PASSWORD);
 
-    expect(await signInOnNewClient(user.email, 'new password')).toEqual(user);
+    expect(await signInOnNewClient(user.email, NEW_PASSWORD)).toEqual(user);
+  });
+
+  it('reports the revocation to the other device only', async () => {
+    const otherDevice = await createRegisteredClient();
+    const { service } = createClient();
+    await service.signInWithPassword(otherDevice.user.email, PASSWORD);
+    const listener = jest.fn();
+    service.onSessionRevoked(otherDevice.user.id, listener, jest.fn());
+
+    await service.changePassword(NEW_PASSWORD);
+
+    expect(await waitForRevocation(otherDevice)).toBe('passwordChanged');
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('ends with a valid session when the reply is lost', async () => {
+    const { service, user } = await createRegisteredClient();
+    dropReplies('changePassword');
+
+    await service.changePassword(NEW_PASSWORD);
+
+    expect(await backend.auth.verifyIdToken(await service.getIdToken(), true)).toMatchObject({
+      uid: user.id,
+    });
   });
 });
 
-describe('sendPasswordReset', () => {
-  it('issues a code that sets a new password', async () => {
-    const { auth, service, user } = await createRegisteredClient();
+describe('resetPassword', () => {
+  let otherDevice, reset;
 
-    await service.sendPasswordReset(user.email);
-
-    await confirmPasswordReset(auth, await getPasswordResetCode(user.email), 'new password');
-    expect(await signInOnNewClient(user.email, 'new password')).toEqual(user);
+  beforeEach(async () => {
+    otherDevice = await createRegisteredClient();
+    const { email } = otherDevice.user;
+    const code = await requestCode(email, { purpose: 'resetPassword' });
+    reset = { email, code, newPassword: NEW_PASSWORD };
   });
 
-  it('does not reveal that an email has no account', async () => {
+  it('replaces the password', async () => {
+    await createClient().service.resetPassword(reset);
+
+    expect(await signInOnNewClient(reset.email, NEW_PASSWORD)).toEqual(otherDevice.user);
+  });
+
+  it('reports the revocation to the other device', async () => {
+    const revocation = waitForRevocation(otherDevice);
+
+    await createClient().service.resetPassword(reset);
+
+    expect(await revocation).toBe('passwordChanged');
+  });
+
+  it('signs in when the reply is lost', async () => {
+    const { service } = createClient();
+    dropReplies('verifyMagicLink');
+
+    await service.resetPassword(reset);
+
+    expect(await getReportedUser(service)).toEqual(otherDevice.user);
+  });
+
+  it('rejects a second password for the same code', async () => {
+    await createClient().service.resetPassword(reset);
+
     await expect(
-      createClient().service.sendPasswordReset(createEmailAddress()),
-    ).resolves.toBeUndefined();
+      createClient().service.resetPassword({ ...reset, newPassword: 'second password' }),
+    ).rejects.toMatchObject({ code: 'MAGIC_LINK_USED' });
   });
 });

@@ -1,9 +1,13 @@
 import { getEnrollmentId, getMembershipId, MINUTE_MS } from '@tallystar/domain';
+import * as accountErasure from '../../../functions/src/accounts/eraseAccount';
+import { finishAccountDeletions } from '../../../functions/src/accounts/finishAccountDeletions';
 import * as deletePhotos from '../../../functions/src/media/deletePhotos';
 import {
   addMember,
   addTask,
   auth,
+  backend,
+  collectOutcomes,
   createTestGroup,
   getDocument,
   listDocuments,
@@ -144,15 +148,50 @@ describe('retries', () => {
     await expect(deleteAccount(uid, { signInAgeMs: 6 * MINUTE_MS })).resolves.toBeUndefined();
   });
 
-  it('asks for a retry when the user joins a group during the deletion', async () => {
-    const { group, userId } = await createMemberAccount();
-    jest
-      .spyOn(deletePhotos, 'deleteUserPhotos')
-      .mockImplementationOnce(() =>
-        runCommand(userId, 'joinGroup', { inviteCode: group.inviteCode }),
-      );
+  it('is finished by the job when nobody retries', async () => {
+    const { userId } = await createMemberAccount();
+    jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(deleteAccount(userId)).rejects.toThrow('Interrupted');
 
-    await expect(deleteAccount(userId)).rejects.toMatchObject({ code: 'TRANSACTION_ABORTED' });
-    expect(await hasLogin(userId)).toBe(true);
+    await finishAccountDeletions(backend, Date.now());
+
+    expect(await hasLogin(userId)).toBe(false);
+  });
+});
+
+describe('concurrent commands', () => {
+  it('rejects a transfer of the creator role once the deletion has started', async () => {
+    const { group, userId } = await createMemberAccount();
+    jest.spyOn(accountErasure, 'eraseAccount').mockRejectedValueOnce(new Error('Interrupted'));
+    await expect(deleteAccount(userId)).rejects.toThrow('Interrupted');
+
+    await expect(
+      runCommand(group.creatorId, 'transferCreatorRole', { groupId: group.groupId, userId }),
+    ).rejects.toMatchObject({ code: 'ACCOUNT_DELETING' });
+  });
+
+  it('commits exactly one of a deletion and a simultaneous transfer', async () => {
+    const { group, userId } = await createMemberAccount();
+
+    const outcomes = await collectOutcomes([
+      deleteAccount(userId),
+      runCommand(group.creatorId, 'transferCreatorRole', { groupId: group.groupId, userId }),
+    ]);
+
+    expect(outcomes.filter(outcome => outcome === 'OK')).toHaveLength(1);
+  });
+
+  it('rejects a join during the deletion', async () => {
+    const { group, userId } = await createMemberAccount();
+    let joinOutcomes;
+    jest.spyOn(deletePhotos, 'deleteUserPhotos').mockImplementationOnce(async () => {
+      joinOutcomes = await collectOutcomes([
+        runCommand(userId, 'joinGroup', { inviteCode: group.inviteCode }),
+      ]);
+    });
+
+    await deleteAccount(userId);
+
+    expect(joinOutcomes).toEqual(['ACCOUNT_DELETING']);
   });
 });

@@ -1,3 +1,4 @@
+import { changePassword } from '../../../functions/src/accounts/changePassword';
 import { buildCommandCases } from '../commands/commandCases';
 import { sendRequest } from '../media/support/mediaServer';
 import { buildChatKey } from '../media/support/photoScenarios';
@@ -23,15 +24,36 @@ function startSession() {
 
 afterEach(() => jest.restoreAllMocks());
 
-describe('after a magic link reclaims an account whose email was never verified', () => {
+describe.each([
+  [
+    'a password change',
+    ({ uid }) =>
+      changePassword(
+        backend,
+        { userId: uid, ...startSession() },
+        { newPassword: 'new password' },
+        Date.now(),
+      ),
+  ],
+  [
+    'a password reset',
+    async ({ email }) =>
+      verifyCode(await requestCode(email, { purpose: 'resetPassword' }), {
+        newPassword: 'new password',
+      }),
+  ],
+  [
+    'a magic link reclaims an account whose email was never verified',
+    async ({ email }) => verifyCode(await requestCode(email), { shouldDisablePassword: true }),
+  ],
+])('after %s', (_, endSessions) => {
   let groupId, userId, revokedSession, ownerSession;
 
   beforeAll(async () => {
     ({ groupId, creatorId: userId } = await createTestGroup());
-    const { email } = await auth.createUser({ uid: userId, email: createEmailAddress() });
-    const code = await requestCode(email);
+    const login = await auth.createUser({ uid: userId, email: createEmailAddress() });
     revokedSession = startSession();
-    await verifyCode(code);
+    await endSessions(login);
     ownerSession = startSession();
   });
 

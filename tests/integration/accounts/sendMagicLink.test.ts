@@ -1,3 +1,4 @@
+import { DomainError } from '@tallystar/domain';
 import {
   SEND_LIMIT_PER_CLIENT,
   sendMagicLink,
@@ -75,4 +76,19 @@ it('rejects the 61st email in an hour from one client', async () => {
   await expect(requestCode(createEmailAddress(), { clientAddress })).rejects.toMatchObject({
     code: 'RATE_LIMITED',
   });
+});
+
+it('does not count a mail server failure toward the limit', async () => {
+  const email = createEmailAddress();
+  const error = new DomainError('MAIL_UNAVAILABLE', 'stubbed failure');
+  const failingBackend = { ...backend, mailer: { sendCodeEmail: () => Promise.reject(error) } };
+  for (let index = 0; index < 5; index += 1) {
+    await expect(sendMagicLink(failingBackend, { email }, '203.0.113.3', Date.now())).rejects.toBe(
+      error,
+    );
+  }
+
+  await requestCode(email);
+
+  expect(backend.mailer.sentEmails.at(-1).email).toBe(email);
 });

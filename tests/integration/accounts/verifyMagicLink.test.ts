@@ -86,3 +86,50 @@ it('keeps a code usable after it is rejected for another expectedUserId', async 
 
   await expect(verifyCode(code)).resolves.toHaveProperty('customToken');
 });
+
+it('rejects a code that was not sent to expectedEmail', async () => {
+  const code = await requestCode(createEmailAddress());
+
+  await expect(verifyCode(code, { expectedEmail: 'leo@example.com' })).rejects.toMatchObject({
+    code: 'MAGIC_LINK_OTHER_ACCOUNT',
+  });
+});
+
+describe('with two codes for one email', () => {
+  let olderCode, newerCode;
+
+  beforeEach(async () => {
+    const email = createEmailAddress();
+    olderCode = await requestCode(email, { now: Date.now() - MINUTE_MS });
+    newerCode = await requestCode(email);
+  });
+
+  it('accepts the older one while the newer one is unused', async () => {
+    await expect(verifyCode(olderCode)).resolves.toHaveProperty('customToken');
+  });
+
+  it('rejects the older one once the newer one is used', async () => {
+    await verifyCode(newerCode);
+
+    await expect(verifyCode(olderCode)).rejects.toMatchObject({ code: 'MAGIC_LINK_EXPIRED' });
+  });
+});
+
+it.each([
+  ['resetPassword', 'NEW_PASSWORD_REQUIRED'],
+  ['deleteAccount', 'MAGIC_LINK_INVALID'],
+])('rejects a plain sign-in with purpose=%s as %s', async (purpose, expectedCode) => {
+  const { email } = await auth.createUser({ email: createEmailAddress(), emailVerified: true });
+
+  await expect(verifyCode(await requestCode(email, { purpose }))).rejects.toMatchObject({
+    code: expectedCode,
+  });
+});
+
+it('rejects a reset code for an email without an account', async () => {
+  const code = await requestCode(createEmailAddress(), { purpose: 'resetPassword' });
+
+  await expect(verifyCode(code, { newPassword: 'new password' })).rejects.toMatchObject({
+    code: 'ACCOUNT_NOT_FOUND',
+  });
+});

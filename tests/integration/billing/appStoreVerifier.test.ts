@@ -22,6 +22,7 @@ it('reports a renewing subscription with 3 days added to its expiry', async () =
     expiresAt: PERIOD_END + 3 * DAY_MS,
     renewsAt: PERIOD_END,
     hasEnded: false,
+    isSandbox: false,
   });
 });
 

@@ -111,7 +111,7 @@ it('keeps the purchase token out of errors and logs', async () => {
 
   const error = await verifyPurchase(purchase).catch(reason => reason);
 
-  const output = inspect([error, logger.warn.mock.lastCall], { depth: null });
+  const output = inspect([error, logger.error.mock.lastCall], { depth: null });
   expect(output).toContain('status=503');
   expect(output).not.toContain(purchase.purchaseToken);
 });

@@ -26,6 +26,7 @@ const subscriptionSchema = z.object({
     z.object({
       bundleId: z.string(),
       productId: z.string(),
+      environment: z.string(),
       expiresDate: z.number(),
       revocationDate: z.optional(z.number()),
       appAccountToken: z.optional(z.string()),

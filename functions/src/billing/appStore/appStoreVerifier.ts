@@ -52,6 +52,7 @@ function findPremiumPurchase(subscriptions: AppStoreSubscription[]): VerifiedPur
     purchaseId: subscription.originalTransactionId,
     accountToken: subscription.signedTransactionInfo.appAccountToken ?? null,
     hasEnded: [STATUS.expired, STATUS.revoked].includes(subscription.status),
+    isSandbox: subscription.signedTransactionInfo.environment !== 'Production',
   };
 }
 

@@ -94,6 +94,7 @@ async function fetchPurchase(
     purchaseId: token,
     accountToken: getAccountToken(subscription),
     hasEnded: ENDED_STATES.includes(state),
+    isSandbox: !!subscription.testPurchase,
     acknowledgePurchase: needsAcknowledgement ? acknowledgePurchase : undefined,
   };
 }

@@ -1,8 +1,8 @@
+import { hasErrorCode, isTransientError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../hooks/common/useServices';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useSignOut } from '../../../hooks/session/useSignOut';
-import { showToast } from '../../../toast/showToast';
 import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
 
 interface DeleteAccountSheetProps {
@@ -11,14 +11,28 @@ interface DeleteAccountSheetProps {
 }
 
 export function DeleteAccountSheet(props: DeleteAccountSheetProps): ReactElement {
-  const { commands } = useServices();
+  const { auth, commands } = useServices();
   const signOut = useSignOut();
   const userId = useUserId();
 
+  function isLoginDeleted(): Promise<boolean> {
+    return auth.verifyLogin().then(
+      () => false,
+      error => hasErrorCode(error, 'UNAUTHENTICATED'),
+    );
+  }
+
   async function deleteAccount(): Promise<void> {
-    await commands.runCommand('deleteAccount', {});
+    try {
+      // Not through the outbox, which could repeat it long after the user has closed this sheet.
+      await commands.runCommand('deleteAccount', {});
+    } catch (error) {
+      const isReplyLost = isTransientError(error) && (await isLoginDeleted());
+      if (!isReplyLost) {
+        throw error;
+      }
+    }
     await signOut({ deletedUserId: userId });
-    showToast({ tone: 'success', title: 'Your account has been deleted' });
   }
 
   return (

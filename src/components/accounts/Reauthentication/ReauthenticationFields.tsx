@@ -12,7 +12,6 @@ import type { Reauthentication } from './useReauthentication';
 export function ReauthenticationFields({
   step,
   hasKnownPassword,
-  isPasswordInvalidated,
   passwordForm,
   codeForm,
   isRunning,
@@ -68,14 +67,12 @@ export function ReauthenticationFields({
             onSubmitEditing={submitStep}
           />
           <ButtonRow>
-            <ResendLinkButton email={email} onSent={() => openStep('code')} />
+            <ResendLinkButton email={email} purpose="signIn" onSent={() => openStep('code')} />
             {passwordButton}
           </ButtonRow>
         </>
       );
     case 'confirmed':
-      return isPasswordInvalidated ? (
-        <Notice text="Confirming your email turned off your old password. Until you set a new one, sign in with a link." />
-      ) : null;
+      return null;
   }
 }

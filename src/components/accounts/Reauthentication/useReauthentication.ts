@@ -19,8 +19,6 @@ type ReauthenticationStep = 'password' | 'linkRequest' | 'code' | 'confirmed';
 export interface Reauthentication {
   step: ReauthenticationStep;
   hasKnownPassword: boolean;
-  /** True after an account's first sign-in by link. The user must learn of it if `action` fails. */
-  isPasswordInvalidated: boolean;
   passwordForm: UseFormReturn<{ password: string }>;
   codeForm: UseFormReturn<{ code: string }>;
   isRunning: boolean;
@@ -41,7 +39,6 @@ export function useReauthentication(
   const email = useUserEmail();
   const hasKnownPassword = useHasKnownPassword();
   const [selectedStep, setSelectedStep] = useState<ReauthenticationStep | null>(null);
-  const [isPasswordInvalidated, setIsPasswordInvalidated] = useState(false);
   const step = selectedStep ?? (hasKnownPassword ? 'password' : 'linkRequest');
   const codeForm = useCodeForm();
   const passwordForm = useForm({
@@ -90,12 +87,11 @@ export function useReauthentication(
       }
     }),
     linkRequest: async () => {
-      await auth.sendMagicLink(email);
+      await auth.sendMagicLink(email, 'signIn');
       openStep('code');
     },
     code: codeForm.handleSubmit(async ({ code }) => {
-      const { shouldOfferNewPassword } = await auth.reauthenticateWithMagicLink(code);
-      setIsPasswordInvalidated(shouldOfferNewPassword);
+      await auth.reauthenticateWithMagicLink(code);
       await runAction();
     }),
     confirmed: runAction,
@@ -110,7 +106,6 @@ export function useReauthentication(
   return {
     step,
     hasKnownPassword,
-    isPasswordInvalidated,
     passwordForm,
     codeForm,
     isRunning: request.isRunning,

@@ -1,3 +1,4 @@
+import { formatEmail, type MagicLinkPurpose } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
@@ -7,15 +8,16 @@ import { Button } from '../../ui/Button/Button';
 
 interface ResendLinkButtonProps {
   email: string;
+  purpose: MagicLinkPurpose;
   onSent(): void;
 }
 
-export function ResendLinkButton({ email, onSent }: ResendLinkButtonProps): ReactElement {
+export function ResendLinkButton({ email, purpose, onSent }: ResendLinkButtonProps): ReactElement {
   const { auth } = useServices();
   const isOnline = useIsOnline();
   const resendLink = useAsyncAction(async () => {
-    await auth.sendMagicLink(email);
-    showToast({ tone: 'success', title: 'New link sent', message: email });
+    await auth.sendMagicLink(email, purpose);
+    showToast({ tone: 'success', title: 'New link sent', message: formatEmail(email) });
     onSent();
   });
 

@@ -1,7 +1,6 @@
-import { hasErrorCode, newPasswordSchema } from '@tallystar/domain';
+import { changePasswordSchema, hasErrorCode } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { ReauthenticationSheet } from '../../../components/accounts/Reauthentication/ReauthenticationSheet';
 import { Screen } from '../../../components/common/Screen/Screen';
@@ -19,8 +18,6 @@ import { useServices } from '../../../hooks/common/useServices';
 import type { RootScreenProps } from '../../../routes/routes';
 import { showToast } from '../../../toast/showToast';
 
-const passwordChangeSchema = z.object({ newPassword: newPasswordSchema });
-
 export function ChangePasswordScreen({
   navigation,
 }: RootScreenProps<'ChangePassword'>): ReactElement {
@@ -29,7 +26,7 @@ export function ChangePasswordScreen({
   const hasKnownPassword = useHasKnownPassword();
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   const form = useForm({
-    resolver: createSchemaResolver(passwordChangeSchema),
+    resolver: createSchemaResolver(changePasswordSchema),
     defaultValues: { newPassword: '' },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -67,7 +64,7 @@ export function ChangePasswordScreen({
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
       <FormScrollView>
         <AppText tone="secondary">
-          {`Choose a password for ${email}. Your other devices will have to sign in again.`}
+          {`Choose a password for ${email}. Your other devices will be signed out.`}
         </AppText>
         <FormTextField
           {...NEW_PASSWORD_FIELD_PROPS}

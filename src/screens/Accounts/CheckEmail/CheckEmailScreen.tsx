@@ -1,4 +1,4 @@
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
+import { formatEmail, MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { CODE_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { ResendLinkButton } from '../../../components/accounts/ResendLinkButton/ResendLinkButton';
@@ -7,20 +7,22 @@ import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButto
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
-import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
+
+const WORDINGS = {
+  signIn: { linkName: 'sign-in link', submitLabel: 'Sign in' },
+  resetPassword: { linkName: 'password reset link', submitLabel: 'Continue' },
+};
 
 export function CheckEmailScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'CheckEmail'>): ReactElement {
-  const { email } = route.params;
+  const { email, purpose } = route.params;
+  const { linkName, submitLabel } = WORDINGS[purpose];
   const form = useCodeForm();
-  const signIn = useAsyncAction(useSignInActions().signInWithCode, {
-    errorDisplay: 'inline',
-    requiresConnection: true,
-  });
+  const signIn = useCodeSignIn(email);
   const submitForm = form.handleSubmit(({ code }) => signIn.run(code));
 
   function clearAttempt(): void {
@@ -31,7 +33,7 @@ export function CheckEmailScreen({
   return (
     <WelcomeLayout
       title="Check your email"
-      text={`We sent a sign-in link to ${email}. Open it on this phone, or paste its code below.`}
+      text={`We sent a ${linkName} to ${formatEmail(email)}. Open it on this phone, or paste its code below.`}
       onBack={navigation.goBack}
     >
       <FormTextField
@@ -42,12 +44,12 @@ export function CheckEmailScreen({
         onSubmitEditing={submitForm}
       />
       <SubmitButton
-        label="Sign in"
+        label={submitLabel}
         isLoading={signIn.isRunning}
         errorMessage={signIn.errorMessage}
         onPress={submitForm}
       />
-      <ResendLinkButton email={email} onSent={clearAttempt} />
+      <ResendLinkButton email={email} purpose={purpose} onSent={clearAttempt} />
       <AppText variant="caption" tone="secondary" isCentered>
         No email after a minute? Look in your spam folder.
       </AppText>

@@ -76,7 +76,6 @@ it('deletes nothing after a wrong password', async () => {
 
 it('deletes the account and signs out after a fresh link', async () => {
   const { services, signOut } = await renderDeleteAccount();
-  services.auth.reauthenticateWithMagicLink.mockResolvedValue({ shouldOfferNewPassword: false });
 
   await confirmWithCode('abcd 2345 efgh 6789');
 
@@ -107,12 +106,14 @@ it('asks for the password again when the server finds the sign-in too old', asyn
   expect(screen.getByLabelText('Current password')).toHaveDisplayValue('');
 });
 
-it('reports a password that the link invalidated when the deletion fails', async () => {
-  const { services } = await renderDeleteAccount();
-  services.auth.reauthenticateWithMagicLink.mockResolvedValue({ shouldOfferNewPassword: true });
+it('signs out when the reply is lost but the login is gone', async () => {
+  const { services, signOut } = await renderDeleteAccount();
   services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'stubbed failure'));
+  services.auth.verifyLogin.mockRejectedValue(
+    new DomainError('UNAUTHENTICATED', 'stubbed failure'),
+  );
 
-  await confirmWithCode('ABCD2345EFGH6789');
+  await confirmWithPassword();
 
-  expect(screen.getByText(/turned off your old password/)).toBeOnTheScreen();
+  expect(signOut).toHaveBeenCalledWith({ deletedUserId: 'user-1' });
 });

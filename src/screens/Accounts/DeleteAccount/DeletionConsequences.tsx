@@ -1,10 +1,11 @@
 import type { Membership } from '@tallystar/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OwedRewardsNotice } from '../../../components/rewards/OwedRewardsNotice/OwedRewardsNotice';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
@@ -48,7 +49,7 @@ export function DeletionConsequences({ memberships }: { memberships: Membership[
         <ListRow
           leading={<IconTile icon={Trash} tone="danger" />}
           title="Erased for good"
-          subtitle="Your login, name, photos, reminders and activity."
+          subtitle="Your login, name, messages, photos, reminders and activity."
         />
         {memberships.length > 0 && (
           <ListRow
@@ -58,11 +59,12 @@ export function DeletionConsequences({ memberships }: { memberships: Membership[
           />
         )}
         <ListRow
-          leading={<IconTile icon={MessageCircle} tone="neutral" />}
+          leading={<IconTile icon={Star} tone="neutral" />}
           title="Kept by your groups"
-          subtitle="The text of your messages and your star history, under “Former member”."
+          subtitle="Your task and star history, under “Former member”."
         />
       </ListCard>
+      <OwedRewardsNotice groupIds={memberships.map(({ groupId }) => groupId)} />
       <BillingNotice />
     </View>
   );

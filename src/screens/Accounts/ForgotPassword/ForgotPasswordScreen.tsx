@@ -1,12 +1,10 @@
 import { emailSchema } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { EMAIL_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { Button } from '../../../components/ui/Button/Button';
-import { Notice } from '../../../components/ui/Notice/Notice';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
@@ -20,33 +18,18 @@ export function ForgotPasswordScreen({
   route,
 }: SignedOutScreenProps<'ForgotPassword'>): ReactElement {
   const { auth } = useServices();
-  const [recipient, setRecipient] = useState<string | null>(null);
   const form = useForm({
     resolver: createSchemaResolver(passwordResetSchema),
     defaultValues: { email: route.params.email },
   });
   const sendReset = useAsyncAction(
     async (email: string) => {
-      await auth.sendPasswordReset(email);
-      setRecipient(email);
+      await auth.sendMagicLink(email, 'resetPassword');
+      navigation.navigate('CheckEmail', { email, purpose: 'resetPassword' });
     },
     { errorDisplay: 'inline', requiresConnection: true },
   );
   const submitForm = form.handleSubmit(({ email }) => sendReset.run(email));
-
-  if (recipient) {
-    return (
-      <WelcomeLayout
-        title="Check your email"
-        text={`If ${recipient} has an account, a link to reset its password is on the way.`}
-        onBack={navigation.goBack}
-      >
-        <Notice text="Open the link, choose a new password, then sign in here. No email? Look in your spam folder." />
-        <Button label="Back to sign in" onPress={navigation.goBack} />
-        <Button label="Try another email" variant="text" onPress={() => setRecipient(null)} />
-      </WelcomeLayout>
-    );
-  }
 
   return (
     <WelcomeLayout

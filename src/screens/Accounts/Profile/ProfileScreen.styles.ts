@@ -7,5 +7,6 @@ export const buildStyles = defineStyles(({ spacing }) => ({
   email: { alignSelf: 'stretch' },
   statistics: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
   statistic: { flex: 1 },
+  notice: { marginTop: spacing.md },
   sectionTitle: { marginTop: spacing.sm },
 }));

@@ -1,11 +1,11 @@
-import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
+import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillFields, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildMessageWrite } from '../../../../tests/support/writeContents';
-import { transferAdded } from '../../../redux/starTransfers/starTransfersSlice';
-import { enqueueWrite } from '../../../redux/writeQueue/enqueueWrite';
+import { draftChanged } from '../../../redux/chat/channelsSlice';
+import { enqueueEntry } from '../../../redux/outbox/enqueueEntry';
 import { ProfileScreen } from './ProfileScreen';
 
 const ENTITLEMENT = { id: 'user-1', active: true, expiresAt: null, renewsAt: null };
@@ -41,20 +41,16 @@ it('saves a trimmed display name', async () => {
 
   await saveName(' Maya 🌻 ');
 
-  expect(services.commands.runCommand).toHaveBeenCalledWith(
-    'setDisplayName',
-    { displayName: 'Maya 🌻' },
-    expect.any(String),
-  );
+  expect(listSentCommands(services)).toEqual([['setDisplayName', { displayName: 'Maya 🌻' }]]);
 });
 
 it('keeps the typed name after a failed save', async () => {
   const { services } = await renderProfile();
-  services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'stubbed failure'));
+  rejectNextCommand(services, 'INVALID_INPUT');
 
   await saveName('May');
 
-  expect(screen.getByText(/can't reach Tallystar/)).toBeOnTheScreen();
+  expect(screen.getByText(/wasn't accepted/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('May');
 });
 
@@ -79,21 +75,44 @@ it('signs out only after a confirmation', async () => {
 it('warns that signing out loses a queued message', async () => {
   const { services, store } = await renderProfile();
   act(() => services.connectivity.setOnline(false));
-  await act(() => store.dispatch(enqueueWrite(buildMessageWrite('Hello'))));
+  await act(() => store.dispatch(enqueueEntry(buildMessageWrite('Hello'))));
 
   await pressControl('Sign out');
 
   expect(screen.getByText('1 unsent item will be lost')).toBeOnTheScreen();
 });
 
-it('warns about the star transfers that are unconfirmed', async () => {
-  const { store } = await renderProfile();
-  act(() => {
-    store.dispatch(transferAdded({ id: 'request-1', status: 'unconfirmed' }));
-    store.dispatch(transferAdded({ id: 'request-2', status: 'resolved' }));
-  });
+it('warns about a star transfer that is unconfirmed', async () => {
+  const { services, store } = await renderProfile();
+  services.commands.runCommand.mockReturnValue(new Promise(() => {}));
+  const request = { name: 'redeemReward', input: { groupId: 'group-1', rewardId: 'reward-1' } };
+  await act(() =>
+    store.dispatch(enqueueEntry({ type: 'starCommand', request, title: 'Film', subjectIds: [] })),
+  );
 
   await pressControl('Sign out');
 
   expect(screen.getByText("1 star transfer isn't confirmed")).toBeOnTheScreen();
+});
+
+it('warns that signing out loses a draft', async () => {
+  const { store } = await renderProfile();
+  act(() => store.dispatch(draftChanged({ groupId: 'group-1', channelId: 'group-1', text: 'Hi' })));
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText('1 draft will be lost')).toBeOnTheScreen();
+});
+
+it('stops asking to confirm the email once its code is accepted', async () => {
+  const services = createGroupServices();
+  services.auth.isEmailVerified.mockResolvedValue(false);
+  await renderProfile(services);
+
+  await pressControl('Enter the code');
+  await fillFields({ 'Code from the email': 'abcd-2345-efgh-6789' });
+  await pressControl('Confirm');
+
+  expect(services.auth.reauthenticateWithMagicLink).toHaveBeenCalledWith('ABCD2345EFGH6789');
+  expect(screen.queryByText('Confirm your email')).toBeNull();
 });

@@ -10,6 +10,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { OutboxRow } from '../../../components/outbox/OutboxRow/OutboxRow';
 import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
 import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
@@ -31,6 +32,7 @@ import { buildStyles } from './ProfileScreen.styles';
 import { ProfileSummary } from './ProfileSummary';
 import { SignOutRow } from './SignOutRow';
 import { SubscriptionRow } from './SubscriptionRow';
+import { VerifyEmailNotice } from './VerifyEmailNotice';
 
 function RowSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -62,6 +64,7 @@ export function ProfileScreen(): ReactElement {
     >
       <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
         <ProfileSummary displayName={profile?.displayName} />
+        <VerifyEmailNotice />
         <RowSection title="Plan">
           <SubscriptionRow onPress={() => navigation.navigate('Plan', {})} />
         </RowSection>
@@ -88,6 +91,7 @@ export function ProfileScreen(): ReactElement {
           />
         </RowSection>
         <RowSection title="Account">
+          <OutboxRow />
           <ListRow
             leading={<IconTile icon={KeyRound} tone="neutral" />}
             title={hasKnownPassword ? 'Change password' : 'Set a password'}

@@ -8,19 +8,17 @@ import { formatCount } from '../../../format';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useSignOut } from '../../../hooks/session/useSignOut';
-import { selectStarTransfers } from '../../../redux/starTransfers/starTransfersSlice';
-import type { RootState } from '../../../redux/store';
-import { selectUnsentWriteCount } from '../../../redux/writeQueue/writeQueueSelectors';
-
-function selectUnconfirmedTransferCount(state: RootState): number {
-  return selectStarTransfers(state).filter(({ status }) => status !== 'resolved').length;
-}
+import { selectDraftCount } from '../../../redux/chat/channelsSlice';
+import { canDiscardEntry } from '../../../redux/outbox/outboxEntry';
+import { selectUnsentEntries } from '../../../redux/outbox/outboxSelectors';
 
 export function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const writeCount = useAppSelector(selectUnsentWriteCount);
-  const transferCount = useAppSelector(selectUnconfirmedTransferCount);
-  const hasPendingItems = writeCount + transferCount > 0;
+  const unsentEntries = useAppSelector(selectUnsentEntries);
+  const draftCount = useAppSelector(selectDraftCount);
+  const writeCount = unsentEntries.filter(canDiscardEntry).length;
+  const transferCount = unsentEntries.length - writeCount;
+  const hasPendingItems = unsentEntries.length + draftCount > 0;
   const signOut = useAsyncAction(useSignOut());
 
   return (
@@ -45,7 +43,14 @@ export function SignOutRow(): ReactElement {
           <Notice
             tone="warning"
             title={`${formatCount(writeCount, 'unsent item')} will be lost`}
-            text="Signing out erases the messages, ticks and photos that haven't been sent yet."
+            text="Signing out erases the messages, photos and finished work that haven't been sent yet."
+          />
+        )}
+        {draftCount > 0 && (
+          <Notice
+            tone="warning"
+            title={`${formatCount(draftCount, 'draft')} will be lost`}
+            text="Signing out erases what you've typed in a chat but not sent."
           />
         )}
         {transferCount > 0 && (

@@ -1,28 +1,28 @@
-import { setDisplayNameSchema } from '@tallystar/domain';
+import { formatEmail, setDisplayNameSchema } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { DeleteAccountSheet } from '../../../components/accounts/DeleteAccountSheet/DeleteAccountSheet';
+import { TermsNotice } from '../../../components/accounts/TermsNotice/TermsNotice';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
-import { useUserId } from '../../../hooks/common/useUserId';
 import { useSignOut } from '../../../hooks/session/useSignOut';
+import type { SessionUser } from '../../../services/auth/AuthService';
 
-/**
- * For a login without a profile. That is a new user, an interrupted sign-up or an interrupted
- * deletion, so the user chooses between creating the profile and deleting the login.
- */
-export function ProfileSetupScreen({ initialName }: { initialName: string }): ReactElement {
+interface ProfileSetupScreenProps {
+  user: SessionUser;
+  initialName: string;
+}
+
+/** For a login without a profile: a sign-up by link, or an interrupted sign-up by password. */
+export function ProfileSetupScreen({ user, initialName }: ProfileSetupScreenProps): ReactElement {
   const { auth, database } = useServices();
-  const userId = useUserId();
-  const email = useUserEmail();
   const [isProfileCreated, setIsProfileCreated] = useState(false);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
   const form = useForm({
@@ -34,7 +34,7 @@ export function ProfileSetupScreen({ initialName }: { initialName: string }): Re
     async (displayName: string) => {
       // The ID token of a login that another device deleted stays valid for up to an hour.
       await auth.verifyLogin();
-      await database.createProfile({ id: userId, email, displayName });
+      await database.createProfile({ ...user, displayName });
       setIsProfileCreated(true);
     },
     { errorDisplay: 'inline', requiresConnection: true },
@@ -42,7 +42,10 @@ export function ProfileSetupScreen({ initialName }: { initialName: string }): Re
   const submitForm = form.handleSubmit(({ displayName }) => createProfile.run(displayName));
 
   return (
-    <WelcomeLayout title="What's your name?" text={`You're signed in as ${email}.`}>
+    <WelcomeLayout
+      title="What's your name?"
+      text={`You're signed in as ${formatEmail(user.email)}.`}
+    >
       <FormTextField
         {...DISPLAY_NAME_FIELD_PROPS}
         control={form.control}
@@ -57,6 +60,7 @@ export function ProfileSetupScreen({ initialName }: { initialName: string }): Re
         errorMessage={createProfile.errorMessage}
         onPress={submitForm}
       />
+      <TermsNotice />
       <ButtonRow>
         <Button
           label="Sign out"

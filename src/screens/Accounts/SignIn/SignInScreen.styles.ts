@@ -1,8 +1,13 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  // The button's touch target takes up the form's gap.
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  // The buttons' touch targets take up the form's gap.
+  alternatives: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.md,
+  },
   signUpPrompt: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,13 +9,13 @@ import {
   EMAIL_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { SessionEndNotice } from '../../../components/accounts/SessionEndNotice/SessionEndNotice';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useSignInLinkHandler } from '../../../hooks/accounts/useSignInLinkHandler';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
@@ -43,16 +43,19 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
       if (method === 'password') {
         await auth.signInWithPassword(email, password);
       } else {
-        await auth.sendMagicLink(email);
-        navigation.navigate('CheckEmail', { email });
+        await auth.sendMagicLink(email, 'signIn');
+        navigation.navigate('CheckEmail', { email, purpose: 'signIn' });
       }
     },
     { errorDisplay: 'inline', requiresConnection: true },
   );
   const runningMethod = signIn.isRunning ? form.getValues('method') : null;
 
-  // This screen stays mounted below every other signed-out screen.
-  useSignInLinkHandler(code => navigation.navigate('SignInLink', { code }));
+  // The user may fix the cause of the error on another screen, as by resetting the password.
+  useEffect(
+    () => navigation.addListener('blur', signIn.clearError),
+    [navigation, signIn.clearError],
+  );
 
   useEffect(() => {
     if (route.params) {
@@ -72,6 +75,7 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
       title="Tallystar"
       text={'Get things done together.\nEarn stars. Share the reward.'}
     >
+      <SessionEndNotice />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
@@ -86,12 +90,18 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
         label="Password"
         onSubmitEditing={() => submitForm('password')}
       />
-      <Button
-        label="Forgot password?"
-        variant="text"
-        style={styles.forgotPassword}
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-      />
+      <View style={styles.alternatives}>
+        <Button
+          label="I have a code"
+          variant="text"
+          onPress={() => navigation.navigate('EnterCode')}
+        />
+        <Button
+          label="Forgot password?"
+          variant="text"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      </View>
       <SubmitButton
         label="Sign in"
         isLoading={runningMethod === 'password'}

@@ -4,8 +4,7 @@ import { SignInProgress } from '../../../components/accounts/SignInProgress/Sign
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
-import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
 /** Signs in with the link that opened the app. */
@@ -13,8 +12,8 @@ export function SignInLinkScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'SignInLink'>): ReactElement {
-  const { code } = route.params;
-  const signIn = useAsyncAction(useSignInActions().signInWithCode, { errorDisplay: 'inline' });
+  const { code, expectedEmail } = route.params;
+  const signIn = useCodeSignIn(expectedEmail);
 
   const startSignIn = useEffectEvent(signIn.run);
   useEffect(() => void startSignIn(code), [code]);
@@ -28,6 +27,8 @@ export function SignInLinkScreen({
     'MAGIC_LINK_EXPIRED',
     'MAGIC_LINK_USED',
     'MAGIC_LINK_INVALID',
+    'MAGIC_LINK_OTHER_ACCOUNT',
+    'ACCOUNT_NOT_FOUND',
   );
   return (
     <WelcomeLayout

@@ -8,11 +8,10 @@ import {
   NEW_PASSWORD_FIELD_PROPS,
   NEXT_KEY_PROPS,
 } from '../../../components/accounts/AccountFields/accountFieldProps';
-import { LegalLinks } from '../../../components/accounts/LegalLinks/LegalLinks';
+import { TermsNotice } from '../../../components/accounts/TermsNotice/TermsNotice';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
 import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
@@ -79,10 +78,7 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
       {registerAccount.error?.code === 'EMAIL_IN_USE' && (
         <Button label="Sign in instead" variant="tint" onPress={returnToSignIn} />
       )}
-      <AppText variant="caption" tone="secondary" isCentered>
-        By creating an account, you accept the terms of use.
-      </AppText>
-      <LegalLinks />
+      <TermsNotice />
       {discardSheet}
     </WelcomeLayout>
   );

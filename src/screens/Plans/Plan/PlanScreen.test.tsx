@@ -1,4 +1,4 @@
-import { DomainError } from '@tallystar/domain';
+import { DAY_MS, DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildTask } from '../../../../tests/support/buildTask';
@@ -8,6 +8,7 @@ import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildGroupExportsQuery } from '../../../queries/groupQueries';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
+import { purchaseDelayed } from '../../../redux/plans/purchaseSlice';
 import { PlanScreen } from './PlanScreen';
 
 const SUBSCRIBE_LABEL = 'Subscribe · €3,99 a month';
@@ -160,6 +161,39 @@ describe('Subscribe', () => {
     await pressControl('Check again');
 
     expect(screen.getByText('Premium restored')).toBeOnTheScreen();
+  });
+
+  it.each(['pending', 'unconfirmed'])('remembers outcome=%s after a restart', async outcome => {
+    const { services, flushSlices } = await renderPlan();
+    services.billing.purchase.mockResolvedValue(outcome);
+    await pressControl(SUBSCRIBE_LABEL);
+    screen.unmount();
+    await flushSlices();
+
+    await renderPlan({ ...createPlanServices(), storage: services.storage });
+
+    expect(screen.getByRole('button', { name: 'Check again' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(SUBSCRIBE_LABEL)).toBeNull();
+  });
+
+  it('is offered again when the user says that a pending purchase was declined', async () => {
+    const { services } = await renderPlan();
+    services.billing.purchase.mockResolvedValue('pending');
+    await pressControl(SUBSCRIBE_LABEL);
+
+    await pressControl('It was declined');
+
+    expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeEnabled();
+  });
+
+  it('is offered again 4 days after a pending purchase', async () => {
+    const { store } = await renderPlan();
+
+    act(() =>
+      store.dispatch(purchaseDelayed({ outcome: 'pending', purchasedAt: Date.now() - 4 * DAY_MS })),
+    );
+
+    expect(screen.getByLabelText(SUBSCRIBE_LABEL)).toBeEnabled();
   });
 
   it('stays available after a cancelled purchase', async () => {

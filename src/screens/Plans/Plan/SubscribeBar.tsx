@@ -3,13 +3,15 @@ import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomAc
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
+import { useNow } from '../../../hooks/common/useNow';
 import { useServices } from '../../../hooks/common/useServices';
-import type { PurchaseOutcome } from '../../../services/billing/BillingService';
+import { purchaseDelayed, selectUnsettledOutcome } from '../../../redux/plans/purchaseSlice';
 import { showToast } from '../../../toast/showToast';
-import { formatProductPrice, PENDING_PURCHASE_MESSAGE } from './billingText';
+import { formatProductPrice } from './billingText';
+import { UnsettledPurchaseBar } from './UnsettledPurchaseBar';
 import type { ProductState } from './usePremiumProduct';
-import { useRestorePurchases } from './useRestorePurchases';
 
 interface SubscribeBarProps {
   productState: ProductState;
@@ -21,14 +23,18 @@ export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): 
   const { product } = productState;
   const { billing } = useServices();
   const offlineReason = useOfflineReason();
-  const restorePurchases = useRestorePurchases();
-  const [lastOutcome, setLastOutcome] = useState<PurchaseOutcome | null>(null);
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const unsettledOutcome = useAppSelector(state => selectUnsettledOutcome(state, now));
+  const [isPurchased, setIsPurchased] = useState(false);
   const purchase = useAsyncAction(
     async () => {
-      setLastOutcome(null);
       const outcome = await billing.purchase();
-      setLastOutcome(outcome);
+      if (outcome === 'pending' || outcome === 'unconfirmed') {
+        dispatch(purchaseDelayed({ outcome, purchasedAt: Date.now() }));
+      }
       if (outcome === 'purchased') {
+        setIsPurchased(true);
         onPurchased();
       }
       if (outcome === 'alreadySubscribed') {
@@ -42,23 +48,8 @@ export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): 
     { errorDisplay: 'inline' },
   );
 
-  if (lastOutcome === 'unconfirmed') {
-    return (
-      <BottomActionBar hint={offlineReason}>
-        <Notice
-          tone="warning"
-          title="We're still confirming your payment"
-          text="Premium starts once that's done, so don't pay again."
-        />
-        <Button
-          label="Check again"
-          variant="tint"
-          isLoading={restorePurchases.isRunning}
-          disabled={!!offlineReason}
-          onPress={restorePurchases.run}
-        />
-      </BottomActionBar>
-    );
+  if (unsettledOutcome) {
+    return <UnsettledPurchaseBar outcome={unsettledOutcome} />;
   }
   if (productState.errorMessage && !offlineReason) {
     return (
@@ -69,15 +60,10 @@ export function SubscribeBar({ productState, onPurchased }: SubscribeBarProps): 
   }
   return (
     <BottomActionBar hint={offlineReason ?? 'Renews automatically. Cancel anytime.'}>
-      {lastOutcome === 'pending' && (
-        <Notice title={PENDING_PURCHASE_MESSAGE.title} text={PENDING_PURCHASE_MESSAGE.message} />
-      )}
       {!!purchase.errorMessage && <Notice tone="danger" text={purchase.errorMessage} />}
       <Button
         label={product ? `Subscribe · ${formatProductPrice(product)}` : 'Subscribe'}
-        isLoading={
-          purchase.isRunning || lastOutcome === 'purchased' || (!product && !offlineReason)
-        }
+        isLoading={purchase.isRunning || isPurchased || (!product && !offlineReason)}
         disabled={!!offlineReason}
         onPress={purchase.run}
       />

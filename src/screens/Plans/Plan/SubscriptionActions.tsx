@@ -11,7 +11,7 @@ import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
 import { useAppTheme } from '../../../theme';
-import { STORE_NAMES } from './billingText';
+import { describeStore } from './billingText';
 import { useRestorePurchases } from './useRestorePurchases';
 
 interface SubscriptionActionsProps {
@@ -34,7 +34,7 @@ export function SubscriptionActions({ entitlement, now }: SubscriptionActionsPro
           role="link"
           leading={<IconTile icon={CreditCard} />}
           title="Manage subscription"
-          subtitle={`${describeRenewal(entitlement, now)} · ${STORE_NAMES[entitlement.billingStore]}`}
+          subtitle={`${describeRenewal(entitlement, now)} · ${describeStore(entitlement)}`}
           hasChevron
           onPress={() => openLink.run(billing.getManagementUrl(entitlement.billingStore))}
         />

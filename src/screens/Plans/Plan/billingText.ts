@@ -1,8 +1,8 @@
-import type { BillingStore } from '@tallystar/domain';
+import type { BillingStore, Entitlement } from '@tallystar/domain';
 import { formatCount } from '../../../format';
 import type { PremiumProduct } from '../../../services/billing/BillingService';
 
-export const STORE_NAMES: Record<BillingStore, string> = {
+const STORE_NAMES: Record<BillingStore, string> = {
   appStore: 'App Store',
   playStore: 'Google Play',
 };
@@ -11,6 +11,10 @@ export const PENDING_PURCHASE_MESSAGE = {
   title: 'Your purchase is pending',
   message: "Premium starts as soon as it's approved or paid.",
 };
+
+export function describeStore({ billingStore, isSandbox }: Entitlement): string {
+  return isSandbox ? `${STORE_NAMES[billingStore]} test purchase` : STORE_NAMES[billingStore];
+}
 
 /** "$3.99 a month" or "$9.99 every 3 months". */
 export function formatProductPrice({

@@ -1,5 +1,7 @@
 import { useAsyncAction, type AsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useAppStore } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
+import { purchaseSettled, selectUnsettledOutcome } from '../../../redux/plans/purchaseSlice';
 import type { RestoreOutcome } from '../../../services/billing/BillingService';
 import { showToast } from '../../../toast/showToast';
 import { PENDING_PURCHASE_MESSAGE } from './billingText';
@@ -18,8 +20,15 @@ const RESTORE_TOASTS: Record<Exclude<RestoreOutcome, 'cancelled'>, ToastContent>
 
 export function useRestorePurchases(): AsyncAction<[], void> {
   const { billing } = useServices();
+  const store = useAppStore();
   return useAsyncAction(async () => {
-    const outcome = await billing.restore();
+    const storeOutcome = await billing.restore();
+    // The App Store does not list a purchase that awaits a parent's approval.
+    const isPending = selectUnsettledOutcome(store.getState(), Date.now()) === 'pending';
+    const outcome = storeOutcome === 'nothingToRestore' && isPending ? 'pending' : storeOutcome;
+    if (outcome === 'restored' || outcome === 'nothingToRestore') {
+      store.dispatch(purchaseSettled());
+    }
     if (outcome !== 'cancelled') {
       showToast(RESTORE_TOASTS[outcome]);
     }

@@ -23,6 +23,7 @@ function buildSubscriptionPurchase({
   autoRenewingPlan = { autoRenewEnabled: true },
   accountToken,
   outOfAppPurchaseContext,
+  testPurchase,
 }) {
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
@@ -31,6 +32,7 @@ function buildSubscriptionPurchase({
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     externalAccountIdentifiers: accountToken && { obfuscatedExternalAccountId: accountToken },
     outOfAppPurchaseContext,
+    testPurchase,
     lineItems: [
       {
         productId,

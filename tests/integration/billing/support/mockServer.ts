@@ -1,15 +1,21 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
 /**
  * An HTTP server on an ephemeral loopback port, for the tests of one file. `handleRequest` returns
- * `{ status, body }`. Set `forcedReply` to such a reply, or to 'disconnect', to simulate a fault.
+ * `{ status, body }`. Set `forcedReply` to such a reply, 'disconnect' or 'hang' to simulate a fault,
+ * and `delayMs` for a late reply.
  */
 export function createMockServer(handleRequest) {
-  const mockServer = { url: '', forcedReply: null, requestCount: 0 };
-  const server = createServer((request, response) => {
+  const mockServer = { url: '', forcedReply: null, delayMs: 0, requestCount: 0 };
+  const server = createServer(async (request, response) => {
     mockServer.requestCount += 1;
     const reply = mockServer.forcedReply ?? handleRequest(request);
+    await setTimeout(mockServer.delayMs);
+    if (reply === 'hang') {
+      return;
+    }
     if (reply === 'disconnect') {
       request.destroy();
       return;
@@ -23,9 +29,9 @@ export function createMockServer(handleRequest) {
     mockServer.url = `http://127.0.0.1:${server.address().port}`;
   });
   beforeEach(() => {
-    Object.assign(mockServer, { forcedReply: null, requestCount: 0 });
+    Object.assign(mockServer, { forcedReply: null, delayMs: 0, requestCount: 0 });
   });
-  afterAll(() => once(server.close(), 'close'));
+  afterAll(() => server.close().closeAllConnections());
 
   return mockServer;
 }

@@ -8,27 +8,19 @@ import {
 } from '../media/support/photoScenarios';
 import { database, getDocument, runCommand } from '../support/testBackend';
 
-async function getMessageOfDeletedSender(text) {
+it("erases the text and the photo of a deleted account's message", async () => {
   const group = await createGroupWithMember();
   const { id } = await database.messages.add({
     groupId: group.groupId,
     senderId: group.userId,
-    text,
+    text: 'Done!',
     imageKey: buildChatKey(group),
   });
+
   await runCommand(group.userId, 'deleteAccount', {});
-  return getDocument('messages', id);
-}
 
-it("keeps the text of a deleted account's photo message", async () => {
-  const message = await getMessageOfDeletedSender('Done!');
-
-  expect(message).toMatchObject({ text: 'Done!', imageKey: null });
-  expect(message.removedAt).toBeUndefined();
-});
-
-it("removes a deleted account's message that was only a photo", async () => {
-  expect(await getMessageOfDeletedSender('')).toMatchObject({
+  expect(await getDocument('messages', id)).toMatchObject({
+    text: '',
     imageKey: null,
     removedAt: expect.any(Number),
   });
