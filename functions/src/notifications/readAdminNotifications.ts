@@ -5,6 +5,7 @@ import { readReferences } from '../database/documents';
 
 const ADMIN_REQUEST_TYPES: NotificationType[] = [
   'submissionReceived',
+  'taskCreditRequested',
   'redemptionRequested',
   'messageReported',
 ];

@@ -8,6 +8,6 @@ export function useActorName({ actorId, groupId, type }: UserNotification): stri
   if (!actor) {
     return status === 'loading' ? null : 'Someone';
   }
-  const isNameShown = actor.status === 'active' || type === 'memberLeft';
+  const isNameShown = actor.status === 'active' || type === 'memberJoined' || type === 'memberLeft';
   return (isNameShown && actor.displayName) || 'Former member';
 }

@@ -98,11 +98,14 @@ describe('the reports of two members', () => {
     expect(await listNotifications({ userId: group.creatorId })).toHaveLength(1);
   });
 
-  it("leave every admin's Activity when one admin removes the message", async () => {
-    await runCommand(adminId, 'removeMessage', input);
+  it.each(['removeMessage', 'dismissReport'])(
+    "leave every admin's Activity after one admin's %s",
+    async commandName => {
+      await runCommand(adminId, commandName, input);
 
-    expect(await listNotifications()).toEqual([]);
-  });
+      expect(await listNotifications()).toEqual([]);
+    },
+  );
 });
 
 it('answers a report of a removed message without notifying anyone', async () => {

@@ -85,6 +85,15 @@ describe("a submission's notification", () => {
   });
 });
 
+it("recordCompletion clears every admin's notification of a credit request", async () => {
+  const taskId = await addTask(group);
+  await runCommand(memberId, 'requestTaskCredit', { groupId, taskId });
+
+  await runCommand(adminId, 'recordCompletion', { groupId, taskId, userId: memberId });
+
+  expect(await listNotifications({ type: 'taskCreditRequested' })).toEqual([]);
+});
+
 it.each(['fulfillRedemption', 'cancelRedemption'])(
   "%s clears every admin's notification",
   async commandName => {

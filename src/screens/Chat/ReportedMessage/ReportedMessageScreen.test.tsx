@@ -31,6 +31,14 @@ it('removes the message after a confirmation', async () => {
   expect(listSentCommands(services)).toEqual([['removeMessage', PARAMS]]);
 });
 
+it('dismisses the report with Keep', async () => {
+  const { services } = await renderReport(MESSAGE);
+
+  await pressControl('Keep');
+
+  expect(listSentCommands(services)).toEqual([['dismissReport', PARAMS]]);
+});
+
 it("opens the message's chat", async () => {
   const { navigationActions } = await renderReport(MESSAGE);
 
@@ -38,7 +46,7 @@ it("opens the message's chat", async () => {
 
   expect(navigationActions[0].payload).toMatchObject({
     name: 'TaskChat',
-    params: { taskId: 'task-1' },
+    params: { taskId: 'task-1', reportedMessageId: MESSAGE.id },
   });
 });
 

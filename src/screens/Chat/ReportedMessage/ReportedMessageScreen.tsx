@@ -10,6 +10,7 @@ import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
+import { useCommand } from '../../../hooks/actions/useCommand';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
@@ -25,8 +26,18 @@ export function ReportedMessageScreen({
   const { document: message, ...messageState } = useDocument('messages', messageId, groupId);
   const offlineReason = useOfflineReason();
   const [messageToRemove, setMessageToRemove] = useState<Message | null>(null);
+  const dismissal = useCommand('dismissReport');
   const canRemove = message && membership && !findRemoveMessageError(message, membership);
-  const disabledReason = canRemove ? offlineReason : 'Only an admin can remove this message.';
+  const disabledReason = canRemove
+    ? offlineReason
+    : 'Only an admin can keep or remove this message.';
+
+  async function dismissReport(): Promise<void> {
+    const outcome = await dismissal.run({ groupId, messageId });
+    if (outcome.isSuccess && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   function openChat({ channelType, channelId }: Message): void {
     const params = { reportedMessageId: messageId };
@@ -56,7 +67,13 @@ export function ReportedMessageScreen({
           </FormScrollView>
           <BottomActionBar hint={disabledReason}>
             <ButtonRow>
-              <Button label="Keep" variant="tint" onPress={navigation.goBack} />
+              <Button
+                label="Keep"
+                variant="tint"
+                disabled={!!disabledReason}
+                isLoading={dismissal.isRunning}
+                onPress={dismissReport}
+              />
               <Button
                 label="Remove"
                 variant="danger"
