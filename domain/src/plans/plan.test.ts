@@ -77,3 +77,12 @@ describe("a creator's expired entitlement", () => {
     );
   });
 });
+
+it('dates the lapse of a group whose new creator has never subscribed', () => {
+  const previousStatus = { active: true, expiresAt: NOW + 1 };
+
+  expect(getGroupEntitlement(undefined, NOW, previousStatus)).toEqual({
+    active: false,
+    expiresAt: NOW,
+  });
+});

@@ -55,8 +55,8 @@ export function isEntitlementActive(
 }
 
 /**
- * What a group stores of its creator's entitlement. `previousStatus` is what it stored so far. A group
- * that never had Premium gets no expiry date, which would read as a lapse.
+ * What a group stores of its creator's entitlement. `previousStatus` is what it stored so far. A
+ * free group has an expiry date only if it has had Premium.
  */
 export function getGroupEntitlement(
   creatorEntitlement: EntitlementStatus | undefined,
@@ -64,8 +64,13 @@ export function getGroupEntitlement(
   previousStatus = NO_ENTITLEMENT,
 ): EntitlementStatus {
   const status = copyEntitlementStatus(creatorEntitlement);
-  const hasHadPremium = previousStatus.active || previousStatus.expiresAt !== null;
-  return hasHadPremium || isEntitlementActive(status, now) ? status : NO_ENTITLEMENT;
+  if (isEntitlementActive(status, now)) {
+    return status;
+  }
+  if (isEntitlementActive(previousStatus, now)) {
+    return { active: status.active, expiresAt: status.expiresAt ?? now };
+  }
+  return { active: false, expiresAt: previousStatus.expiresAt };
 }
 
 /** The active candidate that expires last or, when none is active, the one that expired last. */

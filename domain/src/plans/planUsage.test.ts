@@ -3,10 +3,12 @@ import { hasPremiumLapsed } from './planUsage';
 
 const NOW = Date.UTC(2027, 0, 20);
 const USAGE_AT_FREE_LIMITS = { memberCount: 5, openTaskCount: 10, groupRewardCount: 0 };
-const FREE_GROUP = { entitlement: { active: false, expiresAt: null } };
+const LAPSED_GROUP = { entitlement: { active: false, expiresAt: NOW - 100 * DAY_MS } };
 
-it('reports no lapse for a free group at its limits', () => {
-  expect(hasPremiumLapsed(FREE_GROUP, USAGE_AT_FREE_LIMITS, NOW)).toBe(false);
+it('reports no lapse for a group that never had Premium, even above a limit', () => {
+  const group = { entitlement: { active: false, expiresAt: null } };
+
+  expect(hasPremiumLapsed(group, { ...USAGE_AT_FREE_LIMITS, openTaskCount: 11 }, NOW)).toBe(false);
 });
 
 it('reports no lapse for a premium group above the free limits', () => {
@@ -16,9 +18,9 @@ it('reports no lapse for a premium group above the free limits', () => {
 });
 
 it.each([{ memberCount: 6 }, { openTaskCount: 11 }, { groupRewardCount: 1 }])(
-  'reports a lapse for a free group with %j',
+  'reports an old lapse for a group with %j',
   excessUsage => {
-    expect(hasPremiumLapsed(FREE_GROUP, { ...USAGE_AT_FREE_LIMITS, ...excessUsage }, NOW)).toBe(
+    expect(hasPremiumLapsed(LAPSED_GROUP, { ...USAGE_AT_FREE_LIMITS, ...excessUsage }, NOW)).toBe(
       true,
     );
   },

@@ -18,16 +18,15 @@ function exceedsFreePlan({ memberCount, openTaskCount, groupRewardCount }: PlanU
   );
 }
 
-/**
- * True for a free group whose entitlement ended recently, or that has more than the free plan
- * allows. Only the latter reveals a transfer to a creator who has never subscribed.
- */
+/** True for a group that lost Premium recently, or still has more than the free plan allows. */
 export function hasPremiumLapsed(
   group: { entitlement: EntitlementStatus },
   usage: PlanUsage,
   now: number,
 ): boolean {
   const { expiresAt } = group.entitlement;
-  const hasEndedRecently = expiresAt !== null && now - expiresAt < RECENT_LAPSE_MS;
-  return !isPremiumGroup(group, now) && (hasEndedRecently || exceedsFreePlan(usage));
+  if (expiresAt === null || isPremiumGroup(group, now)) {
+    return false;
+  }
+  return now - expiresAt < RECENT_LAPSE_MS || exceedsFreePlan(usage);
 }

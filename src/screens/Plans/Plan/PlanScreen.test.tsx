@@ -73,7 +73,10 @@ it('does not count a finished item toward the calendar limit', async () => {
 it('lists joining, but not adding tasks, as paused after a lapse with 8 members and no tasks', async () => {
   const services = createPlanServices();
   const memberIds = Array.from({ length: 8 }, (_, index) => `user-${index + 1}`);
-  services.database.setDocument('groups', buildGroup({ memberIds }));
+  services.database.setDocument(
+    'groups',
+    buildGroup({ memberIds, entitlement: { active: false, expiresAt: 0 } }),
+  );
 
   await renderPlan(services);
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useAppDispatch } from '../../../hooks/common/storeHooks';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
@@ -29,23 +28,21 @@ export function UnsettledPurchaseBar({
           text="Premium starts once that's done, so don't pay again."
         />
       )}
-      <ButtonRow>
-        {/* The App Store never reports that a parent declined. */}
-        {isPending && (
-          <Button
-            label="It was declined"
-            variant="text"
-            onPress={() => dispatch(purchaseSettled())}
-          />
-        )}
+      <Button
+        label="Check again"
+        variant="tint"
+        isLoading={restorePurchases.isRunning}
+        disabled={!!offlineReason}
+        onPress={restorePurchases.run}
+      />
+      {/* The App Store never reports that a parent declined. */}
+      {isPending && (
         <Button
-          label="Check again"
-          variant="tint"
-          isLoading={restorePurchases.isRunning}
-          disabled={!!offlineReason}
-          onPress={restorePurchases.run}
+          label="It was declined"
+          variant="text"
+          onPress={() => dispatch(purchaseSettled())}
         />
-      </ButtonRow>
+      )}
     </BottomActionBar>
   );
 }
