@@ -11,7 +11,7 @@ import {
 import type { Approval, Enrollment } from './enrollment';
 import { getMissTime } from './missedWork';
 
-export const OWN_REVOCATION_WINDOW_MS = 10 * MINUTE_MS;
+const OWN_REVOCATION_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Whether a submission of `enrollment` at `now` is paid without an admin's decision. */
 export function isApprovalAutomatic(task: Task, enrollment: Enrollment, now: number): boolean {

@@ -46,3 +46,13 @@ it("merges the enrollees' histories, newest first", () => {
     { userId: 'first', type: 'submitted' },
   ]);
 });
+
+it('lists an automatic approval above the submission of the same time', () => {
+  const history = ['submitted', 'autoApproved'].map(type =>
+    buildEnrollmentEvent(type, { at: 100 }),
+  );
+
+  const events = listTaskHistory([buildEnrollment({ history })]);
+
+  expect(events.map(({ type }) => type)).toEqual(['autoApproved', 'submitted']);
+});

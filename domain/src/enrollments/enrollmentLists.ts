@@ -32,13 +32,17 @@ export function listRejections({ history }: Enrollment): EnrollmentEvent[] {
 
 /** The events of all of a task's enrollments, newest first. */
 export function listTaskHistory(enrollments: Enrollment[]): TaskHistoryEvent[] {
-  return enrollments
-    .flatMap(({ history, userId }) =>
-      history.map(event => ({
-        ...event,
-        id: `${userId}_${event.submissionNumber}_${event.type}`,
-        userId,
-      })),
-    )
-    .sort((first, second) => second.at - first.at);
+  return (
+    enrollments
+      .flatMap(({ history, userId }) =>
+        history.map(event => ({
+          ...event,
+          id: `${userId}_${event.submissionNumber}_${event.type}`,
+          userId,
+        })),
+      )
+      // A submission and its automatic approval have the same `at`, and the sort is stable.
+      .reverse()
+      .sort((first, second) => second.at - first.at)
+  );
 }

@@ -43,10 +43,7 @@ export function hasCounts(counts: StatisticsCounts): boolean {
   return COUNT_NAMES.some(name => counts[name] !== 0);
 }
 
-export function subtractCounts(
-  minuend: StatisticsCounts,
-  subtrahend: StatisticsCounts,
-): StatisticsCounts {
+function subtractCounts(minuend: StatisticsCounts, subtrahend: StatisticsCounts): StatisticsCounts {
   const difference = { ...minuend };
   for (const name of COUNT_NAMES) {
     difference[name] -= subtrahend[name];

@@ -1,6 +1,6 @@
 import type { Approval, EnrollmentChange, EnrollmentState } from '../enrollments/enrollment';
 
-export type EnrolleeState = Exclude<EnrollmentState, 'withdrawn'>;
+type EnrolleeState = Exclude<EnrollmentState, 'withdrawn'>;
 
 export interface TaskApproval extends Approval {
   userId: string;

@@ -2,7 +2,6 @@ import {
   getEnrollmentId,
   getProgressId,
   listSubmittedProgress,
-  TASK_PHOTO_SUBTASK_ID,
   type Enrollment,
   type SubtaskProgress,
 } from '@tallystar/domain';
@@ -29,8 +28,7 @@ export function deleteSubmittedProgress(
   { database, transaction }: TransactionContext,
   { id, submission }: Enrollment,
 ): void {
-  const subtaskIds = submission?.subtasks.map(subtask => subtask.id) ?? [];
-  for (const subtaskId of [...subtaskIds, TASK_PHOTO_SUBTASK_ID]) {
+  for (const { subtaskId } of submission ? listSubmittedProgress(submission) : []) {
     transaction.delete(database.progress.doc(getProgressId(id, subtaskId)));
   }
 }

@@ -17,7 +17,10 @@ function isPastDeadline(model, { deadline }, delayMs = 0) {
 }
 
 function lacksCapacity({ task, state }) {
-  return state === 'withdrawn' && (task.isAssigned || countEnrollees(task) >= task.maxEnrollees);
+  return (
+    state === 'withdrawn' &&
+    (task.assignees.length > 0 || countEnrollees(task) >= task.maxEnrollees)
+  );
 }
 
 function listUnsubmitted(model, { includesEnded }) {
@@ -135,7 +138,8 @@ export const APPROVAL_OPERATIONS = {
       if (!request) {
         return false;
       }
-      Object.assign(enrollment, { state: 'enrolled', isReviewRequired: true });
+      enrollment.state = enrollment.member.isActive ? 'enrolled' : 'withdrawn';
+      enrollment.isReviewRequired = true;
       return true;
     },
   },

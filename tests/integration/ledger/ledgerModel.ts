@@ -75,7 +75,7 @@ export function countEnrollees(task) {
 
 export function closeFullyApprovedTasks(model) {
   for (const task of model.tasks) {
-    const capacity = task.isAssigned ? countEnrollees(task) : task.maxEnrollees;
+    const capacity = task.assignees.length > 0 ? countEnrollees(task) : task.maxEnrollees;
     const approvedCount = task.enrollments.filter(({ state }) => state === 'approved').length;
     if (task.isOpen && approvedCount > 0 && approvedCount === capacity) {
       Object.assign(task, { isOpen: false, isClosedByApproval: true });

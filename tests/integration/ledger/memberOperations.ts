@@ -1,6 +1,6 @@
 import { deleteReceipt, runAs } from '../rewards/rewardFixtures';
 import { collectOutcomes } from '../support/testBackend';
-import { listEnrollments, sendCommand } from './ledgerModel';
+import { sendCommand } from './ledgerModel';
 
 // `ledgerModel.test.ts` describes the shape of an operation.
 
@@ -17,6 +17,17 @@ const DECISION_COMMAND_NAMES = ['approveEnrollment', 'approveEnrollments', 'revo
 
 function listActiveMembers(model) {
   return model.members.filter(member => member.isActive);
+}
+
+function releaseFormerMember(task, member) {
+  const enrollment = task.enrollments.find(other => other.member === member);
+  const isEnrolled = enrollment.state === 'enrolled';
+  if (isEnrolled) {
+    enrollment.state = 'withdrawn';
+  }
+  if (isEnrolled || (task.isOpen && task.assignees.includes(member))) {
+    task.assignees = task.assignees.filter(({ isActive }) => isActive);
+  }
 }
 
 function resendRequest(model, { caller, name, input, requestId }) {
@@ -52,11 +63,7 @@ export const MEMBER_OPERATIONS = {
     async run(model, member) {
       await sendCommand(model, member, 'leaveGroup', {});
       member.isActive = false;
-      for (const enrollment of listEnrollments(model, 'enrolled')) {
-        if (enrollment.member === member) {
-          enrollment.state = 'withdrawn';
-        }
-      }
+      model.tasks.forEach(task => releaseFormerMember(task, member));
       return true;
     },
   },

@@ -26,7 +26,7 @@ function getEndedViolations(model, reward) {
 
 export const REWARD_OPERATIONS = {
   addReward: {
-    weight: 4,
+    weight: 6,
     // With few active rewards, each collects stars from several members.
     listTargets: model =>
       ['individual', 'group'].filter(
@@ -164,7 +164,7 @@ export const REWARD_OPERATIONS = {
   },
 
   fulfillRedemption: {
-    weight: 2,
+    weight: 5,
     listTargets: listRedemptions,
     async run(model, redemption) {
       const input = { redemptionId: redemption.id };
@@ -180,7 +180,7 @@ export const REWARD_OPERATIONS = {
   },
 
   cancelRedemption: {
-    weight: 3,
+    weight: 7,
     listTargets: listRedemptions,
     async run(model, redemption) {
       const input = { redemptionId: redemption.id };

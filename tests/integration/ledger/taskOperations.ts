@@ -24,14 +24,14 @@ export const TASK_OPERATIONS = {
     listTargets: model => [model.members.filter(member => member.isActive).slice(0, MAX_ENROLLEES)],
     async run(model, members, step) {
       const fields = buildTaskFields(model, step);
-      const isAssigned = step.isAssigned && members.length > 0;
-      const userIds = isAssigned ? members.map(({ userId }) => userId) : [];
+      const assignees = step.isAssigned ? members : [];
+      const userIds = assignees.map(({ userId }) => userId);
       const { result } = await sendCommand(model, model.admin, 'addTask', {
         ...TASK_DEFAULTS,
         ...fields,
-        assignment: isAssigned ? { mode: 'all', userIds } : null,
+        assignment: userIds.length > 0 ? { mode: 'all', userIds } : null,
       });
-      const task = { ...fields, id: result.taskId, isAssigned, isOpen: true, enrollments: [] };
+      const task = { ...fields, id: result.taskId, assignees, isOpen: true, enrollments: [] };
       task.enrollments = model.members.map(member => ({
         id: getEnrollmentId(task.id, member.userId),
         task,
