@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './time';
 
-/** The time from a command's first attempt to its deadline. */
+/** The time from the start of a command to its deadline. */
 export const COMMAND_LIFETIME_MS = 2 * MINUTE_MS;
 
 /** The reply of the `resolveCommand` callable. A command that is not executed by then never is. */

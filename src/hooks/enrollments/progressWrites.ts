@@ -1,8 +1,17 @@
 import type { ProgressEntries } from '@tallystar/domain';
 import type { OutboxEntry } from '../../redux/outbox/outboxEntry';
+import { selectEntriesOfType, selectFailedDependency } from '../../redux/outbox/outboxSelectors';
+import type { RootState } from '../../redux/store';
 
 /** A queued tick or proof photo. */
 export type ProgressWrite = OutboxEntry<'tick' | 'proofPhoto'>;
+
+/** Leaves out a write that failed along with an enrollment command, whose result covers it. */
+export function selectProgressWrites(state: RootState): ProgressWrite[] {
+  return selectEntriesOfType(state, 'tick', 'proofPhoto').filter(
+    write => !selectFailedDependency(state, write),
+  );
+}
 
 export function filterTaskWrites(writes: ProgressWrite[], taskId: string): ProgressWrite[] {
   return writes.filter(({ content }) => content.target.taskId === taskId);

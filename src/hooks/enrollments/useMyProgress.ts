@@ -8,11 +8,15 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { buildMyEnrollmentsQuery, buildMyProgressQuery } from '../../queries/enrollmentQueries';
 import { selectOverlayCommands } from '../../redux/outbox/enrollmentOverlay';
-import { selectEntriesOfType } from '../../redux/outbox/outboxSelectors';
 import { useAppSelector } from '../common/storeHooks';
 import { useUserId } from '../common/useUserId';
 import { useQuery, type LoadState } from '../data/useQuery';
-import { applyProgressWrites, filterTaskWrites, type ProgressWrite } from './progressWrites';
+import {
+  applyProgressWrites,
+  filterTaskWrites,
+  selectProgressWrites,
+  type ProgressWrite,
+} from './progressWrites';
 
 /** `status` is that of the ticks and photos. */
 interface MyProgress extends LoadState {
@@ -40,10 +44,7 @@ export function useMyProgress(groupId: string, source: Task | Task[]): MyProgres
   const progressQuery = useQuery(tasks.map(({ id }) => buildMyProgressQuery(groupId, userId, id)));
   const { documents: enrollments } = useQuery(buildMyEnrollmentsQuery(groupId, userId));
   const commands = useAppSelector(selectOverlayCommands);
-  const writes = useAppSelector(
-    state => selectEntriesOfType(state, 'tick', 'proofPhoto'),
-    shallowEqual,
-  );
+  const writes = useAppSelector(selectProgressWrites, shallowEqual);
 
   // Work that was enrolled offline, or that has no requirement, must not wait for a connection.
   const needsStoredProgress = tasks.some(

@@ -23,6 +23,13 @@ export function selectEntry(state: RootState, id: string): OutboxEntry | undefin
   return state.outbox.entities[id];
 }
 
+export function selectFailedDependency(
+  state: RootState,
+  { failedDependencyId }: OutboxEntry,
+): OutboxEntry | undefined {
+  return failedDependencyId ? selectEntry(state, failedDependencyId) : undefined;
+}
+
 export function selectEntriesOfType<Type extends EntryType>(
   state: RootState,
   ...types: Type[]
@@ -31,7 +38,7 @@ export function selectEntriesOfType<Type extends EntryType>(
 }
 
 /** The entries that overlay the cache. A failed one has lost its optimistic state. */
-export function selectOverlayEntries<Type extends EntryType>(
+function selectOverlayEntries<Type extends EntryType>(
   state: RootState,
   ...types: Type[]
 ): OutboxEntry<Type>[] {

@@ -5,6 +5,7 @@ export const buildStyles = defineStyles(({ radii, spacing }) => ({
     gap: spacing.sm,
     marginHorizontal: spacing.gutter,
     marginTop: spacing.md,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

@@ -80,8 +80,8 @@ export function CreditDecision({ group, task, userId }: CreditDecisionProps): Re
           <Notice tone="success" title={`${name} got ${formatStars(approval.stars)} for this`} />
         ) : (
           <Notice
-            title={`${name} finished this without a connection`}
-            text="When their phone was back online, the task had closed or its spots were taken."
+            title={`${name} says this is done`}
+            text="Their work arrived after the task had closed or their spot had gone."
           />
         )}
       </FormScrollView>

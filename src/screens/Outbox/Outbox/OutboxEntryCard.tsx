@@ -13,7 +13,7 @@ import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { describeEntry } from '../../../hooks/outbox/describeEntry';
 import { describeEntryStatus } from '../../../hooks/outbox/describeEntryStatus';
 import { getEntryPhoto, isEntryPending, type OutboxEntry } from '../../../redux/outbox/outboxEntry';
-import { selectEntry } from '../../../redux/outbox/outboxSelectors';
+import { selectFailedDependency } from '../../../redux/outbox/outboxSelectors';
 import { useStyles } from '../../../theme';
 import { EntryButtons } from './EntryButtons';
 import { getEntryLocation, selectLocationText } from './entryLocation';
@@ -42,9 +42,7 @@ export function OutboxEntryCard({ entry, onDiscard }: OutboxEntryCardProps): Rea
   const photo = getEntryPhoto(entry.content);
   const location = getEntryLocation(entry.content);
   const locationText = useAppSelector(state => selectLocationText(state, location));
-  const failedDependency = useAppSelector(
-    state => entry.failedDependencyId && selectEntry(state, entry.failedDependencyId),
-  );
+  const failedDependency = useAppSelector(state => selectFailedDependency(state, entry));
 
   function describeStatus(): string {
     if (failedDependency) {
