@@ -48,7 +48,10 @@ export function usePagedQuery<Name extends CollectionName>(
 ): QueryState<Documents[Name]> & PagingState {
   const queryKey = query && getQueryKey(query);
   const [paging, setPaging] = useState({ queryKey, cursors: [] as QueryCursor[] });
-  const cursors = paging.queryKey === queryKey ? paging.cursors : [];
+  if (paging.queryKey !== queryKey) {
+    setPaging({ queryKey, cursors: [] });
+  }
+  const { cursors } = paging;
 
   // Only the first page is persisted, so its listener stays open while the others are shown.
   const { status, retry } = useQuery<Name>(query);

@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCalendarDate, formatStars, formatTimeAgo, joinDetails } from '../../../format';
+import { formatCalendarDate, formatNumber, formatTimeAgo, joinDetails } from '../../../format';
 import { formatRewardCash } from '../../../format/formatRewards';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import type { MembersState } from '../../../hooks/groups/useMembers';
@@ -56,7 +56,7 @@ export const RedemptionCard = memo(function RedemptionCard({
   const recipient = userId === null ? 'Everyone' : getMember(userId).label;
   const paidStars = redemption.shares.find(share => share.userId === payerId)?.stars;
   const isShare = userId === null && paidStars !== undefined;
-  const payer = isShare ? `Your share of ${formatStars(redemption.stars)}` : recipient;
+  const payer = isShare ? `Your share of ${formatNumber(redemption.stars)}` : recipient;
   const starPill = <StarPill stars={paidStars ?? redemption.stars} />;
 
   const details = (

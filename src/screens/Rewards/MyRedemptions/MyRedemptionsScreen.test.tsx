@@ -38,7 +38,7 @@ describe('MyRedemptionsScreen', () => {
     await renderRedemptions([buildRedemption({ userId: null, stars: 100, shares })]);
 
     expect(screen.getByLabelText('40 stars')).toBeOnTheScreen();
-    expect(screen.getByText(/^Your share of 100 stars/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Your share of 100/)).toBeOnTheScreen();
   });
 
   it('leads to the rewards when it is empty', async () => {
