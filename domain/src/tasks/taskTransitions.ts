@@ -12,7 +12,7 @@ import { listUnsubmittedUserIds, moveEnrollee } from './taskEnrollees';
 
 // Each function returns the task as it should be stored, with its enrollee lists.
 
-export function enrollUsers(task: Task, userIds: string[]): Task {
+function enrollUsers(task: Task, userIds: string[]): Task {
   const enrolleeIds = listEnrolleeIds(task);
   return userIds
     .filter(userId => !enrolleeIds.includes(userId))

@@ -35,6 +35,6 @@ export async function startSeries(
   });
 
   await saveTaskUpdates(context, [{ storedTask, task: currentTask }]);
-  // The second occurrence is due at `startAt`, also when that has already passed.
+  // The job creates the second occurrence from `startAt` on, also when that has already passed.
   transaction.set(database.taskSeries.doc(series.id), { ...series, nextRunAt: startAt });
 }

@@ -1,16 +1,17 @@
 import { addDays, getDay, listEnrolleeIds } from '@tallystar/domain';
 import { expectInvariants } from '../ledger/expectInvariants';
-import { getDocument, listDocuments, setSubscription } from '../support/testBackend';
+import { getDocument, listDocuments } from '../support/testBackend';
 import { DAILY_RECURRENCE, insertOpenTasks } from '../tasks/taskFixtures';
 import { createRotationModel, expectTurn } from './rotationModel';
-import { addSeries, createGroupFixture, getSeries, getTimeAt } from './seriesFixtures';
+import { addSeries, createGroupFixture, getSeries, getTimeAt, runAsAdmin } from './seriesFixtures';
 
 /** With these, only two of the four series fit in the free plan. */
 const OTHER_OPEN_TASK_COUNT = 8;
 
 export function setPremium(model, active) {
   model.isPremium = active;
-  return setSubscription(model.creatorId, { active, expiresAt: getTimeAt(3650) });
+  const purchaseToken = JSON.stringify({ active, expiresAt: getTimeAt(3650) });
+  return runAsAdmin(model, 'syncEntitlement', { billingStore: 'appStore', purchaseToken });
 }
 
 /** The model is also a fixture. The members of `stableIds` are never removed, or absent alone. */
