@@ -93,7 +93,7 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['editReward', 'admin', { groupId, rewardId, ...REWARD_FIELDS, expectedStock: null }],
     ['archiveReward', 'admin', { groupId, rewardId }],
     ['fulfillRedemption', 'admin', { groupId, redemptionId, note: 'Paid' }],
-    ['cancelRedemption', 'admin', { groupId, redemptionId }],
+    ['cancelRedemption', 'admin', { groupId, redemptionId, reason: 'Sold out' }],
     ['dismissReport', 'admin', { groupId, messageId }],
     // The message is not the caller's. Members may remove only their own.
     ['removeMessage', 'admin', { groupId, messageId }],
@@ -112,6 +112,7 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['requestTaskCredit', 'member', { groupId, taskId }],
     ['redeemReward', 'member', { groupId, rewardId, expectedCost: 30, expectedTerms }],
     ['contributeStars', 'member', { groupId, rewardId, stars: 10, expectedTerms }],
+    ['setPinnedReward', 'member', { groupId, rewardId }],
     ['reportMessage', 'member', { groupId, messageId }],
     ['reserveCalendarExport', 'member', target],
     ['releaseCalendarExport', 'member', target],

@@ -35,7 +35,10 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
   });
 
   it('passes auditBalances', async () => {
-    expect(await auditBalances(database)).toEqual({ processedCount: 2, failedCount: 0 });
+    expect(await auditBalances(database, Date.now())).toEqual({
+      processedCount: 2,
+      failedCount: 0,
+    });
     expect(logger.error).not.toHaveBeenCalled();
   });
 
