@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber, formatStars, joinDetails } from '../../../format';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles, type TextTone } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';
 import { CountBadge } from '../../ui/CountBadge/CountBadge';
@@ -27,7 +28,7 @@ export interface TaskRowProps extends Pick<
   onPress?(): void;
 }
 
-const STAR_ICON_SIZE = 14;
+const STAR_ICON_SIZE = 13;
 
 /** A task as one row of a `ListCard` or `ListCardCell`. */
 export function TaskRow({
@@ -42,6 +43,7 @@ export function TaskRow({
 }: TaskRowProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const accessibilityLabel = [
     task.title,
     formatStars(stars),
@@ -71,7 +73,11 @@ export function TaskRow({
           <View style={styles.star}>
             <StarIcon size={STAR_ICON_SIZE} />
           </View>
-          <AppText variant="caption" tone={detailsTone} style={styles.detailsText}>
+          <AppText
+            variant={isNarrow ? 'footnote' : 'caption'}
+            tone={detailsTone}
+            style={styles.detailsText}
+          >
             {joinDetails(formatNumber(stars), details)}
           </AppText>
         </View>

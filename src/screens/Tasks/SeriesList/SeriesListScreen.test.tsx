@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSeries } from '../../../../tests/support/buildSeries';
 import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
-import { fillField, pressControl } from '../../../../tests/support/interactions';
+import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildActiveSeriesQuery } from '../../../queries/seriesQueries';
 import { SeriesListScreen } from './SeriesListScreen';
@@ -47,6 +47,7 @@ describe('pausing', () => {
   let services;
 
   beforeEach(async () => {
+    jest.useFakeTimers({ now: Date.parse('2027-01-08T12:00') });
     services = await renderSeries();
     await pressControl('Options for Bins');
     await pressControl('Pause repeating');
@@ -62,13 +63,13 @@ describe('pausing', () => {
 
   it('lasts to the end of the chosen day', async () => {
     await pressControl('Last day off, Not set');
-    await fillField('Last day off', '2099-01-10T12:00');
+    await pressControl('In 1 week', 'radio');
     await pressControl('Done');
 
     await pressControl('Pause');
 
     expect(listSentCommands(services)).toEqual([
-      ['pauseSeries', { ...SERIES_INPUT, resumeAt: Date.parse('2099-01-11T00:00') }],
+      ['pauseSeries', { ...SERIES_INPUT, resumeAt: Date.parse('2027-01-16T00:00') }],
     ]);
   });
 });

@@ -17,7 +17,10 @@ function renderWithSubtasks(subtaskIds, progress = []) {
     photoRequired: false,
     position,
   }));
-  return renderTaskEditor({ task: buildTask({ subtasks, enrolledUserIds: ['user-2'] }), progress });
+  return renderTaskEditor({
+    task: buildTask({ groupId: 'group-1', subtasks, enrolledUserIds: ['user-2'] }),
+    progress,
+  });
 }
 
 it('inserts the next subtask on Enter', async () => {

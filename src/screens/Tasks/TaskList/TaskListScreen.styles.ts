@@ -1,6 +1,7 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
+  narrowContent: { paddingHorizontal: spacing.sm },
   header: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
   heading: { paddingBottom: spacing.sm },
   laterHeading: { paddingTop: spacing.lg },

@@ -7,6 +7,7 @@ import { PagingIndicator } from '../../../components/common/PagingIndicator/Pagi
 import { PartialListNotice } from '../../../components/common/PartialListNotice/PartialListNotice';
 import { CompletableTaskRow } from '../../../components/tasks/CompletableTaskRow/CompletableTaskRow';
 import { CardList } from '../../../components/ui/CardList/CardList';
+import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
 import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton/ListSkeleton';
@@ -16,6 +17,7 @@ import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useRetainedTasks } from '../../../hooks/tasks/useRetainedTasks';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { AdminLinks } from './AdminLinks';
 import { buildTaskListRows, type TaskListRow } from './buildTaskListRows';
@@ -31,6 +33,8 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const { group, membership, isAdmin } = useGroup(groupId);
+  const contentStyle = useListContentStyle({ hasTabBar: true, hasFloatingButton: isAdmin });
+  const isNarrow = useIsNarrowWindow();
   const { countsByChannelId } = useUnreadCounts(groupId);
   const setup = useGroupSetup(groupId, now);
 
@@ -111,8 +115,7 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
     <>
       <CardList
         isJoined
-        hasTabBar
-        hasFloatingButton={isAdmin}
+        contentContainerStyle={[contentStyle, isNarrow && styles.narrowContent]}
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={
@@ -142,7 +145,9 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
         }
         onEndReached={hasSearchText ? undefined : paging.loadMore}
       />
-      {isAdmin && <FloatingActionButton label="New task" onPress={openEditor} />}
+      {isAdmin && searchText === null && (
+        <FloatingActionButton label="New task" onPress={openEditor} />
+      )}
     </>
   );
 }

@@ -10,7 +10,6 @@ import {
 } from '@tallystar/domain';
 import { useUserId } from '../../../../hooks/common/useUserId';
 import { useQuery } from '../../../../hooks/data/useQuery';
-import { useMyProgress } from '../../../../hooks/enrollments/useMyProgress';
 import { useMembers, type MemberIdentity } from '../../../../hooks/groups/useMembers';
 import { buildTaskProgressQuery } from '../../../../queries/enrollmentQueries';
 import { useTaskEnrollments } from '../useTaskEnrollments';
@@ -19,7 +18,7 @@ export interface Enrollee extends MemberIdentity {
   id: string;
   state: EnrollmentState | null;
   enrollment: Enrollment | undefined;
-  /** Null while the enrollee's progress is unknown. */
+  /** Null while the enrollee's progress is unknown, and for the user, who sees their checklist. */
   tickedCount: number | null;
   /** The proof of the latest submission, also after its rejection. */
   photos: SubmittedPhoto[];
@@ -30,7 +29,6 @@ export function useEnrollees(task: Task): Enrollee[] {
   const myUserId = useUserId();
   const { getMember } = useMembers(task.groupId);
   const { getEnrollment } = useTaskEnrollments(task);
-  const myProgress = useMyProgress(task.groupId, task);
   const hasOthersProgress =
     task.subtasks.length > 0 && listUnsubmittedUserIds(task).some(userId => userId !== myUserId);
   const taskProgress = useQuery(
@@ -38,12 +36,9 @@ export function useEnrollees(task: Task): Enrollee[] {
   );
 
   function getTickedCount(userId: string): number | null {
-    const isMine = userId === myUserId;
-    const { status } = isMine ? myProgress : taskProgress;
-    const entries = isMine
-      ? myProgress.getProgress(task.id)
-      : taskProgress.documents.filter(entry => entry.userId === userId);
-    return status === 'ready' ? countTickedSubtasks(task, entries) : null;
+    const { status, documents } = taskProgress;
+    const entries = documents.filter(entry => entry.userId === userId);
+    return status === 'ready' && userId !== myUserId ? countTickedSubtasks(task, entries) : null;
   }
 
   return listEnrolleeIds(task)
