@@ -22,6 +22,7 @@ test('two new users get from sign-up to a redeemed reward', async ({ openApp }) 
     await getButton(creatorPage, 'New task').click();
     await getField(creatorPage, 'Title').fill('Paint the fence');
     await getField(creatorPage, 'Stars').fill('20');
+    await getButton(creatorPage, 'Description and subtasks').click();
     await getButton(creatorPage, 'Add a subtask').click();
     await creatorPage.keyboard.type('Sand it\nPaint it');
     await getButton(creatorPage, 'Save task').click();
@@ -55,7 +56,9 @@ test('two new users get from sign-up to a redeemed reward', async ({ openApp }) 
     await memberPage.getByRole('checkbox', { name: 'Paint it' }).click();
     await getButton(memberPage, 'Submit').click();
     await getButton(memberPage, 'Back').click();
-    await expect(getButton(memberPage, /^Paint the fence, 20 stars, Submitted/)).toBeVisible();
+    await expect(
+      getButton(memberPage, /^Paint the fence, 20 stars, waiting for approval/),
+    ).toBeVisible();
     await expect(getButton(memberPage, '0 stars, Star history')).toBeVisible();
   });
 

@@ -5,6 +5,7 @@ import { useDocument } from '../../../hooks/data/useDocument';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { TaskRow } from '../../tasks/TaskRow/TaskRow';
 import { ListRow } from '../../ui/ListRow/ListRow';
+import { NonShrinkingView } from '../../ui/NonShrinkingView/NonShrinkingView';
 import { describeMemberTask } from './describeMemberTask';
 import { MemberTaskAction } from './MemberTaskAction';
 
@@ -34,13 +35,16 @@ export function MemberTaskRow({
   }
   const { text, tone } = describeMemberTask(task, userId, now);
   return (
-    <TaskRow
-      task={task}
-      stars={findApproval(task, userId)?.stars}
-      details={joinDetails(memberName, text)}
-      detailsTone={tone}
-      {...(isNarrow && { leading: null })}
-      action={<MemberTaskAction key={`${taskId}/${userId}`} task={task} userId={userId} />}
-    />
+    // The key resets the state when a list recycles the row.
+    <NonShrinkingView key={`${taskId}/${userId}`}>
+      <TaskRow
+        task={task}
+        stars={findApproval(task, userId)?.stars}
+        details={joinDetails(memberName, text)}
+        detailsTone={tone}
+        {...(isNarrow && { leading: null })}
+        action={<MemberTaskAction task={task} userId={userId} />}
+      />
+    </NonShrinkingView>
   );
 }

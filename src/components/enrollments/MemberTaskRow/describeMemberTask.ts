@@ -27,7 +27,7 @@ export function describeMemberTask(task: Task, userId: string, now: number): Tas
     case 'enrolled':
       return describeDeadline(task, now);
     case 'submitted':
-      return { text: 'waiting for approval', tone: 'secondary' };
+      return { text: 'submitted', tone: 'secondary' };
     case 'approved':
       return { text: 'earned', tone: 'primary' };
     case 'missed':

@@ -7,6 +7,7 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginTop: spacing.xs,
     paddingVertical: spacing.xs,
   },
   headingTitle: { flex: 1 },

@@ -26,7 +26,7 @@ export function ApproveAllBar(props: BatchApprovalProps): ReactElement {
   }
 
   return (
-    <BottomActionBar hint={approval.disabledReason}>
+    <BottomActionBar hint={enrollments.length > 0 ? approval.disabledReason : null}>
       {enrollments.length > 0 ? (
         <Button
           label={`Approve ${count} · ${formatTotalStars(enrollments)}`}

@@ -1,9 +1,10 @@
 import type { SubmittedEnrollment } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UndoApprovalButton } from '../../../components/enrollments/UndoApprovalButton/UndoApprovalButton';
 import { TaskRow } from '../../../components/tasks/TaskRow/TaskRow';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { NonShrinkingView } from '../../../components/ui/NonShrinkingView/NonShrinkingView';
 import { TAP_GUARD_DURATION_MS, TapGuard } from '../../../components/ui/TapGuard/TapGuard';
 import { useQueueMembers } from '../../../hooks/groups/useQueueMembers';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
@@ -41,16 +42,11 @@ export function SubmissionRow({
   const decidedEnrollment = useDecidedEnrollment(enrollment, isPending);
   // An undo or a resubmission replaces this row's controls with those of a new submission.
   const isReplaced = useHasRecentlyChanged(submissionNumber, TAP_GUARD_DURATION_MS);
-  // A decision's shorter text must not move the rows below.
-  const [pendingHeight, setPendingHeight] = useState(0);
   const subject = `${taskTitle} for ${tasker.name}`;
   const title = grouping === 'person' ? taskTitle : tasker.label;
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => isPending && setPendingHeight(nativeEvent.layout.height)}
-      style={!isPending && { minHeight: pendingHeight }}
-    >
+    <NonShrinkingView>
       <TaskRow
         task={{ id: taskId, groupId, title, emoji: taskEmoji, stars }}
         {...(decidedEnrollment
@@ -76,6 +72,6 @@ export function SubmissionRow({
       />
       <SubmissionMetadata enrollment={enrollment} forbiddenReason={forbiddenReason} />
       <TapGuard isActive={isReplaced} />
-    </View>
+    </NonShrinkingView>
   );
 }

@@ -9,7 +9,7 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.sm,
   },
   role: { flexShrink: 1 },
 }));

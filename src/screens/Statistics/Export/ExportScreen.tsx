@@ -52,14 +52,18 @@ function ExportForm({ group }: { group: Group }): ReactElement {
     firstDay: thisMonth.firstDay,
     lastDay: today,
   });
-  const { state, start, cancel } = useExport();
-  const isRunning = state.status === 'running';
   const range = {
     thisMonth,
     lastMonth: getPreviousPeriod(thisMonth),
     allTime: { firstDay: getDay(group.createdAt, group.timeZone), lastDay: today },
     custom: customRange,
   }[rangeName];
+  const { state, start, cancel } = useExport({
+    groupId: group.id,
+    dataset,
+    ...getRangeBounds(range, group.timeZone),
+  });
+  const isRunning = state.status === 'running';
 
   return (
     <>
@@ -103,13 +107,7 @@ function ExportForm({ group }: { group: Group }): ReactElement {
           The file opens in Excel, Numbers and Sheets. It has no email addresses.
         </AppText>
       </FormScrollView>
-      <ExportBar
-        state={state}
-        onStart={() =>
-          start({ groupId: group.id, dataset, ...getRangeBounds(range, group.timeZone) })
-        }
-        onCancel={cancel}
-      />
+      <ExportBar state={state} onStart={start} onCancel={cancel} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ExportGroupDataInput } from '@tallystar/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { convertToDomainError } from '../../../errors/convertToDomainError';
 import { describeError } from '../../../errors/errorMessages';
 import { useServices } from '../../../hooks/common/useServices';
@@ -13,18 +13,24 @@ export type ExportState =
 interface ExportAction {
   state: ExportState;
   /** Opens the share sheet, unless the export has no rows. */
-  start(input: ExportGroupDataInput): Promise<void>;
+  start(): Promise<void>;
   cancel(): void;
 }
 
-export function useExport(): ExportAction {
+export function useExport(input: ExportGroupDataInput): ExportAction {
   const services = useServices();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const cancel = useCallback(() => {
+    controllerRef.current?.abort();
+    setState({ status: 'idle' });
+  }, []);
 
-  async function start(input: ExportGroupDataInput): Promise<void> {
+  // An export, and its result on screen, end when the input changes or the screen closes.
+  useEffect(() => cancel, [cancel, input.groupId, input.dataset, input.startAt, input.endAt]);
+
+  async function start(): Promise<void> {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -49,11 +55,6 @@ export function useExport(): ExportAction {
     } catch (error) {
       reportState({ status: 'failed', errorMessage: describeError(convertToDomainError(error)) });
     }
-  }
-
-  function cancel(): void {
-    controllerRef.current?.abort();
-    setState({ status: 'idle' });
   }
 
   return { state, start, cancel };

@@ -11,6 +11,13 @@ const COUNT_TONES = { pending: 'default', partlyDone: 'warning', notDone: 'dange
 
 type DayVariant = 'done' | 'absent' | 'nothingDue' | keyof typeof COUNT_TONES;
 
+const LEGEND_ITEMS: { variant: DayVariant; label: string }[] = [
+  { variant: 'done', label: 'All done' },
+  { variant: 'partlyDone', label: 'Some' },
+  { variant: 'notDone', label: 'None' },
+  { variant: 'absent', label: 'Away' },
+];
+
 function getVariant({ result, doneCount }: GridDay): DayVariant {
   if (result === 'incomplete') {
     return doneCount > 0 ? 'partlyDone' : 'notDone';
@@ -62,10 +69,32 @@ export function DayCell({ day }: { day: GridDay }): ReactElement {
 
 /** One day of a month. Too narrow for an icon, so its height and outline repeat what its color says. */
 export function DayBar({ day }: { day: GridDay }): ReactElement {
+  return <VariantBar variant={getVariant(day)} />;
+}
+
+function VariantBar({ variant }: { variant: DayVariant }): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.barTrack}>
-      <View style={[styles.bar, styles[`${getVariant(day)}Bar`]]} />
+      <View style={[styles.bar, styles[`${variant}Bar`]]} />
+    </View>
+  );
+}
+
+export function DayBarLegend(): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View aria-hidden style={styles.legend}>
+      {LEGEND_ITEMS.map(({ variant, label }) => (
+        <View key={variant} style={styles.legendItem}>
+          <View style={styles.legendBar}>
+            <VariantBar variant={variant} />
+          </View>
+          <AppText variant="footnote" tone="secondary">
+            {label}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }

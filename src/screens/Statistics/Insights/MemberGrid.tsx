@@ -16,6 +16,7 @@ import { formatWeekdayInitial } from '../../../format/formatDays';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { CollapsibleRows } from './CollapsibleRows';
+import { DayBarLegend } from './DayCell';
 import { listGridDays } from './gridDays';
 import { buildStyles } from './MemberGrid.styles';
 import { SummaryRow, TableRow } from './MemberGridRows';
@@ -86,6 +87,7 @@ export function MemberGrid({
         )}
         <CollapsibleRows rows={members} getUserId={({ userId }) => userId} renderRow={renderRow} />
       </View>
+      {type === 'month' && <DayBarLegend />}
       <AppText variant="caption" tone="secondary" isCentered>
         {dueCount === 0
           ? 'Tasks with a deadline show up here.'
