@@ -44,6 +44,8 @@ export interface TaskSeries extends TaskContent, Schedule {
   nextRunAt: number | null;
   createdBy: string;
   createdAt: number;
+  /** The wall-clock time of the latest write, by which a closed app detects a change. */
+  updatedAt?: number;
 }
 
 /** A series and its newest occurrence, which change together. */

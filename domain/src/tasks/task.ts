@@ -77,6 +77,8 @@ export interface Task extends TaskContent, DeadlineFields, TaskEnrollees {
   absentUserIds: string[];
   createdBy: string;
   createdAt: number;
+  /** The wall-clock time of the latest write, by which a closed app detects a change. */
+  updatedAt?: number;
   /** The latest approval or closing. It orders the Done filter. */
   finishedAt: number | null;
 }

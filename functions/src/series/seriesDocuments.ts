@@ -69,7 +69,7 @@ export async function saveSeries(
     ...(isNewTask ? [{ storedTask: null, task: currentTask }] : []),
   ]);
   if (!isDeepStrictEqual(series, storedState.series)) {
-    transaction.set(database.taskSeries.doc(series.id), series);
+    transaction.set(database.taskSeries.doc(series.id), { ...series, updatedAt: Date.now() });
   }
   if (hasLimitStateChanged) {
     updateLimitNotification(context, series);

@@ -36,5 +36,9 @@ export async function startSeries(
 
   await saveTaskUpdates(context, [{ storedTask, task: currentTask }]);
   // The job creates the second occurrence from `startAt` on, also when that has already passed.
-  transaction.set(database.taskSeries.doc(series.id), { ...series, nextRunAt: startAt });
+  transaction.set(database.taskSeries.doc(series.id), {
+    ...series,
+    nextRunAt: startAt,
+    updatedAt: Date.now(),
+  });
 }
