@@ -22,7 +22,10 @@ export async function archiveTask(
     return;
   }
   throwIfError(findPendingSubmissionsError(storedTask));
-  const reminderReferences = await readTargetReminders(context, taskId);
+  // The reminders of an occurrence belong to its series.
+  const reminderReferences = storedTask.recurrence
+    ? []
+    : await readTargetReminders(context, taskId);
 
   await transitionTask(context, storedTask, task => ({
     ...releaseEnrollees(task, listUnsubmittedUserIds(task)),

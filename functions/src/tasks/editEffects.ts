@@ -8,7 +8,7 @@ import {
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, readQuery } from '../database/documents';
-import { readTargetReminders } from '../reminders/reminderQueries';
+import { readReminderEdit, writeReminderEdit, type ReminderEdit } from '../reminders/reminderEdits';
 import { notifyAboutTask } from './notifyAboutTask';
 
 interface TaskEdit {
@@ -21,6 +21,7 @@ interface EditEffects {
   edits: TaskEdit[];
   clearedSubtaskIds: string[];
   obsoleteReferences: DocumentReference[];
+  reminderEdits: ReminderEdit[];
 }
 
 async function readClearedProgress(
@@ -40,20 +41,6 @@ async function readClearedProgress(
   return entries
     .filter(({ userId }) => userIds.includes(userId))
     .map(({ id }) => database.progress.doc(id));
-}
-
-/** The progress and the reminders that the edit deletes. */
-async function readObsoleteDocuments(
-  context: GroupCommandContext,
-  { storedTask, task }: TaskEdit,
-  clearedSubtaskIds: string[],
-): Promise<DocumentReference[]> {
-  const isDeadlineRemoved = storedTask.deadline !== null && task.deadline === null;
-  const referenceLists = await Promise.all([
-    readClearedProgress(context, task, clearedSubtaskIds),
-    isDeadlineRemoved ? readTargetReminders(context, task.id) : [],
-  ]);
-  return referenceLists.flat();
 }
 
 function notifyAboutEdit(
@@ -87,17 +74,19 @@ export async function readEditEffects(
   edits: TaskEdit[],
   { clearedSubtaskIds = [] }: EditTaskInput,
 ): Promise<EditEffects> {
-  const referenceLists = await Promise.all(
-    edits.map(edit => readObsoleteDocuments(context, edit, clearedSubtaskIds)),
-  );
-  return { edits, clearedSubtaskIds, obsoleteReferences: referenceLists.flat() };
+  const [referenceLists, reminderEdits] = await Promise.all([
+    Promise.all(edits.map(({ task }) => readClearedProgress(context, task, clearedSubtaskIds))),
+    Promise.all(edits.map(({ storedTask, task }) => readReminderEdit(context, storedTask, task))),
+  ]);
+  return { edits, clearedSubtaskIds, obsoleteReferences: referenceLists.flat(), reminderEdits };
 }
 
 /** The progress of a removed subtask stays, so adding the subtask back restores it. */
 export function writeEditEffects(
   context: GroupCommandContext,
-  { edits, clearedSubtaskIds, obsoleteReferences }: EditEffects,
+  { edits, clearedSubtaskIds, obsoleteReferences, reminderEdits }: EditEffects,
 ): void {
+  reminderEdits.forEach(edit => writeReminderEdit(context, edit));
   deleteDocuments(context.transaction, obsoleteReferences);
   edits.forEach(edit => notifyAboutEdit(context, edit, clearedSubtaskIds));
 }
