@@ -7,11 +7,13 @@ export type Permission = (typeof PERMISSIONS)[number];
 
 interface DevSettings {
   isOffline: boolean;
+  /** True while the app is unmounted, so that a background run finds it closed. */
+  isAppClosed: boolean;
   deniedPermissions: Permission[];
 }
 
 const listeners = new Set<() => void>();
-let settings: DevSettings = { isOffline: false, deniedPermissions: [] };
+let settings: DevSettings = { isOffline: false, isAppClosed: false, deniedPermissions: [] };
 
 /** Call it before the first request, so that a restart while offline stays offline. */
 export async function loadDevSettings(): Promise<void> {
@@ -46,6 +48,10 @@ function updateDevSettings(changes: Partial<DevSettings>): Promise<void> {
 
 export function setOffline(isOffline: boolean): Promise<void> {
   return updateDevSettings({ isOffline });
+}
+
+export function setAppClosed(isAppClosed: boolean): Promise<void> {
+  return updateDevSettings({ isAppClosed });
 }
 
 export function isPermissionDenied(permission: Permission): boolean {

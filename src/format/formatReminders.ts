@@ -1,11 +1,15 @@
 import {
   getTargetTime,
+  isSeries,
   type ReminderTiming,
+  type TargetDate,
   type TargetDocument,
   type TargetType,
 } from '@tallystar/domain';
-import { formatInlineDayAndTime } from './formatDates';
+import { formatClockTime, formatInlineDayAndTime, formatInlineDayLabel } from './formatDates';
 import { formatCount } from './formatNumbers';
+import { formatRecurrenceLabel } from './formatRecurrence';
+import { isSameLocalDay } from './isSameLocalDay';
 
 const OFFSET_UNITS = [
   { name: 'week', minutes: 7 * 24 * 60 },
@@ -15,11 +19,21 @@ const OFFSET_UNITS = [
 
 const TARGET_VERBS = {
   taskDeadline: { future: 'Due', past: 'Was due' },
+  taskSeries: { future: 'Due', past: 'Was due' },
   rewardExpiry: { future: 'Expires', past: 'Expired' },
   fulfillment: { future: 'Redeemed', past: 'Redeemed' },
 };
 
 /** "Due tomorrow, 18:00", as read at `now`. */
+export function describeTargetDate(
+  { targetType, targetAt }: Pick<TargetDate, 'targetType' | 'targetAt'>,
+  now: number,
+): string {
+  const verb = TARGET_VERBS[targetType][targetAt < now ? 'past' : 'future'];
+  return `${verb} ${formatInlineDayAndTime(targetAt, now)}`;
+}
+
+/** `describeTargetDate` for a document, or for a series "Every day, 18:00". */
 export function describeTargetTime(
   targetType: TargetType,
   target: TargetDocument,
@@ -29,8 +43,16 @@ export function describeTargetTime(
   if (targetAt === null) {
     return 'No date';
   }
-  const verb = TARGET_VERBS[targetType][targetAt < now ? 'past' : 'future'];
-  return `${verb} ${formatInlineDayAndTime(targetAt, now)}`;
+  return isSeries(target)
+    ? `${formatRecurrenceLabel(target.recurrence)}, ${formatClockTime(targetAt)}`
+    : describeTargetDate({ targetType, targetAt }, now);
+}
+
+/** "Rings at 18:00" on the day of `now`, and otherwise "Rings tomorrow". */
+export function describeNextTrigger(triggerAt: number, now: number): string {
+  return isSameLocalDay(triggerAt, now)
+    ? `Rings at ${formatClockTime(triggerAt)}`
+    : `Rings ${formatInlineDayLabel(triggerAt, now)}`;
 }
 
 /** "At the time", "90 minutes before" or "1 day after". */

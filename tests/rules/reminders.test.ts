@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { MAX_REMINDER_OFFSET_MINUTES } from '@tallystar/domain';
-import { deleteDoc, getDoc, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, getDoc, setDoc, updateDoc, where } from 'firebase/firestore';
 import { getReference, omitField, runQuery, seedDocuments } from './support/rulesEnvironment';
 
 const PATH = 'reminders/reminder1';
@@ -27,6 +27,17 @@ describe('creating a reminder', () => {
     ['a daily repeat', { repeat: 'daily' }],
     ['a weekly repeat', { repeat: 'weekly' }],
   ])('allows %s', (_, fields) => assertSucceeds(saveReminder('member', fields)));
+
+  it.each([
+    ['allows', 'group1', assertSucceeds],
+    ['denies', 'group2', assertFails],
+  ])('%s a series of %s', async (_, groupId, assertOutcome) => {
+    await seedDocuments({ 'taskSeries/reminderSeries': { groupId } });
+
+    await assertOutcome(
+      saveReminder('member', { targetType: 'taskSeries', targetId: 'reminderSeries' }),
+    );
+  });
 
   it.each(['admin', 'creator'])('allows a fulfillment for %s', userId =>
     assertSucceeds(saveReminder(userId, FULFILLMENT_TARGET)),
@@ -96,3 +107,29 @@ describe('an existing reminder', () => {
 
 it('allows deleting a reminder that the server has deleted', () =>
   assertSucceeds(deleteDoc(getReference('member', PATH))));
+
+describe("a profile's reminder settings", () => {
+  beforeEach(() => seedDocuments({ 'users/member': { displayName: 'Leo' } }));
+
+  it.each([
+    { defaultReminderMinutes: 15 },
+    { defaultReminderMinutes: null },
+    { quietHours: { startMinute: 1439, endMinute: 0 } },
+    { quietHours: null },
+    { mutedCategories: ['chat'] },
+  ])('allow %j', fields =>
+    assertSucceeds(updateDoc(getReference('member', 'users/member'), fields)),
+  );
+
+  it.each([
+    { defaultReminderMinutes: -1 },
+    { defaultReminderMinutes: '60' },
+    { quietHours: { startMinute: 1440, endMinute: 0 } },
+    { quietHours: { startMinute: 0 } },
+    { quietHours: { startMinute: 0, endMinute: 60, note: 'text' } },
+    { quietHours: 'night' },
+  ])('deny %j', fields => assertFails(updateDoc(getReference('member', 'users/member'), fields)));
+
+  it('cannot be changed by another user', () =>
+    assertFails(updateDoc(getReference('creator', 'users/member'), { quietHours: null })));
+});

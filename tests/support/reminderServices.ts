@@ -6,14 +6,19 @@ export function createTestScheduler() {
   return {
     notifications,
     access,
-    pressNotification: target => pressListeners.forEach(listener => listener(target)),
+    pressNotification: notification => pressListeners.forEach(listener => listener(notification)),
     getAccess: jest.fn(async () => ({ ...access })),
     requestAccess: jest.fn(async () => ({ ...access })),
     openAlarmSettings: jest.fn().mockResolvedValue(undefined),
     listScheduled: jest.fn(async () => [...notifications.values()]),
     schedule: jest.fn(async notification => void notifications.set(notification.id, notification)),
     cancel: jest.fn(async id => void notifications.delete(id)),
-    cancelAll: jest.fn(async () => notifications.clear()),
+    display: jest.fn().mockResolvedValue(undefined),
+    cancelAll: jest.fn(async userId =>
+      notifications.forEach(
+        (notification, id) => notification.userId === userId && notifications.delete(id),
+      ),
+    ),
     onPress(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

@@ -5,6 +5,7 @@ import { useAppTheme } from '../../../src/theme';
 
 const INPUTS = {
   date: { type: 'date', format: 'YYYY-MM-DD' },
+  time: { type: 'time', format: 'HH:mm' },
   datetime: { type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm' },
 } as const;
 
@@ -25,7 +26,8 @@ export function BrowserDatePicker({
   function handleTextChange(text: string): void {
     setTypedText(text);
     if (text !== '') {
-      onChange(Math.max(dayjs(text).valueOf(), minimum));
+      const dayPrefix = mode === 'time' ? dayjs(value).format('YYYY-MM-DDT') : '';
+      onChange(Math.max(dayjs(dayPrefix + text).valueOf(), minimum));
     }
   }
 
@@ -34,8 +36,8 @@ export function BrowserDatePicker({
       type={type}
       aria-label={accessibilityLabel}
       value={typedText ?? dayjs(value).format(format)}
-      min={dayjs(minimum).format(format)}
-      max={dayjs('9999-12-31').format(format)}
+      min={mode === 'time' ? undefined : dayjs(minimum).format(format)}
+      max={mode === 'time' ? undefined : dayjs('9999-12-31').format(format)}
       onChange={event => handleTextChange(event.target.value)}
       onBlur={() => setTypedText(null)}
       style={{

@@ -1,5 +1,6 @@
-import type { ReminderTarget } from '@tallystar/domain';
+import { joinDetails } from '../../../src/format';
 import type {
+  LocalNotification,
   NotificationAccess,
   NotificationScheduler,
   ReminderNotification,
@@ -10,37 +11,42 @@ import { openStoredValue } from './openStoredValue';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** Shows each due notification as a banner while the page is open. */
+/** Shows each due notification as a banner, as soon as the signed-in screens are mounted. */
 export function createBrowserScheduler(): NotificationScheduler {
   const wasRequested = openStoredValue('notificationsRequested', false);
   const notifications = openStoredValue<ReminderNotification[]>('notifications', []);
-  const pressListeners = new Set<(target: ReminderTarget) => void>();
+  const displayed = openStoredValue<LocalNotification[]>('displayedNotifications', []);
+  let pressListener: ((notification: LocalNotification) => void) | null = null;
 
   function getAccess(): NotificationAccess {
     return { isGranted: wasRequested.read(), hasExactAlarms: true };
   }
 
-  function removeNotification(notificationId: string): void {
-    notifications.write(notifications.read().filter(({ id }) => id !== notificationId));
+  function removeNotifications(shouldRemove: (notification: LocalNotification) => boolean): void {
+    notifications.write(notifications.read().filter(notification => !shouldRemove(notification)));
+    displayed.write(displayed.read().filter(notification => !shouldRemove(notification)));
   }
 
-  function deliverDueNotification(): void {
-    const notification = notifications.read().find(({ triggerAt }) => triggerAt <= Date.now());
-    if (!notification) {
+  function showNextBanner(): void {
+    const notification =
+      displayed.read()[0] ?? notifications.read().find(({ triggerAt }) => triggerAt <= Date.now());
+    if (!notification || !pressListener) {
       return;
     }
-    removeNotification(notification.id);
+    removeNotifications(({ id }) => id === notification.id);
     if (wasRequested.read() && !isPermissionDenied('notifications')) {
       showToast({
         tone: 'info',
-        title: notification.title,
+        title: joinDetails(notification.accountName, notification.title),
         message: notification.body,
-        onPress: () => pressListeners.forEach(listener => listener(notification.target)),
+        onPress: () => pressListener?.(notification),
       });
     }
   }
 
-  setInterval(deliverDueNotification, POLL_INTERVAL_MS);
+  // As on a phone, a notification in another format is cancelled.
+  removeNotifications(({ userId }) => userId === undefined);
+  setInterval(showNextBanner, POLL_INTERVAL_MS);
 
   return {
     getAccess: async () => getAccess(),
@@ -52,14 +58,17 @@ export function createBrowserScheduler(): NotificationScheduler {
       showToast({ tone: 'info', title: 'Android opens its alarm settings here' }),
     listScheduled: async () => notifications.read(),
     async schedule(notification) {
-      removeNotification(notification.id);
+      removeNotifications(({ id }) => id === notification.id);
       notifications.write([...notifications.read(), notification]);
     },
-    cancel: async notificationId => removeNotification(notificationId),
-    cancelAll: async () => notifications.write([]),
+    cancel: async notificationId => removeNotifications(({ id }) => id === notificationId),
+    display: async notification => displayed.write([...displayed.read(), notification]),
+    cancelAll: async userId => removeNotifications(notification => notification.userId === userId),
     onPress(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
+      pressListener = listener;
+      return () => {
+        pressListener = null;
+      };
     },
   };
 }

@@ -1,2 +1,3 @@
 export * from './notification';
 export * from './notificationRules';
+export * from './quietHours';

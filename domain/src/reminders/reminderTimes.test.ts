@@ -1,11 +1,8 @@
 import { buildTask } from '../../../tests/support/buildTask';
 import { DAY_MS, HOUR_MS } from '../common';
-import {
-  findReminderError,
-  isTargetObsolete,
-  listReminderTimes,
-  listTargetReminderTimes,
-} from './reminderTimes';
+import { findReminderError } from './reminderRules';
+import { listReminderTimes, listReminderTriggers } from './reminderTimes';
+import { isTargetObsolete } from './targetRules';
 
 // jest.config.js sets the time zone to Europe/Berlin, which applies to each time without a `Z`.
 const DEADLINE = Date.parse('2027-02-03T18:00');
@@ -20,6 +17,7 @@ describe('listReminderTimes', () => {
     endAt: null,
     now: NOW,
     limit: 3,
+    quietHours: null,
   };
 
   it.each([
@@ -67,6 +65,21 @@ describe('listReminderTimes', () => {
     expect(times).toEqual(['2027-02-22T08:00', '2027-03-01T08:00'].map(Date.parse));
   });
 
+  it.each([
+    ['2027-02-03T21:59', '2027-02-03T20:59'],
+    ['2027-02-03T23:00', '2027-02-03T20:59'],
+    ['2027-02-04T06:30', '2027-02-03T20:59'],
+    ['2027-02-04T07:30', '2027-02-04T07:00'],
+    ['2027-02-04T08:00', '2027-02-04T07:00'],
+    ['2027-03-28T07:30', '2027-03-28T07:00'],
+  ])('with quiet hours from 21:00 to 07:00, reminds of %s at %s', (deadline, expectedTime) => {
+    const quietHours = { startMinute: 21 * 60, endMinute: 7 * 60 };
+
+    expect(listReminderTimes({ ...INPUT, targetAt: Date.parse(deadline), quietHours })).toEqual([
+      Date.parse(expectedTime),
+    ]);
+  });
+
   it('includes a repeat at endAt and none after it', () => {
     const input = { ...INPUT, offsetMinutes: 1440, repeat: 'daily', endAt: DEADLINE };
 
@@ -84,7 +97,13 @@ describe('listReminderTimes', () => {
 
 const TIMING = { userId: 'user-1', targetType: 'taskDeadline', offsetMinutes: 60, repeat: 'daily' };
 
-describe('listTargetReminderTimes', () => {
+function buildState(document) {
+  return { document, occurrences: [], absences: [] };
+}
+
+describe('listReminderTriggers', () => {
+  const OPTIONS = { now: NOW, limit: 5, quietHours: null };
+
   it.each([
     ['continues past the deadline while enrolled', { enrolledUserIds: ['user-1'] }, 5],
     [
@@ -98,6 +117,8 @@ describe('listTargetReminderTimes', () => {
       { status: 'closed', enrolledUserIds: ['user-2'] },
       0,
     ],
+    ['stops when the work will be missed', { enrolledUserIds: ['user-1'], isDueDayOnly: true }, 1],
+    ['stops for an absent assignee', { absentUserIds: ['user-1'] }, 0],
     ['stops once submitted', { submittedUserIds: ['user-1'] }, 0],
     ['stops once approved', { approvedUserIds: ['user-1'] }, 0],
     ['stops once archived', { status: 'archived' }, 0],
@@ -105,7 +126,7 @@ describe('listTargetReminderTimes', () => {
   ])('%s', (_, fields, expectedCount) => {
     const task = buildTask({ deadline: DEADLINE, ...fields });
 
-    expect(listTargetReminderTimes(TIMING, task, NOW, 5)).toHaveLength(expectedCount);
+    expect(listReminderTriggers(TIMING, buildState(task), OPTIONS)).toHaveLength(expectedCount);
   });
 
   it.each([
@@ -124,7 +145,7 @@ describe('listTargetReminderTimes', () => {
       0,
     ],
   ])('%s', (_, targetType, target, expectedCount) => {
-    const times = listTargetReminderTimes({ ...TIMING, targetType }, target, NOW, 5);
+    const times = listReminderTriggers({ ...TIMING, targetType }, buildState(target), OPTIONS);
 
     expect(times).toHaveLength(expectedCount);
   });
@@ -137,9 +158,9 @@ describe('findReminderError', () => {
   ])('gives a passed first time with repeat=%s the code %s', (repeat, expectedCode) => {
     const timing = { ...TIMING, offsetMinutes: 10_080, repeat };
 
-    expect(findReminderError(timing, buildTask({ deadline: DEADLINE }), NOW)?.code).toBe(
-      expectedCode,
-    );
+    expect(
+      findReminderError(timing, buildState(buildTask({ deadline: DEADLINE })), NOW)?.code,
+    ).toBe(expectedCode);
   });
 
   it.each([
@@ -148,7 +169,7 @@ describe('findReminderError', () => {
   ])('rejects a task with %j as %s', (fields, expectedCode) => {
     const task = buildTask({ deadline: DEADLINE, ...fields });
 
-    expect(findReminderError(TIMING, task, NOW)?.code).toBe(expectedCode);
+    expect(findReminderError(TIMING, buildState(task), NOW)?.code).toBe(expectedCode);
   });
 });
 
@@ -162,7 +183,7 @@ describe('isTargetObsolete', () => {
     (isObsolete, dayCount, enrolledUserIds) => {
       const task = buildTask({ deadline: DEADLINE, status: 'closed', enrolledUserIds });
 
-      expect(isTargetObsolete(task, DEADLINE + dayCount * DAY_MS)).toBe(isObsolete);
+      expect(isTargetObsolete(task, 'user-1', DEADLINE + dayCount * DAY_MS)).toBe(isObsolete);
     },
   );
 });

@@ -1,49 +1,52 @@
 import dayjs from 'dayjs';
-import { DAY_MS, DomainError, MINUTE_MS } from '../common';
+import { MINUTE_MS } from '../common';
+import { findQuietPeriod, type QuietHours } from '../notifications';
 import type { Reminder } from './reminder';
-import {
-  getReminderEndTime,
-  getTargetStatus,
-  getTargetTime,
-  isTargetFinished,
-  type TargetDocument,
-} from './targetRules';
+import { listPendingDates, type TargetDate, type TargetState } from './targetDates';
 
 const REPEAT_INTERVAL_DAYS = { daily: 1, weekly: 7 };
-const FINISHED_TARGET_RETENTION_MS = 7 * DAY_MS;
 
 export type ReminderTiming = Pick<Reminder, 'targetType' | 'offsetMinutes' | 'repeat'>;
 export type UserReminderTiming = ReminderTiming & Pick<Reminder, 'userId'>;
 
-interface ReminderTimesInput extends ReminderTiming {
-  targetAt: number;
-  /** Inclusive. Null for no end. */
-  endAt: number | null;
+export interface TriggerOptions {
   now: number;
   limit: number;
+  quietHours: QuietHours | null;
+}
+
+export interface ReminderTrigger {
+  triggerAt: number;
+  date: TargetDate;
+}
+
+type ReminderTimesInput = ReminderTiming & Pick<TargetDate, 'targetAt' | 'endAt'> & TriggerOptions;
+
+/** Postpones `time` to the end of quiet hours or, where that passes `targetAt`, to before them. */
+function applyQuietHours(time: number, targetAt: number, quietHours: QuietHours | null): number {
+  const period = findQuietPeriod(quietHours, time);
+  if (!period) {
+    return time;
+  }
+  return time <= targetAt && targetAt < period.endAt ? period.startAt - MINUTE_MS : period.endAt;
 }
 
 /** The next `limit` times after `now`. Repeats keep their clock time in the device's time zone. */
-export function listReminderTimes({
-  targetType,
-  targetAt,
-  offsetMinutes,
-  repeat,
-  endAt,
-  now,
-  limit,
-}: ReminderTimesInput): number[] {
+export function listReminderTimes(input: ReminderTimesInput): number[] {
+  const { targetType, targetAt, offsetMinutes, repeat, endAt, now, limit, quietHours } = input;
   const offsetMs = offsetMinutes * MINUTE_MS;
   const firstAt = targetType === 'fulfillment' ? targetAt + offsetMs : targetAt - offsetMs;
   const lastAt = endAt ?? Infinity;
   if (repeat === 'none') {
-    return firstAt > now && firstAt <= lastAt && limit > 0 ? [firstAt] : [];
+    const time = applyQuietHours(firstAt, targetAt, quietHours);
+    return time > now && time <= lastAt && limit > 0 ? [time] : [];
   }
 
   const times: number[] = [];
   for (let dayCount = 0; times.length < limit; dayCount += REPEAT_INTERVAL_DAYS[repeat]) {
     // Adding 0 days would move a `firstAt` in the repeated hour of a daylight saving change.
-    const time = dayCount === 0 ? firstAt : dayjs(firstAt).add(dayCount, 'day').valueOf();
+    const repeatAt = dayCount === 0 ? firstAt : dayjs(firstAt).add(dayCount, 'day').valueOf();
+    const time = applyQuietHours(repeatAt, targetAt, quietHours);
     if (time > lastAt) {
       break;
     }
@@ -54,48 +57,17 @@ export function listReminderTimes({
   return times;
 }
 
-/** `listReminderTimes` for the current state of `target`. Empty unless it is pending for the user. */
-export function listTargetReminderTimes(
+/** The next triggers for the user's pending dates. A time that dates share is the earliest date's. */
+export function listReminderTriggers(
   timing: UserReminderTiming,
-  target: TargetDocument,
-  now: number,
-  limit: number,
-): number[] {
-  const targetAt = getTargetTime(target);
-  if (targetAt === null || getTargetStatus(target, timing.userId, now) !== 'pending') {
-    return [];
-  }
-  const endAt = getReminderEndTime(target, timing.userId);
-  return listReminderTimes({ ...timing, targetAt, endAt, now, limit });
-}
-
-/** Rejects a reminder that would never fire. */
-export function findReminderError(
-  timing: UserReminderTiming,
-  target: TargetDocument,
-  now: number,
-): DomainError | null {
-  const status = getTargetStatus(target, timing.userId, now);
-  if (status === 'submitted') {
-    return new DomainError('NOT_ENROLLED', `taskId=${target.id} is submitted`, { state: status });
-  }
-  if (status === 'finished') {
-    return new DomainError('TARGET_FINISHED', `targetId=${target.id} is finished or has no date`);
-  }
-  if (listTargetReminderTimes(timing, target, now, 1).length === 0) {
-    return new DomainError(
-      'REMINDER_IN_PAST',
-      `offsetMinutes=${timing.offsetMinutes} with repeat=${timing.repeat} has no time after now=${now}`,
-    );
-  }
-  return null;
-}
-
-/** Reminders and calendar events follow a finished target for a week, since it may be reopened. */
-export function isTargetObsolete(target: TargetDocument, now: number): boolean {
-  const targetAt = getTargetTime(target);
-  return (
-    targetAt === null ||
-    (isTargetFinished(target, now) && targetAt + FINISHED_TARGET_RETENTION_MS <= now)
-  );
+  state: TargetState,
+  options: TriggerOptions,
+): ReminderTrigger[] {
+  return listPendingDates(state, timing.userId, options.now)
+    .flatMap(date =>
+      listReminderTimes({ ...timing, ...date, ...options }).map(triggerAt => ({ triggerAt, date })),
+    )
+    .sort((first, second) => first.triggerAt - second.triggerAt)
+    .filter(({ triggerAt }, index, triggers) => triggerAt !== triggers[index - 1]?.triggerAt)
+    .slice(0, options.limit);
 }

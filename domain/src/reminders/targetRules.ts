@@ -1,17 +1,22 @@
-import { DomainError } from '../common';
-import { hasRole, type Group, type Membership } from '../groups';
-import { getPlanLimits } from '../plans';
+import { DAY_MS } from '../common';
 import { isRewardExpired, type Redemption, type Reward } from '../rewards';
+import type { TaskSeries } from '../series';
 import { getEnrolleeState, hasDeadlinePassed, type Task } from '../tasks';
 
-/** The document that a reminder or a calendar export refers to. */
-export type TargetDocument = Task | Reward | Redemption;
+const FINISHED_TASK_RETENTION_MS = 7 * DAY_MS;
 
-function isTask(target: TargetDocument): target is Task {
+/** The document that a reminder or a calendar export refers to. */
+export type TargetDocument = Task | TaskSeries | Reward | Redemption;
+
+export function isTask(target: TargetDocument): target is Task {
   return 'deadline' in target;
 }
 
-function isRedemption(target: TargetDocument): target is Redemption {
+export function isSeries(target: TargetDocument): target is TaskSeries {
+  return 'upcomingDates' in target;
+}
+
+export function isRedemption(target: TargetDocument): target is Redemption {
   return 'redeemedAt' in target;
 }
 
@@ -19,6 +24,9 @@ function isRedemption(target: TargetDocument): target is Redemption {
 export function getTargetTime(target: TargetDocument): number | null {
   if (isTask(target)) {
     return target.deadline;
+  }
+  if (isSeries(target)) {
+    return target.currentScheduledAt;
   }
   return isRedemption(target) ? target.redeemedAt : target.expiresAt;
 }
@@ -30,6 +38,9 @@ export function isTargetFinished(target: TargetDocument, now: number): boolean {
     const hasWorkInProgress =
       target.enrolledUserIds.length > 0 || target.submittedUserIds.length > 0;
     return target.status !== 'open' && !hasWorkInProgress;
+  }
+  if (isSeries(target)) {
+    return target.status === 'ended';
   }
   if (isRedemption(target)) {
     return target.state !== 'redeemed';
@@ -47,7 +58,7 @@ export type TargetStatus = 'pending' | 'submitted' | 'finished';
 
 /** Whether `userId` can still act on the date of `target`. */
 export function getTargetStatus(target: TargetDocument, userId: string, now: number): TargetStatus {
-  if (!isTargetExportable(target, now)) {
+  if (getTargetTime(target) === null || isTargetFinished(target, now)) {
     return 'finished';
   }
   if (!isTask(target)) {
@@ -66,39 +77,11 @@ export function getTargetStatus(target: TargetDocument, userId: string, now: num
   }
 }
 
-/** The last time at which a reminder may fire, or null when only a change of state ends it. */
-export function getReminderEndTime(target: TargetDocument, userId: string): number | null {
-  const isEnrolled = isTask(target) && getEnrolleeState(target, userId) === 'enrolled';
-  return isEnrolled || isRedemption(target) ? null : getTargetTime(target);
-}
-
-export function findCalendarExportError(
-  target: TargetDocument,
-  actor: Membership,
-  now: number,
-): DomainError | null {
-  if (isRedemption(target) && !hasRole(actor, 'admin')) {
-    return new DomainError('FORBIDDEN', `role=${actor.role} cannot export a fulfillment`);
-  }
-  if (!isTargetExportable(target, now)) {
-    return new DomainError('TARGET_FINISHED', `targetId=${target.id} is finished or has no date`);
-  }
-  return null;
-}
-
-/** Applies to an item that no member has exported yet. `exportCount` counts exportable items. */
-export function findCalendarLimitError(
-  group: Group,
-  exportCount: number,
-  now: number,
-): DomainError | null {
-  const { maxCalendarExports } = getPlanLimits(group, now);
-  if (exportCount >= maxCalendarExports) {
-    return new DomainError(
-      'CALENDAR_EXPORT_LIMIT',
-      `exportCount=${exportCount} has reached maxCalendarExports=${maxCalendarExports}`,
-      { maxCalendarExports },
-    );
-  }
-  return null;
+/** A reminder or calendar event follows a task for a week after its deadline, since it may reopen. */
+export function isTargetObsolete(target: TargetDocument, userId: string, now: number): boolean {
+  const isRetained =
+    isTask(target) &&
+    target.deadline !== null &&
+    now < target.deadline + FINISHED_TASK_RETENTION_MS;
+  return !isRetained && getTargetStatus(target, userId, now) !== 'pending';
 }

@@ -51,10 +51,10 @@ export async function readTargetWithExport(
 export function removeExporter(
   { database, transaction }: TransactionContext,
   calendarExport: CalendarExport,
-  userId: string,
+  ...removedUserIds: string[]
 ): void {
   const reference = database.calendarExports.doc(calendarExport.id);
-  const userIds = calendarExport.userIds.filter(id => id !== userId);
+  const userIds = calendarExport.userIds.filter(id => !removedUserIds.includes(id));
   if (userIds.length === 0) {
     transaction.delete(reference);
   } else {

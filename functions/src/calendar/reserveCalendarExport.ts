@@ -1,7 +1,8 @@
 import {
   findCalendarExportError,
   findCalendarLimitError,
-  isTargetExportable,
+  getPlanLimits,
+  isExportActive,
   throwIfError,
   type ReminderTarget,
 } from '@tallystar/domain';
@@ -10,9 +11,12 @@ import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, readDocuments, readQuery, updateDocument } from '../database/documents';
 import { getExportReference, getTargetReference, readTargetWithExport } from './calendarExports';
 
+/** Bounds the transaction of a group that exported many items while it had Premium. */
+const MAX_READ_EXPORTS = 200;
+
 interface QuotaUsage {
   exportCount: number;
-  /** Exports whose target has finished or lost its date. They do not count. */
+  /** Exports that are no longer active. They do not count. */
   staleExports: DocumentReference[];
 }
 
@@ -24,17 +28,14 @@ async function readQuotaUsage({
 }: GroupCommandContext): Promise<QuotaUsage> {
   const calendarExports = await readQuery(
     transaction,
-    database.calendarExports.where('groupId', '==', group.id),
+    database.calendarExports.where('groupId', '==', group.id).limit(MAX_READ_EXPORTS),
   );
   const targets = await readDocuments(
     transaction,
     ...calendarExports.map(calendarExport => getTargetReference(database, calendarExport)),
   );
   const staleExports = calendarExports
-    .filter((_, index) => {
-      const target = targets[index];
-      return !target || !isTargetExportable(target, now);
-    })
+    .filter((calendarExport, index) => !isExportActive(calendarExport, targets[index], now))
     .map(({ id }) => database.calendarExports.doc(id));
   return { exportCount: calendarExports.length - staleExports.length, staleExports };
 }
@@ -48,7 +49,7 @@ export async function reserveCalendarExport(
   throwIfError(findCalendarExportError(target, membership, now));
 
   const reference = getExportReference(database, input);
-  if (calendarExport) {
+  if (calendarExport && isExportActive(calendarExport, target, now)) {
     // The limit counts distinct items, so a further exporter uses no quota.
     updateDocument(transaction, reference, {
       userIds: [...new Set([...calendarExport.userIds, userId])],
@@ -56,10 +57,11 @@ export async function reserveCalendarExport(
     return;
   }
 
-  const { exportCount, staleExports } = await readQuotaUsage(context);
-  throwIfError(findCalendarLimitError(group, exportCount, now));
-
-  transaction.create(reference, { ...input, id: reference.id, userIds: [userId] });
-  // Otherwise the query in `readQuotaUsage` would grow with the group's history.
-  deleteDocuments(transaction, staleExports);
+  if (Number.isFinite(getPlanLimits(group, now).maxCalendarExports)) {
+    const { exportCount, staleExports } = await readQuotaUsage(context);
+    throwIfError(findCalendarLimitError(group, exportCount, now));
+    // Otherwise the query in `readQuotaUsage` would grow with the group's history.
+    deleteDocuments(transaction, staleExports);
+  }
+  transaction.set(reference, { ...input, id: reference.id, userIds: [userId] });
 }

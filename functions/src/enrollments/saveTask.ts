@@ -37,15 +37,16 @@ function writeTask(
   task: Task,
 ): void {
   const reference = database.tasks.doc(task.id);
+  const updatedAt = Date.now();
   if (!storedTask) {
-    transaction.create(reference, task);
+    transaction.create(reference, { ...task, updatedAt });
     return;
   }
   const changedEntries = Object.entries(task).filter(
     ([name, value]) => !isDeepStrictEqual(value, storedTask[name as keyof Task]),
   );
   if (changedEntries.length > 0) {
-    updateDocument(transaction, reference, Object.fromEntries(changedEntries));
+    updateDocument(transaction, reference, { ...Object.fromEntries(changedEntries), updatedAt });
   }
 }
 

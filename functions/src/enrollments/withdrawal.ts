@@ -1,7 +1,8 @@
-import type { EnrollmentChange, Task } from '@tallystar/domain';
+import type { CalendarExport, EnrollmentChange, Task } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { getExportReference, removeExporter } from '../calendar/calendarExports';
 import type { GroupTransactionContext, TransactionContext } from '../commands/commandContext';
-import { deleteDocuments, readReferences } from '../database/documents';
+import { deleteDocuments, readDocuments, readReferences } from '../database/documents';
 import { queryMemberReminders } from '../reminders/reminderQueries';
 import { queryProgress } from './progressDocuments';
 import { saveTask } from './saveTask';
@@ -11,6 +12,7 @@ interface Withdrawal {
   task: Task;
   userIds: string[];
   obsoleteReferences: DocumentReference[];
+  calendarExport?: CalendarExport;
 }
 
 export async function readWithdrawal(
@@ -25,22 +27,29 @@ export async function readWithdrawal(
 }
 
 /**
- * As `readWithdrawal`, and includes the user's reminders for `task`. The task does not record who
- * withdrew, so the app could not stop them itself.
+ * As `readWithdrawal`, and includes the user's reminders and calendar export for `task`, but not
+ * those for its series. The task does not record who withdrew, so nothing could end them later.
  */
 export async function readUserWithdrawal(
   context: TransactionContext,
   task: Task,
   userId: string,
 ): Promise<Withdrawal> {
-  const reminders = queryMemberReminders(context.database, { groupId: task.groupId, userId });
-  const [withdrawal, reminderReferences] = await Promise.all([
+  const { database, transaction } = context;
+  const { id: targetId, groupId } = task;
+  const reminders = queryMemberReminders(database, { groupId, userId });
+  const [withdrawal, reminderReferences, [calendarExport]] = await Promise.all([
     readWithdrawal(context, task, [userId]),
-    readReferences(context.transaction, reminders.where('targetId', '==', task.id)),
+    task.recurrence ? [] : readReferences(transaction, reminders.where('targetId', '==', targetId)),
+    readDocuments(
+      transaction,
+      getExportReference(database, { groupId, targetType: 'taskDeadline', targetId }),
+    ),
   ]);
   return {
     ...withdrawal,
     obsoleteReferences: [...withdrawal.obsoleteReferences, ...reminderReferences],
+    calendarExport,
   };
 }
 
@@ -50,10 +59,13 @@ export async function readUserWithdrawal(
  */
 export function writeWithdrawal(
   context: GroupTransactionContext,
-  { task, userIds, obsoleteReferences }: Withdrawal,
+  { task, userIds, obsoleteReferences, calendarExport }: Withdrawal,
   otherChanges: EnrollmentChange[] = [],
 ): Task {
   const changes = userIds.map(userId => ({ userId, state: 'withdrawn' as const }));
   deleteDocuments(context.transaction, obsoleteReferences);
+  if (calendarExport) {
+    removeExporter(context, calendarExport, ...userIds);
+  }
   return saveTask(context, task, task, [...otherChanges, ...changes]);
 }

@@ -19,13 +19,18 @@ export function queryMemberReminders(
   return queryGroupReminders(database, groupId).where('userId', '==', userId);
 }
 
-/** Every user's reminders for a task, reward or redemption, for the caller to delete. */
+/** Every user's reminders for a task, series, reward or redemption. */
+export function queryTargetReminders(
+  { database, group }: GroupTransactionContext,
+  targetId: string,
+): Query<Reminder> {
+  return queryGroupReminders(database, group.id).where('targetId', '==', targetId);
+}
+
+/** The results of `queryTargetReminders`, for the caller to delete. */
 export function readTargetReminders(
-  { database, transaction, group }: GroupTransactionContext,
+  context: GroupTransactionContext,
   targetId: string,
 ): Promise<DocumentReference[]> {
-  return readReferences(
-    transaction,
-    queryGroupReminders(database, group.id).where('targetId', '==', targetId),
-  );
+  return readReferences(context.transaction, queryTargetReminders(context, targetId));
 }

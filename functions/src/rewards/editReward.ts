@@ -9,10 +9,10 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { parseInput } from '../commands/parseInput';
-import { deleteDocuments, updateDocument } from '../database/documents';
+import { updateDocument } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
 import { notifyMembers } from '../notifications/notifyMembers';
-import { readTargetReminders } from '../reminders/reminderQueries';
+import { readReminderEdit, writeReminderEdit } from '../reminders/reminderEdits';
 
 function notifyContributors(
   context: GroupCommandContext,
@@ -37,15 +37,15 @@ export async function editReward(
   const { database, transaction, group, now } = context;
   const reference = database.rewards.doc(rewardId);
   const reward = await readGroupDocument(context, reference);
-  const reminders = changes.expiresAt === null ? await readTargetReminders(context, rewardId) : [];
 
   throwIfError(findEditRewardError(reward, changes, now));
   const fields = normalizeRewardFields(
     parseInput(buildRewardSchema(now), { ...reward, ...changes }),
   );
   throwIfError(findEligibleUserIdsError(group, fields.eligibleUserIds, reward.eligibleUserIds));
+  const reminderEdit = await readReminderEdit(context, reward, { ...reward, ...fields });
 
   updateDocument(transaction, reference, fields);
-  deleteDocuments(transaction, reminders);
+  writeReminderEdit(context, reminderEdit);
   notifyContributors(context, reward, fields);
 }

@@ -1,13 +1,11 @@
 import { getMembershipId, type UserNotification } from '@tallystar/domain';
+import { getActorName } from '../../format/getActorName';
 import { useDocument } from '../data/useDocument';
 
 /** Null while the actor's membership is loading, which a new member's notification can overtake. */
-export function useActorName({ actorId, groupId, type }: UserNotification): string | null {
+export function useActorName(notification: UserNotification): string | null {
+  const { actorId, groupId } = notification;
   const membershipId = actorId && getMembershipId(groupId, actorId);
   const { document: actor, status } = useDocument('memberships', membershipId, groupId);
-  if (!actor) {
-    return status === 'loading' ? null : 'Someone';
-  }
-  const isNameShown = actor.status === 'active' || type === 'memberJoined' || type === 'memberLeft';
-  return (isNameShown && actor.displayName) || 'Former member';
+  return !actor && status === 'loading' ? null : getActorName(notification, actor);
 }

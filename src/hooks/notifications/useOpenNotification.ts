@@ -1,11 +1,11 @@
 import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
+import { NOTIFICATION_PRESENTATIONS } from '../../format/notificationPresentations';
 import { markNotificationsRead } from '../../redux/notifications/markNotificationsRead';
 import { pushRoute } from '../../routes/pushRoute';
 import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { useAppDispatch } from '../common/storeHooks';
 import { useServices } from '../common/useServices';
-import { NOTIFICATION_PRESENTATIONS } from './notificationPresentations';
 
 /** Opens a notification's subject and marks it as read. */
 export function useOpenNotification(): (notification: UserNotification) => void {

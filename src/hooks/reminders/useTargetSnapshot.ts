@@ -1,15 +1,23 @@
 import type { ReminderTarget } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
-import { selectTargetSnapshot, type TargetSnapshot } from '../../redux/reminders/reminderSelectors';
+import { getTargetQuery } from '../../queries/reminderQueries';
+import {
+  EMPTY_SNAPSHOT,
+  selectGroupIds,
+  selectOptimisticSnapshot,
+  type TargetSnapshot,
+} from '../../redux/reminders/targetSelectors';
 import { useAppSelector } from '../common/storeHooks';
-import { useTargetListeners } from './useTargetListeners';
+import { useQuery } from '../data/useQuery';
 
-const EMPTY_SNAPSHOT: TargetSnapshot = { document: undefined, groupName: undefined, isLive: false };
-
+/** Returns the cached state of `target` at once, and keeps it current. */
 export function useTargetSnapshot(target: ReminderTarget | null): TargetSnapshot {
-  useTargetListeners(target ? [target] : []);
+  const isMember = useAppSelector(
+    state => !!target && selectGroupIds(state).includes(target.groupId),
+  );
+  useQuery(target && isMember ? getTargetQuery(target) : null);
   return useAppSelector(
-    state => (target ? selectTargetSnapshot(state, target) : EMPTY_SNAPSHOT),
+    state => (target ? selectOptimisticSnapshot(state, target) : EMPTY_SNAPSHOT),
     isDeepEqual,
   );
 }

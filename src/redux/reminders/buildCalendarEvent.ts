@@ -5,20 +5,22 @@ import {
   type TargetType,
 } from '@tallystar/domain';
 import dayjs from 'dayjs';
+import { prependGroupName } from '../../format';
 import type { CalendarEvent } from '../../services/calendar/CalendarService';
-import type { EventReference } from './reminderDeviceSlice';
+import type { EventReference } from './calendarLinksSlice';
 
 const EVENT_DURATION_MS = 30 * MINUTE_MS;
 
 const TITLE_PREFIXES: Record<TargetType, string> = {
   taskDeadline: 'Due',
+  taskSeries: 'Due',
   rewardExpiry: 'Expires',
   fulfillment: 'Fulfill',
 };
 
 export function buildCalendarEvent(
   targetType: TargetType,
-  { emoji, title }: TargetDocument,
+  { emoji, title }: Pick<TargetDocument, 'emoji' | 'title'>,
   time: number,
 ): CalendarEvent {
   const startAt = dayjs(time).startOf('minute').valueOf();
@@ -39,4 +41,8 @@ function computeChecksum(text: string): number {
 
 export function buildEventReference(id: string, { title, startAt }: CalendarEvent): EventReference {
   return { id, startAt, titleChecksum: computeChecksum(title) };
+}
+
+export function buildEventNotes(groupName: string | undefined): string {
+  return prependGroupName(groupName, 'Added by Tallystar');
 }

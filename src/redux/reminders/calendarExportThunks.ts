@@ -1,50 +1,60 @@
-import type { ReminderTarget, TargetDocument } from '@tallystar/domain';
-import { prependGroupName } from '../../format';
+import { isTargetParticipant, type ReminderTarget, type TargetDocument } from '@tallystar/domain';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
-import { buildCalendarEvent, buildEventReference } from './buildCalendarEvent';
+import { buildCalendarEvent, buildEventNotes, buildEventReference } from './buildCalendarEvent';
+import { calendarLinkSaved, selectCalendarLink } from './calendarLinksSlice';
 import { enqueueDeviceOperation, reconcileDevice } from './reconcileDevice';
-import { calendarLinkSaved } from './reminderDeviceSlice';
-import { selectCalendarLink, selectTargetSnapshot } from './reminderSelectors';
+import { syncSeriesEvents } from './syncSeriesEvents';
+import { selectTargetSnapshot } from './targetSelectors';
+import { unlinkEvents } from './unlinkEvents';
 
 /** Runs `operation` and then the reconciler, which releases a reservation left without an event. */
 function changeCalendar(operation: AppThunk<Promise<void>>): AppThunk<Promise<void>> {
   return dispatch =>
-    enqueueDeviceOperation(() => dispatch(operation)).finally(() => {
+    enqueueDeviceOperation('calendar', () => dispatch(operation)).finally(() => {
       void dispatch(reconcileDevice());
     });
 }
 
-/** Creates the event of `target` at `time`, or updates the existing one. It needs the permission. */
+/**
+ * Creates the event of `target` at `time`, or updates the existing one. A series gets an event at
+ * each of its dates instead. It needs the permission.
+ */
 export function exportToCalendar(
   target: ReminderTarget,
   document: TargetDocument,
   time: number,
 ): AppThunk<Promise<void>> {
   return changeCalendar(async (dispatch, getState, { services: { calendar, commands } }) => {
-    const userId = selectUserId(getState());
-    const savedEvent = selectCalendarLink(getState(), target.targetId)?.event ?? null;
+    const link = {
+      target,
+      events: selectCalendarLink(getState(), target)?.events ?? null,
+      isParticipant: isTargetParticipant(document, selectUserId(getState())),
+    };
     // The link is stored first, so that a reservation whose reply was lost is also released.
-    dispatch(calendarLinkSaved({ userId, target, event: savedEvent }));
+    dispatch(calendarLinkSaved(link));
     await commands.runCommand('reserveCalendarExport', target);
 
+    const snapshot = { ...selectTargetSnapshot(getState(), target), document };
+    if (target.targetType === 'taskSeries') {
+      return dispatch(syncSeriesEvents(link, snapshot));
+    }
+    const savedEvent = link.events?.[0];
     const fields = buildCalendarEvent(target.targetType, document, time);
-    const { groupName } = selectTargetSnapshot(getState(), target);
     const id =
       savedEvent && (await calendar.updateEvent(savedEvent.id, fields))
         ? savedEvent.id
-        : await calendar.createEvent(fields, prependGroupName(groupName, 'Added by Tallystar'));
-    dispatch(calendarLinkSaved({ userId, target, event: buildEventReference(id, fields) }));
+        : await calendar.createEvent(fields, buildEventNotes(snapshot.groupName));
+    dispatch(calendarLinkSaved({ ...link, events: [buildEventReference(id, fields)] }));
   });
 }
 
-/** Works offline: the reservation is released once there is a connection. */
-export function removeFromCalendar(targetId: string): AppThunk<Promise<void>> {
-  return changeCalendar(async (dispatch, getState, { services: { calendar } }) => {
-    const link = selectCalendarLink(getState(), targetId);
-    if (link?.event) {
-      await calendar.deleteEvent(link.event.id);
-      dispatch(calendarLinkSaved({ ...link, event: null }));
+/** Also deletes a past event. Works offline: the reservation is released on reconnecting. */
+export function removeFromCalendar(target: ReminderTarget): AppThunk<Promise<void>> {
+  return changeCalendar(async (dispatch, getState) => {
+    const link = selectCalendarLink(getState(), target);
+    if (link) {
+      await dispatch(unlinkEvents(link, 0));
     }
   });
 }

@@ -1,56 +1,62 @@
 import { createKeyedQueue, isTargetObsolete } from '@tallystar/domain';
 import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { selectIsOnline } from '../session/sessionSlice';
-import type { AppThunk, ThunkContext } from '../store';
+import type { AppThunk } from '../store';
 import { reconcileCalendar } from './reconcileCalendar';
 import { reconcileNotifications } from './reconcileNotifications';
-import { selectReminderEntries } from './reminderSelectors';
+import { selectMyReminders } from './reminderSelectors';
+import { selectTargetSnapshot } from './targetSelectors';
+
+type QueueName = 'notifications' | 'calendar' | 'reminders';
 
 const enqueue = createKeyedQueue();
 
-/** One queue for all sessions, since the device has one set of notifications and one calendar. */
-export function enqueueDeviceOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-  return enqueue('device', operation);
+/**
+ * All sessions share each queue, since the device has one set of notifications and one calendar.
+ * The queues are separate, so that no notification waits for a network request.
+ */
+export function enqueueDeviceOperation(
+  queueName: QueueName,
+  operation: () => Promise<void>,
+): Promise<void> {
+  return enqueue(queueName, operation);
 }
-
-/** A run reads the store when it starts, so a queued one covers every change until then. */
-const sessionsWithQueuedRun = new WeakSet<ThunkContext>();
 
 function deleteObsoleteReminders(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services: { database } }) => {
     if (!selectIsOnline(getState())) {
       return;
     }
-    const entries = selectReminderEntries(getState()).filter(
-      ({ document, isLive }) => isLive && document && isTargetObsolete(document, Date.now()),
-    );
-    await Promise.all(entries.map(({ reminder }) => database.deleteReminder(reminder.id)));
+    const obsoleteReminders = selectMyReminders(getState()).filter(reminder => {
+      const { document, isLive } = selectTargetSnapshot(getState(), reminder);
+      return isLive && document && isTargetObsolete(document, reminder.userId, Date.now());
+    });
+    await Promise.all(obsoleteReminders.map(({ id }) => database.deleteReminder(id)));
   };
 }
 
 /**
  * Brings the device's notifications and calendar events in line with the store. A step that fails is
- * repeated by the next run.
+ * repeated by the next run. Never rejects.
  *
  * A full run also covers what can change while the app is not in the foreground. It sets every
  * trigger again, because Android loses alarms and an iOS trigger has no time zone, and it looks for
  * events that were deleted in the calendar app.
  */
 export function reconcileDevice({ isFullRun = false } = {}): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
-    if (sessionsWithQueuedRun.has(context) && !isFullRun) {
-      return;
+  return (dispatch, _getState, { services, signal }) => {
+    function enqueueStep(queueName: QueueName, step: AppThunk<Promise<void>>): Promise<void> {
+      return enqueueDeviceOperation(queueName, async () => {
+        if (!signal.aborted) {
+          await dispatch(step);
+        }
+      });
     }
-    sessionsWithQueuedRun.add(context);
-    await enqueueDeviceOperation(async () => {
-      sessionsWithQueuedRun.delete(context);
-      if (!context.signal.aborted) {
-        await reportFailures(context.services.errorReporter, 'reconcileDevice', [
-          dispatch(reconcileNotifications(isFullRun)),
-          dispatch(reconcileCalendar(isFullRun)),
-          dispatch(deleteObsoleteReminders()),
-        ]);
-      }
-    });
+
+    return reportFailures(services.errorReporter, 'reconcileDevice', [
+      enqueueStep('notifications', reconcileNotifications(isFullRun)),
+      enqueueStep('calendar', reconcileCalendar(isFullRun)),
+      enqueueStep('reminders', deleteObsoleteReminders()),
+    ]);
   };
 }

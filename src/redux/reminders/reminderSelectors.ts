@@ -1,78 +1,107 @@
-import { createSelector } from '@reduxjs/toolkit';
 import {
-  TARGET_COLLECTIONS,
+  DEFAULT_REMINDER_OFFSET_MINUTES,
+  listDefaultReminderTargets,
+  listReminderTriggers,
+  type QuietHours,
   type Reminder,
-  type ReminderTarget,
-  type TargetDocument,
-  type TargetType,
+  type User,
 } from '@tallystar/domain';
-import { buildMyMembershipsQuery } from '../../queries/groupQueries';
 import { buildMyRemindersQuery } from '../../queries/reminderQueries';
-import type { DocumentQuery, QueryDefinition } from '../../services/database/DocumentQuery';
-import { selectMyMemberships } from '../groups/membershipSelectors';
-import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
-import { getQueryKey } from '../queryCache/queryCacheSlice';
+import { buildActiveSeriesQuery } from '../../queries/seriesQueries';
+import { buildCurrentTasksQuery } from '../../queries/taskQueries';
+import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
 import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
-import type { CalendarLink } from './reminderDeviceSlice';
-
-export interface TargetSnapshot {
-  /** Undefined until it has loaded. Null when it is deleted or the user has left its group. */
-  document: TargetDocument | null | undefined;
-  groupName: string | undefined;
-  /** Whether the server has confirmed `document` in this session. */
-  isLive: boolean;
-}
+import { selectNotificationPermission } from './reminderDeviceSlice';
+import { selectUnscheduledTimes } from './reminderStatusSlice';
+import {
+  hasDocument,
+  selectDocuments,
+  selectGroupIds,
+  selectOptimisticSnapshot,
+  type TargetSnapshot,
+} from './targetSelectors';
 
 export interface ReminderEntry extends TargetSnapshot {
   reminder: Reminder;
+  /** True for the default reminder of assigned work, which has no document. */
+  isDefault: boolean;
 }
 
-export function getTargetQuery({
-  groupId,
-  targetType,
-  targetId,
-}: ReminderTarget): DocumentQuery<(typeof TARGET_COLLECTIONS)[TargetType]> {
-  return { collection: TARGET_COLLECTIONS[targetType], groupId, documentId: targetId };
+export interface NextTrigger {
+  triggerAt: number;
+  /** `off` lacks the notification permission, and `failed` could not be scheduled. */
+  status: 'set' | 'off' | 'failed';
 }
 
-function selectIsQueryLive(state: RootState, query: QueryDefinition): boolean {
-  return state.queryCache.listenerStates[getQueryKey(query)] === 'live';
+export function selectProfile(state: RootState): User | null | undefined {
+  return selectCachedDocument(state, 'users', selectUserId(state));
 }
 
-export function selectAreRemindersLive(state: RootState): boolean {
-  return selectIsQueryLive(state, buildMyRemindersQuery(selectUserId(state)));
+export function selectQuietHours(state: RootState): QuietHours | null {
+  return selectProfile(state)?.quietHours ?? null;
 }
 
-export function selectIsMember(state: RootState, groupId: string): boolean {
-  return selectMyMemberships(state).some(membership => membership.groupId === groupId);
+/** Null when the user has turned default reminders off. */
+export function selectDefaultReminderMinutes(state: RootState): number | null {
+  const { defaultReminderMinutes = DEFAULT_REMINDER_OFFSET_MINUTES } = selectProfile(state) ?? {};
+  return defaultReminderMinutes;
 }
 
-export function selectTargetSnapshot(state: RootState, target: ReminderTarget): TargetSnapshot {
-  const areMembershipsLive = selectIsQueryLive(state, buildMyMembershipsQuery(selectUserId(state)));
-  if (areMembershipsLive && !selectIsMember(state, target.groupId)) {
-    return { document: null, groupName: undefined, isLive: true };
+export function selectMyReminders(state: RootState): Reminder[] {
+  return selectDocuments(state, buildMyRemindersQuery(selectUserId(state)));
+}
+
+function selectDefaultReminders(state: RootState): Reminder[] {
+  const offsetMinutes = selectDefaultReminderMinutes(state);
+  if (offsetMinutes === null) {
+    return [];
   }
-  const query = getTargetQuery(target);
-  return {
-    document: selectCachedDocument(state, query.collection, target.targetId),
-    groupName: selectCachedDocument(state, 'groups', target.groupId)?.name,
-    isLive: selectIsQueryLive(state, query),
-  };
+  const userId = selectUserId(state);
+  const groupIds = selectGroupIds(state);
+  const targets = listDefaultReminderTargets(
+    userId,
+    selectMyReminders(state),
+    groupIds.flatMap(groupId => selectDocuments(state, buildActiveSeriesQuery(groupId))),
+    groupIds.flatMap(groupId => selectDocuments(state, buildCurrentTasksQuery(groupId, userId))),
+  );
+  return targets.map(target => ({
+    ...target,
+    id: `default_${target.targetId}`,
+    userId,
+    offsetMinutes,
+    repeat: 'none',
+  }));
 }
 
-/** The user's reminders in all of their groups, each with its target. */
+/** The user's own and default reminders in all of their groups, each with its target. */
 export function selectReminderEntries(state: RootState): ReminderEntry[] {
-  const queryKey = getQueryKey(buildMyRemindersQuery(selectUserId(state)));
-  const reminders = selectQueryDocuments<'reminders'>(state, queryKey) ?? [];
-  return reminders.map(reminder => ({ reminder, ...selectTargetSnapshot(state, reminder) }));
+  function buildEntry(reminder: Reminder, isDefault: boolean): ReminderEntry {
+    return { reminder, isDefault, ...selectOptimisticSnapshot(state, reminder) };
+  }
+  return [
+    ...selectMyReminders(state).map(reminder => buildEntry(reminder, false)),
+    ...selectDefaultReminders(state).map(reminder => buildEntry(reminder, true)),
+  ];
 }
 
-export const selectMyCalendarLinks = createSelector(
-  [(state: RootState) => state.reminderDevice.calendarLinks, selectUserId],
-  (links, userId) => links.filter(link => link.userId === userId),
-);
-
-export function selectCalendarLink(state: RootState, targetId: string): CalendarLink | undefined {
-  return selectMyCalendarLinks(state).find(({ target }) => target.targetId === targetId);
+/** Undefined when the reminder of `entry` will not fire again. */
+export function selectNextTrigger(
+  state: RootState,
+  entry: ReminderEntry,
+  now: number,
+): NextTrigger | undefined {
+  const options = { now, limit: 1, quietHours: selectQuietHours(state) };
+  const [trigger] = hasDocument(entry) ? listReminderTriggers(entry.reminder, entry, options) : [];
+  if (!trigger) {
+    return undefined;
+  }
+  const { triggerAt } = trigger;
+  if (selectNotificationPermission(state) !== 'granted') {
+    return { triggerAt, status: 'off' };
+  }
+  return {
+    triggerAt,
+    status: selectUnscheduledTimes(state).includes(triggerAt) ? 'failed' : 'set',
+  };
 }

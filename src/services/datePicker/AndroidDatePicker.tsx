@@ -64,8 +64,8 @@ export function AndroidDatePicker({
 
   return (
     <View style={styles.fieldRow}>
-      {renderField('date')}
-      {mode === 'datetime' && renderField('time')}
+      {mode !== 'time' && renderField('date')}
+      {mode !== 'date' && renderField('time')}
     </View>
   );
 }

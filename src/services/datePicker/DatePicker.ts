@@ -2,8 +2,8 @@ import type { ComponentType } from 'react';
 
 /** Times are epoch milliseconds, shown in the device's time zone. */
 export interface DatePickerProps {
-  /** In `date` mode only the day of a reported value is meaningful. */
-  mode: 'date' | 'datetime';
+  /** The part of a reported value that is meaningful. */
+  mode: 'date' | 'time' | 'datetime';
   value: number;
   minimum?: number;
   /** What the date is for, such as "Deadline". */

@@ -56,6 +56,12 @@ describe('on Android', () => {
     return DateTimePickerAndroid.open.mock.lastCall[0];
   }
 
+  it('offers only the time in time mode', () => {
+    render(<AndroidDatePicker {...props} mode="time" />);
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('Deadline, time');
+  });
+
   it('opens the date dialog with the value and the minimum', () => {
     render(<AndroidDatePicker {...props} />);
 

@@ -16,7 +16,7 @@ export function IosDatePicker({
   const styles = useStyles(buildStyles);
   return (
     <DateTimePicker
-      display="inline"
+      display={mode === 'time' ? 'spinner' : 'inline'}
       mode={mode}
       value={new Date(value)}
       minimumDate={minimum === undefined ? undefined : new Date(minimum)}

@@ -12,13 +12,19 @@ import { createNotifeeScheduler } from './createNotifeeScheduler';
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 
 const NOTIFICATION = {
-  id: 'task-1@1900000000000',
+  id: 'user-1/tasks@1900000000000',
+  userId: 'user-1',
+  accountName: null,
   triggerAt: 1_900_000_000_000,
   title: 'Salt & <pepper>',
   body: 'Due today',
-  target: { groupId: 'group-1', targetType: 'taskDeadline', targetId: 'task-1' },
+  route: { name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } },
 };
-const EVENT_DETAIL = { notification: { data: { payload: JSON.stringify(NOTIFICATION) } } };
+const EVENT_DETAIL = buildNotifeeEntry(NOTIFICATION);
+
+function buildNotifeeEntry(payload) {
+  return { notification: { id: payload.id, data: { payload: JSON.stringify(payload) } } };
+}
 
 function mockSettings({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,
@@ -42,6 +48,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
   notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getTriggerNotifications.mockResolvedValue([]);
+  notifee.getDisplayedNotifications.mockResolvedValue([]);
   mockSettings();
 });
 
@@ -111,12 +119,45 @@ describe('scheduling', () => {
     expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith(NOTIFICATION.id);
   });
 
+  it('cancels a trigger in another format when listing', async () => {
+    notifee.getTriggerNotifications.mockResolvedValue([
+      buildNotifeeEntry({ id: 'task-1@1', triggerAt: 1 }),
+    ]);
+
+    await createNotifeeScheduler().listScheduled();
+
+    expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('task-1@1');
+  });
+
+  it("displays a notification on its channel with its account's name", async () => {
+    await createNotifeeScheduler().display({ ...NOTIFICATION, accountName: 'Leo' }, 'chat');
+
+    expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+      subtitle: 'Leo',
+      android: { channelId: 'chat' },
+    });
+  });
+
+  it('cancels the pending and delivered notifications of one account', async () => {
+    notifee.getTriggerNotifications.mockResolvedValue([
+      buildNotifeeEntry({ ...NOTIFICATION, id: 'pending' }),
+      buildNotifeeEntry({ ...NOTIFICATION, id: 'other', userId: 'user-2' }),
+    ]);
+    notifee.getDisplayedNotifications.mockResolvedValue([
+      buildNotifeeEntry({ ...NOTIFICATION, id: 'delivered' }),
+    ]);
+
+    await createNotifeeScheduler().cancelAll('user-1');
+
+    expect(notifee.cancelNotification.mock.calls).toEqual([['pending'], ['delivered']]);
+  });
+
   it('runs cancelAll after a schedule call that is in progress', async () => {
     const scheduler = createNotifeeScheduler();
 
-    await Promise.all([scheduler.schedule(NOTIFICATION), scheduler.cancelAll()]);
+    await Promise.all([scheduler.schedule(NOTIFICATION), scheduler.cancelAll('user-1')]);
 
-    expect(notifee.cancelAllNotifications.mock.invocationCallOrder[0]).toBeGreaterThan(
+    expect(notifee.getTriggerNotifications.mock.invocationCallOrder[0]).toBeGreaterThan(
       notifee.createTriggerNotification.mock.invocationCallOrder[0],
     );
   });
@@ -151,7 +192,7 @@ describe('presses', () => {
 
       await emitEvent(methodName);
 
-      expect(listener.mock.calls).toEqual([[NOTIFICATION.target]]);
+      expect(listener.mock.calls).toEqual([[NOTIFICATION]]);
     },
   );
 
@@ -160,7 +201,7 @@ describe('presses', () => {
 
     const listener = await addPressListener(createNotifeeScheduler());
 
-    expect(listener.mock.calls).toEqual([[NOTIFICATION.target]]);
+    expect(listener.mock.calls).toEqual([[NOTIFICATION]]);
   });
 
   it('keeps a press that arrives before the listener, as on an iOS cold start', async () => {
@@ -169,7 +210,7 @@ describe('presses', () => {
 
     const listener = await addPressListener(scheduler);
 
-    expect(listener.mock.calls).toEqual([[NOTIFICATION.target]]);
+    expect(listener.mock.calls).toEqual([[NOTIFICATION]]);
   });
 
   it('reports once a press that arrives in two ways', async () => {

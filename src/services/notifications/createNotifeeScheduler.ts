@@ -6,32 +6,44 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { createKeyedQueue } from '@tallystar/domain';
-import { CHANNEL_ID, decodeNotification, encodeNotification } from './notifeeEncoding';
+import { decodeNotification, encodeNotification } from './notifeeEncoding';
 import type {
+  LocalNotification,
   NotificationAccess,
+  NotificationChannel,
   NotificationScheduler,
   ReminderNotification,
 } from './NotificationScheduler';
 import { observeNotifeePresses } from './observeNotifeePresses';
 
+const CHANNEL_NAMES: Record<NotificationChannel, string> = {
+  reminders: 'Reminders',
+  activity: 'Activity',
+  chat: 'Chat',
+};
+
 async function getAccess(): Promise<NotificationAccess> {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
-  const isChannelBlocked = await notifee.isChannelBlocked(CHANNEL_ID);
+  const isChannelBlocked = await notifee.isChannelBlocked('reminders');
   return {
     isGranted: authorizationStatus >= AuthorizationStatus.AUTHORIZED && !isChannelBlocked,
     hasExactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 }
 
-async function createTrigger(notification: ReminderNotification): Promise<void> {
+async function createChannel(channel: NotificationChannel): Promise<void> {
   await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: 'Reminders',
+    id: channel,
+    name: CHANNEL_NAMES[channel],
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
+}
+
+async function createTrigger(notification: ReminderNotification): Promise<void> {
+  await createChannel('reminders');
   const { hasExactAlarms } = await getAccess();
-  await notifee.createTriggerNotification(encodeNotification(notification), {
+  await notifee.createTriggerNotification(encodeNotification(notification, 'reminders'), {
     type: TriggerType.TIMESTAMP,
     timestamp: notification.triggerAt,
     // Without the permission, notifee stores an exact trigger but sets no alarm.
@@ -41,6 +53,41 @@ async function createTrigger(notification: ReminderNotification): Promise<void> 
         : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
     },
   });
+}
+
+async function displayNotification(
+  notification: LocalNotification,
+  channel: NotificationChannel,
+): Promise<void> {
+  await createChannel(channel);
+  await notifee.displayNotification(encodeNotification(notification, channel));
+}
+
+/** Cancels each trigger in another format, which no session could move or cancel. */
+async function listScheduled(): Promise<ReminderNotification[]> {
+  const notifications: ReminderNotification[] = [];
+  for (const { notification } of await notifee.getTriggerNotifications()) {
+    const decodedNotification = decodeNotification<ReminderNotification>(notification);
+    if (decodedNotification) {
+      notifications.push(decodedNotification);
+    } else if (notification.id) {
+      await notifee.cancelTriggerNotification(notification.id);
+    }
+  }
+  return notifications;
+}
+
+async function cancelUserNotifications(userId: string): Promise<void> {
+  const entries = [
+    ...(await notifee.getTriggerNotifications()),
+    ...(await notifee.getDisplayedNotifications()),
+  ];
+  await Promise.all(
+    entries
+      .flatMap(({ notification }) => decodeNotification(notification) ?? [])
+      .filter(notification => notification.userId === userId)
+      .map(({ id }) => notifee.cancelNotification(id)),
+  );
 }
 
 /** Call it while the entry file loads: notifee needs its background handler before any render. */
@@ -53,14 +100,13 @@ export function createNotifeeScheduler(): NotificationScheduler {
       return getAccess();
     },
     openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-    async listScheduled() {
-      const triggers = await notifee.getTriggerNotifications();
-      return triggers.flatMap(({ notification }) => decodeNotification(notification) ?? []);
-    },
-    schedule: notification => enqueue('triggers', () => createTrigger(notification)),
+    listScheduled,
+    schedule: notification => enqueue('notifications', () => createTrigger(notification)),
     cancel: notificationId =>
-      enqueue('triggers', () => notifee.cancelTriggerNotification(notificationId)),
-    cancelAll: () => enqueue('triggers', () => notifee.cancelAllNotifications()),
+      enqueue('notifications', () => notifee.cancelTriggerNotification(notificationId)),
+    display: (notification, channel) =>
+      enqueue('notifications', () => displayNotification(notification, channel)),
+    cancelAll: userId => enqueue('notifications', () => cancelUserNotifications(userId)),
     onPress: observeNotifeePresses(),
   };
 }

@@ -1,43 +1,51 @@
-import type { Notification as NotifeeNotification } from '@notifee/react-native';
-import { reminderTargetSchema } from '@tallystar/domain';
+import { AndroidStyle, type Notification as NotifeeNotification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import * as z from 'zod/mini';
 import { parseStoredValue } from '../storage/parseStoredValue';
-import type { ReminderNotification } from './NotificationScheduler';
-
-export const CHANNEL_ID = 'reminders';
+import type { LocalNotification, NotificationChannel } from './NotificationScheduler';
 
 const payloadSchema = z.object({
   id: z.string(),
-  triggerAt: z.number(),
-  target: reminderTargetSchema,
+  userId: z.string(),
+  route: z.object({ name: z.string() }),
 });
 
-/** On Android, notifee renders the title and the body as HTML. */
+/** On Android, notifee renders every text as HTML. */
 function escapeText(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
 }
 
-export function encodeNotification(notification: ReminderNotification): NotifeeNotification {
+export function encodeNotification(
+  notification: LocalNotification,
+  channel: NotificationChannel,
+): NotifeeNotification {
+  const { id, title, accountName } = notification;
+  const body = escapeText(notification.body);
   return {
-    id: notification.id,
-    title: escapeText(notification.title),
-    body: escapeText(notification.body),
+    id,
+    title: escapeText(title),
+    ...(accountName !== null && { subtitle: escapeText(accountName) }),
+    body,
     data: { payload: JSON.stringify(notification) },
     android: {
-      channelId: CHANNEL_ID,
+      channelId: channel,
       smallIcon: 'ic_notification',
       // Android 7 has no channels to take the sound from.
       sound: 'default',
       pressAction: { id: 'default' },
+      // Without this style, Android shows one line of the body. Notifee rejects it with no text.
+      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
     },
-    ios: { sound: 'default' },
+    ios: { sound: 'default', threadId: `${notification.userId}/${channel}` },
   };
 }
 
-export function decodeNotification(
+/** Null for a notification in another format. */
+export function decodeNotification<Decoded extends LocalNotification>(
   notification: NotifeeNotification | undefined,
-): ReminderNotification | null {
+): Decoded | null {
   const payload = notification?.data?.payload;
   return typeof payload === 'string' ? parseStoredValue(payload, payloadSchema) : null;
 }

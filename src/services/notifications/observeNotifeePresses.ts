@@ -3,9 +3,8 @@ import notifee, {
   type Event as NotifeeEvent,
   type Notification as NotifeeNotification,
 } from '@notifee/react-native';
-import type { ReminderTarget } from '@tallystar/domain';
 import { decodeNotification } from './notifeeEncoding';
-import type { NotificationScheduler } from './NotificationScheduler';
+import type { LocalNotification, NotificationScheduler } from './NotificationScheduler';
 
 /**
  * A press arrives as a foreground event, a background event or the initial notification, often as
@@ -13,13 +12,13 @@ import type { NotificationScheduler } from './NotificationScheduler';
  */
 export function observeNotifeePresses(): NotificationScheduler['onPress'] {
   const pressedIds = new Set<string>();
-  let pendingTarget: ReminderTarget | null = null;
-  let pressListener: ((target: ReminderTarget) => void) | null = null;
+  let pendingNotification: LocalNotification | null = null;
+  let pressListener: ((notification: LocalNotification) => void) | null = null;
 
   function flushPendingPress(): void {
-    if (pendingTarget && pressListener) {
-      pressListener(pendingTarget);
-      pendingTarget = null;
+    if (pendingNotification && pressListener) {
+      pressListener(pendingNotification);
+      pendingNotification = null;
     }
   }
 
@@ -27,7 +26,7 @@ export function observeNotifeePresses(): NotificationScheduler['onPress'] {
     const notification = decodeNotification(notifeeNotification);
     if (notification && !pressedIds.has(notification.id)) {
       pressedIds.add(notification.id);
-      pendingTarget = notification.target;
+      pendingNotification = notification;
       flushPendingPress();
     }
   }

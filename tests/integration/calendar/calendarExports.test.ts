@@ -13,6 +13,7 @@ import {
   setSubscription,
 } from '../support/testBackend';
 import { TOMORROW } from '../support/times';
+import { DAILY_RECURRENCE } from '../tasks/taskFixtures';
 
 const NEXT_WEEK = Date.now() + 7 * DAY_MS;
 
@@ -160,6 +161,51 @@ describe('the free limit of 3 items', () => {
     );
 
     await expectFourthExportToSucceed();
+  });
+
+  describe("with a member's export of a task for 2 enrollees", () => {
+    let memberId, decision;
+
+    beforeEach(async () => {
+      memberId = await addMember(group);
+      const targetId = await addTask(group, { deadline: NEXT_WEEK, maxEnrollees: 2 });
+      await reserveExport(memberId, { groupId, targetType: 'taskDeadline', targetId });
+      decision = await enrollAndSubmit(group, targetId, memberId);
+    });
+
+    it('stops counting it when the member is approved', async () => {
+      await runCommand(creatorId, 'approveEnrollment', decision);
+
+      await expectFourthExportToSucceed();
+    });
+
+    it('stops counting it when the member withdraws', async () => {
+      await runCommand(memberId, 'retractSubmission', decision);
+      await runCommand(memberId, 'withdrawEnrollment', decision);
+
+      await expectFourthExportToSucceed();
+    });
+  });
+
+  describe('with a series as the third item', () => {
+    let seriesId;
+
+    beforeEach(async () => {
+      seriesId = await addTask(group, { deadline: NEXT_WEEK, recurrence: DAILY_RECURRENCE });
+      await reserveExport(creatorId, { groupId, targetType: 'taskSeries', targetId: seriesId });
+    });
+
+    it('counts it after its first occurrence', async () => {
+      await runCommand(creatorId, 'skipOccurrence', { groupId, taskId: seriesId });
+
+      await expect(exportNewTask()).rejects.toMatchObject({ code: 'CALENDAR_EXPORT_LIMIT' });
+    });
+
+    it('stops counting it when it ends', async () => {
+      await runCommand(creatorId, 'endSeries', { groupId, seriesId });
+
+      await expectFourthExportToSucceed();
+    });
   });
 
   it('stops counting a task whose deadline was removed', async () => {

@@ -3,16 +3,18 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
-import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
+import { reconcileDevice } from '../../../redux/reminders/reconcileDevice';
 import {
   selectHasExactAlarms,
   selectNotificationPermission,
 } from '../../../redux/reminders/reminderDeviceSlice';
+import { selectHasSchedulingFailed } from '../../../redux/reminders/reminderStatusSlice';
 import { Notice } from '../../ui/Notice/Notice';
 import { NotificationAccessSheet } from './NotificationAccessSheet';
 
-/** Says why reminders are off or may be late on this device, and leads to the setting. */
+/** Says why reminders are off, not set or may be late on this device, and offers the remedy. */
 export function NotificationAccessNotice({
   style,
 }: {
@@ -21,10 +23,25 @@ export function NotificationAccessNotice({
   const { notificationScheduler, openSystemSettings } = useServices();
   const permission = useAppSelector(selectNotificationPermission);
   const hasExactAlarms = useAppSelector(selectHasExactAlarms);
+  const hasSchedulingFailed = useAppSelector(selectHasSchedulingFailed);
+  const dispatch = useAppDispatch();
+  const retry = useAsyncAction(() => dispatch(reconcileDevice({ isFullRun: true })));
   const systemSettings = useAsyncAction(openSystemSettings);
   const alarmSettings = useAsyncAction(notificationScheduler.openAlarmSettings);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  if (permission === 'granted' && hasSchedulingFailed) {
+    return (
+      <Notice
+        tone="danger"
+        icon={BellOff}
+        title="Some reminders aren't set"
+        text="Your phone didn't accept them, so they won't ring."
+        action={{ label: 'Try again', onPress: retry.run, isLoading: retry.isRunning }}
+        style={style}
+      />
+    );
+  }
   if (permission === 'granted') {
     return hasExactAlarms ? null : (
       <Notice

@@ -22,8 +22,8 @@ const REASONS = [
   },
   {
     icon: CircleCheck,
-    title: 'Only what you ask for',
-    text: 'You choose each one, and can delete it any time.',
+    title: 'You stay in control',
+    text: "Turn off what you don't need, or set quiet hours.",
   },
 ];
 

@@ -4,9 +4,9 @@ import {
   type UserNotification,
 } from '@tallystar/domain';
 import { useEffect, useState, type ReactElement } from 'react';
+import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
-import { NOTIFICATION_PRESENTATIONS } from '../../../hooks/notifications/notificationPresentations';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { isTopRoute } from '../../../routes/pushRoute';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';

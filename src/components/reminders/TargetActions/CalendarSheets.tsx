@@ -1,5 +1,7 @@
 import type { ReminderTarget } from '@tallystar/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -26,7 +28,7 @@ const PERMISSION_REASONS = [
   {
     icon: CalendarClock,
     title: 'Dates that keep up',
-    text: 'If a date changes, the event moves the next time you open Tallystar.',
+    text: 'If a date changes, Tallystar moves the event.',
   },
   {
     icon: ShieldCheck,
@@ -35,11 +37,20 @@ const PERMISSION_REASONS = [
   },
 ];
 
+const OCCURRENCE_OPTION = { label: 'This one', icon: CalendarPlus };
+const SERIES_OPTION = {
+  label: 'The whole series',
+  icon: Repeat,
+  description: 'Follows turns and pauses, and counts as one item',
+};
+
 /** The sheet of the current step of `flow`. */
 export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): ReactElement | null {
   const systemSettings = useAsyncAction(useServices().openSystemSettings);
   const offlineReason = useOfflineReason();
-  const { sheet, eventAt } = flow;
+  const { sheet, link } = flow;
+  const eventAt = link?.events?.[0]?.startAt;
+  const eventLabel = eventAt === undefined ? undefined : formatDayAndTime(eventAt, now);
   const closeSheet = (): void => flow.setSheet(null);
 
   const changeDateAction: SheetAction = {
@@ -53,7 +64,7 @@ export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): Reac
     label: 'Remove',
     icon: Trash,
     isDestructive: true,
-    onPress: flow.removeEvent,
+    onPress: flow.removeEvents,
   };
 
   switch (sheet?.name) {
@@ -85,6 +96,18 @@ export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): Reac
           onClose={closeSheet}
         />
       );
+    case 'scope':
+      return (
+        <ActionSheet
+          isVisible
+          title="Add to calendar"
+          actions={flow.exportableItems.map(item => ({
+            ...(item.target.targetType === 'taskSeries' ? SERIES_OPTION : OCCURRENCE_OPTION),
+            onPress: () => flow.exportItem(item),
+          }))}
+          onClose={closeSheet}
+        />
+      );
     case 'date':
       return (
         <DateSheet
@@ -101,7 +124,7 @@ export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): Reac
         <ActionSheet
           isVisible
           title="In your calendar"
-          subtitle={eventAt === undefined ? undefined : formatDayAndTime(eventAt, now)}
+          subtitle={link?.target.targetType === 'taskSeries' ? 'The whole series' : eventLabel}
           actions={
             target.targetType === 'fulfillment' ? [changeDateAction, removeAction] : [removeAction]
           }

@@ -2,22 +2,27 @@ import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../../../tests/support/interactions';
 import {
+  ASSIGNED_TASK,
+  buildReminder,
   createReminderServices,
   enterForeground,
   FULFILLMENT_TARGET,
   listEventTimes,
   NOW,
-  renderWithReminderSync,
+  OCCURRENCE,
+  renderWithReconciler,
   REWARD,
   REWARD_TARGET,
+  SERIES,
+  SERIES_TARGET,
   TASK,
   TASK_TARGET,
 } from '../../../../tests/support/reminderFixtures';
 import { TargetActions } from './TargetActions';
 
-function renderActions({ target = TASK_TARGET, variant = 'buttons', role } = {}) {
-  return renderWithReminderSync(() => <TargetActions target={target} variant={variant} />, {
-    services: createReminderServices({ role }),
+function renderActions({ target = TASK_TARGET, variant = 'buttons', ...options } = {}) {
+  return renderWithReconciler(() => <TargetActions target={target} variant={variant} />, {
+    services: createReminderServices(options),
   });
 }
 
@@ -176,4 +181,71 @@ it('gives the offline reason when the calendar icon is pressed', async () => {
   await pressControl('Add to calendar');
 
   expect(screen.getByTestId('toast')).toHaveTextContent("You're offline. Reconnect to do this.");
+});
+
+it('does not say "In your calendar" after the permission is revoked', async () => {
+  const { services } = await renderActions();
+  await pressControl('Add to calendar');
+  services.calendar.getPermission.mockResolvedValue('denied');
+
+  await enterForeground();
+
+  expect(screen.getByRole('button', { name: /calendar/ })).toHaveTextContent('No calendar access');
+});
+
+describe('with a reminder', () => {
+  it('says when the default reminder of assigned work rings', async () => {
+    await renderActions({
+      tasks: [{ ...ASSIGNED_TASK, deadline: Date.parse('2027-02-01T19:00') }],
+    });
+
+    expect(screen.getByRole('button', { name: 'Rings at 6:00 PM' })).toBeOnTheScreen();
+  });
+
+  it("opens the user's own reminder in the editor", async () => {
+    const { navigationActions } = await renderActions({ reminders: [buildReminder()] });
+
+    await pressControl('Rings tomorrow');
+    await pressControl('Edit reminder');
+
+    expect(navigationActions).toMatchObject([
+      { payload: { params: { reminderId: 'reminder-1' } } },
+    ]);
+  });
+
+  it('says that it is not set when the system rejects it', async () => {
+    const { services } = await renderActions({ reminders: [buildReminder()] });
+    services.notificationScheduler.schedule.mockRejectedValue(new Error('test'));
+
+    await enterForeground();
+
+    expect(screen.getByRole('button', { name: 'Reminder not set' })).toBeOnTheScreen();
+  });
+});
+
+describe('on an occurrence', () => {
+  const OPTIONS = { tasks: [OCCURRENCE], series: [SERIES] };
+
+  it('adds a reminder to the series', async () => {
+    const { navigationActions } = await renderActions(OPTIONS);
+
+    await pressControl('Rings tomorrow');
+    await pressControl(/^Add reminder/);
+
+    expect(navigationActions).toMatchObject([{ payload: { params: SERIES_TARGET } }]);
+  });
+
+  it.each([
+    [/^This one/, TASK_TARGET],
+    [/^The whole series/, SERIES_TARGET],
+  ])('exports %s as one item', async (label, expectedTarget) => {
+    const { services } = await renderActions(OPTIONS);
+
+    await pressControl('Add to calendar');
+    await pressControl(label);
+
+    expect(services.commands.runCommand.mock.calls).toEqual([
+      ['reserveCalendarExport', expectedTarget],
+    ]);
+  });
 });

@@ -1,34 +1,64 @@
 import {
-  getTargetStatus,
-  getTargetTime,
+  findReminderTargetError,
+  getReminderTarget,
+  isTask,
   type ReminderTarget,
   type TargetDocument,
 } from '@tallystar/domain';
+import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { describeNextTrigger } from '../../../format';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useTargetSnapshot } from '../../../hooks/reminders/useTargetSnapshot';
+import { hasDocument } from '../../../redux/reminders/targetSelectors';
 import { useStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';
 import { Button } from '../../ui/Button/Button';
 import { ButtonRow } from '../../ui/ButtonRow/ButtonRow';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { CalendarSheets } from './CalendarSheets';
+import { ReminderOptionsSheet } from './ReminderOptionsSheet';
 import { buildStyles } from './TargetActions.styles';
 import { useCalendarExport } from './useCalendarExport';
+import { useNextReminder, type NextReminder } from './useNextReminder';
 
 interface TargetActionsProps {
   target: ReminderTarget;
   variant: 'buttons' | 'icons';
   /** The look of the `icons` variant: `surface` in a header, `subtle` on a card. */
   iconVariant?: 'surface' | 'subtle';
+}
+
+const CALENDAR_LABELS = {
+  notExported: { label: 'Add to calendar', icon: CalendarPlus },
+  exported: { label: 'In your calendar', icon: CalendarCheck },
+  inaccessible: { label: 'No calendar access', icon: CalendarOff },
+};
+
+function getReminderLabel(
+  nextReminder: NextReminder | undefined,
+  now: number,
+): { label: string; icon: LucideIcon } {
+  switch (nextReminder?.status) {
+    case undefined:
+      return { label: 'Add reminder', icon: AlarmClock };
+    case 'set':
+      return { label: describeNextTrigger(nextReminder.triggerAt, now), icon: AlarmClock };
+    case 'off':
+      return { label: 'Reminder off', icon: BellOff };
+    case 'failed':
+      return { label: 'Reminder not set', icon: BellOff };
+  }
 }
 
 /** Add reminder and Add to calendar. It renders nothing when neither applies to `target`. */
@@ -55,35 +85,44 @@ function LoadedTargetActions({
   const userId = useUserId();
   const isOnline = useIsOnline();
   const now = useNow();
-  const flow = useCalendarExport(target, document);
+  const flow = useCalendarExport(target, document, now);
+  const reminderTarget = isTask(document) ? getReminderTarget(document) : target;
+  const reminderSnapshot = useTargetSnapshot(reminderTarget);
+  const nextReminder = useNextReminder([target, reminderTarget], now);
+  const [isReminderSheetVisible, setIsReminderSheetVisible] = useState(false);
 
-  const isPending = getTargetStatus(document, userId, now) === 'pending';
-  const isInCalendar = flow.eventAt !== undefined;
-  if (!isPending && !isInCalendar) {
+  const isReminderSet = nextReminder?.status === 'set';
+  const isInCalendar = flow.status === 'exported';
+  const hasReminderControl =
+    nextReminder !== undefined ||
+    (hasDocument(reminderSnapshot) && !findReminderTargetError(reminderSnapshot, userId, now));
+  const hasCalendarControl = flow.status !== 'notExported' || flow.exportableItems.length > 0;
+  if (!hasReminderControl && !hasCalendarControl) {
     return null;
   }
-  const hasCalendarControl =
-    isInCalendar || target.targetType === 'fulfillment' || (getTargetTime(document) ?? 0) > now;
 
   const reminderControl = {
-    label: 'Add reminder',
-    icon: AlarmClock,
-    onPress: () => navigation.navigate('ReminderEditor', target),
+    ...getReminderLabel(nextReminder, now),
+    onPress: () =>
+      nextReminder
+        ? setIsReminderSheetVisible(true)
+        : navigation.navigate('ReminderEditor', reminderTarget),
   };
   const calendarControl = {
-    label: isInCalendar ? 'In your calendar' : 'Add to calendar',
-    icon: isInCalendar ? CalendarCheck : CalendarPlus,
+    ...CALENDAR_LABELS[flow.status],
     isLoading: flow.isRunning,
     // An icon has no room for the reason, so it stays enabled and a tap shows it.
-    disabled: variant === 'buttons' && !isOnline && !isInCalendar,
-    onPress: isInCalendar ? () => flow.setSheet({ name: 'options' }) : flow.startExport,
+    disabled: variant === 'buttons' && !isOnline && flow.status === 'notExported',
+    onPress: flow.startFlow,
   };
 
   return (
     <View style={styles[variant]}>
       {variant === 'icons' ? (
         <>
-          {isPending && <IconButton {...reminderControl} variant={iconVariant} />}
+          {hasReminderControl && (
+            <IconButton {...reminderControl} variant={isReminderSet ? 'primary' : iconVariant} />
+          )}
           {hasCalendarControl && (
             <IconButton {...calendarControl} variant={isInCalendar ? 'primary' : iconVariant} />
           )}
@@ -91,7 +130,13 @@ function LoadedTargetActions({
       ) : (
         <>
           <ButtonRow>
-            {isPending && <Button {...reminderControl} size="small" variant="surface" />}
+            {hasReminderControl && (
+              <Button
+                {...reminderControl}
+                size="small"
+                variant={isReminderSet ? 'tint' : 'surface'}
+              />
+            )}
             {hasCalendarControl && (
               <Button
                 {...calendarControl}
@@ -106,6 +151,14 @@ function LoadedTargetActions({
             </AppText>
           )}
         </>
+      )}
+      {nextReminder && isReminderSheetVisible && (
+        <ReminderOptionsSheet
+          target={reminderTarget}
+          nextReminder={nextReminder}
+          now={now}
+          onClose={() => setIsReminderSheetVisible(false)}
+        />
       )}
       <CalendarSheets target={target} flow={flow} now={now} />
     </View>

@@ -14,37 +14,43 @@ import {
   exportToCalendar,
   removeFromCalendar,
 } from '../../../redux/reminders/calendarExportThunks';
-import { selectCalendarLink } from '../../../redux/reminders/reminderSelectors';
+import { reconcileDevice } from '../../../redux/reminders/reconcileDevice';
+import { selectHasCalendarAccess } from '../../../redux/reminders/reminderStatusSlice';
 import { showToast } from '../../../toast/showToast';
 import { isPlanLimitError } from '../../plans/PlanLimitNotice/PlanLimitNotice';
+import { useCalendarItems, type CalendarItem, type CalendarItems } from './useCalendarItems';
 
 type CalendarSheet =
-  { name: 'explanation' | 'denied' | 'date' | 'options' } | { name: 'limit'; error: DomainError };
+  | { name: 'explanation' | 'denied' | 'scope' | 'date' | 'options' }
+  | { name: 'limit'; error: DomainError };
 
-export interface CalendarExportFlow {
-  /** The start of the target's event, while it is in the calendar. */
-  eventAt: number | undefined;
+export interface CalendarExportFlow extends CalendarItems {
+  /** `inaccessible`: exported, but the event cannot be checked or updated without the permission. */
+  status: 'notExported' | 'exported' | 'inaccessible';
   sheet: CalendarSheet | null;
   isRunning: boolean;
-  startExport(): void;
+  /** Starts the first step for the current `status`. */
+  startFlow(): void;
   continueAfterExplanation(): void;
+  exportItem(item: CalendarItem): void;
   exportAt(time: number): void;
-  removeEvent(): void;
+  removeEvents(): void;
   setSheet(sheet: CalendarSheet | null): void;
 }
 
-/** The steps of Add to calendar: explanation, permission, a fulfillment's date, and the export. */
+/** The steps of Add to calendar: explanation, permission, a scope or a date, and the export. */
 export function useCalendarExport(
   target: ReminderTarget,
   document: TargetDocument,
+  now: number,
 ): CalendarExportFlow {
   const { calendar } = useServices();
   const dispatch = useAppDispatch();
-  const eventAt = useAppSelector(
-    state => selectCalendarLink(state, target.targetId)?.event?.startAt,
-  );
+  const { exportableItems, link } = useCalendarItems(target, document, now);
+  const hasAccess = useAppSelector(selectHasCalendarAccess);
   const [sheet, setSheet] = useState<CalendarSheet | null>(null);
-  const { run: runStep, isRunning } = useAsyncAction((step: () => Promise<void>) => step());
+  const { run: runStep, isRunning } = useAsyncAction(runWithPermission);
+  const exportStart = useAsyncAction(startCalendarExport, { requiresConnection: true });
 
   async function runWithPermission(step: () => Promise<void>): Promise<void> {
     if (await calendar.requestPermission()) {
@@ -54,13 +60,19 @@ export function useCalendarExport(
     }
   }
 
-  async function saveEvent(time: number): Promise<void> {
+  async function saveItem(item: CalendarItem, time = getTargetTime(item.document)): Promise<void> {
+    if (time === null) {
+      return;
+    }
     try {
-      await dispatch(exportToCalendar(target, document, time));
+      await dispatch(exportToCalendar(item.target, item.document, time));
       showToast({
         tone: 'success',
         title: 'Saved to your calendar',
-        message: formatDayAndTime(time, Date.now()),
+        message:
+          item.target.targetType === 'taskSeries'
+            ? 'Later dates are added as they come up.'
+            : formatDayAndTime(time, Date.now()),
       });
     } catch (cause) {
       const error = convertToDomainError(cause);
@@ -71,12 +83,13 @@ export function useCalendarExport(
     }
   }
 
-  async function saveOrAskForDate(): Promise<void> {
-    const time = getTargetTime(document);
+  async function saveOrPrompt(): Promise<void> {
     if (target.targetType === 'fulfillment') {
       setSheet({ name: 'date' });
-    } else if (time !== null) {
-      await saveEvent(time);
+    } else if (exportableItems.length > 1) {
+      setSheet({ name: 'scope' });
+    } else {
+      await saveItem(exportableItems[0] ?? { target, document });
     }
   }
 
@@ -84,28 +97,38 @@ export function useCalendarExport(
     if ((await calendar.getPermission()) === 'undetermined') {
       setSheet({ name: 'explanation' });
     } else {
-      await runWithPermission(saveOrAskForDate);
+      await runWithPermission(saveOrPrompt);
     }
   }
 
-  async function deleteEvent(): Promise<void> {
-    await dispatch(removeFromCalendar(target.targetId));
+  async function deleteEvents(): Promise<void> {
+    await dispatch(removeFromCalendar(link?.target ?? target));
     showToast({ tone: 'success', title: 'Removed from your calendar' });
   }
 
-  const firstStep = useAsyncAction(startCalendarExport, { requiresConnection: true });
-
+  const linkStatus = hasAccess ? 'exported' : 'inaccessible';
   return {
-    eventAt,
+    status: link ? linkStatus : 'notExported',
+    exportableItems,
+    link,
     sheet,
-    isRunning: isRunning || firstStep.isRunning,
+    isRunning: isRunning || exportStart.isRunning,
     setSheet,
-    startExport: firstStep.run,
+    startFlow() {
+      if (!link) {
+        void exportStart.run();
+      } else if (hasAccess) {
+        setSheet({ name: 'options' });
+      } else {
+        void runStep(() => dispatch(reconcileDevice({ isFullRun: true })));
+      }
+    },
     continueAfterExplanation() {
       setSheet(null);
-      void runStep(() => runWithPermission(saveOrAskForDate));
+      void runStep(saveOrPrompt);
     },
-    exportAt: time => runStep(() => runWithPermission(() => saveEvent(time))),
-    removeEvent: () => runStep(() => runWithPermission(deleteEvent)),
+    exportItem: item => runStep(() => saveItem(item)),
+    exportAt: time => runStep(() => saveItem({ target, document }, time)),
+    removeEvents: () => runStep(deleteEvents),
   };
 }

@@ -1,12 +1,12 @@
 import type { NotificationCategory } from '@tallystar/domain';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { SwitchRow } from '../../../components/ui/SwitchRow/SwitchRow';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
 import { useUserId } from '../../../hooks/common/useUserId';
+import { useProfileSetting } from './useProfileSetting';
 
 export interface CategoryDescription {
   category: NotificationCategory;
@@ -24,30 +24,17 @@ export function CategorySwitch({
   const { database } = useServices();
   const userId = useUserId();
   const isOnline = useIsOnline();
-
-  // The chosen value is shown until the profile's listener confirms it, or the write fails.
-  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
-  if (pendingValue === !isMuted) {
-    setPendingValue(null);
-  }
-
-  const saving = useAsyncAction(async (isEnabled: boolean) => {
-    setPendingValue(isEnabled);
-    try {
-      await database.updateProfileList(userId, 'mutedCategories', category, !isEnabled);
-    } catch (error) {
-      setPendingValue(null);
-      throw error;
-    }
-  });
+  const [isEnabled, setIsEnabled] = useProfileSetting(!isMuted, value =>
+    database.updateProfileList(userId, 'mutedCategories', category, !value),
+  );
 
   return (
     <SwitchRow
       {...texts}
       leading={<IconTile icon={icon} isDimmed={!isOnline} />}
-      value={pendingValue ?? !isMuted}
+      value={isEnabled}
       disabled={!isOnline}
-      onValueChange={saving.run}
+      onValueChange={setIsEnabled}
     />
   );
 }

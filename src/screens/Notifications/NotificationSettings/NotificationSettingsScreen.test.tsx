@@ -1,6 +1,7 @@
 import { DomainError } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
+import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
@@ -54,4 +55,39 @@ it('disables the switches offline, with the reason', () => {
 
   expect(getTasksSwitch()).toBeDisabled();
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['30 min', 30],
+  ['Off', null],
+])('saves "%s" as the default reminder', async (label, defaultReminderMinutes) => {
+  await pressControl(label, 'radio');
+
+  expect(services.database.updateProfile).toHaveBeenCalledWith('user-1', {
+    defaultReminderMinutes,
+  });
+});
+
+describe('quiet hours', () => {
+  async function pickStartTime(clockTime) {
+    await pressControl(/^Quiet hours/, 'switch');
+    await pressControl(/^Quiet from/);
+    fireEvent.changeText(screen.getAllByLabelText('Quiet from').at(-1), `2027-02-01T${clockTime}`);
+  }
+
+  it('saves a picked start with the initial end of 07:00', async () => {
+    await pickStartTime('20:30');
+
+    await pressControl('Done');
+
+    expect(services.database.updateProfile).toHaveBeenLastCalledWith('user-1', {
+      quietHours: { startMinute: 20 * 60 + 30, endMinute: 7 * 60 },
+    });
+  });
+
+  it('rejects a start that equals the end', async () => {
+    await pickStartTime('07:00');
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
 });

@@ -1,6 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Gift from 'lucide-react-native/icons/gift';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
@@ -16,6 +17,8 @@ import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useProfile } from '../../../hooks/session/useProfile';
 import type { RootScreenProps } from '../../../routes/routes';
 import { CategorySwitch, type CategoryDescription } from './CategorySwitch';
+import { DefaultReminderSection } from './DefaultReminderSection';
+import { QuietHoursSection } from './QuietHoursSection';
 
 const CATEGORIES: CategoryDescription[] = [
   {
@@ -37,6 +40,7 @@ const CATEGORIES: CategoryDescription[] = [
     title: 'Members',
     subtitle: 'Joins, roles and reports',
   },
+  { category: 'chat', icon: MessageCircle, title: 'Chat', subtitle: 'While the app is closed' },
 ];
 
 export function NotificationSettingsScreen({
@@ -48,26 +52,31 @@ export function NotificationSettingsScreen({
   return (
     <Screen header={<ScreenHeader title="Notifications" onBack={navigation.goBack} />}>
       <FormScrollView>
-        <SectionTitle title="Show a banner for" variant="overline" />
+        <NotificationAccessNotice />
+        {offlineReason && <FieldMessage hint={offlineReason} />}
         {profile ? (
-          <ListCard>
-            {CATEGORIES.map(description => (
-              <CategorySwitch
-                key={description.category}
-                {...description}
-                isMuted={profile.mutedCategories?.includes(description.category) ?? false}
-              />
-            ))}
-          </ListCard>
+          <>
+            <DefaultReminderSection />
+            <QuietHoursSection />
+            <SectionTitle title="Tell me about" variant="overline" />
+            <ListCard>
+              {CATEGORIES.map(description => (
+                <CategorySwitch
+                  key={description.category}
+                  {...description}
+                  isMuted={profile.mutedCategories?.includes(description.category) ?? false}
+                />
+              ))}
+            </ListCard>
+            <FieldMessage hint="Whatever you turn off still appears in Activity or its chat." />
+          </>
         ) : (
           <LoadFallback state={profileState} />
         )}
-        <FieldMessage hint={offlineReason ?? 'Whatever you turn off still appears in Activity.'} />
         <Notice
           title="When Tallystar is closed"
-          text="You get no banners. What you missed waits in Activity, and reminders still ring."
+          text="Reminders still ring on time. Your phone decides when Tallystar may check for activity and chat, so those can come hours late. It may not check at all while it saves battery, or after you force-quit the app."
         />
-        <NotificationAccessNotice />
       </FormScrollView>
     </Screen>
   );

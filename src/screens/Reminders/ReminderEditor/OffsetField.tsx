@@ -22,6 +22,7 @@ const CUSTOM_CHIP = { value: 'custom', label: 'Custom' };
 
 const TITLES: Record<TargetType, string> = {
   taskDeadline: 'Before the deadline',
+  taskSeries: 'Before each deadline',
   rewardExpiry: 'Before it expires',
   fulfillment: 'After it was redeemed',
 };

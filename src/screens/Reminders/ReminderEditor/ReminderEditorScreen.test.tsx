@@ -6,7 +6,8 @@ import {
   buildReminder,
   createReminderServices,
   REDEMPTION,
-  renderWithReminderSync,
+  REMINDERS_QUERY,
+  renderWithReconciler,
   REWARD,
   REWARD_TARGET,
   TASK,
@@ -21,7 +22,10 @@ import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
 import { ReminderEditorScreen } from './ReminderEditorScreen';
 
 function renderEditor(params = TASK_TARGET, services = createReminderServices()) {
-  return renderWithReminderSync(ReminderEditorScreen, { params, services });
+  services.database.saveReminder.mockImplementation(async reminder =>
+    services.database.setQueryResult(REMINDERS_QUERY, [reminder]),
+  );
+  return renderWithReconciler(ReminderEditorScreen, { params, services });
 }
 
 async function enterMinutes(text) {
@@ -43,6 +47,23 @@ it('saves the chosen offset and repeat for the preset target', async () => {
   expect(listSavedReminders(services)).toEqual([
     buildReminder({ id: expect.any(String), offsetMinutes: 1440, repeat: 'weekly' }),
   ]);
+});
+
+it('confirms a reminder that was scheduled', async () => {
+  await renderEditor();
+
+  await pressControl('Save reminder');
+
+  expect(screen.getByText('Reminder set')).toBeOnTheScreen();
+});
+
+it('says that a reminder is not set when the system rejects it', async () => {
+  const { services } = await renderEditor();
+  services.notificationScheduler.schedule.mockRejectedValue(new Error('test'));
+
+  await pressControl('Save reminder');
+
+  expect(screen.getByText('Reminder saved, but not set')).toBeOnTheScreen();
 });
 
 it('says that a preset target is loading', async () => {

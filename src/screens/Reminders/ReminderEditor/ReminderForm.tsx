@@ -21,6 +21,7 @@ import { useQuery } from '../../../hooks/data/useQuery';
 import { useTargetSnapshot } from '../../../hooks/reminders/useTargetSnapshot';
 import { buildMyRemindersQuery } from '../../../queries/reminderQueries';
 import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
+import { hasDocument } from '../../../redux/reminders/targetSelectors';
 import { createClientId } from '../../../services/common/createClientId';
 import { OffsetField } from './OffsetField';
 import { reminderFormSchema, type ReminderFormValues } from './reminderFormSchema';
@@ -58,16 +59,15 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
   const values = form.watch();
   const { target, repeat } = values;
   const snapshot = useTargetSnapshot(target);
-  const { document } = snapshot;
   const offsetMinutes = reminderFormSchema.safeParse(values).data?.offsetMinutes;
   const reminder =
     target && offsetMinutes !== undefined ? { ...target, id, userId, offsetMinutes, repeat } : null;
 
   function getInvalidReason(): string | undefined {
-    if (target && document === undefined) {
+    if (target && snapshot.document === undefined) {
       return 'Waiting for its date to load';
     }
-    if (!document) {
+    if (!hasDocument(snapshot)) {
       return 'Choose what to be reminded about';
     }
     if (!reminder) {
@@ -76,12 +76,12 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
     if (isDuplicateReminder(reminder, savedReminders)) {
       return 'You already have this reminder';
     }
-    const error = findReminderError(reminder, document, now);
+    const error = findReminderError(reminder, snapshot, now);
     return error ? describeError(error) : undefined;
   }
 
   async function saveAndClose(): Promise<void> {
-    const outcome = reminder && document && (await save.run(reminder, document));
+    const outcome = reminder && hasDocument(snapshot) ? await save.run(reminder, snapshot) : null;
     if (outcome?.isSuccess && navigation.isFocused()) {
       allowLeaving();
       navigation.goBack();
@@ -106,8 +106,8 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
           value={repeat}
           onChange={value => form.setValue('repeat', value, { shouldDirty: true })}
         />
-        {reminder && document && (
-          <ReminderPreview timing={reminder} document={document} now={now} />
+        {reminder && hasDocument(snapshot) && (
+          <ReminderPreview timing={reminder} state={snapshot} now={now} />
         )}
         {!shouldAskPermission && <NotificationAccessNotice />}
       </FormScrollView>

@@ -1,9 +1,11 @@
 import {
-  getReminderEndTime,
-  getTargetStatus,
+  findReminderError,
   getTargetTime,
-  listTargetReminderTimes,
+  isTargetParticipant,
+  listReminderTriggers,
+  type QuietHours,
   type TargetDocument,
+  type TargetState,
   type UserReminderTiming,
 } from '@tallystar/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -13,12 +15,14 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { formatDayAndTime, formatInlineDayAndTime } from '../../../format';
+import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { selectQuietHours } from '../../../redux/reminders/reminderSelectors';
 import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './ReminderPreview.styles';
 
 interface ReminderPreviewProps {
   timing: UserReminderTiming;
-  document: TargetDocument;
+  state: TargetState;
   now: number;
 }
 
@@ -27,12 +31,29 @@ const PREVIEW_TIME_COUNT = 3;
 function describeRepeatEnd(timing: UserReminderTiming, document: TargetDocument): string {
   switch (timing.targetType) {
     case 'taskDeadline':
-      return getReminderEndTime(document, timing.userId) === null ? 'you submit' : 'the deadline';
+      return isTargetParticipant(document, timing.userId) ? 'you submit' : 'the deadline';
+    case 'taskSeries':
+      return 'you submit';
     case 'rewardExpiry':
       return 'it expires';
     case 'fulfillment':
       return 'it is fulfilled';
   }
+}
+
+function describeRepeats(
+  timing: UserReminderTiming,
+  document: TargetDocument,
+  hasLaterTime: boolean,
+): string {
+  const repeatEnd = describeRepeatEnd(timing, document);
+  if (timing.targetType === 'taskSeries') {
+    const repeats = timing.repeat === 'none' ? '' : `, then ${timing.repeat} until ${repeatEnd}`;
+    return `Rings each time this task is yours to do${repeats}.`;
+  }
+  return hasLaterTime
+    ? `Repeats ${timing.repeat} until ${repeatEnd}.`
+    : `There is no time for a repeat before ${repeatEnd}.`;
 }
 
 function getPastTimeAdvice(
@@ -49,30 +70,33 @@ function getPastTimeAdvice(
 }
 
 /** The next times of a reminder, or what to change when it has none. */
-export function ReminderPreview({
-  timing,
-  document,
-  now,
-}: ReminderPreviewProps): ReactElement | null {
+export function ReminderPreview({ timing, state, now }: ReminderPreviewProps): ReactElement | null {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
-  if (getTargetStatus(document, timing.userId, now) !== 'pending') {
-    return null;
+  const userQuietHours = useAppSelector(selectQuietHours);
+
+  function listTimes(quietHours: QuietHours | null): number[] {
+    const options = { now, limit: PREVIEW_TIME_COUNT, quietHours };
+    return listReminderTriggers(timing, state, options).map(({ triggerAt }) => triggerAt);
   }
-  const [nextAt, ...laterTimes] = listTargetReminderTimes(
-    timing,
-    document,
-    now,
-    PREVIEW_TIME_COUNT,
-  );
-  if (nextAt === undefined) {
-    return (
+
+  const error = findReminderError(timing, state, now);
+  if (error) {
+    return error.code === 'REMINDER_IN_PAST' ? (
       <Notice
         tone="warning"
-        text={getPastTimeAdvice(timing, document, now)}
+        text={getPastTimeAdvice(timing, state.document, now)}
         style={styles.preview}
       />
-    );
+    ) : null;
+  }
+  const [nextAt, ...laterTimes] = listTimes(userQuietHours);
+  if (nextAt === undefined) {
+    const text =
+      timing.targetType === 'taskSeries'
+        ? 'It will ring when this task is next yours to do.'
+        : "That time is in your quiet hours, so it won't ring.";
+    return <Notice text={text} style={styles.preview} />;
   }
 
   return (
@@ -85,10 +109,15 @@ export function ReminderPreview({
           <AppText variant="heading" tone="onTint">
             {formatDayAndTime(nextAt, now)}
           </AppText>
+          {nextAt !== listTimes(null)[0] && (
+            <AppText variant="caption" tone="onTint">
+              Moved out of your quiet hours
+            </AppText>
+          )}
         </View>
         <BellRing size={sizes.iconLarge} color={colors.onTint} />
       </View>
-      {timing.repeat !== 'none' && (
+      {(timing.repeat !== 'none' || timing.targetType === 'taskSeries') && (
         <Card variant="onTint" contentStyle={styles.laterTimes}>
           {laterTimes.map(time => (
             <AppText key={time} variant="bodyStrong" tone="onTint">
@@ -96,9 +125,7 @@ export function ReminderPreview({
             </AppText>
           ))}
           <AppText variant="caption" tone="onTint">
-            {laterTimes.length > 0
-              ? `Repeats ${timing.repeat} until ${describeRepeatEnd(timing, document)}.`
-              : `There is no time for a repeat before ${describeRepeatEnd(timing, document)}.`}
+            {describeRepeats(timing, state.document, laterTimes.length > 0)}
           </AppText>
         </Card>
       )}

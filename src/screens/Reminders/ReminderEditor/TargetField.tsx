@@ -6,7 +6,7 @@ import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { describeTargetTime, prependGroupName } from '../../../format';
-import type { TargetSnapshot } from '../../../redux/reminders/reminderSelectors';
+import type { TargetSnapshot } from '../../../redux/reminders/targetSelectors';
 import { TargetPickerSheet } from './TargetPickerSheet';
 
 interface TargetFieldProps {

@@ -23,6 +23,7 @@ interface TargetPickerSheetProps {
 
 const HEADINGS: Record<TargetType, string> = {
   taskDeadline: 'Task deadlines',
+  taskSeries: 'Repeating tasks',
   rewardExpiry: 'Expiring rewards',
   fulfillment: 'Rewards to fulfill',
 };

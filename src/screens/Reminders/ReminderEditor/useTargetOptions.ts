@@ -2,6 +2,7 @@ import {
   getTargetStatus,
   getTargetTime,
   hasRole,
+  listVisibleRewards,
   type TargetDocument,
   type TargetType,
 } from '@tallystar/domain';
@@ -12,6 +13,7 @@ import {
   buildCurrentRewardsQuery,
   buildPendingRedemptionsQuery,
 } from '../../../queries/rewardQueries';
+import { buildActiveSeriesQuery } from '../../../queries/seriesQueries';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
 
 export interface TargetOption {
@@ -30,6 +32,7 @@ export function useTargetOptions(now: number): LoadState & { options: TargetOpti
     .map(({ groupId }) => groupId);
 
   const tasks = useQuery(groupIds.map(groupId => buildCurrentTasksQuery(groupId, userId)));
+  const series = useQuery(groupIds.map(buildActiveSeriesQuery));
   const rewards = useQuery(groupIds.map(buildCurrentRewardsQuery));
   const redemptions = useQuery(adminGroupIds.map(buildPendingRedemptionsQuery));
   const groups = useQuery<'groups'>(
@@ -47,14 +50,25 @@ export function useTargetOptions(now: number): LoadState & { options: TargetOpti
       }));
   }
 
+  const singleTasks = tasks.documents.filter(({ recurrence }) => recurrence === null);
+  const availableSeries = series.documents.filter(
+    ({ assignment }) => assignment?.userIds.includes(userId) ?? true,
+  );
+  const visibleRewards = memberships.documents.flatMap(membership =>
+    listVisibleRewards(
+      rewards.documents.filter(({ groupId }) => groupId === membership.groupId),
+      membership,
+    ),
+  );
   const { status, retry } =
-    [tasks, rewards, redemptions].find(query => query.status !== 'ready') ?? memberships;
+    [tasks, series, rewards, redemptions].find(query => query.status !== 'ready') ?? memberships;
   return {
     status,
     retry,
     options: [
-      ...listOptions('taskDeadline', tasks.documents),
-      ...listOptions('rewardExpiry', rewards.documents),
+      ...listOptions('taskDeadline', singleTasks),
+      ...listOptions('taskSeries', availableSeries),
+      ...listOptions('rewardExpiry', visibleRewards),
       ...listOptions('fulfillment', redemptions.documents),
     ],
   };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
-import type { ReminderRow } from './listReminderRows';
+import type { ReminderRow } from './useReminderRows';
 
 interface DeleteReminderSheetProps {
   row: ReminderRow;

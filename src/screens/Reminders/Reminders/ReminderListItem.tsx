@@ -1,3 +1,4 @@
+import { getTargetStatus, isSeries } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -15,16 +16,16 @@ import {
   describeReminderOffset,
   describeTargetTime,
   formatDayAndTime,
+  joinDetails,
   prependGroupName,
 } from '../../../format';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useAppTheme, useStyles } from '../../../theme';
-import type { ReminderRow } from './listReminderRows';
 import { buildStyles } from './ReminderListItem.styles';
+import type { ReminderRow } from './useReminderRows';
 
 interface ReminderListItemProps {
   row: ReminderRow;
-  isOff: boolean;
   now: number;
   onDelete: (row: ReminderRow) => void;
 }
@@ -35,48 +36,63 @@ const INACTIVE_BADGES = {
   finished: { label: 'Finished', tone: 'neutral' },
 } as const;
 
+const INACTIVE_SERIES_LABELS = { running: 'Not your turn', paused: 'Paused', ended: 'Finished' };
+
 function getBadgeProps(
-  { nextAt, targetStatus }: ReminderRow,
-  isOff: boolean,
+  { reminder, document, nextTrigger }: ReminderRow,
   now: number,
 ): ComponentProps<typeof Badge> {
-  if (nextAt === undefined) {
-    return INACTIVE_BADGES[targetStatus];
+  switch (nextTrigger?.status) {
+    case 'set':
+      return { label: formatDayAndTime(nextTrigger.triggerAt, now), tone: 'success' };
+    case 'off':
+      return {
+        label: `Off · ${formatDayAndTime(nextTrigger.triggerAt, now)}`,
+        tone: 'warning',
+        icon: BellOff,
+      };
+    case 'failed':
+      return { label: 'Not set', tone: 'danger', icon: BellOff };
+    case undefined:
+      return isSeries(document)
+        ? { label: INACTIVE_SERIES_LABELS[document.status], tone: 'neutral' }
+        : INACTIVE_BADGES[getTargetStatus(document, reminder.userId, now)];
   }
-  const nextTime = formatDayAndTime(nextAt, now);
-  return isOff
-    ? { label: `Off · ${nextTime}`, tone: 'warning', icon: BellOff }
-    : { label: nextTime, tone: 'success' };
 }
 
 export const ReminderListItem = memo(function ReminderListItem({
   row,
-  isOff,
   now,
   onDelete,
 }: ReminderListItemProps): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const { reminder, document, groupName } = row;
+  const { reminder, document, groupName, isDefault } = row;
 
-  const isInactive = row.nextAt === undefined;
+  const isInactive = row.nextTrigger === undefined;
   const isRepeating = reminder.repeat !== 'none';
   const TimingIcon = isRepeating ? Repeat : AlarmClock;
   const offset = describeReminderOffset(reminder);
-  const timing = isRepeating ? `${offset}, then ${reminder.repeat}` : offset;
-  const subtitle = prependGroupName(
-    groupName,
-    describeTargetTime(reminder.targetType, document, now),
+  const timing = joinDetails(
+    isRepeating ? `${offset}, then ${reminder.repeat}` : offset,
+    isDefault && 'default',
   );
-  const badgeProps = getBadgeProps(row, isOff, now);
+  const { id: reminderId, groupId, targetType, targetId } = reminder;
+  const subtitle = prependGroupName(groupName, describeTargetTime(targetType, document, now));
+  const badgeProps = getBadgeProps(row, now);
 
   return (
     <View>
       <Card
         variant={isInactive ? 'muted' : 'surface'}
         accessibilityLabel={[document.title, subtitle, timing, badgeProps.label].join(', ')}
-        onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
+        onPress={() =>
+          navigation.navigate(
+            'ReminderEditor',
+            isDefault ? { groupId, targetType, targetId } : { reminderId },
+          )
+        }
       >
         <View style={styles.summary}>
           <ListRow
@@ -98,13 +114,15 @@ export const ReminderListItem = memo(function ReminderListItem({
           <Badge {...badgeProps} />
         </View>
       </Card>
-      <IconButton
-        icon={Trash}
-        variant="plain"
-        label={`Delete reminder for ${document.title}`}
-        onPress={() => onDelete(row)}
-        style={styles.deleteButton}
-      />
+      {!isDefault && (
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          label={`Delete reminder for ${document.title}`}
+          onPress={() => onDelete(row)}
+          style={styles.deleteButton}
+        />
+      )}
     </View>
   );
 }, isDeepEqual);

@@ -1,5 +1,5 @@
 import { DomainError } from '@tallystar/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import {
@@ -7,13 +7,17 @@ import {
   createReminderServices,
   enterForeground,
   FULFILLMENT_TARGET,
+  OCCURRENCE,
   REMINDERS_QUERY,
-  renderWithReminderSync,
+  renderWithReconciler,
+  SERIES,
+  setTasks,
+  TASK,
 } from '../../../../tests/support/reminderFixtures';
 import { RemindersScreen } from './RemindersScreen';
 
 function renderReminders(reminders = [buildReminder()]) {
-  return renderWithReminderSync(RemindersScreen, {
+  return renderWithReconciler(RemindersScreen, {
     services: createReminderServices({ reminders }),
   });
 }
@@ -30,7 +34,7 @@ it('shows a skeleton until the targets have loaded', async () => {
   const services = createGroupServices();
   services.database.setQueryResult(REMINDERS_QUERY, [buildReminder()]);
 
-  await renderWithReminderSync(RemindersScreen, { services });
+  await renderWithReconciler(RemindersScreen, { services });
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
@@ -96,4 +100,42 @@ it('links to the alarm settings when Android alarms are inexact', async () => {
   await pressControl('Open settings');
 
   expect(services.notificationScheduler.openAlarmSettings).toHaveBeenCalledTimes(1);
+});
+
+it('lists the default reminder of an assigned series', async () => {
+  const services = createReminderServices({ tasks: [OCCURRENCE], series: [SERIES] });
+
+  await renderWithReconciler(RemindersScreen, { services });
+
+  expect(screen.getByRole('button', { name: /Clean the kitchen/ })).toHaveAccessibleName(
+    'Clean the kitchen, Home · Every day, 6:00 PM, 1 hour before · default, Tomorrow, 5:00 PM',
+  );
+});
+
+it('omits the reminder of missed work', async () => {
+  const { services } = await renderReminders();
+
+  await act(async () =>
+    setTasks(services, [{ ...TASK, enrolledUserIds: [], missedUserIds: ['user-1'] }]),
+  );
+
+  expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
+});
+
+describe('when the system rejects a notification', () => {
+  beforeEach(async () => {
+    const { services } = await renderReminders();
+    services.notificationScheduler.schedule.mockRejectedValueOnce(new Error('test'));
+    await enterForeground();
+  });
+
+  it('marks its reminder as not set', () => {
+    expect(screen.getByText('Not set')).toBeOnTheScreen();
+  });
+
+  it('sets it on Try again', async () => {
+    await pressControl('Try again');
+
+    expect(screen.getByText('Tomorrow, 5:00 PM')).toBeOnTheScreen();
+  });
 });

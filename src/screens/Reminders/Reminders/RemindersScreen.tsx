@@ -13,26 +13,21 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
-import { useReminders } from '../../../hooks/reminders/useReminders';
-import { selectNotificationPermission } from '../../../redux/reminders/reminderDeviceSlice';
 import { useStyles } from '../../../theme';
 import { DeleteReminderSheet } from './DeleteReminderSheet';
-import { listReminderRows, type ReminderRow } from './listReminderRows';
 import { ReminderListItem } from './ReminderListItem';
 import { buildStyles } from './RemindersScreen.styles';
+import { useReminderRows, type ReminderRow } from './useReminderRows';
 
 export function RemindersScreen(): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const now = useNow();
-  const reminders = useReminders();
-  const isOff = useAppSelector(selectNotificationPermission) !== 'granted';
+  const { rows, ...loadState } = useReminderRows(now);
   const [rowToDelete, setRowToDelete] = useState<ReminderRow | null>(null);
 
-  const rows = listReminderRows(reminders.entries, now);
   const hasRows = rows.length > 0;
   const openEditor = (): void => navigation.navigate('ReminderEditor', {});
 
@@ -50,7 +45,7 @@ export function RemindersScreen(): ReactElement {
             'heading' in row ? (
               <SectionTitle variant="overline" title={row.heading} style={styles.heading} />
             ) : (
-              <ReminderListItem row={row} isOff={isOff} now={now} onDelete={setRowToDelete} />
+              <ReminderListItem row={row} now={now} onDelete={setRowToDelete} />
             )
           }
           ListHeaderComponent={
@@ -60,12 +55,12 @@ export function RemindersScreen(): ReactElement {
           }
           ListFooterComponent={
             <View style={styles.listFooter}>
-              <LoadFallback state={reminders} />
+              <LoadFallback state={loadState} />
             </View>
           }
         />
       ) : (
-        <ScrollableLoadFallback hasTabBar state={reminders}>
+        <ScrollableLoadFallback hasTabBar state={loadState}>
           <EmptyState
             emoji="⏰"
             title="No reminders yet"

@@ -1,17 +1,14 @@
 import { setAppState } from '../../../tests/support/appState';
-import { renderScreen } from '../../../tests/support/renderScreen';
-import { useForegroundReconnect } from './useForegroundReconnect';
-
-function Reconnector() {
-  useForegroundReconnect();
-  return null;
-}
+import {
+  createReminderServices,
+  openReminderSession,
+} from '../../../tests/support/reminderFixtures';
 
 it.each([
   ['reconnects', 'background', 1],
   ['does not reconnect', 'inactive', 0],
 ])('%s the listeners after the %s state', async (_, appState, expectedCount) => {
-  const { services } = await renderScreen(Reconnector);
+  const { services } = await openReminderSession(createReminderServices());
   await setAppState(appState);
 
   await setAppState('active');

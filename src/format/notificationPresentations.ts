@@ -2,6 +2,7 @@ import type { NotificationType, UserNotification } from '@tallystar/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -21,10 +22,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
-import { formatStars } from '../../format';
-import { describeRefundCause } from '../../format/formatRewards';
-import type { RootRoute } from '../../routes/pushRoute';
-import type { Tone } from '../../theme';
+import type { RootRoute } from '../routes/pushRoute';
+import type { Tone } from '../theme';
+import { formatStars } from './formatNumbers';
+import { describeRefundCause } from './formatRewards';
 
 type DestinationGetter = (notification: UserNotification) => RootRoute;
 
@@ -73,6 +74,14 @@ function createGroupDestinationGetter(
 ): DestinationGetter {
   return ({ groupId }) => ({ name, params: { groupId } });
 }
+
+const DROPPED_REMINDER_PRESENTATION: Omit<NotificationPresentation, 'getDestination'> = {
+  icon: BellOff,
+  tone: 'warning',
+  getSentence: (_actorName, { title }) => `Your reminder for “${title}” won't ring`,
+  getDetail: ({ isDateRemoved }) =>
+    isDateRemoved ? 'Its date was removed.' : 'The new date is too soon for it.',
+};
 
 /** How each notification looks, in Activity and as a banner, and what a tap on it opens. */
 export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPresentation> = {
@@ -196,6 +205,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     getSentence: (actorName, { title }) => `${actorName} changed the deadline of “${title}”`,
     getDestination: getTaskDestination,
   },
+  taskReminderDropped: { ...DROPPED_REMINDER_PRESENTATION, getDestination: getTaskDestination },
   taskArchived: {
     icon: Archive,
     tone: 'neutral',
@@ -246,6 +256,7 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
     getSentence: (actorName, { title }) => `${actorName} changed when “${title}” ends`,
     getDestination: getRewardDestination,
   },
+  rewardReminderDropped: { ...DROPPED_REMINDER_PRESENTATION, getDestination: getRewardDestination },
   rewardFunded: {
     icon: PartyPopper,
     tone: 'success',
