@@ -1,11 +1,11 @@
-import { formatMagicLinkCode, magicLinkCodeSchema } from '@tallystar/domain';
+import { formatCode, magicLinkCodeSchema } from '@tallystar/domain';
 import { DEV_HOST, DEV_PORTS } from '../emulatorConfig';
 import { createSmtpServer } from '../mail/createSmtpServer';
 import { appendSignInEmail } from '../mail/signInEmailLog';
 
 const server = createSmtpServer((recipient, { subject, text = '' }) => {
   const link = /https?:\/\/\S+/.exec(text)?.[0];
-  const code = formatMagicLinkCode(magicLinkCodeSchema.parse(text));
+  const code = formatCode(magicLinkCodeSchema.parse(text));
   appendSignInEmail({ recipient, link, code });
   console.log(`Email for ${recipient}: ${subject}\n  Link: ${link ?? 'none'}\n  Code: ${code}`);
 });

@@ -1,4 +1,5 @@
-import { formatMagicLinkCode, magicLinkCodeSchema } from './magicLink';
+import { formatCode } from '../common';
+import { magicLinkCodeSchema } from './magicLink';
 
 describe('magicLinkCodeSchema', () => {
   it.each([
@@ -25,8 +26,8 @@ describe('magicLinkCodeSchema', () => {
   );
 });
 
-describe('formatMagicLinkCode', () => {
+describe('formatCode', () => {
   it('splits a code into groups of four', () => {
-    expect(formatMagicLinkCode('ABCD2345EFGH6789')).toBe('ABCD-2345-EFGH-6789');
+    expect(formatCode('ABCD2345EFGH6789')).toBe('ABCD-2345-EFGH-6789');
   });
 });

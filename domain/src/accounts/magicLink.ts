@@ -16,10 +16,7 @@ export const magicLinkCodeSchema = z.string().check(
   z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
 );
 
-/** Splits `code` into groups of four characters for display. */
-export function formatMagicLinkCode(code: string): string {
-  return code.replace(/(.{4})(?=.)/g, '$1-');
-}
+export { formatCode as formatMagicLinkCode } from '../common/codes';
 
 const magicLinkPurposeSchema = z.enum(['signIn', 'verifyEmail', 'resetPassword', 'deleteAccount']);
 export type MagicLinkPurpose = z.infer<typeof magicLinkPurposeSchema>;

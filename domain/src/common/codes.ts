@@ -1,4 +1,4 @@
-// Invite codes and sign-in codes, which people type or paste.
+// Invite codes, sign-in codes and pairing codes, which people type or paste.
 
 /** Omits the look-alike characters 0, O, 1, I and L. */
 export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -50,4 +50,9 @@ export function findCode(pastedText: string, codeLength: number): string | undef
 export function normalizeCode(text: string, codeLength: number): string {
   const code = findCode(text, codeLength) ?? normalizeCodeText(text);
   return code.replace(/[\s-]/g, '').toUpperCase();
+}
+
+/** Splits `code` into groups of four characters for display. */
+export function formatCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1-');
 }

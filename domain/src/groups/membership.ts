@@ -7,6 +7,7 @@ export interface Membership {
   role: Role;
   status: 'active' | 'former';
   displayName: string;
+  avatarEmoji?: string | null;
   /** Position in join order, which selects the member's color. */
   colorIndex: number;
   joinedAt: number;
@@ -21,6 +22,8 @@ export interface Membership {
   ledgerEntryCount: number;
   /** True for a child's profile, which an admin manages. */
   isManaged?: boolean;
+  /** The `pairedAt` claim of each device that is signed in as this managed member. */
+  pairingTimes?: number[];
   /** The member's goal. The reward may have ended since. */
   pinnedRewardId?: string | null;
   /** Sessions that started earlier have no access. A copy, so that the check costs no read. */

@@ -80,7 +80,13 @@ export const editRewardSchema = z.extend(rewardInputSchema, {
 export type EditRewardInput = z.infer<typeof editRewardSchema>;
 export type RewardChanges = Omit<EditRewardInput, keyof RewardInput>;
 
-export const setPinnedRewardSchema = z.extend(groupInputSchema, { rewardId: z.nullable(idSchema) });
+/** Set by an admin who acts for a managed member. */
+const managedUserIdSchema = z.nullish(idSchema);
+
+export const setPinnedRewardSchema = z.extend(groupInputSchema, {
+  rewardId: z.nullable(idSchema),
+  managedUserId: managedUserIdSchema,
+});
 export type SetPinnedRewardInput = z.infer<typeof setPinnedRewardSchema>;
 
 const rewardTermsSchema = z.object({
@@ -94,6 +100,7 @@ export type RewardTerms = z.infer<typeof rewardTermsSchema>;
 const paymentInputSchema = z.extend(rewardInputSchema, {
   /** The terms that were on the payer's screen. */
   expectedTerms: z.optional(rewardTermsSchema),
+  managedUserId: managedUserIdSchema,
 });
 
 export const redeemRewardSchema = z.extend(paymentInputSchema, { expectedCost: starAmountSchema });

@@ -11,6 +11,7 @@ import { readDocuments } from '../database/documents';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { endMembership } from '../groups/endMembership';
 import { openMagicLinks } from '../magicLinks/magicLinkDocuments';
+import { deletePairingCodes } from '../managedMembers/pairingCodeDocuments';
 import { deleteUserPhotos } from '../media/deletePhotos';
 import { revokeSessions } from '../sessions/sessionRevocations';
 import { eraseSharedContent } from './eraseSharedContent';
@@ -60,6 +61,7 @@ export async function eraseAccount(context: DeletionContext, userId: string): Pr
     deleteUserReports(database, userId),
     deleteQueryResults(openReceipts(database).where('userId', '==', userId)),
     deleteBillingData(database, userId),
+    deletePairingCodes(database, userId),
   ]);
   if (login?.email) {
     await deleteQueryResults(openMagicLinks(database).where('email', '==', login.email));

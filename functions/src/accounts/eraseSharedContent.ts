@@ -1,5 +1,5 @@
 import { isMessageRemoved } from '@tallystar/domain';
-import { Timestamp, type DocumentData, type Query } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentData, type Query } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import { iteratePages } from '../database/iteratePages';
 
@@ -19,7 +19,7 @@ async function updateQueryResults<Document>(
 }
 
 /**
- * Erases the name, text and photo keys of `userId` from the documents that their groups keep.
+ * Erases the name, avatar, text and photo keys of `userId` from the documents that their groups keep.
  * Memberships stay, because refunds and the balance audit need them.
  */
 export async function eraseSharedContent(
@@ -31,7 +31,7 @@ export async function eraseSharedContent(
     updateQueryResults(
       memberships.where('userId', '==', userId),
       ({ displayName }) => displayName !== '',
-      { displayName: '' },
+      { displayName: '', avatarEmoji: FieldValue.delete(), pairingTimes: FieldValue.delete() },
     ),
     updateQueryResults(
       messages.where('senderId', '==', userId),

@@ -27,4 +27,6 @@ export type UserCommandContext = CommandContext & TransactionContext;
 export interface GroupCommandContext extends UserCommandContext, GroupTransactionContext {
   /** The caller's membership. It is active and has the command's required role. */
   membership: Membership;
+  /** The admin who runs the command for a managed member, whose `userId` and `membership` these are. */
+  delegateId?: string;
 }

@@ -1,6 +1,7 @@
 import { COMMAND_LIFETIME_MS, DomainError, idSchema, type CommandName } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import type { Dependencies } from '../dependencies';
+import { assertNotRestricted } from '../managedMembers/assertNotRestricted';
 import type { Caller } from '../sessions/caller';
 import { COMMAND_TABLE } from './commandTable';
 import { parseInput } from './parseInput';
@@ -37,5 +38,6 @@ export async function executeCommand(
   if (typeof deadline === 'number') {
     assertDeadlineInRange(deadline, now);
   }
+  await assertNotRestricted(dependencies.database, caller.userId, name, input);
   return COMMAND_TABLE[name]({ ...dependencies, ...caller, requestId, now }, name, input);
 }

@@ -11,8 +11,12 @@ import { getReceiptReference } from '../commands/receipts';
 import { runUserTransaction } from '../commands/transactions';
 import type { Database } from '../database/database';
 import { deleteQueryResults } from '../database/deleteQueryResults';
-import { deleteDocuments, readDocuments, updateDocument } from '../database/documents';
+import { deleteDocuments, readDocuments, readQuery, updateDocument } from '../database/documents';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
+import {
+  eraseManagedAccounts,
+  queryManagedProfiles,
+} from '../managedMembers/managedAccountDeletion';
 import { deleteGroupPhotos } from '../media/deletePhotos';
 import { notifyFormerMembers } from '../notifications/notifyFormerMembers';
 import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
@@ -51,7 +55,11 @@ function markGroupDeleting(context: CommandContext, groupId: string): Promise<vo
       );
     }
     const inviteCodes = await readInviteCodes({ database, transaction, now }, groupId);
+    const managedProfiles = await readQuery(transaction, queryManagedProfiles(database, groupId));
 
+    for (const { id } of managedProfiles) {
+      updateDocument(transaction, database.users.doc(id), { isDeleting: true });
+    }
     const otherMemberIds = group.memberIds.filter(id => id !== userId);
     for (const memberId of otherMemberIds) {
       const reference = database.memberships.doc(getMembershipId(groupId, memberId));
@@ -92,6 +100,7 @@ export async function deleteGroup(context: CommandContext, { groupId }: GroupInp
   // With a receipt, `runUserTransaction` repeats the first reply or rejects a reused `requestId`.
   if (!receipt.exists) {
     await markGroupDeleting(context, groupId);
+    await eraseManagedAccounts(context, groupId);
     await deleteGroupData(database, groupId);
   }
   await runUserTransaction(context, async ({ transaction }) => {

@@ -14,7 +14,10 @@ import { assertInGroup, readDocuments } from '../database/documents';
 import { getRevocationReference } from '../sessions/sessionRevocations';
 
 /** The fields of a membership that are copies of the user's own data. */
-type UserFields = Pick<Membership, 'userId' | 'displayName' | 'sessionsRevokedAt'>;
+type UserFields = Pick<
+  Membership,
+  'userId' | 'displayName' | 'avatarEmoji' | 'isManaged' | 'sessionsRevokedAt'
+>;
 
 function assertProfileExists(user: User | undefined, userId: string): asserts user is User {
   if (!user) {
@@ -38,7 +41,7 @@ export async function readCallerFields(context: UserCommandContext): Promise<Use
   );
   assertProfileExists(user, userId);
   throwIfError(findAccountDeletingError(user));
-  const fields = { userId, displayName: user.displayName };
+  const fields = { userId, displayName: user.displayName, avatarEmoji: user.avatarEmoji ?? null };
   return revocation ? { ...fields, sessionsRevokedAt: revocation.sessionsRevokedAt } : fields;
 }
 
@@ -51,7 +54,7 @@ export async function assertBelowGroupLimit(context: UserCommandContext): Promis
 }
 
 /** The membership of `userId`, after checking that the caller may manage it. */
-export async function readManagedMembership(
+export async function readTargetMembership(
   { database, transaction, group, membership }: GroupCommandContext,
   userId: string,
 ): Promise<Membership> {

@@ -4,7 +4,7 @@ import type { GroupCommandContext } from '../commands/commandContext';
 import { deleteDocuments, readQuery, readReferences, updateDocument } from '../database/documents';
 import { readAdminNotifications } from '../notifications/readAdminNotifications';
 import { queryMemberReminders } from '../reminders/reminderQueries';
-import { readManagedMembership } from './memberships';
+import { readTargetMembership } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
 
 export async function setMemberRole(
@@ -12,7 +12,7 @@ export async function setMemberRole(
   { userId, role }: SetMemberRoleInput,
 ): Promise<void> {
   const { database, transaction, group } = context;
-  const target = await readManagedMembership(context, userId);
+  const target = await readTargetMembership(context, userId);
   if (target.role === role) {
     return;
   }

@@ -6,7 +6,7 @@ import {
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { readDocuments, updateDocument } from '../database/documents';
-import { readManagedMembership } from './memberships';
+import { readTargetMembership } from './memberships';
 import { notifyGroupEvent } from './notifyGroupEvent';
 
 export async function transferCreatorRole(
@@ -14,7 +14,7 @@ export async function transferCreatorRole(
   { userId }: MemberInput,
 ): Promise<void> {
   const { database, transaction, group, membership } = context;
-  const target = await readManagedMembership(context, userId);
+  const target = await readTargetMembership(context, userId);
   const [user, entitlement] = await readDocuments(
     transaction,
     database.users.doc(userId),

@@ -5,7 +5,8 @@ import { readDocuments, readQuery, updateDocument } from '../database/documents'
 import { readWithRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { getMagicLinkReference, openMagicLinks, type MagicLink } from './magicLinkDocuments';
 
-const UNKNOWN_CODE_LIMIT: RateLimit = {
+/** Counts wrong sign-in codes and wrong pairing codes together. */
+export const UNKNOWN_CODE_LIMIT: RateLimit = {
   name: 'verifyMagicLink',
   maxAttempts: 10,
   windowMs: 15 * MINUTE_MS,

@@ -27,7 +27,7 @@ export function listContributionReferences(
 
 export async function contributeStars(
   context: GroupCommandContext,
-  { expectedTerms, ...input }: ContributeStarsInput,
+  { expectedTerms, managedUserId, ...input }: ContributeStarsInput,
   [reward, existingContribution]: DocumentsOf<ContributionReferences>,
 ): Promise<void> {
   const { transaction, group, membership, userId, requestId, now } = context;
@@ -51,7 +51,7 @@ export async function contributeStars(
     reason: 'contribution',
     refId: id,
     subjectType: 'groupReward',
-    actorId: userId,
+    actorId: context.delegateId ?? userId,
   });
 
   const shares = addContribution(reward.shares, userId, stars);

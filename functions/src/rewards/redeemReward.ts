@@ -58,7 +58,7 @@ export async function redeemReward(
     subjectId: rewardId,
     title: reward.title,
     emoji: reward.emoji,
-    actorId: userId,
+    actorId: context.delegateId ?? userId,
   });
   createRedemption(context, redemptionId, reward, [{ userId, stars: reward.cost }]);
   if (reward.stock !== null) {

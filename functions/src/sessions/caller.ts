@@ -1,3 +1,4 @@
+import { getAuthenticatedAt } from '@tallystar/domain';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
 export interface Caller {
@@ -7,5 +8,5 @@ export interface Caller {
 }
 
 export function getCaller(idToken: DecodedIdToken): Caller {
-  return { userId: idToken.uid, authenticatedAt: idToken.auth_time * 1000 };
+  return { userId: idToken.uid, authenticatedAt: getAuthenticatedAt(idToken) };
 }

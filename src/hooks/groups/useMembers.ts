@@ -5,10 +5,11 @@ import { useUserId } from '../common/useUserId';
 import { useQuery, type LoadState } from '../data/useQuery';
 import { numberDuplicateNames } from './numberDuplicateNames';
 
-/** How a person appears in a group. `name` and `colorIndex` are the props of `Avatar`. */
+/** How a person appears in a group. It includes the props of `Avatar`. */
 export interface MemberIdentity {
   name: string;
   colorIndex: number | null;
+  avatarEmoji: string | null;
   /** "You" for the user, and otherwise `name`. */
   label: string;
 }
@@ -38,6 +39,7 @@ export function useMembers(groupId: string): MembersState {
       return {
         name,
         colorIndex: member?.colorIndex ?? null,
+        avatarEmoji: member?.avatarEmoji ?? null,
         label: userId === myUserId ? 'You' : name,
       };
     },

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { purchaseSettled } from '../../redux/plans/purchaseSlice';
 import { useAppDispatch } from '../common/storeHooks';
 import { useIsOnline } from '../common/useConnectivity';
+import { useIsManaged } from '../common/useIsManaged';
 import { useServices } from '../common/useServices';
 import { useProfile } from '../session/useProfile';
 
@@ -14,9 +15,10 @@ export function usePurchaseSync(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const hasProfile = useProfile().document !== null;
+  const isManaged = useIsManaged();
 
   useEffect(() => {
-    if (!isOnline || !hasProfile) {
+    if (!isOnline || !hasProfile || isManaged) {
       return;
     }
     return billing.onChange(({ active }) => {
@@ -24,5 +26,5 @@ export function usePurchaseSync(): void {
         dispatch(purchaseSettled());
       }
     });
-  }, [billing, dispatch, hasProfile, isOnline]);
+  }, [billing, dispatch, hasProfile, isManaged, isOnline]);
 }

@@ -2,7 +2,13 @@ import type { MagicLinkPurpose, RevocationReason, VerifyMagicLinkInput } from '@
 
 export interface SessionUser {
   id: string;
+  /** Empty for a managed member. */
   email: string;
+}
+
+/** Every other account has an email, so the app knows this before the profile has loaded. */
+export function isManagedUser(user: SessionUser | null): boolean {
+  return user?.email === '';
 }
 
 export type MagicLinkOptions = Pick<
@@ -45,6 +51,9 @@ export interface AuthService {
    * carry `details.email`, and leave the code unused.
    */
   signInWithMagicLink(code: string, options?: MagicLinkOptions): Promise<void>;
+  /** Signs in as the managed member for whom an admin created `code`. */
+  signInWithPairingCode(code: string): Promise<void>;
+  /** Works offline. Online, it also removes this device from a managed member's device count. */
   signOut(): Promise<void>;
 
   /** Signs in, and ends the sessions of the other devices. */

@@ -5,9 +5,11 @@ import {
   isTransientError,
   magicLinkCodeSchema,
   newPasswordSchema,
+  pairingCodeSchema,
   type ErrorCode,
   type VerifyMagicLinkInput,
   type VerifyMagicLinkResult,
+  type VerifyPairingCodeResult,
 } from '@tallystar/domain';
 import {
   createUserWithEmailAndPassword,
@@ -25,9 +27,12 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type * as z from 'zod/mini';
 import { callFunction } from '../backend/callFunction';
+import { withTimeout } from '../common/withTimeout';
 import { runAuthRequest } from './authErrors';
-import type { AuthService, SessionUser } from './AuthService';
+import { isManagedUser, type AuthService, type SessionUser } from './AuthService';
 import { createRevocationMonitor } from './createRevocationMonitor';
+
+const UNPAIR_TIMEOUT_MS = 2000;
 
 function parseText(schema: z.ZodMiniType<string>, text: string, errorCode: ErrorCode): string {
   const result = schema.safeParse(text);
@@ -46,7 +51,6 @@ function parseNewPassword(password: string): string {
 }
 
 function toSessionUser({ uid, email }: User): SessionUser {
-  // `email` is null only for phone and anonymous sign-in, which the app does not offer.
   return { id: uid, email: email ?? '' };
 }
 
@@ -102,6 +106,21 @@ export function createFirebaseAuthService(
     });
   }
 
+  async function unpairDevice(): Promise<void> {
+    await auth.authStateReady();
+    if (!isManagedUser(auth.currentUser && toSessionUser(auth.currentUser))) {
+      return;
+    }
+    try {
+      await withTimeout(callFunction(functions, 'unpairDevice', {}), UNPAIR_TIMEOUT_MS);
+    } catch (error) {
+      // Signing out must work offline. The device then stays in the count until an admin resets it.
+      if (!isTransientError(error)) {
+        throw error;
+      }
+    }
+  }
+
   return {
     onUserChange: listener =>
       onAuthStateChanged(auth, user => listener(user && toSessionUser(user))),
@@ -147,7 +166,17 @@ export function createFirebaseAuthService(
 
     signInWithMagicLink: (code, options) => signInWithCode({ ...options, code }),
 
-    signOut: () => runAuthRequest(() => signOut(auth)),
+    signInWithPairingCode: code =>
+      runAuthRequest(async () => {
+        const { customToken } = await callFunction<VerifyPairingCodeResult>(
+          functions,
+          'verifyPairingCode',
+          { code: parseText(pairingCodeSchema, code, 'PAIRING_CODE_INVALID') },
+        );
+        await signInWithCustomToken(auth, customToken);
+      }),
+
+    signOut: () => runAuthRequest(() => unpairDevice().finally(() => signOut(auth))),
 
     resetPassword: ({ email, code, newPassword }) =>
       savePassword(email, newPassword, () =>

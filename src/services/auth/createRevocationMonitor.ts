@@ -1,6 +1,7 @@
 import {
   createKeyedQueue,
   decodeTimeFields,
+  getAuthenticatedAt,
   isSessionRevoked,
   type SessionRevocation,
 } from '@tallystar/domain';
@@ -23,7 +24,7 @@ export function createRevocationMonitor(auth: Auth, firestore: Firestore): Revoc
       return false;
     }
     const { claims } = await runAuthRequest(() => user.getIdTokenResult());
-    return isSessionRevoked(Number(claims.auth_time) * 1000, revocation);
+    return isSessionRevoked(getAuthenticatedAt(claims), revocation);
   }
 
   return {

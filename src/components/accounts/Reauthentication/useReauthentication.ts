@@ -1,4 +1,4 @@
-import { currentPasswordSchema, formatMagicLinkCode, hasErrorCode } from '@tallystar/domain';
+import { currentPasswordSchema, formatCode, hasErrorCode } from '@tallystar/domain';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -100,7 +100,7 @@ export function useReauthentication(
   // A link only fills the field, so that opening an email never runs `action` by itself.
   useSignInLinkHandler(code => {
     openStep('code');
-    codeForm.setValue('code', formatMagicLinkCode(code));
+    codeForm.setValue('code', formatCode(code));
   }, isActive);
 
   return {

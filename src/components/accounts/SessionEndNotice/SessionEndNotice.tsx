@@ -12,10 +12,14 @@ const NOTICES: Record<SessionEndReason, { title: string; text?: string }> = {
     title: 'Your password was turned off',
     text: 'That was done with a link sent to your email. Sign in with a new link.',
   },
+  devicesSignedOut: {
+    title: 'This device was signed out',
+    text: 'Ask a grown-up in your group for a new code.',
+  },
   accountDeleted: { title: 'Your account has been deleted' },
   loginExpired: {
     title: 'You were signed out',
-    text: 'This happens when your password is changed or your account is deleted.',
+    text: 'This happens when your password is changed, an admin signs out a child’s devices, or your account is deleted.',
   },
 };
 

@@ -77,6 +77,7 @@ export function MessageList({
           outboxEntry={row.outboxEntry}
           senderName={sender.name}
           senderColorIndex={sender.colorIndex}
+          senderAvatarEmoji={sender.avatarEmoji}
           onSelect={onSelectMessage}
         />
       );

@@ -31,6 +31,7 @@ export interface MessageEntry {
 interface MessageBubbleProps extends MessageEntry {
   senderName: string;
   senderColorIndex: number | null;
+  senderAvatarEmoji: string | null;
   onSelect(messageId: string): void;
 }
 
@@ -52,6 +53,7 @@ export const MessageBubble = memo(function MessageBubble({
   outboxEntry,
   senderName,
   senderColorIndex,
+  senderAvatarEmoji,
   onSelect,
 }: MessageBubbleProps): ReactElement {
   const { textColors, typography } = useAppTheme();
@@ -67,7 +69,9 @@ export const MessageBubble = memo(function MessageBubble({
   return (
     <View style={styles.container}>
       <View style={[styles.row, isOwn && styles.ownRow]}>
-        {!isOwn && <Avatar name={senderName} colorIndex={senderColorIndex} />}
+        {!isOwn && (
+          <Avatar name={senderName} colorIndex={senderColorIndex} avatarEmoji={senderAvatarEmoji} />
+        )}
         <View
           style={[
             styles.bubble,

@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
-import { ROLE_LABELS } from '../../../format/roleLabels';
+import { formatRole } from '../../../format/roleLabels';
 import { ActionSheet } from '../../ui/ActionSheet/ActionSheet';
 import { describeMemberChange, type MemberChange } from './describeMemberChange';
 import { MemberChangeSheet } from './MemberChangeSheet';
@@ -29,8 +29,8 @@ const CHANGE_ICONS: Record<MemberChange, LucideIcon> = {
   remove: UserMinus,
 };
 
-function listChanges({ role }: Membership): MemberChange[] {
-  return [role === 'admin' ? 'demote' : 'promote', 'transfer', 'remove'];
+function listChanges({ role, isManaged }: Membership): MemberChange[] {
+  return isManaged ? ['remove'] : [role === 'admin' ? 'demote' : 'promote', 'transfer', 'remove'];
 }
 
 /** The creator's menu for a member, and its confirmation. Both close if the member leaves. */
@@ -45,7 +45,7 @@ export function MemberMenu({ members, membershipId, onClose }: MemberMenuProps):
         <ActionSheet
           isVisible
           title={member.displayName}
-          subtitle={ROLE_LABELS[member.role]}
+          subtitle={formatRole(member)}
           onClose={onClose}
           actions={listChanges(member).map(change => ({
             label: describeMemberChange(change, member).label,

@@ -1,8 +1,8 @@
 import type { Membership } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { formatCalendarDate, formatStars, joinDetails } from '../../../format';
-import { ROLE_LABELS } from '../../../format/roleLabels';
-import { Avatar } from '../../ui/Avatar/Avatar';
+import { formatRole } from '../../../format/roleLabels';
+import { MemberAvatar } from '../../common/MemberAvatar/MemberAvatar';
 import { ListRow } from '../../ui/ListRow/ListRow';
 
 interface MemberSummaryRowProps {
@@ -13,13 +13,13 @@ interface MemberSummaryRowProps {
 
 /** Identifies a member by more than their name, which another member may share. */
 export function MemberSummaryRow({ member, now, onPress }: MemberSummaryRowProps): ReactElement {
-  const { displayName, colorIndex, role, starBalance, joinedAt } = member;
+  const { displayName, starBalance, joinedAt } = member;
   return (
     <ListRow
-      leading={<Avatar name={displayName} colorIndex={colorIndex} />}
+      leading={<MemberAvatar member={member} />}
       title={displayName}
       subtitle={joinDetails(
-        ROLE_LABELS[role],
+        formatRole(member),
         formatStars(starBalance),
         `joined ${formatCalendarDate(joinedAt, now)}`,
       )}

@@ -1,9 +1,11 @@
+import { findManagedRestrictionError } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useNow } from '../../../hooks/common/useNow';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { LoadFallback } from '../../common/LoadFallback/LoadFallback';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { DividedList } from '../../ui/DividedList/DividedList';
+import { Notice } from '../../ui/Notice/Notice';
 import { MemberChangeSheet } from './MemberChangeSheet';
 import { MemberSummaryRow } from './MemberSummaryRow';
 import { sortMembers } from './sortMembers';
@@ -26,10 +28,15 @@ export function TransferCreatorSheet({
     return <MemberChangeSheet member={selectedMember} change="transfer" onClose={onClose} />;
   }
 
-  const candidates = sortMembers(members).filter(({ role }) => role !== 'creator');
+  const candidates = sortMembers(members).filter(
+    member => member.role !== 'creator' && !findManagedRestrictionError(member),
+  );
   return (
     <BottomSheet isVisible title="Choose the new creator" onClose={onClose}>
       <LoadFallback state={loadState}>
+        {candidates.length === 0 && (
+          <Notice text="A child can't be the creator. Invite another adult first, or delete the group." />
+        )}
         <DividedList>
           {candidates.map(member => (
             <MemberSummaryRow

@@ -12,7 +12,7 @@ interface MemberChangeText {
 
 export function describeMemberChange(
   change: MemberChange,
-  { displayName, starBalance }: Membership,
+  { displayName, starBalance, isManaged }: Membership,
 ): MemberChangeText {
   switch (change) {
     case 'promote':
@@ -43,10 +43,12 @@ export function describeMemberChange(
       return {
         label: 'Remove from group',
         question: `Remove ${displayName}?`,
-        consequence:
-          "They lose access right away, and work they haven't submitted is dropped. " +
-          `Their history and ${formatStars(starBalance)} stay under “Former member”. ` +
-          "The invite code changes, so they can't rejoin with it.",
+        consequence: isManaged
+          ? `This deletes their profile, messages, photos and ${formatStars(starBalance)}, and signs out their devices. ` +
+            "Their history stays under “Former member”. This can't be undone."
+          : "They lose access right away, and work they haven't submitted is dropped. " +
+            `Their history and ${formatStars(starBalance)} stay under “Former member”. ` +
+            "The invite code changes, so they can't rejoin with it.",
         successMessage: `${displayName} was removed`,
       };
   }

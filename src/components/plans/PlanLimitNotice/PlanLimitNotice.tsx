@@ -2,6 +2,7 @@ import { hasErrorCode, type DomainError } from '@tallystar/domain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { describeError } from '../../../errors/errorMessages';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useCreatorName } from '../../../hooks/groups/useCreatorName';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { rootNavigationRef } from '../../../routes/navigationRef';
@@ -18,13 +19,14 @@ export function isPlanLimitError(error: DomainError | null | undefined): boolean
   return hasErrorCode(error, 'OPEN_TASK_LIMIT', 'PREMIUM_REQUIRED', 'CALENDAR_EXPORT_LIMIT');
 }
 
-/** Explains a limit of the free plan. It leads the creator to Plan, and names them to the others. */
+/** Explains a limit of the free plan. It leads the creator to Plan, and names them to other adults. */
 export function PlanLimitNotice({
   groupId,
   error,
   onNavigate,
 }: PlanLimitNoticeProps): ReactElement {
   const { isCreator } = useGroup(groupId);
+  const isManaged = useIsManaged();
   const creatorName = useCreatorName(groupId);
 
   function openPlan(): void {
@@ -33,6 +35,9 @@ export function PlanLimitNotice({
     rootNavigationRef.navigate('Plan', { groupId });
   }
 
+  if (isManaged) {
+    return <Notice tone="warning" text="Your group has no room for more of these right now." />;
+  }
   return (
     <Notice
       tone="warning"

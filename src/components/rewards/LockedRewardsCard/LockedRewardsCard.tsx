@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useCreatorName } from '../../../hooks/groups/useCreatorName';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { AppText } from '../../ui/AppText/AppText';
@@ -9,6 +10,7 @@ import { Button } from '../../ui/Button/Button';
 import { Card } from '../../ui/Card/Card';
 import { IconTile } from '../../ui/IconTile/IconTile';
 import { ListRow } from '../../ui/ListRow/ListRow';
+import { Notice } from '../../ui/Notice/Notice';
 
 interface LockedRewardsCardProps {
   groupId: string;
@@ -24,6 +26,17 @@ export function LockedRewardsCard({
   const navigation = useAppNavigation();
   const creatorName = useCreatorName(groupId);
   const { isCreator } = useGroup(groupId);
+  const isManaged = useIsManaged();
+  if (isManaged) {
+    return (
+      <Notice
+        tone="warning"
+        icon={Pause}
+        title="Group rewards are paused"
+        text="The stars you chipped in are safe."
+      />
+    );
+  }
   return (
     <Card
       footer={

@@ -14,13 +14,23 @@ interface PaymentSummaryProps {
   reward: Reward;
   stars: number;
   starBalance: number;
+  /** Set when an admin pays for a managed member. */
+  payerName?: string;
 }
 
-/** What the user is about to pay for, and what it leaves them. */
-export function PaymentSummary({ reward, stars, starBalance }: PaymentSummaryProps): ReactElement {
+/** What the payer is about to pay for, and what it leaves them. */
+export function PaymentSummary({
+  reward,
+  stars,
+  starBalance,
+  payerName,
+}: PaymentSummaryProps): ReactElement {
   const styles = useStyles(buildStyles);
   const isNarrow = useIsNarrowWindow();
   const { title, cashAmount, currency } = reward;
+  const [payerHas, payerKeeps] = payerName
+    ? [`${payerName} has`, `${payerName} keeps`]
+    : ['You have', 'You keep'];
   return (
     <View style={styles.summary}>
       <ListRow
@@ -29,8 +39,8 @@ export function PaymentSummary({ reward, stars, starBalance }: PaymentSummaryPro
         title={cashAmount === null ? title : `${title} · ${formatRewardCash(cashAmount, currency)}`}
         subtitle={
           stars > starBalance
-            ? `You have ${formatStars(starBalance)}`
-            : `You keep ${formatNumber(starBalance - stars)} of ${formatStars(starBalance)}`
+            ? `${payerHas} ${formatStars(starBalance)}`
+            : `${payerKeeps} ${formatNumber(starBalance - stars)} of ${formatStars(starBalance)}`
         }
         trailing={!isNarrow && <StarPill stars={stars} />}
       />

@@ -7,5 +7,5 @@ export const buildStyles = defineStyles(({ colors, radii }) => ({
     overflow: 'hidden',
     borderRadius: radii.pill,
   },
-  initial: { color: colors.onSolid, fontWeight: '800' },
+  glyph: { color: colors.onSolid, fontWeight: '800' },
 }));

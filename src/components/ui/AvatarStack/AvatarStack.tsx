@@ -24,9 +24,9 @@ export function AvatarStack({ members }: AvatarStackProps): ReactElement | null 
       aria-label={hiddenCount > 0 ? `${names} and ${hiddenCount} more` : names}
       style={styles.stack}
     >
-      {visibleMembers.map(({ name, colorIndex }, index) => (
+      {visibleMembers.map((member, index) => (
         <View key={index} style={[styles.ring, index > 0 && styles.overlapping]}>
-          <Avatar name={name} colorIndex={colorIndex} size="small" />
+          <Avatar {...member} size="small" />
         </View>
       ))}
       {hiddenCount > 0 && (

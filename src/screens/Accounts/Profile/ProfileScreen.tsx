@@ -10,6 +10,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { PinRow } from '../../../components/family/PinRow/PinRow';
+import { SwitchAccountRow } from '../../../components/family/SwitchAccountRow/SwitchAccountRow';
 import { OutboxRow } from '../../../components/outbox/OutboxRow/OutboxRow';
 import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
 import { HeroBar } from '../../../components/ui/Hero/HeroBar';
@@ -22,6 +24,7 @@ import { ACCENT_LABELS, APPEARANCE_MODE_LABELS } from '../../../format/appearanc
 import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useServices } from '../../../hooks/common/useServices';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { selectAppearance } from '../../../redux/appearance/appearanceSlice';
@@ -47,6 +50,7 @@ export function ProfileScreen(): ReactElement {
   const styles = useStyles(buildStyles);
   const contentStyle = useListContentStyle({ hasTabBar: true });
   const navigation = useAppNavigation();
+  const isManaged = useIsManaged();
   const { links } = useServices();
   const { document: profile } = useProfile();
   const { mode, accent } = useAppSelector(selectAppearance);
@@ -58,15 +62,21 @@ export function ProfileScreen(): ReactElement {
       header={
         <HeroBar
           title="Profile"
-          actions={profile && <EditNameButton displayName={profile.displayName} />}
+          actions={profile && !isManaged && <EditNameButton displayName={profile.displayName} />}
         />
       }
     >
       <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
         <ProfileSummary displayName={profile?.displayName} />
         <VerifyEmailNotice />
-        <RowSection title="Plan">
-          <SubscriptionRow onPress={() => navigation.navigate('Plan', {})} />
+        {!isManaged && (
+          <RowSection title="Plan">
+            <SubscriptionRow onPress={() => navigation.navigate('Plan', {})} />
+          </RowSection>
+        )}
+        <RowSection title="This device">
+          <SwitchAccountRow />
+          <PinRow />
         </RowSection>
         <RowSection title="Settings">
           <ListRow
@@ -92,26 +102,32 @@ export function ProfileScreen(): ReactElement {
         </RowSection>
         <RowSection title="Account">
           <OutboxRow />
-          <ListRow
-            leading={<IconTile icon={KeyRound} tone="neutral" />}
-            title={hasKnownPassword ? 'Change password' : 'Set a password'}
-            hasChevron
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
+          {!isManaged && (
+            <ListRow
+              leading={<IconTile icon={KeyRound} tone="neutral" />}
+              title={hasKnownPassword ? 'Change password' : 'Set a password'}
+              hasChevron
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
           <SignOutRow />
-          <ListRow
-            leading={<IconTile icon={Trash} tone="danger" />}
-            title="Delete account"
-            titleTone="danger"
-            hasChevron
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          {!isManaged && (
+            <ListRow
+              leading={<IconTile icon={Trash} tone="danger" />}
+              title="Delete account"
+              titleTone="danger"
+              hasChevron
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          )}
         </RowSection>
-        <RowSection title="About Tallystar">
-          <ExternalLinkRow icon={LifeBuoy} title="Support" url={links.supportUrl} />
-          <ExternalLinkRow icon={FileText} title="Terms of use" url={links.termsUrl} />
-          <ExternalLinkRow icon={ShieldCheck} title="Privacy policy" url={links.privacyUrl} />
-        </RowSection>
+        {!isManaged && (
+          <RowSection title="About Tallystar">
+            <ExternalLinkRow icon={LifeBuoy} title="Support" url={links.supportUrl} />
+            <ExternalLinkRow icon={FileText} title="Terms of use" url={links.termsUrl} />
+            <ExternalLinkRow icon={ShieldCheck} title="Privacy policy" url={links.privacyUrl} />
+          </RowSection>
+        )}
       </ScrollView>
     </Screen>
   );

@@ -1,13 +1,17 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
+import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
 import { formatNumber } from '../../../format';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
-import { useStyles } from '../../../theme';
+import { useAccountActions } from '../../../hooks/session/useAccountActions';
+import { useAppTheme, useStyles } from '../../../theme';
+import { EditAvatarButton } from './EditAvatarButton';
 import { buildStyles } from './ProfileScreen.styles';
 
 interface StatisticProps {
@@ -31,6 +35,9 @@ function Statistic({ label, count }: StatisticProps): ReactElement {
 
 export function ProfileSummary({ displayName }: { displayName?: string }): ReactElement {
   const styles = useStyles(buildStyles);
+  const { colors, sizes } = useAppTheme();
+  const { openSwitcher } = useAccountActions();
+  const isManaged = useIsManaged();
   const email = useUserEmail();
   const { documents: memberships, status } = useMyMemberships();
   const isReady = status === 'ready';
@@ -40,12 +47,19 @@ export function ProfileSummary({ displayName }: { displayName?: string }): React
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        <UserAvatar size="huge" />
-        <AppText variant="title" tone="onTint" isCentered style={styles.name}>
-          {displayName ?? 'Your account'}
-        </AppText>
+        <EditAvatarButton />
+        <AppPressable
+          accessibilityHint="Opens the account switcher"
+          onPress={openSwitcher}
+          style={styles.nameButton}
+        >
+          <AppText variant="title" tone="onTint" isCentered style={styles.name}>
+            {displayName ?? 'Your account'}
+          </AppText>
+          <ChevronDown size={sizes.icon} color={colors.onTint} />
+        </AppPressable>
         <AppText variant="caption" tone="onTint" isCentered style={styles.email}>
-          {email}
+          {isManaged ? 'Child profile' : email}
         </AppText>
       </View>
       <Card variant="onTint" contentStyle={styles.statistics}>

@@ -22,7 +22,7 @@ export const BlockedMemberRow = memo(function BlockedMemberRow({
   const { database } = useServices();
   const userId = useUserId();
   const isOnline = useIsOnline();
-  const { displayName = 'Former member', colorIndex = null } = membership ?? {};
+  const { displayName = 'Former member', colorIndex = null, avatarEmoji } = membership ?? {};
   const unblocking = useAsyncAction(async () => {
     await database.updateProfileList(userId, 'blockedUserIds', blockedUserId, false);
     showToast({ tone: 'success', title: `${displayName} is unblocked` });
@@ -31,7 +31,7 @@ export const BlockedMemberRow = memo(function BlockedMemberRow({
   return (
     <ListRow
       title={displayName}
-      leading={<Avatar name={displayName} colorIndex={colorIndex} />}
+      leading={<Avatar name={displayName} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
       action={
         <Button
           label="Unblock"

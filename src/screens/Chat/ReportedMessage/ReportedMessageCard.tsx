@@ -14,14 +14,18 @@ import { buildStyles } from './ReportedMessageCard.styles';
 export function ReportedMessageCard({ message }: { message: Message }): ReactElement {
   const styles = useStyles(buildStyles);
   const now = useNow();
-  const { name, colorIndex, label } = useMembers(message.groupId).getMember(message.senderId);
+  const { name, colorIndex, avatarEmoji, label } = useMembers(message.groupId).getMember(
+    message.senderId,
+  );
   return (
     <Card>
       <ListRow
         isCompact
         title={label}
         subtitle={formatDayAndTime(message.sentAt, now)}
-        leading={<Avatar name={name} colorIndex={colorIndex} size="large" />}
+        leading={
+          <Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} size="large" />
+        }
       />
       <MessagePhoto message={message} senderName={name} style={styles.photo} />
       {message.text !== '' && <AppText selectable>{message.text}</AppText>}

@@ -39,7 +39,7 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
     return <ScreenHeader isDense variant="tinted" title="Group" onBack={navigation.goBack} />;
   }
 
-  const { userId, role, starBalance } = membership;
+  const { userId, role, starBalance, isManaged } = membership;
   const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH || starBalance > MAX_INLINE_BALANCE;
   const isTitleCompact = isStacked || group.name.length > MAX_REGULAR_TITLE_LENGTH;
   const balance = (
@@ -94,7 +94,7 @@ export function GroupHeader({ groupId, tabName }: GroupHeaderProps): ReactElemen
       }
     >
       {tabName !== 'Chat' && isAdmin && <QueueLinks groupId={groupId} />}
-      {tabName === 'Tasks' && <LapseLink group={group} />}
+      {tabName === 'Tasks' && !isManaged && <LapseLink group={group} />}
     </ScreenHeader>
   );
 }

@@ -15,7 +15,7 @@ interface DeleteGroupSheetProps {
 }
 
 const CONSEQUENCE =
-  "Its tasks, rewards, chats, photos and stars are erased for everyone. This can't be undone.";
+  "Its tasks, rewards, chats, photos and stars are erased for everyone, along with any child profiles. This can't be undone.";
 
 export function DeleteGroupSheet({
   group,

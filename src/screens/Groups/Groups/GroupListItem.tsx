@@ -27,7 +27,7 @@ interface GroupListItemProps {
 }
 
 export const GroupListItem = memo(function GroupListItem({
-  membership: { groupId, role, starBalance },
+  membership: { groupId, role, starBalance, isManaged },
   now,
 }: GroupListItemProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -44,9 +44,8 @@ export const GroupListItem = memo(function GroupListItem({
     return <UnfinishedDeletionCard key={groupId} group={group} />;
   }
 
-  const subtitle = isPremiumGroup(group, now)
-    ? `${ROLE_LABELS[role]} · Premium`
-    : ROLE_LABELS[role];
+  const subtitle =
+    isPremiumGroup(group, now) && !isManaged ? `${ROLE_LABELS[role]} · Premium` : ROLE_LABELS[role];
   const approvalLabel =
     approvals.count > 0 && `${formatPagedCount(approvals.count, approvals.hasMore)} to approve`;
   const unreadLabel = unreadCount > 0 && formatCount(unreadCount, 'unread message');

@@ -1,4 +1,3 @@
-import { findNextTask } from '@tallystar/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { TodaySummaryCard } from '../../../components/today/TodaySummaryCard/TodaySummaryCard';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
@@ -14,26 +14,22 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useNow } from '../../../hooks/common/useNow';
-import { useUserId } from '../../../hooks/common/useUserId';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
-import { useOptimisticTasks } from '../../../hooks/outbox/useOptimisticTasks';
 import { useProfile } from '../../../hooks/session/useProfile';
-import { buildEnrolledTasksQuery } from '../../../queries/taskQueries';
 import { useStyles } from '../../../theme';
 import { CreateGroupSheet } from './CreateGroupSheet';
 import { formatGreeting } from './formatGreeting';
 import { GroupListItem } from './GroupListItem';
 import { buildStyles } from './GroupsScreen.styles';
 import { JoinGroupSheet } from './JoinGroupSheet';
-import { UpNextCard } from './UpNextCard';
 
 export function GroupsScreen(): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const now = useNow();
-  const userId = useUserId();
+  const isManaged = useIsManaged();
   const displayName = useProfile().document?.displayName;
   const [isCreateSheetVisible, setIsCreateSheetVisible] = useState(false);
   const [isJoinSheetVisible, setIsJoinSheetVisible] = useState(false);
@@ -43,12 +39,8 @@ export function GroupsScreen(): ReactElement {
     () => [...membershipsQuery.documents].sort((first, second) => first.joinedAt - second.joinedAt),
     [membershipsQuery.documents],
   );
-  const enrolledTasks = useQuery(
-    memberships.map(({ groupId }) => buildEnrolledTasksQuery(groupId, userId)),
-  );
-  const nextTask = findNextTask(useOptimisticTasks(enrolledTasks.documents), userId);
 
-  const groupActions = (
+  const groupActions = !isManaged && (
     <ButtonRow>
       <Button icon={Plus} label="Create group" onPress={() => setIsCreateSheetVisible(true)} />
       <Button
@@ -85,7 +77,7 @@ export function GroupsScreen(): ReactElement {
           renderItem={({ item }) => <GroupListItem membership={item} now={now} />}
           ListHeaderComponent={
             <View style={styles.listHeader}>
-              {nextTask && <UpNextCard task={nextTask} now={now} />}
+              <TodaySummaryCard />
               <SectionTitle title="Your groups" />
             </View>
           }

@@ -1,4 +1,4 @@
-import { findManageMemberError } from '@tallystar/domain';
+import { findDelegationError, findManageMemberError } from '@tallystar/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
@@ -56,6 +56,7 @@ export function MemberDetailScreen({
         member={member}
         today={today}
         isAdmin={isAdmin}
+        isDelegate={!findDelegationError(membership, member)}
       />
       <MemberMenu
         members={members}

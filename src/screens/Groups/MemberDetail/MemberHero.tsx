@@ -7,13 +7,13 @@ import {
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MemberAvatar } from '../../../components/common/MemberAvatar/MemberAvatar';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
 import { StatGrid } from '../../../components/ui/StatGrid/StatGrid';
 import { formatNumber, formatStars, joinDetails } from '../../../format';
 import { formatPercent } from '../../../format/formatPercent';
-import { ROLE_LABELS } from '../../../format/roleLabels';
+import { formatRole } from '../../../format/roleLabels';
 import { useRecentStatistics } from '../../../hooks/statistics/useRecentStatistics';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './MemberDetail.styles';
@@ -37,18 +37,18 @@ function formatDoneRate(statistics: MemberStatistics[], today: string): string {
 }
 
 export function MemberHero({ group, member, streak, today }: MemberHeroProps): ReactElement {
-  const { userId, displayName, colorIndex, role, starBalance } = member;
+  const { userId, displayName, starBalance } = member;
   const styles = useStyles(buildStyles);
   const doneRate = formatDoneRate(useRecentStatistics(group.id, userId, today) ?? [], today);
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        <Avatar name={displayName} colorIndex={colorIndex} size="huge" />
+        <MemberAvatar member={member} size="huge" />
         <AppText role="heading" variant="title" tone="onTint" isCentered>
           {displayName}
         </AppText>
         <AppText variant="caption" tone="onTint" isCentered>
-          {joinDetails(ROLE_LABELS[role], group.name)}
+          {joinDetails(formatRole(member), group.name)}
         </AppText>
       </View>
       <StatGrid

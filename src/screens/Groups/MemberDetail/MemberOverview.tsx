@@ -1,26 +1,24 @@
 import { isAbsent, type Group, type Membership } from '@tallystar/domain';
-import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AbsenceRow } from '../../../components/absences/AbsenceRow/AbsenceRow';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { MemberTaskRow } from '../../../components/enrollments/MemberTaskRow/MemberTaskRow';
 import { GoalCard } from '../../../components/rewards/GoalCard/GoalCard';
 import { StreakPill } from '../../../components/statistics/StreakPill/StreakPill';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
-import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useStreak } from '../../../hooks/statistics/useStreak';
 import { useStyles } from '../../../theme';
 import { AdjustBalanceButton } from './AdjustBalanceButton';
+import { DelegationLinks } from './DelegationLinks';
 import { buildStyles } from './MemberDetail.styles';
 import { MemberHero } from './MemberHero';
+import { MemberLinks } from './MemberLinks';
 import { useMemberDay } from './useMemberDay';
 
 interface MemberOverviewProps {
@@ -29,6 +27,8 @@ interface MemberOverviewProps {
   today: string;
   /** Whether the user is, not `member`. */
   isAdmin: boolean;
+  /** Whether the user may act for `member`, who is a child. */
+  isDelegate: boolean;
 }
 
 export function MemberOverview({
@@ -36,10 +36,10 @@ export function MemberOverview({
   member,
   today,
   isAdmin,
+  isDelegate,
 }: MemberOverviewProps): ReactElement {
   const { groupId, userId } = member;
   const styles = useStyles(buildStyles);
-  const navigation = useAppNavigation();
   const now = useNow();
   const streak = useStreak(groupId, userId);
   const { tasks, ...loadState } = useMemberDay(groupId, userId, today);
@@ -79,16 +79,9 @@ export function MemberOverview({
       }
       ListFooterComponent={
         <View style={styles.listFooter}>
-          <ListCard>
-            <ListRow
-              leading={<IconTile icon={History} />}
-              title="Star history"
-              hasChevron
-              onPress={() => navigation.navigate('StarHistory', { groupId, userId })}
-            />
-            <AbsenceRow group={group} member={member} />
-          </ListCard>
           <GoalCard membership={member} />
+          {isDelegate && <DelegationLinks member={member} />}
+          <MemberLinks group={group} member={member} isDelegate={isDelegate} />
         </View>
       }
     />

@@ -1,5 +1,6 @@
 import {
   findLeaveGroupError,
+  findManagedRestrictionError,
   getDay,
   hasRole,
   isAbsent,
@@ -7,6 +8,7 @@ import {
   type Group,
   type Membership,
 } from '@tallystar/domain';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { AbsenceRow } from '../../../components/absences/AbsenceRow/AbsenceRow';
@@ -14,11 +16,14 @@ import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/
 import { LeaveGroupRow } from '../../../components/groups/LeaveGroupRow/LeaveGroupRow';
 import { MemberMenu } from '../../../components/groups/MemberSheets/MemberMenu';
 import { sortMembers } from '../../../components/groups/MemberSheets/sortMembers';
+import { useAddManagedMemberFlow } from '../../../components/managedMembers/AddManagedMemberSheet/useAddManagedMemberFlow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
+import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
+import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatCount } from '../../../format';
 import { useNow } from '../../../hooks/common/useNow';
@@ -40,7 +45,8 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
   const styles = useStyles(buildStyles);
   const now = useNow();
   const { members, ...loadState } = useMembers(group.id);
-  const [managedId, setManagedId] = useState<string | null>(null);
+  const [menuMembershipId, setMenuMembershipId] = useState<string | null>(null);
+  const { openAddSheet, addSheet } = useAddManagedMemberFlow(group.id);
 
   if (loadState.status !== 'ready') {
     return <ScrollableLoadFallback state={loadState} />;
@@ -63,7 +69,7 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
               member={item}
               myMembership={membership}
               isAbsent={isAbsent(group, item.userId, today)}
-              onManage={setManagedId}
+              onManage={setMenuMembershipId}
             />
           </ListCardCell>
         )}
@@ -75,6 +81,13 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
               {hasRole(membership, 'admin') && <InviteCard group={group} now={now} />}
               {hasRole(membership, 'admin') && (
                 <ListCard>
+                  <ListRow
+                    leading={<IconTile icon={UserRoundPlus} />}
+                    title="Add a child"
+                    subtitle="No email needed"
+                    hasChevron
+                    onPress={openAddSheet}
+                  />
                   <AbsenceRow group={group} member={null} />
                 </ListCard>
               )}
@@ -91,14 +104,21 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
         }
         ListEmptyComponent={<EmptyState emoji="🔍" title="Nobody by that name" />}
         ListFooterComponent={
-          isSearching || findLeaveGroupError(membership) ? null : (
+          isSearching ||
+          findLeaveGroupError(membership) ||
+          findManagedRestrictionError(membership) ? null : (
             <ListCard style={styles.listFooter}>
               <LeaveGroupRow group={group} membership={membership} />
             </ListCard>
           )
         }
       />
-      <MemberMenu members={members} membershipId={managedId} onClose={() => setManagedId(null)} />
+      <MemberMenu
+        members={members}
+        membershipId={menuMembershipId}
+        onClose={() => setMenuMembershipId(null)}
+      />
+      {addSheet}
     </>
   );
 }

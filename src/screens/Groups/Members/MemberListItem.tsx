@@ -2,12 +2,12 @@ import { findManageMemberError, hasRole, type Membership } from '@tallystar/doma
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../../components/ui/Avatar/Avatar';
+import { MemberAvatar } from '../../../components/common/MemberAvatar/MemberAvatar';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { formatStars, joinDetails } from '../../../format';
-import { ROLE_LABELS } from '../../../format/roleLabels';
+import { formatRole } from '../../../format/roleLabels';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './MemberListItem.styles';
@@ -27,15 +27,15 @@ export const MemberListItem = memo(function MemberListItem({
 }: MemberListItemProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const { groupId, userId, displayName, colorIndex, role, starBalance } = member;
+  const { groupId, userId, displayName, starBalance } = member;
   const subtitle = joinDetails(
-    ROLE_LABELS[role],
+    formatRole(member),
     userId === myMembership.userId && 'You',
     isAbsent && 'Away',
   );
   return (
     <ListRow
-      leading={<Avatar name={displayName} colorIndex={colorIndex} />}
+      leading={<MemberAvatar member={member} />}
       title={displayName}
       titleLineCount={2}
       subtitle={subtitle}

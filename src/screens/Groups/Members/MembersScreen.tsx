@@ -7,6 +7,7 @@ import { Button } from '../../../components/ui/Button/Button';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../../components/ui/SearchField/SearchField';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import type { RootScreenProps } from '../../../routes/routes';
 import { MemberList } from './MemberList';
@@ -16,6 +17,7 @@ const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>): ReactElement {
   const { groupId } = route.params;
   const { group, membership, ...loadState } = useGroup(groupId);
+  const isManaged = useIsManaged();
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearchable = (group?.memberIds.length ?? 0) >= MIN_SEARCHABLE_MEMBER_COUNT;
 
@@ -25,11 +27,13 @@ export function MembersScreen({ navigation, route }: RootScreenProps<'Members'>)
         {isSearchable && (
           <IconButton icon={Search} label="Search" onPress={() => setSearchText('')} />
         )}
-        <IconButton
-          icon={Settings}
-          label="Group settings"
-          onPress={() => navigation.navigate('GroupSettings', { groupId })}
-        />
+        {!isManaged && (
+          <IconButton
+            icon={Settings}
+            label="Group settings"
+            onPress={() => navigation.navigate('GroupSettings', { groupId })}
+          />
+        )}
       </>
     ) : (
       <Button variant="text" label="Cancel" onPress={() => setSearchText(null)} />

@@ -40,7 +40,7 @@ export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactEle
             style={styles.row}
           >
             {member ? (
-              <Avatar name={member.name} colorIndex={member.colorIndex} size="small" />
+              <Avatar {...member} size="small" />
             ) : (
               <Users size={sizes.iconLarge} color={colors.onTint} />
             )}

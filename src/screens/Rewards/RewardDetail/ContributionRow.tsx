@@ -17,12 +17,12 @@ export const ContributionRow = memo(function ContributionRow({
   getMember,
   now,
 }: ContributionRowProps): ReactElement {
-  const { name, colorIndex, label } = getMember(userId);
+  const { name, colorIndex, avatarEmoji, label } = getMember(userId);
   const time = formatDayAndTime(createdAt, now);
   return (
     <ListRow
       accessibilityLabel={`${label} chipped in ${formatStars(stars)}, ${time}`}
-      leading={<Avatar name={name} colorIndex={colorIndex} />}
+      leading={<Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
       title={label}
       titleLineCount={1}
       subtitle={time}

@@ -20,11 +20,11 @@ export function ShareList({ reward }: { reward: Reward }): ReactElement {
   return (
     <ListCard>
       {visibleShares.map(({ userId, stars }) => {
-        const { name, colorIndex, label } = getMember(userId);
+        const { name, colorIndex, avatarEmoji, label } = getMember(userId);
         return (
           <ListRow
             key={userId}
-            leading={<Avatar name={name} colorIndex={colorIndex} />}
+            leading={<Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
             title={label}
             titleLineCount={2}
             subtitle={refundCause ? 'Returned in full' : undefined}

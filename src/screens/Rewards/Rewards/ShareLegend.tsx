@@ -20,10 +20,10 @@ export function ShareLegend({ reward }: { reward: Reward }): ReactElement {
   return (
     <View style={styles.legend}>
       {visibleShares.map(({ userId, stars }) => {
-        const { name, colorIndex, label } = getMember(userId);
+        const { name, colorIndex, avatarEmoji, label } = getMember(userId);
         return (
           <View key={userId} style={styles.share}>
-            <Avatar name={name} colorIndex={colorIndex} size="tiny" />
+            <Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} size="tiny" />
             <AppText variant="captionStrong" aria-label={`${label}, ${formatStars(stars)}`}>
               {formatNumber(stars)}
             </AppText>

@@ -78,11 +78,13 @@ export function buildRewardRows({
     ...individualRewards.map(buildRewardRow),
   ];
   const isGroupSectionLocked = !isPremium && groupRewards.length === 0;
+  // The locked section is an upgrade offer, which a child must not see.
+  const lockedSection = membership.isManaged ? [] : groupSection;
 
   return [
     ...(isPartial ? [buildFixedRow('partialNotice')] : []),
     ...(isGroupSectionLocked
-      ? [...individualSection, ...groupSection]
+      ? [...individualSection, ...lockedSection]
       : [...groupSection, ...individualSection]),
     ...buildOptionalSection('othersHeading', othersRewards),
     ...buildOptionalSection('endedHeading', listVisibleRewards(endedRewards, membership)),

@@ -17,6 +17,7 @@ import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup/Chi
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroupToday } from '../../../hooks/groups/useGroupToday';
 import { useMembers } from '../../../hooks/groups/useMembers';
@@ -38,6 +39,7 @@ export function InsightsScreen({ navigation, route }: RootScreenProps<'Insights'
   const { groupId } = route.params;
   const styles = useStyles(buildStyles);
   const contentStyle = useListContentStyle();
+  const isManaged = useIsManaged();
   const today = useGroupToday(groupId);
   const [periodType, setPeriodType] = useState<PeriodType>('week');
   // Null follows the current period.
@@ -58,11 +60,13 @@ export function InsightsScreen({ navigation, route }: RootScreenProps<'Insights'
           title="Insights"
           onBack={navigation.goBack}
           actions={
-            <IconButton
-              icon={Share}
-              label="Export"
-              onPress={() => navigation.navigate('Export', { groupId })}
-            />
+            !isManaged && (
+              <IconButton
+                icon={Share}
+                label="Export"
+                onPress={() => navigation.navigate('Export', { groupId })}
+              />
+            )
           }
         />
       }

@@ -2,9 +2,9 @@ import type { DayRange, Membership, Period } from '@tallystar/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MemberAvatar } from '../../../components/common/MemberAvatar/MemberAvatar';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { formatDay } from '../../../format/formatDays';
 import { useAppTheme, useStyles } from '../../../theme';
 import { DayBar, DayCell } from './DayCell';
@@ -25,7 +25,7 @@ export function TableRow({
   isNameVisible,
   onOpen,
 }: GridRowProps & { today: string; isNameVisible: boolean }): ReactElement {
-  const { displayName, colorIndex } = member;
+  const { displayName } = member;
   const styles = useStyles(buildStyles);
   return (
     <>
@@ -36,7 +36,7 @@ export function TableRow({
       )}
       <View style={styles.row}>
         <View style={styles.avatarColumn}>
-          <Avatar name={displayName} colorIndex={colorIndex} />
+          <MemberAvatar member={member} />
         </View>
         {days.map(gridDay => (
           <AppPressable
@@ -61,7 +61,7 @@ export function SummaryRow({
   period: { type, ...range },
   onOpen,
 }: GridRowProps & { period: Period }): ReactElement {
-  const { displayName, colorIndex } = member;
+  const { displayName } = member;
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const summary = summarizeDays(days);
@@ -73,7 +73,7 @@ export function SummaryRow({
       style={styles.summaryRow}
     >
       <View style={styles.summaryHeader}>
-        <Avatar name={displayName} colorIndex={colorIndex} />
+        <MemberAvatar member={member} />
         <View style={styles.summaryTexts}>
           <AppText variant="label" numberOfLines={1}>
             {displayName}

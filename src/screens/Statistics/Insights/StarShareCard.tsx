@@ -2,9 +2,9 @@ import type { StarShare } from '@tallystar/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MemberAvatar } from '../../../components/common/MemberAvatar/MemberAvatar';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { Card } from '../../../components/ui/Card/Card';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
@@ -18,7 +18,7 @@ import { CollapsibleRows } from './CollapsibleRows';
 import { buildStyles } from './Insights.styles';
 
 function StarShareRow({ membership, earnedStars, fraction, rank }: StarShare): ReactElement {
-  const { groupId, userId, displayName, colorIndex } = membership;
+  const { groupId, userId, displayName } = membership;
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
@@ -28,7 +28,7 @@ function StarShareRow({ membership, earnedStars, fraction, rank }: StarShare): R
       onPress={() => navigation.navigate('MemberDetail', { groupId, userId })}
       style={styles.shareRow}
     >
-      <Avatar name={displayName} colorIndex={colorIndex} />
+      <MemberAvatar member={membership} />
       <View style={styles.shareName}>
         <AppText variant="subheading" numberOfLines={1} style={styles.shrinkingText}>
           {displayName}

@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useAddManagedMemberFlow } from '../../../components/managedMembers/AddManagedMemberSheet/useAddManagedMemberFlow';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
@@ -25,9 +27,12 @@ export function AssigneePicker({
   isOrdered,
   onChange,
 }: AssigneePickerProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { members, getMember } = useMembers(groupId);
+  const { openAddSheet, addSheet } = useAddManagedMemberFlow(groupId, userId =>
+    onChange([...userIds, userId]),
+  );
 
   function renderOption(userId: string): ReactElement {
     const member = getMember(userId);
@@ -79,6 +84,20 @@ export function AssigneePicker({
       contentContainerStyle={styles.options}
     >
       {members.map(({ userId }) => renderOption(userId))}
+      <AppPressable aria-label="Add a child" onPress={openAddSheet} style={styles.option}>
+        <View style={styles.addCircle}>
+          <Plus size={sizes.icon} color={colors.primary} />
+        </View>
+        <AppText
+          variant="caption"
+          tone="primary"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          Add child
+        </AppText>
+      </AppPressable>
+      {addSheet}
     </ScrollView>
   );
 }

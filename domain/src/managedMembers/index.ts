@@ -1,0 +1,3 @@
+export * from './managedMemberRules';
+export * from './managedMemberSchemas';
+export * from './pairingCode';

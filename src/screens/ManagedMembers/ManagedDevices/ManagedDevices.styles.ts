@@ -1,0 +1,7 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+  codeBlock: { gap: spacing.xxs },
+  code: { letterSpacing: spacing.xxs },
+}));
