@@ -17,9 +17,11 @@ service cloud.firestore {
 
     // An ID token stays valid for up to an hour after its session is revoked or its account is
     // deleted. `document` is the caller's revocation, or a membership, which holds a copy.
+    // `authenticatedAt` is equal to getAuthenticatedAt.
     function isSessionValid(document) {
+      let authenticatedAt = request.auth.token.get('pairedAt', request.auth.token.auth_time * 1000);
       return !('sessionsRevokedAt' in document)
-        || request.auth.token.auth_time * 1000 >= document.sessionsRevokedAt.toMillis();
+        || authenticatedAt >= document.sessionsRevokedAt.toMillis();
     }
 
     function isCaller(userId) {
@@ -73,6 +75,10 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    function isReminderOffset(value) {
+      return value is int && value >= 0 && value <= 365 * 24 * 60;
+    }
+
     function isInGroup(collectionName, documentId, groupId) {
       return isId(documentId) && getDocument(collectionName, documentId).groupId == groupId;
     }
@@ -80,6 +86,13 @@ service cloud.firestore {
     // A storage key is `prefixSegments` and a photo id, joined with dots.
     function isStorageKey(value, prefixSegments) {
       return value is string && value.matches(prefixSegments.join('[.]') + '[.][A-Za-z0-9_-]{1,200}');
+    }
+
+    // Documents that the operator writes
+
+    // An unsupported build may be unable to sign in, so this needs no login.
+    match /buildRequirements/{platform} {
+      allow get: if true;
     }
 
     // Documents of one user
@@ -98,13 +111,27 @@ service cloud.firestore {
       function isCategoryList(value) {
         return value is list
           && value.size() == value.toSet().size()
-          && value.hasOnly(['approvals', 'tasks', 'rewards', 'members']);
+          && value.hasOnly(['approvals', 'tasks', 'rewards', 'members', 'chat']);
+      }
+
+      function isMinuteOfDay(value) {
+        return value is int && value >= 0 && value < 24 * 60;
+      }
+
+      function isQuietHours(value) {
+        return value is map
+          && hasExactFields(value, ['startMinute', 'endMinute'])
+          && isMinuteOfDay(value.startMinute)
+          && isMinuteOfDay(value.endMinute);
       }
 
       function hasValidSettings(user) {
         return (user.get('pushToken', null) == null || isText(user.pushToken, 512))
           && isUserIdList(user.get('blockedUserIds', []), 200)
-          && isCategoryList(user.get('mutedCategories', []));
+          && isCategoryList(user.get('mutedCategories', []))
+          && (user.get('defaultReminderMinutes', null) == null
+            || isReminderOffset(user.defaultReminderMinutes))
+          && (user.get('quietHours', null) == null || isQuietHours(user.quietHours));
       }
 
       function isInvisible(text) {
@@ -132,7 +159,9 @@ service cloud.firestore {
       allow create: if isCaller(userId) && isValidNewUser(request.resource.data);
       // The setDisplayName command changes the name, together with its copy in each membership.
       allow update: if isCaller(userId)
-        && changesOnly(['pushToken', 'blockedUserIds', 'mutedCategories'])
+        && changesOnly([
+          'pushToken', 'blockedUserIds', 'mutedCategories', 'defaultReminderMinutes', 'quietHours'
+        ])
         && hasValidSettings(request.resource.data);
     }
 
@@ -173,7 +202,10 @@ service cloud.firestore {
     match /reminders/{reminderId} {
       function hasValidTarget(reminder) {
         let collectionNames = {
-          'taskDeadline': 'tasks', 'rewardExpiry': 'rewards', 'fulfillment': 'redemptions'
+          'taskDeadline': 'tasks',
+          'taskSeries': 'taskSeries',
+          'rewardExpiry': 'rewards',
+          'fulfillment': 'redemptions'
         };
         return reminder.targetType in collectionNames
           && isInGroup(collectionNames[reminder.targetType], reminder.targetId, reminder.groupId)
@@ -185,9 +217,7 @@ service cloud.firestore {
             'groupId', 'userId', 'targetType', 'targetId', 'offsetMinutes', 'repeat'
           ])
           && isCaller(reminder.userId)
-          && reminder.offsetMinutes is int
-          && reminder.offsetMinutes >= 0
-          && reminder.offsetMinutes <= 365 * 24 * 60
+          && isReminderOffset(reminder.offsetMinutes)
           && reminder.repeat in ['none', 'daily', 'weekly']
           && canWriteInGroup(reminder.groupId)
           && hasValidTarget(reminder);

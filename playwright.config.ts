@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/scripts/prerequisites';
+import { getChromiumOptions } from './dev/scripts/chromiumOptions';
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -18,6 +18,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getChromiumOptions(),
   },
 });

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import type { setAbsenceSchema } from './absences';
-import type { setDisplayNameSchema } from './accounts';
+import type { setAvatarEmojiSchema, setDisplayNameSchema } from './accounts';
 import type { messageInputSchema, ReportResult } from './chat';
 import type { emptyInputSchema, ErrorCode, groupInputSchema } from './common';
 import type {
@@ -19,6 +19,7 @@ import type {
   setMemberRoleSchema,
 } from './groups';
 import type { adjustBalanceSchema } from './ledger';
+import type { addManagedMemberSchema, editManagedMemberSchema } from './managedMembers';
 import type { EntitlementStatus, syncEntitlementSchema } from './plans';
 import type { reminderTargetSchema } from './reminders';
 import type {
@@ -53,7 +54,12 @@ interface CommandContracts {
   transferCreatorRole: Contract<typeof memberInputSchema>;
   leaveGroup: Contract<typeof groupInputSchema>;
   deleteGroup: Contract<typeof groupInputSchema>;
+  addManagedMember: Contract<typeof addManagedMemberSchema, { userId: string }>;
+  editManagedMember: Contract<typeof editManagedMemberSchema>;
+  createPairingCode: Contract<typeof memberInputSchema, { code: string }>;
+  revokeManagedSessions: Contract<typeof memberInputSchema>;
   setDisplayName: Contract<typeof setDisplayNameSchema>;
+  setAvatarEmoji: Contract<typeof setAvatarEmojiSchema>;
   deleteAccount: Contract<typeof emptyInputSchema>;
   getAccountToken: Contract<typeof emptyInputSchema, { accountToken: string }>;
   getEntitlement: Contract<typeof emptyInputSchema, EntitlementStatus>;

@@ -1,4 +1,5 @@
 import type { User } from './accounts';
+import type { BuildRequirement } from './appUpdates';
 import type { Message, ReadMarks } from './chat';
 import type { Enrollment, SubtaskProgress } from './enrollments';
 import type { Group, InviteCode, Membership } from './groups';
@@ -34,6 +35,7 @@ export interface Documents {
   reminders: Reminder;
   calendarExports: CalendarExport;
   notifications: UserNotification;
+  buildRequirements: BuildRequirement;
 }
 
 export type CollectionName = keyof Documents;

@@ -22,6 +22,8 @@ import { auditBalances } from './ledger/auditBalances';
 import { sendMagicLink } from './magicLinks/sendMagicLink';
 import { serveLinkPage } from './magicLinks/serveLinkPage';
 import { verifyMagicLink } from './magicLinks/verifyMagicLink';
+import { unpairDevice } from './managedMembers/unpairDevice';
+import { verifyPairingCode } from './managedMembers/verifyPairingCode';
 import { deleteOrphanedPhotos } from './media/deleteOrphanedPhotos';
 import { handleMediaRequest } from './media/handleMediaRequest';
 import { renderPrivacyPage } from './pages/renderPrivacyPage';
@@ -34,40 +36,41 @@ import { closeOverdueTasks } from './tasks/closeOverdueTasks';
 import { createTaskOccurrences } from './tasks/createTaskOccurrences';
 
 const JOB_TIMEOUT_SECONDS = 1800;
+/** Per function. A higher value can exceed a new project's regional CPU quota. */
+const MAX_INSTANCES = 10;
 
 /** Each function can read only the secrets that are bound to it. */
 type FunctionSecrets = Record<'billing' | 'mail', GlobalOptions['secrets']>;
 
-function scheduleJob(
-  options: ScheduleOptions,
-  runJob: (now: number) => Promise<JobSummary>,
-): ScheduleFunction {
-  return onSchedule(
-    { timeZone: 'Etc/UTC', maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options },
-    async () => logger.info('Job finished', await runJob(Date.now())),
-  );
-}
-
 export function createFunctions(
   dependencies: Dependencies,
   secrets: FunctionSecrets,
+  getNow: () => number = Date.now,
 ): Record<string, unknown> {
   const { database } = dependencies;
   const executeWithinLimit = limitCommandRate(executeCommand);
   const resolveWithinLimit = limitCommandRate(resolveCommand);
-  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 });
+  setGlobalOptions({ region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: MAX_INSTANCES });
+
+  function scheduleJob(
+    options: ScheduleOptions,
+    runJob: (now: number) => Promise<JobSummary>,
+  ): ScheduleFunction {
+    return onSchedule(
+      { timeZone: 'Etc/UTC', maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options },
+      async () => logger.info('Job finished', await runJob(getNow())),
+    );
+  }
 
   return {
-    runCommand: onCall(
-      { maxInstances: 50, timeoutSeconds: 540, secrets: secrets.billing },
-      ({ auth, data }) =>
-        executeWithinLimit(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
-          throwHttpsError,
-        ),
+    runCommand: onCall({ timeoutSeconds: 540, secrets: secrets.billing }, ({ auth, data }) =>
+      executeWithinLimit(dependencies, auth && getCaller(auth.token), data, getNow()).catch(
+        throwHttpsError,
+      ),
     ),
     // A function of its own, so that it answers while `runCommand` is failing.
     resolveCommand: onCall(({ auth, data }) =>
-      resolveWithinLimit(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
+      resolveWithinLimit(dependencies, auth && getCaller(auth.token), data, getNow()).catch(
         throwHttpsError,
       ),
     ),
@@ -76,7 +79,7 @@ export function createFunctions(
         dependencies,
         request.data,
         getClientAddress(request.rawRequest),
-        Date.now(),
+        getNow(),
       ).catch(throwHttpsError),
     ),
     verifyMagicLink: onCall(request =>
@@ -84,26 +87,33 @@ export function createFunctions(
         dependencies,
         request.data,
         getClientAddress(request.rawRequest),
-        Date.now(),
+        getNow(),
         request.auth?.uid,
       ).catch(throwHttpsError),
     ),
+    verifyPairingCode: onCall(({ data, rawRequest }) =>
+      verifyPairingCode(dependencies, data, getClientAddress(rawRequest), getNow()).catch(
+        throwHttpsError,
+      ),
+    ),
+    unpairDevice: onCall(({ auth }) =>
+      unpairDevice(dependencies, auth && getCaller(auth.token)).catch(throwHttpsError),
+    ),
     changePassword: onCall(({ auth, data }) =>
-      changePassword(dependencies, auth && getCaller(auth.token), data, Date.now()).catch(
+      changePassword(dependencies, auth && getCaller(auth.token), data, getNow()).catch(
         throwHttpsError,
       ),
     ),
     serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
     serveDeletionPage: onRequest(
       { timeoutSeconds: 540, secrets: secrets.mail },
-      (request, response) => serveDeletionPage(dependencies, request, response, Date.now()),
+      (request, response) => serveDeletionPage(dependencies, request, response, getNow()),
     ),
     servePrivacyPage: onRequest({ memory: '256MiB' }, (_request, response) =>
       sendPage(response, renderPrivacyPage(dependencies.readOperator())),
     ),
-    handleMediaRequest: onRequest(
-      { memory: '1GiB', concurrency: 10, maxInstances: 50 },
-      (request, response) => handleMediaRequest(dependencies, request, response, Date.now()),
+    handleMediaRequest: onRequest({ memory: '1GiB', concurrency: 10 }, (request, response) =>
+      handleMediaRequest(dependencies, request, response, getNow()),
     ),
 
     closeOverdueTasks: scheduleJob({ schedule: '*/15 * * * *' }, now =>

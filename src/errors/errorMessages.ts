@@ -46,9 +46,14 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   MAIL_UNAVAILABLE: "We couldn't send the email just now. Try again in a few minutes.",
   ACCOUNT_NOT_FOUND: 'That email has no Tallystar account.',
   ACCOUNT_DELETING: 'That account is being deleted.',
+  PAIRING_CODE_INVALID: "We don't recognize that code. Check it, or ask for a new one.",
+  PAIRING_CODE_EXPIRED: 'That code has expired. Ask for a new one.',
+  PAIRING_CODE_USED: 'That code has already been used. Ask for a new one.',
 
   INVALID_INVITE_CODE: "That code isn't valid. Check it, or ask for a new one.",
   GROUP_FULL: 'Group is full',
+  DEVICE_ACCOUNT_LIMIT: ({ maxAccounts }) =>
+    `Up to ${maxAccounts} people can use this device. Sign someone out first.`,
   GROUP_LIMIT: ({ maxGroups }) => `You can be in up to ${maxGroups} groups. Leave one first.`,
   CREATOR_MUST_TRANSFER: 'Make someone else the creator first, or delete the group.',
   GROUP_DELETING: 'This group is being deleted.',

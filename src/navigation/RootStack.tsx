@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useIsManaged } from '../hooks/common/useIsManaged';
 import type { RootStackParams } from '../routes/routes';
 import { AppearanceScreen } from '../screens/Accounts/Appearance/AppearanceScreen';
 import { ChangePasswordScreen } from '../screens/Accounts/ChangePassword/ChangePasswordScreen';
@@ -8,11 +9,15 @@ import { BlockedMembersScreen } from '../screens/Chat/BlockedMembers/BlockedMemb
 import { ReportedMessageScreen } from '../screens/Chat/ReportedMessage/ReportedMessageScreen';
 import { TaskChatScreen } from '../screens/Chat/TaskChat/TaskChatScreen';
 import { ApprovalsScreen } from '../screens/Enrollments/Approvals/ApprovalsScreen';
+import { FamilyBoardScreen } from '../screens/Family/FamilyBoard/FamilyBoardScreen';
 import { GroupHomeScreen } from '../screens/Groups/GroupHome/GroupHomeScreen';
 import { GroupSettingsScreen } from '../screens/Groups/GroupSettings/GroupSettingsScreen';
 import { MemberDetailScreen } from '../screens/Groups/MemberDetail/MemberDetailScreen';
 import { MembersScreen } from '../screens/Groups/Members/MembersScreen';
 import { StarHistoryScreen } from '../screens/Ledger/StarHistory/StarHistoryScreen';
+import { ManagedDevicesScreen } from '../screens/ManagedMembers/ManagedDevices/ManagedDevicesScreen';
+import { ManagedRewardsScreen } from '../screens/ManagedMembers/ManagedRewards/ManagedRewardsScreen';
+import { ManagedTasksScreen } from '../screens/ManagedMembers/ManagedTasks/ManagedTasksScreen';
 import { PhotoViewerScreen } from '../screens/Media/PhotoViewer/PhotoViewerScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettings/NotificationSettingsScreen';
 import { CreditRequestScreen } from '../screens/Outbox/CreditRequest/CreditRequestScreen';
@@ -29,22 +34,26 @@ import { TaskResultsScreen } from '../screens/Statistics/TaskResults/TaskResults
 import { SeriesListScreen } from '../screens/Tasks/SeriesList/SeriesListScreen';
 import { TaskDetailScreen } from '../screens/Tasks/TaskDetail/TaskDetailScreen';
 import { TaskEditorScreen } from '../screens/Tasks/TaskEditor/TaskEditorScreen';
+import { ComingUpScreen } from '../screens/Today/ComingUp/ComingUpScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootStack(): ReactElement {
+  const isManaged = useIsManaged();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="MainTabs" component={MainTabs} />
+      <Stack.Screen name="ComingUp" component={ComingUpScreen} />
+      <Stack.Screen name="FamilyBoard" component={FamilyBoardScreen} />
       <Stack.Screen name="GroupHome" component={GroupHomeScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
-      <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+      <Stack.Screen name="ManagedDevices" component={ManagedDevicesScreen} />
+      <Stack.Screen name="ManagedTasks" component={ManagedTasksScreen} />
+      <Stack.Screen name="ManagedRewards" component={ManagedRewardsScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
       <Stack.Screen name="TaskResults" component={TaskResultsScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-      <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
       <Stack.Screen name="SeriesList" component={SeriesListScreen} />
@@ -68,8 +77,15 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Appearance" component={AppearanceScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      {!isManaged && (
+        <>
+          <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -1,24 +1,18 @@
 import type { ReactElement } from 'react';
 import { PushBanners } from '../components/notifications/PushBanners/PushBanners';
-import { ReminderSync } from '../components/reminders/ReminderSync/ReminderSync';
 import { useMyMemberships } from '../hooks/groups/useMyMemberships';
 import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
+import { useNotificationPress } from '../hooks/reminders/useNotificationPress';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
-import { useForegroundReconnect } from '../hooks/session/useForegroundReconnect';
 import { useMembershipEndRedirect } from '../hooks/session/useMembershipEndRedirect';
 import { rootNavigationRef } from '../routes/navigationRef';
 
 /** The work that runs while a user is signed in, whichever screen is open. */
 export function SessionEffects(): ReactElement {
   useMyMemberships();
-  useForegroundReconnect();
+  useNotificationPress();
   useMembershipEndRedirect(rootNavigationRef);
   useCorruptItemAnnouncement();
   usePurchaseSync();
-  return (
-    <>
-      <PushBanners />
-      <ReminderSync />
-    </>
-  );
+  return <PushBanners />;
 }

@@ -13,6 +13,9 @@ import {
 import type { Services } from '../services/Services';
 import { STORAGE_VERSION } from '../services/storage/userStorage';
 import { appearanceSchema, appearanceSlice } from './appearance/appearanceSlice';
+import { appStateSlice } from './appState/appStateSlice';
+import { registerAnnouncementListeners } from './background/announcementListeners';
+import { announcementsSchema, announcementsSlice } from './background/announcementsSlice';
 import { channelsSchema, channelsSlice } from './chat/channelsSlice';
 import { registerChatListeners } from './chat/chatListeners';
 import { newMessagesSchema, newMessagesSlice } from './chat/newMessagesSlice';
@@ -27,9 +30,18 @@ import { purchaseSchema, purchaseSlice } from './plans/purchaseSlice';
 import { registerQueryCacheListeners } from './queryCache/queryCacheListeners';
 import { queryCacheSlice } from './queryCache/queryCacheSlice';
 import type { QuerySubscription } from './queryCache/querySubscriptions';
+import {
+  calendarLinksSchema,
+  calendarLinksSlice,
+  getCalendarKeyPrefix,
+} from './reminders/calendarLinksSlice';
 import { reminderDeviceSchema, reminderDeviceSlice } from './reminders/reminderDeviceSlice';
+import { registerReminderListeners } from './reminders/reminderListeners';
+import { reminderStatusSlice } from './reminders/reminderStatusSlice';
 import { sessionSlice } from './session/sessionSlice';
 import type { SessionStorage, StoredState } from './sessionStorage';
+import { registerSeenEarningsListeners } from './today/seenEarningsListeners';
+import { seenEarningsSchema, seenEarningsSlice } from './today/seenEarningsSlice';
 
 const DEVICE_KEY_PREFIX = `${STORAGE_VERSION}/`;
 
@@ -40,8 +52,13 @@ export interface RootState {
   channels: ReturnType<typeof channelsSlice.reducer>;
   newMessages: ReturnType<typeof newMessagesSlice.reducer>;
   purchase: ReturnType<typeof purchaseSlice.reducer>;
+  seenEarnings: ReturnType<typeof seenEarningsSlice.reducer>;
   appearance: ReturnType<typeof appearanceSlice.reducer>;
   reminderDevice: ReturnType<typeof reminderDeviceSlice.reducer>;
+  reminderStatus: ReturnType<typeof reminderStatusSlice.reducer>;
+  calendarLinks: ReturnType<typeof calendarLinksSlice.reducer>;
+  announcements: ReturnType<typeof announcementsSlice.reducer>;
+  appState: ReturnType<typeof appStateSlice.reducer>;
 }
 
 /** The extra argument of every thunk and listener. */
@@ -71,6 +88,9 @@ const LISTENER_REGISTRATIONS = [
   registerOutboxListeners,
   registerChatListeners,
   registerNotificationListeners,
+  registerReminderListeners,
+  registerAnnouncementListeners,
+  registerSeenEarningsListeners,
 ];
 
 export function createAppStore(context: ThunkContext, storedState: StoredState): AppStore {
@@ -79,15 +99,25 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
     session: sessionSlice.reducer,
     queryCache: queryCacheSlice.reducer,
     outbox: outboxSlice.reducer,
+    appState: appStateSlice.reducer,
+    reminderStatus: reminderStatusSlice.reducer,
+    announcements: persistSlice(announcementsSlice, announcementsSchema, storage.user),
     channels: persistSlice(channelsSlice, channelsSchema, storage.user),
     newMessages: persistSlice(newMessagesSlice, newMessagesSchema, storage.user),
     purchase: persistSlice(purchaseSlice, purchaseSchema, storage.user),
+    seenEarnings: persistSlice(seenEarningsSlice, seenEarningsSchema, storage.user),
     // These belong to the device, so they survive a sign-out.
     appearance: persistSlice(
       appearanceSlice,
       appearanceSchema,
       services.storage,
       DEVICE_KEY_PREFIX,
+    ),
+    calendarLinks: persistSlice(
+      calendarLinksSlice,
+      calendarLinksSchema,
+      services.storage,
+      getCalendarKeyPrefix(storedState.session.user?.id ?? 'signedOut'),
     ),
     reminderDevice: persistSlice(
       reminderDeviceSlice,

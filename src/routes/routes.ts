@@ -6,6 +6,7 @@ import type {
 import type { ReminderTarget, Reward } from '@tallystar/domain';
 
 export type MainTabParams = {
+  Today: undefined;
   Groups: undefined;
   Activity: undefined;
   Reminders: undefined;
@@ -21,10 +22,15 @@ export type GroupTabParams = {
 /** A screen with a `groupId` parameter closes when the user loses that membership. */
 export type RootStackParams = {
   MainTabs: NavigatorScreenParams<MainTabParams> | undefined;
+  ComingUp: undefined;
 
   GroupHome: { groupId: string; screen?: keyof GroupTabParams; params?: GroupTabParams['Chat'] };
   Members: { groupId: string };
   MemberDetail: { groupId: string; userId: string };
+  /** `isNew` is set by the form that has just added the managed member. */
+  ManagedDevices: { groupId: string; userId: string; isNew?: boolean };
+  ManagedTasks: { groupId: string; userId: string };
+  ManagedRewards: { groupId: string; userId: string };
   GroupSettings: { groupId: string };
   Insights: { groupId: string };
   /** The work of `userId` that was due in the range. Without a user, everyone's missed work. */
@@ -66,6 +72,7 @@ export type RootStackParams = {
   /** `reminderId` edits a reminder, and a target presets a new one. */
   ReminderEditor: { reminderId?: string } & Partial<ReminderTarget>;
 
+  FamilyBoard: undefined;
   Outbox: undefined;
   /** `userId` asks to be credited for work that arrived too late. */
   CreditRequest: { groupId: string; taskId: string; userId: string };

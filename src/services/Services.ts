@@ -1,6 +1,8 @@
+import type { AppBuild } from '@tallystar/domain';
 import type { AppearanceMode } from '../theme';
 import type { AuthService } from './auth/AuthService';
 import type { CommandService } from './backend/CommandService';
+import type { BackgroundScheduler } from './background/BackgroundScheduler';
 import type { BillingService } from './billing/BillingService';
 import type { CalendarService } from './calendar/CalendarService';
 import type { ClipboardService } from './clipboard/ClipboardService';
@@ -13,6 +15,7 @@ import type { MediaStore } from './media/MediaStore';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { PushService } from './push/PushService';
+import type { SecureStore } from './secureStore/SecureStore';
 import type { ShareService } from './share/ShareService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -26,6 +29,8 @@ export interface BackendServices {
 
 /** The services that wrap the phone's own features. */
 export interface DeviceServices {
+  appBuild: AppBuild;
+  backgroundScheduler: BackgroundScheduler;
   calendar: CalendarService;
   clipboard: ClipboardService;
   connectivity: ConnectivityService;
@@ -34,6 +39,7 @@ export interface DeviceServices {
   haptics: HapticsService;
   notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
+  secureStore: SecureStore;
   share: ShareService;
   storage: KeyValueStorage;
   /** Opens this app's page in the system settings. */
@@ -54,4 +60,9 @@ export interface Services extends BackendServices, DeviceServices {
   billing: BillingService;
   push: PushService;
   links: ExternalLinks;
+  /**
+   * Each account on the device has a slot with a Firebase app of its own, and shares the device
+   * services. An index always gives the same object, and 0 gives that of the entry point.
+   */
+  getSlotServices(slotIndex: number): Services;
 }

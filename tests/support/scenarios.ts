@@ -103,6 +103,19 @@ export function createScenarios({ database, runCommand }: EmulatorBackend) {
     return userId;
   }
 
+  async function addManagedMember(
+    { groupId, creatorId },
+    { displayName = 'Mia', avatarEmoji = '🦄', starBalance = 0 } = {},
+  ) {
+    const input = { groupId, displayName, avatarEmoji };
+    const { userId } = await runCommand(creatorId, 'addManagedMember', input);
+    if (starBalance > 0) {
+      const adjustment = { groupId, userId, delta: starBalance, note: 'Earlier work' };
+      await runCommand(creatorId, 'adjustBalance', adjustment);
+    }
+    return userId;
+  }
+
   async function getStarBalance({ groupId }, userId) {
     const snapshot = await database.memberships.doc(getMembershipId(groupId, userId)).get();
     return snapshot.data()!.starBalance;
@@ -126,6 +139,7 @@ export function createScenarios({ database, runCommand }: EmulatorBackend) {
     setSubscription,
     createTestGroup,
     addMember,
+    addManagedMember,
     addTask,
     addReward,
     enrollAndSubmit,

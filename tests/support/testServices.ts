@@ -91,13 +91,24 @@ function createStubDatabase() {
 export function createTestServices(overrides = {}) {
   const isOnline = createObservable(true);
   const user = createObservable(undefined);
-  return {
+  const slotServices = [];
+
+  /** Another account's slot starts signed out. */
+  function createSlotServices() {
+    const { auth, billing, commands, database, mediaStore, push } = createTestServices();
+    auth.setUser(null);
+    return { ...slotServices[0], auth, billing, commands, database, mediaStore, push };
+  }
+
+  slotServices[0] = {
+    appBuild: { platform: 'ios', buildNumber: 1 },
     auth: {
       ...mockAsyncMethods(
         'signInWithPassword',
         'registerWithPassword',
         'sendMagicLink',
         'signInWithMagicLink',
+        'signInWithPairingCode',
         'resetPassword',
         'changePassword',
         'verifyLogin',
@@ -130,7 +141,8 @@ export function createTestServices(overrides = {}) {
         accessibilityLabel,
         onChangeText: text => onChange(Date.parse(text)),
       }),
-    errorReporter: { reportError: jest.fn() },
+    errorReporter: { reportError: jest.fn(), setEnabled: jest.fn() },
+    getSlotServices: slotIndex => (slotServices[slotIndex] ??= createSlotServices()),
     links: {
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',
@@ -151,10 +163,12 @@ export function createTestServices(overrides = {}) {
       getFileUri: jest.fn(async fileName => `file:///photos/${fileName}`),
     },
     push: createFakePushService(),
+    secureStore: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
     share: mockAsyncMethods('shareText', 'createFile'),
     storage: createMemoryStorage(),
     ...mockAsyncMethods('openSystemSettings', 'openUrl'),
     ...overrides,
   };
+  return slotServices[0];
 }

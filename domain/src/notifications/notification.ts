@@ -1,6 +1,7 @@
 import type { RefundCause } from '../ledger';
 
-export type NotificationCategory = 'approvals' | 'tasks' | 'rewards' | 'members';
+/** `chat` has no notification type: it covers the messages that a background run announces. */
+export type NotificationCategory = 'approvals' | 'tasks' | 'rewards' | 'members' | 'chat';
 
 export const NOTIFICATION_CATEGORIES = {
   // `subjectId` is a task id.
@@ -20,6 +21,7 @@ export const NOTIFICATION_CATEGORIES = {
   taskSubtasksChanged: 'tasks',
   taskStarsChanged: 'tasks',
   taskDeadlineChanged: 'tasks',
+  taskReminderDropped: 'tasks',
   taskArchived: 'tasks',
   enrollmentReleased: 'tasks',
   seriesUnassigned: 'tasks',
@@ -27,6 +29,7 @@ export const NOTIFICATION_CATEGORIES = {
   rewardAdded: 'rewards',
   rewardRenamed: 'rewards',
   rewardExpiryChanged: 'rewards',
+  rewardReminderDropped: 'rewards',
   rewardFunded: 'rewards',
   starsRefunded: 'rewards',
   // `subjectId` is a redemption id.
@@ -62,6 +65,8 @@ export interface NotificationContent {
   note?: string;
   previousTitle?: string;
   refundCause?: RefundCause;
+  /** For a dropped reminder: true when its date was removed, and false when it was moved. */
+  isDateRemoved?: boolean;
 }
 
 export interface UserNotification extends NotificationContent {

@@ -1,4 +1,5 @@
 import {
+  addManagedMemberSchema,
   addRewardSchema,
   addTaskSchema,
   adjustBalanceSchema,
@@ -8,6 +9,7 @@ import {
   createGroupSchema,
   decisionInputSchema,
   editGroupSchema,
+  editManagedMemberSchema,
   editRewardSchema,
   editTaskSchema,
   emptyInputSchema,
@@ -26,6 +28,7 @@ import {
   rewardInputSchema,
   seriesInputSchema,
   setAbsenceSchema,
+  setAvatarEmojiSchema,
   setDisplayNameSchema,
   setEnrollmentOfferSchema,
   setMemberRoleSchema,
@@ -37,7 +40,7 @@ import {
 } from '@tallystar/domain';
 import { setAbsence } from '../absences/setAbsence';
 import { deleteAccount } from '../accounts/deleteAccount';
-import { setDisplayName } from '../accounts/setDisplayName';
+import { updateProfile } from '../accounts/updateProfile';
 import { withAvailabilityChanges } from '../availability/applyAvailabilityChanges';
 import { getAccountToken } from '../billing/getAccountToken';
 import { getEntitlement } from '../billing/getEntitlement';
@@ -74,6 +77,11 @@ import { removeMember } from '../groups/removeMember';
 import { setMemberRole } from '../groups/setMemberRole';
 import { transferCreatorRole } from '../groups/transferCreatorRole';
 import { adjustBalance, listAdjustmentReferences } from '../ledger/adjustBalance';
+import { addManagedMember } from '../managedMembers/addManagedMember';
+import { createPairingCode } from '../managedMembers/createPairingCode';
+import { defineDelegableCommand } from '../managedMembers/defineDelegableCommand';
+import { editManagedMember } from '../managedMembers/editManagedMember';
+import { revokeManagedSessions } from '../managedMembers/revokeManagedSessions';
 import { cancelRedemption } from '../redemptions/cancelRedemption';
 import { fulfillRedemption } from '../redemptions/fulfillRedemption';
 import { addReward } from '../rewards/addReward';
@@ -110,7 +118,13 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   leaveGroup: withAvailabilityChanges(defineGroupCommand(groupInputSchema, 'member', leaveGroup)),
   deleteGroup: defineCommand(groupInputSchema, deleteGroup),
 
-  setDisplayName: defineUserCommand(setDisplayNameSchema, setDisplayName),
+  addManagedMember: defineCommand(addManagedMemberSchema, addManagedMember),
+  editManagedMember: defineGroupCommand(editManagedMemberSchema, 'admin', editManagedMember),
+  createPairingCode: defineCommand(memberInputSchema, createPairingCode),
+  revokeManagedSessions: defineCommand(memberInputSchema, revokeManagedSessions),
+
+  setDisplayName: defineUserCommand(setDisplayNameSchema, updateProfile),
+  setAvatarEmoji: defineUserCommand(setAvatarEmojiSchema, updateProfile),
   deleteAccount: defineCommand(emptyInputSchema, deleteAccount),
 
   getAccountToken: defineUserCommand(emptyInputSchema, getAccountToken),
@@ -185,16 +199,10 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   addReward: defineGroupCommand(addRewardSchema, 'admin', addReward),
   editReward: defineGroupCommand(editRewardSchema, 'admin', editReward),
   archiveReward: defineGroupCommand(rewardInputSchema, 'admin', archiveReward),
-  setPinnedReward: defineGroupCommand(setPinnedRewardSchema, 'member', setPinnedReward),
-  redeemReward: definePrefetchingCommand(
-    redeemRewardSchema,
-    'member',
-    listRedemptionReferences,
-    redeemReward,
-  ),
-  contributeStars: definePrefetchingCommand(
+  setPinnedReward: defineDelegableCommand(setPinnedRewardSchema, () => [], setPinnedReward),
+  redeemReward: defineDelegableCommand(redeemRewardSchema, listRedemptionReferences, redeemReward),
+  contributeStars: defineDelegableCommand(
     contributeStarsSchema,
-    'member',
     listContributionReferences,
     contributeStars,
   ),

@@ -53,5 +53,6 @@ export function createDatabase(firestore: Firestore): Database {
     reminders: openCollection(firestore, 'reminders'),
     calendarExports: openCollection(firestore, 'calendarExports'),
     notifications: openCollection(firestore, 'notifications'),
+    buildRequirements: openCollection(firestore, 'buildRequirements'),
   };
 }

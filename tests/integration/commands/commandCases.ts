@@ -39,6 +39,7 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
     ['createGroup', null, GROUP_FIELDS],
     ['joinGroup', null, { inviteCode: 'ZZZZ9999' }],
     ['setDisplayName', null, { displayName: 'Leo' }],
+    ['setAvatarEmoji', null, { avatarEmoji: '🦊' }],
     ['deleteAccount', null, {}],
     ['getAccountToken', null, {}],
     ['getEntitlement', null, {}],
@@ -55,6 +56,10 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
 
     ['editGroup', 'admin', { groupId, ...GROUP_FIELDS, isApprovalRequiredByDefault: true }],
     ['regenerateInviteCode', 'admin', { groupId }],
+    ['addManagedMember', 'admin', { groupId, displayName: 'Mia', avatarEmoji: '🦄' }],
+    ['editManagedMember', 'admin', { groupId, userId, displayName: 'Mia', avatarEmoji: '🦄' }],
+    ['createPairingCode', 'admin', { groupId, userId }],
+    ['revokeManagedSessions', 'admin', { groupId, userId }],
     ['addTask', 'admin', { groupId, ...TASK_FIELDS }],
     [
       'editTask',
