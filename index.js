@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { runBackgroundRefresh } from './src/redux/device/runBackgroundRefresh';
 import { createReleaseServices } from './src/services/createReleaseServices';
 
 // Babel inlines these values. A release build stops before bundling if one is missing.
@@ -17,4 +18,5 @@ const services = createReleaseServices({
   },
 });
 
+services.backgroundScheduler.registerTask(() => runBackgroundRefresh(services));
 registerRootComponent(() => createElement(App, { services }));

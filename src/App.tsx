@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { usePendingSignInLink } from './hooks/accounts/usePendingSignInLink';
 import { SessionRoot } from './navigation/SessionRoot';
+import { UpdateGate } from './navigation/UpdateGate';
 import { RecoveryScreen } from './screens/Session/Recovery/RecoveryScreen';
 import type { Services } from './services/Services';
 
@@ -15,7 +16,9 @@ export function App({ services }: { services: Services }): ReactElement {
         <RecoveryScreen services={services} onRestart={resetErrorBoundary} />
       )}
     >
-      <SessionRoot services={services} signInLink={signInLink} />
+      <UpdateGate services={services}>
+        <SessionRoot services={services} signInLink={signInLink} />
+      </UpdateGate>
     </ErrorBoundary>
   );
 }

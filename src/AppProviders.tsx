@@ -1,19 +1,17 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Provider } from 'react-redux';
+import { SessionProvider } from './components/family/SessionProvider/SessionProvider';
 import { UiProviders } from './components/ui/UiProviders/UiProviders';
 import { useAppSelector } from './hooks/common/storeHooks';
-import { ServicesContext, useServices } from './hooks/common/useServices';
-import { SignOutContext } from './hooks/session/useSignOut';
+import { useServices } from './hooks/common/useServices';
+import { AccountActionsContext, type AccountActions } from './hooks/session/useAccountActions';
+import { DeviceContext } from './hooks/session/useDevice';
 import { selectAppearance } from './redux/appearance/appearanceSlice';
-import type { SignOut } from './redux/sessionManager';
-import type { AppStore } from './redux/store';
-import type { Services } from './services/Services';
+import type { Device } from './redux/device/deviceState';
 import { AppThemeProvider } from './theme';
 
 interface AppProvidersProps {
-  services: Services;
-  store: AppStore;
-  signOut: SignOut;
+  device: Device;
+  accountActions: AccountActions;
   children: ReactNode;
 }
 
@@ -29,20 +27,19 @@ function StoredThemeProvider({ children }: { children: ReactNode }): ReactElemen
 }
 
 export function AppProviders({
-  services,
-  store,
-  signOut,
+  device,
+  accountActions,
   children,
 }: AppProvidersProps): ReactElement {
   return (
-    <ServicesContext value={services}>
-      <SignOutContext value={signOut}>
-        <Provider store={store}>
+    <DeviceContext value={device}>
+      <AccountActionsContext value={accountActions}>
+        <SessionProvider session={device.activeSession}>
           <StoredThemeProvider>
             <UiProviders>{children}</UiProviders>
           </StoredThemeProvider>
-        </Provider>
-      </SignOutContext>
-    </ServicesContext>
+        </SessionProvider>
+      </AccountActionsContext>
+    </DeviceContext>
   );
 }

@@ -5,6 +5,7 @@ import {
   createBackendServices,
   initializeFirebase,
 } from '../../src/services/createBackendServices';
+import { createSlotServices } from '../../src/services/createSlotServices';
 import type { MediaTransport } from '../../src/services/media/MediaTransport';
 import { createPushService } from '../../src/services/push/createPushService';
 import type { BackendServices, DeviceServices, Services } from '../../src/services/Services';
@@ -38,14 +39,14 @@ export interface DevServices extends Services {
   database: TrackedDatabase;
 }
 
-function createEmulatorServices({
-  authPersistence,
-  mediaTransport,
-}: DevPlatform): Pick<DevServices, keyof BackendServices> {
-  guardGlobalFetch();
+function createEmulatorServices(
+  { authPersistence, mediaTransport }: DevPlatform,
+  slotIndex: number,
+): Pick<DevServices, keyof BackendServices> {
   const clients = initializeFirebase(
     { projectId: DEV_PROJECT_ID, apiKey: 'emulator' },
     authPersistence,
+    slotIndex,
   );
   connectAuthEmulator(clients.auth, AUTH_EMULATOR_URL, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, DEV_HOST, DEV_PORTS.firestore);
@@ -65,10 +66,12 @@ function createEmulatorServices({
   };
 }
 
-/** The app's services on the emulators, subject to the offline and permission switches. */
-export function createDevServices(platform: DevPlatform): DevServices {
+function createAccountServices(
+  platform: DevPlatform,
+  slotIndex: number,
+): Omit<DevServices, 'getSlotServices'> {
   const { deviceServices } = platform;
-  const backendServices = createEmulatorServices(platform);
+  const backendServices = createEmulatorServices(platform, slotIndex);
   return {
     ...backendServices,
     ...deviceServices,
@@ -84,4 +87,10 @@ export function createDevServices(platform: DevPlatform): DevServices {
       supportUrl: 'https://example.com/support',
     },
   };
+}
+
+/** The app's services on the emulators, subject to the offline and permission switches. */
+export function createDevServices(platform: DevPlatform): DevServices {
+  guardGlobalFetch();
+  return createSlotServices(slotIndex => createAccountServices(platform, slotIndex));
 }

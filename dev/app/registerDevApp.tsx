@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '../../src/App';
+import { runBackgroundRefresh } from '../../src/redux/device/runBackgroundRefresh';
 import { rootNavigationRef } from '../../src/routes/navigationRef';
 import { createDevServices, type DevPlatform, type DevServices } from './createDevServices';
 import { loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
+import { getActiveServices } from './getActiveServices';
 import { DevMenuOverlay } from './menu/DevMenuOverlay';
 
 async function startServices(platform: DevPlatform): Promise<DevServices> {
@@ -11,7 +13,14 @@ async function startServices(platform: DevPlatform): Promise<DevServices> {
   const services = createDevServices(platform);
   // End-to-end tests sign in, open screens and set the switches through this global.
   Object.assign(globalThis, {
-    tallystar: { services, navigation: rootNavigationRef, setOffline, setPermissionDenied },
+    tallystar: {
+      get services() {
+        return getActiveServices(services);
+      },
+      navigation: rootNavigationRef,
+      setOffline,
+      setPermissionDenied,
+    },
   });
   return services;
 }
@@ -19,6 +28,9 @@ async function startServices(platform: DevPlatform): Promise<DevServices> {
 /** Runs the app against the emulators, and resolves to its services. */
 export function registerDevApp(platform: DevPlatform): Promise<DevServices> {
   const servicesPromise = startServices(platform);
+  platform.deviceServices.backgroundScheduler.registerTask(() =>
+    servicesPromise.then(runBackgroundRefresh),
+  );
 
   // A phone needs its root component registered synchronously, before the services exist.
   function DevRoot(): ReactElement | null {

@@ -2,9 +2,11 @@ import { doc, getDocFromServer, type Firestore } from 'firebase/firestore';
 import type { DatabaseService } from '../../src/services/database/DatabaseService';
 
 export interface TrackedDatabase extends DatabaseService {
-  /** Resolves when the emulator has removed every listener of this client. */
+  /** Resolves when the emulator has removed every listener of every account. */
   stopListeners(): Promise<void>;
 }
+
+const clientStoppers: (() => Promise<unknown>)[] = [];
 
 /**
  * The Firestore emulator keeps the listeners of a closed page and reruns them on every write, so
@@ -12,6 +14,12 @@ export interface TrackedDatabase extends DatabaseService {
  */
 export function trackListeners(database: DatabaseService, firestore: Firestore): TrackedDatabase {
   const stopFunctions = new Set<() => void>();
+  clientStoppers.push(() => {
+    stopFunctions.forEach(stopListener => stopListener());
+    // This read follows the removals on the same stream, so even its denial confirms them.
+    return getDocFromServer(doc(firestore, 'users', 'nobody'));
+  });
+
   return {
     ...database,
     listenToQuery(...parameters) {
@@ -23,9 +31,7 @@ export function trackListeners(database: DatabaseService, firestore: Firestore):
       };
     },
     async stopListeners() {
-      stopFunctions.forEach(stopListener => stopListener());
-      // This read follows the removals on the same stream, so even its denial confirms them.
-      await Promise.allSettled([getDocFromServer(doc(firestore, 'users', 'nobody'))]);
+      await Promise.allSettled(clientStoppers.map(stopClient => stopClient()));
     },
   };
 }

@@ -2,4 +2,6 @@ import type { ErrorReporter } from '../../src/services/errorReporter/ErrorReport
 
 export const consoleErrorReporter: ErrorReporter = {
   reportError: (operationName, error) => console.error(`${operationName} failed`, error),
+  // The console sends nothing, so it also shows the errors of a child's session.
+  setEnabled: () => undefined,
 };

@@ -19,6 +19,9 @@ function SideMenu({ services }: { services: DevServices }): ReactElement | null 
 
 /** Shows the dev menu beside the phone frame. */
 export function mountSideMenu(services: DevServices): void {
+  if (document.body.dataset.size === 'tablet') {
+    return;
+  }
   AppRegistry.registerComponent('sideMenu', () => SideMenu);
   AppRegistry.runApplication('sideMenu', {
     rootTag: document.getElementById('side-menu'),

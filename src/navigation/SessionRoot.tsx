@@ -1,41 +1,65 @@
 import type { ReactElement } from 'react';
 import { AppProviders } from '../AppProviders';
+import { useAccountPrompts } from '../components/family/AccountPrompts/useAccountPrompts';
+import { CloseSignInButton } from '../components/family/CloseSignInButton/CloseSignInButton';
+import { IdleLock } from '../components/family/IdleLock/IdleLock';
 import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
 import { SignInActionsContext, useSignInFlow } from '../hooks/accounts/useSignInFlow';
-import { useSession } from '../hooks/session/useSession';
+import {
+  PressedNotificationContext,
+  usePressedNotification,
+} from '../hooks/session/usePressedNotification';
+import { useSessionManager } from '../hooks/session/useSessionManager';
+import type { Device } from '../redux/device/deviceState';
 import type { Services } from '../services/Services';
+import { PinGate } from './PinGate';
 import { SignedInRoot } from './SignedInRoot';
 import { SignedOutRoot } from './SignedOutRoot';
 import { SignInLinkProvider } from './SignInLinkProvider';
+
+interface ActiveSessionRootProps {
+  device: Device;
+  signInLink: PendingSignInLink;
+}
 
 interface SessionRootProps {
   services: Services;
   signInLink: PendingSignInLink;
 }
 
-/** Opens the current user's session, and shows the signed-in or the signed-out screens. */
-export function SessionRoot({ services, signInLink }: SessionRootProps): ReactElement | null {
-  const session = useSession(services);
-  const signInFlow = useSignInFlow(services, session?.user?.id);
-  if (!session) {
-    return null;
-  }
+function ActiveSessionRoot({ device, signInLink }: ActiveSessionRootProps): ReactElement {
+  const { accounts, activeAccount, activeSession, isLocked } = device;
+  const signInFlow = useSignInFlow(activeSession.services, activeAccount?.user.id);
+  const { accountActions, prompt } = useAccountPrompts(device);
+  const pressedNotification = usePressedNotification(device);
 
   return (
-    <AppProviders services={services} store={session.store} signOut={session.signOut}>
-      <SignInLinkProvider link={signInLink} isSignInPending={signInFlow.isPending}>
-        {session.user && !signInFlow.isPending ? (
-          <SignedInRoot
-            key={session.user.id}
-            user={session.user}
-            signInOutcome={signInFlow.outcome}
-          />
-        ) : (
-          <SignInActionsContext value={signInFlow.actions}>
-            <SignedOutRoot />
-          </SignInActionsContext>
-        )}
-      </SignInLinkProvider>
-    </AppProviders>
+    <IdleLock device={device}>
+      <AppProviders device={device} accountActions={accountActions}>
+        <SignInLinkProvider link={signInLink} isSignInPending={signInFlow.isPending || isLocked}>
+          {activeAccount && !signInFlow.isPending ? (
+            <PinGate key={activeAccount.user.id} account={activeAccount} isLocked={isLocked}>
+              <PressedNotificationContext value={pressedNotification}>
+                <SignedInRoot user={activeAccount.user} signInOutcome={signInFlow.outcome} />
+              </PressedNotificationContext>
+            </PinGate>
+          ) : (
+            <SignInActionsContext value={signInFlow.actions}>
+              {accounts.some(account => account !== activeAccount) && (
+                <CloseSignInButton disabled={signInFlow.isPending} />
+              )}
+              <SignedOutRoot />
+            </SignInActionsContext>
+          )}
+        </SignInLinkProvider>
+        {prompt}
+      </AppProviders>
+    </IdleLock>
   );
+}
+
+/** Opens every account's session, and shows the screens of the one in front. */
+export function SessionRoot({ services, signInLink }: SessionRootProps): ReactElement | null {
+  const device = useSessionManager(services);
+  return device && <ActiveSessionRoot device={device} signInLink={signInLink} />;
 }

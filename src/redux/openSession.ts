@@ -10,6 +10,7 @@ import { createAppStore, type AppStore, type ThunkContext } from './store';
 /** One user's store and background work. Nothing in it is shared with another user's session. */
 export interface Session {
   user: SessionUser | null;
+  services: Services;
   store: AppStore;
   /** Saves the persisted slices now. They are otherwise saved shortly after each change. */
   flushSlices(): Promise<unknown>;
@@ -45,6 +46,7 @@ export async function openSession(services: Services, user: SessionUser | null):
 
   return {
     user,
+    services,
     store,
     flushSlices: persistor.flush,
     close() {

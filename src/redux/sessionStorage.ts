@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { SessionUser } from '../services/auth/AuthService';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 import { openRecordStorage, type RecordStorage } from '../services/storage/recordStorage';
-import { eraseRecords, openUserStorage, type UserStorage } from '../services/storage/userStorage';
+import { eraseUserKeys, openUserStorage, type UserStorage } from '../services/storage/userStorage';
 import type { OutboxEntry } from './outbox/outboxEntry';
 import { outboxAdapter } from './outbox/outboxSlice';
 import { storedEntrySchema } from './outbox/storedEntrySchema';
@@ -38,8 +38,8 @@ export function openSessionStorage(storage: KeyValueStorage, userId: string): Se
 }
 
 /** Keeps the outbox, which exists only on this device. */
-export function eraseQueryCache(storage: KeyValueStorage): Promise<void> {
-  return eraseRecords(storage, QUERY_RESULTS_NAME);
+export function eraseQueryCache(storage: KeyValueStorage, userId: string): Promise<void> {
+  return eraseUserKeys(storage, userId, `${QUERY_RESULTS_NAME}/`);
 }
 
 export async function loadStoredState(

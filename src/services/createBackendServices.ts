@@ -17,11 +17,13 @@ interface FirebaseClients {
   functions: Functions;
 }
 
+/** Auth stores its login under the app's name. Slot 0 is the default app of earlier releases. */
 export function initializeFirebase(
   options: FirebaseOptions,
   persistence: Persistence,
+  slotIndex: number,
 ): FirebaseClients {
-  const app = initializeApp(options);
+  const app = initializeApp(options, slotIndex === 0 ? undefined : `slot-${slotIndex}`);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

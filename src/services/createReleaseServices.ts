@@ -4,6 +4,7 @@ import { deviceAuthPersistence } from './auth/deviceAuthPersistence';
 import { createNativeBillingService } from './billing/nativeBillingService';
 import { createBackendServices, initializeFirebase } from './createBackendServices';
 import { createDeviceServices } from './createDeviceServices';
+import { createSlotServices } from './createSlotServices';
 import {
   createCrashlyticsReporter,
   type CrashReportingModule,
@@ -18,19 +19,21 @@ interface ReleaseSettings {
 }
 
 export function createReleaseServices({ firebase, links }: ReleaseSettings): Services {
-  const backendServices = createBackendServices(
-    initializeFirebase(firebase, deviceAuthPersistence),
-    `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
-    sendBlobUtilRequest,
-  );
   const deviceServices = createDeviceServices(
     createCrashlyticsReporter(requireNativeModule<CrashReportingModule>('CrashReporting')),
   );
-  return {
-    ...backendServices,
-    ...deviceServices,
-    billing: createNativeBillingService(backendServices.commands, deviceServices.errorReporter),
-    push: createPushService({ ...backendServices, ...deviceServices }),
-    links,
-  };
+  return createSlotServices(slotIndex => {
+    const backendServices = createBackendServices(
+      initializeFirebase(firebase, deviceAuthPersistence, slotIndex),
+      `https://${FUNCTIONS_REGION}-${firebase.projectId}.cloudfunctions.net`,
+      sendBlobUtilRequest,
+    );
+    return {
+      ...backendServices,
+      ...deviceServices,
+      billing: createNativeBillingService(backendServices.commands, deviceServices.errorReporter),
+      push: createPushService({ ...backendServices, ...deviceServices }),
+      links,
+    };
+  });
 }

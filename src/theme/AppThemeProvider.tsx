@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { buildTheme, type AppTheme } from './buildTheme';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { buildTheme, getScreenMargin, type AppTheme } from './buildTheme';
 import { DEFAULT_ACCENT, type AccentName, type ColorScheme } from './colors';
 
 export type AppearanceMode = 'system' | ColorScheme;
@@ -20,7 +20,11 @@ export function AppThemeProvider({
 }: AppThemeProviderProps): ReactElement {
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
-  const theme = useMemo(() => buildTheme(colorScheme, accent), [colorScheme, accent]);
+  const screenMargin = getScreenMargin(useWindowDimensions().width);
+  const theme = useMemo(
+    () => buildTheme(colorScheme, accent, screenMargin),
+    [colorScheme, accent, screenMargin],
+  );
   return <AppThemeContext value={theme}>{children}</AppThemeContext>;
 }
 

@@ -23,16 +23,29 @@ export interface ColorPair {
 const TOKENS = { durationsMs, opacities, radii, shadows, sizes, spacing, typography };
 
 export type AppTheme = typeof TOKENS & {
+  spacing: {
+    /** The space beside a screen's content: `gutter` on a phone, and more on a tablet. */
+    screenMargin: number;
+  };
   colorScheme: ColorScheme;
   colors: ThemeColors;
   tones: Record<Tone, ColorPair>;
   textColors: Record<TextTone, string>;
 };
 
-export function buildTheme(colorScheme: ColorScheme, accent: AccentName): AppTheme {
+export function getScreenMargin(windowWidth: number): number {
+  return Math.max(spacing.gutter, Math.round((windowWidth - sizes.maxContentWidth) / 2));
+}
+
+export function buildTheme(
+  colorScheme: ColorScheme,
+  accent: AccentName,
+  screenMargin: number = spacing.gutter,
+): AppTheme {
   const colors = getThemeColors(colorScheme, accent);
   return {
     ...TOKENS,
+    spacing: { ...spacing, screenMargin },
     colorScheme,
     colors,
     tones: {

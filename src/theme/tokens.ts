@@ -22,6 +22,8 @@ export const sizes = {
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,
+  /** On a tablet, the width of a screen's content and of a sheet. */
+  maxContentWidth: 640,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

@@ -19,9 +19,23 @@ export async function renderScreen(
   const session = await openTestSession(services, user);
   const navigationActions = [];
   const signOut = jest.fn().mockResolvedValue(undefined);
+  const accounts = user ? [{ user, session, pin: null, isPinRequired: false }] : [];
+  const device = {
+    accounts,
+    activeAccount: accounts[0] ?? null,
+    activeSession: session,
+    isLocked: false,
+    initialRoutes: [],
+    switchAccount: jest.fn().mockResolvedValue(undefined),
+  };
+  const accountActions = {
+    openSwitcher: jest.fn(),
+    addPairedAccount: jest.fn().mockResolvedValue(true),
+    signOut,
+  };
 
   render(
-    <AppProviders services={services} store={session.store} signOut={signOut}>
+    <AppProviders device={device} accountActions={accountActions}>
       <NavigationContainer
         ref={rootNavigationRef}
         onUnhandledAction={action => navigationActions.push(action)}
@@ -33,5 +47,5 @@ export async function renderScreen(
     </AppProviders>,
   );
   await act(async () => {});
-  return { ...session, services, navigationActions, signOut };
+  return { ...session, device, accountActions, navigationActions, signOut };
 }

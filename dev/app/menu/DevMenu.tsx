@@ -5,9 +5,11 @@ import { AppText } from '../../../src/components/ui/AppText/AppText';
 import { IconButton } from '../../../src/components/ui/IconButton/IconButton';
 import { ListCard } from '../../../src/components/ui/ListCard/ListCard';
 import { SwitchRow } from '../../../src/components/ui/SwitchRow/SwitchRow';
+import { runBackgroundRefresh } from '../../../src/redux/device/runBackgroundRefresh';
 import { useStyles } from '../../../src/theme';
 import type { DevServices } from '../createDevServices';
-import { getDevSettings, setOffline, subscribeToDevSettings } from '../devSettings';
+import { getDevSettings, setAppClosed, setOffline, subscribeToDevSettings } from '../devSettings';
+import { getActiveServices } from '../getActiveServices';
 import { ActionChips } from './ActionChips';
 import { emitTestPush } from './devActions';
 import { buildStyles } from './DevMenu.styles';
@@ -19,18 +21,27 @@ import {
   listSubscriptionActions,
 } from './listMenuActions';
 
+const POLL_INTERVAL_MS = 500;
+
 interface DevMenuProps {
   services: DevServices;
   /** Given when the menu covers the app. Actions call it too, so that their effect is visible. */
   onClose?(): void;
 }
 
-export function DevMenu({ services, onClose }: DevMenuProps): ReactElement {
+// A subscription to the session manager would keep the sessions of a closed app running.
+function pollForChanges(onTick: () => void): () => void {
+  const timer = setInterval(onTick, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+export function DevMenu({ services: rootServices, onClose }: DevMenuProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const { isOffline, deniedPermissions } = useSyncExternalStore(
+  const { isAppClosed, isOffline, deniedPermissions } = useSyncExternalStore(
     subscribeToDevSettings,
     getDevSettings,
   );
+  const services = useSyncExternalStore(pollForChanges, () => getActiveServices(rootServices));
   const [userId, setUserId] = useState<string>();
   useEffect(() => services.auth.onUserChange(user => setUserId(user?.id)), [services]);
 
@@ -53,7 +64,19 @@ export function DevMenu({ services, onClose }: DevMenuProps): ReactElement {
           value={isOffline}
           onValueChange={setOffline}
         />
+        <SwitchRow
+          title="App closed"
+          subtitle="Ends the app's sessions until you turn it off"
+          value={isAppClosed}
+          onValueChange={setAppClosed}
+        />
       </ListCard>
+      <ActionChips
+        title="While the app is closed"
+        actions={[
+          { label: 'Run background refresh', run: () => runBackgroundRefresh(rootServices) },
+        ]}
+      />
       <ActionChips
         title="Deny a permission"
         role="checkbox"

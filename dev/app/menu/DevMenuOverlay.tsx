@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../../src/theme';
 import type { DevServices } from '../createDevServices';
+import { getDevSettings, subscribeToDevSettings } from '../devSettings';
 import { DevMenu } from './DevMenu';
 import { buildStyles } from './DevMenu.styles';
 
@@ -14,13 +15,14 @@ interface DevMenuOverlayProps {
 export function DevMenuOverlay({ services, children }: DevMenuOverlayProps): ReactElement {
   const styles = useStyles(buildStyles);
   const [isOpen, setIsOpen] = useState(false);
+  const { isAppClosed } = useSyncExternalStore(subscribeToDevSettings, getDevSettings);
 
   return (
     <View style={styles.fill}>
       <View style={styles.fill} aria-hidden={isOpen} collapsable={false}>
-        {children}
+        {!isAppClosed && children}
       </View>
-      {isOpen ? (
+      {isOpen || isAppClosed ? (
         <View style={StyleSheet.absoluteFill}>
           <DevMenu services={services} onClose={() => setIsOpen(false)} />
         </View>

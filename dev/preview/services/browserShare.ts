@@ -9,6 +9,9 @@ export const browserShare: ShareService = {
     showToast({ tone: 'info', title: 'Copied, ready to share', message: text });
   },
 
+  // A file exists only in memory.
+  deleteFiles: () => Promise.resolve(),
+
   async createFile(fileName, mimeType) {
     let content = new Blob();
     return {

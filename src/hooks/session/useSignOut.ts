@@ -1,12 +1,6 @@
-import { createContext, useContext } from 'react';
-import type { SignOut } from '../../redux/sessionManager';
-
-export const SignOutContext = createContext<SignOut | null>(null);
+import type { SignOut } from '../../redux/device/deviceState';
+import { useAccountActions } from './useAccountActions';
 
 export function useSignOut(): SignOut {
-  const signOut = useContext(SignOutContext);
-  if (!signOut) {
-    throw new Error('useSignOut requires a SignOutContext ancestor');
-  }
-  return signOut;
+  return useAccountActions().signOut;
 }

@@ -3,7 +3,7 @@ import type { RevocationReason } from '@tallystar/domain';
 import type { SessionUser } from '../../services/auth/AuthService';
 
 /** `loginExpired`: Firebase Auth rejected the session before this device could read the reason. */
-export type SessionEndReason = RevocationReason | 'loginExpired';
+export type SessionEndReason = RevocationReason | 'loginExpired' | 'deviceFull' | 'pinMissing';
 
 interface SessionSliceState {
   /** Fixed for the life of a store: each sign-in gets a new one. */

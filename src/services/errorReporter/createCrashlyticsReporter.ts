@@ -4,6 +4,7 @@ import type { ErrorReporter } from './ErrorReporter';
 /** The native module in `modules/crash-reporting`. */
 export interface CrashReportingModule {
   recordError(title: string, stackFrames: string[]): void;
+  setEnabled(isEnabled: boolean): void;
 }
 
 function getErrorName(error: unknown): string {
@@ -29,5 +30,6 @@ export function createCrashlyticsReporter(nativeModule: CrashReportingModule): E
         `${operationName}: ${getErrorName(error)}`,
         error instanceof Error ? listStackFrames(error) : [],
       ),
+    setEnabled: isEnabled => nativeModule.setEnabled(isEnabled),
   };
 }

@@ -10,4 +10,6 @@ export interface ShareService {
   shareText(text: string): Promise<void>;
   /** Creates an empty UTF-8 file, and deletes the one from the previous call. */
   createFile(fileName: string, mimeType: string): Promise<ShareableFile>;
+  /** Deletes what `createFile` has left on the device. */
+  deleteFiles(): Promise<void>;
 }

@@ -40,29 +40,22 @@ export function openUserStorage(storage: KeyValueStorage, userId: string): UserS
   };
 }
 
-async function eraseKeys(
+/** The users who have any key on this device, whether or not they are signed in. */
+export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const userKeys = (await storage.getAllKeys()).filter(key => key.startsWith(USERS_PREFIX));
+  return [...new Set(userKeys.flatMap(key => key.slice(USERS_PREFIX.length).split('/', 1)))];
+}
+
+/** Erases the user's keys that start with `keyPrefix`, without reading their values. */
+export async function eraseUserKeys(
   storage: KeyValueStorage,
-  shouldErase: (userId: string | undefined, recordName: string | undefined) => boolean,
-): Promise<number> {
-  const keys = (await storage.getAllKeys()).filter(key => {
-    const [userId, recordName] = key.slice(USERS_PREFIX.length).split('/');
-    return key.startsWith(USERS_PREFIX) && shouldErase(userId, recordName);
-  });
+  userId: string,
+  keyPrefix = '',
+): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter(key =>
+    key.startsWith(`${USERS_PREFIX}${userId}/${keyPrefix}`),
+  );
   if (keys.length > 0) {
     await storage.multiRemove(keys);
   }
-  return keys.length;
-}
-
-/** Erases the keys of every user but `retainedUserId`. Resolves to the number of keys erased. */
-export function eraseUserStorage(
-  storage: KeyValueStorage,
-  retainedUserId: string | null,
-): Promise<number> {
-  return eraseKeys(storage, userId => userId !== retainedUserId);
-}
-
-/** Erases every user's records of the `openRecordStorage` called `name`, without reading them. */
-export async function eraseRecords(storage: KeyValueStorage, name: string): Promise<void> {
-  await eraseKeys(storage, (_userId, recordName) => recordName === name);
 }

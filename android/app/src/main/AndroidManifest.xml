@@ -57,7 +57,6 @@
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:exported="true"
       android:launchMode="singleTask"
-      android:screenOrientation="portrait"
       android:theme="@style/LaunchTheme"
       android:windowSoftInputMode="adjustResize">
       <intent-filter>
@@ -71,6 +70,8 @@
         <data android:scheme="tallystar" />
       </intent-filter>
     </activity>
+    <!-- CrashReportingModule sends the reports, except those from a child's use. -->
+    <meta-data android:name="firebase_crashlytics_collection_enabled" android:value="false" />
     <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
   </application>
 </manifest>

@@ -24,7 +24,8 @@
       textarea {
         field-sizing: content;
       }
-      #side-menu {
+      #side-menu,
+      #frame-sizes {
         display: none;
       }
       @media (min-width: 900px) {
@@ -50,13 +51,32 @@
           width: min(560px, 100% - 480px);
           border-radius: 24px;
         }
+        #frame-sizes {
+          display: flex;
+          gap: 12px;
+          position: fixed;
+          top: 0;
+          left: 12px;
+          font: 600 13px/24px system-ui;
+        }
+        /* The tablet's dev menu opens from the handle at its right edge. */
+        [data-size='tablet'] #side-menu {
+          display: none;
+        }
+        [data-size='tablet'] #root {
+          width: min(1180px, 100% - 40px);
+          height: min(820px, 100% - 72px);
+        }
       }
     </style>
   </head>
   <body>
     <div id="root"></div>
     <aside id="side-menu"></aside>
+    <nav id="frame-sizes"><a href="?size=phone">Phone</a><a href="?size=tablet">Tablet</a></nav>
     <script>
+      document.body.dataset.size = new URLSearchParams(location.search).get('size') ?? 'phone';
+
       // React Native Web takes its window size from visualViewport, which must be the frame's size.
       const frame = document.getElementById('root');
       Object.defineProperties(visualViewport, {

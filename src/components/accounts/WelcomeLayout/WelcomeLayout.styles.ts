@@ -4,7 +4,7 @@ export const buildStyles = defineStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBarBackground: { backgroundColor: colors.tint },
   content: { paddingTop: 0 },
-  backButton: { position: 'absolute', top: spacing.lg, left: spacing.gutter },
+  backButton: { position: 'absolute', top: spacing.lg, left: spacing.screenMargin },
   introduction: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,8 +2,8 @@ import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ colors, shadows, sizes, spacing }) => ({
   fill: { flex: 1 },
-  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
-  listContent: { paddingHorizontal: spacing.gutter },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.screenMargin, paddingTop: spacing.lg },
+  listContent: { paddingHorizontal: spacing.screenMargin },
   // The height stays when the last page has loaded, so that the rows below do not move.
   listHeader: { minHeight: sizes.control },
   dayRow: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.md },
@@ -16,7 +16,7 @@ export const buildStyles = defineStyles(({ colors, shadows, sizes, spacing }) =>
   anchorLine: { flex: 1, height: 1, backgroundColor: colors.border },
   latestButton: {
     position: 'absolute',
-    right: spacing.gutter,
+    right: spacing.screenMargin,
     bottom: spacing.md,
     boxShadow: shadows.floating,
   },

@@ -12,7 +12,7 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
   },
   content: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },

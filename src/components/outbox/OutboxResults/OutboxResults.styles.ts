@@ -3,7 +3,7 @@ import { defineStyles } from '../../../theme';
 export const buildStyles = defineStyles(({ radii, spacing }) => ({
   notice: {
     gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
+    marginHorizontal: spacing.screenMargin,
     marginTop: spacing.md,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -3,7 +3,7 @@ import { defineStyles } from '../../../theme';
 export const buildStyles = defineStyles(({ colors, radii, shadows, spacing }) => ({
   bar: {
     gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.lg,
     backgroundColor: colors.surface,
     // The one-point line separates the bar from cards in dark mode, where shadows are invisible.

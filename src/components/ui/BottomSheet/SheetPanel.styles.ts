@@ -1,11 +1,14 @@
 import { defineStyles } from '../../../theme';
 
-export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
+export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   fill: { flex: 1 },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   panel: {
     flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -2,7 +2,7 @@ import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ colors, spacing }) => ({
   // Opaque, to cover the backdrop of a HeroBar.
-  content: { paddingHorizontal: spacing.gutter, backgroundColor: colors.background },
+  content: { paddingHorizontal: spacing.screenMargin, backgroundColor: colors.background },
   topSpacer: { height: spacing.lg },
   cardGap: { height: spacing.md },
 }));

@@ -3,7 +3,7 @@ import { defineStyles } from '../../../theme';
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   button: {
     position: 'absolute',
-    right: spacing.gutter,
+    right: spacing.screenMargin,
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     alignItems: 'center',

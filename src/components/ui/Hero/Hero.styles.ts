@@ -15,8 +15,8 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   },
   panel: {
     gap: spacing.lg,
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter,
+    marginHorizontal: -spacing.screenMargin,
+    paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing.sm,
     paddingBottom: spacing.gutter,
     borderBottomLeftRadius: radii.sheet,

@@ -6,7 +6,7 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
+    marginHorizontal: spacing.screenMargin,
     marginTop: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

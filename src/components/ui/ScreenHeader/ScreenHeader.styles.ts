@@ -1,7 +1,7 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => ({
-  header: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  header: { gap: spacing.lg, paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.xs },
   tinted: {
     paddingBottom: spacing.gutter,
     borderBottomLeftRadius: radii.sheet,

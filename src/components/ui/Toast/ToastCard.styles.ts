@@ -2,7 +2,7 @@ import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(
   ({ colors, colorScheme, radii, shadows, sizes, spacing }) => ({
-    container: { alignSelf: 'stretch', marginHorizontal: spacing.lg },
+    container: { alignSelf: 'stretch', marginHorizontal: spacing.screenMargin - spacing.xs },
     // Keeps Back and the header actions reachable. Above a sheet, the backdrop covers them anyway.
     belowHeader: { marginTop: sizes.touchTarget + spacing.lg },
     tapThrough: { pointerEvents: 'none' },

@@ -4,7 +4,11 @@ const LINK_MAX_WIDTH = 240;
 
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   list: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing.sm,
+  },
   link: {
     maxWidth: LINK_MAX_WIDTH,
     minHeight: sizes.touchTarget,

@@ -8,12 +8,18 @@ import { describeError } from '../../../errors/errorMessages';
 import { eraseQueryCache } from '../../../redux/sessionStorage';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';
 import type { Services } from '../../../services/Services';
+import { listStoredUserIds } from '../../../services/storage/userStorage';
 import { AppThemeProvider, DEFAULT_ACCENT } from '../../../theme';
 import { showToast } from '../../../toast/showToast';
 
 interface RecoveryScreenProps {
   services: Services;
   onRestart(): void;
+}
+
+async function eraseQueryCaches({ storage }: Services): Promise<void> {
+  const userIds = await listStoredUserIds(storage);
+  await Promise.all(userIds.map(userId => eraseQueryCache(storage, userId)));
 }
 
 /** Replaces the whole app after a render error, so it has its own providers and reads no store. */
@@ -23,9 +29,7 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
   async function restartApp(): Promise<void> {
     setIsRestarting(true);
     // A corrupt cached document would repeat the error. A failed erasure must not block the restart.
-    await reportFailures(services.errorReporter, 'eraseQueryCache', [
-      eraseQueryCache(services.storage),
-    ]);
+    await reportFailures(services.errorReporter, 'eraseQueryCache', [eraseQueryCaches(services)]);
     onRestart();
   }
 

@@ -1,22 +1,23 @@
-import { buildMembership } from '../../tests/support/buildMembership';
-import { buildTask } from '../../tests/support/buildTask';
-import { createGroupServices } from '../../tests/support/createGroupServices';
-import { createTestServices, TEST_USER } from '../../tests/support/testServices';
-import { buildMessageWrite, buildProofPhotoWrite } from '../../tests/support/writeContents';
+import { buildMembership } from '../../../tests/support/buildMembership';
+import { buildTask } from '../../../tests/support/buildTask';
+import { createGroupServices } from '../../../tests/support/createGroupServices';
+import { createTestServices, TEST_USER } from '../../../tests/support/testServices';
+import { buildMessageWrite, buildProofPhotoWrite } from '../../../tests/support/writeContents';
 import {
   buildActiveMembersQuery,
   buildInviteCodeQuery,
   buildMyMembershipsQuery,
-} from '../queries/groupQueries';
-import { appearanceChanged, selectAppearance } from './appearance/appearanceSlice';
-import { draftChanged, selectDraftText } from './chat/channelsSlice';
-import { enqueueEntry } from './outbox/enqueueEntry';
-import { selectOutboxEntries } from './outbox/outboxSelectors';
-import { CACHE_SAVE_DELAY_MS } from './queryCache/queryCacheListeners';
-import { selectQueryResults } from './queryCache/queryCacheSelectors';
-import { subscribeToQuery } from './queryCache/querySubscriptions';
-import { exportToCalendar } from './reminders/calendarExportThunks';
-import { selectCorruptItemCount, selectSessionEndReason } from './session/sessionSlice';
+} from '../../queries/groupQueries';
+import { appearanceChanged, selectAppearance } from '../appearance/appearanceSlice';
+import { draftChanged, selectDraftText } from '../chat/channelsSlice';
+import { selectMyMemberships } from '../groups/membershipSelectors';
+import { enqueueEntry } from '../outbox/enqueueEntry';
+import { selectOutboxEntries } from '../outbox/outboxSelectors';
+import { CACHE_SAVE_DELAY_MS } from '../queryCache/queryCacheListeners';
+import { selectQueryResults } from '../queryCache/queryCacheSelectors';
+import { subscribeToQuery } from '../queryCache/querySubscriptions';
+import { exportToCalendar } from '../reminders/calendarExportThunks';
+import { selectCorruptItemCount, selectSessionEndReason } from '../session/sessionSlice';
 import { startSessionManager } from './sessionManager';
 
 const OTHER_USER = { id: 'user-2', email: 'leo@example.com' };
@@ -31,7 +32,7 @@ const listKeys = text => [...services.storage.items.keys()].filter(key => key.in
 async function startApp(nextServices) {
   services = nextServices;
   services.connectivity.setOnline(false);
-  manager = startSessionManager(services, nextSession => (session = nextSession), console.error);
+  manager = startSessionManager(services, state => (session = state.activeSession), console.error);
   await waitForStorage();
 }
 
@@ -68,7 +69,7 @@ it("opens the last user's cache before the auth service reports", async () => {
   await restartApp();
 
   expect(session.user).toEqual(TEST_USER);
-  expect(selectQueryResults(session.store.getState())).toHaveLength(2);
+  expect(selectMyMemberships(session.store.getState())).toHaveLength(1);
 });
 
 it('launches without an error when the storage is full', async () => {
@@ -86,15 +87,21 @@ it('launches without an error when the storage is full', async () => {
 });
 
 it("erases the user's keys, images and photo files at sign-out", async () => {
-  await manager.signOut();
+  await manager.signOut(session);
 
-  expect(listKeys(TEST_USER.id)).toEqual([]);
+  expect(listKeys(`users/${TEST_USER.id}`)).toEqual([]);
   expect(services.mediaStore.clearCache).toHaveBeenCalled();
   expect(services.photoPicker.deleteFilesExcept).toHaveBeenLastCalledWith([]);
 });
 
+it('deletes the last export at sign-out', async () => {
+  await manager.signOut(session);
+
+  expect(services.share.deleteFiles).toHaveBeenCalled();
+});
+
 it("shows the next user none of the first user's lists or queued messages", async () => {
-  await manager.signOut();
+  await manager.signOut(session);
 
   await emitAuthUser(OTHER_USER);
 
@@ -120,7 +127,7 @@ it("erases an expired login's data when another user signs in", async () => {
   await emitAuthUser(null);
   await emitAuthUser(OTHER_USER);
 
-  expect(listKeys(TEST_USER.id)).toEqual([]);
+  expect(listKeys(`users/${TEST_USER.id}`)).toEqual([]);
 });
 
 it('keeps unsent items after a password change on another device', async () => {
@@ -142,7 +149,7 @@ it('stores loginExpired as the reason when Firebase Auth ends the login', async 
 });
 
 it('stores no reason for a sign-out', async () => {
-  await manager.signOut();
+  await manager.signOut(session);
 
   expect(selectSessionEndReason(session.store.getState())).toBeNull();
 });
@@ -150,7 +157,7 @@ it('stores no reason for a sign-out', async () => {
 it("keeps the next user signed in when a deletion's reply arrives late", async () => {
   await emitAuthUser(OTHER_USER);
 
-  await manager.signOut({ deletedUserId: TEST_USER.id });
+  await manager.signOut(session, { deletedUserId: TEST_USER.id });
 
   expect(session.user).toEqual(OTHER_USER);
 });
@@ -167,7 +174,7 @@ it('keeps the appearance after a sign-out', async () => {
   session.store.dispatch(appearanceChanged({ mode: 'dark' }));
   await waitForStorage();
 
-  await manager.signOut();
+  await manager.signOut(session);
 
   expect(selectAppearance(session.store.getState()).mode).toBe('dark');
 });
@@ -235,7 +242,7 @@ it('keeps a draft that was typed just before the login expired', async () => {
 
 it("keeps a closed session from overwriting the device's settings", async () => {
   const closedStore = session.store;
-  await manager.signOut();
+  await manager.signOut(session);
 
   closedStore.dispatch(appearanceChanged({ mode: 'dark' }));
   await waitForStorage();
@@ -255,13 +262,13 @@ describe('with a task in the calendar', () => {
   });
 
   it('keeps no task title after a sign-out', async () => {
-    await manager.signOut();
+    await manager.signOut(session);
 
     expect(getStoredText()).not.toContain('Dentist');
   });
 
   it("keeps none of the user's ids after the account is deleted", async () => {
-    await manager.signOut({ deletedUserId: TEST_USER.id });
+    await manager.signOut(session, { deletedUserId: TEST_USER.id });
 
     expect(getStoredText()).not.toMatch(/user-1|group-1|task-1|event-1/);
   });

@@ -1,0 +1,2 @@
+export * from './deviceAccounts';
+export * from './pins';

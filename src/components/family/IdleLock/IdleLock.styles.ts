@@ -1,0 +1,3 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(() => ({ fill: { flex: 1 } }));

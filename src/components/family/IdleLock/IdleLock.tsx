@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIdleTimer } from '../../../hooks/family/useIdleTimer';
+import { isPinMissing, type Device } from '../../../redux/device/deviceState';
+import { useStyles } from '../../../theme';
+import { buildStyles } from './IdleLock.styles';
+
+interface IdleLockProps {
+  device: Device;
+  children: ReactNode;
+}
+
+/** Locks the active account when nothing in `children` has been touched for a while. */
+export function IdleLock({ device, children }: IdleLockProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { activeAccount, isLocked, lockIdleAccount } = device;
+  const canLock =
+    !!activeAccount && (activeAccount.pin?.isAutoLockEnabled ?? isPinMissing(activeAccount));
+  const recordUse = useIdleTimer(canLock && !isLocked, lockIdleAccount);
+
+  function observeTouch(): boolean {
+    recordUse();
+    return false;
+  }
+
+  return (
+    <View testID="idle-lock" onStartShouldSetResponderCapture={observeTouch} style={styles.fill}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import isDeepEqual from 'fast-deep-equal';
+import { isManagedUser } from '../../services/auth/AuthService';
+import { observeAppState } from '../background/observeAppState';
+import { deviceAccountChanged, selectDeviceAccount } from '../reminders/reminderStatusSlice';
+import type { DeviceState } from './deviceState';
+
+/** At a lock screen or a signed-out screen, any of the device's users may be holding it. */
+function canChildBeInFront({ accounts, activeAccount, isLocked }: DeviceState): boolean {
+  const possibleAccounts = activeAccount && !isLocked ? [activeAccount] : accounts;
+  return possibleAccounts.some(({ user }) => isManagedUser(user));
+}
+
+/** Passes `state` on to the crash reporter and to each session, and starts the new sessions' work. */
+export function applyDeviceState(state: DeviceState, previousState: DeviceState | undefined): void {
+  const { accounts, activeSession } = state;
+  activeSession.services.errorReporter.setEnabled(!canChildBeInFront(state));
+
+  for (const { session, pin, isPinRequired } of accounts) {
+    const { dispatch, getState } = session.store;
+    const deviceAccount = {
+      accountCount: accounts.length,
+      isLocked: pin !== null || isPinRequired,
+    };
+    if (!isDeepEqual(deviceAccount, selectDeviceAccount(getState()))) {
+      dispatch(deviceAccountChanged(deviceAccount));
+    }
+    if (!previousState?.accounts.some(account => account.session === session)) {
+      dispatch(observeAppState());
+    }
+  }
+}
