@@ -1,3 +1,4 @@
+import { runMigration } from '../../scripts/migration/runMigration';
 import { DEV_PROJECT_ID, PREVIEW_URL } from '../emulatorConfig';
 import { connectEmulatorBackend } from '../seed/emulatorBackend';
 import { seedIfEmpty } from '../seed/seedDemoData';
@@ -42,7 +43,10 @@ Ctrl-C stops everything and saves the data in ${DATA_DIRECTORY}. Delete that dir
 
 void runScript(() =>
   runWithServers(SERVERS, async () => {
-    await seedIfEmpty(connectEmulatorBackend(DEV_PROJECT_ID), Date.now());
+    const backend = connectEmulatorBackend(DEV_PROJECT_ID);
+    console.log('Checking the format of the saved data');
+    await runMigration(backend.database);
+    await seedIfEmpty(backend, Date.now());
     printInstructions();
     // Only a signal or a failed server ends the script.
     return new Promise<never>(() => {});

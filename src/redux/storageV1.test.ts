@@ -11,6 +11,7 @@ import { buildCurrentRewardsQuery } from '../queries/rewardQueries';
 import { buildCurrentTasksQuery } from '../queries/taskQueries';
 import { selectAppearance } from './appearance/appearanceSlice';
 import { selectDraftText } from './chat/channelsSlice';
+import { startSessionManager } from './device/sessionManager';
 import {
   selectEntriesOfType,
   selectQueuedReadMarks,
@@ -18,10 +19,9 @@ import {
 } from './outbox/outboxSelectors';
 import { selectCachedDocument, selectQueryDocuments } from './queryCache/queryCacheSelectors';
 import { getQueryKey } from './queryCache/queryCacheSlice';
+import { selectCalendarLink } from './reminders/calendarLinksSlice';
 import { selectNotificationPermission } from './reminders/reminderDeviceSlice';
-import { selectCalendarLink } from './reminders/reminderSelectors';
 import { selectCorruptItemCount, selectSessionUser } from './session/sessionSlice';
-import { startSessionManager } from './sessionManager';
 
 let services;
 let manager;
@@ -31,10 +31,12 @@ beforeEach(async () => {
   services = createTestServices();
   Object.entries(storageV1).forEach(([key, value]) => services.storage.items.set(key, value));
   services.connectivity.setOnline(false);
-  const session = await new Promise((resolve, reject) => {
+  services.notificationScheduler.access.isGranted = false;
+  services.calendar.events.set('event-1', {});
+  const { activeSession } = await new Promise((resolve, reject) => {
     manager = startSessionManager(services, resolve, reject);
   });
-  state = session.store.getState();
+  state = activeSession.store.getState();
 });
 
 afterEach(() => manager.stop());
@@ -106,10 +108,11 @@ it('restores the notification permission', () => {
 });
 
 it('restores a calendar link', () => {
-  expect(selectCalendarLink(state, 'task-1').event).toMatchObject({
-    id: 'event-1',
-    startAt: Date.parse('2027-01-09T17:00Z'),
-  });
+  const target = { groupId: 'group-1', targetType: 'taskDeadline', targetId: 'task-1' };
+
+  expect(selectCalendarLink(state, target).events).toMatchObject([
+    { id: 'event-1', startAt: Date.parse('2027-01-09T17:00Z') },
+  ]);
 });
 
 describe('once online', () => {

@@ -1,7 +1,11 @@
-import type { Message } from '@tallystar/domain';
-import type { CollectionReference } from 'firebase-admin/firestore';
+import { DAY_MS, type Message } from '@tallystar/domain';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import type { TransactionContext } from '../commands/commandContext';
 import { openCollection, type Database } from '../database/database';
 import { deleteQueryResults } from '../database/deleteQueryResults';
+import { deriveId } from '../database/deriveId';
+
+const REPORT_LIFETIME_MS = 90 * DAY_MS;
 
 /**
  * The operator's record of a report, which no client can read. It copies the text, because the
@@ -18,6 +22,33 @@ interface MessageReport extends Pick<Message, 'groupId' | 'senderId' | 'text' | 
 
 export function openMessageReports({ firestore }: Database): CollectionReference<MessageReport> {
   return openCollection(firestore, 'messageReports');
+}
+
+export function getReportReference(
+  database: Database,
+  messageId: string,
+  reporterId: string,
+): DocumentReference<MessageReport> {
+  return openMessageReports(database).doc(deriveId(messageId, reporterId));
+}
+
+export function writeReport(
+  { database, transaction, now }: TransactionContext,
+  { id: messageId, groupId, senderId, text, imageKey }: Message,
+  reporterId: string,
+): void {
+  const reference = getReportReference(database, messageId, reporterId);
+  transaction.set(reference, {
+    id: reference.id,
+    groupId,
+    messageId,
+    senderId,
+    text,
+    imageKey,
+    reporterId,
+    createdAt: now,
+    expiresAt: now + REPORT_LIFETIME_MS,
+  });
 }
 
 /** Deletes the reports by the user, and those that hold the user's text. */

@@ -1,19 +1,16 @@
-import { DAY_MS, isMessageRemoved, type MessageInput, type ReportResult } from '@tallystar/domain';
+import { isMessageRemoved, type MessageInput, type ReportResult } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 import type { GroupCommandContext } from '../commands/commandContext';
-import { deriveId } from '../database/deriveId';
 import { assertInGroup, readDocuments } from '../database/documents';
 import { notifyMembers } from '../notifications/notifyMembers';
-import { openMessageReports } from './messageReports';
-
-const REPORT_LIFETIME_MS = 90 * DAY_MS;
+import { getReportReference, writeReport } from './messageReports';
 
 export async function reportMessage(
   context: GroupCommandContext,
   { messageId }: MessageInput,
 ): Promise<ReportResult> {
-  const { database, transaction, group, userId, now } = context;
-  const reportReference = openMessageReports(database).doc(deriveId(messageId, userId));
+  const { database, transaction, group, userId } = context;
+  const reportReference = getReportReference(database, messageId, userId);
   const [message, earlierReport] = await readDocuments(
     transaction,
     database.messages.doc(messageId),
@@ -27,23 +24,12 @@ export async function reportMessage(
     return { status: 'duplicate' };
   }
 
-  const { senderId, text, imageKey } = message;
-  transaction.set(reportReference, {
-    id: reportReference.id,
-    groupId: group.id,
-    messageId,
-    senderId,
-    text,
-    imageKey,
-    reporterId: userId,
-    createdAt: now,
-    expiresAt: now + REPORT_LIFETIME_MS,
-  });
+  writeReport(context, message, userId);
   // The operator's log-based alert matches this message.
   logger.warn('Message reported', { reportId: reportReference.id });
 
   // An admin who sent the message does not learn who reported it.
-  const adminIds = group.adminIds.filter(adminId => adminId !== senderId);
+  const adminIds = group.adminIds.filter(adminId => adminId !== message.senderId);
   notifyMembers(context, adminIds, {
     type: 'messageReported',
     actorId: userId,

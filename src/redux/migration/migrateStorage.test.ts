@@ -1,6 +1,8 @@
 import storageV1 from '../../../tests/fixtures/storageV1.json';
+import { buildMessage } from '../../../tests/support/buildMessage';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
+import { selectUnreadMessages } from '../chat/chatSelectors';
 import { selectCorruptItemCount } from '../session/sessionSlice';
 import { migrateStorage } from './migrateStorage';
 
@@ -71,4 +73,22 @@ it('passes a corrupt unsent item on, for the session to count', async () => {
 
   const { store } = await openTestSession(createTestServices({ storage }));
   expect(selectCorruptItemCount(store.getState())).toBe(1);
+});
+
+it("restores a group's recent messages as unread", async () => {
+  const query = { collection: 'messages', groupId: 'group-1', orderBy: 'sentAt', limit: 100 };
+  const result = {
+    id: JSON.stringify(query),
+    query,
+    documents: [buildMessage({ sentAt: 2000 })],
+    receivedAt: 0,
+  };
+  const storage = createStorage({
+    [`v1/users/user-1/queryResults/${result.id}`]: JSON.stringify(result),
+  });
+
+  await migrateStorage(storage);
+
+  const { store } = await openTestSession(createTestServices({ storage }));
+  expect(selectUnreadMessages(store.getState(), 'group-1')).toEqual(result.documents);
 });

@@ -2,6 +2,8 @@ import * as z from 'zod/mini';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { parseStoredValue } from '../../services/storage/parseStoredValue';
 import type { QueryResult } from '../queryCache/queryCacheSlice';
+import { listUnreadMessages } from './recentMessages';
+import { upgradeDeviceItem } from './upgradeDeviceItem';
 import { upgradeQueryResults } from './upgradeQueryResults';
 import { upgradeUserItem } from './upgradeUserItem';
 
@@ -28,12 +30,12 @@ function getUserPrefix(userId: string): string {
 async function migrateItem(storage: KeyValueStorage, key: string): Promise<void> {
   const { userId, itemKey } = parseKey(key);
   const text = (await storage.getItem(key)) ?? '';
-  if (userId) {
-    for (const [newKey, newText] of upgradeUserItem(userId, itemKey, text)) {
-      await storage.setItem(getUserPrefix(userId) + newKey, newText);
-    }
-  } else {
-    await storage.setItem(TARGET_PREFIX + itemKey, text);
+  const prefix = userId ? getUserPrefix(userId) : TARGET_PREFIX;
+  const newItems = userId
+    ? upgradeUserItem(userId, itemKey, text)
+    : upgradeDeviceItem(itemKey, text);
+  for (const [newKey, newText] of newItems) {
+    await storage.setItem(prefix + newKey, newText);
   }
   await storage.removeItem(key);
 }
@@ -47,9 +49,15 @@ async function migrateQueryCache(
     ([, text]) => parseStoredValue<QueryResult>(text, queryResultSchema) ?? [],
   );
   try {
-    for (const result of upgradeQueryResults(results)) {
+    for (const result of upgradeQueryResults(results, userId)) {
       const key = `${getUserPrefix(userId)}queryResults/${result.id}`;
       await storage.setItem(key, JSON.stringify(result));
+    }
+    const messages = listUnreadMessages(results, userId);
+    if (messages.length > 0) {
+      // redux-persist stores each field as JSON.
+      const slice = { messages: JSON.stringify(messages), receivedTimes: '{}' };
+      await storage.setItem(`${getUserPrefix(userId)}newMessages`, JSON.stringify(slice));
     }
   } finally {
     // The server has this data, so a full device gives it up rather than fail every launch.

@@ -10,7 +10,7 @@ import type {
   StarCommandName,
 } from '../outbox/outboxEntry';
 
-type StoredItem = [key: string, text: string];
+export type StoredItem = [key: string, text: string];
 
 interface QueuedWriteV1 {
   id: string;

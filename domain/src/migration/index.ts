@@ -1,0 +1,2 @@
+export * from './documentsV1';
+export * from './upgradeDocuments';
