@@ -1,4 +1,5 @@
 import { runMigration } from '../../scripts/migration/runMigration';
+import { scheduleRoutineJobs } from '../clock/scheduleRoutineJobs';
 import { DEV_PROJECT_ID, PREVIEW_URL } from '../emulatorConfig';
 import { connectEmulatorBackend } from '../seed/emulatorBackend';
 import { seedIfEmpty } from '../seed/seedDemoData';
@@ -49,6 +50,6 @@ void runScript(() =>
     await seedIfEmpty(backend, Date.now());
     printInstructions();
     // Only a signal or a failed server ends the script.
-    return new Promise<never>(() => {});
+    return scheduleRoutineJobs(backend.database);
   }),
 );
