@@ -19,6 +19,7 @@ import type {
   setMemberRoleSchema,
 } from './groups';
 import type { adjustBalanceSchema } from './ledger';
+import type { InvitationPreview } from './links';
 import type { addManagedMemberSchema, editManagedMemberSchema } from './managedMembers';
 import type { EntitlementStatus, syncEntitlementSchema } from './plans';
 import type { reminderTargetSchema } from './reminders';
@@ -47,6 +48,7 @@ interface Contract<Schema, Result = void> {
 interface CommandContracts {
   createGroup: Contract<typeof createGroupSchema, { groupId: string; inviteCode: string }>;
   joinGroup: Contract<typeof joinGroupSchema, { groupId: string }>;
+  previewInvitation: Contract<typeof joinGroupSchema, InvitationPreview>;
   editGroup: Contract<typeof editGroupSchema>;
   regenerateInviteCode: Contract<typeof groupInputSchema, { inviteCode: string }>;
   setMemberRole: Contract<typeof setMemberRoleSchema>;

@@ -10,6 +10,7 @@ export * from './documents';
 export * from './enrollments';
 export * from './groups';
 export * from './ledger';
+export * from './links';
 export * from './managedMembers';
 export * from './media';
 export * from './migration';

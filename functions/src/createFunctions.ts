@@ -19,8 +19,8 @@ import type { Dependencies } from './dependencies';
 import { markMissedEnrollments } from './enrollments/markMissedEnrollments';
 import type { JobSummary } from './jobs/processDocuments';
 import { auditBalances } from './ledger/auditBalances';
+import { serveLinkPage } from './links/serveLinkPage';
 import { sendMagicLink } from './magicLinks/sendMagicLink';
-import { serveLinkPage } from './magicLinks/serveLinkPage';
 import { verifyMagicLink } from './magicLinks/verifyMagicLink';
 import { unpairDevice } from './managedMembers/unpairDevice';
 import { verifyPairingCode } from './managedMembers/verifyPairingCode';
@@ -104,7 +104,9 @@ export function createFunctions(
         throwHttpsError,
       ),
     ),
-    serveLinkPage: onRequest({ memory: '256MiB' }, serveLinkPage),
+    serveLinkPage: onRequest({ memory: '256MiB' }, (request, response) =>
+      serveLinkPage(dependencies.readAppIdentity(), request, response),
+    ),
     serveDeletionPage: onRequest(
       { timeoutSeconds: 540, secrets: secrets.mail },
       (request, response) => serveDeletionPage(dependencies, request, response, getNow()),

@@ -2,6 +2,7 @@ import type { BillingStore } from '@tallystar/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { Database } from './database/database';
+import type { AppIdentity } from './links/appIdentity';
 import type { Mailer } from './magicLinks/mailer';
 import type { Operator } from './pages/operator';
 
@@ -11,5 +12,6 @@ export interface Dependencies {
   auth: Auth;
   mailer: Mailer;
   purchaseVerifiers: Record<BillingStore, PurchaseVerifier>;
+  readAppIdentity(): AppIdentity;
   readOperator(): Operator;
 }

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { BILLING_SECRETS, createStoreVerifiers } from './billing/storeVerifiers';
 import { createFunctions } from './createFunctions';
 import { createDatabase } from './database/database';
+import { readAppIdentity } from './links/appIdentity';
 import { MAIL_SECRETS, readMailSettings } from './magicLinks/mailSettings';
 import { createSmtpMailer } from './magicLinks/smtpMailer';
 import { readOperator } from './pages/operator';
@@ -16,6 +17,7 @@ module.exports = createFunctions(
     auth: getAuth(app),
     mailer: createSmtpMailer(readMailSettings),
     purchaseVerifiers: createStoreVerifiers(),
+    readAppIdentity,
     readOperator,
   },
   { billing: BILLING_SECRETS, mail: MAIL_SECRETS },

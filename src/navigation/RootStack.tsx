@@ -20,6 +20,7 @@ import { ManagedRewardsScreen } from '../screens/ManagedMembers/ManagedRewards/M
 import { ManagedTasksScreen } from '../screens/ManagedMembers/ManagedTasks/ManagedTasksScreen';
 import { PhotoViewerScreen } from '../screens/Media/PhotoViewer/PhotoViewerScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettings/NotificationSettingsScreen';
+import { GroupSetupScreen } from '../screens/Onboarding/GroupSetup/GroupSetupScreen';
 import { CreditRequestScreen } from '../screens/Outbox/CreditRequest/CreditRequestScreen';
 import { OutboxScreen } from '../screens/Outbox/Outbox/OutboxScreen';
 import { PlanScreen } from '../screens/Plans/Plan/PlanScreen';
@@ -47,6 +48,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ComingUp" component={ComingUpScreen} />
       <Stack.Screen name="FamilyBoard" component={FamilyBoardScreen} />
       <Stack.Screen name="GroupHome" component={GroupHomeScreen} />
+      <Stack.Screen name="GroupSetup" component={GroupSetupScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
       <Stack.Screen name="ManagedDevices" component={ManagedDevicesScreen} />

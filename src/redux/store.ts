@@ -23,6 +23,7 @@ import type { TimerStarter } from './common/timers';
 import { registerGroupListeners } from './groups/groupListeners';
 import { registerTimeZoneListeners } from './groups/timeZoneListeners';
 import { registerNotificationListeners } from './notifications/notificationListeners';
+import { onboardingSchema, onboardingSlice } from './onboarding/onboardingSlice';
 import { registerOutboxListeners } from './outbox/outboxListeners';
 import { outboxSlice } from './outbox/outboxSlice';
 import { persistSlice } from './persistSlice';
@@ -54,6 +55,7 @@ export interface RootState {
   purchase: ReturnType<typeof purchaseSlice.reducer>;
   seenEarnings: ReturnType<typeof seenEarningsSlice.reducer>;
   appearance: ReturnType<typeof appearanceSlice.reducer>;
+  onboarding: ReturnType<typeof onboardingSlice.reducer>;
   reminderDevice: ReturnType<typeof reminderDeviceSlice.reducer>;
   reminderStatus: ReturnType<typeof reminderStatusSlice.reducer>;
   calendarLinks: ReturnType<typeof calendarLinksSlice.reducer>;
@@ -118,6 +120,12 @@ export function createAppStore(context: ThunkContext, storedState: StoredState):
       calendarLinksSchema,
       services.storage,
       getCalendarKeyPrefix(storedState.session.user?.id ?? 'signedOut'),
+    ),
+    onboarding: persistSlice(
+      onboardingSlice,
+      onboardingSchema,
+      services.storage,
+      DEVICE_KEY_PREFIX,
     ),
     reminderDevice: persistSlice(
       reminderDeviceSlice,

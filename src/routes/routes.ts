@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ReminderTarget, Reward } from '@tallystar/domain';
+import type { GroupType, ReminderTarget, Reward, SetupStep } from '@tallystar/domain';
 
 export type MainTabParams = {
   Today: undefined;
@@ -25,6 +25,8 @@ export type RootStackParams = {
   ComingUp: undefined;
 
   GroupHome: { groupId: string; screen?: keyof GroupTabParams; params?: GroupTabParams['Chat'] };
+  /** Without a `groupType` it asks for one, and then opens `step`. */
+  GroupSetup: { groupId: string; step: SetupStep; groupType?: GroupType };
   Members: { groupId: string };
   MemberDetail: { groupId: string; userId: string };
   /** `isNew` is set by the form that has just added the managed member. */

@@ -11,6 +11,7 @@ import type { DatabaseService } from './database/DatabaseService';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { ErrorReporter } from './errorReporter/ErrorReporter';
 import type { HapticsService } from './haptics/HapticsService';
+import type { IncomingLinks } from './links/IncomingLinks';
 import type { MediaStore } from './media/MediaStore';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { PhotoPicker } from './photoPicker/PhotoPicker';
@@ -37,6 +38,7 @@ export interface DeviceServices {
   DatePicker: DatePicker;
   errorReporter: ErrorReporter;
   haptics: HapticsService;
+  incomingLinks: IncomingLinks;
   notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
   secureStore: SecureStore;
@@ -50,6 +52,8 @@ export interface DeviceServices {
 }
 
 export interface ExternalLinks {
+  /** The start of each link that opens the app, without a trailing slash. */
+  appLinkBaseUrl: string;
   termsUrl: string;
   privacyUrl: string;
   supportUrl: string;

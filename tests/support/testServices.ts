@@ -90,6 +90,7 @@ function createStubDatabase() {
 /** Stubs of every service. Pass the `storage` of earlier services to simulate a restart. */
 export function createTestServices(overrides = {}) {
   const isOnline = createObservable(true);
+  const incomingUrl = createObservable(undefined);
   const user = createObservable(undefined);
   const slotServices = [];
 
@@ -143,7 +144,9 @@ export function createTestServices(overrides = {}) {
       }),
     errorReporter: { reportError: jest.fn(), setEnabled: jest.fn() },
     getSlotServices: slotIndex => (slotServices[slotIndex] ??= createSlotServices()),
+    incomingLinks: { onUrl: incomingUrl.subscribe, emitUrl: incomingUrl.setValue },
     links: {
+      appLinkBaseUrl: 'https://links.example.com',
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',
       supportUrl: 'https://example.com/support',
@@ -165,7 +168,7 @@ export function createTestServices(overrides = {}) {
     push: createFakePushService(),
     secureStore: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
-    share: mockAsyncMethods('shareText', 'createFile'),
+    share: mockAsyncMethods('shareText', 'createFile', 'deleteFiles'),
     storage: createMemoryStorage(),
     ...mockAsyncMethods('openSystemSettings', 'openUrl'),
     ...overrides,

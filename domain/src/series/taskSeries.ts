@@ -36,6 +36,8 @@ export interface TaskSeries extends TaskContent, Schedule {
   previousScheduledAt: number | null;
   /** The index in `assignment.userIds` at which the search for the next turn starts. */
   rotationIndex: number;
+  /** Whether a member who joins the group joins the rotation. Editing the assignment ends that. */
+  includesNewMembers?: boolean;
   /** Whose turn the newest occurrence uses, also after an offer or a reassignment. */
   turnUserId: string | null;
   /** The dates after the newest occurrence, without those that a pause or an absence covers. */

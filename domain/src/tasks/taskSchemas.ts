@@ -96,7 +96,7 @@ export const taskInputSchema = z.extend(groupInputSchema, { taskId: idSchema });
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
 export const addTaskSchema = z
-  .extend(groupInputSchema, taskFieldsShape)
+  .extend(groupInputSchema, { ...taskFieldsShape, includesNewMembers: z.optional(z.boolean()) })
   .check(recurrenceDeadlineCheck);
 export type AddTaskInput = z.infer<typeof addTaskSchema>;
 

@@ -27,6 +27,7 @@ function listTaskQueries(database: Database, change: AvailabilityChange): Query<
           .where('status', '==', 'open')
           .where('assignment.userIds', 'array-contains', change.userId),
       ];
+    case 'membershipStart':
     case 'timeZone':
       return [];
   }
@@ -42,7 +43,11 @@ function updateAllSeries(jobContext: JobContext, change: AvailabilityChange): Pr
     .where('groupId', '==', change.groupId)
     .where('status', 'in', ['running', 'paused']);
   return processDocuments(query, async queriedSeries => {
-    if (affectsAnyUser(change, queriedSeries.assignment?.userIds)) {
+    const isAffected =
+      change.type === 'membershipStart'
+        ? queriedSeries.includesNewMembers
+        : affectsAnyUser(change, queriedSeries.assignment?.userIds);
+    if (isAffected) {
       await runDocumentTransaction(jobContext, taskSeries, queriedSeries, (context, series) =>
         updateSeriesAssignees(context, series, change),
       );

@@ -8,6 +8,7 @@ import { openCollection, type Database } from '../database/database';
 
 type ChangeDetails =
   | { type: 'absence'; userId: string | null; days: DayRange }
+  | { type: 'membershipStart'; userId: string }
   | { type: 'membershipEnd'; userId: string }
   | { type: 'timeZone'; userId: null };
 

@@ -1,4 +1,5 @@
 import {
+  addNewMemberToSeries,
   applyAvailability,
   listAddedEnrolleeIds,
   removeFormerMembers,
@@ -52,9 +53,13 @@ export async function updateSeriesAssignees(
 ): Promise<void> {
   const { group } = context;
   const currentTask = await readTask(context, series.currentTaskId);
-  const assignment = removeFormerMembers(series.assignment, group);
+  const baseState =
+    change.type === 'membershipStart'
+      ? addNewMemberToSeries({ series, currentTask }, change.userId)
+      : { series, currentTask };
+  const assignment = removeFormerMembers(baseState.series.assignment, group);
   const state = transitionCurrentTask(
-    { series: setSeriesAssignment(series, assignment), currentTask },
+    { ...baseState, series: setSeriesAssignment(baseState.series, assignment) },
     createTransition(context, change),
   );
 

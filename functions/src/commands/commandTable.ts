@@ -77,6 +77,7 @@ import { removeMember } from '../groups/removeMember';
 import { setMemberRole } from '../groups/setMemberRole';
 import { transferCreatorRole } from '../groups/transferCreatorRole';
 import { adjustBalance, listAdjustmentReferences } from '../ledger/adjustBalance';
+import { previewInvitation } from '../links/previewInvitation';
 import { addManagedMember } from '../managedMembers/addManagedMember';
 import { createPairingCode } from '../managedMembers/createPairingCode';
 import { defineDelegableCommand } from '../managedMembers/defineDelegableCommand';
@@ -108,6 +109,7 @@ import {
 export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>> } = {
   createGroup: defineUserCommand(createGroupSchema, createGroup),
   joinGroup: defineCommand(joinGroupSchema, joinGroup),
+  previewInvitation: defineCommand(joinGroupSchema, previewInvitation),
   editGroup: withAvailabilityChanges(defineGroupCommand(editGroupSchema, 'admin', editGroup)),
   regenerateInviteCode: defineGroupCommand(groupInputSchema, 'admin', regenerateInviteCode),
   setMemberRole: defineGroupCommand(setMemberRoleSchema, 'creator', setMemberRole),

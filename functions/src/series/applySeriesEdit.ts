@@ -3,6 +3,7 @@ import {
   getTurnIndex,
   hasDeadlinePassed,
   isFullyApproved,
+  isSameAssignment,
   listEnrolleeIds,
   setSeriesAssignment,
   skipIfSuspended,
@@ -101,7 +102,9 @@ function editSeriesContent(
   input: ContentInput,
 ): TaskSeries {
   const { assignment, ...content } = buildTaskContent(input, group, series);
-  return setSeriesAssignment({ ...series, ...content }, assignment);
+  const includesNewMembers =
+    series.includesNewMembers === true && isSameAssignment(series.assignment, assignment);
+  return setSeriesAssignment({ ...series, ...content, includesNewMembers }, assignment);
 }
 
 /** "This and future ones": changes the series, the edited occurrence and the newest one. */

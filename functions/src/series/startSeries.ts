@@ -10,6 +10,7 @@ export async function startSeries(
   context: GroupTransactionContext,
   { storedTask, task }: TaskUpdate,
   schedule: Schedule,
+  { includesNewMembers = false } = {},
 ): Promise<void> {
   const { database, transaction, now } = context;
   const { recurrence, startAt } = schedule;
@@ -23,6 +24,7 @@ export async function startSeries(
     currentScheduledAt: startAt,
     previousScheduledAt: null,
     rotationIndex: 0,
+    includesNewMembers,
     turnUserId: null,
     upcomingDates: [],
     nextRunAt: null,

@@ -62,7 +62,9 @@ export async function addTask(
   const task = buildNewTask(context, input);
   await notifyAboutNewTask(context, task);
   if (schedule) {
-    await startSeries(context, { storedTask: null, task }, schedule);
+    await startSeries(context, { storedTask: null, task }, schedule, {
+      includesNewMembers: input.includesNewMembers,
+    });
   } else {
     await saveTaskUpdates(context, [{ storedTask: null, task }]);
   }

@@ -39,7 +39,10 @@ export interface DatabaseReader {
 export interface DatabaseWriter {
   /** Does nothing when the profile exists. */
   createProfile(profile: Pick<User, 'id' | 'displayName' | 'email'>): Promise<void>;
-  updateProfile(userId: string, changes: Pick<User, 'pushToken'>): Promise<void>;
+  updateProfile(
+    userId: string,
+    changes: Pick<User, 'pushToken' | 'defaultReminderMinutes' | 'quietHours'>,
+  ): Promise<void>;
   /** Adds or removes one item, so that simultaneous changes to a list all apply. */
   updateProfileList(
     userId: string,

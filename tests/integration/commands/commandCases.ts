@@ -38,6 +38,7 @@ export function buildCommandCases({ groupId, userId, taskId, rewardId, redemptio
   return [
     ['createGroup', null, GROUP_FIELDS],
     ['joinGroup', null, { inviteCode: 'ZZZZ9999' }],
+    ['previewInvitation', null, { inviteCode: 'ZZZZ9999' }],
     ['setDisplayName', null, { displayName: 'Leo' }],
     ['setAvatarEmoji', null, { avatarEmoji: '🦊' }],
     ['deleteAccount', null, {}],

@@ -14,7 +14,7 @@ import { FieldMessage } from '../../ui/FieldMessage/FieldMessage';
 interface DateSheetProps {
   isVisible: boolean;
   title: string;
-  mode: DatePickerProps['mode'];
+  mode: Exclude<DatePickerProps['mode'], 'time'>;
   /** When it is null or has passed, the sheet starts at tomorrow evening. */
   value: number | null;
   shortcuts?: ChipOption<number>[];
