@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Sun from 'lucide-react-native/icons/sun';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { ProfileScreen } from '../screens/Accounts/Profile/ProfileScreen';
 import { GroupsScreen } from '../screens/Groups/Groups/GroupsScreen';
 import { ActivityScreen } from '../screens/Notifications/Activity/ActivityScreen';
 import { RemindersScreen } from '../screens/Reminders/Reminders/RemindersScreen';
+import { TodayScreen } from '../screens/Today/Today/TodayScreen';
 
 const Tabs = createBottomTabNavigator<MainTabParams>();
 
@@ -21,6 +23,11 @@ export function MainTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={props => <FloatingTabBar {...props} />}
     >
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Sun color={color} size={size} /> }}
+      />
       <Tabs.Screen
         name="Groups"
         component={GroupsScreen}

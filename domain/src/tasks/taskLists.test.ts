@@ -1,5 +1,5 @@
 import { buildTask } from '../../../tests/support/buildTask';
-import { findNextTask, getDisplayedStars, groupByDuePeriod, listFilteredTasks } from './taskLists';
+import { getDisplayedStars, groupByDuePeriod, listFilteredTasks } from './taskLists';
 
 const NOW = Date.parse('2027-01-08T12:00');
 const MEMBER = { userId: 'user', role: 'member', status: 'active' };
@@ -114,21 +114,5 @@ describe('getDisplayedStars for a task worth 50 that paid 12', () => {
     const task = buildTask({ stars: 50, status, approvedUserIds: ['tasker'], approvals });
 
     expect(getDisplayedStars(task, userId)).toBe(expectedStars);
-  });
-});
-
-describe('findNextTask', () => {
-  it('returns the enrolled task with the soonest deadline', () => {
-    const tasks = [
-      buildTask({ id: 'other', deadline: 1, enrolledUserIds: ['other'] }),
-      buildTask({ id: 'later', deadline: 3, enrolledUserIds: ['user'] }),
-      buildTask({ id: 'sooner', deadline: 2, enrolledUserIds: ['user'] }),
-    ];
-
-    expect(findNextTask(tasks, 'user').id).toBe('sooner');
-  });
-
-  it('skips submitted work', () => {
-    expect(findNextTask([buildTask({ submittedUserIds: ['user'] })], 'user')).toBeUndefined();
   });
 });

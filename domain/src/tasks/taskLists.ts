@@ -117,10 +117,3 @@ export function getDisplayedStars(task: Task, userId: string): number {
   const approval = isFinished ? task.approvals.at(-1) : findApproval(task, userId);
   return approval?.stars ?? task.stars;
 }
-
-/** The most urgent task that `userId` is enrolled in and has yet to submit. */
-export function findNextTask(tasks: Task[], userId: string): Task | undefined {
-  return tasks
-    .filter(task => task.enrolledUserIds.includes(userId))
-    .sort(compareBySoonestDeadline)[0];
-}

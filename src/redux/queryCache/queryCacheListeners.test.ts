@@ -46,6 +46,17 @@ it('restores a result after a restart, before any listener answers', async () =>
   expect(await loadResultsAfterRestart()).toMatchObject([{ documents: [{ title: 'Dishes' }] }]);
 });
 
+it('evicts an idle result that is older than its cacheLifetimeMs', async () => {
+  const query = { collection: 'tasks', groupId: 'expired', cacheLifetimeMs: DAY_MS };
+  const unsubscribe = await receiveDocuments(query, []);
+  unsubscribe();
+  await jest.advanceTimersByTimeAsync(DAY_MS);
+
+  await receiveTasks('current', []);
+
+  expect(await loadResultsAfterRestart()).toMatchObject([{ query: { groupId: 'current' } }]);
+});
+
 it('evicts the oldest idle result beyond the size limit, and keeps an older listened one', async () => {
   const largeTasks = [{ id: 'task-1', description: 'x'.repeat(450_000) }];
   await receiveTasks('listened', largeTasks);

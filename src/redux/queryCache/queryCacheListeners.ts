@@ -32,6 +32,10 @@ function hasCursor({ query }: QueryResult): boolean {
   return !!query.startAfter || !!query.endAt;
 }
 
+function isExpired({ query, receivedAt }: QueryResult): boolean {
+  return Date.now() - receivedAt > (query.cacheLifetimeMs ?? Infinity);
+}
+
 /**
  * Saves each changed query result under its own key. Beyond `MAX_CACHE_BYTES` it evicts the results
  * that no screen listens to, least recently received first. Returns the retained results.
@@ -46,7 +50,7 @@ function saveQueryCache(
     const resultsByPriority = [
       ...listenedResults.filter(isEssential),
       ...listenedResults.filter(result => !isEssential(result)),
-      ...idleResults,
+      ...idleResults.filter(result => !isExpired(result)),
     ].filter(result => !hasCursor(result));
     const retainedResults = new Map<string, QueryResult>();
     const writes: Promise<void>[] = [];

@@ -26,6 +26,8 @@ export interface QueryDefinition<Name = CollectionName, Field = string> {
   startAfter?: QueryCursor;
   endAt?: QueryCursor;
   limit?: number;
+  /** For a query whose filters change over time: an older result is evicted once it is idle. */
+  cacheLifetimeMs?: number;
 }
 
 export type DocumentQuery<Name extends CollectionName> = QueryDefinition<

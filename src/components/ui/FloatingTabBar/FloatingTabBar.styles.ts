@@ -3,8 +3,8 @@ import { defineStyles } from '../../../theme';
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   bar: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.screenMargin - spacing.xs,
+    right: spacing.screenMargin - spacing.xs,
     height: sizes.tabBar,
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
@@ -14,7 +14,15 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  // Each starts from the width of its label: five equal tabs would cut the longest at 320 pt.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
   selectedLabel: { fontWeight: '700' },
   badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.xs },
 }));

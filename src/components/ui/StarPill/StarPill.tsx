@@ -3,30 +3,33 @@ import { View } from 'react-native';
 import { formatNumber, formatStars } from '../../../format';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AnimatedNumber } from '../AnimatedNumber/AnimatedNumber';
-import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE, type AppTextProps } from '../AppText/AppText';
 import { StarIcon } from '../StarIcon/StarIcon';
 import { buildStyles } from './StarPill.styles';
 
 interface StarPillProps {
   stars: number;
-  /** Only `large` animates: `small` is for list rows, which are recycled for other items. */
   size?: 'small' | 'large';
+  /** Off by default for `small`, since list rows are recycled for other items. */
+  isAnimated?: boolean;
   accessibilityLabel?: string;
 }
-
-const COUNT_TEXT_PROPS = {
-  tone: 'warning',
-  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
-} as const;
 
 export function StarPill({
   stars,
   size = 'small',
+  isAnimated = size === 'large',
   accessibilityLabel = formatStars(stars),
 }: StarPillProps): ReactElement {
   const { sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const isLarge = size === 'large';
+  const textProps: AppTextProps = {
+    variant: isLarge ? 'subheading' : 'captionStrong',
+    tone: 'warning',
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+    style: isLarge && styles.largeCount,
+  };
 
   return (
     <View
@@ -35,17 +38,10 @@ export function StarPill({
       style={[styles.pill, isLarge && styles.largePill]}
     >
       <StarIcon size={isLarge ? sizes.icon : sizes.iconSmall} />
-      {isLarge ? (
-        <AnimatedNumber
-          {...COUNT_TEXT_PROPS}
-          variant="subheading"
-          value={stars}
-          style={styles.largeCount}
-        />
+      {isAnimated ? (
+        <AnimatedNumber {...textProps} value={stars} />
       ) : (
-        <AppText {...COUNT_TEXT_PROPS} variant="captionStrong">
-          {formatNumber(stars)}
-        </AppText>
+        <AppText {...textProps}>{formatNumber(stars)}</AppText>
       )}
     </View>
   );

@@ -1,0 +1,9 @@
+import { defineStyles } from '../../../theme';
+
+export const buildStyles = defineStyles(({ spacing }) => ({
+  list: { flex: 1 },
+  header: { gap: spacing.md },
+  dueSection: { height: spacing.md },
+  sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+}));
