@@ -5,12 +5,14 @@ import path from 'node:path';
 import { checkAppBundles } from './release/checkAppBundles';
 import { checkFunctionsPackage } from './release/checkFunctionsPackage';
 import { checkAutolinking, checkCodegen } from './release/checkNativeModules';
+import { checkFunctionsLockfile } from './release/functionsLockfile';
 
 const outputDirectory = realpathSync(mkdtempSync(path.join(tmpdir(), 'tallystar-release-')));
 
 try {
   checkAutolinking();
   checkCodegen(path.join(outputDirectory, 'codegen'));
+  checkFunctionsLockfile();
   checkFunctionsPackage(path.join(outputDirectory, 'functions'));
   checkAppBundles(outputDirectory);
 } finally {

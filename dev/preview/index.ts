@@ -7,9 +7,12 @@ import { registerDevApp } from '../app/registerDevApp';
 import { consoleErrorReporter } from '../fakes/consoleErrorReporter';
 import { fakeHaptics } from '../fakes/fakeHaptics';
 import { mountSideMenu } from './mountSideMenu';
+import { browserBackgroundScheduler } from './services/browserBackgroundScheduler';
 import { browserClipboard } from './services/browserClipboard';
 import { browserConnectivity } from './services/browserConnectivity';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
+import { browserIncomingLinks } from './services/browserIncomingLinks';
+import { browserSecureStore } from './services/browserSecureStore';
 import { browserShare } from './services/browserShare';
 import { createBrowserCalendar } from './services/createBrowserCalendar';
 import { createBrowserPhotoPicker } from './services/createBrowserPhotoPicker';
@@ -23,14 +26,18 @@ subscribeToDevSetting('deniedPermissions', () =>
 
 void registerDevApp({
   deviceServices: {
+    appBuild: { platform: 'ios', buildNumber: 1 },
+    backgroundScheduler: browserBackgroundScheduler,
     calendar: createBrowserCalendar(),
     clipboard: browserClipboard,
     connectivity: browserConnectivity,
     DatePicker: BrowserDatePicker,
     errorReporter: consoleErrorReporter,
     haptics: fakeHaptics,
+    incomingLinks: browserIncomingLinks,
     notificationScheduler: createBrowserScheduler(),
     photoPicker: createBrowserPhotoPicker(),
+    secureStore: browserSecureStore,
     share: browserShare,
     storage: AsyncStorage,
     setNativeAppearance(mode) {

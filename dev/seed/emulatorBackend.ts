@@ -12,6 +12,7 @@ import { executeCommand } from '../../functions/src/commands/executeCommand';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { createEmulatorDatabase } from '../createEmulatorDatabase';
 import { EMULATOR_ENVIRONMENT } from '../emulatorConfig';
+import { FAKE_APP_IDENTITY } from '../fakes/fakeAppIdentity';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { FAKE_OPERATOR } from '../fakes/fakeOperator';
 import { FAKE_PURCHASE_VERIFIERS } from '../fakes/fakePurchaseVerifier';
@@ -46,6 +47,7 @@ export function connectEmulatorBackend(projectId: string): EmulatorBackend {
     auth: getAuth(app),
     mailer: createFakeMailer(),
     purchaseVerifiers: FAKE_PURCHASE_VERIFIERS,
+    readAppIdentity: () => FAKE_APP_IDENTITY,
     readOperator: () => FAKE_OPERATOR,
   };
 

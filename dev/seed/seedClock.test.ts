@@ -1,18 +1,29 @@
-import { DAY_MS, HOUR_MS } from '@tallystar/domain';
 import { createSeedClock } from './seedClock';
 
+function parseClockTime(clockTime) {
+  return new Date(`2027-01-08T${clockTime}`).getTime();
+}
+
 describe('createSeedClock', () => {
-  it.each(['00:00', '15:59', '16:00', '23:59'])(
-    'puts dueSoonAt between 2 and 24 hours after %s',
-    clockTime => {
-      const now = new Date(`2027-01-08T${clockTime}`).getTime();
+  it.each([
+    ['00:00', '18:00'],
+    ['16:59', '18:00'],
+    ['17:00', '19:00'],
+    ['22:30', '23:59'],
+  ])('at %s, puts the evening deadline at %s', (clockTime, expectedClockTime) => {
+    const clock = createSeedClock(parseClockTime(clockTime));
 
-      const remainingMs = createSeedClock(now).dueSoonAt - now;
+    expect(clock.getEvening(0)).toBe(parseClockTime(expectedClockTime));
+  });
 
-      expect(remainingMs).toBeGreaterThan(2 * HOUR_MS);
-      expect(remainingMs).toBeLessThan(DAY_MS);
-    },
-  );
+  it.each([
+    ['15:00', '14:00'],
+    ['00:10', '00:05'],
+  ])('at %s, puts an event of 60 minutes ago at %s', (clockTime, expectedClockTime) => {
+    const clock = createSeedClock(parseClockTime(clockTime));
+
+    expect(clock.getMinutesAgo(60)).toBe(parseClockTime(expectedClockTime));
+  });
 
   it('keeps the local clock time across a daylight saving change', () => {
     const clock = createSeedClock(new Date('2027-03-29T09:00').getTime());

@@ -17,18 +17,20 @@ const READ_ONLY_COLLECTIONS = [
   'ledger',
   'memberStatistics',
   'calendarExports',
+  'sessionRevocations',
+  'buildRequirements',
 ];
 const SERVER_ONLY_COLLECTIONS = [
   'accountTokens',
   'availabilityChanges',
   'jobCursors',
   'magicLinks',
+  'pairingCodes',
   'photoChunks',
   'photos',
   'purchases',
   'rateLimits',
   'receipts',
-  'sessionRevocations',
 ];
 
 // The id and the fields all name the caller, who also has the highest role.

@@ -1,15 +1,18 @@
-import { DAY_MS, type Membership } from '@tallystar/domain';
+import { DAY_MS } from '@tallystar/domain';
 import { buildMyMembershipsQuery } from '../../../src/queries/groupQueries';
 import { createClientId } from '../../../src/services/common/createClientId';
-import { withTimeout } from '../../../src/services/common/withTimeout';
 import { FUNCTIONS_EMULATOR_URL } from '../../emulatorConfig';
 import type { DevServices } from '../createDevServices';
+import { fetchDocuments } from './fetchDocuments';
 
 export const JOB_NAMES = [
   'expireRewards',
   'auditBalances',
   'closeOverdueTasks',
   'createTaskOccurrences',
+  'markMissedEnrollments',
+  'carryOverStreaks',
+  'finishAccountDeletions',
   'refreshEntitlements',
   'deleteOrphanedPhotos',
 ];
@@ -26,24 +29,9 @@ export async function runScheduledJob(jobName: string): Promise<void> {
   }
 }
 
-function fetchMemberships({ database }: DevServices, userId: string): Promise<Membership[]> {
-  return withTimeout(
-    new Promise((resolve, reject) => {
-      const stopListener = database.listenToQuery(
-        buildMyMembershipsQuery(userId),
-        memberships => {
-          stopListener();
-          resolve(memberships as Membership[]);
-        },
-        reject,
-      );
-    }),
-  );
-}
-
 /** The message is about the user's first group, so that a tap on its banner opens a screen. */
 export async function emitTestPush(services: DevServices, userId: string): Promise<void> {
-  const [membership] = await fetchMemberships(services, userId);
+  const [membership] = await fetchDocuments(services, buildMyMembershipsQuery(userId));
   if (!membership) {
     throw new Error(`A push message needs a group, and userId=${userId} has none`);
   }

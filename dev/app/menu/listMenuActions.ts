@@ -1,8 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@tallystar/domain';
 import { SCRIPTED_OUTCOMES } from '../../fakes/fakeBillingService';
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../seed/testLogins';
+import { TEST_LOGINS, TEST_PIN } from '../../seed/testLogins';
 import type { DevServices } from '../createDevServices';
-import { PERMISSIONS, setPermissionDenied, type Permission } from '../devSettings';
+import { PERMISSIONS, setAppClosed, setPermissionDenied, type Permission } from '../devSettings';
+import { advanceDay } from '../simulatedClock';
+import { setUpSharedDevice, signInAs } from './accountActions';
 import type { DevAction } from './ActionChips';
 import { JOB_NAMES, runScheduledJob } from './devActions';
 
@@ -13,12 +15,30 @@ const SUBSCRIPTION_STATES = [
   { label: 'Expires in 1 min', active: true, remainingMs: MINUTE_MS },
 ];
 
-export function listLoginActions({ auth }: DevServices, currentUserId?: string): DevAction[] {
-  return TEST_LOGINS.map(({ id, displayName, email }) => ({
-    label: displayName,
-    isSelected: id === currentUserId,
-    run: () => auth.signInWithPassword(email, TEST_LOGIN_PASSWORD),
+export function listLoginActions(rootServices: DevServices, currentUserId?: string): DevAction[] {
+  return TEST_LOGINS.map(login => ({
+    label: login.displayName,
+    isSelected: login.id === currentUserId,
+    run: () => signInAs(rootServices, login),
   }));
+}
+
+export function listSimulationActions(rootServices: DevServices): DevAction[] {
+  return [
+    {
+      label: 'Advance a day',
+      async run() {
+        await advanceDay();
+        // The app's running timers were set for the previous time.
+        await setAppClosed(true);
+        await setAppClosed(false);
+      },
+    },
+    {
+      label: `Family tablet (PIN ${TEST_PIN})`,
+      run: () => setUpSharedDevice(rootServices),
+    },
+  ];
 }
 
 export function listPermissionActions(deniedPermissions: Permission[]): DevAction[] {

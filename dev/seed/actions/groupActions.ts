@@ -9,6 +9,7 @@ const JOIN_INTERVAL_MS = 5 * MINUTE_MS;
 interface GroupSeed {
   name: string;
   emoji: string;
+  timeZone: string;
   creatorId: string;
   memberIds: string[];
   createdAt: number;
@@ -16,12 +17,12 @@ interface GroupSeed {
 
 export async function createGroup(
   backend: EmulatorBackend,
-  { name, emoji, creatorId, memberIds, createdAt }: GroupSeed,
+  { name, emoji, timeZone, creatorId, memberIds, createdAt }: GroupSeed,
 ): Promise<ActorFactory> {
   const { groupId, inviteCode } = await backend.runCommand(
     creatorId,
     'createGroup',
-    { name, emoji },
+    { name, emoji, timeZone },
     { now: createdAt },
   );
   for (const [index, userId] of memberIds.entries()) {
@@ -49,6 +50,15 @@ export async function postMessage(
     imageKey: photoName ? await storePhoto(actor, photoName, { kind: 'chat' }) : null,
     sentAt: now,
   });
+}
+
+export async function postMessages(
+  actAs: ActorFactory,
+  messages: [senderId: string, sentAt: number, text: string][],
+): Promise<void> {
+  await Promise.all(
+    messages.map(([senderId, sentAt, text]) => postMessage(actAs(senderId, sentAt), text)),
+  );
 }
 
 export async function addReminder(

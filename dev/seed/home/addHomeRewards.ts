@@ -4,19 +4,21 @@ import type { SeedClock } from '../seedClock';
 
 type GroupRewardName = 'themePark' | 'boardGames' | 'pizza' | 'miniGolf' | 'iceCream';
 type IndividualRewardName = 'gameHour' | 'pocketMoney' | 'breakfast' | 'movie' | 'lateBedtime';
+type GoalName = 'skateboard' | 'unicorn' | 'dinosaur';
 
-export type HomeRewardIds = Record<GroupRewardName | IndividualRewardName, string>;
+export type HomeRewardIds = Record<GroupRewardName | IndividualRewardName | GoalName, string>;
 
 export async function addHomeRewards(
   creator: Actor,
   { getEndOfDay }: SeedClock,
+  { miaId, theoId }: { miaId: string; theoId: string },
 ): Promise<HomeRewardIds> {
   return {
     themePark: await addReward(creator, {
       type: 'group',
       title: 'Theme park day',
       emoji: '🎢',
-      description: 'A whole day of rides for all four of us, lunch included.',
+      description: 'A whole day of rides for all of us, lunch included.',
       cost: 500,
       expiresAt: getEndOfDay(12),
     }),
@@ -74,5 +76,23 @@ export async function addHomeRewards(
       expiresAt: getEndOfDay(-3),
     }),
     lateBedtime: await addReward(creator, { title: 'Stay up late', emoji: '🌙', cost: 25 }),
+    skateboard: await addReward(creator, {
+      title: 'Skateboard',
+      emoji: '🛹',
+      cost: 150,
+      eligibleUserIds: ['leo'],
+    }),
+    unicorn: await addReward(creator, {
+      title: 'Unicorn toy',
+      emoji: '🧸',
+      cost: 90,
+      eligibleUserIds: [miaId],
+    }),
+    dinosaur: await addReward(creator, {
+      title: 'Dinosaur book',
+      emoji: '🦕',
+      cost: 140,
+      eligibleUserIds: [theoId],
+    }),
   };
 }

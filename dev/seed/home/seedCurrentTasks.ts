@@ -1,6 +1,6 @@
-import { getIsoWeekday, TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
+import { TASK_PHOTO_SUBTASK_ID } from '@tallystar/domain';
 import { runGroupCommand, type ActorFactory } from '../actions/actor';
-import { addReminder, postMessage } from '../actions/groupActions';
+import { postMessage } from '../actions/groupActions';
 import { addTask, enrollInTask, submitEnrollment, tickSubtask } from '../actions/taskActions';
 import type { SeedClock } from '../seedClock';
 
@@ -47,44 +47,11 @@ async function seedOverdueTasks(
   await submitEnrollment(actAs('noor', getMinutesAgo(65)), lateId);
 }
 
-async function seedRecurringTask(
-  actAs: ActorFactory,
-  { getTime, dueSoonAt }: SeedClock,
-): Promise<void> {
-  const creator = actAs('maya', getTime(-2, '08:05'));
-  const taskId = await addTask(creator, {
-    title: 'Water the plants',
-    emoji: '🪴',
-    stars: 5,
-    deadline: dueSoonAt,
-    recurrence: {
-      frequency: 'weekly',
-      interval: 1,
-      weekdays: [getIsoWeekday(dueSoonAt)],
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    },
-    subtasks: [
-      { id: 'living-room', title: 'Living room', photoRequired: false },
-      { id: 'herbs', title: 'Kitchen herbs', photoRequired: false },
-      { id: 'balcony', title: 'Balcony', photoRequired: false },
-    ],
-  });
-  await enrollInTask(creator, taskId);
-  await tickSubtask(creator, taskId, 'living-room');
-  await tickSubtask(creator, taskId, 'herbs');
-  await addReminder(creator, {
-    targetType: 'taskDeadline',
-    targetId: taskId,
-    offsetMinutes: 60,
-    repeat: 'none',
-  });
-}
-
 async function seedUpcomingTasks(actAs: ActorFactory, { getTime }: SeedClock): Promise<void> {
   const admin = actAs('sam', getTime(-1, '07:50'));
   await addTask(admin, { title: 'Fold the laundry', emoji: '🧺', stars: 10 });
   await addTask(admin, {
-    title: 'Walk the dog',
+    title: 'Walk Grandma’s dog',
     emoji: '🐕',
     description: 'Once around the park. The lead is by the back door.',
     stars: 15,
@@ -115,17 +82,19 @@ async function seedUpcomingTasks(actAs: ActorFactory, { getTime }: SeedClock): P
   });
 }
 
-async function seedRejectedTask(actAs: ActorFactory, { getTime }: SeedClock): Promise<void> {
+async function seedRejectedTask(
+  actAs: ActorFactory,
+  { getTime, getEvening }: SeedClock,
+): Promise<void> {
   const taskId = await addTask(actAs('maya', getTime(-1, '08:00')), {
     title: 'Tidy your room',
-    emoji: '🛏️',
+    emoji: '🧦',
     description: 'Bed made, floor clear, desk tidy.',
     stars: 15,
-    deadline: getTime(2, '19:00'),
-    maxEnrollees: 2,
+    deadline: getEvening(0),
+    assignment: { mode: 'all', userIds: ['leo'] },
     photoRequired: true,
   });
-  await enrollInTask(actAs('leo', getTime(-1, '15:40')), taskId);
   const enrollee = actAs('leo', getTime(-1, '16:25'));
   await tickSubtask(enrollee, taskId, TASK_PHOTO_SUBTASK_ID, 'bedroom');
   await runGroupCommand(actAs('sam', getTime(-1, '20:10')), 'rejectEnrollment', {
@@ -136,15 +105,14 @@ async function seedRejectedTask(actAs: ActorFactory, { getTime }: SeedClock): Pr
 
 async function seedResubmittedTask(
   actAs: ActorFactory,
-  { getTime, getMinutesAgo, dueSoonAt }: SeedClock,
+  { getTime, getMinutesAgo, getEvening }: SeedClock,
 ): Promise<void> {
   const taskId = await addTask(actAs('maya', getTime(-1, '20:30')), {
     title: 'Clean the kitchen',
     emoji: '🍳',
     description: 'Everything off the counters before dinner, please.',
     stars: 20,
-    deadline: dueSoonAt,
-    maxEnrollees: 2,
+    deadline: getEvening(0),
     subtasks: [
       { id: 'dishwasher', title: 'Empty the dishwasher', photoRequired: false },
       { id: 'counters', title: 'Wipe the counters', photoRequired: true },
@@ -170,11 +138,10 @@ async function seedResubmittedTask(
   await submitEnrollment(actAs('leo', getMinutesAgo(12)), taskId);
 }
 
-/** With the approved work of the history, these tasks show every badge. They move no stars. */
+/** One-off tasks in each state. They move no stars. */
 export async function seedCurrentTasks(actAs: ActorFactory, clock: SeedClock): Promise<void> {
   await seedEndedTasks(actAs, clock);
   await seedOverdueTasks(actAs, clock);
-  await seedRecurringTask(actAs, clock);
   await seedUpcomingTasks(actAs, clock);
   await seedRejectedTask(actAs, clock);
   await seedResubmittedTask(actAs, clock);

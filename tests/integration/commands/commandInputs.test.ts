@@ -34,6 +34,7 @@ function listInvalidIntegers(min, max) {
 }
 
 const INVALID_IDS = [undefined, null, 7, '', 'a/b', 'a/b/c', '..', '__id__', 'x'.repeat(201)];
+const INVALID_NULLABLE_IDS = INVALID_IDS.filter(value => value !== null);
 const INVALID_BOOLEANS = [null, 1, 'true'];
 const INVALID_ENUM_VALUES = [null, 0, 'unknown'];
 const INVALID_TIMES = ['2100-01-01', -1, 0.5, NaN, Number.MAX_SAFE_INTEGER];
@@ -46,6 +47,7 @@ const INVALID_VALUES = {
   taskId: INVALID_IDS,
   seriesId: INVALID_IDS,
   rewardId: INVALID_IDS,
+  'setPinnedReward.rewardId': INVALID_NULLABLE_IDS,
   redemptionId: INVALID_IDS,
   messageId: INVALID_IDS,
   targetId: INVALID_IDS,
@@ -54,7 +56,9 @@ const INVALID_VALUES = {
   displayName: listInvalidRequiredTexts(MAX_DISPLAY_NAME_LENGTH),
   title: listInvalidRequiredTexts(MAX_TASK_TITLE_LENGTH),
   reason: listInvalidRequiredTexts(MAX_REJECT_REASON_LENGTH),
+  'cancelRedemption.reason': listInvalidTexts(MAX_FULFILLMENT_NOTE_LENGTH),
   emoji: listInvalidRequiredTexts(32),
+  avatarEmoji: [...listInvalidTexts(32), '  '],
   description: listInvalidTexts(MAX_TASK_DESCRIPTION_LENGTH),
   note: listInvalidTexts(MAX_FULFILLMENT_NOTE_LENGTH),
   purchaseToken: [null, 7, '', 'x'.repeat(4097), LONE_SURROGATE],
@@ -83,6 +87,7 @@ const INVALID_VALUES = {
   'exportGroupData.endAt': [...INVALID_TIMES, null, 0],
   deadline: INVALID_TIMES,
   resumeAt: INVALID_TIMES,
+  'setAbsence.userId': INVALID_NULLABLE_IDS,
   'setAbsence.startAt': [null, ...INVALID_TIMES],
   'setAbsence.endAt': [null, 0, ...INVALID_TIMES],
   timeZone: [null, 1, '+01:00', 'x'.repeat(1000)],

@@ -1,20 +1,27 @@
-import { getEnrollmentId, getRewardStatus, getTaskBadge, parseStorageKey } from '@tallystar/domain';
+import { getRewardStatus, getStreak, parseStorageKey } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 import sharp from 'sharp';
 import { seedIfEmpty } from '../../../dev/seed/seedDemoData';
-import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { auditBalances } from '../../../functions/src/ledger/auditBalances';
 import { downloadPhoto } from '../../../functions/src/media/downloadPhoto';
-import { backend, createTestGroup, database, listDocuments } from '../support/testBackend';
+import {
+  backend,
+  createTestGroup,
+  database,
+  getDocument,
+  listDocuments,
+} from '../support/testBackend';
 
 jest.mock('firebase-functions/logger');
 
-// Just after midnight, the events of the last minutes are closest to those of the day before.
-const NOW = new Date(2027, 2, 29, 0, 1).getTime();
+// The hardest case: today has one minute, and the history crosses a month's end and a clock change.
+const TODAY = '2027-04-01';
+const NOW = new Date(`${TODAY}T00:01`).getTime();
 
-describe('seedIfEmpty, on a project with a group but no login', () => {
+describe('seedIfEmpty, after an interrupted seed', () => {
   beforeAll(async () => {
     await createTestGroup({ name: 'Interrupted seed' });
+    await backend.auth.createUser({ uid: 'managedUser' });
     await seedIfEmpty(backend, NOW);
   }, 180_000);
 
@@ -23,7 +30,7 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
   }
 
   it('replaces the existing documents', async () => {
-    expect(await listGroupNames()).toEqual(['Garden club', 'Home']);
+    expect(await listGroupNames()).toEqual(['Flat 4B', 'Garden club', 'Home']);
   });
 
   it('changes nothing on the next run', async () => {
@@ -35,8 +42,8 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
   });
 
   it('passes auditBalances', async () => {
-    expect(await auditBalances(database, Date.now())).toEqual({
-      processedCount: 2,
+    expect(await auditBalances(database, NOW)).toEqual({
+      processedCount: 3,
       failedCount: 0,
     });
     expect(logger.error).not.toHaveBeenCalled();
@@ -46,7 +53,9 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
     for (const { groupId, userId } of await listDocuments('memberships', {})) {
       const entries = await listDocuments('ledger', { groupId, userId });
       let expectedBalance = 0;
-      for (const entry of entries.sort((first, second) => first.at - second.at)) {
+      for (const entry of entries.sort(
+        (first, second) => first.at - second.at || first.sequence - second.sequence,
+      )) {
         expectedBalance += entry.delta;
         expect(entry).toMatchObject({ balanceAfter: expectedBalance });
       }
@@ -81,41 +90,34 @@ describe('seedIfEmpty, on a project with a group but no login', () => {
     );
   });
 
-  it('shows each task badge to at least one test login', async () => {
-    const tasks = await listDocuments('tasks', {});
-    const enrollments = await listDocuments('enrollments', {});
+  it.each([
+    ['Leo', 6],
+    ['Mia', 12],
+  ])('gives %s a streak of %d days', async (displayName, expectedStreak) => {
+    const [{ userId }] = await listDocuments('memberships', { displayName });
+    const statistics = await listDocuments('memberStatistics', { userId });
+    statistics.sort((first, second) => second.month.localeCompare(first.month));
 
-    const badges = TEST_LOGINS.flatMap(({ id: userId }) =>
-      tasks.map(task => {
-        const enrollment = enrollments.find(({ id }) => id === getEnrollmentId(task.id, userId));
-        return getTaskBadge(task, userId, enrollment, NOW);
-      }),
-    );
+    expect(getStreak(statistics, TODAY)).toBe(expectedStreak);
+  });
 
-    expect(new Set(badges)).toEqual(
-      new Set([
-        null,
-        'enrolled',
-        'sentBack',
-        'submitted',
-        'approved',
-        'overdue',
-        'full',
-        'dueSoon',
-        'inReview',
-        'done',
-        'missed',
-        'archived',
-      ]),
+  it("leaves Leo's day with work that is to do, waiting and paid", async () => {
+    const enrollments = await listDocuments('enrollments', { userId: 'leo', dueDay: TODAY });
+
+    expect(new Set(enrollments.map(({ state }) => state))).toEqual(
+      new Set(['enrolled', 'submitted', 'approved']),
     );
   });
 
+  it.each(['Leo', 'Mia', 'Theo'])('pins a goal that %s cannot afford yet', async displayName => {
+    const [{ pinnedRewardId, starBalance }] = await listDocuments('memberships', { displayName });
+
+    expect((await getDocument('rewards', pinnedRewardId)).cost).toBeGreaterThan(starBalance);
+  });
+
   it('stores the proof of a pending submission as a JPEG that an admin can download', async () => {
-    const [{ submission }] = await listDocuments('enrollments', {
-      state: 'submitted',
-      userId: 'leo',
-    });
-    const { storageKey } = submission.photos[0];
+    const enrollments = await listDocuments('enrollments', { state: 'submitted', userId: 'leo' });
+    const [{ storageKey }] = enrollments.flatMap(({ submission }) => submission.photos);
 
     const bytes = await downloadPhoto(
       {

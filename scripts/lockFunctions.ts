@@ -1,0 +1,3 @@
+import { writeFunctionsLockfile } from './release/functionsLockfile';
+
+writeFunctionsLockfile();
