@@ -8,6 +8,7 @@ const COMPLETE_ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-tallystar',
   EXPO_PUBLIC_FIREBASE_APP_ID: '1:1:web:1',
+  EXPO_PUBLIC_LINK_HOST: 'links.example.com',
   EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
   EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
   EXPO_PUBLIC_SUPPORT_URL: 'https://example.com/support',
@@ -21,8 +22,8 @@ beforeEach(() => {
 
 afterEach(() => rmSync(projectDirectory, { recursive: true }));
 
-function runScript(env) {
-  return spawnSync(process.execPath, [SCRIPT_PATH], {
+function runScript(env, ...args) {
+  return spawnSync(process.execPath, [SCRIPT_PATH, ...args], {
     cwd: projectDirectory,
     env,
     encoding: 'utf8',
@@ -55,4 +56,22 @@ it('rejects a URL without a scheme', () => {
 
   expect(result.status).toBe(1);
   expect(result.stderr).toContain('EXPO_PUBLIC_TERMS_URL=example.com/terms is not an https:// URL');
+});
+
+it.each([
+  ['https://links.example.com', 'is not a lower-case host'],
+  ['example.com/serveLinkPage', 'is not a lower-case host'],
+  ['us-central1-demo.cloudfunctions.net', 'cannot serve /.well-known'],
+])('rejects the link host %s', (linkHost, expectedMessage) => {
+  const result = runScript({ ...COMPLETE_ENVIRONMENT, EXPO_PUBLIC_LINK_HOST: linkHost });
+
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(expectedMessage) });
+});
+
+it.each([
+  ['links.example.com', 0],
+  ['other.example.com', 1],
+  ['', 1],
+])("given Xcode's link host %j, exits with status %i", (entitlementHost, expectedStatus) => {
+  expect(runScript(COMPLETE_ENVIRONMENT, entitlementHost).status).toBe(expectedStatus);
 });

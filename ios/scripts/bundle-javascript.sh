@@ -13,7 +13,7 @@ export PROJECT_ROOT="$PWD"
 if [[ "$CONFIGURATION" == Debug ]]; then
   export SKIP_BUNDLING=1
 else
-  "$NODE_BINARY" scripts/checkReleaseEnvironment.js
+  "$NODE_BINARY" scripts/checkReleaseEnvironment.js "$LINK_HOST"
 fi
 
 export ENTRY_FILE="$PROJECT_ROOT/index.js"

@@ -10,7 +10,7 @@ import {
 import { TEST_USER } from '../../tests/support/testServices';
 import { rootNavigationRef } from '../routes/navigationRef';
 
-const SIGN_IN_URL = 'tallystar://sign-in?code=ABCD2345EFGH6789';
+const SIGN_IN_URL = 'https://links.example.com/sign-in#code=ABCD2345EFGH6789';
 
 describe('while signed out', () => {
   it('signs in with the link that launched the app', async () => {
@@ -42,10 +42,10 @@ describe('while signed out', () => {
     expect(services.auth.signInWithMagicLink).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores a link to another path', async () => {
+  it('ignores a sign-in code in a tallystar:// link', async () => {
     const services = createAccountServices(null);
 
-    await renderApp(services, { initialUrl: 'tallystar://join?code=ABCD2345EFGH6789' });
+    await renderApp(services, { initialUrl: 'tallystar://sign-in?code=ABCD2345EFGH6789' });
 
     expect(services.auth.signInWithMagicLink).not.toHaveBeenCalled();
   });
@@ -53,6 +53,7 @@ describe('while signed out', () => {
   it('expects the address that Check your email names', async () => {
     const services = createAccountServices(null);
     const { emitUrl } = await renderApp(services);
+    await pressControl('Sign in');
     await fillFields({ Email: 'sam@example.com' });
     await pressControl('Email me a sign-in link');
 

@@ -23,6 +23,7 @@ function requirePasswordStep(errorCode) {
 beforeEach(async () => {
   services = createAccountServices(null);
   await renderApp(services);
+  await pressControl('Sign in');
 });
 
 describe('Sign-in', () => {
@@ -141,10 +142,10 @@ describe('I have a code', () => {
     expect(services.auth.signInWithMagicLink).toHaveBeenCalledWith(CODE, {});
   });
 
-  it('says where an invite code is used', async () => {
-    await enterCode('Code: K7MP-Q2XW');
+  it('signs a managed member in with a pairing code', async () => {
+    await enterCode('abcd-2345-efgh');
 
-    expect(screen.getByText(/then tap Join by code/)).toBeOnTheScreen();
+    expect(services.auth.signInWithPairingCode).toHaveBeenCalledWith('ABCD2345EFGH');
   });
 
   it('asks for the new password of a reset code', async () => {

@@ -15,6 +15,7 @@ import { getButton, getField, readDeviceStorage } from './support/interactions';
 test('a new user signs up by magic link and is asked for a name', async ({ openApp }) => {
   const email = `${randomUUID()}@example.com`;
   const page = await openApp();
+  await getButton(page, 'Sign in').click();
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Email me a sign-in link').click();
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
@@ -102,6 +103,7 @@ test('a password change signs out only the other device, which says why', async 
 test('a password reset continues with its code after a restart', async ({ openApp }) => {
   const email = await createLogin(await backend.createUser());
   const page = await openApp();
+  await getButton(page, 'Sign in').click();
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Forgot password?').click();
   await getButton(page, 'Send reset link').click();

@@ -15,7 +15,7 @@ test('two new users get from sign-up to a redeemed reward', async ({ openApp }) 
     await getButton(creatorPage, 'Create group').click();
     await getField(creatorPage, 'Group name').fill('Home');
     await getButton(creatorPage.getByRole('dialog'), 'Create group').click();
-    await getButton(creatorPage, /^Home, /).click();
+    await getButton(creatorPage, 'Skip setup').click();
   });
 
   await test.step('the creator adds a 20-star task with two subtasks', async () => {
@@ -46,7 +46,6 @@ test('two new users get from sign-up to a redeemed reward', async ({ openApp }) 
     await getButton(memberPage, 'Join by code').click();
     await getField(memberPage, 'Invite code').fill(inviteCode);
     await getButton(memberPage, 'Join group').click();
-    await getButton(memberPage, /^Home, /).click();
   });
 
   await test.step('the member enrolls, ticks and submits', async () => {

@@ -12,6 +12,8 @@ test('acceptance 1: a new group is listed with role creator and 0 stars', async 
   await getButton(page, 'Create group').click();
   await getField(page, 'Group name').fill('Home');
   await getButton(page.getByRole('dialog'), 'Create group').click();
+  await getButton(page, 'Skip setup').click();
+  await getButton(page, 'Back').click();
 
   await expect(getGroupCard(page)).toHaveAccessibleName('Home, Creator, 0 stars');
 });

@@ -1,7 +1,8 @@
 import type { RewardFields } from '../rewards';
 import type { Recurrence, SubtaskInput, TaskContent } from '../tasks';
 
-export type TemplateCategory = 'family' | 'children' | 'flatShare' | 'club';
+export type GroupType = 'family' | 'flatShare' | 'club';
+export type TemplateCategory = GroupType | 'children';
 
 export interface TemplateSchedule extends Omit<Recurrence, 'timeZone'> {
   /** The deadline's hour of the day. */

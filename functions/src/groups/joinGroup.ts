@@ -7,9 +7,12 @@ import {
   throwIfError,
   type CommandResult,
   type Group,
+  type InviteCode,
   type JoinGroupInput,
   type Membership,
 } from '@tallystar/domain';
+import { applyAvailabilityChanges } from '../availability/applyAvailabilityChanges';
+import { recordAvailabilityChange } from '../availability/availabilityChanges';
 import type { CommandContext, UserCommandContext } from '../commands/commandContext';
 import { runUserTransaction } from '../commands/transactions';
 import { readDocuments, updateDocument } from '../database/documents';
@@ -26,7 +29,15 @@ const FAILED_JOIN_LIMIT: RateLimit = {
   windowMs: 15 * MINUTE_MS,
 };
 
-async function readInvitingGroup(
+export function readInviteWithRateLimit(
+  context: CommandContext,
+  inviteCode: string,
+): Promise<InviteCode | undefined> {
+  const reference = context.database.inviteCodes.doc(inviteCode);
+  return readWithRateLimit(context, FAILED_JOIN_LIMIT, context.userId, reference);
+}
+
+export async function readInvitingGroup(
   { database, transaction }: UserCommandContext,
   inviteCode: string,
 ): Promise<Group> {
@@ -70,6 +81,7 @@ async function addCallerToGroup(
     memberIds: [...group.memberIds, userId],
     nextColorIndex: storedMembership ? group.nextColorIndex : group.nextColorIndex + 1,
   });
+  recordAvailabilityChange({ ...context, group }, { type: 'membershipStart', userId });
   return { groupId: group.id };
 }
 
@@ -78,20 +90,16 @@ export async function joinGroup(
   commandContext: CommandContext,
   { inviteCode }: JoinGroupInput,
 ): Promise<JoinResult> {
-  const { database, userId } = commandContext;
-  const invite = await readWithRateLimit(
-    commandContext,
-    FAILED_JOIN_LIMIT,
-    userId,
-    database.inviteCodes.doc(inviteCode),
-  );
+  const invite = await readInviteWithRateLimit(commandContext, inviteCode);
   try {
     // Runs for an unknown code too: a retried join has a receipt even if the code has changed since.
-    return await runUserTransaction(
+    const result = await runUserTransaction(
       commandContext,
       context => addCallerToGroup(context, inviteCode),
       invite?.groupId,
     );
+    await applyAvailabilityChanges(commandContext, result.groupId);
+    return result;
   } catch (error) {
     if (invite && hasErrorCode(error, 'GROUP_FULL')) {
       await notifyJoinDenied(commandContext, invite.groupId);

@@ -14,8 +14,8 @@ const SMTP_URL = defineSecret('SMTP_URL');
 const MAIL_SENDER_ADDRESS = defineString('MAIL_SENDER_ADDRESS', {
   description: 'The From address of sign-in emails',
 });
-const LINK_PAGE_URL = defineString('LINK_PAGE_URL', {
-  description: 'The public HTTPS URL of the serveLinkPage function',
+const LINK_HOST = defineString('LINK_HOST', {
+  description: 'The host whose root is the serveLinkPage function, as built into the app',
 });
 
 /** A function that sends mail must bind these. */
@@ -27,6 +27,6 @@ export function readMailSettings(): MailSettings {
     smtpUrl: SMTP_URL.value(),
     requireTls: true,
     senderAddress: MAIL_SENDER_ADDRESS.value(),
-    linkPageUrl: LINK_PAGE_URL.value(),
+    linkPageUrl: `https://${LINK_HOST.value()}`,
   };
 }

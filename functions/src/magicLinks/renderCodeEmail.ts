@@ -1,5 +1,6 @@
 import {
-  formatMagicLinkCode,
+  buildAppLink,
+  formatCode,
   MAGIC_LINK_LIFETIME_MINUTES,
   type MagicLinkPurpose,
 } from '@tallystar/domain';
@@ -52,18 +53,16 @@ export function renderCodeEmail(
   purpose: MagicLinkPurpose,
 ): EmailContent {
   const { subject, buttonLabel, codePrompt } = WORDINGS[purpose];
-  const link = new URL(linkPageUrl);
-  // A browser does not send the fragment, so the code reaches no request log.
-  link.hash = `code=${code}`;
-  const formattedCode = formatMagicLinkCode(code);
+  const link = buildAppLink(linkPageUrl, { type: 'signIn', code });
+  const formattedCode = formatCode(code);
 
-  const linkText = buttonLabel ? `${LINK_PROMPT}\n${link.href}\n\n` : '';
+  const linkText = buttonLabel ? `${LINK_PROMPT}\n${link}\n\n` : '';
   const text = `${subject}\n\n${linkText}${codePrompt} ${formattedCode}\n\n${FOOTER}\n`;
 
   // Many mail clients drop style sheets, so the styles are inline.
   const linkHtml = buttonLabel
     ? `<p style="margin:0 0 24px;color:#5B6472">${LINK_PROMPT}</p>
-  <a href="${link.href}" style="display:block;padding:14px;border-radius:16px;background:#047857;color:#FFFFFF;font-weight:700;text-decoration:none">${buttonLabel}</a>`
+  <a href="${link}" style="display:block;padding:14px;border-radius:16px;background:#047857;color:#FFFFFF;font-weight:700;text-decoration:none">${buttonLabel}</a>`
     : '';
   const html = `<div lang="en" style="max-width:420px;margin:0 auto;padding:32px 20px;background:#FFFFFF;color:#111827;font:16px/1.5 system-ui,sans-serif;text-align:center">
   <h1 style="margin:0 0 8px;font-size:26px;font-weight:800">${subject}</h1>

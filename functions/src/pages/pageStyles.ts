@@ -38,6 +38,10 @@ a { color: var(--primary); }
   color: var(--on-primary); font-size: 1rem; font-weight: 700; text-decoration: none;
 }
 .button:active, button:active { opacity: 0.8; }
+.button.secondary { background: var(--tint); color: var(--on-tint); }
+button.text { margin: -8px 0; background: none; color: var(--primary); }
+nav { display: flex; gap: 12px; }
+nav .button { flex: 1; margin: 0; padding-inline: 4px; }
 button.danger { background: var(--danger); }
 label { display: grid; gap: 4px; font-weight: 700; text-align: left; }
 label.checkbox { display: flex; gap: 12px; align-items: center; min-height: 44px; font-weight: 500; }

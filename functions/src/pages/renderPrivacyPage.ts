@@ -25,6 +25,7 @@ export function renderPrivacyPage({ name, postalAddress, contactEmail }: Operato
 <li>Messages and photos. We remove the location and other camera details from every photo.</li>
 <li>The group's time zone, and which items members have added to a calendar.</li>
 </ul>
+<p>Someone with an invitation sees the group's name, its creator's name and its number of members before joining.</p>
 
 <h2>Children</h2>
 <p>An admin can add a child profile, after confirming that they are the parent or have the parent's permission. It has a name and an avatar, and no email address, password or date of birth. The child's tasks, stars, messages and photos are stored like any member's, in that one group. Crash reporting is off while a child is using the app. The profile is deleted when the group's creator removes the child or deletes the group. A parent can also write to us.</p>

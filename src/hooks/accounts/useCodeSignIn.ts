@@ -3,11 +3,17 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { hasErrorCode } from '@tallystar/domain';
 import type { SignedOutParams } from '../../routes/signedOutRoutes';
 import { useAsyncAction, type AsyncAction } from '../actions/useAsyncAction';
+import { useServices } from '../common/useServices';
 import { useSignInActions } from './useSignInFlow';
 
-/** Signs in with an emailed code, or opens the password step that the code requires first. */
-export function useCodeSignIn(expectedEmail?: string): AsyncAction<[code: string], void> {
+type SignInCodeType = SignedOutParams['SignInLink']['type'];
+
+/** Signs in with a code, or opens the password step that an emailed code requires first. */
+export function useCodeSignIn(
+  expectedEmail?: string,
+): AsyncAction<[type: SignInCodeType, code: string], void> {
   const navigation = useNavigation<NativeStackNavigationProp<SignedOutParams>>();
+  const { auth } = useServices();
   const { signInWithCode } = useSignInActions();
 
   async function signInOrOpenPasswordStep(code: string): Promise<void> {
@@ -22,8 +28,12 @@ export function useCodeSignIn(expectedEmail?: string): AsyncAction<[code: string
     }
   }
 
-  return useAsyncAction(signInOrOpenPasswordStep, {
-    errorDisplay: 'inline',
-    requiresConnection: true,
-  });
+  return useAsyncAction(
+    (type, code) =>
+      type === 'pairing' ? auth.signInWithPairingCode(code) : signInOrOpenPasswordStep(code),
+    {
+      errorDisplay: 'inline',
+      requiresConnection: true,
+    },
+  );
 }

@@ -3,23 +3,26 @@ import { checkEmailVerification, verifyEmail } from '../../redux/session/emailVe
 import { showToast } from '../../toast/showToast';
 import { useAsyncAction, type AsyncAction } from '../actions/useAsyncAction';
 import { useAppDispatch } from '../common/storeHooks';
+import { useIsManaged } from '../common/useIsManaged';
 import { useUserEmail } from './useUserEmail';
 
 /** Handles a link opened while signed in. It can verify the email, but never switches accounts. */
 export function useVerificationLink(): AsyncAction<[code: string], void> {
   const dispatch = useAppDispatch();
   const email = useUserEmail();
+  const isManaged = useIsManaged();
 
   function announceCurrentAccount(): void {
     showToast({
       tone: 'warning',
-      title: `You're already signed in as ${email}`,
-      message: 'To use another account, sign out and open the link again.',
+      title: isManaged ? 'That link is for someone else' : `You're already signed in as ${email}`,
+      message:
+        'To use another account, tap your avatar, then “Add someone”, and open the link again.',
     });
   }
 
   return useAsyncAction(async code => {
-    if (await dispatch(checkEmailVerification())) {
+    if (isManaged || (await dispatch(checkEmailVerification()))) {
       return announceCurrentAccount();
     }
     try {

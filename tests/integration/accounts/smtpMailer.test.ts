@@ -21,7 +21,7 @@ async function sendCodeEmail({ requireTls = false, purpose = 'signIn', timeoutMs
       smtpUrl: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
       requireTls,
       senderAddress: 'sign-in@example.com',
-      linkPageUrl: 'https://example.com/serveLinkPage',
+      linkPageUrl: 'https://example.com',
     }),
     timeoutMs,
   );
@@ -40,7 +40,7 @@ it('sends from the configured address to the recipient', async () => {
 it.each(['text', 'html'])('puts the link and the code in the %s part', async part => {
   const email = await sendCodeEmail();
 
-  expect(email[part]).toContain('https://example.com/serveLinkPage#code=ABCD2345EFGH6789');
+  expect(email[part]).toContain('https://example.com/sign-in#code=ABCD2345EFGH6789');
   expect(email[part]).toContain('ABCD-2345-EFGH-6789');
 });
 

@@ -5,10 +5,11 @@ import { useStyles } from '../../../theme';
 import { ChipGroup, type ChipOption } from '../../ui/ChipGroup/ChipGroup';
 import { DividedList } from '../../ui/DividedList/DividedList';
 import { buildStyles } from './TemplateList.styles';
+import { TemplateRow } from './TemplateRow';
 
 interface TemplateListProps<Fields extends TemplateFields> {
   templates: Template<Fields>[];
-  renderRow: (template: Template<Fields>) => ReactElement;
+  onSelect: (fields: Fields) => void;
 }
 
 const CATEGORY_OPTIONS: ChipOption<TemplateCategory>[] = [
@@ -21,7 +22,7 @@ const CATEGORY_OPTIONS: ChipOption<TemplateCategory>[] = [
 /** The content of a `BottomSheet` with `hasList`, whose fixed height keeps the chips in position. */
 export function TemplateList<Fields extends TemplateFields>({
   templates,
-  renderRow,
+  onSelect,
 }: TemplateListProps<Fields>): ReactElement {
   const styles = useStyles(buildStyles);
   const [category, setCategory] = useState<TemplateCategory>('family');
@@ -42,7 +43,11 @@ export function TemplateList<Fields extends TemplateFields>({
       </View>
       <ScrollView key={category} contentContainerStyle={styles.rows}>
         <DividedList>
-          {templates.filter(({ categories }) => categories.includes(category)).map(renderRow)}
+          {templates
+            .filter(({ categories }) => categories.includes(category))
+            .map(({ id, fields }) => (
+              <TemplateRow key={id} fields={fields} onPress={() => onSelect(fields)} />
+            ))}
         </DividedList>
       </ScrollView>
     </>

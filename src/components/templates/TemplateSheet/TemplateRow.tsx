@@ -1,15 +1,13 @@
 import type { TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { formatCount, formatRecurrenceLabel, joinDetails } from '../../../format';
-import { CheckIndicator } from '../../ui/Checkbox/CheckIndicator';
 import { EmojiTile } from '../../ui/EmojiTile/EmojiTile';
-import { ListRow, type ListRowProps } from '../../ui/ListRow/ListRow';
+import { ListRow } from '../../ui/ListRow/ListRow';
 import { StarPill } from '../../ui/StarPill/StarPill';
 
-interface TemplateRowProps extends Pick<ListRowProps, 'subtitle' | 'disabled' | 'onPress'> {
+interface TemplateRowProps {
   fields: TemplateFields;
-  /** When defined, the row is a checkbox. */
-  isChecked?: boolean;
+  onPress: () => void;
 }
 
 function summarizeTemplate(fields: TemplateFields): string {
@@ -23,28 +21,13 @@ function summarizeTemplate(fields: TemplateFields): string {
   );
 }
 
-export function TemplateRow({
-  fields,
-  isChecked,
-  subtitle = summarizeTemplate(fields),
-  disabled,
-  onPress,
-}: TemplateRowProps): ReactElement {
-  const isCheckbox = isChecked !== undefined;
+export function TemplateRow({ fields, onPress }: TemplateRowProps): ReactElement {
   return (
     <ListRow
-      role={isCheckbox ? 'checkbox' : 'button'}
-      isChecked={isChecked}
       title={fields.title}
-      subtitle={subtitle}
-      leading={
-        <>
-          {isCheckbox && <CheckIndicator isChecked={isChecked} isDimmed={disabled} />}
-          <EmojiTile size="small" emoji={fields.emoji} />
-        </>
-      }
+      subtitle={summarizeTemplate(fields)}
+      leading={<EmojiTile size="small" emoji={fields.emoji} />}
       trailing={<StarPill stars={'cost' in fields ? fields.cost : fields.stars} />}
-      disabled={disabled}
       onPress={onPress}
     />
   );

@@ -2,7 +2,6 @@ import type { Template, TemplateFields } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
 import { TemplateList } from './TemplateList';
-import { TemplateRow } from './TemplateRow';
 
 interface TemplateSheetProps<Fields extends TemplateFields> {
   isVisible: boolean;
@@ -32,12 +31,7 @@ export function TemplateSheet<Fields extends TemplateFields>({
       hasList
       onClose={onClose}
     >
-      <TemplateList
-        templates={templates}
-        renderRow={({ id, fields }) => (
-          <TemplateRow key={id} fields={fields} onPress={() => selectTemplate(fields)} />
-        )}
-      />
+      <TemplateList templates={templates} onSelect={selectTemplate} />
     </BottomSheet>
   );
 }

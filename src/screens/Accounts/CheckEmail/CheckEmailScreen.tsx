@@ -23,7 +23,7 @@ export function CheckEmailScreen({
   const { linkName, submitLabel } = WORDINGS[purpose];
   const form = useCodeForm();
   const signIn = useCodeSignIn(email);
-  const submitForm = form.handleSubmit(({ code }) => signIn.run(code));
+  const submitForm = form.handleSubmit(({ code }) => signIn.run('signIn', code));
 
   function clearAttempt(): void {
     form.reset();

@@ -1,4 +1,4 @@
-import { enteredCodeSchema, type EnteredCode } from '@tallystar/domain';
+import { enteredCodeSchema } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -8,6 +8,7 @@ import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButto
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
+import { usePendingCode } from '../../../hooks/links/usePendingCode';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
 const codeFormSchema = z.object({ enteredCode: enteredCodeSchema });
@@ -19,18 +20,15 @@ export function EnterCodeScreen({ navigation }: SignedOutScreenProps<'EnterCode'
     defaultValues: { enteredCode: '' },
   });
   const signIn = useCodeSignIn();
+  const invitation = usePendingCode('invite');
 
-  const codeHandlers: Record<EnteredCode['type'], (code: string) => unknown> = {
-    signIn: signIn.run,
-    invite: () =>
-      form.setError('enteredCode', {
-        message:
-          "That's a group's invite code. Sign in or create an account, then tap Join by code.",
-      }),
-  };
-  const submitForm = form.handleSubmit(({ enteredCode: { type, code } }) => {
-    signIn.clearError();
-    return codeHandlers[type](code);
+  const submitForm = form.handleSubmit(async ({ enteredCode: { type, code } }) => {
+    if (type === 'invite') {
+      invitation.setCode(code);
+      navigation.replace('SignUp', { email: '' });
+    } else {
+      await signIn.run(type, code);
+    }
   }, signIn.clearError);
 
   return (

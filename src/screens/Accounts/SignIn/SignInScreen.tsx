@@ -19,6 +19,7 @@ import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
+import { usePendingCode } from '../../../hooks/links/usePendingCode';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './SignInScreen.styles';
@@ -34,6 +35,8 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
   const styles = useStyles(buildStyles);
   const { auth } = useServices();
   const isOnline = useIsOnline();
+  const isInvited = !!usePendingCode('invite').code;
+  const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
   const form = useForm<SignInValues>({
     resolver: createSchemaResolver(signInSchema),
     defaultValues: { method: 'password', email: '', password: '' },
@@ -73,7 +76,12 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
   return (
     <WelcomeLayout
       title="Tallystar"
-      text={'Get things done together.\nEarn stars. Share the reward.'}
+      text={
+        isInvited
+          ? 'You’re invited to a group.\nSign in or create an account to join.'
+          : 'Get things done together.\nEarn stars. Share the reward.'
+      }
+      onBack={isFirstScreen ? undefined : navigation.goBack}
     >
       <SessionEndNotice />
       <FormTextField

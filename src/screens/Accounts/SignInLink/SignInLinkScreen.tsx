@@ -12,11 +12,11 @@ export function SignInLinkScreen({
   navigation,
   route,
 }: SignedOutScreenProps<'SignInLink'>): ReactElement {
-  const { code, expectedEmail } = route.params;
+  const { type, code, expectedEmail } = route.params;
   const signIn = useCodeSignIn(expectedEmail);
 
   const startSignIn = useEffectEvent(signIn.run);
-  useEffect(() => void startSignIn(code), [code]);
+  useEffect(() => void startSignIn(type, code), [type, code]);
 
   if (!signIn.error) {
     return <SignInProgress />;
@@ -29,6 +29,9 @@ export function SignInLinkScreen({
     'MAGIC_LINK_INVALID',
     'MAGIC_LINK_OTHER_ACCOUNT',
     'ACCOUNT_NOT_FOUND',
+    'PAIRING_CODE_EXPIRED',
+    'PAIRING_CODE_USED',
+    'PAIRING_CODE_INVALID',
   );
   return (
     <WelcomeLayout
@@ -38,9 +41,9 @@ export function SignInLinkScreen({
     >
       <Notice tone="danger" text={signIn.errorMessage} />
       {isLinkRejected ? (
-        <Button label="Back to sign in" onPress={navigation.popToTop} />
+        <Button label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
       ) : (
-        <Button label="Try again" onPress={() => signIn.run(code)} />
+        <Button label="Try again" onPress={() => signIn.run(type, code)} />
       )}
     </WelcomeLayout>
   );

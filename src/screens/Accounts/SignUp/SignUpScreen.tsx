@@ -17,6 +17,7 @@ import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { usePendingCode } from '../../../hooks/links/usePendingCode';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
 const registrationSchema = z.object({
@@ -26,6 +27,7 @@ const registrationSchema = z.object({
 });
 
 export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp'>): ReactElement {
+  const isInvited = !!usePendingCode('invite').code;
   const form = useForm({
     resolver: createSchemaResolver(registrationSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
@@ -39,13 +41,18 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
 
   function returnToSignIn(): void {
     allowLeaving();
-    navigation.popTo('SignIn', { email: form.getValues('email') });
+    const email = form.getValues('email');
+    navigation.popTo('SignIn', email === '' ? undefined : { email });
   }
 
   return (
     <WelcomeLayout
       title="Create your account"
-      text="Then start a group, or join one."
+      text={
+        isInvited
+          ? 'Your invitation is saved. You can join next.'
+          : 'Then start a group, or join one.'
+      }
       onBack={navigation.goBack}
     >
       <FormTextField
@@ -75,7 +82,7 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
         errorMessage={registerAccount.errorMessage}
         onPress={submitForm}
       />
-      {registerAccount.error?.code === 'EMAIL_IN_USE' && (
+      {(isInvited || registerAccount.error?.code === 'EMAIL_IN_USE') && (
         <Button label="Sign in instead" variant="tint" onPress={returnToSignIn} />
       )}
       <TermsNotice />

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { getDeviceTimeZone } from '../../../format/timeZones';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCreateCommand } from '../../../hooks/actions/useCreateCommand';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useMembershipWait } from './useMembershipWait';
 
 interface CreateGroupSheetProps {
@@ -16,6 +17,7 @@ interface CreateGroupSheetProps {
 
 /** Stays mounted while closed, so that dismissing it keeps the typed name. */
 export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps): ReactElement {
+  const navigation = useAppNavigation();
   const createGroup = useCreateCommand(
     'createGroup',
     (input, { groupId }) => ({ name: 'editGroup', input: { ...input, groupId } }),
@@ -25,7 +27,11 @@ export function CreateGroupSheet({ isVisible, onClose }: CreateGroupSheetProps):
     resolver: createSchemaResolver(createGroupSchema),
     defaultValues: { name: '', emoji: DEFAULT_GROUP_EMOJI },
   });
-  const { isWaiting, waitForMembership } = useMembershipWait(resetAndClose);
+  const { isWaiting, waitForMembership } = useMembershipWait(groupId => {
+    resetAndClose();
+    navigation.navigate('GroupHome', { groupId });
+    navigation.navigate('GroupSetup', { groupId, step: 'members' });
+  });
 
   function resetAndClose(): void {
     form.reset();

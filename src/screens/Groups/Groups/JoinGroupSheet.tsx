@@ -12,6 +12,7 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { TextField } from '../../../components/ui/TextField/TextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useStyles } from '../../../theme';
 import { showToast } from '../../../toast/showToast';
@@ -26,6 +27,7 @@ interface JoinGroupSheetProps {
 /** Stays mounted while closed, so that dismissing it keeps the typed code. */
 export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
   const memberships = useMyMemberships().documents;
   const joinGroup = useCommand('joinGroup', { errorDisplay: 'inline' });
   const form = useForm<JoinGroupInput>({
@@ -33,9 +35,10 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
     defaultValues: { inviteCode: '' },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'inviteCode' });
-  const { isWaiting, waitForMembership } = useMembershipWait(() => {
+  const { isWaiting, waitForMembership } = useMembershipWait(groupId => {
     form.reset();
     onClose();
+    navigation.navigate('GroupHome', { groupId });
   });
 
   const submitForm = form.handleSubmit(async input => {

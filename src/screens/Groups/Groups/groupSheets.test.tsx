@@ -10,8 +10,20 @@ import { GroupsScreen } from './GroupsScreen';
 
 jest.useFakeTimers();
 
+let navigationActions;
+
+function listSecondGroup({ database }) {
+  return act(async () =>
+    database.setQueryResult(buildMyMembershipsQuery('user-1'), [
+      buildMembership({ groupId: 'group-1' }),
+      buildMembership({ groupId: 'group-2' }),
+    ]),
+  );
+}
+
 async function fillSheet(buttonLabel, fieldLabel, text) {
-  const { services } = await renderScreen(GroupsScreen, { services: createGroupServices() });
+  const services = createGroupServices();
+  ({ navigationActions } = await renderScreen(GroupsScreen, { services }));
   services.commands.runCommand.mockResolvedValue({ groupId: 'group-2' });
   await pressControl(buttonLabel);
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
@@ -66,14 +78,21 @@ describe('Create group', () => {
     await pressControl('Create group');
     expect(screen.getByLabelText('Create group')).toBeBusy();
 
-    await act(async () =>
-      services.database.setQueryResult(buildMyMembershipsQuery('user-1'), [
-        buildMembership({ groupId: 'group-1' }),
-        buildMembership({ groupId: 'group-2' }),
-      ]),
-    );
+    await listSecondGroup(services);
 
     expect(screen.queryByLabelText('Group name')).toBeNull();
+  });
+
+  it('opens the setup above the new group', async () => {
+    const services = await enterName('Flat 4');
+    await pressControl('Create group');
+
+    await listSecondGroup(services);
+
+    expect(navigationActions.map(({ payload }) => payload.name)).toEqual([
+      'GroupHome',
+      'GroupSetup',
+    ]);
   });
 
   it('closes 5 seconds after the reply without a listener update', async () => {
@@ -110,16 +129,28 @@ describe('Join by code', () => {
     expect(screen.queryByText(/offline/i, { includeHiddenElements: true })).toBeNull();
   });
 
-  it.each([' abcd-2345 ', 'Join “Home” on Tallystar! Enter ABCD2345'])(
-    'sends %j as ABCD2345',
-    async text => {
-      const services = await enterCode(text);
+  it.each([
+    ' abcd-2345 ',
+    'Join “Home” on Tallystar! Enter ABCD2345',
+    'https://links.example.com/join#code=ABCD2345',
+  ])('sends %j as ABCD2345', async text => {
+    const services = await enterCode(text);
 
-      await pressControl('Join group');
+    await pressControl('Join group');
 
-      expect(listSentCommands(services)).toEqual([['joinGroup', { inviteCode: 'ABCD2345' }]]);
-    },
-  );
+    expect(listSentCommands(services)).toEqual([['joinGroup', { inviteCode: 'ABCD2345' }]]);
+  });
+
+  it('opens the joined group', async () => {
+    const services = await enterCode('ABCD2345');
+    await pressControl('Join group');
+
+    await listSecondGroup(services);
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'GroupHome', params: { groupId: 'group-2' } } },
+    ]);
+  });
 
   it('rejects a code of 7 characters without a request', async () => {
     const services = await enterCode('ABCD234');

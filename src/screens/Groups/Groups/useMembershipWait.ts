@@ -12,13 +12,15 @@ interface MembershipWait {
  * Calls `onFinish` once the user's memberships include the awaited group, or after a timeout. A
  * sheet that closed on the command's reply could reveal a list without the group.
  */
-export function useMembershipWait(onFinish: () => void): MembershipWait {
+export function useMembershipWait(onFinish: (groupId: string) => void): MembershipWait {
   const [awaitedGroupId, setAwaitedGroupId] = useState<string | null>(null);
   const isWaiting = awaitedGroupId !== null;
   const isListed = useMyMemberships().documents.some(({ groupId }) => groupId === awaitedGroupId);
   const finishWait = useEffectEvent(() => {
-    setAwaitedGroupId(null);
-    onFinish();
+    if (isWaiting) {
+      setAwaitedGroupId(null);
+      onFinish(awaitedGroupId);
+    }
   });
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type { SetupStep } from '@tallystar/domain';
 import Check from 'lucide-react-native/icons/check';
 import Gift from 'lucide-react-native/icons/gift';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,41 +16,35 @@ import type { SetupProgress } from './useGroupSetup';
 
 interface SetupChecklistProps {
   progress: SetupProgress;
-  onAddTasks: () => void;
-  onAddReward: () => void;
-  onInvite: () => void;
+  onOpenStep(step: SetupStep): void;
 }
 
-export function SetupChecklist({
-  progress,
-  onAddTasks,
-  onAddReward,
-  onInvite,
-}: SetupChecklistProps): ReactElement {
+/** Leads back to the steps of the setup that were skipped. */
+export function SetupChecklist({ progress, onOpenStep }: SetupChecklistProps): ReactElement {
   const styles = useStyles(buildStyles);
   const steps = [
     {
+      step: 'members',
+      title: 'Add people',
+      subtitle: 'Invite them, or add a child',
+      icon: UserPlus,
+      isDone: progress.hasMember,
+    },
+    {
+      step: 'tasks',
       title: 'Add tasks',
       subtitle: 'Ways to earn stars',
       icon: ListChecks,
       isDone: progress.hasTask,
-      onPress: onAddTasks,
     },
     {
+      step: 'rewards',
       title: 'Add a reward',
       subtitle: 'Something to save for',
       icon: Gift,
       isDone: progress.hasReward,
-      onPress: onAddReward,
     },
-    {
-      title: 'Invite people',
-      subtitle: 'They join with a code',
-      icon: UserPlus,
-      isDone: progress.hasMember,
-      onPress: onInvite,
-    },
-  ];
+  ] as const;
   const doneCount = steps.filter(({ isDone }) => isDone).length;
 
   return (
@@ -63,7 +58,7 @@ export function SetupChecklist({
         </AppText>
       </View>
       <ListCard style={styles.steps}>
-        {steps.map(({ title, subtitle, icon, isDone, onPress }) =>
+        {steps.map(({ step, title, subtitle, icon, isDone }) =>
           isDone ? (
             <ListRow
               key={title}
@@ -79,7 +74,7 @@ export function SetupChecklist({
               subtitle={subtitle}
               leading={<IconTile icon={icon} />}
               hasChevron
-              onPress={onPress}
+              onPress={() => onOpenStep(step)}
             />
           ),
         )}

@@ -21,7 +21,7 @@ import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { AdminLinks } from './AdminLinks';
 import { buildTaskListRows, type TaskListRow } from './buildTaskListRows';
-import { GroupSetupGuide } from './GroupSetupGuide';
+import { SetupChecklist } from './SetupChecklist';
 import { TaskListEmptyState } from './TaskListEmptyState';
 import { buildStyles } from './TaskListScreen.styles';
 import { TaskListToolbar } from './TaskListToolbar';
@@ -137,7 +137,12 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
               paging={paging}
               label={hasSearchText ? 'Search older tasks' : undefined}
             />
-            <GroupSetupGuide groupId={groupId} progress={setupProgress} now={now} />
+            {setupProgress && (
+              <SetupChecklist
+                progress={setupProgress}
+                onOpenStep={step => navigation.navigate('GroupSetup', { groupId, step })}
+              />
+            )}
             {isAdmin && isDefaultView && !isNewGroup && (
               <AdminLinks groupId={groupId} onOpenArchive={() => setFilter('archived')} />
             )}
