@@ -12,6 +12,7 @@ const services = createReleaseServices({
     appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
   },
   links: {
+    appLinkBaseUrl: `https://${process.env.EXPO_PUBLIC_LINK_HOST}`,
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
     supportUrl: process.env.EXPO_PUBLIC_SUPPORT_URL,

@@ -26,6 +26,7 @@ import {
 } from './offlineSwitch';
 import { guardCalendar, guardPhotoPicker, guardScheduler } from './permissionSwitches';
 import { pollMissingEntitlement } from './pollMissingEntitlement';
+import { shiftMessageTimes } from './simulatedClock';
 import { trackListeners, type TrackedDatabase } from './trackListeners';
 
 export interface DevPlatform {
@@ -57,7 +58,10 @@ function createEmulatorServices(
     ...services,
     database: trackListeners(
       guardDatabase(
-        flushAfterListenerErrors(pollMissingEntitlement(services.database), clients),
+        flushAfterListenerErrors(
+          pollMissingEntitlement(shiftMessageTimes(services.database)),
+          clients,
+        ),
         clients.firestore,
       ),
       clients.firestore,
@@ -82,6 +86,7 @@ function createAccountServices(
     billing: createFakeBillingService(backendServices.commands),
     push: createPushService({ ...backendServices, ...deviceServices }),
     links: {
+      appLinkBaseUrl: `${FUNCTIONS_EMULATOR_URL}/serveLinkPage`,
       termsUrl: 'https://example.com/terms',
       privacyUrl: `${FUNCTIONS_EMULATOR_URL}/servePrivacyPage`,
       supportUrl: 'https://example.com/support',

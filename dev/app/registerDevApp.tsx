@@ -3,14 +3,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { App } from '../../src/App';
 import { runBackgroundRefresh } from '../../src/redux/device/runBackgroundRefresh';
 import { rootNavigationRef } from '../../src/routes/navigationRef';
+import { reportFailures } from '../../src/services/errorReporter/reportFailures';
 import { createDevServices, type DevPlatform, type DevServices } from './createDevServices';
 import { loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
 import { getActiveServices } from './getActiveServices';
 import { DevMenuOverlay } from './menu/DevMenuOverlay';
+import { restoreClockOffset, syncClockOffset } from './simulatedClock';
 
 async function startServices(platform: DevPlatform): Promise<DevServices> {
-  await loadDevSettings();
+  await Promise.all([loadDevSettings(), restoreClockOffset()]);
   const services = createDevServices(platform);
+  void reportFailures(services.errorReporter, 'syncClockOffset', [syncClockOffset()]);
   // End-to-end tests sign in, open screens and set the switches through this global.
   Object.assign(globalThis, {
     tallystar: {
@@ -18,6 +21,7 @@ async function startServices(platform: DevPlatform): Promise<DevServices> {
         return getActiveServices(services);
       },
       navigation: rootNavigationRef,
+      runBackgroundRefresh: () => runBackgroundRefresh(services),
       setOffline,
       setPermissionDenied,
     },

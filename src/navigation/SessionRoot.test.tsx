@@ -14,6 +14,7 @@ import { rootNavigationRef } from '../routes/navigationRef';
 import { showToast } from '../toast/showToast';
 
 const LOCK_TEXT = 'Enter your PIN.';
+const SIGN_IN_URL = 'https://links.example.com/sign-in#code=ABCD2345ABCD2345';
 
 let services;
 
@@ -59,6 +60,17 @@ describe('with a child in front', () => {
     expect(screen.getByText('Leo')).toBeOnTheScreen();
   });
 
+  it("passes no link to the parent's login before their PIN", async () => {
+    services.auth.isEmailVerified.mockResolvedValue(false);
+    await pressNotification(TEST_USER);
+
+    await act(async () => services.incomingLinks.emitUrl(SIGN_IN_URL));
+    expect(services.auth.reauthenticateWithMagicLink).not.toHaveBeenCalled();
+
+    await enterPin();
+    expect(services.auth.reauthenticateWithMagicLink).toHaveBeenCalled();
+  });
+
   it('names the delay after five wrong PINs', async () => {
     await pressNotification(TEST_USER);
 
@@ -87,6 +99,12 @@ describe('with a child in front', () => {
     await pressControl('Back');
 
     expect(getRouteName()).toBe('Today');
+  });
+
+  it('names a sibling whose login has ended', async () => {
+    await act(async () => services.getSlotServices(2).auth.setUser(null));
+
+    expect(screen.getByText('Mia was signed out on this device')).toBeOnTheScreen();
   });
 
   it('makes an adult who signs in choose a PIN', async () => {

@@ -3,7 +3,6 @@ import { AppProviders } from '../AppProviders';
 import { useAccountPrompts } from '../components/family/AccountPrompts/useAccountPrompts';
 import { CloseSignInButton } from '../components/family/CloseSignInButton/CloseSignInButton';
 import { IdleLock } from '../components/family/IdleLock/IdleLock';
-import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
 import { SignInActionsContext, useSignInFlow } from '../hooks/accounts/useSignInFlow';
 import {
   PressedNotificationContext,
@@ -17,17 +16,7 @@ import { SignedInRoot } from './SignedInRoot';
 import { SignedOutRoot } from './SignedOutRoot';
 import { SignInLinkProvider } from './SignInLinkProvider';
 
-interface ActiveSessionRootProps {
-  device: Device;
-  signInLink: PendingSignInLink;
-}
-
-interface SessionRootProps {
-  services: Services;
-  signInLink: PendingSignInLink;
-}
-
-function ActiveSessionRoot({ device, signInLink }: ActiveSessionRootProps): ReactElement {
+function ActiveSessionRoot({ device }: { device: Device }): ReactElement {
   const { accounts, activeAccount, activeSession, isLocked } = device;
   const signInFlow = useSignInFlow(activeSession.services, activeAccount?.user.id);
   const { accountActions, prompt } = useAccountPrompts(device);
@@ -36,7 +25,7 @@ function ActiveSessionRoot({ device, signInLink }: ActiveSessionRootProps): Reac
   return (
     <IdleLock device={device}>
       <AppProviders device={device} accountActions={accountActions}>
-        <SignInLinkProvider link={signInLink} isSignInPending={signInFlow.isPending || isLocked}>
+        <SignInLinkProvider isPaused={signInFlow.isPending || isLocked}>
           {activeAccount && !signInFlow.isPending ? (
             <PinGate key={activeAccount.user.id} account={activeAccount} isLocked={isLocked}>
               <PressedNotificationContext value={pressedNotification}>
@@ -59,7 +48,7 @@ function ActiveSessionRoot({ device, signInLink }: ActiveSessionRootProps): Reac
 }
 
 /** Opens every account's session, and shows the screens of the one in front. */
-export function SessionRoot({ services, signInLink }: SessionRootProps): ReactElement | null {
+export function SessionRoot({ services }: { services: Services }): ReactElement | null {
   const device = useSessionManager(services);
-  return device && <ActiveSessionRoot device={device} signInLink={signInLink} />;
+  return device && <ActiveSessionRoot device={device} />;
 }

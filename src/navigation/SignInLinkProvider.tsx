@@ -6,7 +6,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import type { PendingSignInLink } from '../hooks/accounts/usePendingSignInLink';
 import {
   SignInLinkHandlerContext,
   type SignInLinkHandler,
@@ -14,10 +13,11 @@ import {
 import { useVerificationLink } from '../hooks/accounts/useVerificationLink';
 import { useServices } from '../hooks/common/useServices';
 import { useUserId } from '../hooks/common/useUserId';
+import { usePendingCode } from '../hooks/links/usePendingCode';
 
 interface SignInLinkProviderProps {
-  link: PendingSignInLink;
-  isSignInPending: boolean;
+  /** Holds a link back during a sign-in, and while the account is locked. */
+  isPaused: boolean;
   children: ReactNode;
 }
 
@@ -30,17 +30,14 @@ function useIsSessionConfirmed(): boolean {
 }
 
 /**
- * Passes `link` once to the enabled `useSignInLinkHandler`: the signed-out stack's, or an open
- * reauthentication prompt's. Any other link can only verify the current user's email.
+ * Passes a sign-in link once to the enabled `useSignInLinkHandler`: the signed-out stack's, or an
+ * open reauthentication prompt's. Any other link can only verify the current user's email.
  */
-export function SignInLinkProvider({
-  link,
-  isSignInPending,
-  children,
-}: SignInLinkProviderProps): ReactElement {
+export function SignInLinkProvider({ isPaused, children }: SignInLinkProviderProps): ReactElement {
+  const link = usePendingCode('signIn');
   const handlerRef = useRef<SignInLinkHandler | null>(null);
   const verificationLink = useVerificationLink();
-  const canDeliver = useIsSessionConfirmed() && !isSignInPending;
+  const canDeliver = useIsSessionConfirmed() && !isPaused;
 
   const deliverCode = useEffectEvent((code: string) => {
     link.clearCode();

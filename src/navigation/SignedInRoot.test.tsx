@@ -5,7 +5,7 @@ import { createAccountServices, renderApp, setProfile } from '../../tests/suppor
 import { TEST_USER } from '../../tests/support/testServices';
 import { showToast } from '../toast/showToast';
 
-const SIGN_IN_URL = 'tallystar://sign-in?code=ABCD2345EFGH6789';
+const SIGN_IN_URL = 'https://links.example.com/sign-in#code=ABCD2345EFGH6789';
 
 async function renderWithoutProfile(user = TEST_USER) {
   const services = createAccountServices(user);

@@ -1,7 +1,30 @@
 import { getDay, getDayBounds, getEnrollmentId, IDLE_LOCK_TIMEOUT_MS } from '@tallystar/domain';
 import { backend, expect, getVisibleText, openScreen, setOffline, test } from './support/fixtures';
-import { getButton, getField, readDeviceStorage } from './support/interactions';
-import { addChildToDevice, enterPin, openSwitcher } from './support/sharedDevice';
+import { getButton, getField } from './support/interactions';
+
+async function enterPin(page, pin = '2580') {
+  await expect(page.getByLabel('0 of 4 digits entered')).toBeVisible();
+  for (const digit of pin) {
+    await getButton(page, digit).click();
+  }
+}
+
+/** Taps "Use on this device". The parent chooses their PIN with the first child. */
+async function addChildToDevice(page, { groupId, userId }, { isFirst }) {
+  await openScreen(page, 'ManagedDevices', { groupId, userId });
+  await getButton(page, 'Use on this device').click();
+  if (isFirst) {
+    await enterPin(page);
+    await enterPin(page);
+  }
+  await expect(page.getByRole('button', { name: /^Switch to/ })).toBeVisible();
+  await getButton(page, 'Back').click();
+}
+
+async function openSwitcher(page) {
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('button', { name: /^Switch account/ }).click();
+}
 
 async function addChildWithTask(group, displayName, title) {
   const userId = await backend.addManagedMember(group, { displayName });
@@ -28,15 +51,18 @@ async function openFamilyDevice(openApp) {
   return { page, group, children };
 }
 
+async function readUserStorage(page, userId) {
+  const items = await page.evaluate(() => Object.entries(localStorage));
+  return items.filter(([key]) => key.includes(`/users/${userId}/`)).join();
+}
+
 async function getEnrollmentState({ enrollmentId }) {
   return (await backend.getDocument('enrollments', enrollmentId)).state;
 }
 
 test("a child's offline tick is sent while a sibling is in front", async ({ openApp }) => {
   const { page, children } = await openFamilyDevice(openApp);
-  await expect
-    .poll(() => readDeviceStorage(page))
-    .toMatch(new RegExp(`${children[1].userId}/queryResults/[^:]*tasks`));
+  await expect.poll(() => readUserStorage(page, children[1].userId)).toContain('Brush teeth');
   await setOffline(page, true);
   await page.reload();
 

@@ -1,5 +1,4 @@
 import { act, render } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { buildMyMembershipsQuery } from '../../src/queries/groupQueries';
 import { createTestServices, TEST_USER } from './testServices';
@@ -32,15 +31,10 @@ export function createAccountServices(user) {
 }
 
 /** Launches the whole app. The returned `emitUrl` opens a link while it is running. */
-export async function renderApp(services, { initialUrl = null } = {}) {
-  const urlListeners = new Set();
-  Linking.getInitialURL.mockResolvedValue(initialUrl);
-  Linking.addEventListener.mockImplementation((_eventName, listener) => {
-    urlListeners.add(listener);
-    return { remove: () => urlListeners.delete(listener) };
-  });
+export async function renderApp(services, { initialUrl } = {}) {
+  services.incomingLinks.emitUrl(initialUrl);
 
   render(<App services={services} />);
   await act(async () => {});
-  return { emitUrl: url => act(async () => urlListeners.forEach(listener => listener({ url }))) };
+  return { emitUrl: url => act(async () => services.incomingLinks.emitUrl(url)) };
 }

@@ -18,6 +18,7 @@ import {
   listLoginActions,
   listPermissionActions,
   listPurchaseActions,
+  listSimulationActions,
   listSubscriptionActions,
 } from './listMenuActions';
 
@@ -54,7 +55,12 @@ export function DevMenu({ services: rootServices, onClose }: DevMenuProps): Reac
       <ActionChips
         title="Sign in as"
         role="radio"
-        actions={listLoginActions(services, userId)}
+        actions={listLoginActions(rootServices, userId)}
+        onActionStart={onClose}
+      />
+      <ActionChips
+        title="Simulate"
+        actions={listSimulationActions(rootServices)}
         onActionStart={onClose}
       />
       <ListCard>

@@ -90,11 +90,11 @@ export function startSessionManager(
     if (!slot || slot === active.slot) {
       return;
     }
-    const previousStore = active.slot.session.store;
+    const { dispatch } = slot.session.store;
     // The appearance is the device's, and only the active store has its latest value.
-    slot.session.store.dispatch(appearanceChanged(selectAppearance(previousStore.getState())));
-    // The signed-out screens have shown their notice.
-    previousStore.dispatch(sessionEnded(null));
+    dispatch(appearanceChanged(selectAppearance(active.slot.session.store.getState())));
+    // A free slot's notice is about its previous user.
+    dispatch(sessionEnded(null));
     active = { slot, isLocked: slot.pin !== null, initialRoutes };
   }
 
@@ -129,11 +129,14 @@ export function startSessionManager(
       enqueueTransition(async () => activateSlot(findAccountSlot(pool, lastUnlockedUserId))),
 
     async addAccount(signIn) {
-      throwIfError(findDeviceAccountLimitError(pool.listAccounts().length));
       const slot = await changeState(() => pool.openFreeSlot());
       await signIn(slot.session.services.auth);
       // Waits for the transition that the sign-in has enqueued.
       await enqueue('state', () => Promise.resolve());
+      // Only the sign-in shows whether the user is new to the device, and so counts toward the limit.
+      if (!slot.session.user) {
+        throwIfError(findDeviceAccountLimitError(pool.listAccounts().length));
+      }
     },
 
     async signOut(session, options) {

@@ -184,6 +184,10 @@ describe('with 8 accounts', () => {
     expect(selectSessionEndReason(device.activeSession.store.getState())).toBe('deviceFull');
   });
 
+  it('accepts a new pairing of one of them', async () => {
+    await expect(addUser(users[5])).resolves.toBeUndefined();
+  });
+
   it('lets one of them sign in again', async () => {
     await device.signIn(users[5]);
 

@@ -67,7 +67,17 @@
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
         <category android:name="android.intent.category.BROWSABLE" />
-        <data android:scheme="tallystar" />
+        <data android:scheme="tallystar" android:host="join" />
+      </intent-filter>
+      <intent-filter android:autoVerify="true">
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="https" />
+        <data android:host="${linkHost}" />
+        <data android:path="/sign-in" />
+        <data android:path="/pair" />
+        <data android:path="/join" />
       </intent-filter>
     </activity>
     <!-- CrashReportingModule sends the reports, except those from a child's use. -->

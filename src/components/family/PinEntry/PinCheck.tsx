@@ -21,6 +21,7 @@ function formatDelay(seconds: number): string {
 export function PinCheck({ onVerified, ...entryProps }: PinCheckProps): ReactElement {
   const { activeAccount, verifyPin } = useDevice();
   const delaySeconds = usePinDelay(activeAccount?.pin);
+  const isDelayed = delaySeconds > 0;
   const [error, setError] = useState<string | null>(null);
 
   const verification = useAsyncAction(async (pin: string) => {
@@ -35,12 +36,8 @@ export function PinCheck({ onVerified, ...entryProps }: PinCheckProps): ReactEle
     <PinEntry
       {...entryProps}
       text="Enter your PIN."
-      error={
-        delaySeconds > 0
-          ? `Too many wrong tries.\nTry again in ${formatDelay(delaySeconds)}.`
-          : error
-      }
-      disabled={delaySeconds > 0}
+      error={isDelayed ? 'Too many wrong tries.' : error}
+      countdownText={isDelayed ? `Try again in ${formatDelay(delaySeconds)}.` : undefined}
       onSubmit={verification.run}
     />
   );

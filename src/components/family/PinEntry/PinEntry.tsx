@@ -16,7 +16,8 @@ export interface PinEntryProps {
   text: string;
   /** Replaces `text` until the next digit. */
   error: string | null;
-  disabled?: boolean;
+  /** Disables the keypad. It changes every second, so it is not announced. */
+  countdownText?: string;
   /** Called after the last digit. The digits clear when it settles. */
   onSubmit(pin: string): Promise<unknown>;
   onBack?(): void;
@@ -28,7 +29,7 @@ export function PinEntry({
   title,
   text,
   error,
-  disabled = false,
+  countdownText,
   onSubmit,
   onBack,
   footer,
@@ -79,6 +80,7 @@ export function PinEntry({
           style={styles.message}
         >
           {visibleError ?? text}
+          {countdownText && `\n${countdownText}`}
         </AppText>
         <View
           accessible
@@ -92,7 +94,7 @@ export function PinEntry({
       </View>
       <View style={styles.body}>
         <PinKeypad
-          disabled={disabled}
+          disabled={countdownText !== undefined}
           onDigit={appendDigit}
           onDelete={() => setDigits(digits.slice(0, -1))}
         />

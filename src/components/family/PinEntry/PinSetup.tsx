@@ -1,4 +1,3 @@
-import { PIN_LENGTH } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useDevice } from '../../../hooks/session/useDevice';
@@ -30,7 +29,7 @@ export function PinSetup({ onSaved, ...entryProps }: PinSetupProps): ReactElemen
       title={firstPin === null ? 'Choose a PIN' : 'Enter it again'}
       text={
         firstPin === null
-          ? `${PIN_LENGTH} digits that keep others on this device out of your account.`
+          ? 'It keeps others on this device\nout of your account.'
           : "So we know it's the one you meant."
       }
       error={hasMismatch ? "Those didn't match. Choose your PIN again." : null}

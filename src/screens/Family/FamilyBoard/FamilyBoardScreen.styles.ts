@@ -19,12 +19,12 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     paddingHorizontal: spacing.gutter / 2,
   },
+  singleColumn: { justifyContent: 'center' },
   column: {
     maxWidth: MAX_COLUMN_WIDTH,
     paddingHorizontal: spacing.gutter / 2,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
   },
 }));

@@ -25,7 +25,13 @@ export function FamilyBoardScreen(): ReactElement {
     <View style={styles.screen}>
       <BoardHeader isWide={maxColumnCount > 1} />
       {!isOnline && <OfflineBanner message="Offline · Ticks will send later" />}
-      <ScrollView contentContainerStyle={[styles.columns, { paddingBottom }]}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.columns,
+          columnCount === 1 && styles.singleColumn,
+          { paddingBottom },
+        ]}
+      >
         {boardAccounts.map(account => (
           <View key={account.user.id} style={[styles.column, { width: `${100 / columnCount}%` }]}>
             <ColumnProvider account={account}>

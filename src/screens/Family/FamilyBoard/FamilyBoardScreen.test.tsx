@@ -1,0 +1,70 @@
+import { DomainError } from '@tallystar/domain';
+import { act, screen, within } from '@testing-library/react-native';
+import { pressControl } from '../../../../tests/support/interactions';
+import {
+  enterPin,
+  getRouteName,
+  openSwitcher,
+  renderSharedDevice,
+} from '../../../../tests/support/renderSharedDevice';
+import { CHILD_USER, SIBLING_USER } from '../../../../tests/support/sharedDevice';
+import { TEST_USER } from '../../../../tests/support/testServices';
+import { buildMessageWrite } from '../../../../tests/support/writeContents';
+import { findDevice } from '../../../redux/device/sharedSessionManager';
+import { enqueueEntry } from '../../../redux/outbox/enqueueEntry';
+import { rootNavigationRef } from '../../../routes/navigationRef';
+
+let services;
+
+const getActiveUser = () => findDevice(services).activeSession.user;
+const pressBack = () => act(async () => rootNavigationRef.goBack());
+
+// Each test starts on the board, which the parent has opened.
+beforeEach(async () => {
+  services = await renderSharedDevice({ lastUser: TEST_USER });
+  await enterPin();
+  await openSwitcher();
+  await pressControl('Family board');
+});
+
+it('has a column for each account without a PIN', () => {
+  const testIds = screen.getAllByTestId(/^board-column/).map(({ props }) => props.testID);
+
+  expect(testIds).toEqual(['board-column-child-1', 'board-column-child-2']);
+});
+
+it("leads Back to a child's Today", async () => {
+  await pressBack();
+
+  expect([getActiveUser(), getRouteName()]).toEqual([CHILD_USER, 'Today']);
+});
+
+describe('with a failed outbox entry of the second child', () => {
+  beforeEach(async () => {
+    const { session } = findDevice(services).accounts[2];
+    session.services.database.createMessage.mockRejectedValue(
+      new DomainError('FORBIDDEN', 'stubbed failure'),
+    );
+    await act(() => session.store.dispatch(enqueueEntry(buildMessageWrite('Hello'))));
+  });
+
+  it('reports it in their column', () => {
+    const column = within(screen.getByTestId('board-column-child-2'));
+
+    expect(column.getByText(/didn't go through/)).toBeOnTheScreen();
+  });
+
+  it('opens the outbox as that child', async () => {
+    await pressControl('See why');
+
+    expect([getActiveUser(), getRouteName()]).toEqual([SIBLING_USER, 'Outbox']);
+  });
+
+  it('leads Back from the outbox to the board', async () => {
+    await pressControl('See why');
+
+    await pressBack();
+
+    expect(getRouteName()).toBe('FamilyBoard');
+  });
+});
