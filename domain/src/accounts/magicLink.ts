@@ -16,8 +16,6 @@ export const magicLinkCodeSchema = z.string().check(
   z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
 );
 
-export { formatCode as formatMagicLinkCode } from '../common/codes';
-
 const magicLinkPurposeSchema = z.enum(['signIn', 'verifyEmail', 'resetPassword', 'deleteAccount']);
 export type MagicLinkPurpose = z.infer<typeof magicLinkPurposeSchema>;
 

@@ -1,4 +1,5 @@
 import type { Membership } from '@tallystar/domain';
+import { removeGroupAbsenceDays } from '../absences/groupAbsenceDays';
 import { recordAvailabilityChange } from '../availability/availabilityChanges';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import { updateDocument } from '../database/documents';
@@ -14,5 +15,6 @@ export function endMembership(context: GroupTransactionContext, { id, userId }: 
     memberIds: group.memberIds.filter(memberId => memberId !== userId),
     adminIds: group.adminIds.filter(adminId => adminId !== userId),
   });
+  removeGroupAbsenceDays(context, userId);
   recordAvailabilityChange(context, { type: 'membershipEnd', userId });
 }

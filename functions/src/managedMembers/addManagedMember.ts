@@ -4,6 +4,7 @@ import {
   type AddManagedMemberInput,
   type CommandResult,
 } from '@tallystar/domain';
+import { addGroupAbsenceDays } from '../absences/groupAbsenceDays';
 import { ignoreAuthError } from '../accounts/ignoreAuthError';
 import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
 import { runGroupTransaction } from '../commands/transactions';
@@ -37,6 +38,7 @@ async function createProfileAndMembership(
     memberIds: [...group.memberIds, userId],
     nextColorIndex: group.nextColorIndex + 1,
   });
+  addGroupAbsenceDays(context, userId);
   return { userId };
 }
 

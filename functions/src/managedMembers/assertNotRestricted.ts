@@ -12,6 +12,7 @@ import type { Database } from '../database/database';
 const RESTRICTED_COMMANDS: Partial<Record<CommandName, 'caller' | 'target'>> = {
   createGroup: 'caller',
   joinGroup: 'caller',
+  previewInvitation: 'caller',
   leaveGroup: 'caller',
   setDisplayName: 'caller',
   deleteAccount: 'caller',

@@ -12,6 +12,7 @@ export const {
   setSubscription,
   createTestGroup,
   addMember,
+  addManagedMember,
   addTask,
   addReward,
   enrollAndSubmit,

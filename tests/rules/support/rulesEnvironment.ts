@@ -18,6 +18,9 @@ import { DEV_HOST, DEV_PORTS } from '../../../dev/emulatorConfig';
 /** When every signed-in client's session started. */
 export const SIGNED_IN_AT = Date.UTC(2027, 0, 1);
 
+/** When the client of `managedMember` used its pairing code. */
+export const PAIRED_AT = SIGNED_IN_AT - 60_000;
+
 const RULES_PATH = join(__dirname, '../../../firestore.rules');
 
 function buildMembership(groupId, userId, role, status = 'active') {
@@ -55,9 +58,11 @@ const clients = new Map();
 /** A Firestore client for `userId`, or a signed-out one for null. */
 function getClient(userId) {
   if (!clients.has(userId)) {
+    const claims =
+      userId === 'managedMember' ? { pairedAt: PAIRED_AT } : { email: `${userId}@example.com` };
     const context = userId
       ? environment.authenticatedContext(userId, {
-          email: `${userId}@example.com`,
+          ...claims,
           auth_time: SIGNED_IN_AT / 1000,
         })
       : environment.unauthenticatedContext();

@@ -17,6 +17,14 @@ const NOTICES: Record<SessionEndReason, { title: string; text?: string }> = {
     text: 'Ask a grown-up in your group for a new code.',
   },
   accountDeleted: { title: 'Your account has been deleted' },
+  deviceFull: {
+    title: 'This device is full',
+    text: 'Sign someone out before you add another person.',
+  },
+  pinMissing: {
+    title: 'You were signed out',
+    text: 'On a shared device your account needs a PIN. Sign in again to choose one.',
+  },
   loginExpired: {
     title: 'You were signed out',
     text: 'This happens when your password is changed, an admin signs out a child’s devices, or your account is deleted.',

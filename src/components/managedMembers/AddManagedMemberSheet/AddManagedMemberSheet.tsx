@@ -6,6 +6,7 @@ import {
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCreateCommand } from '../../../hooks/actions/useCreateCommand';
 import { useNow } from '../../../hooks/common/useNow';
@@ -24,7 +25,7 @@ interface AddManagedMemberSheetProps {
   groupId: string;
   isVisible: boolean;
   /** Called after `onClose`. */
-  onAdded(userId: string): void;
+  onAdded?(userId: string): void;
   onClose(): void;
 }
 
@@ -61,13 +62,15 @@ export function AddManagedMemberSheet({
 
   const submitForm = form.handleSubmit(async profile => {
     if (!hasConsent) {
+      // The keyboard would cover the checkbox and its error.
+      Keyboard.dismiss();
       return;
     }
     const outcome = await addMember.run({ groupId, ...profile });
     if (outcome.isSuccess) {
       form.reset(undefined, { keepDirtyValues: false });
       onClose();
-      onAdded(outcome.result.userId);
+      onAdded?.(outcome.result.userId);
     }
   });
 

@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import QrCodeSvg from 'react-native-qrcode-svg';
-import { useAppTheme, useStyles } from '../../../theme';
+import QrCodeSvg from 'react-qr-code';
+import { useStyles } from '../../../theme';
 import { buildStyles } from './QrCode.styles';
 
 interface QrCodeProps {
   value: string;
   /** Read by screen readers. */
   label: string;
-  size?: number;
 }
 
-const DEFAULT_SIZE = 200;
+const CODE_SIZE = 168;
 
 /** Black on white in both color schemes, because some scanners cannot read an inverted code. */
-export function QrCode({ value, label, size = DEFAULT_SIZE }: QrCodeProps): ReactElement {
-  const { spacing } = useAppTheme();
+export function QrCode({ value, label }: QrCodeProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
-      <QrCodeSvg value={value} size={size} quietZone={spacing.xl} />
+      <QrCodeSvg value={value} size={CODE_SIZE} level="M" />
     </View>
   );
 }

@@ -1,20 +1,11 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Smile from 'lucide-react-native/icons/smile';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useUserIdentity } from '../../../components/accounts/UserAvatar/useUserIdentity';
 import { CommandFormSheet } from '../../../components/forms/CommandFormSheet/CommandFormSheet';
-import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
-import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { AvatarPicker } from '../../../components/ui/AvatarPicker/AvatarPicker';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useAppTheme, useStyles } from '../../../theme';
-import { buildStyles } from './ProfileScreen.styles';
-
-const BADGE_ICON_SIZE = 14;
 
 export function EditAvatarButton(): ReactElement {
-  const { colors } = useAppTheme();
-  const styles = useStyles(buildStyles);
   const identity = useUserIdentity();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [selectedEmoji, setSelectedEmoji] = useState<string | null>(null);
@@ -34,12 +25,7 @@ export function EditAvatarButton(): ReactElement {
 
   return (
     <>
-      <AppPressable aria-label="Change avatar" onPress={openSheet}>
-        <Avatar {...identity} size="huge" />
-        <View style={styles.avatarBadge}>
-          <Pencil size={BADGE_ICON_SIZE} color={colors.text} />
-        </View>
-      </AppPressable>
+      <IconButton icon={Smile} label="Change avatar" onPress={openSheet} />
       <CommandFormSheet
         isVisible={isSheetVisible}
         title="Choose your avatar"

@@ -36,6 +36,16 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('saves an emoji avatar', async () => {
+  const { services } = await renderProfile();
+
+  await pressControl('Change avatar');
+  await pressControl('🦉', 'radio');
+  await pressControl('Save');
+
+  expect(listSentCommands(services)).toEqual([['setAvatarEmoji', { avatarEmoji: '🦉' }]]);
+});
+
 it('saves a trimmed display name', async () => {
   const { services } = await renderProfile();
 

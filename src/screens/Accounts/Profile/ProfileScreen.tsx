@@ -29,6 +29,7 @@ import { useServices } from '../../../hooks/common/useServices';
 import { useProfile } from '../../../hooks/session/useProfile';
 import { selectAppearance } from '../../../redux/appearance/appearanceSlice';
 import { useStyles } from '../../../theme';
+import { EditAvatarButton } from './EditAvatarButton';
 import { EditNameButton } from './EditNameButton';
 import { ExternalLinkRow } from './ExternalLinkRow';
 import { buildStyles } from './ProfileScreen.styles';
@@ -62,7 +63,14 @@ export function ProfileScreen(): ReactElement {
       header={
         <HeroBar
           title="Profile"
-          actions={profile && !isManaged && <EditNameButton displayName={profile.displayName} />}
+          actions={
+            profile && (
+              <>
+                <EditAvatarButton />
+                {!isManaged && <EditNameButton displayName={profile.displayName} />}
+              </>
+            )
+          }
         />
       }
     >

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { UserAvatar } from '../../../components/accounts/UserAvatar/UserAvatar';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
@@ -11,7 +12,6 @@ import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useAccountActions } from '../../../hooks/session/useAccountActions';
 import { useAppTheme, useStyles } from '../../../theme';
-import { EditAvatarButton } from './EditAvatarButton';
 import { buildStyles } from './ProfileScreen.styles';
 
 interface StatisticProps {
@@ -33,7 +33,11 @@ function Statistic({ label, count }: StatisticProps): ReactElement {
   );
 }
 
-export function ProfileSummary({ displayName }: { displayName?: string }): ReactElement {
+export function ProfileSummary({
+  displayName = 'Your account',
+}: {
+  displayName?: string;
+}): ReactElement {
   const styles = useStyles(buildStyles);
   const { colors, sizes } = useAppTheme();
   const { openSwitcher } = useAccountActions();
@@ -47,16 +51,18 @@ export function ProfileSummary({ displayName }: { displayName?: string }): React
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        <EditAvatarButton />
         <AppPressable
-          accessibilityHint="Opens the account switcher"
+          aria-label={`Switch account, ${displayName}`}
           onPress={openSwitcher}
-          style={styles.nameButton}
+          style={styles.switcherButton}
         >
-          <AppText variant="title" tone="onTint" isCentered style={styles.name}>
-            {displayName ?? 'Your account'}
-          </AppText>
-          <ChevronDown size={sizes.icon} color={colors.onTint} />
+          <UserAvatar size="huge" />
+          <View style={styles.nameRow}>
+            <AppText variant="title" tone="onTint" isCentered style={styles.name}>
+              {displayName}
+            </AppText>
+            <ChevronDown size={sizes.icon} color={colors.onTint} />
+          </View>
         </AppPressable>
         <AppText variant="caption" tone="onTint" isCentered style={styles.email}>
           {isManaged ? 'Child profile' : email}

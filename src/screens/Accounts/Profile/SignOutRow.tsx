@@ -7,6 +7,7 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { formatCount } from '../../../format';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useSignOut } from '../../../hooks/session/useSignOut';
 import { selectDraftCount } from '../../../redux/chat/channelsSlice';
 import { canDiscardEntry } from '../../../redux/outbox/outboxEntry';
@@ -14,6 +15,7 @@ import { selectUnsentEntries } from '../../../redux/outbox/outboxSelectors';
 
 export function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isManaged = useIsManaged();
   const unsentEntries = useAppSelector(selectUnsentEntries);
   const draftCount = useAppSelector(selectDraftCount);
   const writeCount = unsentEntries.filter(canDiscardEntry).length;
@@ -31,7 +33,11 @@ export function SignOutRow(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Sign out?"
-        message="Your groups and stars stay in your account. Reminders stop ringing on this phone until you sign in again."
+        message={
+          isManaged
+            ? "Your tasks and stars are safe. You'll need a code from a grown-up to sign in again."
+            : 'Your groups and stars stay in your account. Reminders stop ringing on this phone until you sign in again.'
+        }
         confirmLabel={hasPendingItems ? 'Sign out anyway' : 'Sign out'}
         cancelLabel="Stay signed in"
         isDestructive={hasPendingItems}

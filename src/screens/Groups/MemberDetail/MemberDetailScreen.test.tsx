@@ -3,6 +3,10 @@ import { buildApproval } from '../../../../tests/support/buildEnrollment';
 import { buildStatistics } from '../../../../tests/support/buildStatistics';
 import { buildTask } from '../../../../tests/support/buildTask';
 import { listSentCommands } from '../../../../tests/support/commandStubs';
+import {
+  createFamilyServices,
+  MANAGED_MEMBER_PARAMS,
+} from '../../../../tests/support/createFamilyServices';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -60,6 +64,19 @@ it('says when the member has left', async () => {
   await renderMember({ userId: 'user-9' });
 
   expect(screen.getByText("They're no longer in this group")).toBeOnTheScreen();
+});
+
+it("saves a managed member's duplicate name without its number", async () => {
+  const services = createFamilyServices({ displayName: 'Maya' });
+  await renderScreen(MemberDetailScreen, { services, params: MANAGED_MEMBER_PARAMS });
+
+  await pressControl('Name and avatar');
+  await pressControl('🐼', 'radio');
+  await pressControl('Save');
+
+  expect(listSentCommands(services)).toEqual([
+    ['editManagedMember', { ...MANAGED_MEMBER_PARAMS, displayName: 'Maya', avatarEmoji: '🐼' }],
+  ]);
 });
 
 describe('Mark done', () => {

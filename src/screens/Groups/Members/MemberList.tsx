@@ -16,6 +16,7 @@ import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/
 import { LeaveGroupRow } from '../../../components/groups/LeaveGroupRow/LeaveGroupRow';
 import { MemberMenu } from '../../../components/groups/MemberSheets/MemberMenu';
 import { sortMembers } from '../../../components/groups/MemberSheets/sortMembers';
+import { InviteCard } from '../../../components/links/InviteCard/InviteCard';
 import { useAddManagedMemberFlow } from '../../../components/managedMembers/AddManagedMemberSheet/useAddManagedMemberFlow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { CardList } from '../../../components/ui/CardList/CardList';
@@ -29,7 +30,6 @@ import { formatCount } from '../../../format';
 import { useNow } from '../../../hooks/common/useNow';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
-import { InviteCard } from './InviteCard';
 import { buildStyles } from './MemberList.styles';
 import { MemberListItem } from './MemberListItem';
 

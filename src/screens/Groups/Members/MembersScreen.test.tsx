@@ -100,7 +100,7 @@ describe('invite code', () => {
   it('shares an invitation that can be pasted into Join by code', async () => {
     const { services } = await renderMembers(createGroupServices({ role: 'admin' }));
 
-    await pressControl('Share code');
+    await pressControl('Share invite link');
 
     const [invitation] = services.share.shareText.mock.lastCall;
     expect(extractInviteCode(invitation)).toBe('ABCD2345');

@@ -1,7 +1,7 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ spacing }) => ({
-  content: { gap: spacing.md, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.lg },
   codeBlock: { gap: spacing.xxs },
   code: { letterSpacing: spacing.xxs },
 }));

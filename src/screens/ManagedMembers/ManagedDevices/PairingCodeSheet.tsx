@@ -1,4 +1,4 @@
-import { formatCode, type Membership } from '@tallystar/domain';
+import { buildAppLink, formatCode, type Membership } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/ui/AppText/AppText';
@@ -8,7 +8,7 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { QrCode } from '../../../components/ui/QrCode/QrCode';
 import { formatClockTime } from '../../../format';
 import { useNow } from '../../../hooks/common/useNow';
-import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
+import { useServices } from '../../../hooks/common/useServices';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ManagedDevices.styles';
 
@@ -22,8 +22,6 @@ interface PairingCodeSheetProps extends IssuedCode {
   onClose(): void;
 }
 
-const NARROW_QR_CODE_SIZE = 160;
-
 /** Shows `code` until a device pairs or the code expires. Open while mounted. */
 export function PairingCodeSheet({
   code,
@@ -33,8 +31,8 @@ export function PairingCodeSheet({
 }: PairingCodeSheetProps): ReactElement {
   const { displayName, pairingTimes = [] } = member;
   const styles = useStyles(buildStyles);
+  const { links } = useServices();
   const now = useNow();
-  const isNarrow = useIsNarrowWindow();
   const [initialPairingTimes] = useState(pairingTimes);
 
   function renderContent(): ReactElement {
@@ -59,9 +57,8 @@ export function PairingCodeSheet({
     return (
       <>
         <QrCode
-          value={code}
+          value={buildAppLink(links.appLinkBaseUrl, { type: 'pairing', code })}
           label="QR code of the pairing code"
-          size={isNarrow ? NARROW_QR_CODE_SIZE : undefined}
         />
         <View style={styles.codeBlock}>
           <AppText
@@ -79,7 +76,7 @@ export function PairingCodeSheet({
           </AppText>
         </View>
         <AppText tone="secondary" isCentered>
-          {`On ${displayName}'s device, open Tallystar, tap “I have a code” and enter this.`}
+          {`Scan it with ${displayName}'s device, or open Tallystar there and tap “I have a code”.`}
         </AppText>
       </>
     );
