@@ -13,8 +13,19 @@ export function assertTimeZone(timeZone: string, field: string): void {
   }
 }
 
+// Creating a formatter costs far more than using one, and each occurrence needs about 60 offsets.
+const offsetFormatters = new Map<string, Intl.DateTimeFormat>();
+
+function getOffsetFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    offsetFormatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
+  offsetFormatters.set(timeZone, formatter);
+  return formatter;
+}
+
 function getUtcOffsetMs(instant: number, timeZone: string): number {
-  const text = new Date(instant).toLocaleString('en-US', { timeZone, timeZoneName: 'longOffset' });
+  const text = getOffsetFormatter(timeZone).format(instant);
   const offset = /GMT([+-]\d\d:\d\d)/.exec(text)?.[1] ?? 'Z';
   // Midnight at offset +01:00 is one hour before the epoch.
   return -Date.parse(`1970-01-01T00:00${offset}`);

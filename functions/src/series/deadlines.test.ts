@@ -39,6 +39,16 @@ describe('frequencies', () => {
     ]);
   });
 
+  it('stays in every second week three years after the start', () => {
+    const recurrence = { frequency: 'weekly', interval: 2, weekdays: [1, 7] };
+
+    expect(listDeadlines(recurrence, '2027-02-03T18:00Z', 158).slice(-3)).toEqual([
+      '2030-01-28T18:00Z',
+      '2030-02-03T18:00Z',
+      '2030-02-11T18:00Z',
+    ]);
+  });
+
   it('continues on Friday from a first deadline on Wednesday', () => {
     const recurrence = { frequency: 'weekly', weekdays: [5] };
 

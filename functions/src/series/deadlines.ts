@@ -21,6 +21,16 @@ function getFrequencyOptions({ frequency, weekdays }: Recurrence, start: Date): 
   }
 }
 
+/**
+ * A start shortly before `date` that gives the same later dates as `start`, so that rrule need not
+ * iterate over an old series' whole past. A monthly series has few past dates, and keeps `start`.
+ */
+function getRecentStart({ frequency, interval }: Recurrence, start: Date, date: Date): Date {
+  const cycleMs = interval * 7 * DAY_MS;
+  const remainderMs = (date.getTime() - start.getTime()) % cycleMs;
+  return frequency === 'monthly' ? start : new Date(date.getTime() - remainderMs);
+}
+
 /** The deadlines of `schedule` after `time`, in order. `startAt` is one, whatever its weekday. */
 export function* iterateDeadlines(
   { recurrence, startAt }: Schedule,
@@ -38,7 +48,8 @@ export function* iterateDeadlines(
   const searchStart = new Date(
     Math.max(start.getTime(), convertToWallClock(time, timeZone) - DAY_MS),
   );
-  let date = new RRule({ ...options, dtstart: start }).after(searchStart);
+  const recentStart = getRecentStart(recurrence, start, searchStart);
+  let date = new RRule({ ...options, dtstart: recentStart }).after(searchStart);
   while (date) {
     const deadline = convertToInstant(date.getTime(), timeZone);
     if (deadline > time) {
