@@ -1,4 +1,4 @@
-import { groupInputSchema, listUnsubmittedUserIds, type Task } from '@tallystar/domain';
+import { groupInputSchema, type Task } from '@tallystar/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { Command } from '../commands/defineCommand';
 import { parseInput } from '../commands/parseInput';
@@ -6,9 +6,14 @@ import type { Database } from '../database/database';
 import { processDocuments, sumSummaries, type JobSummary } from '../jobs/processDocuments';
 import { runDocumentTransaction, type JobContext } from '../jobs/runDocumentTransaction';
 import { runResumableJob } from '../jobs/runResumableJob';
-import { openAvailabilityChanges, type AvailabilityChange } from './availabilityChanges';
+import {
+  affectsAnyUser,
+  openAvailabilityChanges,
+  type AvailabilityChange,
+} from './availabilityChanges';
 import { deleteMemberData } from './deleteMemberData';
-import { updateSeriesAssignees, updateTaskAssignees } from './updateAssignees';
+import { updateAllTasks } from './updateAllTasks';
+import { updateSeriesAssignees } from './updateAssignees';
 
 function listTaskQueries(database: Database, change: AvailabilityChange): Query<Task>[] {
   const groupTasks = database.tasks.where('groupId', '==', change.groupId);
@@ -33,10 +38,6 @@ function listTaskQueries(database: Database, change: AvailabilityChange): Query<
   }
 }
 
-function affectsAnyUser({ userId }: AvailabilityChange, userIds: string[] = []): boolean {
-  return userId === null || userIds.includes(userId);
-}
-
 function updateAllSeries(jobContext: JobContext, change: AvailabilityChange): Promise<JobSummary> {
   const { taskSeries } = jobContext.database;
   const query = taskSeries
@@ -50,29 +51,6 @@ function updateAllSeries(jobContext: JobContext, change: AvailabilityChange): Pr
     if (isAffected) {
       await runDocumentTransaction(jobContext, taskSeries, queriedSeries, (context, series) =>
         updateSeriesAssignees(context, series, change),
-      );
-    }
-  });
-}
-
-function updateAllTasks(
-  jobContext: JobContext,
-  query: Query<Task>,
-  change: AvailabilityChange,
-): Promise<JobSummary> {
-  return processDocuments(query, async queriedTask => {
-    const { absentUserIds, assignment } = queriedTask;
-    const userIds = [
-      ...listUnsubmittedUserIds(queriedTask),
-      ...absentUserIds,
-      ...(assignment?.userIds ?? []),
-    ];
-    if (affectsAnyUser(change, userIds)) {
-      await runDocumentTransaction(
-        jobContext,
-        jobContext.database.tasks,
-        queriedTask,
-        (context, task) => updateTaskAssignees(context, task, change),
       );
     }
   });

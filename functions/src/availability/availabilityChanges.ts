@@ -33,3 +33,7 @@ export function recordAvailabilityChange(
     createdAt: now,
   });
 }
+
+export function affectsAnyUser({ userId }: AvailabilityChange, userIds: string[] = []): boolean {
+  return userId === null || userIds.includes(userId);
+}

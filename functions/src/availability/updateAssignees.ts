@@ -1,6 +1,7 @@
 import {
   addNewMemberToSeries,
   applyAvailability,
+  FIRST_ROTATION_INDEX,
   listAddedEnrolleeIds,
   removeFormerMembers,
   setSeriesAssignment,
@@ -13,6 +14,7 @@ import type { GroupTransactionContext } from '../commands/commandContext';
 import { saveSeries } from '../series/seriesDocuments';
 import { transitionTask } from '../series/transitionTask';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
+import { saveTaskUpdates } from '../tasks/saveTaskUpdates';
 import { readTask } from '../tasks/taskDocuments';
 import type { AvailabilityChange } from './availabilityChanges';
 
@@ -44,6 +46,22 @@ export async function updateTaskAssignees(
 ): Promise<void> {
   const task = await transitionTask(context, storedTask, createTransition(context, change));
   notifyAboutPassedTurn(context, storedTask, task);
+}
+
+/** As `updateTaskAssignees`, for several tasks without a recurrence, and so without a rotation. */
+export function updateOneOffTaskAssignees(
+  context: GroupTransactionContext,
+  storedTasks: Task[],
+  change: AvailabilityChange,
+): Promise<void> {
+  const transition = createTransition(context, change);
+  return saveTaskUpdates(
+    context,
+    storedTasks.map(storedTask => ({
+      storedTask,
+      task: transition(storedTask, FIRST_ROTATION_INDEX),
+    })),
+  );
 }
 
 export async function updateSeriesAssignees(

@@ -1,4 +1,8 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+} from 'firebase-admin/firestore';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { readDocuments } from '../database/documents';
@@ -10,23 +14,39 @@ export interface JobContext {
 }
 
 /**
- * Runs `execute` in a transaction on the document's current state, which may no longer match the
- * query that found it. It does nothing once the document or its group is being deleted.
+ * Runs `execute` in a transaction on the documents' current state, which may no longer match the
+ * query that found them. It omits deleted documents, and does nothing while the group is deleted.
  */
-export function runDocumentTransaction<Document extends { id: string; groupId: string }>(
+export function runBatchTransaction<Document extends DocumentData>(
   { database, now }: JobContext,
+  groupId: string,
+  references: DocumentReference<Document>[],
+  execute: (context: GroupTransactionContext, documents: Document[]) => Promise<void> | void,
+): Promise<void> {
+  return runQueuedTransaction(database, groupId, async transaction => {
+    const [group, ...documents] = await readDocuments(
+      transaction,
+      database.groups.doc(groupId),
+      ...references,
+    );
+    if (group && !group.isDeleting) {
+      const existingDocuments = documents.filter(document => document !== undefined);
+      await execute({ database, transaction, group, now }, existingDocuments);
+    }
+  });
+}
+
+/** As `runBatchTransaction`, for one document. */
+export function runDocumentTransaction<Document extends { id: string; groupId: string }>(
+  jobContext: JobContext,
   collection: CollectionReference<Document>,
   { id, groupId }: Document,
   execute: (context: GroupTransactionContext, document: Document) => Promise<void> | void,
 ): Promise<void> {
-  return runQueuedTransaction(database, groupId, async transaction => {
-    const [group, document] = await readDocuments(
-      transaction,
-      database.groups.doc(groupId),
-      collection.doc(id),
-    );
-    if (document && group && !group.isDeleting) {
-      await execute({ database, transaction, group, now }, document);
-    }
-  });
+  return runBatchTransaction(
+    jobContext,
+    groupId,
+    [collection.doc(id)],
+    (context, [document]) => document && execute(context, document),
+  );
 }
