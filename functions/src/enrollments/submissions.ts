@@ -16,7 +16,7 @@ import {
 } from '@tallystar/domain';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { CommandContext, GroupCommandContext } from '../commands/commandContext';
-import { readDocuments, readQuery, updateDocument } from '../database/documents';
+import { readDocuments, updateDocument } from '../database/documents';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { payEnrollment } from './payEnrollment';
 import { saveTask } from './saveTask';
@@ -60,13 +60,19 @@ async function verifyPhotos(
   enrollmentId: string,
   photos: SubmittedPhoto[],
 ): Promise<void> {
-  const proofPhotos = await readQuery(
-    transaction,
-    database.proofPhotos.where('enrollmentId', '==', enrollmentId),
-  );
+  // A key with a slash would be a path, not a document id.
+  const references = photos
+    .filter(({ storageKey }) => !storageKey.includes('/'))
+    .map(({ storageKey }) => database.proofPhotos.doc(storageKey));
+  const proofPhotos = await readDocuments(transaction, ...references);
 
   function isStored({ storageKey, subtaskId }: SubmittedPhoto): boolean {
-    return proofPhotos.some(photo => photo.id === storageKey && photo.subtaskId === subtaskId);
+    return proofPhotos.some(
+      photo =>
+        photo?.id === storageKey &&
+        photo.enrollmentId === enrollmentId &&
+        photo.subtaskId === subtaskId,
+    );
   }
 
   const missingPhotoCount = photos.filter(photo => !isStored(photo)).length;
