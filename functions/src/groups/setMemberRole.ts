@@ -17,17 +17,17 @@ export async function setMemberRole(
     return;
   }
   // Only admins have these documents, so a promotion finds none.
-  const [fulfillmentReminders, calendarExports, adminNotifications] = await Promise.all([
+  const [fulfillmentReminders, fulfillmentExports, adminNotifications] = await Promise.all([
     readReferences(
       transaction,
       queryMemberReminders(database, target).where('targetType', '==', 'fulfillment'),
     ),
-    readQuery(transaction, queryMemberExports(database, target)),
+    readQuery(
+      transaction,
+      queryMemberExports(database, target).where('targetType', '==', 'fulfillment'),
+    ),
     readAdminNotifications(context, userId),
   ]);
-  const fulfillmentExports = calendarExports.filter(
-    ({ targetType }) => targetType === 'fulfillment',
-  );
 
   const adminIds =
     role === 'admin' ? [...group.adminIds, userId] : group.adminIds.filter(id => id !== userId);

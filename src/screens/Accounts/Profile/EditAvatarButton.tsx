@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useUserIdentity } from '../../../components/accounts/UserAvatar/useUserIdentity';
 import { CommandFormSheet } from '../../../components/forms/CommandFormSheet/CommandFormSheet';
 import { AvatarPicker } from '../../../components/ui/AvatarPicker/AvatarPicker';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { useCommand } from '../../../hooks/actions/useCommand';
 
 export function EditAvatarButton(): ReactElement {
