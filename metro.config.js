@@ -9,4 +9,10 @@ const publicVariables = Object.entries(process.env).filter(([name]) =>
 );
 config.cacheVersion = JSON.stringify(publicVariables.sort());
 
+// Babel compiles the imports, as in Jest. Expo's own transform adds a getter for each export and
+// helpers to each module, which is about 200 KB of bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;

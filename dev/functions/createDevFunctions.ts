@@ -43,7 +43,11 @@ export function createDevFunctions(dependencies: Dependencies): Record<string, H
         applyClockOffset(name, handler),
       ]),
     ),
-    advanceDay: onRequest(async (_request, response) => {
+    advanceDay: onRequest(async (request, response) => {
+      if (request.method !== 'POST') {
+        response.sendStatus(405);
+        return;
+      }
       await advanceClockByDay(database);
       response.sendStatus(204);
     }),

@@ -1,17 +1,31 @@
-import { buildRequirementSchema, isUpdateRequired, type BuildRequirement } from '@tallystar/domain';
+import {
+  buildRequirementSchema,
+  isUpdateRequired,
+  type AppBuild,
+  type BuildRequirement,
+} from '@tallystar/domain';
+import type { DatabaseReader } from '../database/DatabaseService';
+import type { ErrorReporter } from '../errorReporter/ErrorReporter';
 import { reportFailures } from '../errorReporter/reportFailures';
-import type { Services } from '../Services';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { parseStoredValue } from '../storage/parseStoredValue';
 import { STORAGE_VERSION } from '../storage/userStorage';
 
 const STORAGE_KEY = `${STORAGE_VERSION}/buildRequirement`;
+
+interface RequirementServices {
+  appBuild: AppBuild;
+  database: DatabaseReader;
+  errorReporter: ErrorReporter;
+  storage: KeyValueStorage;
+}
 
 /** The last known requirement, if the installed build does not meet it. Never rejects. */
 export async function loadUnmetRequirement({
   appBuild,
   errorReporter,
   storage,
-}: Services): Promise<BuildRequirement | null> {
+}: RequirementServices): Promise<BuildRequirement | null> {
   try {
     const storedText = await storage.getItem(STORAGE_KEY);
     const requirement = parseStoredValue<BuildRequirement>(storedText, buildRequirementSchema);
@@ -24,7 +38,7 @@ export async function loadUnmetRequirement({
 
 /** Reports and stores each change. A missing or malformed document requires nothing. */
 export function listenToUnmetRequirement(
-  { appBuild, database, errorReporter, storage }: Services,
+  { appBuild, database, errorReporter, storage }: RequirementServices,
   onChange: (requirement: BuildRequirement | null) => void,
 ): () => void {
   return database.listenToQuery(
