@@ -59,8 +59,8 @@ test('a tick that fails with TASK_FULL is reported until it is dismissed', async
   await backend.runCommand(group.creatorId, 'enrollInTask', { groupId: group.groupId, taskId });
 
   await setOffline(page, false);
-  await expect(notice).toContainText("didn't go through");
-  await page.screenshot({ path: '/tmp/team/shots/today-full.png' }); // TEMP
+  await expect(notice).toContainText('All spots are taken.');
+  await expect(getCircle(page)).toBeHidden();
   await page.reload();
   await expect(notice).toBeVisible();
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { joinDetails } from '../../../format';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useMembers } from '../../../hooks/groups/useMembers';
-import { useSeries } from '../../../hooks/series/useSeries';
+import { useNextTurnUserId } from '../../../hooks/series/useNextTurnUserId';
 import type { CompletionStatus } from '../../../hooks/tasks/completionStatus';
 import { useTaskCompletion } from '../../../hooks/tasks/useTaskCompletion';
 import { useStyles } from '../../../theme';
@@ -42,7 +42,7 @@ export function CompletableTaskRow({
   const styles = useStyles(buildStyles);
   const userId = useUserId();
   const { getMember } = useMembers(task.groupId);
-  const series = useSeries(task.assignment?.mode === 'rotation' ? task : null);
+  const nextUserId = useNextTurnUserId(task);
   const { status, progress, pendingCommand, isRejected, ...completion } = useTaskCompletion(
     task,
     now,
@@ -55,7 +55,7 @@ export function CompletableTaskRow({
     progress,
     pendingCommand,
     isRejected,
-    nextUserId: series?.currentTaskId === task.id ? series.upcomingDates[0]?.userIds[0] : undefined,
+    nextUserId,
     hasDayHeading,
     getName: id => getMember(id).name,
     now,

@@ -7,6 +7,7 @@ import { fillField, pressControl, pressText } from '../../../../tests/support/in
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { MOP_PHOTO_SUBTASK, WIPE_SUBTASK } from '../../../../tests/support/renderTaskDetail';
 import { buildListedTask, renderTaskList } from '../../../../tests/support/renderTaskList';
+import { buildActiveSeriesQuery } from '../../../queries/seriesQueries';
 import { TaskListScreen } from './TaskListScreen';
 
 const SUBTASKS = [WIPE_SUBTASK, MOP_PHOTO_SUBTASK];
@@ -45,7 +46,9 @@ describe('a row', () => {
     });
     const { services } = await renderTaskList({ currentTasks: [task] });
 
-    await act(async () => services.database.setDocument('taskSeries', series));
+    await act(async () =>
+      services.database.setQueryResult(buildActiveSeriesQuery('group-1'), [series]),
+    );
 
     expect(screen.getByText("20 · Leo's turn, you next")).toBeOnTheScreen();
   });

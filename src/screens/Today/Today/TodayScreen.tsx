@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { PartialListNotice } from '../../../components/common/PartialListNotice/PartialListNotice';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { ReminderOffer } from '../../../components/onboarding/NotificationOffer/ReminderOffer';
 import { GoalCard } from '../../../components/rewards/GoalCard/GoalCard';
 import { TodayItemRow } from '../../../components/today/TodayItemRow/TodayItemRow';
 import { CardList } from '../../../components/ui/CardList/CardList';
@@ -126,6 +127,7 @@ export function TodayScreen(): ReactElement {
             <View style={styles.footer}>
               <PartialListNotice isPartial={agenda.isPartial} />
               <LoadFallback state={agenda} />
+              <ReminderOffer />
             </View>
           }
         />
