@@ -1,9 +1,10 @@
-import { DomainError } from '@tallystar/domain';
+import { DomainError, IDLE_LOCK_TIMEOUT_MS } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../tests/support/buildMembership';
 import { listSentCommands, rejectNextCommand } from '../../tests/support/commandStubs';
 import { fillFields, pressControl } from '../../tests/support/interactions';
 import { createAccountServices, renderApp } from '../../tests/support/renderApp';
+import { enterPin } from '../../tests/support/renderSharedDevice';
 import { CHILD_USER, createSharedDeviceServices } from '../../tests/support/sharedDevice';
 import { TEST_USER } from '../../tests/support/testServices';
 import { buildMyMembershipsQuery } from '../queries/groupQueries';
@@ -153,6 +154,20 @@ describe('on a shared device', () => {
 
     expect(screen.queryByText('Join this group?', { includeHiddenElements: true })).toBeNull();
     expect(listSentCommands(services)).toEqual([]);
+  });
+
+  it('holds an invitation that arrives after an idle lock until the PIN is entered', async () => {
+    const services = await createSharedDeviceServices({ lastUser: TEST_USER });
+    services.commands.runCommand.mockResolvedValue(PREVIEW);
+    const { emitUrl } = await renderApp(services);
+    await enterPin();
+    await act(() => jest.advanceTimersByTimeAsync(IDLE_LOCK_TIMEOUT_MS));
+    await emitUrl(INVITE_URL);
+    expect(listSentCommands(services)).toEqual([]);
+
+    await enterPin();
+
+    expect(screen.getByText('Flat 4')).toBeOnTheScreen();
   });
 
   it('offers a managed member no invitation', async () => {

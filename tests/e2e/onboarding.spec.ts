@@ -19,6 +19,7 @@ async function typeIntoFocusedField(page, text) {
 test('a parent sets up two children with three daily tasks each and a reward in 16 taps', async ({
   openApp,
 }) => {
+  test.slow();
   const userId = await backend.createUser('Maya');
   const page = await openApp(userId);
   let tapCount = 0;

@@ -11,6 +11,7 @@ import {
   type JoinGroupInput,
   type Membership,
 } from '@tallystar/domain';
+import { addGroupAbsenceDays } from '../absences/groupAbsenceDays';
 import { applyAvailabilityChanges } from '../availability/applyAvailabilityChanges';
 import { recordAvailabilityChange } from '../availability/availabilityChanges';
 import type { CommandContext, UserCommandContext } from '../commands/commandContext';
@@ -81,6 +82,7 @@ async function addCallerToGroup(
     memberIds: [...group.memberIds, userId],
     nextColorIndex: storedMembership ? group.nextColorIndex : group.nextColorIndex + 1,
   });
+  addGroupAbsenceDays({ ...context, group }, userId);
   recordAvailabilityChange({ ...context, group }, { type: 'membershipStart', userId });
   return { groupId: group.id };
 }

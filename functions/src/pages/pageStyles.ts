@@ -35,7 +35,7 @@ small { font-size: 0.8125rem; }
 a { color: var(--primary); }
 .button, button {
   margin: 8px 0; padding: 14px; border: 0; border-radius: 16px; background: var(--primary);
-  color: var(--on-primary); font-size: 1rem; font-weight: 700; text-decoration: none;
+  color: var(--on-primary); font: 700 1rem/1.5 system-ui, sans-serif; text-decoration: none;
 }
 .button:active, button:active { opacity: 0.8; }
 .button.secondary { background: var(--tint); color: var(--on-tint); }

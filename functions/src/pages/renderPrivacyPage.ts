@@ -28,7 +28,7 @@ export function renderPrivacyPage({ name, postalAddress, contactEmail }: Operato
 <p>Someone with an invitation sees the group's name, its creator's name and its number of members before joining.</p>
 
 <h2>Children</h2>
-<p>An admin can add a child profile, after confirming that they are the parent or have the parent's permission. It has a name and an avatar, and no email address, password or date of birth. The child's tasks, stars, messages and photos are stored like any member's, in that one group. Crash reporting is off while a child is using the app. The profile is deleted when the group's creator removes the child or deletes the group. A parent can also write to us.</p>
+<p>An admin can add a child profile, after confirming that they are the parent or have the parent's permission. It has a name and an avatar, and no email address, password or date of birth. We also store which admin added it and when, and when each of its devices was paired. The child's tasks, stars, messages and photos are stored like any member's, in that one group. Crash reporting is off while a child is using the app. The profile is deleted when the group's creator removes the child or deletes the group. A parent can also write to us.</p>
 
 <h2>What stays on your phone</h2>
 <p>A copy of your lists and photos for use offline, drafts, unsent items and a hash of your PIN. Signing out erases them. The app uses the camera, your photos and your calendar only for what you ask it to do, and never uploads your calendar.</p>

@@ -48,8 +48,8 @@ describe('signInWithMagicLink', () => {
   it('accepts a code whose link page has been fetched', async () => {
     const email = createEmailAddress();
     const code = await requestCode(email);
-    const response = await fetch(`${LINK_PAGE_URL}#code=${code}`);
-    expect(await response.text()).toContain('Open Tallystar');
+    const response = await fetch(`${LINK_PAGE_URL}/sign-in#code=${code}`);
+    expect(await response.text()).toContain('Sign in to Tallystar');
     const { service } = createClient();
 
     await service.signInWithMagicLink(code);

@@ -47,8 +47,7 @@ export function InviteActions({ groupName, inviteCode }: InviteActionsProps): Re
       <ButtonRow>
         <Button
           {...buttonProps}
-          label="Copy"
-          accessibilityLabel="Copy code"
+          label="Copy code"
           icon={Copy}
           variant="surface"
           onPress={() => copyText.run(inviteCode, 'Code copied')}

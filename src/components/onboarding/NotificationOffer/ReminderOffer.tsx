@@ -5,9 +5,6 @@ import { NotificationOffer } from './NotificationOffer';
 /** Offers the notification permission once the user has a reminder that would need it. */
 export function ReminderOffer(): ReactElement | null {
   return useReminderEntries().length > 0 ? (
-    <NotificationOffer
-      title="Want a reminder?"
-      reason="Tallystar can tell you before your tasks are due."
-    />
+    <NotificationOffer title="Want a reminder?" reason="Get one before each task is due." />
   ) : null;
 }

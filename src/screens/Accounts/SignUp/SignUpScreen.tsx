@@ -48,11 +48,7 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
   return (
     <WelcomeLayout
       title="Create your account"
-      text={
-        isInvited
-          ? 'Your invitation is saved. You can join next.'
-          : 'Then start a group, or join one.'
-      }
+      text={isInvited ? 'Your invitation will be waiting.' : 'Then start a group, or join one.'}
       onBack={navigation.goBack}
     >
       <FormTextField

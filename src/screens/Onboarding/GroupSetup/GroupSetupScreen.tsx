@@ -1,8 +1,10 @@
 import type { SetupStep } from '@tallystar/domain';
+import X from 'lucide-react-native/icons/x';
 import type { ComponentType, ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { Button } from '../../../components/ui/Button/Button';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { TAP_GUARD_DURATION_MS, TapGuard } from '../../../components/ui/TapGuard/TapGuard';
 import { useGroup } from '../../../hooks/groups/useGroup';
@@ -66,29 +68,29 @@ export function GroupSetupScreen({
     return <Step group={group} groupType={groupType} members={members} onNext={openNextStep} />;
   }
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          variant="tinted"
-          title={groupType ? title : 'Who is it for?'}
-          subtitle={groupType ? subtitle : group?.name}
-          onBack={groupType && navigation.goBack}
-          actions={
-            nextStep && (
-              <Button
-                label="Skip"
-                accessibilityLabel="Skip setup"
-                variant="text"
-                onPress={openGroup}
-              />
-            )
-          }
-        >
-          {groupType && nextStep && <SetupProgressBar step={step} />}
-        </ScreenHeader>
-      }
+  const header = groupType ? (
+    <ScreenHeader
+      variant="tinted"
+      title={title}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      actions={nextStep && <IconButton icon={X} label="Skip setup" onPress={openGroup} />}
     >
+      {nextStep && <SetupProgressBar step={step} />}
+    </ScreenHeader>
+  ) : (
+    <ScreenHeader
+      variant="tinted"
+      title="Who is it for?"
+      subtitle={group?.name}
+      actions={
+        <Button label="Skip" accessibilityLabel="Skip setup" variant="text" onPress={openGroup} />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
       {renderStep()}
       <TapGuard isActive={hasJustOpened} />
     </Screen>

@@ -29,14 +29,14 @@ export function groupByAssignment(tasks: SetupTask[], getName: GetName): TaskSec
   }));
 }
 
-/** "2 stars · every day by 09:00", with the spots of an unassigned task for several members. */
+/** "2 stars · every day by 9:00", or "15 stars · every Saturday · 3 spots". */
 export function describeSetupTask(task: SetupTask): string {
   const { stars, recurrence, deadline, assignment, maxEnrollees } = task;
+  const hasOpenCapacity = !assignment && maxEnrollees > 1;
+  const dueTime = deadline === null || hasOpenCapacity ? '' : ` by ${formatClockTime(deadline)}`;
   return joinDetails(
     formatStars(stars),
-    recurrence &&
-      deadline !== null &&
-      `${describeRecurrence(recurrence)} by ${formatClockTime(deadline)}`,
-    !assignment && maxEnrollees > 1 && formatCount(maxEnrollees, 'spot'),
+    recurrence && describeRecurrence(recurrence) + dueTime,
+    hasOpenCapacity && formatCount(maxEnrollees, 'spot'),
   );
 }

@@ -75,7 +75,7 @@ export function ProductIllustration({ isCompact }: { isCompact: boolean }): Reac
         <View style={styles.rewardRow}>
           <EmojiTile emoji="🎢" size="small" />
           <AppText variant="subheading" style={styles.rewardTitle}>
-            Theme park day
+            {isCompact ? 'Theme park' : 'Theme park day'}
           </AppText>
           <AppText variant="caption" tone="secondary">
             <AppText variant="heading">380</AppText> / 500
