@@ -71,7 +71,7 @@ export interface Enrollment {
   /** What revoking restores. Null unless `approval.method` is 'recorded'. */
   fieldsBeforeApproval: Pick<
     Enrollment,
-    'state' | 'rejectReason' | 'decidedBy' | 'decidedAt'
+    'state' | 'dueDay' | 'rejectReason' | 'decidedBy' | 'decidedAt'
   > | null;
   /** The latest `MAX_HISTORY_LENGTH` events, oldest first. */
   history: EnrollmentEvent[];

@@ -109,7 +109,7 @@ export function applyApproval(
   adminId: string | null,
 ): Enrollment {
   const { method, submissionNumber, at } = approval;
-  const { userId, state, rejectReason, decidedBy, decidedAt } = enrollment;
+  const { userId, state, dueDay, rejectReason, decidedBy, decidedAt } = enrollment;
   return {
     ...appendEvent(
       { ...enrollment, submissionNumber },
@@ -121,7 +121,7 @@ export function applyApproval(
     decidedAt: at,
     approval,
     fieldsBeforeApproval:
-      method === 'recorded' ? { state, rejectReason, decidedBy, decidedAt } : null,
+      method === 'recorded' ? { state, dueDay, rejectReason, decidedBy, decidedAt } : null,
   };
 }
 
@@ -146,7 +146,10 @@ export function applyAdminRevocation(
     isReviewRequired: true,
   };
   if (fieldsBeforeApproval) {
-    return { ...revokedEnrollment, ...fieldsBeforeApproval };
+    const { state, dueDay, ...decisionFields } = fieldsBeforeApproval;
+    // A miss does not follow its task to another day.
+    const isResumed = state === 'missed' && dueDay !== enrollment.dueDay;
+    return { ...revokedEnrollment, ...decisionFields, state: isResumed ? 'enrolled' : state };
   }
   // The new number makes a late retry of the revoked approval stale.
   return { ...revokedEnrollment, state: 'submitted', submissionNumber: submissionNumber + 1 };

@@ -1,5 +1,6 @@
+import { isAbsent } from '../absences/absence';
 import { DAY_MS } from '../common';
-import type { Task } from '../tasks';
+import type { GroupAvailability, Task } from '../tasks';
 import type { Enrollment } from './enrollment';
 import { listRejections } from './enrollmentLists';
 
@@ -34,4 +35,9 @@ export function getEnrollmentMissTime(enrollment: Enrollment, taskMissTime: numb
     rejection ? rejection.at + GRACE_PERIOD_MS : 0,
     enrolledAt >= taskMissTime ? enrolledAt + GRACE_PERIOD_MS : 0,
   );
+}
+
+/** A skip or an absence leaves finished work in place, which may become unsubmitted again later. */
+export function isExemptFromMiss(task: Task, userId: string, group: GroupAvailability): boolean {
+  return task.isSkipped || isAbsent(group, userId, task.dueDay);
 }

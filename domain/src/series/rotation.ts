@@ -1,16 +1,32 @@
+import { MAX_BACKDATED_DAYS } from '../absences';
 import {
+  FIRST_ROTATION_INDEX,
   getNextRotationIndex,
   hasSubmittedWork,
   isSameAssignment,
   listAddedEnrolleeIds,
+  listEnrolleeIds,
   listTurnOrder,
   type Assignment,
   type Task,
 } from '../tasks';
 import type { SeriesState, TaskSeries } from './taskSeries';
 
+/** A backdated absence can skip this many daily occurrences before the newest one. */
+const MAX_EARLIER_TURN_COUNT = MAX_BACKDATED_DAYS + 1;
+
 /** `rotationIndex` is where the search starts if the transition has to assign the task's turn. */
 export type TaskTransition = (task: Task, rotationIndex: number) => Task;
+
+/** The index of the first assignee who is among `userIds`. */
+function findAssigneeIndex(assignment: Assignment | null, userIds: string[]): number | undefined {
+  const index = assignment?.userIds.findIndex(userId => userIds.includes(userId));
+  return index === -1 ? undefined : index;
+}
+
+function isTurnSkipped(task: Task): boolean {
+  return task.isSkipped && !hasSubmittedWork(task);
+}
 
 /** Advances the rotation past the first of its assignees who is among `enrolleeIds`. */
 export function consumeTurn(series: TaskSeries, enrolleeIds: string[]): TaskSeries {
@@ -29,6 +45,30 @@ function restoreTurn(series: TaskSeries): TaskSeries {
     return series;
   }
   return { ...series, turnUserId: null, rotationIndex: assignment.userIds.indexOf(turnUserId) };
+}
+
+/** Restores the skipped turns that no used turn follows, so that the earliest of them is next. */
+function restoreSkippedTurns(series: TaskSeries): TaskSeries {
+  const { assignment, turnUserId, earlierTurns = [] } = series;
+  const lastTurn = earlierTurns.at(-1);
+  if (turnUserId !== null || !lastTurn?.isSkipped) {
+    return series;
+  }
+  return restoreSkippedTurns({
+    ...series,
+    earlierTurns: earlierTurns.slice(0, -1),
+    rotationIndex: findAssigneeIndex(assignment, [lastTurn.userId]) ?? series.rotationIndex,
+  });
+}
+
+/** Moves the newest occurrence's turn to `earlierTurns`, before the next occurrence is created. */
+export function recordCurrentTurn(series: TaskSeries): TaskSeries {
+  const { currentTaskId: taskId, turnUserId: userId, earlierTurns = [] } = series;
+  if (userId === null) {
+    return series;
+  }
+  const turns = [...earlierTurns, { taskId, userId, isSkipped: false }];
+  return { ...series, turnUserId: null, earlierTurns: turns.slice(-MAX_EARLIER_TURN_COUNT) };
 }
 
 /** A changed rotation continues from the current turn, or else with the member who was next. */
@@ -51,12 +91,34 @@ export function transitionCurrentTask(
 ): SeriesState {
   const seriesBeforeTurn = restoreTurn(series);
   const currentTask = transition(previousTask, seriesBeforeTurn.rotationIndex);
-  if (currentTask.isSkipped && !hasSubmittedWork(currentTask)) {
-    return { series: seriesBeforeTurn, currentTask };
+  if (isTurnSkipped(currentTask)) {
+    return { series: restoreSkippedTurns(seriesBeforeTurn), currentTask };
   }
   // An assignment of this occurrence alone does not change later turns.
   const assigneeIds = isSameAssignment(series.assignment, currentTask.assignment)
     ? listAddedEnrolleeIds(previousTask, currentTask)
     : [];
   return { series: consumeTurn(series, assigneeIds), currentTask };
+}
+
+/** As `transitionCurrentTask`, for an occurrence before the newest one. */
+export function transitionEarlierTask(
+  series: TaskSeries,
+  previousTask: Task,
+  transition: TaskTransition,
+): { series: TaskSeries; task: Task } {
+  const { earlierTurns = [] } = series;
+  const turn = earlierTurns.find(({ taskId }) => taskId === previousTask.id);
+  const holderIds = turn
+    ? [turn.userId]
+    : [...listEnrolleeIds(previousTask), ...previousTask.skippedUserIds];
+  const rotationIndex = findAssigneeIndex(previousTask.assignment, holderIds);
+  const task = transition(previousTask, rotationIndex ?? FIRST_ROTATION_INDEX);
+
+  const isSkipped = isTurnSkipped(task);
+  if (!turn || turn.isSkipped === isSkipped) {
+    return { series, task };
+  }
+  const turns = earlierTurns.map(other => (other === turn ? { ...turn, isSkipped } : other));
+  return { series: restoreSkippedTurns({ ...series, earlierTurns: turns }), task };
 }

@@ -3,9 +3,10 @@ import { DomainError } from '../common';
 import {
   findTaskArchivedError,
   hasDeadlinePassed,
-  isAvailable,
   isFullyApproved,
+  listEnrolleeIds,
   markAutoSkipped,
+  removeFormerMembers,
   type Assignment,
   type GroupAvailability,
   type Task,
@@ -24,9 +25,19 @@ export function isNobodyAvailable(
   group: GroupAvailability,
   day: string | null,
 ): boolean {
-  return assignment
-    ? !assignment.userIds.some(userId => isAvailable(group, userId, day))
+  // An assignment lists a former member until their departure is applied to it.
+  const userIds = removeFormerMembers(assignment, group)?.userIds;
+  return userIds
+    ? userIds.every(userId => isAbsent(group, userId, day))
     : isAbsent(group, null, day);
+}
+
+/** Skips an occurrence that was created for, or assigned to, members who were already absent. */
+export function skipIfNobodyAvailable(task: Task, group: GroupAvailability, now: number): Task {
+  const hasEnrollees = listEnrolleeIds(task).length > 0;
+  return !hasEnrollees && isNobodyAvailable(task.assignment, group, task.dueDay)
+    ? markAutoSkipped(task, now)
+    : task;
 }
 
 export function findSkipOccurrenceError(task: Task): DomainError | null {

@@ -20,6 +20,14 @@ export interface UpcomingDate {
   userIds: string[];
 }
 
+/** The turn of an occurrence before the newest one. */
+export interface EarlierTurn {
+  taskId: string;
+  userId: string;
+  /** Whether the occurrence was skipped after the next one was created. */
+  isSkipped: boolean;
+}
+
 export interface TaskSeries extends TaskContent, Schedule {
   /** The `seriesId` of its tasks. */
   id: string;
@@ -40,6 +48,8 @@ export interface TaskSeries extends TaskContent, Schedule {
   includesNewMembers?: boolean;
   /** Whose turn the newest occurrence uses, also after an offer or a reassignment. */
   turnUserId: string | null;
+  /** The latest turns before that one, oldest first. */
+  earlierTurns?: EarlierTurn[];
   /** The dates after the newest occurrence, without those that a pause or an absence covers. */
   upcomingDates: UpcomingDate[];
   /** When `createTaskOccurrences` next processes the series. Null when it waits for no time. */

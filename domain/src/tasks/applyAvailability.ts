@@ -29,6 +29,7 @@ function removeFormerAssignees(task: Task, group: GroupAvailability): Task {
     assignment,
     maxEnrollees: Math.max(task.maxEnrollees, minCapacity),
     absentUserIds: task.absentUserIds.filter(userId => group.memberIds.includes(userId)),
+    skippedUserIds: task.skippedUserIds.filter(userId => group.memberIds.includes(userId)),
   };
 }
 

@@ -1,7 +1,7 @@
 import { isAbsent } from '../absences/absence';
 import { DomainError } from '../common';
 import type { Group } from '../groups';
-import { listEnrolleeIds, type Assignment, type Task } from './task';
+import type { Assignment } from './task';
 
 export const FIRST_ROTATION_INDEX = 0;
 
@@ -20,16 +20,6 @@ export function listTurnOrder({ userIds }: Assignment, rotationIndex: number): s
 /** The index of the assignee whose turn follows that of `userId`. */
 export function getNextRotationIndex({ userIds }: Assignment, userId: string): number {
   return (userIds.indexOf(userId) + 1) % userIds.length;
-}
-
-/** The index of the assignee who is enrolled in `task`, or 0 when none is. */
-export function getTurnIndex(task: Task): number {
-  const enrolleeIds = listEnrolleeIds(task);
-  const userIds = task.assignment?.userIds ?? [];
-  return Math.max(
-    0,
-    userIds.findIndex(userId => enrolleeIds.includes(userId)),
-  );
 }
 
 /** Whom `assignment` enrolls in work due on `day`. Empty when no assignee is available. */

@@ -15,6 +15,8 @@ export interface TaskEnrollees {
   missedUserIds: string[];
   /** Those of `enrolledUserIds` whom another member may replace, oldest offer first. */
   offeredUserIds: string[];
+  /** Whom reopening a skipped task enrolls, if its assignment has mode `all`. */
+  skippedUserIds: string[];
   /** What each of `approvedUserIds` was paid. */
   approvals: TaskApproval[];
   /** Whether `submittedUserIds` has an entry, stored so that queries can filter on it. */
@@ -33,6 +35,7 @@ export const NO_ENROLLEES: TaskEnrollees = {
   approvedUserIds: [],
   missedUserIds: [],
   offeredUserIds: [],
+  skippedUserIds: [],
   approvals: [],
   hasSubmissions: false,
   isClosedByApproval: false,

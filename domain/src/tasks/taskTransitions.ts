@@ -42,8 +42,13 @@ export function closeIfOverdue(task: Task, now: number): Task {
 
 /** Closes `task` and releases its unsubmitted work. */
 export function markSkipped(task: Task, now: number): Task {
-  const releasedTask = releaseEnrollees(task, listUnsubmittedUserIds(task));
-  return { ...markClosed(releasedTask, now), isSkipped: true, isAutoSkipped: false };
+  const releasedIds = listUnsubmittedUserIds(task);
+  return {
+    ...markClosed(releaseEnrollees(task, releasedIds), now),
+    isSkipped: true,
+    isAutoSkipped: false,
+    skippedUserIds: [...task.skippedUserIds, ...releasedIds],
+  };
 }
 
 /** Skips `task` because of a pause or an absence, if it is an unfinished occurrence. */
@@ -54,12 +59,11 @@ export function markAutoSkipped(task: Task, now: number): Task {
   return { ...markSkipped(task, now), isAutoSkipped: task.status === 'open' };
 }
 
-/** Enrolls those of `userIds` who are present on the due day, and records the others as absent. */
+/** Enrolls the members among `userIds` who are present on the due day, and records the absent. */
 export function enrollPresentUsers(task: Task, userIds: string[], group: GroupAvailability): Task {
-  const absentUserIds = [...new Set(userIds)].filter(userId =>
-    isAbsent(group, userId, task.dueDay),
-  );
-  const presentIds = userIds.filter(userId => !absentUserIds.includes(userId));
+  const memberIds = [...new Set(userIds)].filter(userId => group.memberIds.includes(userId));
+  const absentUserIds = memberIds.filter(userId => isAbsent(group, userId, task.dueDay));
+  const presentIds = memberIds.filter(userId => !absentUserIds.includes(userId));
   return { ...enrollUsers(task, presentIds), absentUserIds };
 }
 
@@ -74,6 +78,16 @@ export function enrollAssignees(task: Task, group: GroupAvailability, rotationIn
     : task;
 }
 
+/** In mode `all`, earlier offers, reassignments and releases stay. A turn is assigned again. */
+function restoreSkippedWork(task: Task, group: GroupAvailability, rotationIndex: number): Task {
+  const { assignment, skippedUserIds, absentUserIds } = task;
+  const userIds = assignment?.mode === 'all' ? [...skippedUserIds, ...absentUserIds] : [];
+  const restoredTask = enrollPresentUsers({ ...task, skippedUserIds: [] }, userIds, group);
+  return listEnrolleeIds(restoredTask).length > 0
+    ? restoredTask
+    : enrollAssignees(restoredTask, group, rotationIndex);
+}
+
 /** Opens `task`. A skipped occurrence gets its assignees back. */
 export function markReopened(task: Task, group: GroupAvailability, rotationIndex: number): Task {
   const openTask: Task = {
@@ -86,20 +100,25 @@ export function markReopened(task: Task, group: GroupAvailability, rotationIndex
     // The task stays in the Done list of each approved member, which `finishedAt` orders.
     finishedAt: task.approvedUserIds.length > 0 ? task.finishedAt : null,
   };
-  return task.isSkipped ? enrollAssignees(openTask, group, rotationIndex) : openTask;
+  return task.isSkipped ? restoreSkippedWork(openTask, group, rotationIndex) : openTask;
 }
 
-/** Who keeps their unsubmitted work in `task` under `assignment`. */
-function listRetainedIds(task: Task, { mode, userIds }: Assignment): string[] {
-  const unsubmittedIds = listUnsubmittedUserIds(task);
+/** Who of `holderIds` keeps their unsubmitted work in `task` under `assignment`. */
+function listRetainedIds(task: Task, holderIds: string[], { mode, userIds }: Assignment): string[] {
   if (task.assignment?.mode === mode) {
     // A member who took over someone's work is in neither list.
     const previousIds = task.assignment.userIds;
-    return unsubmittedIds.filter(id => userIds.includes(id) || !previousIds.includes(id));
+    return holderIds.filter(id => userIds.includes(id) || !previousIds.includes(id));
   }
-  const listedIds = userIds.filter(id => unsubmittedIds.includes(id));
+  const listedIds = userIds.filter(id => holderIds.includes(id));
   const freeTurnCount = hasSubmittedWork(task) ? 0 : 1;
   return mode === 'all' ? listedIds : listedIds.slice(0, freeTurnCount);
+}
+
+/** The new and the absent assignees. One who was released or replaced is not enrolled again. */
+function listPendingAssigneeIds(task: Task, { userIds }: Assignment): string[] {
+  const previousIds = task.assignment?.mode === 'all' ? task.assignment.userIds : [];
+  return userIds.filter(id => !previousIds.includes(id) || task.absentUserIds.includes(id));
 }
 
 /** Releases whom `assignment` removes and enrolls whom it adds. Submitted work stays. */
@@ -110,20 +129,21 @@ export function changeAssignment(
   rotationIndex: number,
 ): Task {
   const changedTask = { ...task, assignment, absentUserIds: [] };
-  if (!assignment || task.isSkipped) {
+  if (!assignment) {
     return changedTask;
   }
-  const retainedIds = listRetainedIds(task, assignment);
-  const releasedIds = listUnsubmittedUserIds(task).filter(id => !retainedIds.includes(id));
-  const releasedTask = releaseEnrollees(changedTask, releasedIds);
 
-  const previousIds = task.assignment?.mode === 'all' ? task.assignment.userIds : [];
-  if (assignment.mode === 'all' && listEnrolleeIds(releasedTask).length > 0) {
-    // An assignee who was released or replaced is not enrolled again.
-    const addedIds = assignment.userIds.filter(
-      id => !previousIds.includes(id) || task.absentUserIds.includes(id),
-    );
-    return enrollPresentUsers(releasedTask, addedIds, group);
+  const pendingIds = listPendingAssigneeIds(task, assignment);
+  if (task.isSkipped) {
+    const retainedIds = listRetainedIds(task, task.skippedUserIds, assignment);
+    return { ...changedTask, skippedUserIds: [...new Set([...retainedIds, ...pendingIds])] };
   }
-  return enrollAssignees(releasedTask, group, rotationIndex);
+
+  const unsubmittedIds = listUnsubmittedUserIds(task);
+  const retainedIds = listRetainedIds(task, unsubmittedIds, assignment);
+  const releasedIds = unsubmittedIds.filter(id => !retainedIds.includes(id));
+  const releasedTask = releaseEnrollees(changedTask, releasedIds);
+  return assignment.mode === 'all' && listEnrolleeIds(releasedTask).length > 0
+    ? enrollPresentUsers(releasedTask, pendingIds, group)
+    : enrollAssignees(releasedTask, group, rotationIndex);
 }

@@ -1,7 +1,7 @@
 import {
   getEnrollmentMissTime,
   getMissTime,
-  isAbsent,
+  isExemptFromMiss,
   type EnrollmentChange,
   type Task,
 } from '@tallystar/domain';
@@ -31,8 +31,7 @@ async function markMissedWork(context: GroupTransactionContext, task: Task): Pro
     if (missTime > now) {
       laterMissTimes.push(missTime);
     } else {
-      // A skip or an absence leaves a submission in place, which may be rejected or retracted later.
-      const isExempt = task.isSkipped || isAbsent(group, userId, task.dueDay);
+      const isExempt = isExemptFromMiss(task, userId, group);
       changes.push({ userId, state: isExempt ? 'withdrawn' : 'missed' });
     }
   }

@@ -1,15 +1,37 @@
 import {
+  applyAvailability,
   applyRejection,
   findDecisionError,
+  listAddedEnrolleeIds,
+  moveEnrollee,
   throwIfError,
+  type Enrollment,
   type RejectEnrollmentInput,
+  type Task,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { assertInGroup } from '../database/documents';
+import { transitionTask } from '../series/transitionTask';
 import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { readTaskAndEnrollment } from './enrollmentDocuments';
 import { saveTask } from './saveTask';
-import { readWithdrawal, writeWithdrawal } from './withdrawal';
+
+/** A former member cannot submit again, so their work is released and their turn passes on. */
+async function releaseFormerMember(
+  context: GroupCommandContext,
+  storedTask: Task,
+  rejectedEnrollment: Enrollment,
+): Promise<void> {
+  const { userId } = rejectedEnrollment;
+  const releasedTask = await transitionTask(context, storedTask, (task, rotationIndex) =>
+    applyAvailability(context, moveEnrollee(task, rejectedEnrollment), [userId], rotationIndex),
+  );
+  saveTask(context, releasedTask, releasedTask, [{ ...rejectedEnrollment, state: 'withdrawn' }]);
+  notifyAboutTask(context, releasedTask, listAddedEnrolleeIds(storedTask, releasedTask), {
+    type: 'turnAssigned',
+    actorId: null,
+  });
+}
 
 export async function rejectEnrollment(
   context: GroupCommandContext,
@@ -24,8 +46,7 @@ export async function rejectEnrollment(
   if (group.memberIds.includes(userId)) {
     saveTask(context, task, task, [rejectedEnrollment]);
   } else {
-    // A former member cannot submit again, so the enrollment would hold its capacity forever.
-    writeWithdrawal(context, await readWithdrawal(context, task, [userId]), [rejectedEnrollment]);
+    await releaseFormerMember(context, task, rejectedEnrollment);
   }
   notifyAboutTask(context, task, [userId], {
     type: 'submissionRejected',

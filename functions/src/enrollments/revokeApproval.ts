@@ -4,10 +4,12 @@ import {
   canRevokeOwnApproval,
   findReopenTaskError,
   findRevokeError,
+  isExemptFromMiss,
   moveEnrollee,
   throwIfError,
   type DecisionInput,
   type Enrollment,
+  type Group,
   type Task,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
@@ -19,6 +21,13 @@ import type { ApprovalReferences } from './enrollmentDocuments';
 import { restoreSubmittedProgress } from './progressDocuments';
 import { saveTask } from './saveTask';
 
+/** Whether a departure, a skip or an absence would have released the work, had it not been approved. */
+function isReleased({ state, userId }: Enrollment, task: Task, group: Group): boolean {
+  return state === 'missed'
+    ? isExemptFromMiss(task, userId, group)
+    : state === 'enrolled' && !group.memberIds.includes(userId);
+}
+
 function buildRevokedEnrollment(
   { group, userId: actorId, now }: GroupCommandContext,
   task: Task,
@@ -29,8 +38,7 @@ function buildRevokedEnrollment(
     return applyOwnRevocation(enrollment, now);
   }
   const revokedEnrollment = applyAdminRevocation(enrollment, actorId, now);
-  // A former member cannot submit, so the enrollment would hold its capacity forever.
-  return revokedEnrollment.state === 'enrolled' && !group.memberIds.includes(userId)
+  return isReleased(revokedEnrollment, task, group)
     ? { ...revokedEnrollment, state: 'withdrawn' }
     : revokedEnrollment;
 }

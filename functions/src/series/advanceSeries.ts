@@ -5,6 +5,7 @@ import {
   hasDeadlinePassed,
   isNobodyAvailable,
   markReopened,
+  recordCurrentTurn,
   transitionCurrentTask,
   type SeriesState,
   type Task,
@@ -66,7 +67,7 @@ function addOccurrence(
   const currentTask = enrollAssignees(newTask, group, series.rotationIndex);
   return {
     series: {
-      ...consumeTurn(series, currentTask.enrolledUserIds),
+      ...consumeTurn(recordCurrentTurn(series), currentTask.enrolledUserIds),
       currentTaskId: taskId,
       currentScheduledAt: deadline,
       previousScheduledAt: series.currentScheduledAt,

@@ -1,6 +1,5 @@
 import {
   consumeTurn,
-  getTurnIndex,
   hasDeadlinePassed,
   isFullyApproved,
   isSameAssignment,
@@ -8,6 +7,7 @@ import {
   setSeriesAssignment,
   skipIfSuspended,
   transitionCurrentTask,
+  transitionEarlierTask,
   type Schedule,
   type SeriesState,
   type Task,
@@ -34,10 +34,8 @@ function transitionOccurrence(
   now: number,
 ): OccurrenceState {
   if (task.id !== state.currentTask.id) {
-    return {
-      ...state,
-      task: refreshNextOccurrenceAt(transition(task, getTurnIndex(task)), state.series, now),
-    };
+    const { series, task: editedTask } = transitionEarlierTask(state.series, task, transition);
+    return { ...state, series, task: refreshNextOccurrenceAt(editedTask, series, now) };
   }
   const result = transitionCurrentTask(state, transition);
   return { ...result, task: result.currentTask };
@@ -137,7 +135,7 @@ export function applySeriesEdit(
     const taskInput = restrictInput(getInput(task), task, deadline, now);
     return applyTaskEdit(
       context,
-      { ...task, recurrence: schedule.recurrence },
+      { ...task, recurrence: rescheduledSeries.recurrence },
       taskInput,
       rotationIndex,
     );

@@ -4,27 +4,26 @@ import {
   skipIfSuspended,
   throwIfError,
   transitionCurrentTask,
+  transitionEarlierTask,
   type PauseSeriesInput,
   type SeriesInput,
   type SeriesState,
   type Task,
+  type TaskSeries,
 } from '@tallystar/domain';
 import type { GroupCommandContext } from '../commands/commandContext';
 import { readQuery } from '../database/documents';
+import type { TaskUpdate } from '../tasks/saveTaskUpdates';
 import { readSeriesState, saveSeries } from './seriesDocuments';
 import { ENDED_FIELDS, RUNNING_FIELDS, type StatusFields } from './seriesStatus';
 
 /** Besides the newest occurrence, only those that were moved to a later deadline are open. */
 const MAX_SKIPPED_OCCURRENCES = 5;
 
-async function suspendSeries(
-  context: GroupCommandContext,
-  state: SeriesState,
-  statusFields: StatusFields,
-): Promise<void> {
-  const { database, transaction, group, now } = context;
-  const series = { ...state.series, ...statusFields };
-  const skipTask = (task: Task): Task => skipIfSuspended(task, series.resumeAt, now);
+async function readEarlierOpenTasks(
+  { database, transaction, group }: GroupCommandContext,
+  series: TaskSeries,
+): Promise<Task[]> {
   const openTasks = await readQuery(
     transaction,
     database.tasks
@@ -33,16 +32,26 @@ async function suspendSeries(
       .where('status', '==', 'open')
       .limit(MAX_SKIPPED_OCCURRENCES),
   );
-  const earlierUpdates = openTasks
-    .filter(({ id }) => id !== series.currentTaskId)
-    .map(storedTask => ({ storedTask, task: skipTask(storedTask) }));
+  return openTasks.filter(({ id }) => id !== series.currentTaskId);
+}
 
-  await saveSeries(
-    context,
-    state,
-    transitionCurrentTask({ ...state, series }, skipTask),
-    earlierUpdates,
-  );
+async function suspendSeries(
+  context: GroupCommandContext,
+  storedState: SeriesState,
+  statusFields: StatusFields,
+): Promise<void> {
+  const skipTask = (task: Task): Task => skipIfSuspended(task, statusFields.resumeAt, context.now);
+
+  let series = { ...storedState.series, ...statusFields };
+  const earlierUpdates: TaskUpdate[] = [];
+  for (const storedTask of await readEarlierOpenTasks(context, series)) {
+    const result = transitionEarlierTask(series, storedTask, skipTask);
+    series = result.series;
+    earlierUpdates.push({ storedTask, task: result.task });
+  }
+
+  const state = transitionCurrentTask({ ...storedState, series }, skipTask);
+  await saveSeries(context, storedState, state, earlierUpdates);
 }
 
 export async function pauseSeries(

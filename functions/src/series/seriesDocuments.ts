@@ -3,6 +3,7 @@ import {
   closeIfOverdue,
   type DomainError,
   type SeriesState,
+  type Task,
   type TaskSeries,
 } from '@tallystar/domain';
 import type { GroupTransactionContext } from '../commands/commandContext';
@@ -36,6 +37,13 @@ function updateLimitNotification(
   }
 }
 
+/** The next occurrence precedes `task.nextOccurrenceAt` if a pause or an absence was shortened. */
+function limitNextOccurrenceAt(task: Task, { currentScheduledAt }: TaskSeries): Task {
+  const isDueEarlier = task.deadline !== null && task.deadline < currentScheduledAt;
+  const nextOccurrenceAt = Math.min(task.nextOccurrenceAt ?? Infinity, currentScheduledAt);
+  return isDueEarlier ? { ...task, nextOccurrenceAt } : task;
+}
+
 /**
  * The only code that changes a stored series. It advances `editedState` to the current time and
  * writes it together with `earlierUpdates`, which change earlier occurrences. Where the plan has no
@@ -60,12 +68,12 @@ export async function saveSeries(
   const hasLimitStateChanged = await changesGroupLimitState(context, storedState.series, series);
 
   const isNewTask = currentTask.id === newTaskId;
+  const editedTask = isNewTask
+    ? limitNextOccurrenceAt(editedState.currentTask, series)
+    : currentTask;
   await saveTaskUpdates(context, [
     ...earlierUpdates,
-    {
-      storedTask: storedState.currentTask,
-      task: closeIfOverdue(isNewTask ? editedState.currentTask : currentTask, now),
-    },
+    { storedTask: storedState.currentTask, task: closeIfOverdue(editedTask, now) },
     ...(isNewTask ? [{ storedTask: null, task: currentTask }] : []),
   ]);
   if (!isDeepStrictEqual(series, storedState.series)) {

@@ -1,4 +1,10 @@
-import { consumeTurn, listEnrolleeIds, type Schedule, type TaskSeries } from '@tallystar/domain';
+import {
+  consumeTurn,
+  listEnrolleeIds,
+  skipIfNobodyAvailable,
+  type Schedule,
+  type TaskSeries,
+} from '@tallystar/domain';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import { saveTaskUpdates, type TaskUpdate } from '../tasks/saveTaskUpdates';
 import { copyTaskContent } from '../tasks/taskFields';
@@ -12,7 +18,7 @@ export async function startSeries(
   schedule: Schedule,
   { includesNewMembers = false } = {},
 ): Promise<void> {
-  const { database, transaction, now } = context;
+  const { database, transaction, group, now } = context;
   const { recurrence, startAt } = schedule;
   const newSeries: TaskSeries = {
     ...copyTaskContent(task),
@@ -33,7 +39,7 @@ export async function startSeries(
   };
   const { series, currentTask } = refreshDates(context, {
     series: consumeTurn(newSeries, listEnrolleeIds(task)),
-    currentTask: { ...task, seriesId: task.id, recurrence },
+    currentTask: skipIfNobodyAvailable({ ...task, seriesId: task.id, recurrence }, group, now),
   });
 
   await saveTaskUpdates(context, [{ storedTask, task: currentTask }]);

@@ -5,6 +5,7 @@ import {
   hasDeadlinePassed,
   isSameAssignment,
   removeFormerMembers,
+  skipIfNobodyAvailable,
   type Task,
 } from '@tallystar/domain';
 import type { RuleContext } from './ruleContext';
@@ -31,7 +32,8 @@ export function applyTaskEdit(
   if (isAssignmentChanged || !hasDeadlinePassed(task, now)) {
     task = changeAssignment(task, assignment, group, rotationIndex);
   }
-  return task.dueDay === storedTask.dueDay
-    ? task
-    : applyAvailability(context, task, group.memberIds, rotationIndex);
+  if (task.dueDay !== storedTask.dueDay) {
+    task = applyAvailability(context, task, group.memberIds, rotationIndex);
+  }
+  return isAssignmentChanged ? skipIfNobodyAvailable(task, group, now) : task;
 }

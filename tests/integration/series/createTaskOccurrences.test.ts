@@ -1,6 +1,7 @@
 import { getStarBalance } from '../support/testBackend';
-import { DAILY_RECURRENCE, deleteAllTasks } from '../tasks/taskFixtures';
+import { DAILY_RECURRENCE, deleteAllTasks, getTask } from '../tasks/taskFixtures';
 import {
+  clearAbsence,
   createAssignedFixture,
   createSeriesFixture,
   getCurrentTask,
@@ -13,6 +14,7 @@ import {
   runAsUser,
   runJobsAt,
   runJobsDaily,
+  setAbsence,
 } from './seriesFixtures';
 
 afterEach(deleteAllTasks);
@@ -87,6 +89,17 @@ it("lets unsubmitted work become missed at the next occurrence's deadline", asyn
     { missedUserIds: [] },
     { missedUserIds: [] },
   ]);
+});
+
+it('uses the occurrence that a cleared absence adds for the miss time', async () => {
+  const fixture = await createAssignedFixture('all', 1);
+  await setAbsence(fixture, null, 1, 5);
+  await runJobsAt(fixture, getTimeAt(0));
+
+  await clearAbsence(fixture, null);
+  await runJobsAt(fixture, getTimeAt(1));
+
+  expect(await getTask(fixture)).toMatchObject({ missedUserIds: fixture.userIds });
 });
 
 describe('upcoming dates', () => {

@@ -94,7 +94,7 @@ it(
       }
     }
 
-    const { turnUserIds } = model.seriesModels[0].rotation;
+    const turnUserIds = model.seriesModels[0].rotation.turns.map(({ userId }) => userId);
     const turnCounts = model.stableIds.map(
       userId => turnUserIds.filter(id => id === userId).length,
     );

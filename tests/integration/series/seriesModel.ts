@@ -2,7 +2,7 @@ import { addDays, getDay, listEnrolleeIds } from '@tallystar/domain';
 import { expectInvariants } from '../ledger/expectInvariants';
 import { getDocument, listDocuments } from '../support/testBackend';
 import { DAILY_RECURRENCE, insertOpenTasks } from '../tasks/taskFixtures';
-import { createRotationModel, expectTurn } from './rotationModel';
+import { createRotationModel, expectTurn, rewindSkippedTurns } from './rotationModel';
 import { addSeries, createGroupFixture, getSeries, getTimeAt, runAsAdmin } from './seriesFixtures';
 
 /** With these, only two of the four series fit in the free plan. */
@@ -73,6 +73,7 @@ export async function expectCurrentTasks(model) {
     }
     if (seriesModel.rotation) {
       expectTurn(seriesModel.rotation, task, (userId, day) => isUserAbsent(model, userId, day));
+      await rewindSkippedTurns(seriesModel.rotation);
     }
   }
 }

@@ -1,0 +1,72 @@
+import { deleteAllTasks } from '../tasks/taskFixtures';
+import {
+  approveWork,
+  createAssignedFixture,
+  editOccurrence,
+  getCurrentTask,
+  getTimeAt,
+  listEnrolleeIndexes,
+  runAsAdmin,
+  runJobsAt,
+  runJobsDaily,
+  setAbsence,
+} from './seriesFixtures';
+
+let fixture;
+
+beforeEach(async () => {
+  fixture = await createAssignedFixture('rotation', 3);
+});
+
+afterEach(deleteAllTasks);
+
+it("uses no turn for a group absence that is set after its first day's deadline", async () => {
+  await runJobsAt(fixture, getTimeAt(0));
+
+  await setAbsence(fixture, null, 0, 2);
+  await runJobsAt(fixture, getTimeAt(2));
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [], [0]]);
+});
+
+it('uses no turn for a group absence that is backdated', async () => {
+  await runJobsDaily(fixture, 1);
+
+  await setAbsence(fixture, null, 0, 2);
+  await runJobsAt(fixture, getTimeAt(2));
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [], [], [0]]);
+});
+
+it('does not repeat a turn that was done between two skipped dates', async () => {
+  await runJobsAt(fixture, getTimeAt(0));
+  await approveWork(fixture, fixture.userIds[1], (await getCurrentTask(fixture)).id);
+  await runJobsAt(fixture, getTimeAt(1));
+
+  await setAbsence(fixture, null, 0, 2);
+  await runJobsAt(fixture, getTimeAt(2));
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1], [], [2]]);
+});
+
+it('uses no turn for a pause that also covers a moved occurrence', async () => {
+  await editOccurrence(fixture, { scope: 'occurrence', deadline: getTimeAt(0, '21:00') });
+  await runJobsAt(fixture, getTimeAt(0));
+
+  await runAsAdmin(fixture, 'pauseSeries', { resumeAt: getTimeAt(2) });
+  await runJobsAt(fixture, getTimeAt(2));
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [], [0]]);
+});
+
+it('reopens an earlier occurrence for the member whose turn it was', async () => {
+  await runJobsAt(fixture, getTimeAt(0));
+  const { id: taskId } = await getCurrentTask(fixture);
+  await editOccurrence(fixture, { scope: 'occurrence', deadline: getTimeAt(1, '21:00') }, taskId);
+  await runJobsAt(fixture, getTimeAt(1));
+  await runAsAdmin(fixture, 'skipOccurrence', { taskId });
+
+  await runAsAdmin(fixture, 'reopenTask', { taskId });
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[0], [1], [2]]);
+});
