@@ -10,6 +10,9 @@ import type { TransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { assertInGroup, readDocuments, updateDocument } from '../database/documents';
 
+/** Bounds the transaction that reads a member's exports. */
+const MAX_MEMBER_EXPORTS = 200;
+
 export function getTargetReference(
   database: Database,
   { targetType, targetId }: ReminderTarget,
@@ -30,7 +33,8 @@ export function queryMemberExports(
 ): Query<CalendarExport> {
   return database.calendarExports
     .where('groupId', '==', groupId)
-    .where('userIds', 'array-contains', userId);
+    .where('userIds', 'array-contains', userId)
+    .limit(MAX_MEMBER_EXPORTS);
 }
 
 /** Rejects a target of another group. `calendarExport` is undefined until a member exports it. */
@@ -51,10 +55,10 @@ export async function readTargetWithExport(
 export function removeExporter(
   { database, transaction }: TransactionContext,
   calendarExport: CalendarExport,
-  ...removedUserIds: string[]
+  userId: string,
 ): void {
   const reference = database.calendarExports.doc(calendarExport.id);
-  const userIds = calendarExport.userIds.filter(id => !removedUserIds.includes(id));
+  const userIds = calendarExport.userIds.filter(id => id !== userId);
   if (userIds.length === 0) {
     transaction.delete(reference);
   } else {

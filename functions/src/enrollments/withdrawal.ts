@@ -10,25 +10,14 @@ import { saveTask } from './saveTask';
 /** The result of the read step. A transaction must finish all reads before its first write. */
 interface Withdrawal {
   task: Task;
-  userIds: string[];
+  userId: string;
   obsoleteReferences: DocumentReference[];
   calendarExport?: CalendarExport;
 }
 
-export async function readWithdrawal(
-  { database, transaction }: TransactionContext,
-  task: Task,
-  userIds: string[],
-): Promise<Withdrawal> {
-  const referenceLists = await Promise.all(
-    userIds.map(userId => readReferences(transaction, queryProgress(database, task.id, userId))),
-  );
-  return { task, userIds, obsoleteReferences: referenceLists.flat() };
-}
-
 /**
- * As `readWithdrawal`, and includes the user's reminders and calendar export for `task`, but not
- * those for its series. The task does not record who withdrew, so nothing could end them later.
+ * Reads the user's progress, reminders and calendar export for `task`, but not those for its
+ * series. The task does not record who withdrew, so nothing could end them later.
  */
 export async function readUserWithdrawal(
   context: TransactionContext,
@@ -38,8 +27,8 @@ export async function readUserWithdrawal(
   const { database, transaction } = context;
   const { id: targetId, groupId } = task;
   const reminders = queryMemberReminders(database, { groupId, userId });
-  const [withdrawal, reminderReferences, [calendarExport]] = await Promise.all([
-    readWithdrawal(context, task, [userId]),
+  const [progressReferences, reminderReferences, [calendarExport]] = await Promise.all([
+    readReferences(transaction, queryProgress(database, task.id, userId)),
     task.recurrence ? [] : readReferences(transaction, reminders.where('targetId', '==', targetId)),
     readDocuments(
       transaction,
@@ -47,8 +36,9 @@ export async function readUserWithdrawal(
     ),
   ]);
   return {
-    ...withdrawal,
-    obsoleteReferences: [...withdrawal.obsoleteReferences, ...reminderReferences],
+    task,
+    userId,
+    obsoleteReferences: [...progressReferences, ...reminderReferences],
     calendarExport,
   };
 }
@@ -59,13 +49,12 @@ export async function readUserWithdrawal(
  */
 export function writeWithdrawal(
   context: GroupTransactionContext,
-  { task, userIds, obsoleteReferences, calendarExport }: Withdrawal,
+  { task, userId, obsoleteReferences, calendarExport }: Withdrawal,
   otherChanges: EnrollmentChange[] = [],
 ): Task {
-  const changes = userIds.map(userId => ({ userId, state: 'withdrawn' as const }));
   deleteDocuments(context.transaction, obsoleteReferences);
   if (calendarExport) {
-    removeExporter(context, calendarExport, ...userIds);
+    removeExporter(context, calendarExport, userId);
   }
-  return saveTask(context, task, task, [...otherChanges, ...changes]);
+  return saveTask(context, task, task, [...otherChanges, { userId, state: 'withdrawn' }]);
 }

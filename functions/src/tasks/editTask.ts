@@ -46,10 +46,9 @@ async function editSingleTask(
   assertValidAssignment(context, storedTask, input, schedule !== null);
   throwIfError(findEditTaskError(storedTask, input));
 
-  const edit = {
-    storedTask,
-    task: applyTaskEdit(context, storedTask, input, FIRST_ROTATION_INDEX),
-  };
+  const task = applyTaskEdit(context, storedTask, input, FIRST_ROTATION_INDEX);
+  const seriesFields = schedule && { seriesId: task.id, recurrence: schedule.recurrence };
+  const edit = { storedTask, task: { ...task, ...seriesFields } };
   const effects = await readEditEffects(context, [edit], input);
   if (schedule) {
     await startSeries(context, edit, schedule);

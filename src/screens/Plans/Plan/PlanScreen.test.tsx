@@ -60,7 +60,13 @@ it('does not count a finished item toward the calendar limit', async () => {
   tasks.forEach(task => services.database.setDocument('tasks', task));
   services.database.setQueryResult(
     buildGroupExportsQuery('group-1'),
-    tasks.map(({ id }) => ({ id, groupId: 'group-1', targetType: 'taskDeadline', targetId: id })),
+    tasks.map(({ id }) => ({
+      id,
+      groupId: 'group-1',
+      targetType: 'taskDeadline',
+      targetId: id,
+      userIds: ['user-1'],
+    })),
   );
 
   await renderPlan(services);
