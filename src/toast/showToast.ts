@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
 import type { Tone } from '../theme';
 
 export interface ToastContent {
@@ -17,6 +17,7 @@ const LONG_VISIBILITY_MS = 6000;
 let queue: ToastContent[] = [];
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
 let shownAt = 0;
+let currentPosition: ToastPosition = 'bottom';
 
 /** A confirmation only repeats what the user has just done. */
 function isConfirmation({ tone, onPress }: ToastContent): boolean {
@@ -41,16 +42,11 @@ function scheduleHide(visibilityMs: number): void {
   hideTimer = setTimeout(advanceQueue, shownAt + visibilityMs - Date.now());
 }
 
-function showFirstToast(): void {
-  const [content] = queue;
-  clearTimeout(hideTimer);
-  if (!content) {
-    return;
-  }
-  shownAt = Date.now();
+function renderToast(content: ToastContent): void {
   Toast.show({
     type: TOAST_TYPE,
     props: content,
+    position: currentPosition,
     autoHide: false,
     onHide() {
       // It is still first when the user has dismissed it.
@@ -59,6 +55,16 @@ function showFirstToast(): void {
       }
     },
   });
+}
+
+function showFirstToast(): void {
+  const [content] = queue;
+  clearTimeout(hideTimer);
+  if (!content) {
+    return;
+  }
+  shownAt = Date.now();
+  renderToast(content);
   const isShort = isConfirmation(content) || queue.length > 1;
   scheduleHide(isShort ? SHORT_VISIBILITY_MS : LONG_VISIBILITY_MS);
 }
@@ -75,6 +81,15 @@ export function showToast(content: ToastContent): void {
   } else if (!isRepetition(content)) {
     queue.push(content);
     scheduleHide(SHORT_VISIBILITY_MS);
+  }
+}
+
+/** Also moves the visible toast, whose position the library reads only in `Toast.show`. */
+export function setToastPosition(position: ToastPosition): void {
+  currentPosition = position;
+  const [visibleContent] = queue;
+  if (visibleContent) {
+    renderToast(visibleContent);
   }
 }
 

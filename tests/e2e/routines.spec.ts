@@ -69,6 +69,6 @@ test('an admin sees three whole tasks at 320 by 568', async ({ openApp }) => {
   await openScreen(page, 'GroupHome', { groupId: group.groupId });
 
   const thirdRow = await getButton(page, /^Take out the bins/).boundingBox();
-  const addButton = await getButton(page, 'New task').boundingBox();
-  expect(thirdRow.y + thirdRow.height).toBeLessThanOrEqual(addButton.y);
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(thirdRow.y + thirdRow.height).toBeLessThanOrEqual(tabBar.y);
 });

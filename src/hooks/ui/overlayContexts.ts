@@ -7,6 +7,12 @@ export interface Overlay {
   onRequestClose?: () => void;
 }
 
+export interface ToastPlacement {
+  position: 'top' | 'bottom';
+  /** The height of the fixed controls at that edge of the window. */
+  offset: number;
+}
+
 export interface OverlayRegistry {
   upsertOverlay: (overlay: Overlay) => void;
   /** Starts the exit transition, during which the overlay keeps its last content. */
@@ -15,13 +21,16 @@ export interface OverlayRegistry {
   /** Asks every open sheet to close. Call it before navigating from outside a screen. */
   dismissSheets: () => void;
   setToastHeight: (height: number) => void;
+  /** Returns the function that removes `placement`. */
+  addToastPlacement: (placement: ToastPlacement) => () => void;
 }
 
-/** What the toast and the sheets need to know of each other in order not to overlap. */
+/** The state that keeps the toast, the sheets and the screen's controls from overlapping. */
 interface OverlayLayout {
   hasOpenModal: boolean;
   /** 0 while no toast is visible. */
   toastHeight: number;
+  toastPlacements: ToastPlacement[];
 }
 
 export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
@@ -29,6 +38,7 @@ export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null
 export const OverlayLayoutContext = createContext<OverlayLayout>({
   hasOpenModal: false,
   toastHeight: 0,
+  toastPlacements: [],
 });
 
 /** False while the enclosing overlay runs its exit transition. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 /** True for `durationMs`, starting with the render in which `value` changes. */
 export function useHasRecentlyChanged(
-  value: string | number | null,
+  value: string | number | boolean | null,
   durationMs: number,
   { includesMount = false } = {},
 ): boolean {

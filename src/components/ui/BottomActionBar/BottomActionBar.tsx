@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useRequestToastPlacement } from '../../../hooks/ui/useToastPlacement';
 import { useAppTheme, useStyles, type TextTone } from '../../../theme';
 import { AppText } from '../AppText/AppText';
 import { useBottomInset } from '../FloatingTabBar/useBottomPadding';
@@ -22,10 +23,13 @@ export function BottomActionBar({
   const { spacing } = useAppTheme();
   const styles = useStyles(buildStyles);
   const paddingBottom = useBottomInset();
+  const [height, setHeight] = useState(0);
+  useRequestToastPlacement({ position: 'bottom', offset: height });
   return (
     <KeyboardStickyView
       // The keyboard covers the home indicator, so that part of the padding slides beneath it.
       offset={{ opened: paddingBottom - spacing.md }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.bar, isRounded && styles.rounded, { paddingBottom }]}
     >
       {!!hint && (

@@ -9,7 +9,6 @@ interface CardListProps<Item> extends FlashListProps<Item> {
   /** Removes the gap between items, for `ListCardCell` rows. */
   isJoined?: boolean;
   hasTabBar?: boolean;
-  hasFloatingButton?: boolean;
 }
 
 // By default FlashList anchors the first row, which hides a newer row above the viewport.
@@ -27,10 +26,9 @@ function CardGap(): ReactElement {
 export function CardList<Item extends { id: string }>({
   isJoined = false,
   hasTabBar,
-  hasFloatingButton,
   ...listProps
 }: CardListProps<Item>): ReactElement {
-  const contentStyle = useListContentStyle({ hasTabBar, hasFloatingButton });
+  const contentStyle = useListContentStyle({ hasTabBar });
   return (
     <FlashList
       keyExtractor={item => item.id}

@@ -5,6 +5,12 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
     position: 'absolute',
     left: spacing.screenMargin - spacing.xs,
     right: spacing.screenMargin - spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  tabList: {
+    flex: 1,
     height: sizes.tabBar,
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
@@ -25,4 +31,13 @@ export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacin
   },
   selectedLabel: { fontWeight: '700' },
   badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.xs },
+  addButton: {
+    width: sizes.addButton,
+    height: sizes.addButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
 }));

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { UiProviders } from '../UiProviders/UiProviders';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
@@ -22,6 +23,7 @@ function renderTabs({ isKeyboardVisible = false, chatBadgeCount = undefined } = 
         <Tab.Screen name="Chat" component={TestScreen} options={{ tabBarBadge: chatBadgeCount }} />
       </Tab.Navigator>
     </NavigationContainer>,
+    { wrapper: UiProviders },
   );
 }
 

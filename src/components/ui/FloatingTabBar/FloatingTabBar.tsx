@@ -1,69 +1,56 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
+import { useRequestToastPlacement } from '../../../hooks/ui/useToastPlacement';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppPressable } from '../AppPressable/AppPressable';
-import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';
-import { appendBadgeCount, CountBadge } from '../CountBadge/CountBadge';
+import { TAP_GUARD_DURATION_MS, TapGuard } from '../TapGuard/TapGuard';
 import { buildStyles } from './FloatingTabBar.styles';
+import { TabList } from './TabList';
 import { useBottomInset } from './useBottomPadding';
 
+export interface AddAction {
+  /** Read by screen readers. */
+  label: string;
+  onPress(): void;
+}
+
+interface FloatingTabBarProps extends BottomTabBarProps {
+  /** Its button is beside the tabs, since one above them would cover a row's own control. */
+  addAction?: AddAction;
+}
+
 export function FloatingTabBar({
-  state,
-  descriptors,
-  navigation,
-}: BottomTabBarProps): ReactElement | null {
-  const { sizes, textColors } = useAppTheme();
+  addAction,
+  ...tabBarProps
+}: FloatingTabBarProps): ReactElement | null {
+  const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const bottom = useBottomInset();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const haveTabsMoved = useHasRecentlyChanged(addAction !== undefined, TAP_GUARD_DURATION_MS);
+  useRequestToastPlacement({
+    position: 'bottom',
+    offset: isKeyboardVisible ? 0 : bottom + sizes.tabBar,
+  });
   if (isKeyboardVisible) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const {
-          title = route.name,
-          tabBarIcon,
-          tabBarBadge = 0,
-        } = descriptors[route.key]?.options ?? {};
-        const isSelected = index === state.index;
-        const tone = isSelected ? 'primary' : 'secondary';
-
-        function selectTab(): void {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-        }
-
-        return (
-          <AppPressable
-            key={route.key}
-            role="tab"
-            aria-label={appendBadgeCount(title, tabBarBadge)}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {tabBarIcon?.({ focused: isSelected, color: textColors[tone], size: sizes.iconLarge })}
-            <AppText
-              variant="footnote"
-              tone={tone}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              style={isSelected && styles.selectedLabel}
-            >
-              {title}
-            </AppText>
-            <CountBadge count={tabBarBadge} style={styles.badge} />
-          </AppPressable>
-        );
-      })}
+    <View style={[styles.bar, { bottom }]}>
+      <TabList {...tabBarProps} />
+      {addAction && (
+        <AppPressable
+          aria-label={addAction.label}
+          onPress={() => addAction.onPress()}
+          style={styles.addButton}
+        >
+          <Plus size={sizes.addButton / 2} color={colors.onPrimary} />
+        </AppPressable>
+      )}
+      <TapGuard isActive={haveTabsMoved} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {
   OverlayRegistryContext,
   type Overlay,
   type OverlayRegistry,
+  type ToastPlacement,
 } from '../../../hooks/ui/overlayContexts';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './OverlayHost.styles';
@@ -29,7 +30,11 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
   const hasOpenModal = openModals.length > 0;
   const coveredModals = openModals.slice(0, -1);
   const [toastHeight, setToastHeight] = useState(0);
-  const layout = useMemo(() => ({ hasOpenModal, toastHeight }), [hasOpenModal, toastHeight]);
+  const [toastPlacements, setToastPlacements] = useState<ToastPlacement[]>([]);
+  const layout = useMemo(
+    () => ({ hasOpenModal, toastHeight, toastPlacements }),
+    [hasOpenModal, toastHeight, toastPlacements],
+  );
 
   const openModalsRef = useRef(openModals);
   useEffect(() => {
@@ -53,6 +58,10 @@ export function OverlayHost({ children, topLayer }: OverlayHostProps): ReactElem
       removeOverlay: id => setOverlays(current => current.filter(entry => entry.id !== id)),
       dismissSheets: () => openModalsRef.current.forEach(modal => modal.onRequestClose?.()),
       setToastHeight,
+      addToastPlacement: placement => {
+        setToastPlacements(current => [...current, placement]);
+        return () => setToastPlacements(current => current.filter(entry => entry !== placement));
+      },
     }),
     [],
   );

@@ -11,6 +11,7 @@ import { AppText } from '../AppText/AppText';
 import { IconTile } from '../IconTile/IconTile';
 import { TONE_ICONS } from '../Notice/toneIcons';
 import { buildStyles } from './ToastCard.styles';
+import { useToastMargin } from './useToastMargin';
 
 /** A tap this soon after a toast appears was aimed at the control beneath it. */
 export const TAP_THROUGH_MS = 700;
@@ -32,6 +33,7 @@ export function ToastCard({
   const styles = useStyles(buildStyles);
   const { dismissSheets, setToastHeight } = useOverlayRegistry();
   const { hasOpenModal } = useContext(OverlayLayoutContext);
+  const margin = useToastMargin();
   const [cardHeight, setCardHeight] = useState(0);
   const isNew = useHasRecentlyChanged(isVisible ? title : null, TAP_THROUGH_MS, {
     includesMount: true,
@@ -52,13 +54,10 @@ export function ToastCard({
 
   return (
     <View
+      testID="toast-container"
       aria-hidden={!isVisible}
       onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-      style={[
-        styles.container,
-        !hasOpenModal && styles.belowHeader,
-        isNew && !hasOpenModal && styles.tapThrough,
-      ]}
+      style={[styles.container, margin, isNew && !hasOpenModal && styles.tapThrough]}
     >
       <AppPressable
         testID="toast"

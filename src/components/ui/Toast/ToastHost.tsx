@@ -1,9 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useToastPlacement } from '../../../hooks/ui/useToastPlacement';
 import { useAppTheme } from '../../../theme';
-import { clearToasts, TOAST_TYPE, type ToastContent } from '../../../toast/showToast';
+import {
+  clearToasts,
+  setToastPosition,
+  TOAST_TYPE,
+  type ToastContent,
+} from '../../../toast/showToast';
 import { ToastCard } from './ToastCard';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -15,14 +20,18 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { durationsMs, spacing } = useAppTheme();
-  const insets = useSafeAreaInsets();
+  const { durationsMs } = useAppTheme();
+  const { position } = useToastPlacement();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => setToastPosition(position), [position]);
   useEffect(() => clearToasts, []);
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.sm}
+      // The library fixes these for a toast's lifetime. The card's margin follows the screen instead.
+      topOffset={0}
+      bottomOffset={0}
+      avoidKeyboard={false}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.normal }}
     />
   );

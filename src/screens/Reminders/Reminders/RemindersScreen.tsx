@@ -10,7 +10,7 @@ import { NotificationAccessNotice } from '../../../components/notifications/Noti
 import { Button } from '../../../components/ui/Button/Button';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
-import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
+import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
@@ -33,12 +33,22 @@ export function RemindersScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader variant="large" title="Reminders" subtitle="For tasks and rewards" />}
+      header={
+        <ScreenHeader
+          variant="large"
+          title="Reminders"
+          subtitle="For tasks and rewards"
+          actions={
+            hasRows && (
+              <IconButton icon={Plus} label="Add reminder" variant="primary" onPress={openEditor} />
+            )
+          }
+        />
+      }
     >
       {hasRows ? (
         <CardList
           hasTabBar
-          hasFloatingButton
           data={rows}
           getItemType={row => ('heading' in row ? 'heading' : 'reminder')}
           renderItem={({ item: row }) =>
@@ -69,7 +79,6 @@ export function RemindersScreen(): ReactElement {
           />
         </ScrollableLoadFallback>
       )}
-      {hasRows && <FloatingActionButton label="Add reminder" onPress={openEditor} />}
       {rowToDelete && (
         <DeleteReminderSheet row={rowToDelete} onClose={() => setRowToDelete(null)} />
       )}
