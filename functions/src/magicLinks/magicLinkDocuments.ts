@@ -10,6 +10,8 @@ export interface MagicLink {
   purpose: MagicLinkPurpose;
   sentAt: number;
   isUsed: boolean;
+  /** Of the request that used the code. */
+  requestId?: string | null;
   /** The field of the TTL policy. The document outlives its code so that an error has a reason. */
   expiresAt: number;
 }

@@ -16,12 +16,18 @@ interface RedemptionContext {
   database: Database;
   clientAddress: string;
   now: number;
+  requestId?: string | null;
+}
+
+function isRepeatedRequest({ requestId }: RedemptionContext, link: MagicLink): boolean {
+  return !!requestId && link.requestId === requestId;
 }
 
 function markMagicLinkUsed(
-  { database, now }: RedemptionContext,
+  context: RedemptionContext,
   { id, email, sentAt }: MagicLink,
 ): Promise<void> {
+  const { database, now, requestId = null } = context;
   const reference = openMagicLinks(database).doc(id);
   const newerUsedLinkQuery = openMagicLinks(database)
     .where('email', '==', email)
@@ -34,7 +40,7 @@ function markMagicLinkUsed(
       readDocuments(transaction, reference),
       readQuery(transaction, newerUsedLinkQuery),
     ]);
-    if (link?.isUsed) {
+    if (link?.isUsed && !isRepeatedRequest(context, link)) {
       throw new DomainError('MAGIC_LINK_USED', 'code was already used');
     }
     if (!link || now >= sentAt + MAGIC_LINK_LIFETIME_MINUTES * MINUTE_MS) {
@@ -46,11 +52,14 @@ function markMagicLinkUsed(
     if (newerUsedLink) {
       throw new DomainError('MAGIC_LINK_EXPIRED', 'A newer code for the same email was used');
     }
-    updateDocument(transaction, reference, { isUsed: true });
+    updateDocument(transaction, reference, { isUsed: true, requestId });
   });
 }
 
-/** Runs `execute` once per valid `code`. If `execute` rejects, the code stays usable. */
+/**
+ * Runs `execute` for the first request with a valid `code`, and for its repetitions under the same
+ * `requestId`. If `execute` rejects the first one, the code stays usable.
+ */
 export async function redeemMagicLink<Result>(
   context: RedemptionContext,
   code: string,
@@ -67,7 +76,9 @@ export async function redeemMagicLink<Result>(
   try {
     return await execute(link);
   } catch (error) {
-    await reference.set({ ...link, isUsed: false });
+    if (!isRepeatedRequest(context, link)) {
+      await reference.set({ ...link, isUsed: false, requestId: null });
+    }
     throw error;
   }
 }

@@ -56,7 +56,8 @@ export async function verifyMagicLink(
 ): Promise<VerifyMagicLinkResult> {
   const { database, auth } = dependencies;
   const input = parseInput(verifyMagicLinkSchema, rawInput);
-  return redeemMagicLink({ database, clientAddress, now }, input.code, async link => {
+  const { code, requestId } = input;
+  return redeemMagicLink({ database, clientAddress, now, requestId }, code, async link => {
     const existingLogin = await ignoreAuthError(
       'auth/user-not-found',
       auth.getUserByEmail(link.email),

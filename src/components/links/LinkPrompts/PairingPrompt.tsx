@@ -25,7 +25,7 @@ export function PairingPrompt({ code, onFinish }: PairingPromptProps): ReactElem
     <CommandConfirmSheet
       command={addAccount}
       title="Add a child to this device?"
-      message="That link signs a child in. You stay signed in too, and can switch between you."
+      message="That link signs a child in beside you. You stay signed in, and can switch any time."
       confirmLabel="Add child"
       onConfirm={addAccount.run}
       onClose={onFinish}

@@ -8,7 +8,6 @@ import { PartialListNotice } from '../../../components/common/PartialListNotice/
 import { CompletableTaskRow } from '../../../components/tasks/CompletableTaskRow/CompletableTaskRow';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { useListContentStyle } from '../../../components/ui/CardList/useListContentStyle';
-import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListSkeleton } from '../../../components/ui/ListSkeleton/ListSkeleton';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
@@ -33,7 +32,7 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const { group, membership, isAdmin } = useGroup(groupId);
-  const contentStyle = useListContentStyle({ hasTabBar: true, hasFloatingButton: isAdmin });
+  const contentStyle = useListContentStyle({ hasTabBar: true });
   const isNarrow = useIsNarrowWindow();
   const { countsByChannelId } = useUnreadCounts(groupId);
   const setup = useGroupSetup(groupId, now);
@@ -112,47 +111,42 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   }
 
   return (
-    <>
-      <CardList
-        isJoined
-        contentContainerStyle={[contentStyle, isNarrow && styles.narrowContent]}
-        data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <TaskListToolbar
-              filter={filter}
-              onFilterChange={setFilter}
-              searchText={searchText}
-              onSearchTextChange={setSearchText}
-              isAdmin={isAdmin}
+    <CardList
+      isJoined
+      contentContainerStyle={[contentStyle, isNarrow && styles.narrowContent]}
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <TaskListToolbar
+            filter={filter}
+            onFilterChange={setFilter}
+            searchText={searchText}
+            onSearchTextChange={setSearchText}
+            isAdmin={isAdmin}
+          />
+          <PartialListNotice isPartial={isPartial} />
+        </View>
+      }
+      ListEmptyComponent={<LoadFallback state={loadState}>{renderEmptyState()}</LoadFallback>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <PagingIndicator
+            paging={paging}
+            label={hasSearchText ? 'Search older tasks' : undefined}
+          />
+          {setupProgress && (
+            <SetupChecklist
+              progress={setupProgress}
+              onOpenStep={step => navigation.navigate('GroupSetup', { groupId, step })}
             />
-            <PartialListNotice isPartial={isPartial} />
-          </View>
-        }
-        ListEmptyComponent={<LoadFallback state={loadState}>{renderEmptyState()}</LoadFallback>}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <PagingIndicator
-              paging={paging}
-              label={hasSearchText ? 'Search older tasks' : undefined}
-            />
-            {setupProgress && (
-              <SetupChecklist
-                progress={setupProgress}
-                onOpenStep={step => navigation.navigate('GroupSetup', { groupId, step })}
-              />
-            )}
-            {isAdmin && isDefaultView && !isNewGroup && (
-              <AdminLinks groupId={groupId} onOpenArchive={() => setFilter('archived')} />
-            )}
-          </View>
-        }
-        onEndReached={hasSearchText ? undefined : paging.loadMore}
-      />
-      {isAdmin && searchText === null && (
-        <FloatingActionButton label="New task" onPress={openEditor} />
-      )}
-    </>
+          )}
+          {isAdmin && isDefaultView && !isNewGroup && (
+            <AdminLinks groupId={groupId} onOpenArchive={() => setFilter('archived')} />
+          )}
+        </View>
+      }
+      onEndReached={hasSearchText ? undefined : paging.loadMore}
+    />
   );
 }
