@@ -1,3 +1,4 @@
+import { MAX_DEVICE_ACCOUNTS } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import type { SessionUser } from '../../services/auth/AuthService';
 import type { SecureStore } from '../../services/secureStore/SecureStore';
@@ -6,6 +7,9 @@ import { parseStoredValue } from '../../services/storage/parseStoredValue';
 import { STORAGE_VERSION } from '../../services/storage/userStorage';
 
 const LAST_ACCOUNT_KEY = 'lastAccount';
+
+/** One more than the accounts, so that a member of a full device can sign in again. */
+const SLOT_COUNT = MAX_DEVICE_ACCOUNTS + 1;
 
 const sessionUserSchema = z.object({ id: z.string(), email: z.string() });
 const lastAccountSchema = z.object({ userId: z.string(), isLocked: z.boolean() });
@@ -25,6 +29,13 @@ export async function loadSlotUser(
   return parseStoredValue<SessionUser>(
     await storage.getItem(getSlotUserKey(slotIndex)),
     sessionUserSchema,
+  );
+}
+
+/** Indexed by slot. */
+export function loadSlotUsers(storage: KeyValueStorage): Promise<(SessionUser | null)[]> {
+  return Promise.all(
+    Array.from({ length: SLOT_COUNT }, (_, index) => loadSlotUser(storage, index)),
   );
 }
 
