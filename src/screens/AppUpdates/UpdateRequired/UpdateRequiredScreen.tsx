@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { UiProviders } from '../../../components/ui/UiProviders/UiProviders';
+import { useHasManagedAccount } from '../../../hooks/session/useHasManagedAccount';
 import type { Services } from '../../../services/Services';
 import { AppThemeProvider, DEFAULT_ACCENT } from '../../../theme';
 import { showToast } from '../../../toast/showToast';
@@ -20,6 +22,7 @@ export function UpdateRequiredScreen({
   storeUrl,
 }: UpdateRequiredScreenProps): ReactElement {
   const storeName = STORE_NAMES[services.appBuild.platform];
+  const canShowLinks = useHasManagedAccount(services) === false;
 
   async function openStoreListing(): Promise<void> {
     try {
@@ -46,7 +49,11 @@ export function UpdateRequiredScreen({
             title="Your stars are safe"
             text="Anything waiting to be sent stays on this device and goes out after the update, so don't delete the app."
           />
-          <Button label={`Open ${storeName}`} onPress={openStoreListing} />
+          {canShowLinks ? (
+            <Button label={`Open ${storeName}`} onPress={openStoreListing} />
+          ) : (
+            <AppText isCentered>{`An adult can update it in ${storeName}.`}</AppText>
+          )}
         </WelcomeLayout>
       </UiProviders>
     </AppThemeProvider>
