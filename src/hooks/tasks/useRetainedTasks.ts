@@ -24,6 +24,12 @@ export function useRetainedTasks(loadedTasks: Task[], listKey: string): Retained
     setSnapshots([]);
   }
   useFocusEffect(useCallback(() => () => setSnapshots([]), []));
+  // Stable, so that memoized rows do not render with their list.
+  const retainTask = useCallback((task: Task) => {
+    setSnapshots(previous =>
+      previous.some(({ id }) => id === task.id) ? previous : [...previous, task],
+    );
+  }, []);
 
   const { documents } = useQuery<'tasks'>(
     snapshots.map(({ groupId, id }) => ({ collection: 'tasks', groupId, documentId: id })),
@@ -34,10 +40,6 @@ export function useRetainedTasks(loadedTasks: Task[], listKey: string): Retained
   return {
     positionedTasks: [...loadedTasks.filter(task => !isRetained(task)), ...snapshots],
     getCurrentTask: task => currentTasks.find(({ id }) => id === task.id) ?? task,
-    retainTask(task) {
-      if (!isRetained(task)) {
-        setSnapshots(previous => [...previous, task]);
-      }
-    },
+    retainTask,
   };
 }

@@ -1,5 +1,5 @@
 import { getDisplayedStars, isTaskMissed, type Task } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinDetails } from '../../../format';
 import { useUserId } from '../../../hooks/common/useUserId';
@@ -31,7 +31,7 @@ interface CompletableTaskRowProps {
 }
 
 /** A task row whose circle finishes the user's work. It has state, so key it by the task's id. */
-export function CompletableTaskRow({
+export const CompletableTaskRow = memo(function CompletableTaskRow({
   task,
   now,
   hasDayHeading = false,
@@ -108,4 +108,4 @@ export function CompletableTaskRow({
       {promptSheet}
     </View>
   );
-}
+});
