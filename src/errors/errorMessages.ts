@@ -27,6 +27,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   COMMAND_EXPIRED: "It didn't reach Tallystar in time, so nothing changed.",
 
   OUTCOME_UNKNOWN: "No answer yet. We'll keep checking and let you know.",
+  RECEIPT_EXPIRED:
+    'It was too long ago to tell whether it went through. Check before you try again.',
+  REVOCATION_UNCONFIRMED:
+    'Your new password is saved, but your other devices may stay signed in for up to an hour. Save it again to sign them out now.',
   OFFLINE: "You're offline. Reconnect to do this.",
   TIMEOUT: "No answer yet, so we can't tell if that went through. It's safe to try again.",
   UNREACHABLE: "We can't reach Tallystar. Check your connection and try again.",

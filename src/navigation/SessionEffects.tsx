@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { LinkPrompts } from '../components/links/LinkPrompts/LinkPrompts';
 import { PushBanners } from '../components/notifications/PushBanners/PushBanners';
 import { useMyMemberships } from '../hooks/groups/useMyMemberships';
+import { useSignInRecord } from '../hooks/onboarding/useSignInRecord';
 import { usePurchaseSync } from '../hooks/plans/usePurchaseSync';
 import { useNotificationPress } from '../hooks/reminders/useNotificationPress';
 import { useCorruptItemAnnouncement } from '../hooks/session/useCorruptItemAnnouncement';
@@ -14,5 +16,11 @@ export function SessionEffects(): ReactElement {
   useMembershipEndRedirect(rootNavigationRef);
   useCorruptItemAnnouncement();
   usePurchaseSync();
-  return <PushBanners />;
+  useSignInRecord();
+  return (
+    <>
+      <PushBanners />
+      <LinkPrompts />
+    </>
+  );
 }

@@ -10,6 +10,8 @@ export type ErrorCode =
   | 'COMMAND_EXPIRED'
   // Raised on the device
   | 'OUTCOME_UNKNOWN'
+  | 'RECEIPT_EXPIRED'
+  | 'REVOCATION_UNCONFIRMED'
   | 'OFFLINE'
   | 'TIMEOUT'
   | 'UNREACHABLE'

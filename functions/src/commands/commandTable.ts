@@ -113,9 +113,7 @@ export const COMMAND_TABLE: { [Name in CommandName]: Command<CommandResult<Name>
   editGroup: withAvailabilityChanges(defineGroupCommand(editGroupSchema, 'admin', editGroup)),
   regenerateInviteCode: defineGroupCommand(groupInputSchema, 'admin', regenerateInviteCode),
   setMemberRole: defineGroupCommand(setMemberRoleSchema, 'creator', setMemberRole),
-  removeMember: withAvailabilityChanges(
-    defineGroupCommand(memberInputSchema, 'creator', removeMember),
-  ),
+  removeMember: withAvailabilityChanges(defineCommand(memberInputSchema, removeMember)),
   transferCreatorRole: defineGroupCommand(memberInputSchema, 'creator', transferCreatorRole),
   leaveGroup: withAvailabilityChanges(defineGroupCommand(groupInputSchema, 'member', leaveGroup)),
   deleteGroup: defineCommand(groupInputSchema, deleteGroup),
