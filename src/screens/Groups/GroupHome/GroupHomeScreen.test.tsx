@@ -65,6 +65,29 @@ it('hides Approvals and Fulfillment from a member', async () => {
   expect(screen.queryByText(/Approvals|Fulfillment/)).toBeNull();
 });
 
+it.each([
+  ['Tasks', 'New task', 'TaskEditor'],
+  ['Rewards', 'New reward', 'RewardEditor'],
+])('gives an admin on %s the button "%s", which opens %s', async (tabName, label, routeName) => {
+  const services = createGroupServices({ role: 'admin' });
+  const { navigationActions } = await renderGroupHome(services, tabName);
+
+  await pressControl(label);
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: routeName, params: { groupId: 'group-1' } } },
+  ]);
+});
+
+it.each([
+  ['member', 'Tasks'],
+  ['admin', 'Chat'],
+])('gives the role %s no add button on %s', async (role, tabName) => {
+  await renderGroupHome(createGroupServices({ role }), tabName);
+
+  expect(screen.queryByRole('button', { name: /^New / })).toBeNull();
+});
+
 it('opens the tab in the screen parameter', async () => {
   await renderGroupHome(createGroupServices(), 'Rewards');
 

@@ -4,9 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { Screen } from '../../../components/common/Screen/Screen';
-import { FloatingTabBar } from '../../../components/ui/FloatingTabBar/FloatingTabBar';
+import {
+  FloatingTabBar,
+  type AddAction,
+} from '../../../components/ui/FloatingTabBar/FloatingTabBar';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
-import { useQuery } from '../../../hooks/data/useQuery';
+import { usePrefetch } from '../../../hooks/data/usePrefetch';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import type { GroupTabParams, RootScreenProps } from '../../../routes/routes';
 import { GroupChatScreen } from '../../Chat/GroupChat/GroupChatScreen';
@@ -17,17 +21,37 @@ import { GroupHeader } from './GroupHeader';
 const Tabs = createBottomTabNavigator<GroupTabParams>();
 
 /** The tab navigator reads the route's `screen` parameter itself. */
-export function GroupHomeScreen({ route }: RootScreenProps<'GroupHome'>): ReactElement {
+export function GroupHomeScreen({ navigation, route }: RootScreenProps<'GroupHome'>): ReactElement {
   const { groupId } = route.params;
+  const { isAdmin } = useGroup(groupId);
   const unreadCount = useUnreadCounts(groupId).totalCount;
   // A tab mounts at its first visit. This fills the cache, so that the visit can be offline.
-  useQuery(buildCurrentRewardsQuery(groupId));
+  usePrefetch(buildCurrentRewardsQuery(groupId));
+
+  function findAddAction(tabName: string | undefined): AddAction | undefined {
+    switch (tabName) {
+      case 'Tasks':
+        return { label: 'New task', onPress: () => navigation.navigate('TaskEditor', { groupId }) };
+      case 'Rewards':
+        return {
+          label: 'New reward',
+          onPress: () => navigation.navigate('RewardEditor', { groupId }),
+        };
+      default:
+        return undefined;
+    }
+  }
 
   return (
     <Tabs.Navigator
       backBehavior="none"
       screenOptions={{ headerShown: false }}
-      tabBar={props => <FloatingTabBar {...props} />}
+      tabBar={props => (
+        <FloatingTabBar
+          {...props}
+          addAction={isAdmin ? findAddAction(props.state.routeNames[props.state.index]) : undefined}
+        />
+      )}
       layout={({ state, children }) => (
         // A notification can change `groupId` while this screen is open.
         <Screen

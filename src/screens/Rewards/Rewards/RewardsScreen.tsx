@@ -10,9 +10,7 @@ import { LockedRewardsCard } from '../../../components/rewards/LockedRewardsCard
 import { ContributeSheet } from '../../../components/rewards/RewardSheets/ContributeSheet';
 import { useRedeemFlow } from '../../../components/rewards/RewardSheets/useRedeemFlow';
 import { CardList } from '../../../components/ui/CardList/CardList';
-import { FloatingActionButton } from '../../../components/ui/FloatingActionButton/FloatingActionButton';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
@@ -33,7 +31,6 @@ function KeyboardScrollView(props: ScrollViewProps): ReactElement {
 }
 
 export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
-  const navigation = useAppNavigation();
   const now = useNow();
   const { group, membership, isAdmin, ...groupState } = useGroup(groupId);
   const currentRewards = useQuery(buildCurrentRewardsQuery(groupId));
@@ -89,7 +86,6 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
     <>
       <CardList
         hasTabBar
-        hasFloatingButton={isAdmin}
         data={buildRewardRows({
           currentRewards: currentRewards.documents,
           endedRewards: endedRewards.documents,
@@ -103,12 +99,6 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
         renderScrollComponent={KeyboardScrollView}
         ListFooterComponent={<PagingIndicator paging={endedRewards} />}
       />
-      {isAdmin && (
-        <FloatingActionButton
-          label="New reward"
-          onPress={() => navigation.navigate('RewardEditor', { groupId })}
-        />
-      )}
       {redeemOverlays}
       {contributionDraft && (
         <ContributeSheet {...contributionDraft} onClose={() => setContributionDraft(null)} />
