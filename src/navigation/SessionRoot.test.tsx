@@ -1,7 +1,7 @@
 import { IDLE_LOCK_TIMEOUT_MS, MINUTE_MS } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { setAppState } from '../../tests/support/appState';
-import { pressControl } from '../../tests/support/interactions';
+import { fillField, pressControl } from '../../tests/support/interactions';
 import {
   enterPin,
   getRouteName,
@@ -136,6 +136,16 @@ describe('with the parent unlocked, on Profile', () => {
   it('restarts the 5 minutes at a touch', async () => {
     await advanceTime(4 * MINUTE_MS);
     screen.getByTestId('idle-lock').props.onStartShouldSetResponderCapture();
+
+    await advanceTime(4 * MINUTE_MS);
+
+    expect(screen.queryByText(LOCK_TEXT)).toBeNull();
+  });
+
+  it('restarts the 5 minutes when the user types', async () => {
+    act(() => rootNavigationRef.navigate('ChangePassword'));
+    await advanceTime(4 * MINUTE_MS);
+    await fillField('New password', 'a');
 
     await advanceTime(4 * MINUTE_MS);
 

@@ -10,7 +10,8 @@ const MAX_PIN_DELAY_MS = 60 * MINUTE_MS;
 export interface PinFailures {
   /** The wrong tries since the last correct one. */
   failureCount: number;
-  lastFailedAt: number;
+  /** On a monotonic clock, which the user cannot set. */
+  delayStartTime: number;
 }
 
 export function isPinRequired(
@@ -22,14 +23,13 @@ export function isPinRequired(
 
 /** The time until the next try is accepted. The delay doubles with each wrong try. */
 export function getRemainingPinDelayMs(
-  { failureCount, lastFailedAt }: PinFailures,
-  now: number,
+  { failureCount, delayStartTime }: PinFailures,
+  monotonicTime: number,
 ): number {
   if (failureCount < FIRST_DELAYED_FAILURE_COUNT) {
     return 0;
   }
   const delayMs = FIRST_PIN_DELAY_MS * 2 ** (failureCount - FIRST_DELAYED_FAILURE_COUNT);
-  // With the absolute value, a clock that was set back by a year causes no delay of a year.
-  const elapsedMs = Math.abs(now - lastFailedAt);
+  const elapsedMs = monotonicTime - delayStartTime;
   return Math.max(0, Math.min(delayMs, MAX_PIN_DELAY_MS) - elapsedMs);
 }

@@ -1,5 +1,5 @@
 import { IDLE_LOCK_TIMEOUT_MS } from '@tallystar/domain';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { rootNavigationRef } from '../../routes/navigationRef';
 
@@ -12,9 +12,9 @@ const CHECK_INTERVAL_MS = 1000;
 export function useIdleTimer(isEnabled: boolean, onIdle: () => void): () => void {
   const lastUsedAtRef = useRef(0);
 
-  function recordUse(): void {
+  const recordUse = useCallback(() => {
     lastUsedAtRef.current = Date.now();
-  }
+  }, []);
 
   const checkIdleTime = useEffectEvent(() => {
     // Setting the clock back must not extend the time.
@@ -38,7 +38,7 @@ export function useIdleTimer(isEnabled: boolean, onIdle: () => void): () => void
       subscription.remove();
       removeNavigationListener();
     };
-  }, [isEnabled]);
+  }, [isEnabled, recordUse]);
 
   return recordUse;
 }

@@ -11,6 +11,6 @@ function subscribeToSeconds(onTick: () => void): () => void {
 /** The seconds until the next try is accepted, counting down. */
 export function usePinDelay(failures: PinFailures | null | undefined): number {
   return useSyncExternalStore(subscribeToSeconds, () =>
-    failures ? Math.ceil(getRemainingPinDelayMs(failures, Date.now()) / SECOND_MS) : 0,
+    failures ? Math.ceil(getRemainingPinDelayMs(failures, performance.now()) / SECOND_MS) : 0,
   );
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tallystar/domain';
 import {
   CHILD_USER,
   createSharedDeviceServices,
@@ -46,6 +47,32 @@ it('rejects the correct PIN after five wrong ones and a restart', async () => {
 
 it('accepts the correct PIN after the delay', async () => {
   await enterWrongPins(5);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await device.verifyPin(TEST_PIN)).toBe(true);
+});
+
+it.each([DAY_MS, -DAY_MS])('keeps the delay when the clock moves by %d ms', async shiftMs => {
+  await enterWrongPins(5);
+
+  jest.setSystemTime(Date.now() + shiftMs);
+
+  expect(await device.verifyPin(TEST_PIN)).toBe(false);
+});
+
+it('keeps the delay when the clock moves before a restart', async () => {
+  await enterWrongPins(5);
+  jest.setSystemTime(Date.now() + DAY_MS);
+
+  await device.restartApp();
+
+  expect(await device.verifyPin(TEST_PIN)).toBe(false);
+});
+
+it('accepts the correct PIN one delay after a restart', async () => {
+  await enterWrongPins(5);
+  await device.restartApp();
+
   await jest.advanceTimersByTimeAsync(30_000);
 
   expect(await device.verifyPin(TEST_PIN)).toBe(true);

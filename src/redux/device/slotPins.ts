@@ -13,13 +13,13 @@ export async function storePin(slot: AccountSlot, record: PinRecord | null): Pro
 /** Stores each try before it answers, so that neither a restart nor a failed save gives a free one. */
 export async function checkPin(slot: AccountSlot, pin: string): Promise<boolean> {
   const record = slot.pin;
-  if (!record || getRemainingPinDelayMs(record, Date.now()) > 0) {
+  if (!record || getRemainingPinDelayMs(record, performance.now()) > 0) {
     return false;
   }
   const isCorrect = isCorrectPin(record, pin);
   const failures = isCorrect
     ? { failureCount: 0 }
-    : { failureCount: record.failureCount + 1, lastFailedAt: Date.now() };
+    : { failureCount: record.failureCount + 1, delayStartTime: performance.now() };
   await storePin(slot, { ...record, ...failures });
   return isCorrect;
 }

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
+import type { PinFailures } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import { createClientId } from '../common/createClientId';
 import { parseStoredValue } from '../storage/parseStoredValue';
@@ -11,10 +12,9 @@ const pinRecordSchema = z.object({
   /** Whether the account also locks at launch and when it is idle. */
   isAutoLockEnabled: z.boolean(),
   failureCount: z.number(),
-  lastFailedAt: z.number(),
 });
 
-export type PinRecord = z.infer<typeof pinRecordSchema>;
+export type PinRecord = z.infer<typeof pinRecordSchema> & PinFailures;
 
 function getPinKey(userId: string): string {
   return `pin.${userId}`;
@@ -27,18 +27,21 @@ function hashPin(pin: string, salt: string): string {
 
 export function buildPinRecord(pin: string, isAutoLockEnabled = true): PinRecord {
   const salt = createClientId();
-  return { salt, hash: hashPin(pin, salt), isAutoLockEnabled, failureCount: 0, lastFailedAt: 0 };
+  return { salt, hash: hashPin(pin, salt), isAutoLockEnabled, failureCount: 0, delayStartTime: 0 };
 }
 
 export function isCorrectPin({ salt, hash }: PinRecord, pin: string): boolean {
   return hashPin(pin, salt) === hash;
 }
 
+/** A delay starts over, because `performance.now()` does not count across launches. */
 export async function loadPinRecord(
   secureStore: SecureStore,
   userId: string,
 ): Promise<PinRecord | null> {
-  return parseStoredValue<PinRecord>(await secureStore.getItem(getPinKey(userId)), pinRecordSchema);
+  const text = await secureStore.getItem(getPinKey(userId));
+  const record = parseStoredValue<PinRecord>(text, pinRecordSchema);
+  return record && { ...record, delayStartTime: performance.now() };
 }
 
 /** A null `record` removes the PIN. */

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIdleTimer } from '../../../hooks/family/useIdleTimer';
+import { UserActivityContext } from '../../../hooks/ui/userActivityContext';
 import { isPinMissing, type Device } from '../../../redux/device/deviceState';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './IdleLock.styles';
@@ -10,7 +11,7 @@ interface IdleLockProps {
   children: ReactNode;
 }
 
-/** Locks the active account when nothing in `children` has been touched for a while. */
+/** Locks the active account after a while without a touch or typing in `children`. */
 export function IdleLock({ device, children }: IdleLockProps): ReactElement {
   const styles = useStyles(buildStyles);
   const { activeAccount, isLocked, lockIdleAccount } = device;
@@ -25,7 +26,7 @@ export function IdleLock({ device, children }: IdleLockProps): ReactElement {
 
   return (
     <View testID="idle-lock" onStartShouldSetResponderCapture={observeTouch} style={styles.fill}>
-      {children}
+      <UserActivityContext value={recordUse}>{children}</UserActivityContext>
     </View>
   );
 }

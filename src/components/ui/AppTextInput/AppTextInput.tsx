@@ -1,5 +1,6 @@
-import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { UserActivityContext } from '../../../hooks/ui/userActivityContext';
 import { useAppTheme, useStyles } from '../../../theme';
 import { MAX_BODY_FONT_SCALE } from '../AppText/AppText';
 import { buildStyles } from './AppTextInput.styles';
@@ -20,6 +21,7 @@ export function AppTextInput({
 }: AppTextInputProps): ReactElement {
   const { colors, colorScheme } = useAppTheme();
   const styles = useStyles(buildStyles);
+  const recordUse = useContext(UserActivityContext);
 
   // In a sheet, `value` arrives through the portal one commit after the edit. TextInput would write
   // the stale `value` back to the native view, which moves the caret and ends IME composition, so
@@ -30,6 +32,7 @@ export function AppTextInput({
   }, [pendingText]);
 
   function handleChangeText(text: string): void {
+    recordUse();
     setPendingText(text);
     onChangeText(text);
   }
