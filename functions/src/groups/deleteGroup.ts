@@ -6,20 +6,17 @@ import {
 } from '@tallystar/domain';
 import { openAvailabilityChanges } from '../availability/availabilityChanges';
 import { deleteGroupReports } from '../chat/messageReports';
-import type { CommandContext } from '../commands/commandContext';
-import { getReceiptReference } from '../commands/receipts';
+import type { CommandContext, UserCommandContext } from '../commands/commandContext';
 import { runUserTransaction } from '../commands/transactions';
 import type { Database } from '../database/database';
 import { deleteQueryResults } from '../database/deleteQueryResults';
 import { deleteDocuments, readDocuments, readQuery, updateDocument } from '../database/documents';
-import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import {
   eraseManagedAccounts,
   queryManagedProfiles,
 } from '../managedMembers/managedAccountDeletion';
 import { deleteGroupPhotos } from '../media/deletePhotos';
 import { notifyFormerMembers } from '../notifications/notifyFormerMembers';
-import { assertSessionNotRevoked, getRevocationReference } from '../sessions/sessionRevocations';
 import { readInviteCodes } from './inviteCodes';
 
 const GROUP_DATA_COLLECTIONS: CollectionName[] = [
@@ -39,40 +36,30 @@ const GROUP_DATA_COLLECTIONS: CollectionName[] = [
 ];
 
 /** Ends the other memberships and the invite code. No document is added to the group after this. */
-function markGroupDeleting(context: CommandContext, groupId: string): Promise<void> {
-  const { database, userId, now } = context;
-  return runQueuedTransaction(database, groupId, async transaction => {
-    const [group, revocation] = await readDocuments(
-      transaction,
-      database.groups.doc(groupId),
-      getRevocationReference(database, userId),
-    );
-    assertSessionNotRevoked(context, revocation);
-    if (group?.creatorId !== userId) {
-      throw new DomainError(
-        'FORBIDDEN',
-        `userId=${userId} is not the creator of groupId=${groupId}`,
-      );
-    }
-    const inviteCodes = await readInviteCodes({ database, transaction, now }, groupId);
-    const managedProfiles = await readQuery(transaction, queryManagedProfiles(database, groupId));
+async function markGroupDeleting(context: UserCommandContext, groupId: string): Promise<void> {
+  const { database, transaction, userId, now } = context;
+  const [group] = await readDocuments(transaction, database.groups.doc(groupId));
+  if (group?.creatorId !== userId) {
+    throw new DomainError('FORBIDDEN', `userId=${userId} is not the creator of groupId=${groupId}`);
+  }
+  const inviteCodes = await readInviteCodes(context, groupId);
+  const managedProfiles = await readQuery(transaction, queryManagedProfiles(database, groupId));
 
-    for (const { id } of managedProfiles) {
-      updateDocument(transaction, database.users.doc(id), { isDeleting: true });
-    }
-    const otherMemberIds = group.memberIds.filter(id => id !== userId);
-    for (const memberId of otherMemberIds) {
-      const reference = database.memberships.doc(getMembershipId(groupId, memberId));
-      updateDocument(transaction, reference, { status: 'former', role: 'member' });
-    }
-    updateDocument(transaction, database.groups.doc(groupId), {
-      isDeleting: true,
-      memberIds: [userId],
-      adminIds: [userId],
-    });
-    deleteDocuments(transaction, inviteCodes);
-    notifyFormerMembers({ database, transaction, group, now }, otherMemberIds, 'groupDeleted');
+  for (const { id } of managedProfiles) {
+    updateDocument(transaction, database.users.doc(id), { isDeleting: true });
+  }
+  const otherMemberIds = group.memberIds.filter(id => id !== userId);
+  for (const memberId of otherMemberIds) {
+    const reference = database.memberships.doc(getMembershipId(groupId, memberId));
+    updateDocument(transaction, reference, { status: 'former', role: 'member' });
+  }
+  updateDocument(transaction, database.groups.doc(groupId), {
+    isDeleting: true,
+    memberIds: [userId],
+    adminIds: [userId],
   });
+  deleteDocuments(transaction, inviteCodes);
+  notifyFormerMembers({ database, transaction, group, now }, otherMemberIds, 'groupDeleted');
 }
 
 async function deleteGroupData(database: Database, groupId: string): Promise<void> {
@@ -91,20 +78,20 @@ async function deleteGroupData(database: Database, groupId: string): Promise<voi
 }
 
 /**
- * The group, the creator's membership and the receipt are in the last commit, so the creator can
- * finish an interrupted deletion with any `requestId`.
+ * The receipt is in the first commit, which cannot be undone. The group and the creator's membership
+ * are in the last one, so the creator can finish an interrupted deletion with any `requestId`.
  */
-export async function deleteGroup(context: CommandContext, { groupId }: GroupInput): Promise<void> {
-  const { database, userId } = context;
-  const receipt = await getReceiptReference(context).get();
-  // With a receipt, `runUserTransaction` repeats the first reply or rejects a reused `requestId`.
-  if (!receipt.exists) {
-    await markGroupDeleting(context, groupId);
-    await eraseManagedAccounts(context, groupId);
-    await deleteGroupData(database, groupId);
-  }
-  await runUserTransaction(context, async ({ transaction }) => {
-    transaction.delete(database.memberships.doc(getMembershipId(groupId, userId)));
-    transaction.delete(database.groups.doc(groupId));
-  });
+export async function deleteGroup(
+  commandContext: CommandContext,
+  { groupId }: GroupInput,
+): Promise<void> {
+  const { database, userId } = commandContext;
+  await runUserTransaction(commandContext, context => markGroupDeleting(context, groupId), groupId);
+  await eraseManagedAccounts(commandContext, groupId);
+  await deleteGroupData(database, groupId);
+  await database.firestore
+    .batch()
+    .delete(database.memberships.doc(getMembershipId(groupId, userId)))
+    .delete(database.groups.doc(groupId))
+    .commit();
 }

@@ -1,5 +1,6 @@
 import { openAvailabilityChanges } from '../../../functions/src/availability/availabilityChanges';
 import { openMessageReports } from '../../../functions/src/chat/messageReports';
+import { resolveCommand } from '../../../functions/src/commands/resolveCommand';
 import { buildProofKey, storePhoto } from '../media/support/photoScenarios';
 import { addMessage, addReminder, tickSubtask } from '../support/clientWrites';
 import { insertDocuments } from '../support/insertDocuments';
@@ -8,6 +9,7 @@ import {
   addReward,
   addTask,
   auth,
+  backend,
   createTestGroup,
   database,
   getDocument,
@@ -71,7 +73,8 @@ async function interruptDeletion(group) {
 }
 
 it('is tested on a group with documents in every collection', async () => {
-  const { firestore, enqueue, users, entitlements, ...groupCollections } = database;
+  const { firestore, enqueue, users, entitlements, buildRequirements, ...groupCollections } =
+    database;
 
   const paths = await listPathsOfGroup(await createPopulatedGroup());
 
@@ -152,6 +155,14 @@ describe('an interrupted deletion', () => {
 
   it('has ended the other memberships', async () => {
     expect((await getMembership(group, memberId)).status).toBe('former');
+  });
+
+  it('counts as executed, so its creator is not told that nothing changed', async () => {
+    const caller = { userId: group.creatorId, authenticatedAt: Date.now() };
+
+    const resolution = await resolveCommand(backend, caller, { requestId: 'request1' }, Date.now());
+
+    expect(resolution.isExecuted).toBe(true);
   });
 
   it('has invalidated the invite code', async () => {
