@@ -1,10 +1,9 @@
-import { addDays, type AgendaGroup, type DaySummary } from '@tallystar/domain';
+import { addDays, DAYS_PER_WEEK, type AgendaGroup, type DaySummary } from '@tallystar/domain';
 import { formatDayLabel } from './formatDates';
 import { getLocalNoon } from './formatDays';
 import { formatNumber } from './formatNumbers';
 import { truncateText } from './truncateText';
 
-const DAYS_PER_WEEK = 7;
 const MAX_GROUP_LABEL_LENGTH = 20;
 
 /** "3 to go" or "All done!". */

@@ -1,7 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '@tallystar/domain';
 import { formatCount } from './formatNumbers';
-
-const DAYS_PER_WEEK = 7;
 
 const FORMAT_OPTIONS = {
   clockTime: { hour: 'numeric', minute: '2-digit' },

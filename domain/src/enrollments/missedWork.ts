@@ -7,10 +7,10 @@ import { listRejections } from './enrollmentLists';
 const MAX_OVERDUE_MS = 7 * DAY_MS;
 const GRACE_PERIOD_MS = DAY_MS;
 
-type Schedule = Pick<Task, 'deadline' | 'isDueDayOnly' | 'dueDayEndAt' | 'nextOccurrenceAt'>;
+type MissTimeFields = Pick<Task, 'deadline' | 'isDueDayOnly' | 'dueDayEndAt' | 'nextOccurrenceAt'>;
 
 /** When unsubmitted work on a task becomes missed. Null for a task without a deadline. */
-export function getMissTime(task: Schedule): number | null {
+export function getMissTime(task: MissTimeFields): number | null {
   const { deadline, nextOccurrenceAt } = task;
   if (deadline === null) {
     return null;

@@ -93,7 +93,7 @@ function findRemainingCostError(reward: Reward, stars: number): DomainError | nu
   return new DomainError('EXCEEDS_REMAINING_COST', message, { remainingCost });
 }
 
-function findBalanceError(starBalance: number, stars: number): DomainError | null {
+function findPaymentBalanceError(starBalance: number, stars: number): DomainError | null {
   const missingStars = getMissingStars(stars, starBalance);
   if (missingStars === 0) {
     return null;
@@ -117,7 +117,7 @@ export function findRedeemError({
     findOutOfStockError(reward) ??
     findCostChangedError(reward, expectedCost) ??
     findTermsChangedError(reward, expectedTerms) ??
-    findBalanceError(starBalance, reward.cost)
+    findPaymentBalanceError(starBalance, reward.cost)
   );
 }
 
@@ -136,6 +136,6 @@ export function findContributeError({
     findGroupRewardPlanError(group, now) ??
     findTermsChangedError(reward, expectedTerms) ??
     findRemainingCostError(reward, stars) ??
-    findBalanceError(starBalance, stars)
+    findPaymentBalanceError(starBalance, stars)
   );
 }

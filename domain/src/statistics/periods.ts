@@ -1,7 +1,7 @@
+import { DAYS_PER_WEEK } from '../common';
 import { addDays, listDays, type DayRange } from '../days';
 import { getMonth } from './memberStatistics';
 
-const DAYS_PER_WEEK = 7;
 const MAX_DAYS_PER_MONTH = 31;
 
 export type PeriodType = 'week' | 'month';

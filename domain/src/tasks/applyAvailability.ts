@@ -47,7 +47,8 @@ function replaceAssignees(
     );
     return canEnroll ? enrollPresentUsers(task, absentUserIds, group) : { ...task, absentUserIds };
   }
-  return canEnroll && releasedIds.length > 0 ? enrollAssignees(task, group, rotationIndex) : task;
+  const needsAssignee = releasedIds.length > 0 || task.absentUserIds.length > 0;
+  return canEnroll && needsAssignee ? enrollAssignees(task, group, rotationIndex) : task;
 }
 
 /**

@@ -1,10 +1,9 @@
 import dayjs from 'dayjs';
+import { DAYS_PER_WEEK } from '../common';
 import { getDay } from '../days';
 import { DEFAULT_DEADLINE_HOUR } from './deadlineShortcuts';
 import { hasDeadlinePassed, type Recurrence, type Task, type TaskContent } from './task';
 import type { SubtaskInput } from './taskSchemas';
-
-const DAYS_PER_WEEK = 7;
 
 /** `TaskFields` with every optional field present. */
 export interface EditableTaskFields

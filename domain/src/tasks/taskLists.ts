@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../common';
 import { addDays } from '../days';
 import { hasRole, type Membership } from '../groups';
 import { hasDeadlinePassed, type Task } from './task';
@@ -22,7 +23,6 @@ export interface DuePeriodTasks {
   tasks: Task[];
 }
 
-const DAYS_PER_WEEK = 7;
 const NO_DEADLINE_SORT_KEY = Number.MAX_SAFE_INTEGER;
 
 function compareByNewestCreation(first: Task, second: Task): number {

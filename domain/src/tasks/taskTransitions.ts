@@ -73,9 +73,12 @@ export function enrollAssignees(task: Task, group: GroupAvailability, rotationIn
   if (assignment?.mode === 'all') {
     return enrollPresentUsers(task, assignment.userIds, group);
   }
-  return assignment && listEnrolleeIds(task).length === 0
-    ? enrollUsers(task, selectAssignees(assignment, rotationIndex, group, dueDay))
-    : task;
+  if (!assignment || listEnrolleeIds(task).length > 0) {
+    return task;
+  }
+  const turnUserIds = selectAssignees(assignment, rotationIndex, group, dueDay);
+  // If every assignee is absent, that is recorded, so that the first to return gets the turn.
+  return enrollPresentUsers(task, turnUserIds.length > 0 ? turnUserIds : assignment.userIds, group);
 }
 
 /** In mode `all`, earlier offers, reassignments and releases stay. A turn is assigned again. */

@@ -1,17 +1,20 @@
-import { closeIfOverdue } from '@tallystar/domain';
+import { closeIfOverdue, type Task } from '@tallystar/domain';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { saveTask } from '../enrollments/saveTask';
 import type { JobSummary } from '../jobs/processDocuments';
-import { processTasks } from './processTasks';
+import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
+import { runResumableJob } from '../jobs/runResumableJob';
 import { queryOverdueTasks } from './taskDocuments';
 
+function closeOverdueTask(context: GroupTransactionContext, task: Task): void {
+  saveTask(context, task, closeIfOverdue(task, context.now));
+}
+
 export function closeOverdueTasks(database: Database, now: number): Promise<JobSummary> {
-  return processTasks(
+  return runResumableJob(
     database,
     { name: 'closeOverdueTasks', query: queryOverdueTasks(database, now), orderField: 'deadline' },
-    now,
-    (context, task) => {
-      saveTask(context, task, closeIfOverdue(task, now));
-    },
+    task => runDocumentTransaction({ database, now }, database.tasks, task, closeOverdueTask),
   );
 }

@@ -8,6 +8,7 @@ import {
   editOccurrence,
   getDayAt,
   listEnrolleeIndexes,
+  runAsAdmin,
   runAsUser,
   setAbsence,
 } from '../series/seriesFixtures';
@@ -66,4 +67,14 @@ it('skips an occurrence that an edit assigns to an absent member', async () => {
   await editOccurrence(fixture, { assignment: { mode: 'rotation', userIds: [fixture.creatorId] } });
 
   expect(await getTask(fixture)).toMatchObject({ status: 'closed', isSkipped: true });
+});
+
+it('gives a turn that was reopened during an absence to the member who returns', async () => {
+  const fixture = await createAssignedFixture('rotation', 1);
+  await setAbsence(fixture, fixture.userIds[0], 0, 2);
+  await runAsAdmin(fixture, 'reopenTask');
+
+  await clearAbsence(fixture, fixture.userIds[0]);
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[0]]);
 });
