@@ -2,6 +2,8 @@ import type { DayRange, Enrollment } from '@tallystar/domain';
 import type { DocumentQuery, FieldFilter, PagedQuery } from '../services/database/DocumentQuery';
 
 const ENROLLMENT_PAGE_SIZE = 30;
+/** Above the member limit, so that one submission from each member has an exact count. */
+const SUBMISSION_PAGE_SIZE = 60;
 
 export function buildPendingSubmissionsQuery(groupId: string): PagedQuery<'enrollments'> {
   return {
@@ -9,7 +11,7 @@ export function buildPendingSubmissionsQuery(groupId: string): PagedQuery<'enrol
     groupId,
     where: [['state', '==', 'submitted']],
     orderBy: 'submittedAt',
-    limit: ENROLLMENT_PAGE_SIZE,
+    limit: SUBMISSION_PAGE_SIZE,
   };
 }
 

@@ -24,6 +24,11 @@ const buildTitledSubmission = (taskTitle, overrides) =>
     ...overrides,
   });
 
+const buildSubmissions = count =>
+  Array.from({ length: count }, (_, index) =>
+    buildTitledSubmission(`task-${index}`, { submittedAt: count - index }),
+  );
+
 const ROW_APPROVAL = /^Approve Clean the kitchen/;
 
 let services;
@@ -57,6 +62,12 @@ describe('the list', () => {
     await renderApprovals([]);
 
     expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
+  it('counts 50 submissions exactly', async () => {
+    await renderApprovals(buildSubmissions(50));
+
+    expect(screen.getByText('50 waiting')).toBeOnTheScreen();
   });
 
   it('is hidden from an ordinary member', async () => {
@@ -114,6 +125,12 @@ describe('the list', () => {
     expect(screen.getByText('Sam (Former member)')).toBeOnTheScreen();
   });
 
+  it('gives a section of one submission no button of its own', async () => {
+    await renderApprovals();
+
+    expect(screen.queryByLabelText('Approve 1 for Leo')).toBeNull();
+  });
+
   it('groups by task', async () => {
     await renderApprovals([
       buildTitledSubmission('Bed'),
@@ -168,21 +185,23 @@ describe('a batch', () => {
     expect(listCommandInputs()[0].decisions).toMatchObject([{ taskId: 'Bed' }, { taskId: 'Bins' }]);
   });
 
-  it('splits 55 submissions of two pages into commands of 50 and 5', async () => {
-    await renderApprovals(
-      Array.from({ length: 55 }, (_, index) =>
-        buildTitledSubmission(`task-${index}`, { submittedAt: 55 - index }),
-      ),
-    );
+  it('omits "all" from its label while a page is not loaded', async () => {
+    await renderApprovals(buildSubmissions(65));
+
+    expect(screen.getByText('Approve 60 · 180 stars')).toBeOnTheScreen();
+  });
+
+  it('splits 65 submissions of two pages into commands of 50 and 15', async () => {
+    await renderApprovals(buildSubmissions(65));
     services.commands.runCommand.mockImplementation(async (_name, { decisions }) => ({
       errorCodes: decisions.map(() => null),
     }));
     await pressText('Show older');
-    await pressText('Approve all 55 · 165 stars');
+    await pressText('Approve all 65 · 195 stars');
 
     await pressText('Approve');
 
-    expect(listCommandInputs().map(({ decisions }) => decisions.length)).toEqual([50, 5]);
+    expect(listCommandInputs().map(({ decisions }) => decisions.length)).toEqual([50, 15]);
   });
 
   it('reports a stale decision', async () => {

@@ -8,17 +8,22 @@ import { formatCount, formatNumber, formatStars } from '../../../format';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useBatchApproval, type BatchApprovalProps } from './useBatchApproval';
 
+interface ApproveAllBarProps extends BatchApprovalProps {
+  /** Whether the queue may have submissions that are not loaded. */
+  hasMore: boolean;
+}
+
 function formatTotalStars(enrollments: SubmittedEnrollment[]): string {
   return formatStars(enrollments.reduce((sum, { submission }) => sum + submission.stars, 0));
 }
 
-export function ApproveAllBar(props: BatchApprovalProps): ReactElement {
+export function ApproveAllBar({ hasMore, ...props }: ApproveAllBarProps): ReactElement {
   const { enrollments } = props;
   const navigation = useAppNavigation();
   // A copy, so that a submission that arrives behind the sheet is not approved unseen.
   const [selection, setSelection] = useState<SubmittedEnrollment[] | null>(null);
   const approval = useBatchApproval({ ...props, enrollments: selection ?? enrollments });
-  const count = enrollments.length === 1 ? '1' : `all ${formatNumber(enrollments.length)}`;
+  const actionLabel = hasMore || enrollments.length === 1 ? 'Approve' : 'Approve all';
 
   function confirmApproval(): void {
     setSelection(null);
@@ -29,7 +34,7 @@ export function ApproveAllBar(props: BatchApprovalProps): ReactElement {
     <BottomActionBar hint={enrollments.length > 0 ? approval.disabledReason : null}>
       {enrollments.length > 0 ? (
         <Button
-          label={`Approve ${count} · ${formatTotalStars(enrollments)}`}
+          label={`${actionLabel} ${formatNumber(enrollments.length)} · ${formatTotalStars(enrollments)}`}
           isLoading={approval.isRunning}
           disabled={!!approval.disabledReason}
           onPress={() => setSelection(enrollments)}

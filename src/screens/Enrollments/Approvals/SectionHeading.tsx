@@ -15,11 +15,14 @@ import type { Grouping } from './useSubmissionItems';
 interface SectionHeadingProps extends BatchApprovalProps {
   grouping: Grouping;
   firstEnrollment: SubmittedEnrollment;
+  /** Includes the decided rows. */
+  rowCount: number;
 }
 
 export function SectionHeading({
   grouping,
   firstEnrollment: { userId, submission },
+  rowCount,
   ...batch
 }: SectionHeadingProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -37,7 +40,7 @@ export function SectionHeading({
       <AppText role="heading" variant="subheading" numberOfLines={2} style={styles.headingTitle}>
         {title}
       </AppText>
-      {batch.enrollments.length > 0 && (
+      {rowCount > 1 && batch.enrollments.length > 0 && (
         <Button
           variant="text"
           label={buttonLabel}

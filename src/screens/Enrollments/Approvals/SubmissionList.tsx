@@ -57,6 +57,7 @@ export function SubmissionList({
             {...batchProps}
             grouping={grouping}
             firstEnrollment={enrollment}
+            rowCount={section.length}
             enrollments={section.filter(isDecidable)}
           />
         )}
@@ -85,7 +86,11 @@ export function SubmissionList({
         ListHeaderComponent={header}
         ListFooterComponent={<PagingIndicator paging={queue} />}
       />
-      <ApproveAllBar {...batchProps} enrollments={queue.enrollments.filter(isDecidable)} />
+      <ApproveAllBar
+        {...batchProps}
+        enrollments={queue.enrollments.filter(isDecidable)}
+        hasMore={queue.hasMore}
+      />
     </>
   );
 }
