@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
-import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
+import { ShowAllButton } from '../../../components/ui/ShowAllButton/ShowAllButton';
 import { formatRewardCash } from '../../../format/formatRewards';
 import type { MembersState } from '../../../hooks/groups/useMembers';
 import { useAppTheme, useStyles } from '../../../theme';
@@ -56,11 +56,11 @@ export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactEle
         );
       })}
       {totals.length > COLLAPSED_TOTAL_COUNT && (
-        <Button
+        <ShowAllButton
           variant="surface"
-          size="small"
-          label={isExpanded ? 'Show fewer' : `Show all ${totals.length}`}
-          onPress={() => setIsExpanded(!isExpanded)}
+          rowCount={totals.length}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
       )}
     </Card>

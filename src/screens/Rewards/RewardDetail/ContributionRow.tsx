@@ -17,13 +17,13 @@ export const ContributionRow = memo(function ContributionRow({
   getMember,
   now,
 }: ContributionRowProps): ReactElement {
-  const { name, colorIndex, avatarEmoji, label } = getMember(userId);
+  const member = getMember(userId);
   const time = formatDayAndTime(createdAt, now);
   return (
     <ListRow
-      accessibilityLabel={`${label} chipped in ${formatStars(stars)}, ${time}`}
-      leading={<Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
-      title={label}
+      accessibilityLabel={`${member.label} chipped in ${formatStars(stars)}, ${time}`}
+      leading={<Avatar {...member} />}
+      title={member.label}
       titleLineCount={1}
       subtitle={time}
       trailing={

@@ -70,7 +70,7 @@ export function IndividualRewardContent({
           <PinGoalButton reward={reward} />
           {isAvailable && <RewardMetadata reward={reward} now={now} />}
           <Button
-            variant="surface"
+            variant="tint"
             icon={ReceiptText}
             label="My redemptions"
             onPress={() => navigation.navigate('MyRedemptions', { groupId }, { pop: true })}

@@ -1,9 +1,10 @@
 import { listLeadingShares, type Reward } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
-import { Button } from '../../../components/ui/Button/Button';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
+import { ShowAllButton } from '../../../components/ui/ShowAllButton/ShowAllButton';
 import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useMembers } from '../../../hooks/groups/useMembers';
@@ -18,27 +19,30 @@ export function ShareList({ reward }: { reward: Reward }): ReactElement {
   const visibleCount = isExpanded ? shares.length : COLLAPSED_SHARE_COUNT;
   const visibleShares = listLeadingShares(shares, useUserId(), visibleCount);
   return (
-    <ListCard>
-      {visibleShares.map(({ userId, stars }) => {
-        const { name, colorIndex, avatarEmoji, label } = getMember(userId);
-        return (
-          <ListRow
-            key={userId}
-            leading={<Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
-            title={label}
-            titleLineCount={2}
-            subtitle={refundCause ? 'Returned in full' : undefined}
-            trailing={<StarPill stars={stars} />}
+    <>
+      <SectionTitle variant="overline" title="Who chipped in" />
+      <ListCard>
+        {visibleShares.map(({ userId, stars }) => {
+          const member = getMember(userId);
+          return (
+            <ListRow
+              key={userId}
+              leading={<Avatar {...member} />}
+              title={member.label}
+              titleLineCount={2}
+              subtitle={refundCause ? 'Returned in full' : undefined}
+              trailing={<StarPill stars={stars} />}
+            />
+          );
+        })}
+        {shares.length > COLLAPSED_SHARE_COUNT && (
+          <ShowAllButton
+            rowCount={shares.length}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
           />
-        );
-      })}
-      {shares.length > COLLAPSED_SHARE_COUNT && (
-        <Button
-          variant="text"
-          label={isExpanded ? 'Show fewer' : `Show all ${shares.length}`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </ListCard>
+        )}
+      </ListCard>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { sortMembers } from '../../../components/groups/MemberSheets/sortMembers';
 import { Button } from '../../../components/ui/Button/Button';
 import { Chip } from '../../../components/ui/Chip/Chip';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
@@ -30,7 +31,7 @@ export function EligibilityField({ control, groupId }: EligibilityFieldProps): R
 
   const isForEveryone = field.value === null;
   const isSelected = (userId: string): boolean => field.value?.includes(userId) ?? false;
-  const visibleMembers = members.filter(
+  const visibleMembers = sortMembers(members).filter(
     ({ userId }, index) => isExpanded || index < COLLAPSED_MEMBER_COUNT || isSelected(userId),
   );
 

@@ -20,11 +20,11 @@ export function ShareLegend({ reward }: { reward: Reward }): ReactElement {
   return (
     <View style={styles.legend}>
       {visibleShares.map(({ userId, stars }) => {
-        const { name, colorIndex, avatarEmoji, label } = getMember(userId);
+        const member = getMember(userId);
         return (
           <View key={userId} style={styles.share}>
-            <Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} size="tiny" />
-            <AppText variant="captionStrong" aria-label={`${label}, ${formatStars(stars)}`}>
+            <Avatar {...member} size="tiny" />
+            <AppText variant="captionStrong" aria-label={`${member.label}, ${formatStars(stars)}`}>
               {formatNumber(stars)}
             </AppText>
           </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button/Button';
+import { ShowAllButton } from '../../../components/ui/ShowAllButton/ShowAllButton';
 import { useUserId } from '../../../hooks/common/useUserId';
 
 interface CollapsibleRowsProps<Row> {
@@ -26,11 +26,7 @@ export function CollapsibleRows<Row>({
     <View>
       {(isExpanded ? rows : collapsedRows).map(renderRow)}
       {rows.length > collapsedRows.length && (
-        <Button
-          variant="text"
-          label={isExpanded ? 'Show fewer' : `Show all ${rows.length}`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        <ShowAllButton rowCount={rows.length} isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
     </View>
   );

@@ -7,7 +7,12 @@ import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './DayCell.styles';
 import type { GridDay } from './gridDays';
 
-const COUNT_TONES = { pending: 'default', partlyDone: 'warning', notDone: 'danger' } as const;
+const COUNT_TONES = {
+  pending: 'default',
+  upcoming: 'secondary',
+  partlyDone: 'warning',
+  notDone: 'danger',
+} as const;
 
 type DayVariant = 'done' | 'absent' | 'nothingDue' | keyof typeof COUNT_TONES;
 
@@ -15,14 +20,15 @@ const LEGEND_ITEMS: { variant: DayVariant; label: string }[] = [
   { variant: 'done', label: 'All done' },
   { variant: 'partlyDone', label: 'Some' },
   { variant: 'notDone', label: 'None' },
+  { variant: 'pending', label: 'To do' },
   { variant: 'absent', label: 'Away' },
 ];
 
-function getVariant({ result, doneCount }: GridDay): DayVariant {
+function getVariant({ result, doneCount, isFuture }: GridDay): DayVariant {
   if (result === 'incomplete') {
     return doneCount > 0 ? 'partlyDone' : 'notDone';
   }
-  return result;
+  return result === 'pending' && isFuture ? 'upcoming' : result;
 }
 
 /** One day of a week. */

@@ -12,8 +12,8 @@ import { InsightsScreen } from './InsightsScreen';
 // Sunday evening in the group's zone, and Monday on the device.
 jest.useFakeTimers({ now: Date.parse('2027-01-10T20:00-05:00') });
 
-function renderInsights(services = createGroupServices()) {
-  services.database.setDocument('groups', buildGroup({ timeZone: 'America/New_York' }));
+function renderInsights({ services = createGroupServices(), createdAt = 0 } = {}) {
+  services.database.setDocument('groups', buildGroup({ timeZone: 'America/New_York', createdAt }));
   services.database.setQueryResult(buildGroupStatisticsQuery('group-1', '2026-12'), [
     buildStatistics({ '2026-12-31': { earnedStars: 7 } }),
   ]);
@@ -24,7 +24,7 @@ function renderInsights(services = createGroupServices()) {
       '2027-01-10': { earnedStars: 5 },
     }),
     buildStatistics(
-      { '2027-01-05': { dueCount: 3, doneCount: 1, missedCount: 2, earnedStars: 15 } },
+      { '2027-01-05': { dueCount: 4, doneCount: 1, missedCount: 2, earnedStars: 15 } },
       { userId: 'user-2' },
     ),
   ]);
@@ -51,11 +51,49 @@ it('disables stepping past the current period', async () => {
   expect(getButton('Next week')).toBeDisabled();
 });
 
+it("disables stepping back past the group's creation", async () => {
+  await renderInsights({ createdAt: Date.parse('2027-01-04T09:00-05:00') });
+
+  expect(getButton('Previous week')).toBeDisabled();
+});
+
+it('lists a member with due work before an earlier member without any', async () => {
+  await renderInsights();
+
+  await pressControl('Month', 'radio');
+
+  expect(screen.getAllByLabelText(/^(Leo|Maya): /)[0]).toHaveAccessibleName(/^Leo/);
+});
+
 it('marks an absent day', async () => {
   await renderInsights();
 
   expect(screen.getByLabelText(/^Maya, .*4.*: away$/)).toBeOnTheScreen();
 });
+
+it('counts unfinished work of a past day that is not missed as overdue', async () => {
+  await renderInsights();
+
+  expect(screen.getByLabelText(/^Leo, .*1\soverdue$/)).toBeOnTheScreen();
+});
+
+it.each([
+  [null, 2],
+  ['🦄', 1],
+])(
+  'shows the name of Mia with avatarEmoji %s beside Maya %i times',
+  async (avatarEmoji, expectedCount) => {
+    const services = createGroupServices();
+    services.database.setQueryResult(buildActiveMembersQuery('group-1'), [
+      buildMembership({ avatarEmoji: null }),
+      buildMembership({ userId: 'user-2', displayName: 'Mia', avatarEmoji }),
+    ]);
+
+    await renderInsights({ services });
+
+    expect(screen.getAllByText('Mia')).toHaveLength(expectedCount);
+  },
+);
 
 it("opens a cell's tasks", async () => {
   const { navigationActions } = await renderInsights();
@@ -105,7 +143,7 @@ it("collapses 50 members to the first 8 and the user's own", async () => {
     ...members.slice(1),
     buildMembership({ colorIndex: 50 }),
   ]);
-  await renderInsights(services);
+  await renderInsights({ services });
 
   await pressControl('Month', 'radio');
 

@@ -1,4 +1,5 @@
 import {
+  getDay,
   getPeriod,
   includesDay,
   listPeriodMonths,
@@ -19,6 +20,7 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useIsManaged } from '../../../hooks/common/useIsManaged';
 import { useQuery } from '../../../hooks/data/useQuery';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import { useGroupToday } from '../../../hooks/groups/useGroupToday';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { buildGroupStatisticsQuery } from '../../../queries/statisticsQueries';
@@ -40,6 +42,7 @@ export function InsightsScreen({ navigation, route }: RootScreenProps<'Insights'
   const styles = useStyles(buildStyles);
   const contentStyle = useListContentStyle();
   const isManaged = useIsManaged();
+  const { group } = useGroup(groupId);
   const today = useGroupToday(groupId);
   const [periodType, setPeriodType] = useState<PeriodType>('week');
   // Null follows the current period.
@@ -81,6 +84,7 @@ export function InsightsScreen({ navigation, route }: RootScreenProps<'Insights'
         <Card contentStyle={styles.periodCard}>
           <PeriodStepper
             period={period}
+            minDay={group ? getDay(group.createdAt, group.timeZone) : today}
             today={today}
             onChange={newPeriod =>
               setPastDay(includesDay(newPeriod, today) ? null : newPeriod.lastDay)

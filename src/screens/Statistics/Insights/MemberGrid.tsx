@@ -1,4 +1,5 @@
 import {
+  getMemberTotals,
   getPeriodTotals,
   listDays,
   type DayRange,
@@ -32,6 +33,23 @@ interface MemberGridProps {
 /** In a narrower window, seven cells beside an avatar are too small to tap. */
 const MIN_TABLE_WINDOW_WIDTH = 390;
 
+function hasAmbiguousAvatars(members: Membership[]): boolean {
+  const symbols = members.map(member => member.avatarEmoji ?? getInitial(member.displayName));
+  return new Set(symbols).size < symbols.length;
+}
+
+/** A collapsed grid would otherwise show the earliest members, who may have nothing due. */
+function sortMembersWithWorkFirst(
+  members: Membership[],
+  statistics: MemberStatistics[],
+  period: Period,
+): Membership[] {
+  const membersWithWork = members.filter(
+    ({ userId }) => getMemberTotals(statistics, userId, period).dueCount > 0,
+  );
+  return [...membersWithWork, ...members.filter(member => !membersWithWork.includes(member))];
+}
+
 export function MemberGrid({
   groupId,
   members,
@@ -43,8 +61,7 @@ export function MemberGrid({
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const isTable = useWindowDimensions().width >= MIN_TABLE_WINDOW_WIDTH && type === 'week';
-  const hasSharedInitial =
-    new Set(members.map(({ displayName }) => getInitial(displayName))).size < members.length;
+  const isNameVisible = hasAmbiguousAvatars(members);
   const { dueCount, doneCount, missedCount } = getPeriodTotals(statistics, period);
   const totals = joinDetails(
     `${formatNumber(doneCount)} done`,
@@ -60,7 +77,7 @@ export function MemberGrid({
         navigation.navigate('TaskResults', { groupId, userId, ...range }),
     };
     return isTable ? (
-      <TableRow key={userId} {...rowProps} today={today} isNameVisible={hasSharedInitial} />
+      <TableRow key={userId} {...rowProps} today={today} isNameVisible={isNameVisible} />
     ) : (
       <SummaryRow key={userId} {...rowProps} period={period} />
     );
@@ -85,7 +102,11 @@ export function MemberGrid({
             ))}
           </View>
         )}
-        <CollapsibleRows rows={members} getUserId={({ userId }) => userId} renderRow={renderRow} />
+        <CollapsibleRows
+          rows={sortMembersWithWorkFirst(members, statistics, period)}
+          getUserId={({ userId }) => userId}
+          renderRow={renderRow}
+        />
       </View>
       {type === 'month' && <DayBarLegend />}
       <AppText variant="caption" tone="secondary" isCentered>

@@ -11,11 +11,18 @@ import { buildStyles } from './Insights.styles';
 
 interface PeriodStepperProps {
   period: Period;
+  /** The first day that can have statistics. */
+  minDay: string;
   today: string;
   onChange(period: Period): void;
 }
 
-export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): ReactElement {
+export function PeriodStepper({
+  period,
+  minDay,
+  today,
+  onChange,
+}: PeriodStepperProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.periodRow}>
@@ -24,6 +31,7 @@ export function PeriodStepper({ period, today, onChange }: PeriodStepperProps): 
         label={`Previous ${period.type}`}
         variant="plain"
         iconTone="default"
+        disabled={period.firstDay <= minDay}
         onPress={() => onChange(getPreviousPeriod(period))}
       />
       <AppText role="heading" variant="subheading" isCentered style={styles.periodTitle}>
