@@ -1,8 +1,6 @@
 import { defineStyles } from '../../../theme';
 
-const ROW_TEXT_INSET = 49;
-
-export const buildStyles = defineStyles(({ spacing }) => ({
+export const buildStyles = defineStyles(({ sizes, spacing }) => ({
   balance: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -10,13 +8,8 @@ export const buildStyles = defineStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   pendingStars: { marginTop: spacing.lg },
-  // Below the row's text. The margins give the button's transparent edges back to the row.
-  undoButton: {
-    alignSelf: 'flex-start',
-    marginLeft: ROW_TEXT_INSET,
-    marginTop: -spacing.gutter,
-    marginBottom: -spacing.xs,
-  },
+  // The margins give the button's transparent edges to the title.
+  undoColumn: { width: sizes.touchTarget, marginHorizontal: -spacing.md },
   listHeader: { paddingBottom: spacing.lg },
   amounts: { alignItems: 'flex-end' },
 }));

@@ -44,7 +44,7 @@ describe('StarHistoryScreen', () => {
     ['Taken by Leo', { reason: 'adjustment', delta: -5 }],
     ['“Helped Grandma”', { reason: 'adjustment', note: 'Helped Grandma' }],
     ['Refunded by Leo: “Sold out”', { reason: 'refund', note: 'Sold out' }],
-    ['You chipped in', { reason: 'contribution' }],
+    ['Chipped in', { reason: 'contribution' }],
     ['Refunded: it expired', { reason: 'refund', refundCause: 'expired' }],
     ['Redeemed · fulfilled', { reason: 'redeem', refId: 'redemption-1' }],
   ])('describes a row as "%s"', async (description, fields) => {
@@ -107,6 +107,15 @@ describe('Undo', () => {
     ]);
   });
 
+  it('tells a member that their own automatic approval returns to their list', async () => {
+    const approval = buildApproval({ method: 'automatic', at: Date.now() });
+    await renderHistory([{ ...ENTRY, approval }]);
+
+    await pressControl('Undo Dishes');
+
+    expect(screen.getByText(/It goes back on your list\.$/)).toBeOnTheScreen();
+  });
+
   it('is disabled once the stars are spent', async () => {
     const services = createGroupServices({ role: 'admin', starBalance: 19 });
     services.database.setDocument(
@@ -126,7 +135,7 @@ describe('Undo', () => {
     await renderHistory([reversal, ENTRY], { services: createGroupServices({ role: 'admin' }) });
 
     expect(screen.getByText('Approved by Leo · undone')).toBeOnTheScreen();
-    expect(screen.queryByText('Undo')).toBeNull();
+    expect(screen.queryByLabelText('Undo Dishes')).toBeNull();
   });
 
   it.each([
@@ -142,7 +151,7 @@ describe('Undo', () => {
 
       await renderHistory([{ ...ENTRY, approval }]);
 
-      expect(screen.queryAllByText('Undo')).toHaveLength(expectedCount);
+      expect(screen.queryAllByLabelText('Undo Dishes')).toHaveLength(expectedCount);
     },
   );
 });

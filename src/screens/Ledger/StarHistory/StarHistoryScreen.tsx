@@ -52,6 +52,15 @@ export function StarHistoryScreen({
   const reversedKeys = new Set(
     ledger.documents.filter(({ reason }) => reason === 'reversal').map(getApprovalKey),
   );
+  function canUndo(entry: LedgerEntry): boolean {
+    return (
+      entry.approval !== null &&
+      !reversedKeys.has(getApprovalKey(entry)) &&
+      (isAdmin || (isOwnHistory && isRevocableByTasker(entry.approval, now)))
+    );
+  }
+
+  const hasUndoColumn = ledger.documents.some(canUndo);
   const headerProps = {
     title: 'Star history',
     subtitle: isOwnHistory ? undefined : getMember(userId).name,
@@ -75,19 +84,15 @@ export function StarHistoryScreen({
   );
 
   function renderRow(entry: LedgerEntry): ReactElement {
-    const isReversed = reversedKeys.has(getApprovalKey(entry));
-    const canUndo =
-      entry.approval !== null &&
-      !isReversed &&
-      (isAdmin || (isOwnHistory && isRevocableByTasker(entry.approval, now)));
     return (
       <LedgerRow
         entry={entry}
-        isReversed={isReversed}
+        isReversed={reversedKeys.has(getApprovalKey(entry))}
         redemptionState={redemptions.find(({ id }) => id === entry.refId)?.state}
         now={now}
         getMember={getMember}
-        onUndo={canUndo ? setEntryToUndo : undefined}
+        hasUndoColumn={hasUndoColumn}
+        onUndo={canUndo(entry) ? setEntryToUndo : undefined}
       />
     );
   }

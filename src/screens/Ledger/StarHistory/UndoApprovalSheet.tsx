@@ -1,5 +1,6 @@
 import {
   findRevokeError,
+  isRevocableByTasker,
   type Approval,
   type LedgerEntry,
   type Membership,
@@ -37,6 +38,8 @@ export function UndoApprovalSheet({
     !revokeApproval.isRunning &&
     findRevokeError(task, approval.submissionNumber, tasker, actor, now);
   const disabledReason = error ? describeError(error) : revokeApproval.disabledReason;
+  const isOwnRevocation = actor.userId === userId && isRevocableByTasker(approval, now);
+  const consequence = isOwnRevocation ? 'It goes back on your list.' : 'It can be approved again.';
 
   async function confirmUndo(): Promise<void> {
     await revokeApproval.run(approval.submissionNumber);
@@ -47,7 +50,7 @@ export function UndoApprovalSheet({
     <ConfirmSheet
       isVisible
       title="Undo this approval?"
-      message={`This takes back ${formatStars(approval.stars)} for “${title}”. It can be approved again.`}
+      message={`This takes back ${formatStars(approval.stars)} for “${title}”. ${consequence}`}
       confirmLabel="Undo"
       isLoading={revokeApproval.isRunning}
       isConfirmDisabled={!!disabledReason}

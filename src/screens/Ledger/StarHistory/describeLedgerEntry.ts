@@ -19,10 +19,10 @@ interface LedgerEntryText {
 }
 
 function describeCause(
-  { entry, isReversed, redemptionState, now, getMember }: LedgerEntryContext,
+  { entry, isReversed, redemptionState, now }: LedgerEntryContext,
   actorName: string,
 ): string {
-  const { reason, userId, approval, refundCause, note, at } = entry;
+  const { reason, approval, refundCause, note, at } = entry;
   switch (reason) {
     case 'approval': {
       const description = {
@@ -37,7 +37,7 @@ function describeCause(
     case 'adjustment':
       return `“${note}”`;
     case 'contribution':
-      return `${getMember(userId).label} chipped in`;
+      return 'Chipped in';
     case 'redeem':
       return redemptionState
         ? `Redeemed · ${redemptionState === 'redeemed' ? 'waiting' : redemptionState}`
