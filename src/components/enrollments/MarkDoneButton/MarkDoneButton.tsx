@@ -5,14 +5,19 @@ import { GuardedButton } from '../GuardedButton/GuardedButton';
 
 interface MarkDoneButtonProps {
   target: EnrollmentTarget;
+  label?: string;
   accessibilityLabel?: string;
 }
 
-export function MarkDoneButton({ target, accessibilityLabel }: MarkDoneButtonProps): ReactElement {
+export function MarkDoneButton({
+  target,
+  label = 'Mark done',
+  accessibilityLabel,
+}: MarkDoneButtonProps): ReactElement {
   const recordCompletion = useRecordCompletion(target);
   return (
     <GuardedButton
-      label="Mark done"
+      label={label}
       accessibilityLabel={accessibilityLabel}
       variant="tint"
       size="small"

@@ -44,9 +44,13 @@ export function MemberTaskAction({
       </View>
     );
   }
-  const isEnrollee = getEnrolleeState(task, userId) !== null;
-  if (group && isAdmin && isEnrollee && !findRecordCompletionError(task, userId, myUserId, group)) {
-    return <MarkDoneButton target={target} accessibilityLabel={`Mark done: ${title}`} />;
+  const state = getEnrolleeState(task, userId);
+  if (group && isAdmin && state && !findRecordCompletionError(task, userId, myUserId, group)) {
+    // recordCompletion approves a pending submission.
+    const label = state === 'submitted' ? 'Approve' : 'Mark done';
+    return (
+      <MarkDoneButton target={target} label={label} accessibilityLabel={`${label}: ${title}`} />
+    );
   }
   return null;
 }

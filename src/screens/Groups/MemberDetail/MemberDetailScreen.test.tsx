@@ -90,6 +90,14 @@ describe('Mark done', () => {
     ]);
   });
 
+  it('reads Approve for submitted work', async () => {
+    await renderMember({
+      tasks: [buildMemberTask({ enrolledUserIds: [], submittedUserIds: ['user-2'] })],
+    });
+
+    expect(getButton('Approve: Bins')).toBeOnTheScreen();
+  });
+
   it('keeps the row, with Undo, after the task has left the query', async () => {
     const { services } = await renderMember({ tasks: [buildMemberTask()] });
     const approvedTask = buildMemberTask({

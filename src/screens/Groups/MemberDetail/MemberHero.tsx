@@ -11,17 +11,17 @@ import { MemberAvatar } from '../../../components/common/MemberAvatar/MemberAvat
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { HeroPanel } from '../../../components/ui/Hero/HeroPanel';
 import { StatGrid } from '../../../components/ui/StatGrid/StatGrid';
-import { formatNumber, formatStars, joinDetails } from '../../../format';
+import { formatCount, formatNumber, formatStars, joinDetails } from '../../../format';
 import { formatPercent } from '../../../format/formatPercent';
 import { formatRole } from '../../../format/roleLabels';
 import { useRecentStatistics } from '../../../hooks/statistics/useRecentStatistics';
+import { useStreak } from '../../../hooks/statistics/useStreak';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './MemberDetail.styles';
 
 interface MemberHeroProps {
   group: Group;
   member: Membership;
-  streak: number | null;
   today: string;
 }
 
@@ -36,9 +36,10 @@ function formatDoneRate(statistics: MemberStatistics[], today: string): string {
   return settledCount === 0 ? NO_VALUE : formatPercent(doneCount / settledCount);
 }
 
-export function MemberHero({ group, member, streak, today }: MemberHeroProps): ReactElement {
+export function MemberHero({ group, member, today }: MemberHeroProps): ReactElement {
   const { userId, displayName, starBalance } = member;
   const styles = useStyles(buildStyles);
+  const streak = useStreak(group.id, userId);
   const doneRate = formatDoneRate(useRecentStatistics(group.id, userId, today) ?? [], today);
   return (
     <HeroPanel>
@@ -58,7 +59,11 @@ export function MemberHero({ group, member, streak, today }: MemberHeroProps): R
             value: formatNumber(starBalance),
             accessibilityLabel: `Balance: ${formatStars(starBalance)}`,
           },
-          { label: 'Day streak', value: streak === null ? NO_VALUE : formatNumber(streak) },
+          {
+            label: 'Day streak',
+            value: streak === null ? NO_VALUE : formatNumber(streak),
+            accessibilityLabel: `Streak: ${streak === null ? NO_VALUE : formatCount(streak, 'day')}`,
+          },
           {
             label: 'Done',
             value: doneRate,

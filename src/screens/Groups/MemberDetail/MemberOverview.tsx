@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { MemberTaskRow } from '../../../components/enrollments/MemberTaskRow/MemberTaskRow';
 import { GoalCard } from '../../../components/rewards/GoalCard/GoalCard';
-import { StreakPill } from '../../../components/statistics/StreakPill/StreakPill';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
@@ -12,7 +11,6 @@ import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useNow } from '../../../hooks/common/useNow';
-import { useStreak } from '../../../hooks/statistics/useStreak';
 import { useStyles } from '../../../theme';
 import { AdjustBalanceButton } from './AdjustBalanceButton';
 import { DelegationLinks } from './DelegationLinks';
@@ -41,7 +39,6 @@ export function MemberOverview({
   const { groupId, userId } = member;
   const styles = useStyles(buildStyles);
   const now = useNow();
-  const streak = useStreak(groupId, userId);
   const { tasks, ...loadState } = useMemberDay(groupId, userId, today);
   const emptyDay = isAbsent(group, userId, today)
     ? { emoji: '🧳', title: 'Away today' }
@@ -58,13 +55,9 @@ export function MemberOverview({
       )}
       ListHeaderComponent={
         <View style={styles.listHeader}>
-          <MemberHero group={group} member={member} streak={streak} today={today} />
+          <MemberHero group={group} member={member} today={today} />
           {isAdmin && <AdjustBalanceButton group={group} member={member} />}
-          <SectionTitle
-            variant="overline"
-            title="Today"
-            trailing={<StreakPill dayCount={streak} />}
-          />
+          <SectionTitle variant="overline" title="Today" />
         </View>
       }
       ListEmptyComponent={
