@@ -121,3 +121,11 @@ describe('a planned occurrence of today', () => {
     expect(listTodayItems(source)).toMatchObject([{ type: 'task' }]);
   });
 });
+
+it('orders tasks with the same deadline by title', () => {
+  const tasks = [buildDueTask('Toys', { id: 'task-1' }), buildDueTask('Bed', { id: 'task-2' })];
+
+  const items = listTodayItems(buildAgendaSource({ tasks }));
+
+  expect(items.map(({ id }) => id)).toEqual(['task-2', 'task-1']);
+});

@@ -122,6 +122,10 @@ function getDeadlineSortKey(item: TodayItem): number {
   return deadline ?? Number.MAX_SAFE_INTEGER;
 }
 
+function getTitle(item: TodayItem): string {
+  return item.type === 'task' ? item.task.title : item.occurrence.series.title;
+}
+
 /** The rows of Today, in display order. */
 export function listTodayItems(source: AgendaSource): TodayItem[] {
   return source.groups
@@ -131,6 +135,8 @@ export function listTodayItems(source: AgendaSource): TodayItem[] {
         TODAY_SECTIONS.indexOf(first.section) - TODAY_SECTIONS.indexOf(second.section) ||
         getStateIndex(first, source) - getStateIndex(second, source) ||
         getDeadlineSortKey(first) - getDeadlineSortKey(second) ||
+        // Each occurrence has a new id, so only the title gives routines the same order every day.
+        getTitle(first).localeCompare(getTitle(second)) ||
         (first.id < second.id ? -1 : 1),
     );
 }

@@ -23,6 +23,17 @@ export function getUpcomingRange(today: string): DayRange {
   return { firstDay: today, lastDay: addDays(today, UPCOMING_DAY_COUNT - 1) };
 }
 
+function getTitle(item: UpcomingItem): string {
+  switch (item.type) {
+    case 'task':
+      return item.task.title;
+    case 'occurrence':
+      return item.occurrence.series.title;
+    case 'reward':
+      return item.reward.title;
+  }
+}
+
 function listTaskItems(source: AgendaSource, groupId: string): UpcomingItem[] {
   return listGroupTasks(source, groupId).flatMap(task =>
     task.dueDay === null || task.deadline === null
@@ -84,6 +95,7 @@ export function listUpcomingItems(
       (first, second) =>
         Date.parse(first.day) - Date.parse(second.day) ||
         first.time - second.time ||
+        getTitle(first).localeCompare(getTitle(second)) ||
         (first.id < second.id ? -1 : 1),
     );
 }

@@ -25,6 +25,7 @@ export interface TaskRowContext {
   nextUserId: string | undefined;
   /** Whether a heading above the row names its due day. */
   hasDayHeading: boolean;
+  isPersonalList: boolean;
   getName(userId: string): string;
   now: number;
 }
@@ -67,7 +68,8 @@ function describeWorkInProgress(task: Task, context: TaskRowContext): string | n
   if (task.assignment?.mode === 'rotation') {
     return 'your turn';
   }
-  return task.assignment && task.deadline !== null ? null : 'yours';
+  const isOwnershipImplied = context.isPersonalList || (task.assignment && task.deadline !== null);
+  return isOwnershipImplied ? null : 'yours';
 }
 
 function describeVacantTask(task: Task, { getName, now }: TaskRowContext): string | null {
@@ -91,7 +93,7 @@ function describeVacantTask(task: Task, { getName, now }: TaskRowContext): strin
 
 /** For a user who is not enrolled in `task`. */
 function describeOthers(task: Task, context: TaskRowContext): string | null {
-  const { userId, nextUserId, getName, now } = context;
+  const { userId, nextUserId, isPersonalList, getName, now } = context;
   const canEnroll = !findEnrollError(task, userId, now);
   const offeringUserId = findReplacedUserId(task);
   const [turnUserId] = task.assignment?.mode === 'rotation' ? task.enrolledUserIds : [];
@@ -105,18 +107,21 @@ function describeOthers(task: Task, context: TaskRowContext): string | null {
       : turn;
   }
   const results = describeEnrolleeResults(task, getName) || describeVacantTask(task, context);
-  return (
-    results ?? (task.subtasks.length > 0 ? formatCount(task.subtasks.length, 'subtask') : 'anyone')
-  );
+  if (results && !isPersonalList) {
+    return results;
+  }
+  if (task.subtasks.length > 0) {
+    return formatCount(task.subtasks.length, 'subtask');
+  }
+  return isPersonalList ? null : 'anyone';
 }
 
 /** The second line of a row: when the task is due, and who has finished it. */
 export function describeTaskRow(task: Task, context: TaskRowContext): RowDetails {
-  const { userId, pendingCommand, isRejected, getName, now } = context;
-  const otherResults = describeEnrolleeResults(
-    moveEnrollee(task, { userId, state: 'withdrawn' }),
-    getName,
-  );
+  const { userId, pendingCommand, isRejected, isPersonalList, getName, now } = context;
+  const otherResults = isPersonalList
+    ? ''
+    : describeEnrolleeResults(moveEnrollee(task, { userId, state: 'withdrawn' }), getName);
 
   switch (getEnrolleeState(task, userId)) {
     case 'approved':

@@ -19,6 +19,7 @@ export function TodayItemRow({ item, agenda, onCirclePress }: TodayItemRowProps)
         key={item.id}
         task={item.task}
         now={agenda.now}
+        isPersonalList
         groupName={formatGroupLabel(agenda.groups, item.task.groupId)}
         onCirclePress={onCirclePress}
       />
@@ -32,7 +33,7 @@ export function TodayItemRow({ item, agenda, onCirclePress }: TodayItemRowProps)
       details={joinDetails(
         formatGroupLabel(agenda.groups, series.groupId),
         `by ${formatClockTime(deadline)}`,
-        'not on this phone yet',
+        'not on this device yet',
       )}
     />
   );

@@ -70,7 +70,11 @@ export function ComingUpScreen(): ReactElement {
           {item.type === 'reward' ? (
             <RewardExpiryRow reward={item.reward} groupLabel={groupLabel} />
           ) : (
-            <UpcomingWorkRow item={item} groupLabel={groupLabel} />
+            <UpcomingWorkRow
+              item={item}
+              groupLabel={groupLabel}
+              hasAvatars={scope === 'everyone'}
+            />
           )}
         </ListCardCell>
       </View>

@@ -3,8 +3,10 @@ import { defineStyles } from '../../../theme';
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: {
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.screenMargin,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
   day: {

@@ -22,6 +22,7 @@ type WorkItem = Exclude<UpcomingItem, { type: 'reward' }>;
 interface UpcomingWorkRowProps {
   item: WorkItem;
   groupLabel?: string;
+  hasAvatars: boolean;
 }
 
 interface RowContent {
@@ -45,7 +46,11 @@ function getRowContent(item: WorkItem): RowContent {
 }
 
 /** A task or a planned occurrence, with its enrollees or its free capacity. */
-export function UpcomingWorkRow({ item, groupLabel }: UpcomingWorkRowProps): ReactElement {
+export function UpcomingWorkRow({
+  item,
+  groupLabel,
+  hasAvatars,
+}: UpcomingWorkRowProps): ReactElement {
   const userId = useUserId();
   const { getMember } = useMembers(item.groupId);
   const maxAvatarCount = useIsNarrowWindow() ? 2 : 3;
@@ -85,7 +90,7 @@ export function UpcomingWorkRow({ item, groupLabel }: UpcomingWorkRowProps): Rea
         remainingCapacity > 0 && !isOwnWork ? (
           <Badge label={formatCount(remainingCapacity, 'spot')} tone="success" />
         ) : (
-          <AvatarStack members={userIds.slice(0, maxAvatarCount).map(getMember)} />
+          hasAvatars && <AvatarStack members={userIds.slice(0, maxAvatarCount).map(getMember)} />
         )
       }
     />

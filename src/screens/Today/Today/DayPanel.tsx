@@ -29,7 +29,7 @@ export function DayPanel({ groups, summary }: DayPanelProps): ReactElement {
             {summary && firstGroup ? formatDayStatus(summary) : 'Today'}
           </AppText>
           {hasSeveralGroups ? (
-            <AppText tone="onTint">{`in ${formatCount(groups.length, 'group')}`}</AppText>
+            <AppText tone="onTint">{`across your ${formatCount(groups.length, 'group')}`}</AppText>
           ) : (
             firstGroup && <GroupBalance membership={firstGroup.membership} />
           )}

@@ -5,5 +5,5 @@ export const buildStyles = defineStyles(({ spacing }) => ({
   header: { gap: spacing.md },
   dueSection: { height: spacing.md },
   sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  footer: { gap: spacing.md, paddingTop: spacing.md },
+  trailingCards: { gap: spacing.md, paddingTop: spacing.md },
 }));

@@ -138,7 +138,7 @@ describe('after midnight', () => {
     jest.setSystemTime(getJanuaryTime(9, 7));
     await restartOffline(session);
 
-    expect(getButton(/^Bins, .*not on this phone yet$/)).toBeOnTheScreen();
+    expect(getButton(/^Bins, .*not on this device yet$/)).toBeOnTheScreen();
   });
 });
 
@@ -221,6 +221,14 @@ describe('for an admin', () => {
     await act(() => jest.advanceTimersByTimeAsync(LAYOUT_LOCK_DURATION_MS));
     expect(screen.getByText('1 to approve')).toBeOnTheScreen();
   });
+});
+
+it("omits the other enrollees' results from a row", async () => {
+  const task = buildDueTask('Dishes', { stars: 3, enrolledUserIds: ['user-1', 'user-2'] });
+
+  await renderToday({ tasks: [task] });
+
+  expect(getButton(/^Dishes, 3 stars, by [^·]+$/)).toBeOnTheScreen();
 });
 
 it('opens the account switcher from the avatar', async () => {

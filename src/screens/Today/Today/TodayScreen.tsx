@@ -56,9 +56,20 @@ export function TodayScreen(): ReactElement {
     setPressCount(count => count + 1);
   }
 
+  // With several groups the header is taller, and goals in it would push the day's tasks off screen.
+  const areGoalsBelowTasks = groups.length > 1 && items[0]?.section === 'due';
+  const goalCards = groups.map(({ membership }) => (
+    <GoalCard
+      key={membership.id}
+      membership={membership}
+      onPress={({ groupId, id }) => navigation.navigate('RewardDetail', { groupId, rewardId: id })}
+    />
+  ));
+
   function renderItem({ item, index }: ListRenderItemInfo<TodayItem>): ReactElement {
     const { section } = item;
     const isFirst = items[index - 1]?.section !== section;
+    const isLast = items[index + 1]?.section !== section;
     return (
       <>
         {isFirst && section === 'due' && <View style={styles.dueSection} />}
@@ -69,9 +80,12 @@ export function TodayScreen(): ReactElement {
             style={styles.sectionTitle}
           />
         )}
-        <ListCardCell isFirst={isFirst} isLast={items[index + 1]?.section !== section}>
+        <ListCardCell isFirst={isFirst} isLast={isLast}>
           <TodayItemRow item={item} agenda={agenda} onCirclePress={handleCirclePress} />
         </ListCardCell>
+        {isLast && section === 'due' && areGoalsBelowTasks && (
+          <View style={styles.trailingCards}>{goalCards}</View>
+        )}
       </>
     );
   }
@@ -86,15 +100,7 @@ export function TodayScreen(): ReactElement {
         <NewEarnings groups={groups} isLayoutLocked={isLayoutLocked} />
       )}
       <AdminQueuesCard groups={groups} isLayoutLocked={isLayoutLocked} />
-      {groups.map(({ membership }) => (
-        <GoalCard
-          key={membership.id}
-          membership={membership}
-          onPress={({ groupId, id }) =>
-            navigation.navigate('RewardDetail', { groupId, rewardId: id })
-          }
-        />
-      ))}
+      {!areGoalsBelowTasks && goalCards}
       {summary && <DayNotices groups={groups} summary={summary} hasItems={items.length > 0} />}
     </View>
   );
@@ -124,7 +130,7 @@ export function TodayScreen(): ReactElement {
           renderItem={renderItem}
           ListHeaderComponent={listHeader}
           ListFooterComponent={
-            <View style={styles.footer}>
+            <View style={styles.trailingCards}>
               <PartialListNotice isPartial={agenda.isPartial} />
               <LoadFallback state={agenda} />
               <ReminderOffer />
