@@ -63,7 +63,7 @@ export function EnrollmentStatus({
     );
   }
   if (state === 'submitted' && pendingCommand) {
-    return <Notice icon={Clock} title="Waiting to send" text="It's saved on this phone." />;
+    return <Notice icon={Clock} title="Waiting to send" text="It's saved on this device." />;
   }
   // Retracting and enrolling again both clear the submission, and keep the history.
   if (!enrollment?.submission || !event) {

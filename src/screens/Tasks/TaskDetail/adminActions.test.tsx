@@ -1,4 +1,4 @@
-import { DomainError } from '@tallystar/domain';
+import { DAY_MS, DomainError } from '@tallystar/domain';
 import { screen } from '@testing-library/react-native';
 import {
   buildSubmittedEnrollment,
@@ -125,6 +125,17 @@ describe('Nudge', () => {
     await pressControl('Nudge');
 
     expect(listSentCommands(services)).toEqual([['notifyEnrollees', TASK_PARAMS]]);
+  });
+
+  it('is hidden before the due day of a task with isDueDayOnly', async () => {
+    const deadline = Date.now() + 2 * DAY_MS;
+
+    await renderTaskDetail({
+      role: 'admin',
+      task: { enrolledUserIds: ['user-2'], isDueDayOnly: true, deadline },
+    });
+
+    expect(screen.queryByRole('button', { name: 'Nudge' })).toBeNull();
   });
 
   it('is disabled within an hour of the previous one', async () => {

@@ -33,6 +33,11 @@ export function AssigneePicker({
   const { openAddSheet, addSheet } = useAddManagedMemberFlow(groupId, userId =>
     onChange([...userIds, userId]),
   );
+  // Most tasks go to members, so the admins are the ones that a narrow window scrolls to.
+  const sortedMembers = [
+    ...members.filter(({ role }) => role === 'member'),
+    ...members.filter(({ role }) => role !== 'member'),
+  ];
 
   function renderOption(userId: string): ReactElement {
     const member = getMember(userId);
@@ -83,7 +88,7 @@ export function AssigneePicker({
       style={styles.scrollView}
       contentContainerStyle={styles.options}
     >
-      {members.map(({ userId }) => renderOption(userId))}
+      {sortedMembers.map(({ userId }) => renderOption(userId))}
       <AppPressable aria-label="Add a child" onPress={openAddSheet} style={styles.option}>
         <View style={styles.addCircle}>
           <Plus size={sizes.icon} color={colors.primary} />

@@ -9,6 +9,12 @@ beforeEach(async () => {
   await fillField('Title', 'Bins');
 });
 
+it('lists members before admins', () => {
+  const names = screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
+
+  expect(names).toEqual(['Leo', 'Maya']);
+});
+
 it('orders a rotation by selection', async () => {
   await pressText('Take turns');
   await pressControl('Leo', 'checkbox');

@@ -12,12 +12,10 @@ export const buildStyles = defineStyles(({ spacing }) => ({
     columnGap: spacing.sm,
   },
   identity: { flexGrow: 1, flexBasis: MIN_IDENTITY_WIDTH },
-  fullWidth: { flexBasis: '100%' },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  stackedActions: { paddingTop: 0, paddingBottom: spacing.sm },
 }));

@@ -12,8 +12,6 @@ import type { Enrollee } from './useEnrollees';
 interface EnrolleeRowProps extends TaskProps {
   enrollee: Enrollee;
   actions: ReactNode;
-  /** Puts the actions on a line of their own, so that the row keeps its height when they change. */
-  isStacked: boolean;
 }
 
 function getStateLabel(
@@ -57,18 +55,12 @@ function describeProgress(
   return subtaskCount > 0 && tickedCount !== null ? `${tickedCount} of ${subtaskCount} done` : null;
 }
 
-export function EnrolleeRow({
-  enrollee,
-  task,
-  now,
-  actions,
-  isStacked,
-}: EnrolleeRowProps): ReactElement {
+export function EnrolleeRow({ enrollee, task, now, actions }: EnrolleeRowProps): ReactElement {
   const styles = useStyles(buildStyles);
   const stateLabel = getStateLabel(enrollee, task, now);
   return (
     <View style={styles.row}>
-      <View style={[styles.identity, isStacked && styles.fullWidth]}>
+      <View style={styles.identity}>
         <ListRow
           title={enrollee.label}
           titleLineCount={2}
@@ -77,7 +69,7 @@ export function EnrolleeRow({
           leading={<Avatar {...enrollee} />}
         />
       </View>
-      <View style={[styles.actions, isStacked && styles.stackedActions]}>{actions}</View>
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { findNotifyEnrolleesError } from '@tallystar/domain';
+import { findBeforeDueDayError, findNotifyEnrolleesError } from '@tallystar/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Button } from '../../../../components/ui/Button/Button';
@@ -30,7 +30,7 @@ export function NotifyEnrolleesButton({ task, now }: TaskProps): ReactElement | 
     }
   }
 
-  if (!isAdmin || error?.code === 'NO_UNFINISHED_WORK') {
+  if (!isAdmin || error?.code === 'NO_UNFINISHED_WORK' || findBeforeDueDayError(task, now)) {
     return null;
   }
   return (

@@ -22,6 +22,7 @@ import type { EnrollmentTarget } from '../../../../hooks/ledger/enrollmentTarget
 import { useOverlayRegistry } from '../../../../hooks/ui/overlayContexts';
 import { useIsNarrowWindow } from '../../../../hooks/ui/useIsNarrowWindow';
 import { EnrolleeRow } from './EnrolleeRow';
+import { MarkDoneIconButton } from './MarkDoneIconButton';
 import { OfferButton } from './OfferButton';
 import { useEnrolleeMenu } from './useEnrolleeMenu';
 import type { Enrollee } from './useEnrollees';
@@ -39,7 +40,7 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
   const { dismissSheets } = useOverlayRegistry();
   const myUserId = useUserId();
   const { group, isAdmin } = useGroup(groupId);
-  const isNarrow = useIsNarrowWindow();
+  const CompletionButton = useIsNarrowWindow() ? MarkDoneIconButton : MarkDoneButton;
   const viewPhotos = useProofViewer(groupId);
   const { openMenu, menuSheets } = useEnrolleeMenu(task);
   const getTarget = (userId: string): EnrollmentTarget => ({ groupId, taskId, userId, title });
@@ -61,7 +62,7 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
       <>
         {id === myUserId && <OfferButton task={task} now={now} />}
         {canRecordCompletion && (
-          <MarkDoneButton target={getTarget(id)} accessibilityLabel={`Mark done for ${name}`} />
+          <CompletionButton target={getTarget(id)} accessibilityLabel={`Mark done for ${name}`} />
         )}
         {isAdmin && (
           <IconButton
@@ -117,7 +118,6 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
         enrollee={enrollee}
         task={task}
         now={now}
-        isStacked={isNarrow && isAdmin}
         actions={
           isUnsubmittedState(enrollee.state)
             ? renderUnsubmittedActions(enrollee)
