@@ -20,7 +20,7 @@ export function LoadFallback({ state, children }: LoadFallbackProps): ReactNode 
       return (
         <EmptyState
           emoji="📡"
-          title="Not on this phone yet"
+          title="Not on this device yet"
           text="It will load when you're back online."
         />
       );

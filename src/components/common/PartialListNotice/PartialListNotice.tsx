@@ -8,7 +8,7 @@ export function PartialListNotice({ isPartial }: { isPartial: boolean }): ReactE
     <Notice
       tone="warning"
       icon={CloudOff}
-      text="Only part of this list is on this phone. The rest loads once you're connected."
+      text="Only part of this list is on this device. The rest loads once you're connected."
     />
   ) : null;
 }

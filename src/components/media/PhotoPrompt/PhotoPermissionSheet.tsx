@@ -36,7 +36,7 @@ export function PhotoPermissionSheet({
       }
     >
       <AppText tone="secondary">
-        {`Tallystar can't use your ${sourceName} yet. If your phone doesn't ask again, allow it in settings and come back.`}
+        {`Tallystar can't use your ${sourceName} yet. If your device doesn't ask again, allow it in settings and come back.`}
       </AppText>
     </BottomSheet>
   );

@@ -36,7 +36,7 @@ export function NotificationAccessNotice({
         tone="danger"
         icon={BellOff}
         title="Some reminders aren't set"
-        text="Your phone didn't accept them, so they won't ring."
+        text="Your device didn't accept them, so they won't ring."
         action={{ label: 'Try again', onPress: retry.run, isLoading: retry.isRunning }}
         style={style}
       />

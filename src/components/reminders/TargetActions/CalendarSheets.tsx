@@ -86,7 +86,7 @@ export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): Reac
         <ConfirmSheet
           isVisible
           title="Calendar access is off"
-          message="Tallystar needs full access to your calendar to add, move and remove its events. Allow it in your phone's settings, then try again."
+          message="Tallystar needs full access to your calendar to add, move and remove its events. Allow it in your device's settings, then try again."
           confirmLabel="Open settings"
           cancelLabel="Not now"
           onConfirm={() => {

@@ -21,6 +21,8 @@ interface ChipGroupProps<Value> {
   isOutlined?: boolean;
   /** Whether the chips share the row's width. By default, up to three do. */
   isFilled?: boolean;
+  /** Wraps the chips into rows of three. */
+  isGrid?: boolean;
   disabled?: boolean;
 }
 
@@ -33,6 +35,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
   isOutlined = false,
   isFilled = options.length <= MAX_SINGLE_ROW_OPTION_COUNT,
+  isGrid = false,
   disabled = false,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
@@ -48,7 +51,7 @@ export function ChipGroup<Value extends string | number>({
           isOutlined={isOutlined}
           disabled={disabled || option.disabled}
           onPress={() => onChange(option.value)}
-          style={isFilled && styles.growingChip}
+          style={[(isFilled || isGrid) && styles.growingChip, isGrid && styles.gridChip]}
         />
       ))}
     </View>

@@ -1,6 +1,15 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  // Hides the rows that have scrolled below the bar. The shadow fades its top edge.
+  backdrop: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0px 0px 16px 16px ${colors.background}`,
+  },
   bar: {
     position: 'absolute',
     left: spacing.screenMargin - spacing.xs,

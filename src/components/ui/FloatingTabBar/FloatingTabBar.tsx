@@ -39,18 +39,21 @@ export function FloatingTabBar({
   if (isKeyboardVisible) return null;
 
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <TabList {...tabBarProps} />
-      {addAction && (
-        <AppPressable
-          aria-label={addAction.label}
-          onPress={() => addAction.onPress()}
-          style={styles.addButton}
-        >
-          <Plus size={sizes.addButton / 2} color={colors.onPrimary} />
-        </AppPressable>
-      )}
-      <TapGuard isActive={haveTabsMoved} />
-    </View>
+    <>
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View style={[styles.bar, { bottom }]}>
+        <TabList {...tabBarProps} />
+        {addAction && (
+          <AppPressable
+            aria-label={addAction.label}
+            onPress={() => addAction.onPress()}
+            style={styles.addButton}
+          >
+            <Plus size={sizes.addButton / 2} color={colors.onPrimary} />
+          </AppPressable>
+        )}
+        <TapGuard isActive={haveTabsMoved} />
+      </View>
+    </>
   );
 }

@@ -36,7 +36,7 @@ export function PermissionSheet({
       footer={
         <>
           <AppText variant="caption" tone="secondary" isCentered>
-            Your phone will ask for permission next.
+            Your device will ask for permission next.
           </AppText>
           <ButtonRow isLastWide>
             <Button variant="outline" label="Not now" disabled={isRequesting} onPress={onSkip} />

@@ -60,7 +60,7 @@ export function AppearanceScreen({ navigation }: RootScreenProps<'Appearance'>):
             ))}
           </View>
         </Card>
-        <FieldMessage hint="System follows your phone's light or dark setting." />
+        <FieldMessage hint="System follows your device's light or dark setting." />
 
         <SectionTitle variant="overline" title="Accent color" style={styles.accentTitle} />
         <View role="radiogroup" aria-label="Accent color">

@@ -36,7 +36,7 @@ export function SignOutRow(): ReactElement {
         message={
           isManaged
             ? "Your tasks and stars are safe. You'll need a code from a grown-up to sign in again."
-            : 'Your groups and stars stay in your account. Reminders stop ringing on this phone until you sign in again.'
+            : 'Your groups and stars stay in your account. Reminders stop ringing on this device until you sign in again.'
         }
         confirmLabel={hasPendingItems ? 'Sign out anyway' : 'Sign out'}
         cancelLabel="Stay signed in"

@@ -51,7 +51,7 @@ export function TimeZoneSheet({ group, onClose }: TimeZoneSheetProps): ReactElem
             key={timeZone}
             role="radio"
             title={formatTimeZone(timeZone)}
-            subtitle={timeZone === deviceZone ? 'Same as this phone' : timeZone.split('/')[0]}
+            subtitle={timeZone === deviceZone ? 'Same as this device' : timeZone.split('/')[0]}
             isChecked={timeZone === selectedZone}
             trailing={<CheckIndicator isChecked={timeZone === selectedZone} />}
             onPress={() => setSelectedZone(timeZone)}

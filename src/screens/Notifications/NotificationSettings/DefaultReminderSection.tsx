@@ -34,6 +34,7 @@ export function DefaultReminderSection(): ReactElement {
     <>
       <SectionTitle variant="overline" title={TITLE} />
       <ChipGroup
+        isGrid
         label={TITLE}
         options={OFFSET_CHIPS}
         value={offsetMinutes ?? 'off'}

@@ -75,7 +75,7 @@ export function NotificationSettingsScreen({
         )}
         <Notice
           title="When Tallystar is closed"
-          text="Reminders still ring on time. Your phone decides when Tallystar may check for activity and chat, so those can come hours late. It may not check at all while it saves battery, or after you force-quit the app."
+          text="Reminders still ring on time. Your device decides when Tallystar may check for activity and chat, so those can come hours late. It may not check at all while it saves battery, or after you force-quit the app."
         />
       </FormScrollView>
     </Screen>

@@ -19,7 +19,7 @@ export function DiscardEntrySheet({ entry, onClose }: DiscardEntrySheetProps): R
     state => listDependents(selectOutboxEntries(state), entry).length,
   );
   const consequences = [
-    `${describeEntry(entry)} will be removed from this phone.`,
+    `${describeEntry(entry)} will be removed from this device.`,
     isEntryPending(entry) && entry.firstAttemptAt !== null && 'It may have gone through already.',
     dependentCount > 0 &&
       `${formatCount(dependentCount, 'later change to this task goes', 'later changes to this task go')} with it.`,

@@ -47,6 +47,7 @@ export function OffsetField({ control, targetType }: OffsetFieldProps): ReactEle
     <>
       <SectionTitle variant="overline" title={TITLES[targetType]} />
       <ChipGroup
+        isGrid
         label={TITLES[targetType]}
         options={[...PRESET_CHIPS, CUSTOM_CHIP]}
         value={isCustom ? CUSTOM_CHIP.value : field.value}

@@ -99,7 +99,10 @@ export function ReminderForm({ reminderId, defaultValues }: ReminderFormProps): 
           onChange={value => form.setValue('target', value, { shouldDirty: true })}
         />
         <OffsetField control={form.control} targetType={target?.targetType ?? 'taskDeadline'} />
-        <SectionTitle variant="overline" title="Repeat" />
+        <SectionTitle
+          variant="overline"
+          title={target?.targetType === 'taskSeries' ? "Repeat until it's done" : 'Repeat'}
+        />
         <ChipGroup
           label="Repeat"
           options={REPEAT_CHIPS}

@@ -30,7 +30,7 @@ function showSchedulingResult(nextTrigger: NextTrigger | undefined): void {
       return showToast({
         tone: 'danger',
         title: 'Reminder saved, but not set',
-        message: "Your phone didn't accept it. Try again from the Reminders tab.",
+        message: "Your device didn't accept it. Try again from the Reminders tab.",
       });
     case undefined:
       return showToast({ tone: 'success', title: 'Reminder saved' });
