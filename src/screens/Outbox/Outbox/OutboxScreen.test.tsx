@@ -50,3 +50,12 @@ it('offers no Discard for a star command with an unknown outcome', async () => {
   expect(screen.getByText('Your contribution of 4 stars to “Theme park”')).toBeOnTheScreen();
   expect(screen.queryByText('Discard')).toBeNull();
 });
+
+it('omits a waiting read mark, which the unsent count also omits', async () => {
+  act(() => services.connectivity.setOnline(false));
+  const notifications = [{ id: 'notification-1', createdAt: 1 }];
+
+  await act(() => store.dispatch(enqueueEntry({ type: 'notificationsRead', notifications })));
+
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});

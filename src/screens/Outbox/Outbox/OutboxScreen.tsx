@@ -6,6 +6,7 @@ import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { getTypeDefinition } from '../../../redux/outbox/entryTypes';
 import { selectOutboxEntries } from '../../../redux/outbox/outboxSelectors';
 import type { RootScreenProps } from '../../../routes/routes';
 import { DiscardEntrySheet } from './DiscardEntrySheet';
@@ -13,7 +14,10 @@ import { OutboxEntryCard } from './OutboxEntryCard';
 
 export function OutboxScreen({ navigation }: RootScreenProps<'Outbox'>): ReactElement {
   const entries = useAppSelector(
-    state => selectOutboxEntries(state).filter(({ status }) => status !== 'sent'),
+    state =>
+      selectOutboxEntries(state).filter(
+        ({ status, content }) => status !== 'sent' && !getTypeDefinition(content).isImplicit,
+      ),
     shallowEqual,
   );
   const [idToDiscard, setIdToDiscard] = useState<string | null>(null);
