@@ -275,8 +275,10 @@ export const NOTIFICATION_PRESENTATIONS: Record<NotificationType, NotificationPr
   redemptionRequested: {
     icon: Gift,
     tone: 'info',
-    // The actor of a group reward's redemption is only its last contributor.
-    getSentence: (_actorName, { title }) => `“${title}” is ready to be fulfilled`,
+    getSentence: (actorName, { title, isIndividualReward }) =>
+      isIndividualReward
+        ? `${actorName} redeemed “${title}”`
+        : `“${title}” is ready to be fulfilled`,
     getDestination: createGroupDestinationGetter('Fulfillment'),
     isAnnouncedByDestination: true,
   },

@@ -11,11 +11,12 @@ export function createRedemption(
 ): void {
   const { database, transaction, group, userId, now } = context;
   const { title, emoji, cost: stars } = reward;
+  const isIndividualReward = reward.type === 'individual';
   transaction.create(database.redemptions.doc(redemptionId), {
     id: redemptionId,
     groupId: group.id,
     rewardId: reward.id,
-    userId: reward.type === 'individual' ? userId : null,
+    userId: isIndividualReward ? userId : null,
     state: 'redeemed',
     title,
     emoji,
@@ -39,5 +40,6 @@ export function createRedemption(
     title,
     emoji,
     stars,
+    isIndividualReward,
   });
 }

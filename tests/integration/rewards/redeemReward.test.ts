@@ -61,7 +61,7 @@ describe('redeemReward', () => {
 
     it('notifies the admin', async () => {
       expect(await listNotifications(admin, 'redemptionRequested')).toMatchObject([
-        { subjectId: redemptionId, actorId: member.userId, stars: 30 },
+        { subjectId: redemptionId, actorId: member.userId, stars: 30, isIndividualReward: true },
       ]);
     });
   });

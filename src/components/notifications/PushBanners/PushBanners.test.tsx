@@ -84,6 +84,20 @@ it('shows no banner for the approval of the task on screen', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
+it.each([
+  ['submissionReceived', 'Approvals'],
+  ['redemptionRequested', 'Fulfillment'],
+])('shows no banner for %s while %s is open', async (type, name) => {
+  await renderScreen(PushBanners, { services });
+  jest
+    .spyOn(rootNavigationRef, 'getRootState')
+    .mockReturnValueOnce({ routes: [{ name, params: { groupId: 'group-1' } }] });
+
+  await act(async () => services.push.emitMessage(buildNotification({ type })));
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
 it("waits for a new member's name", async () => {
   await renderBanner({ type: 'memberJoined', actorId: 'user-3', title: 'Home' });
 

@@ -74,6 +74,14 @@ it.each([
   });
 });
 
+it('names the member who redeemed an individual reward', async () => {
+  await renderActivity([
+    buildNotification({ type: 'redemptionRequested', isIndividualReward: true }),
+  ]);
+
+  expect(screen.getByText('Leo redeemed “Dishes”')).toBeOnTheScreen();
+});
+
 describe('a row that is opened offline', () => {
   let services;
 
