@@ -18,6 +18,11 @@ function exceedsFreePlan({ memberCount, openTaskCount, groupRewardCount }: PlanU
   );
 }
 
+/** False for a group that has Premium, or has never had it. */
+export function hasPremiumEnded(group: { entitlement: EntitlementStatus }, now: number): boolean {
+  return group.entitlement.expiresAt !== null && !isPremiumGroup(group, now);
+}
+
 /** True for a group that lost Premium recently, or still has more than the free plan allows. */
 export function hasPremiumLapsed(
   group: { entitlement: EntitlementStatus },
@@ -25,8 +30,6 @@ export function hasPremiumLapsed(
   now: number,
 ): boolean {
   const { expiresAt } = group.entitlement;
-  if (expiresAt === null || isPremiumGroup(group, now)) {
-    return false;
-  }
-  return now - expiresAt < RECENT_LAPSE_MS || exceedsFreePlan(usage);
+  const isRecent = expiresAt !== null && now - expiresAt < RECENT_LAPSE_MS;
+  return hasPremiumEnded(group, now) && (isRecent || exceedsFreePlan(usage));
 }

@@ -7,6 +7,7 @@ import { useMembers } from '../../../hooks/groups/useMembers';
 import { useNextTurnUserId } from '../../../hooks/series/useNextTurnUserId';
 import type { CompletionStatus } from '../../../hooks/tasks/completionStatus';
 import { useTaskCompletion } from '../../../hooks/tasks/useTaskCompletion';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { usePhotoPrompt } from '../../media/PhotoPrompt/usePhotoPrompt';
 import { AppText } from '../../ui/AppText/AppText';
@@ -23,6 +24,8 @@ interface CompletableTaskRowProps {
   now: number;
   /** Whether a heading above the row names its due day. */
   hasDayHeading?: boolean;
+  /** For a list of the user's own day, whose rows omit the other enrollees' results. */
+  isPersonalList?: boolean;
   /** For a list that covers several groups. */
   groupName?: string;
   unreadCount?: number;
@@ -35,12 +38,14 @@ export const CompletableTaskRow = memo(function CompletableTaskRow({
   task,
   now,
   hasDayHeading = false,
+  isPersonalList = false,
   groupName,
   unreadCount,
   onCirclePress,
 }: CompletableTaskRowProps): ReactElement {
   const styles = useStyles(buildStyles);
   const userId = useUserId();
+  const isNarrow = useIsNarrowWindow();
   const { getMember } = useMembers(task.groupId);
   const nextUserId = useNextTurnUserId(task);
   const { status, progress, pendingCommand, isRejected, ...completion } = useTaskCompletion(
@@ -57,6 +62,8 @@ export const CompletableTaskRow = memo(function CompletableTaskRow({
     isRejected,
     nextUserId,
     hasDayHeading,
+    isPersonalList,
+    isNarrow,
     getName: id => getMember(id).name,
     now,
   });

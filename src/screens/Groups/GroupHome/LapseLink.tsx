@@ -1,4 +1,4 @@
-import { hasPremiumLapsed, type Group } from '@tallystar/domain';
+import { hasPremiumEnded, hasPremiumLapsed, type Group } from '@tallystar/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
@@ -10,12 +10,10 @@ import { usePlanUsage } from '../../../hooks/plans/usePlanUsage';
 import { useAppTheme, useStyles } from '../../../theme';
 import { buildStyles } from './LapseLink.styles';
 
-/** Leads to Plan after Premium has lapsed, and renders nothing otherwise. */
-export function LapseLink({ group }: { group: Group }): ReactElement | null {
+function EndedPlanLink({ group, now }: { group: Group; now: number }): ReactElement | null {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
-  const now = useNow();
   const usage = usePlanUsage(group, now);
   if (!usage || !hasPremiumLapsed(group, usage, now)) {
     return null;
@@ -37,4 +35,10 @@ export function LapseLink({ group }: { group: Group }): ReactElement | null {
       <ChevronRight size={sizes.iconSmall} color={colors.onWarning} />
     </AppPressable>
   );
+}
+
+/** Leads to Plan after Premium has lapsed. Before Premium has ended it renders and reads nothing. */
+export function LapseLink({ group }: { group: Group }): ReactElement | null {
+  const now = useNow();
+  return hasPremiumEnded(group, now) ? <EndedPlanLink group={group} now={now} /> : null;
 }
