@@ -1,10 +1,8 @@
-import { DAY_MS, DomainError } from '@tallystar/domain';
+import { DomainError, RECEIPT_LIFETIME_MS } from '@tallystar/domain';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { openCollection, type Database } from '../database/database';
 import { deriveId } from '../database/deriveId';
 import type { TransactionContext, UserCommandContext } from './commandContext';
-
-const RECEIPT_LIFETIME_MS = 30 * DAY_MS;
 
 interface Receipt {
   id: string;

@@ -14,7 +14,7 @@ export interface ActionErrorState {
 
 export function useActionError(
   errorDisplay: ErrorDisplay = 'toast',
-): ActionErrorState & { reportError(error: DomainError): void } {
+): ActionErrorState & { showError(error: DomainError): void } {
   const [error, setError] = useState<DomainError | null>(null);
   const isMountedRef = useRef(false);
 
@@ -29,7 +29,7 @@ export function useActionError(
     error,
     errorMessage: error ? describeError(error) : undefined,
     clearError: () => setError(null),
-    reportError(nextError) {
+    showError(nextError) {
       setError(nextError);
       // A screen that closed during the request can no longer show its failure.
       if (errorDisplay === 'toast' || !isMountedRef.current) {

@@ -1,8 +1,9 @@
 import { DomainError } from '@tallystar/domain';
 import { useRef, useState } from 'react';
-import { convertToDomainError } from '../../errors/convertToDomainError';
 import { selectIsOnline } from '../../redux/session/sessionSlice';
+import { captureError } from '../../services/errorReporter/captureError';
 import { useAppStore } from '../common/storeHooks';
+import { useServices } from '../common/useServices';
 import { useActionError, type ActionErrorState, type ErrorDisplay } from './useActionError';
 
 export interface ActionOptions {
@@ -27,7 +28,8 @@ export function useAsyncAction<Arguments extends unknown[], Result>(
   { errorDisplay, requiresConnection }: ActionOptions = {},
 ): AsyncAction<Arguments, Result> {
   const store = useAppStore();
-  const { reportError, ...errorState } = useActionError(errorDisplay);
+  const { errorReporter } = useServices();
+  const { showError, ...errorState } = useActionError(errorDisplay);
   const [isRunning, setIsRunning] = useState(false);
   // Two taps can arrive before the next render.
   const isRunningRef = useRef(false);
@@ -45,8 +47,8 @@ export function useAsyncAction<Arguments extends unknown[], Result>(
       }
       return { isSuccess: true, result: await action(...args) };
     } catch (cause) {
-      const error = convertToDomainError(cause);
-      reportError(error);
+      const error = captureError(errorReporter, 'runAction', cause);
+      showError(error);
       return { isSuccess: false, error };
     } finally {
       isRunningRef.current = false;

@@ -1,3 +1,4 @@
+import { DomainError, MINUTE_MS } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import {
   dropCommandReplies,
@@ -6,10 +7,14 @@ import {
   rejectNextCommand,
 } from '../../../tests/support/commandStubs';
 import { renderScreen } from '../../../tests/support/renderScreen';
+import { selectOutboxEntries } from '../../redux/outbox/outboxSelectors';
+import { retryEntry } from '../../redux/outbox/retryEntry';
+import { useAsyncAction } from './useAsyncAction';
 import { useCommand } from './useCommand';
 import { useCreateCommand } from './useCreateCommand';
 
 let services;
+let store;
 let command;
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -20,7 +25,7 @@ async function renderCommand(useHook) {
     command = useHook();
     return null;
   }
-  ({ services } = await renderScreen(CommandHost));
+  ({ services, store } = await renderScreen(CommandHost));
 }
 
 /** Runs the command until the request timeout. */
@@ -32,6 +37,20 @@ async function saveName(name) {
   await advanceTime(15_000);
   return outcome;
 }
+
+describe('useAsyncAction', () => {
+  it.each([
+    [new TypeError('undefined is not a function'), 1],
+    [new DomainError('DEVICE_FAILURE', 'disk full'), 1],
+    [new DomainError('TASK_FULL', 'remainingCapacity=0'), 0],
+  ])('reports %s %d times', async (error, expectedCount) => {
+    await renderCommand(() => useAsyncAction(() => Promise.reject(error)));
+
+    await act(() => command.run());
+
+    expect(services.errorReporter.reportError).toHaveBeenCalledTimes(expectedCount);
+  });
+});
 
 describe('useCommand', () => {
   beforeEach(() => renderCommand(() => useCommand('editGroup', { errorDisplay: 'inline' })));
@@ -124,6 +143,17 @@ describe('useCreateCommand after a save without a reply', () => {
       ['createGroup', { name: 'Home' }],
       ['editGroup', { groupId: 'group-1', name: 'Flat' }],
     ]);
+  });
+
+  it('edits the document that a retry from the outbox has created', async () => {
+    await advanceTime(3 * MINUTE_MS);
+    services.commands.runCommand.mockClear().mockResolvedValue(RESULT);
+    const [expiredEntry] = selectOutboxEntries(store.getState());
+    await act(() => store.dispatch(retryEntry(expiredEntry.id)));
+
+    await saveName('Flat');
+
+    expect(listSentCommands(services).map(([name]) => name)).toEqual(['createGroup', 'editGroup']);
   });
 
   it('creates the document with the new value when the first save has failed', async () => {

@@ -32,7 +32,7 @@ export function useStarCommand<Name extends StarCommandName>(
 ): StarCommandAction<Name> {
   const store = useAppStore();
   const offlineReason = useOfflineReason();
-  const { reportError, ...errorState } = useActionError(errorDisplay);
+  const { showError, ...errorState } = useActionError(errorDisplay);
   const progress = useAppSelector(state => {
     const entry = selectPendingStarCommand(state, [defaultSubject.subjectId].flat());
     return entry && (entry.isAwaited ? 'running' : 'unconfirmed');
@@ -55,7 +55,7 @@ export function useStarCommand<Name extends StarCommandName>(
         startCommand<CommandResult<Name>>({ type: 'starCommand', request, title, subjectIds }),
       );
       if (outcome.status === 'failed') {
-        reportError(outcome.error);
+        showError(outcome.error);
       }
       return outcome;
     },

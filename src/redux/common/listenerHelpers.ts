@@ -1,4 +1,4 @@
-import { addListener, type UnknownAction } from '@reduxjs/toolkit';
+import { addListener } from '@reduxjs/toolkit';
 import type { AppDispatch, AppThunk, RootState, ThunkContext } from '../store';
 
 /** For a listener that lives as long as a component. Dispatching it returns the unsubscriber. */
@@ -11,28 +11,21 @@ export function matchChange(
   return (_action, state, previousState) => selectValue(previousState) !== selectValue(state);
 }
 
-/** Resolves to the next action that matches. It stays pending if the session closes first. */
-export function waitForAction(
-  isMatch: (action: UnknownAction, state: RootState) => boolean,
-): AppThunk<Promise<UnknownAction>> {
-  return dispatch =>
+/** Stays pending if the session closes first. */
+export function waitForState(isReached: (state: RootState) => boolean): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
     new Promise(resolve => {
+      if (isReached(getState())) {
+        return resolve();
+      }
       dispatch(
         addAppListener({
-          predicate: isMatch,
-          effect(action, { unsubscribe }) {
+          predicate: (_action, state) => isReached(state),
+          effect(_action, { unsubscribe }) {
             unsubscribe();
-            resolve(action);
+            resolve();
           },
         }),
       );
     });
-}
-
-export function waitForState(isReached: (state: RootState) => boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (!isReached(getState())) {
-      await dispatch(waitForAction((_action, state) => isReached(state)));
-    }
-  };
 }

@@ -1,6 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import { isManagedUser } from '../../services/auth/AuthService';
 import { observeAppState } from '../background/observeAppState';
+import type { Session } from '../openSession';
+import { controlsReleased } from '../outbox/outboxSlice';
 import { deviceAccountChanged, selectDeviceAccount } from '../reminders/reminderStatusSlice';
 import type { DeviceState } from './deviceState';
 
@@ -10,10 +12,20 @@ function canChildBeInFront({ accounts, activeAccount, isLocked }: DeviceState): 
   return possibleAccounts.some(({ user }) => isManagedUser(user));
 }
 
+function findUnlockedSession(state: DeviceState | undefined): Session | undefined {
+  return state?.isLocked ? undefined : state?.activeSession;
+}
+
 /** Passes `state` on to the crash reporter and to each session, and starts the new sessions' work. */
 export function applyDeviceState(state: DeviceState, previousState: DeviceState | undefined): void {
   const { accounts, activeSession } = state;
   activeSession.services.errorReporter.setEnabled(!canChildBeInFront(state));
+
+  // A control that is still waiting would show its outcome to the next user, and navigate for them.
+  const previousSession = findUnlockedSession(previousState);
+  if (previousSession !== findUnlockedSession(state)) {
+    previousSession?.store.dispatch(controlsReleased());
+  }
 
   for (const { session, pin, isPinRequired } of accounts) {
     const { dispatch, getState } = session.store;

@@ -1,15 +1,12 @@
-import { findDeviceAccountLimitError, isPinRequired, MAX_DEVICE_ACCOUNTS } from '@tallystar/domain';
+import { findDeviceAccountLimitError, isPinRequired } from '@tallystar/domain';
 import { isManagedUser, type SessionUser } from '../../services/auth/AuthService';
 import type { Services } from '../../services/Services';
 import { listStoredUserIds } from '../../services/storage/userStorage';
 import { migrateStorage } from '../migration/migrateStorage';
 import { openAccountSlot, type AccountSlot, type SlotHost } from './accountSlot';
 import type { DeviceAccount } from './deviceState';
-import { loadSlotUser } from './deviceStorage';
+import { loadSlotUsers } from './deviceStorage';
 import { deleteUnusedPhotos, eraseAccountData } from './eraseAccountData';
-
-/** One more than the accounts, so that a member of a full device can sign in again. */
-const SLOT_COUNT = MAX_DEVICE_ACCOUNTS + 1;
 
 export interface SlotPool {
   /** Opens the slots of the accounts that were signed in when the app last ran. */
@@ -83,9 +80,7 @@ export function createSlotPool(services: Services, host: Omit<SlotHost, 'admitUs
 
   async function restoreSlots(): Promise<void> {
     await migrateStorage(services.storage);
-    const storedUsers = await Promise.all(
-      Array.from({ length: SLOT_COUNT }, (_, index) => loadSlotUser(services.storage, index)),
-    );
+    const storedUsers = await loadSlotUsers(services.storage);
     for (const [index, user] of storedUsers.entries()) {
       if (user) {
         await openSlot(index);

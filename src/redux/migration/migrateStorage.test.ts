@@ -1,5 +1,7 @@
+import { DAY_MS } from '@tallystar/domain';
 import storageV1 from '../../../tests/fixtures/storageV1.json';
 import { buildMessage } from '../../../tests/support/buildMessage';
+import { dropCommandReplies, listRequestIds } from '../../../tests/support/commandStubs';
 import { createTestServices } from '../../../tests/support/testServices';
 import { openTestSession } from '../../../tests/support/testSession';
 import { selectUnreadMessages } from '../chat/chatSelectors';
@@ -91,4 +93,60 @@ it("restores a group's recent messages as unread", async () => {
 
   const { store } = await openTestSession(createTestServices({ storage }));
   expect(selectUnreadMessages(store.getState(), 'group-1')).toEqual(result.documents);
+});
+
+describe('an unconfirmed star command', () => {
+  const REQUEST_ID = '7f12b177-8789-4985-8293-71b2e5ff6870';
+  let services;
+
+  async function connectAfterDays(dayCount) {
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    const session = await openTestSession(services);
+    await jest.advanceTimersByTimeAsync(0);
+    session.close();
+  }
+
+  beforeEach(() => {
+    services = createTestServices({ storage: createStorage(storageV1) });
+  });
+
+  it('is sent at the first connection, a day after the migration', async () => {
+    await migrateStorage(services.storage);
+
+    await connectAfterDays(1);
+
+    expect(listRequestIds(services)).toEqual([REQUEST_ID]);
+  });
+
+  it('has a deadline from that connection on', async () => {
+    await migrateStorage(services.storage);
+    dropCommandReplies(services);
+    await connectAfterDays(1);
+
+    await connectAfterDays(1);
+
+    expect(listRequestIds(services)).toEqual([REQUEST_ID]);
+  });
+
+  it('stays unconfirmed when its deadline cannot be stored', async () => {
+    await migrateStorage(services.storage);
+    services.connectivity.setOnline(false);
+    await openTestSession(services);
+    await jest.advanceTimersByTimeAsync(1000);
+    services.storage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+    services.connectivity.setOnline(true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listRequestIds(services)).toEqual([REQUEST_ID]);
+  });
+
+  it('is not sent once its receipt may have expired', async () => {
+    jest.setSystemTime(Date.now() + 31 * DAY_MS);
+    await migrateStorage(services.storage);
+
+    await connectAfterDays(0);
+
+    expect(listRequestIds(services)).toEqual([]);
+  });
 });

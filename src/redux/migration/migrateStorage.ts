@@ -1,7 +1,9 @@
 import * as z from 'zod/mini';
 import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
 import { parseStoredValue } from '../../services/storage/parseStoredValue';
+import { listStoredUserIds } from '../../services/storage/userStorage';
 import type { QueryResult } from '../queryCache/queryCacheSlice';
+import { openSessionStorage } from '../sessionStorage';
 import { listUnreadMessages } from './recentMessages';
 import { upgradeDeviceItem } from './upgradeDeviceItem';
 import { upgradeQueryResults } from './upgradeQueryResults';
@@ -27,12 +29,29 @@ function getUserPrefix(userId: string): string {
   return `${TARGET_PREFIX}users/${userId}/`;
 }
 
-async function migrateItem(storage: KeyValueStorage, key: string): Promise<void> {
+/** When the server last answered a cached query, or now if none is cached. */
+async function loadLastOnlineTime(storage: KeyValueStorage): Promise<number> {
+  const caches = await Promise.all(
+    (await listStoredUserIds(storage)).map(userId =>
+      openSessionStorage(storage, userId).queryResults.loadRecords(),
+    ),
+  );
+  const receivedTimes = caches.flatMap(({ records }) =>
+    records.map(({ receivedAt }) => receivedAt),
+  );
+  return receivedTimes.length > 0 ? Math.max(...receivedTimes) : Date.now();
+}
+
+async function migrateItem(
+  storage: KeyValueStorage,
+  key: string,
+  lastOnlineAt: number,
+): Promise<void> {
   const { userId, itemKey } = parseKey(key);
   const text = (await storage.getItem(key)) ?? '';
   const prefix = userId ? getUserPrefix(userId) : TARGET_PREFIX;
   const newItems = userId
-    ? upgradeUserItem(userId, itemKey, text)
+    ? upgradeUserItem(userId, itemKey, text, lastOnlineAt)
     : upgradeDeviceItem(itemKey, text);
   for (const [newKey, newText] of newItems) {
     await storage.setItem(prefix + newKey, newText);
@@ -72,6 +91,9 @@ async function migrateQueryCache(
  */
 export async function migrateStorage(storage: KeyValueStorage): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(SOURCE_PREFIX));
+  if (keys.length === 0) {
+    return;
+  }
   const cacheKeysByUserId = new Map<string, string[]>();
   const otherKeys: string[] = [];
   for (const key of keys) {
@@ -86,7 +108,8 @@ export async function migrateStorage(storage: KeyValueStorage): Promise<void> {
   for (const [userId, cacheKeys] of cacheKeysByUserId) {
     await migrateQueryCache(storage, userId, cacheKeys);
   }
+  const lastOnlineAt = await loadLastOnlineTime(storage);
   for (const key of otherKeys) {
-    await migrateItem(storage, key);
+    await migrateItem(storage, key, lastOnlineAt);
   }
 }

@@ -46,14 +46,17 @@ function upgradeQueuedWrite(write: QueuedWriteV1): OutboxEntry {
   };
 }
 
-/** The entry keeps the `requestId`. Its deadline counts from the migration. */
-function upgradeStarTransfer(transfer: StarTransferV1): OutboxEntry {
+/**
+ * The entry keeps the `requestId`. Format 1 had no deadline and stored no time, but it repeated a
+ * transfer whenever it was online, so `lastOnlineAt` is close to the time of the first attempt.
+ */
+function upgradeStarTransfer(transfer: StarTransferV1, lastOnlineAt: number): OutboxEntry {
   const { id, subjectId, title, status, failureCount, error, ...request } = transfer;
   const content = { type: 'starCommand' as const, request, title, subjectIds: [subjectId] };
-  const entry = { ...buildEntry(id, UNORDERED_SEQUENCE, content), firstAttemptAt: Date.now() };
+  const entry = { ...buildEntry(id, UNORDERED_SEQUENCE, content), firstAttemptAt: lastOnlineAt };
   return status === 'resolved'
     ? { ...entry, status: error ? 'failed' : 'succeeded', error }
-    : entry;
+    : { ...entry, isDeadlineDeferred: true };
 }
 
 function serializeEntry(entry: OutboxEntry): StoredItem {
@@ -78,7 +81,12 @@ function upgradeChannels(userId: string, text: string): StoredItem[] {
 }
 
 /** The format 2 items that replace one format 1 item. The keys are relative to the user's prefix. */
-export function upgradeUserItem(userId: string, key: string, text: string): StoredItem[] {
+export function upgradeUserItem(
+  userId: string,
+  key: string,
+  text: string,
+  lastOnlineAt: number,
+): StoredItem[] {
   const [name, recordId] = key.split('/');
   // It moves unchanged, so that the session counts it and tells the user.
   const corruptItem: StoredItem = [`outbox/${recordId}`, text];
@@ -90,7 +98,7 @@ export function upgradeUserItem(userId: string, key: string, text: string): Stor
     }
     case 'starTransfers': {
       const transfer = parseStoredValue<StarTransferV1>(text, recordSchema);
-      return [transfer ? serializeEntry(upgradeStarTransfer(transfer)) : corruptItem];
+      return [transfer ? serializeEntry(upgradeStarTransfer(transfer, lastOnlineAt)) : corruptItem];
     }
     case 'channels':
       return upgradeChannels(userId, text);

@@ -76,6 +76,8 @@ export interface OutboxEntry<Type extends EntryType = EntryType> {
   content: OutboxContent<Type>;
   /** The deadline of a command that cannot start offline counts from here. */
   queuedAt: number;
+  /** The next attempt resets `queuedAt`, so the command cannot expire before it has been sent. */
+  isDeadlineDeferred?: boolean;
   status: EntryStatus;
   /** Identifies a command to the server. It changes only when the user retries a failed one. */
   requestId: string;

@@ -24,6 +24,12 @@ export const outboxSlice = createSlice({
       );
     },
     entriesRemoved: outboxAdapter.removeMany,
+    /** No control waits any longer, so each outcome stays in the outbox until it is dismissed. */
+    controlsReleased(state) {
+      for (const entry of Object.values(state.entities)) {
+        entry.isAwaited = false;
+      }
+    },
     backoffsEnded(state) {
       for (const entry of Object.values(state.entities)) {
         if (entry.status === 'delayed') {
@@ -41,5 +47,11 @@ export const entrySettled = createAction<{ id: string; outcome: EntryOutcome }>(
   'outbox/entrySettled',
 );
 
-export const { entryAdded, entryUpdated, entriesReplaced, entriesRemoved, backoffsEnded } =
-  outboxSlice.actions;
+export const {
+  entryAdded,
+  entryUpdated,
+  entriesReplaced,
+  entriesRemoved,
+  controlsReleased,
+  backoffsEnded,
+} = outboxSlice.actions;

@@ -3,6 +3,7 @@ import {
   DomainError,
   hasErrorCode,
   isTransientError,
+  RECEIPT_LIFETIME_MS,
 } from '@tallystar/domain';
 import type { Services } from '../../services/Services';
 import type { CommandEntryType, OutboxEntry } from './outboxEntry';
@@ -33,24 +34,38 @@ function attemptBeforeDeadline(
   );
 }
 
+/** Resolves to the result in the command's receipt, and throws `error` if it has none. */
+async function readReceipt(
+  { commands }: Services,
+  { requestId }: CommandEntry,
+  error: unknown,
+): Promise<unknown> {
+  const resolution = await commands.resolveCommand(requestId);
+  if (!resolution.isExecuted) {
+    throw error;
+  }
+  return resolution.result;
+}
+
 /** `entry.firstAttemptAt` is null on the first attempt. */
 export async function sendCommandWithDeadline(
   services: Services,
   entry: CommandEntry,
 ): Promise<unknown> {
+  const { firstAttemptAt } = entry;
+  if (firstAttemptAt !== null && Date.now() - firstAttemptAt >= RECEIPT_LIFETIME_MS) {
+    const message = `firstAttemptAt=${firstAttemptAt} is older than a receipt's lifetime`;
+    return readReceipt(services, entry, new DomainError('RECEIPT_EXPIRED', message));
+  }
   try {
     return await attemptBeforeDeadline(services, entry);
   } catch (error) {
     const hasEarlierAttempt =
-      entry.firstAttemptAt !== null || hasErrorCode(error, 'COMMAND_EXPIRED', 'REQUEST_ID_REUSED');
+      firstAttemptAt !== null || hasErrorCode(error, 'COMMAND_EXPIRED', 'REQUEST_ID_REUSED');
     if (!hasEarlierAttempt || isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED')) {
       throw error;
     }
-    // An earlier attempt may have committed, or may still be in flight. The receipt decides.
-    const resolution = await services.commands.resolveCommand(entry.requestId);
-    if (!resolution.isExecuted) {
-      throw error;
-    }
-    return resolution.result;
+    // An earlier attempt may have committed, or may still be in flight.
+    return readReceipt(services, entry, error);
   }
 }

@@ -4,8 +4,8 @@ import {
   MINUTE_MS,
   type DomainError,
 } from '@tallystar/domain';
-import { convertToDomainError } from '../../errors/convertToDomainError';
 import { REQUEST_TIMEOUT_MS } from '../../services/common/withTimeout';
+import { captureError } from '../../services/errorReporter/captureError';
 import { waitForState } from '../common/listenerHelpers';
 import { getRetryDelayMs } from '../common/timers';
 import type { AppThunk } from '../store';
@@ -30,7 +30,11 @@ function waitForStatusChange(id: string): AppThunk<Promise<void>> {
   };
 }
 
-function isRetryable({ content }: OutboxEntry, error: DomainError): boolean {
+function isRetryable({ content, firstAttemptAt }: OutboxEntry, error: DomainError): boolean {
+  // Only the server can fail a command that it may have executed.
+  if (error.code === 'DEVICE_FAILURE') {
+    return firstAttemptAt !== null;
+  }
   if (error.code !== 'RATE_LIMITED') {
     return isTransientError(error);
   }
@@ -54,19 +58,37 @@ function delayEntry(entry: OutboxEntry, { code, details }: DomainError): AppThun
   };
 }
 
+function saveChanges(entry: OutboxEntry, changes: Partial<OutboxEntry>): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { storage }) => {
+    dispatch(entryUpdated({ id: entry.id, changes }));
+    return storage.outbox.saveRecord({ ...entry, ...changes, isAwaited: false });
+  };
+}
+
+/** Stores what a restart must know about an attempt, and resolves to the entry to send. */
+function recordAttempt(entry: OutboxEntry): AppThunk<Promise<OutboxEntry>> {
+  return async dispatch => {
+    if (entry.isDeadlineDeferred) {
+      const changes = { queuedAt: Date.now(), isDeadlineDeferred: false };
+      await dispatch(saveChanges(entry, changes));
+      return { ...entry, ...changes };
+    }
+    if (isCommandEntry(entry) && entry.firstAttemptAt === null) {
+      // This tells a command with an unknown outcome from one that was never sent.
+      await dispatch(saveChanges(entry, { firstAttemptAt: Date.now() }));
+    }
+    return entry;
+  };
+}
+
 function attemptEntry(entry: OutboxEntry, signal: AbortSignal): AppThunk<Promise<EntryOutcome>> {
-  return async (dispatch, _getState, { services, storage }) => {
+  return async (dispatch, _getState, { services }) => {
     try {
-      if (isCommandEntry(entry) && entry.firstAttemptAt === null) {
-        // After a restart, this tells a command with an unknown outcome from one that was never sent.
-        const changes = { firstAttemptAt: Date.now() };
-        dispatch(entryUpdated({ id: entry.id, changes }));
-        await storage.outbox.saveRecord({ ...entry, ...changes, isAwaited: false });
-      }
-      const result = await getTypeDefinition(entry.content).send(services, entry, signal);
+      const entryToSend = await dispatch(recordAttempt(entry));
+      const result = await getTypeDefinition(entry.content).send(services, entryToSend, signal);
       return { status: 'succeeded', result };
     } catch (error) {
-      return { status: 'failed', error: convertToDomainError(error) };
+      return { status: 'failed', error: captureError(services.errorReporter, 'sendEntry', error) };
     }
   };
 }

@@ -47,6 +47,15 @@ it('does not send a command that could not be stored', async () => {
   expect(listRequestIds(services)).toEqual([]);
 });
 
+it('reports the error of a command that could not be stored', async () => {
+  const error = new Error('disk full');
+  services.storage.setItem.mockRejectedValueOnce(error);
+
+  await contributeStars();
+
+  expect(services.errorReporter.reportError).toHaveBeenCalledWith('storeCommand', error);
+});
+
 it('repeats the requestId after a restart during the request', async () => {
   services.commands.runCommand.mockReturnValueOnce(new Promise(() => {}));
   contributeStars();
@@ -149,6 +158,17 @@ describe('after a lost reply', () => {
     await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
 
     expect(listEntries()).toMatchObject([expectedEntry]);
+  });
+
+  it.each([
+    [29, 'COMMAND_EXPIRED'],
+    [30, 'RECEIPT_EXPIRED'],
+  ])('reads a missing receipt after %d days as %s', async (dayCount, expectedCode) => {
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    await restartApp();
+
+    expect(listEntries()).toMatchObject([{ error: { code: expectedCode } }]);
   });
 
   it.each([DAY_MS, -DAY_MS])(

@@ -1,10 +1,10 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 import { DomainError } from '@tallystar/domain';
 import isDeepEqual from 'fast-deep-equal';
-import { convertToDomainError } from '../../errors/convertToDomainError';
 import { createClientId } from '../../services/common/createClientId';
 import { REQUEST_TIMEOUT_MS } from '../../services/common/withTimeout';
-import { waitForAction, waitForState } from '../common/listenerHelpers';
+import { captureError } from '../../services/errorReporter/captureError';
+import { addAppListener, waitForState } from '../common/listenerHelpers';
 import { selectIsOnline } from '../session/sessionSlice';
 import type { AppThunk, RootState } from '../store';
 import { discardEntry } from './discardEntry';
@@ -41,29 +41,38 @@ export function unwrapOutcome<Result>(outcome: CommandOutcome<Result>): Result {
   return outcome.result;
 }
 
+/** A failure is final only once its entry is removed, since the user can retry it from the outbox. */
+function waitForFinalOutcome(entryId: string): AppThunk<Promise<EntryOutcome>> {
+  return dispatch =>
+    new Promise(resolve => {
+      const error = new DomainError(
+        'UNREACHABLE',
+        `entryId=${entryId} was discarded without a reply`,
+      );
+      let outcome: EntryOutcome = { status: 'failed', error };
+      dispatch(
+        addAppListener({
+          matcher: isAnyOf(entrySettled, entriesRemoved),
+          effect(action, { unsubscribe }) {
+            if (entrySettled.match(action) && action.payload.id === entryId) {
+              outcome = action.payload.outcome;
+            }
+            const isRemoved = entriesRemoved.match(action) && action.payload.includes(entryId);
+            if (isRemoved || outcome.status === 'succeeded') {
+              unsubscribe();
+              resolve(outcome);
+            }
+          },
+        }),
+      );
+    });
+}
+
 function trackCommand<Result>(entryId: string): AppThunk<UnconfirmedCommand<Result>> {
-  function isFinalAction(action: UnknownAction): boolean {
-    return (
-      (entrySettled.match(action) && action.payload.id === entryId) ||
-      (entriesRemoved.match(action) && action.payload.includes(entryId))
-    );
-  }
-
-  function getOutcome(action: UnknownAction): EntryOutcome<Result> {
-    if (entrySettled.match(action)) {
-      return action.payload.outcome as EntryOutcome<Result>;
-    }
-    const error = new DomainError(
-      'UNREACHABLE',
-      `entryId=${entryId} was discarded without a reply`,
-    );
-    return { status: 'failed', error };
-  }
-
   return dispatch => ({
     status: 'unconfirmed',
     entryId,
-    finalOutcome: dispatch(waitForAction(isFinalAction)).then(getOutcome),
+    finalOutcome: dispatch(waitForFinalOutcome(entryId)) as Promise<EntryOutcome<Result>>,
   });
 }
 
@@ -120,7 +129,7 @@ function selectRepeatedEntry(state: RootState, content: OutboxContent): OutboxEn
 export function startCommand<Result>(
   content: OutboxContent<'command' | 'starCommand'>,
 ): AppThunk<Promise<CommandOutcome<Result>>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     if (!selectIsOnline(getState())) {
       const error = new DomainError('OFFLINE', `name=${content.request.name} cannot start offline`);
       return { status: 'failed', error };
@@ -136,7 +145,10 @@ export function startCommand<Result>(
     try {
       await dispatch(appendEntry(content, { id: command.entryId, isAwaited: true }));
     } catch (error) {
-      return { status: 'failed', error: convertToDomainError(error) };
+      return {
+        status: 'failed',
+        error: captureError(services.errorReporter, 'storeCommand', error),
+      };
     }
     return dispatch(awaitOutcome(command));
   };

@@ -66,3 +66,13 @@ it('cancels the native task when the signal aborts', async () => {
 
   expect(task.cancel).toHaveBeenCalled();
 });
+
+it('starts no native task for a signal that has already aborted', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const request = sendRequest({ method: 'DELETE', signal: controller.signal });
+
+  await expect(request).rejects.toHaveProperty('code', 'UNREACHABLE');
+  expect(BlobUtil.fetch).not.toHaveBeenCalled();
+});

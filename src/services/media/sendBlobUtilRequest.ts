@@ -1,3 +1,4 @@
+import { DomainError } from '@tallystar/domain';
 import BlobUtil from 'react-native-blob-util';
 import { assertPhotoFileExists, stripFileScheme } from './localFiles';
 import type { MediaRequest, MediaResponse } from './MediaTransport';
@@ -18,6 +19,9 @@ export async function sendBlobUtilRequest({
   signal,
 }: MediaRequest): Promise<MediaResponse> {
   const body = fileUri === undefined ? undefined : await wrapFile(fileUri);
+  if (signal.aborted) {
+    throw new DomainError('UNREACHABLE', `The request with method=${method} was aborted`);
+  }
   const task = BlobUtil.fetch(method, url, headers, body);
   signal.addEventListener('abort', () => task.cancel());
   const response = await task;

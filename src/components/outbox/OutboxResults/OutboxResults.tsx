@@ -28,13 +28,20 @@ interface ResultNoticeProps extends OutboxResultsProps {
   otherResultCount: number;
 }
 
+function describeOutcome({ status, error }: OutboxEntry): string {
+  if (status === 'succeeded') {
+    return 'went through';
+  }
+  return error?.code === 'RECEIPT_EXPIRED' ? "couldn't be confirmed" : "didn't go through";
+}
+
 function ResultNotice({ entry, otherResultCount, onOpenOutbox }: ResultNoticeProps): ReactElement {
   const { tones } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { discard } = useEntryActions(entry);
   const hasFailed = entry.status === 'failed';
   const { background, foreground: color } = tones[hasFailed ? 'danger' : 'success'];
-  const title = `${describeEntry(entry)} ${hasFailed ? "didn't go through" : 'went through'}`;
+  const title = `${describeEntry(entry)} ${describeOutcome(entry)}`;
   const reason = hasFailed ? describeEntryStatus(entry) : undefined;
   // The second tap of a double tap must not dismiss the next result unread.
   const isNewEntry = useHasRecentlyChanged(entry.id, TAP_GUARD_DURATION_MS);

@@ -3,9 +3,10 @@ import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/Welcom
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { UiProviders } from '../../../components/ui/UiProviders/UiProviders';
-import { convertToDomainError } from '../../../errors/convertToDomainError';
 import { describeError } from '../../../errors/errorMessages';
+import { useHasManagedAccount } from '../../../hooks/session/useHasManagedAccount';
 import { eraseQueryCache } from '../../../redux/sessionStorage';
+import { captureError } from '../../../services/errorReporter/captureError';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';
 import type { Services } from '../../../services/Services';
 import { listStoredUserIds } from '../../../services/storage/userStorage';
@@ -24,6 +25,7 @@ async function eraseQueryCaches({ storage }: Services): Promise<void> {
 
 /** Replaces the whole app after a render error, so it has its own providers and reads no store. */
 export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): ReactElement {
+  const canShowLinks = useHasManagedAccount(services) === false;
   const [isRestarting, setIsRestarting] = useState(false);
 
   async function restartApp(): Promise<void> {
@@ -36,8 +38,9 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
   async function openSupportPage(): Promise<void> {
     try {
       await services.openUrl(services.links.supportUrl);
-    } catch (error) {
-      showToast({ tone: 'danger', title: describeError(convertToDomainError(error)) });
+    } catch (cause) {
+      const error = captureError(services.errorReporter, 'openSupportPage', cause);
+      showToast({ tone: 'danger', title: describeError(error) });
     }
   }
 
@@ -54,7 +57,9 @@ export function RecoveryScreen({ services, onRestart }: RecoveryScreenProps): Re
             text="So is anything waiting to be sent. Your lists will download again once you're online."
           />
           <Button label="Restart Tallystar" isLoading={isRestarting} onPress={restartApp} />
-          <Button label="Contact support" variant="text" onPress={openSupportPage} />
+          {canShowLinks && (
+            <Button label="Contact support" variant="text" onPress={openSupportPage} />
+          )}
         </WelcomeLayout>
       </UiProviders>
     </AppThemeProvider>

@@ -1,8 +1,8 @@
 import type { ExportGroupDataInput } from '@tallystar/domain';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { convertToDomainError } from '../../../errors/convertToDomainError';
 import { describeError } from '../../../errors/errorMessages';
 import { useServices } from '../../../hooks/common/useServices';
+import { captureError } from '../../../services/errorReporter/captureError';
 import { writeExportFile } from './writeExportFile';
 
 export type ExportState =
@@ -52,8 +52,9 @@ export function useExport(input: ExportGroupDataInput): ExportAction {
           await result.file.share();
         }
       }
-    } catch (error) {
-      reportState({ status: 'failed', errorMessage: describeError(convertToDomainError(error)) });
+    } catch (cause) {
+      const error = captureError(services.errorReporter, 'exportGroupData', cause);
+      reportState({ status: 'failed', errorMessage: describeError(error) });
     }
   }
 
