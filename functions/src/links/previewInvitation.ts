@@ -13,13 +13,16 @@ export async function previewInvitation(
   await readInviteWithRateLimit(commandContext, inviteCode);
   return database.firestore.runTransaction(
     async transaction => {
-      const group = await readInvitingGroup({ ...commandContext, transaction }, inviteCode);
-      const [revocation, creator] = await readDocuments(
+      const [revocation] = await readDocuments(
         transaction,
         getRevocationReference(database, userId),
-        database.memberships.doc(getMembershipId(group.id, group.creatorId)),
       );
       assertSessionNotRevoked(commandContext, revocation);
+      const group = await readInvitingGroup({ ...commandContext, transaction }, inviteCode);
+      const [creator] = await readDocuments(
+        transaction,
+        database.memberships.doc(getMembershipId(group.id, group.creatorId)),
+      );
       return {
         groupId: group.id,
         groupName: group.name,

@@ -88,6 +88,9 @@ export function InviteCard({ group, now }: InviteCardProps): ReactElement {
       {groupFullError && !isPremiumGroup(group, now) && (
         <PlanLimitNotice groupId={group.id} error={groupFullError} />
       )}
+      {groupFullError && isPremiumGroup(group, now) && (
+        <Notice tone="warning" text="This group is full. Nobody can join until someone leaves." />
+      )}
       {!!codeToReplace && (
         <CommandConfirmSheet
           command={regenerateCode}
