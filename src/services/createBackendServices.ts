@@ -4,6 +4,7 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { createFirebaseAuthService } from './auth/createFirebaseAuthService';
+import { assertSessionActive } from './auth/sessionRevocations';
 import { createCommandService } from './backend/createCommandService';
 import { createFirestoreReader } from './database/createFirestoreReader';
 import { createFirestoreWriter } from './database/createFirestoreWriter';
@@ -43,7 +44,9 @@ export function createBackendServices(
     commands: createCommandService(clients.functions),
     database: {
       ...createFirestoreReader(clients.firestore),
-      ...createFirestoreWriter(clients.firestore),
+      ...createFirestoreWriter(clients.firestore, () =>
+        assertSessionActive(clients.auth, clients.firestore),
+      ),
     },
     mediaStore: createHttpMediaStore({
       baseUrl: `${functionsUrl}/handleMediaRequest`,

@@ -26,6 +26,8 @@ export const sendMagicLinkSchema = z.object({
 
 export const verifyMagicLinkSchema = z.object({
   code: magicLinkCodeSchema,
+  /** A used code stays valid for the request that used it, whose reply may have been lost. */
+  requestId: z.nullish(idSchema),
   /** Set for reauthentication. A code of any other account is rejected and stays unused. */
   expectedUserId: z.nullish(idSchema),
   /** Set by a screen that names an address, with the same effect. */

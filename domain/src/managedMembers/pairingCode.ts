@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { idSchema } from '../common';
 import { CODE_ALPHABET, normalizeCode } from '../common/codes';
 
 export const PAIRING_CODE_LIFETIME_MINUTES = 15;
@@ -15,7 +16,11 @@ export const pairingCodeSchema = z.string().check(
   ),
 );
 
-export const verifyPairingCodeSchema = z.object({ code: pairingCodeSchema });
+export const verifyPairingCodeSchema = z.object({
+  code: pairingCodeSchema,
+  /** A used code stays valid for the request that used it, whose reply may have been lost. */
+  requestId: z.nullish(idSchema),
+});
 
 export interface VerifyPairingCodeResult {
   /** Carries the claim `pairedAt` into the session's ID tokens. */

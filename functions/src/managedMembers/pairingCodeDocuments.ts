@@ -13,6 +13,10 @@ export interface PairingCode {
   issuerId: string;
   createdAt: number;
   isUsed: boolean;
+  /** Of the request that used the code. */
+  requestId?: string | null;
+  /** The code's entry in the member's `pairingTimes`. */
+  pairedAt?: number;
   /** The field of the TTL policy. The document outlives its code so that an error has a reason. */
   expiresAt: number;
 }

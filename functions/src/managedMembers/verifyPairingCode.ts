@@ -26,6 +26,7 @@ const MAX_COUNTED_DEVICES = 50;
 function recordPairing(
   database: Database,
   { id, groupId, userId, issuerId, createdAt }: PairingCode,
+  requestId: string | null,
   now: number,
 ): Promise<void> {
   const codeReference = openPairingCodes(database).doc(id);
@@ -38,7 +39,8 @@ function recordPairing(
       memberReference,
       database.memberships.doc(getMembershipId(groupId, issuerId)),
     );
-    if (pairingCode?.isUsed) {
+    const isRepeatedRequest = requestId !== null && pairingCode?.requestId === requestId;
+    if (pairingCode?.isUsed && !isRepeatedRequest) {
       throw new DomainError('PAIRING_CODE_USED', 'code was already used');
     }
     if (!pairingCode || now >= createdAt + PAIRING_CODE_LIFETIME_MINUTES * MINUTE_MS) {
@@ -51,8 +53,9 @@ function recordPairing(
       throw new DomainError('PAIRING_CODE_EXPIRED', 'The issuer of code has lost the permission');
     }
 
-    const pairingTimes = [...(member.pairingTimes ?? []), now].slice(-MAX_COUNTED_DEVICES);
-    updateDocument(transaction, codeReference, { isUsed: true });
+    const otherTimes = (member.pairingTimes ?? []).filter(time => time !== pairingCode.pairedAt);
+    const pairingTimes = [...otherTimes, now].slice(-MAX_COUNTED_DEVICES);
+    updateDocument(transaction, codeReference, { isUsed: true, requestId, pairedAt: now });
     updateDocument(transaction, memberReference, { pairingTimes });
   });
 }
@@ -63,7 +66,7 @@ export async function verifyPairingCode(
   clientAddress: string,
   now: number,
 ): Promise<VerifyPairingCodeResult> {
-  const { code } = parseInput(verifyPairingCodeSchema, rawInput);
+  const { code, requestId = null } = parseInput(verifyPairingCodeSchema, rawInput);
   const pairingCode = await readWithRateLimit(
     { database, now },
     UNKNOWN_CODE_LIMIT,
@@ -76,6 +79,6 @@ export async function verifyPairingCode(
 
   // Signed first, so that a failure to sign leaves the code usable.
   const customToken = await auth.createCustomToken(pairingCode.userId, { pairedAt: now });
-  await recordPairing(database, pairingCode, now);
+  await recordPairing(database, pairingCode, requestId, now);
   return { customToken };
 }

@@ -44,7 +44,7 @@ export interface AuthService {
   signInWithPassword(email: string, password: string): Promise<void>;
   /** Creates the login and signs in. The caller creates the `users` document. */
   registerWithPassword(email: string, password: string): Promise<SessionUser>;
-  /** Resolves whether or not `email` has an account. */
+  /** Resolves whether or not `email` has an account. A lost reply causes a second email. */
   sendMagicLink(email: string, purpose: MagicLinkPurpose): Promise<void>;
   /**
    * Creates the login if the email has none. PASSWORD_DECISION_REQUIRED and NEW_PASSWORD_REQUIRED
@@ -62,7 +62,8 @@ export interface AuthService {
   hasKnownPassword(): Promise<boolean>;
   /**
    * Also sets a first password, and ends the sessions of the other devices. After
-   * RECENT_SIGN_IN_REQUIRED, reauthenticate and call again.
+   * RECENT_SIGN_IN_REQUIRED, reauthenticate and call again. After REVOCATION_UNCONFIRMED the
+   * password is saved, and another call ends the sessions.
    */
   changePassword(newPassword: string): Promise<void>;
 

@@ -1,5 +1,6 @@
 import { DomainError, type ErrorCode } from '@tallystar/domain';
 import type { AuthError } from 'firebase/auth';
+import { repeatAfterLostReply } from '../common/repeatAfterLostReply';
 import { withTimeout } from '../common/withTimeout';
 
 const PERMANENT_ERROR_CODES: Record<string, ErrorCode> = {
@@ -30,4 +31,11 @@ function throwDomainError(error: AuthError | DomainError): never {
 /** Bounds all of `sendRequest` by one request timeout, and converts its error to a DomainError. */
 export function runAuthRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
   return withTimeout(Promise.resolve().then(sendRequest).catch(throwDomainError));
+}
+
+/** As `runAuthRequest`, and repeats `sendRequest` after a lost reply. */
+export function runRepeatableAuthRequest<Result>(
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  return repeatAfterLostReply(() => runAuthRequest(sendRequest));
 }

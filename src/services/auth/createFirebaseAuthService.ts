@@ -1,22 +1,18 @@
 import {
   DomainError,
   emailSchema,
-  hasErrorCode,
   isTransientError,
   magicLinkCodeSchema,
   newPasswordSchema,
   pairingCodeSchema,
   type ErrorCode,
   type VerifyMagicLinkInput,
-  type VerifyMagicLinkResult,
-  type VerifyPairingCodeResult,
 } from '@tallystar/domain';
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
-  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   updateProfile,
@@ -28,8 +24,9 @@ import type { Functions } from 'firebase/functions';
 import type * as z from 'zod/mini';
 import { callFunction } from '../backend/callFunction';
 import { withTimeout } from '../common/withTimeout';
-import { runAuthRequest } from './authErrors';
+import { runAuthRequest, runRepeatableAuthRequest } from './authErrors';
 import { isManagedUser, type AuthService, type SessionUser } from './AuthService';
+import { createCodeSignIn } from './createCodeSignIn';
 import { createRevocationMonitor } from './createRevocationMonitor';
 
 const UNPAIR_TIMEOUT_MS = 2000;
@@ -50,7 +47,7 @@ function parseNewPassword(password: string): string {
   return parseText(newPasswordSchema, password, 'WEAK_PASSWORD');
 }
 
-function toSessionUser({ uid, email }: User): SessionUser {
+function buildSessionUser({ uid, email }: User): SessionUser {
   return { id: uid, email: email ?? '' };
 }
 
@@ -60,6 +57,7 @@ export function createFirebaseAuthService(
   firestore: Firestore,
 ): AuthService {
   const { onSessionRevoked, replaceSession } = createRevocationMonitor(auth, firestore);
+  const signInWithCode = createCodeSignIn(auth, functions);
 
   function getCurrentUser(): User {
     if (!auth.currentUser) {
@@ -69,46 +67,56 @@ export function createFirebaseAuthService(
   }
 
   function signInWithPassword(email: string, password: string): Promise<void> {
-    return runAuthRequest(async () => {
+    return runRepeatableAuthRequest(async () => {
       await signInWithEmailAndPassword(auth, parseEmail(email), password);
     });
   }
 
-  function verifyCode(input: VerifyMagicLinkInput): Promise<VerifyMagicLinkResult> {
+  async function signInWithMagicLink(input: VerifyMagicLinkInput): Promise<void> {
     const code = parseText(magicLinkCodeSchema, input.code, 'MAGIC_LINK_INVALID');
-    return callFunction(functions, 'verifyMagicLink', { ...input, code });
+    await signInWithCode('verifyMagicLink', { ...input, code });
   }
 
-  function signInWithCode(input: VerifyMagicLinkInput): Promise<void> {
-    return runAuthRequest(async () => {
-      const { customToken } = await verifyCode(input);
-      await signInWithCustomToken(auth, customToken);
-    });
-  }
-
-  /** `sendRequest` sets `newPassword` and revokes every session, so this device signs in again. */
-  function savePassword(
+  /** Rethrows `error`, unless its request has no reply and a sign-in shows that it set `password`. */
+  async function signInAfterLostReply(
+    error: unknown,
     email: string,
-    newPassword: string,
-    sendRequest: () => Promise<unknown>,
+    password: string,
   ): Promise<void> {
-    return replaceSession(async () => {
-      try {
-        await sendRequest();
-      } catch (error) {
-        // The reply to this request or to an earlier one may be lost. The sign-in tells the outcome.
-        if (isTransientError(error) || hasErrorCode(error, 'MAGIC_LINK_USED')) {
-          return signInWithPassword(email, newPassword).catch(() => Promise.reject(error));
-        }
-        throw error;
-      }
-      await signInWithPassword(email, newPassword);
-    });
+    if (!isTransientError(error)) {
+      throw error;
+    }
+    await signInWithPassword(email, password).catch(() => Promise.reject(error));
+  }
+
+  async function registerWithPassword(email: string, password: string): Promise<SessionUser> {
+    await runAuthRequest(() =>
+      createUserWithEmailAndPassword(auth, parseEmail(email), parseNewPassword(password)),
+    ).catch(error => signInAfterLostReply(error, email, password));
+    return buildSessionUser(getCurrentUser());
+  }
+
+  /**
+   * The server saves `newPassword` and then revokes every session, so this device signs in again.
+   * Resolves to whether the server replied, since only a reply confirms the revocation.
+   */
+  async function savePassword(newPassword: string): Promise<boolean> {
+    const { email } = buildSessionUser(getCurrentUser());
+    try {
+      await callFunction(functions, 'changePassword', {
+        newPassword: parseNewPassword(newPassword),
+      });
+    } catch (error) {
+      await signInAfterLostReply(error, email, newPassword);
+      return false;
+    }
+    await signInWithPassword(email, newPassword);
+    return true;
   }
 
   async function unpairDevice(): Promise<void> {
     await auth.authStateReady();
-    if (!isManagedUser(auth.currentUser && toSessionUser(auth.currentUser))) {
+    if (!isManagedUser(auth.currentUser && buildSessionUser(auth.currentUser))) {
       return;
     }
     try {
@@ -123,7 +131,7 @@ export function createFirebaseAuthService(
 
   return {
     onUserChange: listener =>
-      onAuthStateChanged(auth, user => listener(user && toSessionUser(user))),
+      onAuthStateChanged(auth, user => listener(user && buildSessionUser(user))),
 
     onSessionRevoked,
 
@@ -149,38 +157,29 @@ export function createFirebaseAuthService(
 
     signInWithPassword,
 
-    registerWithPassword: (email, password) =>
-      runAuthRequest(async () => {
-        const { user } = await createUserWithEmailAndPassword(
-          auth,
-          parseEmail(email),
-          parseNewPassword(password),
-        );
-        return toSessionUser(user);
-      }),
+    registerWithPassword,
 
     sendMagicLink: (email, purpose) =>
-      runAuthRequest(async () => {
+      runRepeatableAuthRequest(async () => {
         await callFunction(functions, 'sendMagicLink', { email: parseEmail(email), purpose });
       }),
 
-    signInWithMagicLink: (code, options) => signInWithCode({ ...options, code }),
+    signInWithMagicLink: (code, options) => signInWithMagicLink({ ...options, code }),
 
-    signInWithPairingCode: code =>
-      runAuthRequest(async () => {
-        const { customToken } = await callFunction<VerifyPairingCodeResult>(
-          functions,
-          'verifyPairingCode',
-          { code: parseText(pairingCodeSchema, code, 'PAIRING_CODE_INVALID') },
-        );
-        await signInWithCustomToken(auth, customToken);
+    signInWithPairingCode: async code =>
+      signInWithCode('verifyPairingCode', {
+        code: parseText(pairingCodeSchema, code, 'PAIRING_CODE_INVALID'),
       }),
 
     signOut: () => runAuthRequest(() => unpairDevice().finally(() => signOut(auth))),
 
     resetPassword: ({ email, code, newPassword }) =>
-      savePassword(email, newPassword, () =>
-        verifyCode({ code, expectedEmail: email, newPassword: parseNewPassword(newPassword) }),
+      replaceSession(async () =>
+        signInWithMagicLink({
+          code,
+          expectedEmail: email,
+          newPassword: parseNewPassword(newPassword),
+        }),
       ),
 
     hasKnownPassword: () =>
@@ -189,19 +188,26 @@ export function createFirebaseAuthService(
         return signInProvider === EmailAuthProvider.PROVIDER_ID || claims.hasKnownPassword === true;
       }),
 
-    changePassword: async newPassword =>
-      savePassword(toSessionUser(getCurrentUser()).email, newPassword, () =>
-        callFunction(functions, 'changePassword', { newPassword: parseNewPassword(newPassword) }),
-      ),
+    changePassword: newPassword =>
+      replaceSession(async () => {
+        // A second request, from the new session, repeats a revocation that may have failed.
+        const isConfirmed = (await savePassword(newPassword)) || (await savePassword(newPassword));
+        if (!isConfirmed) {
+          throw new DomainError(
+            'REVOCATION_UNCONFIRMED',
+            'Two changePassword requests have no reply',
+          );
+        }
+      }),
 
     reauthenticateWithPassword: password =>
-      runAuthRequest(async () => {
+      runRepeatableAuthRequest(async () => {
         const user = getCurrentUser();
-        const credential = EmailAuthProvider.credential(toSessionUser(user).email, password);
+        const credential = EmailAuthProvider.credential(buildSessionUser(user).email, password);
         await reauthenticateWithCredential(user, credential);
       }),
 
     reauthenticateWithMagicLink: async code =>
-      signInWithCode({ code, expectedUserId: getCurrentUser().uid }),
+      signInWithMagicLink({ code, expectedUserId: getCurrentUser().uid }),
   };
 }

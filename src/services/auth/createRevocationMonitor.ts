@@ -1,14 +1,8 @@
-import {
-  createKeyedQueue,
-  decodeTimeFields,
-  getAuthenticatedAt,
-  isSessionRevoked,
-  type SessionRevocation,
-} from '@tallystar/domain';
+import { createKeyedQueue } from '@tallystar/domain';
 import type { Auth } from 'firebase/auth';
-import { doc, onSnapshot, type Firestore } from 'firebase/firestore';
-import { runAuthRequest } from './authErrors';
+import { onSnapshot, type DocumentSnapshot, type Firestore } from 'firebase/firestore';
 import type { AuthService } from './AuthService';
+import { findRevocationReason, getRevocationReference } from './sessionRevocations';
 
 interface RevocationMonitor extends Pick<AuthService, 'onSessionRevoked'> {
   /** Defers the reports during `operation`, which revokes this device's session and replaces it. */
@@ -18,33 +12,20 @@ interface RevocationMonitor extends Pick<AuthService, 'onSessionRevoked'> {
 export function createRevocationMonitor(auth: Auth, firestore: Firestore): RevocationMonitor {
   const enqueue = createKeyedQueue();
 
-  async function isCurrentSessionRevoked(revocation: SessionRevocation): Promise<boolean> {
-    const user = auth.currentUser;
-    if (user?.uid !== revocation.id) {
-      return false;
-    }
-    const { claims } = await runAuthRequest(() => user.getIdTokenResult());
-    return isSessionRevoked(getAuthenticatedAt(claims), revocation);
-  }
-
   return {
     replaceSession: operation => enqueue('session', operation),
 
     onSessionRevoked(userId, listener, onError) {
-      async function reportIfRevoked(revocation: SessionRevocation): Promise<void> {
-        if (await enqueue('session', () => isCurrentSessionRevoked(revocation))) {
-          listener(revocation.reason);
+      async function reportIfRevoked(snapshot: DocumentSnapshot): Promise<void> {
+        const reason = await enqueue('session', () => findRevocationReason(auth, snapshot));
+        if (reason) {
+          listener(reason);
         }
       }
 
       return onSnapshot(
-        doc(firestore, 'sessionRevocations', userId),
-        snapshot => {
-          if (snapshot.exists()) {
-            const revocation = { ...decodeTimeFields(snapshot.data()), id: userId };
-            reportIfRevoked(revocation as SessionRevocation).catch(onError);
-          }
-        },
+        getRevocationReference(firestore, userId),
+        snapshot => reportIfRevoked(snapshot).catch(onError),
         onError,
       );
     },

@@ -8,8 +8,9 @@ import type {
 /** Rejects only with DomainError. */
 export interface CommandService {
   /**
-   * Pass the earlier `requestId` to repeat a command without effect. After `deadline`, a time on the
-   * device's clock, the server answers COMMAND_EXPIRED, whether or not an earlier attempt ran.
+   * With a `requestId` it makes one attempt, which the caller can repeat without effect. Without
+   * one, it repeats the command itself after a lost reply. After `deadline`, a time on the device's
+   * clock, the server answers COMMAND_EXPIRED, whether or not an earlier attempt ran.
    */
   runCommand<Name extends CommandName>(
     name: Name,

@@ -23,7 +23,32 @@ it('throws the code and details of an error', async () => {
 it('treats an error without a code as UNREACHABLE', async () => {
   callable.mockRejectedValue({ code: 'functions/internal' });
 
-  await expect(runCommand('contributeStars', {})).rejects.toMatchObject({ code: 'UNREACHABLE' });
+  await expect(runCommand('contributeStars', {}, 'request-1')).rejects.toMatchObject({
+    code: 'UNREACHABLE',
+  });
+});
+
+describe('without a requestId', () => {
+  it('repeats the same request after a lost reply', async () => {
+    callable.mockRejectedValueOnce({ code: 'functions/internal' });
+
+    await Promise.all([
+      runCommand('reserveCalendarExport', {}),
+      jest.advanceTimersByTimeAsync(1000),
+    ]);
+
+    const [firstCall] = callable.mock.calls;
+    expect(callable.mock.calls).toEqual([firstCall, firstCall]);
+  });
+
+  it('rejects with UNREACHABLE after three attempts', async () => {
+    callable.mockRejectedValue({ code: 'functions/internal' });
+
+    const errorCode = runCommand('reserveCalendarExport', {}).catch(error => error.code);
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect([await errorCode, callable.mock.calls.length]).toEqual(['UNREACHABLE', 3]);
+  });
 });
 
 it('times out after 15 s', async () => {

@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@tallystar/domain';
 import type { Functions } from 'firebase/functions';
 import { createClientId } from '../common/createClientId';
+import { repeatAfterLostReply } from '../common/repeatAfterLostReply';
 import { callFunction } from './callFunction';
 import type { CommandService } from './CommandService';
 
@@ -29,8 +30,15 @@ export function createCommandService(functions: Functions): CommandService {
   }
 
   return {
-    runCommand(name, input, requestId = createClientId(), deadline) {
-      const request = { name, requestId, input: omitUndefinedFields(input) };
+    runCommand(name, input, requestId, deadline) {
+      const request = {
+        name,
+        requestId: requestId ?? createClientId(),
+        input: omitUndefinedFields(input),
+      };
+      if (requestId === undefined) {
+        return repeatAfterLostReply(() => callFunction(functions, 'runCommand', request));
+      }
       return deadline === undefined
         ? callFunction(functions, 'runCommand', request)
         : callWithDeadline(request, deadline);

@@ -16,23 +16,43 @@ import {
   type Firestore,
   type Transaction,
 } from 'firebase/firestore';
+import { repeatAfterLostReply } from '../common/repeatAfterLostReply';
 import type { DatabaseWriter } from './DatabaseService';
 import { awaitFirestoreRequest } from './firestoreErrors';
 
-export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
+/** `assertSessionActive` rejects with UNAUTHENTICATED once the user's session has ended. */
+export function createFirestoreWriter(
+  firestore: Firestore,
+  assertSessionActive: () => Promise<void>,
+): DatabaseWriter {
   // Offline, `setDoc` keeps a write in memory and sends it later, even after the user was told that
-  // it failed or has discarded it. A transaction fails instead, so only the outbox retries.
-  function commitTransaction<Result>(
+  // it failed or has discarded it. A transaction fails instead.
+  async function commitTransaction<Result>(
     execute: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
-    return awaitFirestoreRequest(
-      runTransaction(firestore, async transaction => execute(transaction), { maxAttempts: 1 }),
-    );
+    try {
+      return await awaitFirestoreRequest(
+        runTransaction(firestore, async transaction => execute(transaction), { maxAttempts: 1 }),
+      );
+    } catch (error) {
+      // The rules also deny an ended session, whose outbox must wait for the next sign-in.
+      if (hasErrorCode(error, 'FORBIDDEN')) {
+        await assertSessionActive();
+      }
+      throw error;
+    }
+  }
+
+  /** For the writes that the outbox does not repeat. */
+  function commitWithRetries(
+    execute: (transaction: Transaction) => void | Promise<void>,
+  ): Promise<void> {
+    return repeatAfterLostReply(() => commitTransaction(execute));
   }
 
   return {
     createProfile: ({ id, ...fields }) =>
-      commitTransaction(async transaction => {
+      commitWithRetries(async transaction => {
         const profile = await transaction.get(doc(firestore, 'users', id));
         if (!profile.exists()) {
           transaction.set(profile.ref, { ...fields, createdAt: serverTimestamp() });
@@ -40,12 +60,12 @@ export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
       }),
 
     updateProfile: (userId, changes) =>
-      commitTransaction(transaction => {
+      commitWithRetries(transaction => {
         transaction.update(doc(firestore, 'users', userId), changes);
       }),
 
     updateProfileList: (userId, listName, item, isIncluded) =>
-      commitTransaction(transaction => {
+      commitWithRetries(transaction => {
         const change = isIncluded ? arrayUnion(item) : arrayRemove(item);
         transaction.update(doc(firestore, 'users', userId), { [listName]: change });
       }),
@@ -79,12 +99,12 @@ export function createFirestoreWriter(firestore: Firestore): DatabaseWriter {
       }),
 
     saveReminder: ({ id, ...fields }) =>
-      commitTransaction(transaction => {
+      commitWithRetries(transaction => {
         transaction.set(doc(firestore, 'reminders', id), fields);
       }),
 
     deleteReminder: reminderId =>
-      commitTransaction(transaction => {
+      commitWithRetries(transaction => {
         transaction.delete(doc(firestore, 'reminders', reminderId));
       }),
 

@@ -9,10 +9,10 @@ const server = createServer();
 beforeEach(async () => {
   await once(server.listen(0, DEV_HOST), 'listening');
   // The Auth SDK leaves its own timer running after a failed request, which would delay Jest's exit.
-  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  jest.useFakeTimers({ doNotFake: ['nextTick'], advanceTimers: true });
 });
 afterEach(() => {
-  server.close().closeAllConnections();
+  server.removeAllListeners('request').close().closeAllConnections();
 });
 
 describe.each([
@@ -26,8 +26,8 @@ describe.each([
     return createClient({ auth: port, functions: port }).service[method](...parameters);
   }
 
-  it('rejects with UNREACHABLE when the connection drops', async () => {
-    server.once('request', request => request.socket.destroy());
+  it('rejects with UNREACHABLE when every connection drops', async () => {
+    server.on('request', request => request.socket.destroy());
 
     await expect(callService()).rejects.toMatchObject({ code: 'UNREACHABLE' });
   });

@@ -7,6 +7,8 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/emulatorConfig';
 import { connectEmulatorBackend } from '../../../dev/seed/emulatorBackend';
 import { createFirebaseAuthService } from '../../../src/services/auth/createFirebaseAuthService';
+import { assertSessionActive } from '../../../src/services/auth/sessionRevocations';
+import { createFirestoreWriter } from '../../../src/services/database/createFirestoreWriter';
 import { createEmailAddress, createMagicLinkFixtures } from './accountFixtures';
 
 export const PASSWORD = 'original password';
@@ -25,7 +27,11 @@ export function createClient(ports = DEV_PORTS) {
   connectFunctionsEmulator(functions, DEV_HOST, ports.functions);
   const firestore = getFirestore(app);
   connectFirestoreEmulator(firestore, DEV_HOST, DEV_PORTS.firestore);
-  return { auth, service: createFirebaseAuthService(auth, functions, firestore) };
+  return {
+    auth,
+    service: createFirebaseAuthService(auth, functions, firestore),
+    writer: createFirestoreWriter(firestore, () => assertSessionActive(auth, firestore)),
+  };
 }
 
 /** Signed in to a new account, which has `PASSWORD` and an unverified email. */
@@ -33,6 +39,19 @@ export async function createRegisteredClient() {
   const client = createClient();
   const user = await client.service.registerWithPassword(createEmailAddress(), PASSWORD);
   return { ...client, user };
+}
+
+/** The server handles the next `dropCount` requests to `endpointName`, but no reply arrives. */
+export function dropReplies(endpointName, dropCount = 1) {
+  const sendRequest = globalThis.fetch;
+  let requestCount = 0;
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    if (String(url).includes(endpointName) && ++requestCount <= dropCount) {
+      throw new TypeError('fetch failed');
+    }
+    return response;
+  });
 }
 
 export function getReportedUser(service) {

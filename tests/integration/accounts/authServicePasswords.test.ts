@@ -3,6 +3,7 @@ import {
   backend,
   createClient,
   createRegisteredClient,
+  dropReplies,
   getReportedUser,
   PASSWORD,
   requestCode,
@@ -10,17 +11,6 @@ import {
 } from './authServiceFixtures';
 
 const NEW_PASSWORD = 'new password';
-
-/** The server handles each call of `functionName`, but its reply never arrives. */
-function dropReplies(functionName) {
-  const sendRequest = globalThis.fetch;
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await sendRequest(url, options);
-    return String(url).endsWith(functionName)
-      ? Promise.reject(new TypeError('fetch failed'))
-      : response;
-  });
-}
 
 function waitForRevocation({ service, user }) {
   return new Promise((resolve, reject) => service.onSessionRevoked(user.id, resolve, reject));
@@ -33,6 +23,15 @@ describe('registerWithPassword', () => {
     await expect(
       createClient().service.registerWithPassword(` ${user.email.toUpperCase()} `, PASSWORD),
     ).rejects.toMatchObject({ code: 'EMAIL_IN_USE' });
+  });
+
+  it('signs in when the reply is lost', async () => {
+    const email = createEmailAddress();
+    dropReplies('accounts:signUp');
+
+    expect(await createClient().service.registerWithPassword(email, PASSWORD)).toMatchObject({
+      email,
+    });
   });
 
   it('rejects a 7-character password', async () => {
@@ -94,6 +93,15 @@ describe('changePassword', () => {
 
     expect(await backend.auth.verifyIdToken(await service.getIdToken(), true)).toMatchObject({
       uid: user.id,
+    });
+  });
+
+  it('rejects with REVOCATION_UNCONFIRMED when its repetition has no reply either', async () => {
+    const { service } = await createRegisteredClient();
+    dropReplies('changePassword', 2);
+
+    await expect(service.changePassword(NEW_PASSWORD)).rejects.toMatchObject({
+      code: 'REVOCATION_UNCONFIRMED',
     });
   });
 });

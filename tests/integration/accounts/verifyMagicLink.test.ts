@@ -36,6 +36,31 @@ it('rejects a used code', async () => {
 });
 
 it.each([
+  ['request1', 14, 'OK'],
+  ['request1', 15, 'MAGIC_LINK_EXPIRED'],
+  ['request2', 0, 'MAGIC_LINK_USED'],
+])(
+  'answers %s, %i minutes after request1 used the code, with %s',
+  async (requestId, delayMinutes, expectedOutcome) => {
+    const code = await requestCode(createEmailAddress());
+    await verifyCode(code, { requestId: 'request1' });
+
+    const repetition = verifyCode(code, { requestId, now: Date.now() + delayMinutes * MINUTE_MS });
+
+    expect(await collectOutcomes([repetition])).toEqual([expectedOutcome]);
+  },
+);
+
+it('keeps a code used when the repetition of its request fails', async () => {
+  const code = await requestCode(createEmailAddress());
+  await verifyCode(code, { requestId: 'request1' });
+
+  await collectOutcomes([verifyCode(code, { requestId: 'request1', expectedUserId: 'user2' })]);
+
+  await expect(verifyCode(code)).rejects.toMatchObject({ code: 'MAGIC_LINK_USED' });
+});
+
+it.each([
   [14, 'OK'],
   [15, 'MAGIC_LINK_EXPIRED'],
   [16, 'MAGIC_LINK_EXPIRED'],

@@ -1,4 +1,4 @@
-import { isTransientError, type ExportGroupDataInput, type ExportPage } from '@tallystar/domain';
+import { hasErrorCode, type ExportGroupDataInput, type ExportPage } from '@tallystar/domain';
 import type { Services } from '../../../services/Services';
 import type { ShareableFile } from '../../../services/share/ShareService';
 
@@ -17,7 +17,10 @@ function countCsvLines(csv: string): number {
   return csv.replace(/"[^"]*"/g, '').split('\n').length - 1;
 }
 
-/** Only reads, so it bypasses the outbox, which would store each page on the device. */
+/**
+ * Only reads, so it bypasses the outbox, which would store each page on the device. One timeout
+ * does not end an export of many pages.
+ */
 async function fetchPage(
   { commands }: ExportServices,
   input: ExportGroupDataInput,
@@ -26,7 +29,7 @@ async function fetchPage(
     try {
       return await commands.runCommand('exportGroupData', input);
     } catch (error) {
-      if (!isTransientError(error) || attempt === MAX_PAGE_ATTEMPTS) {
+      if (!hasErrorCode(error, 'TIMEOUT') || attempt === MAX_PAGE_ATTEMPTS) {
         throw error;
       }
     }
