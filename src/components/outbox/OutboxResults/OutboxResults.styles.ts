@@ -1,6 +1,6 @@
 import { defineStyles } from '../../../theme';
 
-export const buildStyles = defineStyles(({ radii, spacing }) => ({
+export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   notice: {
     gap: spacing.sm,
     marginHorizontal: spacing.screenMargin,
@@ -9,6 +9,9 @@ export const buildStyles = defineStyles(({ radii, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
+    // Separates a success from a tinted header of the same color.
+    borderWidth: 2,
+    borderColor: colors.background,
   },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
