@@ -28,12 +28,15 @@ it.each(['family', 'flatShare', 'club'])('builds valid addTask inputs for a %s',
 });
 
 describe('family', () => {
-  it('assigns a routine to each managed member', () => {
-    expect(findTask('family', 'Make your bed').assignment).toEqual({
-      mode: 'all',
-      userIds: ['child-1', 'child-2'],
-    });
-  });
+  it.each(['Make your bed', 'Finish your homework', 'Tidy your room'])(
+    'assigns "%s" to each managed member',
+    title => {
+      expect(findTask('family', title).assignment).toEqual({
+        mode: 'all',
+        userIds: ['child-1', 'child-2'],
+      });
+    },
+  );
 
   it('rotates a task with a capacity of 1', () => {
     expect(findTask('family', 'Feed the pet').assignment.mode).toBe('rotation');

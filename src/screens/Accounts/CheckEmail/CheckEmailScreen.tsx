@@ -33,7 +33,7 @@ export function CheckEmailScreen({
   return (
     <WelcomeLayout
       title="Check your email"
-      text={`We sent a ${linkName} to ${formatEmail(email)}. Open it on this phone, or paste its code below.`}
+      text={`We sent a ${linkName} to ${formatEmail(email)}. Open it on this device, or paste its code below.`}
       onBack={navigation.goBack}
     >
       <FormTextField
