@@ -31,6 +31,15 @@ it('hides a success toast after 3 seconds', () => {
   expect(screen.queryByText('Saved')).toBeNull();
 });
 
+it('unmounts a toast after its exit animation', () => {
+  showToastAboveSheet({ title: 'Saved' });
+  act(clearToasts);
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+});
+
 it('closes open sheets when a toast with onPress is pressed', () => {
   const onPress = jest.fn();
   const { onCloseSheet } = showToastAboveSheet({ title: 'Approved', onPress });

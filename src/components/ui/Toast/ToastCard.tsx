@@ -28,8 +28,8 @@ export function ToastCard({
   onPress,
   isVisible,
   onHide,
-}: ToastCardProps): ReactElement {
-  const { colors, sizes } = useAppTheme();
+}: ToastCardProps): ReactElement | null {
+  const { colors, durationsMs, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { dismissSheets, setToastHeight } = useOverlayRegistry();
   const { hasOpenModal } = useContext(OverlayLayoutContext);
@@ -38,6 +38,7 @@ export function ToastCard({
   const isNew = useHasRecentlyChanged(isVisible ? title : null, TAP_THROUGH_MS, {
     includesMount: true,
   });
+  const isAnimating = useHasRecentlyChanged(isVisible, durationsMs.normal);
   useAnnouncement(isVisible ? [title, message] : []);
 
   useEffect(() => {
@@ -51,6 +52,9 @@ export function ToastCard({
     dismissSheets();
     onPress();
   }
+
+  // The library keeps the last toast mounted, so its text would outlast an account switch.
+  if (!isVisible && !isAnimating) return null;
 
   return (
     <View
