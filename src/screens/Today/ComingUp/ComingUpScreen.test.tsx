@@ -37,6 +37,14 @@ it("lists only the user's own days by default", async () => {
   expect(listDayHeadings()).toEqual(['Today', 'Sunday', 'Sunday, January 17']);
 });
 
+it('opens with the scope in its route', async () => {
+  const services = createAgendaServices(DOCUMENTS);
+
+  await renderScreen(ComingUpScreen, { services, params: { scope: 'everyone' } });
+
+  expect(screen.getByRole('radio', { name: 'Everyone' })).toBeChecked();
+});
+
 it("names another member's future turn under Everyone", async () => {
   await renderComingUp();
 

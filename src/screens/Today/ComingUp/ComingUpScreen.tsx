@@ -21,9 +21,9 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatDayHeading, formatGroupLabel } from '../../../format/formatAgenda';
 import { formatDayRange } from '../../../format/formatDays';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useAgenda } from '../../../hooks/today/useAgenda';
 import { useExpiringRewards } from '../../../hooks/today/useExpiringRewards';
+import type { RootScreenProps } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ComingUpScreen.styles';
 import { DayStrip } from './DayStrip';
@@ -35,13 +35,12 @@ const SCOPE_OPTIONS = [
   { value: 'everyone', label: 'Everyone' },
 ] as const;
 
-export function ComingUpScreen(): ReactElement {
+export function ComingUpScreen({ navigation, route }: RootScreenProps<'ComingUp'>): ReactElement {
   const styles = useStyles(buildStyles);
-  const navigation = useAppNavigation();
   const agenda = useAgenda();
   const { groups, today } = agenda;
   const rewards = useExpiringRewards(groups);
-  const [scope, setScope] = useState<UpcomingScope>('mine');
+  const [scope, setScope] = useState<UpcomingScope>(route.params?.scope ?? 'mine');
   const [pressedDay, setPressedDay] = useState<string | null>(null);
   const firstDay = pressedDay !== null && pressedDay > today ? pressedDay : today;
   const items = listUpcomingItems(agenda, rewards.documents, scope).filter(

@@ -1,4 +1,4 @@
-import type { AgendaGroup, DaySummary } from '@tallystar/domain';
+import { hasRole, type AgendaGroup, type DaySummary } from '@tallystar/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/ui/Button/Button';
@@ -32,6 +32,8 @@ export function DayNotices({ groups, summary, hasItems }: DayNoticesProps): Reac
     );
   }
   if (summary.status === 'empty' && !hasItems) {
+    // An admin, such as a parent, often has no tasks of their own on any day.
+    const isAdmin = groups.some(({ membership }) => hasRole(membership, 'admin'));
     return (
       <EmptyState
         emoji="🌤️"
@@ -40,9 +42,11 @@ export function DayNotices({ groups, summary, hasItems }: DayNoticesProps): Reac
         actions={
           <Button
             icon={CalendarDays}
-            label="See what's coming up"
+            label={isAdmin ? "See everyone's day" : "See what's coming up"}
             variant="tint"
-            onPress={() => navigation.navigate('ComingUp')}
+            onPress={() =>
+              navigation.navigate('ComingUp', { scope: isAdmin ? 'everyone' : 'mine' })
+            }
           />
         }
       />

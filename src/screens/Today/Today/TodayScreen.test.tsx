@@ -60,13 +60,21 @@ describe('the state of the day', () => {
     expect(navigationActions).toMatchObject([{ payload: { params: { screen: 'Groups' } } }]);
   });
 
-  it('links to Coming up on an empty day', async () => {
-    const { navigationActions } = await renderToday();
+  it.each([
+    ['member', 'mine', "See what's coming up"],
+    ['admin', 'everyone', "See everyone's day"],
+  ])(
+    'links the role %s to the scope "%s" of Coming up on an empty day',
+    async (role, scope, label) => {
+      const { navigationActions } = await renderToday({ role });
 
-    await pressControl("See what's coming up");
+      await pressControl(label);
 
-    expect(navigationActions).toMatchObject([{ payload: { name: 'ComingUp' } }]);
-  });
+      expect(navigationActions).toMatchObject([
+        { payload: { name: 'ComingUp', params: { scope } } },
+      ]);
+    },
+  );
 
   it('is finished when the only task was approved and closed', async () => {
     const { services } = await renderToday();
