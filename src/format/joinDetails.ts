@@ -1,7 +1,9 @@
 const NO_BREAK_SPACE = '\u00a0';
+const SEPARATOR = `${NO_BREAK_SPACE}· `;
+const MAX_UNBROKEN_DETAIL_LENGTH = 12;
 
 /** Keeps each number of `text` on the same line as the word after it. */
-export function preventBreaksAfterNumbers(text: string): string {
+function preventBreaksAfterNumbers(text: string): string {
   return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
 }
 
@@ -10,5 +12,15 @@ export function preventBreaksAfterNumbers(text: string): string {
  * number or before a separator.
  */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return preventBreaksAfterNumbers(details.filter(Boolean).join(`${NO_BREAK_SPACE}· `));
+  return preventBreaksAfterNumbers(details.filter(Boolean).join(SEPARATOR));
+}
+
+/** Keeps each short detail of a `joinDetails` result, such as "your turn", on one line. */
+export function preventBreaksInShortDetails(joinedDetails: string): string {
+  return joinedDetails
+    .split(SEPARATOR)
+    .map(detail =>
+      detail.length <= MAX_UNBROKEN_DETAIL_LENGTH ? detail.replace(/ /g, NO_BREAK_SPACE) : detail,
+    )
+    .join(SEPARATOR);
 }

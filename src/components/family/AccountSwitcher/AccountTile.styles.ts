@@ -3,7 +3,7 @@ import { defineStyles } from '../../../theme';
 const RING_WIDTH = 3;
 
 export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
-  tile: { width: '25%', alignItems: 'center', gap: spacing.xxs },
+  tile: { minWidth: '25%', maxWidth: '30%', flex: 1, alignItems: 'center', gap: spacing.xxs },
   ring: {
     marginBottom: spacing.xxs,
     padding: spacing.xxs,

@@ -26,6 +26,7 @@ export interface TaskRowContext {
   /** Whether a heading above the row names its due day. */
   hasDayHeading: boolean;
   isPersonalList: boolean;
+  isNarrow: boolean;
   getName(userId: string): string;
   now: number;
 }
@@ -127,8 +128,10 @@ export function describeTaskRow(task: Task, context: TaskRowContext): RowDetails
     case 'approved':
       return { details: joinDetails('earned', otherResults), detailsTone: 'secondary' };
     case 'submitted': {
+      // A second line would move the next row at each tick.
+      const pendingStatus = context.isNarrow ? 'waiting' : 'waiting for approval';
       // Without `approvalRequired`, this state also lies between the reply and the listener's update.
-      const sentStatus = task.approvalRequired ? 'waiting for approval' : 'submitted';
+      const sentStatus = task.approvalRequired ? pendingStatus : 'submitted';
       const status = pendingCommand ? 'waiting to send' : sentStatus;
       return { details: joinDetails(status, otherResults), detailsTone: 'secondary' };
     }

@@ -2,6 +2,7 @@ import type { Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatNumber, formatStars, joinDetails } from '../../../format';
+import { preventBreaksInShortDetails } from '../../../format/joinDetails';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles, type TextTone } from '../../../theme';
@@ -78,7 +79,7 @@ export function TaskRow({
             tone={detailsTone}
             style={styles.detailsText}
           >
-            {joinDetails(formatNumber(stars), details)}
+            {preventBreaksInShortDetails(joinDetails(formatNumber(stars), details))}
           </AppText>
         </View>
       }

@@ -23,7 +23,7 @@ function describePayment(
   starBalance: number,
 ): { label: string; disabled: boolean } {
   if (reward.type === 'group') {
-    return { label: starBalance > 0 ? 'Chip in' : 'No stars yet', disabled: starBalance === 0 };
+    return { label: starBalance > 0 ? 'Contribute' : 'No stars yet', disabled: starBalance === 0 };
   }
   if (reward.stock === 0) {
     return { label: 'Sold out', disabled: true };

@@ -19,7 +19,7 @@ function renderReward(overrides) {
 
 it.each([
   ['redeemReward', 'individual', ['Redeem: Zoo', 'Redeem for 30 stars']],
-  ['contributeStars', 'group', ['Chip in: Zoo', 'Contribute 10 stars']],
+  ['contributeStars', 'group', ['Contribute: Zoo', 'Contribute 10 stars']],
   ['setPinnedReward', 'individual', ['Set goal: Zoo']],
 ])('sends %s for the managed member', async (expectedName, type, buttonNames) => {
   const { services } = await renderReward({ type });

@@ -47,7 +47,7 @@ export function QuietHoursSection(): ReactElement {
       <ListCard>
         <SwitchRow
           title="Quiet hours"
-          subtitle="Nothing rings"
+          subtitle="A time when nothing rings"
           leading={<IconTile icon={Moon} isDimmed={!isOnline} />}
           value={quietHours !== null}
           disabled={!isOnline}

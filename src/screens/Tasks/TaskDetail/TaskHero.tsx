@@ -12,6 +12,7 @@ import {
   formatInlineDayAndTime,
   joinDetails,
 } from '../../../format';
+import { preventBreaksInShortDetails } from '../../../format/joinDetails';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
@@ -56,7 +57,7 @@ export function TaskHero({ task, now }: TaskProps): ReactElement {
             {task.title}
           </AppText>
           <AppText variant="caption" tone="onTint" isCentered={!isNarrow}>
-            {describeSchedule(task, now)}
+            {preventBreaksInShortDetails(describeSchedule(task, now))}
           </AppText>
         </View>
         <View>

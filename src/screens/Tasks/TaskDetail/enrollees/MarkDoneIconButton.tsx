@@ -24,7 +24,7 @@ export function MarkDoneIconButton({
       <IconButton
         icon={Check}
         label={accessibilityLabel}
-        variant="tint"
+        variant="subtle"
         isLoading={recordCompletion.isRunning}
         disabled={!!recordCompletion.disabledReason}
         onPress={recordCompletion.run}
