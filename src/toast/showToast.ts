@@ -6,6 +6,8 @@ export interface ToastContent {
   title: string;
   message?: string;
   onPress?: () => void;
+  /** A waiting toast is dropped when this returns true. */
+  isObsolete?: () => boolean;
 }
 
 export const TOAST_TYPE = 'app';
@@ -32,7 +34,7 @@ function isRepetition(content: ToastContent): boolean {
 }
 
 function advanceQueue(): void {
-  queue.shift();
+  queue = queue.slice(1).filter(({ isObsolete }) => !isObsolete?.());
   Toast.hide();
   showFirstToast();
 }
