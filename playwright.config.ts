@@ -1,13 +1,15 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/scripts/chromiumOptions';
+import { MISSED_WRITE_TAG } from './tests/e2e/support/emulatorQuirks';
 
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
   workers: 2,
-  // The Firestore emulator can miss a write that commits while a listener is being added. A test
-  // that passes only on its retry is reported as flaky.
-  retries: 1,
+  projects: [
+    { name: 'no-retry', grepInvert: new RegExp(MISSED_WRITE_TAG) },
+    { name: 'emulator-quirk', grep: new RegExp(MISSED_WRITE_TAG), retries: 1 },
+  ],
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -36,9 +36,13 @@ function listReachableDirectories(imports, startDirectory) {
 
 it('finds no import cycle between the directories of src', () => {
   const imports = listImports();
+  const targets = [...new Set(imports.map(({ target }) => target))];
+  const reachableDirectoriesByTarget = new Map(
+    targets.map(target => [target, listReachableDirectories(imports, target)]),
+  );
 
   const cyclicImports = imports.filter(({ source, target }) =>
-    listReachableDirectories(imports, target).has(source),
+    reachableDirectoriesByTarget.get(target).has(source),
   );
 
   expect(cyclicImports.map(({ description }) => description)).toEqual([]);

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import firebaseConfig from '../../firebase.dev.json';
 import {
   DEV_HOST,
@@ -45,9 +46,12 @@ export const SMTP_SERVER: Server = {
   readyResource: `tcp:${DEV_HOST}:${DEV_PORTS.smtp}`,
 };
 
+export const PREVIEW_BUNDLE_URL = `${METRO_URL}/dev/preview/index.bundle?platform=web&dev=true`;
+
 export const METRO: Server = {
   name: 'metro',
-  command: `expo start --localhost --port ${DEV_PORTS.metro}`,
+  // By default Metro leaves a core idle, which is half of a machine with two.
+  command: `expo start --localhost --port ${DEV_PORTS.metro} --max-workers ${availableParallelism()}`,
   environment: {
     EXPO_PUBLIC_FOLDER: 'dev/preview/public',
     EXPO_OFFLINE: '1',
@@ -59,5 +63,5 @@ export const METRO: Server = {
   },
   ports: [DEV_PORTS.metro],
   // Metro replies when it has built the bundle, so the preview then opens without a delay.
-  readyResource: `${METRO_URL}/dev/preview/index.bundle?platform=web&dev=true`,
+  readyResource: PREVIEW_BUNDLE_URL,
 };

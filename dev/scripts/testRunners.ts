@@ -9,6 +9,13 @@ const REPORT_PATH = path.resolve('build/test-report.json');
 /** The workers share one Firestore emulator, so more of them only wait for it. */
 const MAX_JEST_WORKERS = 4;
 
+/** Node reads these at startup, so jest.config.js cannot set them as it does the time zone. */
+const JEST_ENVIRONMENT = {
+  LC_ALL: 'en_US.UTF-8',
+  // A larger young generation needs fewer garbage collections.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
+};
+
 export interface TestCounts {
   passedCount: number;
   failedCount: number;
@@ -37,15 +44,15 @@ async function runTestCommand<Report>(
 }
 
 export function runJest(projectNames: string[]): Promise<TestCounts> {
-  const workerCount = Math.min(availableParallelism(), MAX_JEST_WORKERS);
+  // The extra worker uses the time that the others spend waiting for the emulator's lock timeouts.
+  const workerCount = Math.min(availableParallelism() + 1, MAX_JEST_WORKERS);
   return runTestCommand<JestReport>(
     `jest --selectProjects ${projectNames.join(' ')} --maxWorkers ${workerCount} --json --outputFile "${REPORT_PATH}"`,
     report => ({
       passedCount: report.numPassedTests,
       failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
     }),
-    // Node reads its locale at startup, so jest.config.js cannot set it as it does the time zone.
-    { LC_ALL: 'en_US.UTF-8' },
+    JEST_ENVIRONMENT,
   );
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findLatestSignInEmail } from '../../dev/mail/signInEmailLog';
+import { MISSED_WRITE_TAG } from './support/emulatorQuirks';
 import {
   backend,
   createLogin,
@@ -12,24 +13,28 @@ import {
 } from './support/fixtures';
 import { getButton, getField, readDeviceStorage } from './support/interactions';
 
-test('a new user signs up by magic link and is asked for a name', async ({ openApp }) => {
-  const email = `${randomUUID()}@example.com`;
-  const page = await openApp();
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'Email').fill(email);
-  await getButton(page, 'Email me a sign-in link').click();
-  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+test(
+  'a new user signs up by magic link and is asked for a name',
+  { tag: MISSED_WRITE_TAG },
+  async ({ openApp }) => {
+    const email = `${randomUUID()}@example.com`;
+    const page = await openApp();
+    await getButton(page, 'Sign in').click();
+    await getField(page, 'Email').fill(email);
+    await getButton(page, 'Email me a sign-in link').click();
+    await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
 
-  const linkPage = await page.context().newPage();
-  await linkPage.goto(findLatestSignInEmail(email).link);
-  await getField(page, 'Code from the email').fill(await linkPage.getByRole('code').innerText());
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'Name').fill('Noor');
-  await getButton(page, 'Continue').click();
+    const linkPage = await page.context().newPage();
+    await linkPage.goto(findLatestSignInEmail(email).link);
+    await getField(page, 'Code from the email').fill(await linkPage.getByRole('code').innerText());
+    await getButton(page, 'Sign in').click();
+    await getField(page, 'Name').fill('Noor');
+    await getButton(page, 'Continue').click();
 
-  await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
-  await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
-});
+    await expect(page.getByRole('heading', { name: 'Noor' })).toBeVisible();
+    await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
+  },
+);
 
 test("the next user of a device gets none of the previous user's lists or queued messages", async ({
   openApp,
@@ -83,22 +88,39 @@ test('a member deletes their account after confirming their password', async ({ 
   expect((await backend.auth.getUsers([{ uid: userId }])).users).toEqual([]);
 });
 
-test('a password change signs out only the other device, which says why', async ({ openApp }) => {
-  const { creatorId } = await backend.createTestGroup();
-  const page = await openApp(creatorId);
-  const otherPage = await openApp(creatorId);
+async function changePassword(page) {
   await openScreen(page, 'ChangePassword');
-
   await getField(page, 'New password').fill('new password');
   await getButton(page, 'Save password').click();
   await getField(page, 'Current password').fill(TEST_PASSWORD);
   await getButton(page, 'Confirm and save').click();
+  await expect(getVisibleText(page, 'Password saved')).toBeVisible();
+}
+
+test('a password change signs out another device, which says why', async ({ openApp }) => {
+  const { creatorId } = await backend.createTestGroup();
+  const page = await openApp(creatorId);
+  const otherPage = await openApp(creatorId);
+
+  await changePassword(page);
 
   await expect(getVisibleText(otherPage, 'Your password was changed')).toBeVisible();
-  await backend.runCommand(creatorId, 'createGroup', { name: 'Chess club' });
-  await page.getByRole('tab', { name: 'Groups' }).click();
-  await expect(getVisibleText(page, 'Chess club')).toBeVisible();
 });
+
+test(
+  'the device that changes a password keeps receiving updates',
+  { tag: MISSED_WRITE_TAG },
+  async ({ openApp }) => {
+    const { creatorId } = await backend.createTestGroup();
+    const page = await openApp(creatorId);
+
+    await changePassword(page);
+
+    await backend.runCommand(creatorId, 'createGroup', { name: 'Chess club' });
+    await page.getByRole('tab', { name: 'Groups' }).click();
+    await expect(getVisibleText(page, 'Chess club')).toBeVisible();
+  },
+);
 
 test('a password reset continues with its code after a restart', async ({ openApp }) => {
   const email = await createLogin(await backend.createUser());

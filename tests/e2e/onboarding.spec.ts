@@ -1,5 +1,6 @@
 import { buildAppLink } from '@tallystar/domain';
 import { FUNCTIONS_EMULATOR_URL, PREVIEW_URL } from '../../dev/emulatorConfig';
+import { MISSED_WRITE_TAG } from './support/emulatorQuirks';
 import { backend, expect, test } from './support/fixtures';
 import { createAccount, getButton } from './support/interactions';
 
@@ -61,18 +62,20 @@ test('a parent sets up two children with three daily tasks each and a reward in 
   expect(tapCount).toBeLessThanOrEqual(SETUP_TAP_BUDGET);
 });
 
-test('an invitation link leads through a restart and sign-up into its group', async ({
-  openApp,
-}) => {
-  const { inviteCode } = await backend.createTestGroup({ name: 'Flat 4' });
-  const page = await openApp();
-  await openInviteLink(page, inviteCode);
-  await expect(page.getByRole('heading', { name: 'You’re invited to a group' })).toBeVisible();
-  await page.reload();
-  await createAccount(page, 'Leo');
-  await expect(page.getByRole('dialog')).toContainText('Flat 4');
+test(
+  'an invitation link leads through a restart and sign-up into its group',
+  { tag: MISSED_WRITE_TAG },
+  async ({ openApp }) => {
+    const { inviteCode } = await backend.createTestGroup({ name: 'Flat 4' });
+    const page = await openApp();
+    await openInviteLink(page, inviteCode);
+    await expect(page.getByRole('heading', { name: 'You’re invited to a group' })).toBeVisible();
+    await page.reload();
+    await createAccount(page, 'Leo');
+    await expect(page.getByRole('dialog')).toContainText('Flat 4');
 
-  await getButton(page, 'Join group').click();
+    await getButton(page, 'Join group').click();
 
-  await expect(page.getByRole('heading', { name: 'Flat 4' })).toBeVisible();
-});
+    await expect(page.getByRole('heading', { name: 'Flat 4' })).toBeVisible();
+  },
+);

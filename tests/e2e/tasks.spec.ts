@@ -14,13 +14,14 @@ test('a new group gets three tasks and a reward within 12 taps and without typin
 
   await tapControl('button', /^Home, /);
   await tapControl('button', 'Add tasks');
+  await tapControl('button', 'A family');
   await tapControl('checkbox', 'Do the dishes');
   await tapControl('checkbox', 'Tidy your room');
   await tapControl('checkbox', 'Take out the trash');
   await tapControl('button', 'Add 3 tasks');
-  await tapControl('button', 'Add a reward');
   await tapControl('checkbox', 'Pick the movie');
   await tapControl('button', 'Add 1 reward');
+  await tapControl('button', 'Open group');
 
   await expect(getVisibleText(page, '2 of 3 done')).toBeVisible();
   expect(await backend.listDocuments('tasks', { groupId })).toHaveLength(3);

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { PREVIEW_URL } from '../../../dev/emulatorConfig';
+import { DEV_HOST, PREVIEW_URL } from '../../../dev/emulatorConfig';
 import { backend } from './backend';
+import { startBundleServer } from './bundleServer';
 
 export const TEST_PASSWORD = 'correct horse';
 
@@ -9,28 +10,21 @@ export const TEST_PASSWORD = 'correct horse';
 const EXPECTED_CONSOLE_MESSAGES =
   /Failed to load resource|@firebase\/firestore|Reduced motion setting/;
 
-let bundleRequest;
-
-/** Downloads the bundle once per worker, and keeps Metro from reloading a page mid-test. */
-async function isolateFromMetro(context) {
+/** Loads the worker's copy of the bundle, and keeps Metro from reloading a page mid-test. */
+async function isolateFromMetro(context, bundleUrl) {
   await context.routeWebSocket(/./, () => {});
-  await context.route('**/index.bundle?*', async route => {
-    bundleRequest ??= fetch(route.request().url()).then(async response => {
-      const body = await response.text();
-      expect(response.ok, body.slice(0, 2000)).toBe(true);
-      return body;
-    });
-    await route.fulfill({ contentType: 'text/javascript', body: await bundleRequest });
-  });
+  await context.route('**/index.bundle?*', route => route.continue({ url: bundleUrl }));
+}
+
+/** The emulator would rerun the listeners of a closed page on each write of the later tests. */
+export async function closeApp(page) {
+  await page.evaluate(() => globalThis.tallystar.services.database.stopListeners());
+  await page.close();
 }
 
 async function closeContext(context) {
   // A page whose app failed to load has no listeners, and its error is already reported.
-  await Promise.allSettled(
-    context
-      .pages()
-      .map(page => page.evaluate(() => globalThis.tallystar.services.database.stopListeners())),
-  );
+  await Promise.allSettled(context.pages().map(closeApp));
   await context.close();
 }
 
@@ -69,18 +63,28 @@ export function getVisibleText(page, text, options = {}) {
 }
 
 export const test = baseTest.extend({
+  bundleUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const server = await startBundleServer();
+      await provide(`http://${DEV_HOST}:${server.address().port}`);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
   /**
    * Opens the preview on a device of its own, signed in as `userId` if one is given. The test fails
    * if the app logs an error or a warning.
    */
-  openApp: async ({ browser }, provide) => {
+  openApp: async ({ browser, bundleUrl }, provide) => {
     const contexts = [];
     const consoleProblems = [];
 
     await provide(async (userId, contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      await isolateFromMetro(context);
+      await isolateFromMetro(context, bundleUrl);
       const page = await context.newPage();
       page.on('pageerror', error => consoleProblems.push(error.stack));
       page.on('console', message => {

@@ -12,7 +12,16 @@ import {
   listDocuments,
   runCommand,
 } from '../support/testBackend';
-import { CLUB_ID, findId, fixture, HOME_ID, loadMigratedFixture, NOW } from './migrationFixtures';
+import {
+  CLUB_ID,
+  findId,
+  fixture,
+  HOME_ID,
+  loadDocuments,
+  loadMigratedFixture,
+  NOW,
+  readAllDocuments,
+} from './migrationFixtures';
 
 const HOME = { groupId: HOME_ID };
 const MEMBER_BALANCE = 100;
@@ -22,7 +31,14 @@ function runInHome(userId, name, input, options = {}) {
   return runCommand(userId, name, { ...HOME, ...input }, { now: NOW, ...options });
 }
 
-beforeEach(loadMigratedFixture);
+let migratedDocuments;
+
+beforeAll(async () => {
+  await loadMigratedFixture();
+  migratedDocuments = await readAllDocuments();
+});
+
+beforeEach(() => loadDocuments(migratedDocuments));
 
 afterEach(() => expectInvariants(HOME));
 

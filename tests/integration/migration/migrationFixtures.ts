@@ -1,3 +1,4 @@
+import { DEV_HOST, DEV_PORTS } from '../../../dev/emulatorConfig';
 import { migrateFirestore } from '../../../scripts/migration/migrateFirestore';
 import { exportSnapshot, importSnapshot } from '../../fixtures/firestoreSnapshot';
 // Release 1.0's handlers wrote the fixture. Never edit it: when a stored shape or a query changes,
@@ -20,15 +21,16 @@ export function findId(collectionName, fields) {
 export const HOME_ID = findId('groups', { name: 'Home' });
 export const CLUB_ID = findId('groups', { name: 'Club' });
 
+async function deleteAllDocuments() {
+  const projectUrl = `http://${DEV_HOST}:${DEV_PORTS.firestore}/emulator/v1/projects/${database.firestore.projectId}`;
+  const response = await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
+  expect(response.ok).toBe(true);
+}
+
 /** Replaces every stored document. */
 export async function loadDocuments(documents = fixture.documents) {
-  const { firestore } = database;
-  const batch = firestore.batch();
-  for (const collection of await firestore.listCollections()) {
-    (await collection.select().get()).forEach(({ ref }) => batch.delete(ref));
-  }
-  await batch.commit();
-  await importSnapshot(firestore, documents);
+  await deleteAllDocuments();
+  await importSnapshot(database.firestore, documents);
 }
 
 export function readAllDocuments() {
