@@ -4,3 +4,4 @@ export * from './inviteCode';
 export * from './matchesGroupName';
 export * from './membership';
 export * from './membershipRules';
+export * from './numberDuplicateNames';

@@ -10,6 +10,8 @@ export interface ExportContext extends TimeRange, DayRange {
   userId: string | null;
   /** All of the group's, former ones included. */
   memberships: Membership[];
+  /** Each has a distinct name. */
+  activeMembers: Membership[];
   cursor: Cursor | null;
 }
 
@@ -32,14 +34,13 @@ export function queryExportable<Document>(
 }
 
 export function getMemberName(
-  { memberships }: ExportContext,
+  { activeMembers }: ExportContext,
   userId: string | null,
 ): string | null {
   if (userId === null) {
     return null;
   }
-  const membership = memberships.find(other => other.userId === userId);
-  return membership?.status === 'active' ? membership.displayName : 'Former member';
+  return activeMembers.find(member => member.userId === userId)?.displayName ?? 'Former member';
 }
 
 /** Formats a time as `YYYY-MM-DD HH:mm:ss`, which spreadsheets read as a date in every locale. */

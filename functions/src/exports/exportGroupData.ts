@@ -2,6 +2,7 @@ import {
   getDayRange,
   getMembershipId,
   hasRole,
+  numberDuplicateNames,
   type ExportDataset,
   type ExportGroupDataInput,
   type ExportPage,
@@ -43,6 +44,7 @@ export async function exportGroupData(
   const { fileLabel, header, readRows } = DATASETS[dataset];
   const dayRange = getDayRange({ startAt, endAt }, group.timeZone);
   const membershipsSnapshot = await database.memberships.where('groupId', '==', groupId).get();
+  const memberships = membershipsSnapshot.docs.map(document => document.data());
   const { rows, nextCursor } = await readRows({
     ...dayRange,
     startAt,
@@ -50,7 +52,8 @@ export async function exportGroupData(
     database,
     group,
     userId: hasRole(membership, 'admin') ? null : userId,
-    memberships: membershipsSnapshot.docs.map(document => document.data()),
+    memberships,
+    activeMembers: numberDuplicateNames(memberships.filter(({ status }) => status === 'active')),
     cursor: cursor ? parseCursor(cursor) : null,
   });
   return {

@@ -1,9 +1,8 @@
-import type { Membership } from '@tallystar/domain';
+import { numberDuplicateNames, type Membership } from '@tallystar/domain';
 import { useCallback, useMemo } from 'react';
 import { buildActiveMembersQuery } from '../../queries/groupQueries';
 import { useUserId } from '../common/useUserId';
 import { useQuery, type LoadState } from '../data/useQuery';
-import { numberDuplicateNames } from './numberDuplicateNames';
 
 /** How a person appears in a group. It includes the props of `Avatar`. */
 export interface MemberIdentity {
@@ -23,13 +22,7 @@ export interface MembersState extends LoadState {
 export function useMembers(groupId: string): MembersState {
   const myUserId = useUserId();
   const { documents, status, retry } = useQuery(buildActiveMembersQuery(groupId));
-  const members = useMemo(
-    () =>
-      numberDuplicateNames(
-        [...documents].sort((first, second) => first.colorIndex - second.colorIndex),
-      ),
-    [documents],
-  );
+  const members = useMemo(() => numberDuplicateNames(documents), [documents]);
   const unknownName = status === 'ready' ? 'Former member' : '…';
 
   const getMember = useCallback(

@@ -62,11 +62,13 @@ it('includes startAt and excludes endAt', async () => {
 
 describe('a member who missed one task and was approved for an undated one', () => {
   let fixture;
+  let otherMemberId;
 
   beforeAll(async () => {
     fixture = await createMissedFixture({ title: 'Bins' });
     const undatedWork = await addAssignedTask(fixture, { title: 'Garage', stars: 30 });
     await runAsCreator(undatedWork, 'recordCompletion', { now: DEADLINE });
+    otherMemberId = await addMember(fixture, { displayName: 'Mia' });
   });
 
   it('has both in the task results', async () => {
@@ -77,7 +79,11 @@ describe('a member who missed one task and was approved for an undated one', () 
   });
 
   it('has both in the member totals', async () => {
-    expect(await exportRows(fixture, 'members')).toEqual(['Maya,0,0,0,0,0,0', 'Leo,1,0,1,1,30,30']);
+    expect(await exportRows(fixture, 'members')).toEqual([
+      'Maya,0,0,0,0,0,0',
+      'Leo,1,0,1,1,30,30',
+      'Mia,0,0,0,0,0,0',
+    ]);
   });
 
   it('can export their own star history', async () => {
@@ -89,9 +95,7 @@ describe('a member who missed one task and was approved for an undated one', () 
     ['enrollments', []],
     ['members', ['Mia,0,0,0,0,0,0']],
   ])("is not in another ordinary member's export of %s", async (dataset, expectedRows) => {
-    const callerId = await addMember(fixture, { displayName: 'Mia' });
-
-    expect(await exportRows(fixture, dataset, callerId)).toEqual(expectedRows);
+    expect(await exportRows(fixture, dataset, otherMemberId)).toEqual(expectedRows);
   });
 });
 
@@ -101,6 +105,16 @@ it('lists a member who has left as "Former member"', async () => {
   await runAsMember(fixture, 'leaveGroup');
 
   expect(await exportRows(fixture, 'members')).toContain('Former member,0,0,0,0,5,5');
+});
+
+it('numbers members who share a name in join order', async () => {
+  const group = await createTestGroup({ creatorName: 'Sam' });
+  await addMember(group, { displayName: 'Sam' });
+
+  expect(await exportRows(group, 'members')).toEqual([
+    'Sam (1),0,0,0,0,0,0',
+    'Sam (2),0,0,0,0,0,0',
+  ]);
 });
 
 it('splits rows of equal time into pages without losing or repeating one', async () => {
