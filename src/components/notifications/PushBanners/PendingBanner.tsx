@@ -4,6 +4,7 @@ import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresenta
 import { useActorName } from '../../../hooks/notifications/useActorName';
 import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
 import { showToast } from '../../../toast/showToast';
+import { isAnnouncedElsewhere } from './isAnnouncedElsewhere';
 
 interface PendingBannerProps {
   notification: UserNotification;
@@ -12,6 +13,9 @@ interface PendingBannerProps {
   onShown(): void;
 }
 
+/** A banner that waits longer behind other toasts is dropped. Activity still lists it. */
+const MAX_QUEUE_TIME_MS = 7000;
+
 /** Shows a notification's banner once its actor's name has loaded. */
 export function PendingBanner({ notification, isSummary, onShown }: PendingBannerProps): null {
   const openNotification = useOpenNotification();
@@ -19,6 +23,7 @@ export function PendingBanner({ notification, isSummary, onShown }: PendingBanne
 
   const showBanner = useEffectEvent((name: string) => {
     const { tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[notification.type];
+    const queuedAt = Date.now();
     showToast({
       tone,
       title: getSentence(name, notification),
@@ -26,6 +31,8 @@ export function PendingBanner({ notification, isSummary, onShown }: PendingBanne
         ? 'More updates are waiting in Activity.'
         : getDetail?.(notification, name),
       onPress: () => openNotification(notification),
+      isObsolete: () =>
+        Date.now() - queuedAt > MAX_QUEUE_TIME_MS || isAnnouncedElsewhere(notification),
     });
     onShown();
   });

@@ -30,6 +30,12 @@ async function renderBanners(titles) {
   );
 }
 
+function setTopRoute(name, params) {
+  jest
+    .spyOn(rootNavigationRef, 'getRootState')
+    .mockReturnValueOnce({ routes: [{ name, params: { groupId: 'group-1', ...params } }] });
+}
+
 async function pressBanner() {
   act(() => jest.advanceTimersByTime(TAP_THROUGH_MS));
   await act(async () => fireEvent.press(screen.getByTestId('toast')));
@@ -61,6 +67,29 @@ it('shows one banner for four notifications that arrive together', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
+it('drops the banners that have waited for more than 7 seconds', async () => {
+  await renderScreen(PushBanners, { services });
+  for (const title of ['Dishes', 'Bins', 'Bed', 'Cat', 'Dog']) {
+    await act(async () => services.push.emitMessage(buildNotification({ id: title, title })));
+  }
+
+  act(() => jest.advanceTimersByTime(9000));
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+it('drops a waiting banner once its destination is open', async () => {
+  await renderBanner();
+  await act(async () =>
+    services.push.emitMessage(buildNotification({ type: 'submissionReceived' })),
+  );
+  setTopRoute('Approvals');
+
+  act(() => jest.advanceTimersByTime(3000));
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
 it('shows no banner for a muted category', async () => {
   services.database.setDocument('users', { id: 'user-1', mutedCategories: ['approvals'] });
 
@@ -71,9 +100,7 @@ it('shows no banner for a muted category', async () => {
 
 it('shows no banner for the approval of the task on screen', async () => {
   await renderScreen(PushBanners, { services });
-  jest.spyOn(rootNavigationRef, 'getRootState').mockReturnValueOnce({
-    routes: [{ name: 'TaskDetail', params: { groupId: 'group-1', taskId: 'task-1' } }],
-  });
+  setTopRoute('TaskDetail', { taskId: 'task-1' });
 
   await act(async () =>
     services.push.emitMessage(
@@ -89,9 +116,7 @@ it.each([
   ['redemptionRequested', 'Fulfillment'],
 ])('shows no banner for %s while %s is open', async (type, name) => {
   await renderScreen(PushBanners, { services });
-  jest
-    .spyOn(rootNavigationRef, 'getRootState')
-    .mockReturnValueOnce({ routes: [{ name, params: { groupId: 'group-1' } }] });
+  setTopRoute(name);
 
   await act(async () => services.push.emitMessage(buildNotification({ type })));
 

@@ -1,29 +1,14 @@
-import {
-  isMembershipEndNotification,
-  NOTIFICATION_CATEGORIES,
-  type UserNotification,
-} from '@tallystar/domain';
+import { NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
 import { useProfile } from '../../../hooks/session/useProfile';
-import { isTopRoute } from '../../../routes/pushRoute';
 import { reportFailures } from '../../../services/errorReporter/reportFailures';
+import { isAnnouncedElsewhere } from './isAnnouncedElsewhere';
 import { PendingBanner } from './PendingBanner';
 
 /** More notifications than this, arriving together, share one banner. */
 const MAX_SEPARATE_BANNERS = 3;
-
-/** By the current screen, or by `useMembershipEndRedirect`. */
-function isAnnouncedElsewhere(notification: UserNotification): boolean {
-  const { getDestination, isAnnouncedByDestination = false } =
-    NOTIFICATION_PRESENTATIONS[notification.type];
-  return (
-    isMembershipEndNotification(notification) ||
-    (isAnnouncedByDestination && isTopRoute(getDestination(notification)))
-  );
-}
 
 /** Registers the device, and shows a banner for each new notification of an unmuted category. */
 export function PushBanners(): ReactElement | null {
