@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Avatar } from '../../../components/ui/Avatar/Avatar';
 import { Card } from '../../../components/ui/Card/Card';
+import { NonShrinkingView } from '../../../components/ui/NonShrinkingView/NonShrinkingView';
 import { ShowAllButton } from '../../../components/ui/ShowAllButton/ShowAllButton';
 import { formatRewardCash } from '../../../format/formatRewards';
 import type { MembersState } from '../../../hooks/groups/useMembers';
@@ -28,33 +29,42 @@ export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactEle
       <AppText role="heading" variant="overline" tone="onTint">
         Cash owed
       </AppText>
-      {visibleTotals.map(({ userId, currency, cashAmount }) => {
-        const member = userId === null ? null : getMember(userId);
-        const recipient = member?.label ?? 'Everyone';
-        const amount = formatRewardCash(cashAmount, currency);
-        return (
-          <View
-            key={`${userId}/${currency}`}
-            accessible
-            aria-label={`${recipient}: ${amount}`}
-            style={styles.row}
-          >
-            {member ? (
-              <Avatar {...member} size="small" />
-            ) : (
-              <Users size={sizes.iconLarge} color={colors.onTint} />
-            )}
-            <View style={styles.recipient}>
-              <AppText variant="subheading" tone="onTint" numberOfLines={2}>
-                {recipient}
-              </AppText>
-            </View>
-            <AppText variant="heading" tone="onTint">
-              {amount}
+      <NonShrinkingView>
+        <View style={styles.totals}>
+          {totals.length === 0 && (
+            <AppText variant="subheading" tone="onTint">
+              All settled
             </AppText>
-          </View>
-        );
-      })}
+          )}
+          {visibleTotals.map(({ userId, currency, cashAmount }) => {
+            const member = userId === null ? null : getMember(userId);
+            const recipient = member?.label ?? 'Everyone';
+            const amount = formatRewardCash(cashAmount, currency);
+            return (
+              <View
+                key={`${userId}/${currency}`}
+                accessible
+                aria-label={`${recipient}: ${amount}`}
+                style={styles.row}
+              >
+                {member ? (
+                  <Avatar {...member} size="small" />
+                ) : (
+                  <Users size={sizes.iconLarge} color={colors.onTint} />
+                )}
+                <View style={styles.recipient}>
+                  <AppText variant="subheading" tone="onTint" numberOfLines={2}>
+                    {recipient}
+                  </AppText>
+                </View>
+                <AppText variant="heading" tone="onTint">
+                  {amount}
+                </AppText>
+              </View>
+            );
+          })}
+        </View>
+      </NonShrinkingView>
       {totals.length > COLLAPSED_TOTAL_COUNT && (
         <ShowAllButton
           variant="surface"

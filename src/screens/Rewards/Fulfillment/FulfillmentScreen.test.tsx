@@ -16,6 +16,13 @@ function renderFulfillment(redemptions, role = 'admin') {
   return renderScreen(FulfillmentScreen, { params: { groupId: 'group-1' }, services });
 }
 
+function fulfillOnServer({ database }) {
+  return act(async () => {
+    database.setQueryResult(buildPendingRedemptionsQuery('group-1'), []);
+    database.setDocument('redemptions', buildRedemption({ state: 'fulfilled' }));
+  });
+}
+
 describe('FulfillmentScreen', () => {
   it('totals the cash owed per person and currency', async () => {
     await renderFulfillment([
@@ -51,6 +58,24 @@ describe('FulfillmentScreen', () => {
     expect(listSentCommands(services)).toEqual([
       ['fulfillRedemption', { ...REDEMPTION_INPUT, note: 'paid' }],
     ]);
+  });
+
+  it('keeps a settled redemption in the queue, with its outcome', async () => {
+    const { services } = await renderFulfillment([buildRedemption()]);
+
+    await fulfillOnServer(services);
+
+    expect(screen.getByText('Handed over')).toBeOnTheScreen();
+  });
+
+  it('leaves a settled redemption out of the cash owed', async () => {
+    const { services } = await renderFulfillment([
+      buildRedemption({ cashAmount: '2.50', currency: 'EUR' }),
+    ]);
+
+    await fulfillOnServer(services);
+
+    expect(screen.getByText('All settled')).toBeOnTheScreen();
   });
 
   it('rejects a note of 501 characters', async () => {

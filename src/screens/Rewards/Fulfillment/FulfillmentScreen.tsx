@@ -6,6 +6,7 @@ import { Screen } from '../../../components/common/Screen/Screen';
 import { AdminOnlyState } from '../../../components/groups/AdminOnlyState/AdminOnlyState';
 import { RedemptionCard } from '../../../components/rewards/RedemptionCard/RedemptionCard';
 import { Badge } from '../../../components/ui/Badge/Badge';
+import { Button } from '../../../components/ui/Button/Button';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
@@ -16,6 +17,7 @@ import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useQueueMembers } from '../../../hooks/groups/useQueueMembers';
+import { useAppendOnlyList } from '../../../hooks/ui/useAppendOnlyList';
 import {
   buildPendingRedemptionsQuery,
   buildSettledRedemptionsQuery,
@@ -25,7 +27,8 @@ import { buildFulfillmentRows, type FulfillmentRow } from './buildFulfillmentRow
 import { CancelRedemptionSheet } from './CancelRedemptionSheet';
 import { CashOwedCard } from './CashOwedCard';
 import { FulfillSheet } from './FulfillSheet';
-import { PendingRedemptionCard, type SettlementSelection } from './PendingRedemptionCard';
+import type { SettlementSelection } from './PendingRedemptionCard';
+import { QueuedRedemptionCard } from './QueuedRedemptionCard';
 
 export function FulfillmentScreen({
   navigation,
@@ -42,7 +45,14 @@ export function FulfillmentScreen({
   );
   // The sheets belong to the screen, since a row can leave the list before its reply arrives.
   const [selection, setSelection] = useState<SettlementSelection | null>(null);
-  const pendingCount = queue.documents.length;
+  const pendingRedemptions = [...queue.documents].sort(
+    (first, second) => first.redeemedAt - second.redeemedAt,
+  );
+  // A notification can change `groupId` while the screen is open.
+  const queuedRedemptions = useAppendOnlyList(pendingRedemptions)
+    .map(({ item }) => item)
+    .filter(redemption => redemption.groupId === groupId);
+  const pendingCount = pendingRedemptions.length;
 
   if (membership && !isAdmin) {
     return (
@@ -62,10 +72,11 @@ export function FulfillmentScreen({
         return <PartialListNotice isPartial />;
       case 'cashOwed':
         return <CashOwedCard totals={row.totals} getMember={getMember} />;
-      case 'pending':
+      case 'queued':
         return (
-          <PendingRedemptionCard
+          <QueuedRedemptionCard
             key={row.id}
+            isPending={row.isPending}
             redemption={row.redemption}
             getMember={getMember}
             now={now}
@@ -78,6 +89,7 @@ export function FulfillmentScreen({
             emoji="🎁"
             title="Nothing to hand over"
             text="Rewards wait here once they are redeemed or funded."
+            actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
           />
         );
       case 'historyHeading':
@@ -103,7 +115,12 @@ export function FulfillmentScreen({
     >
       {queue.status === 'ready' ? (
         <CardList
-          data={buildFulfillmentRows(queue.documents, history.documents, queue.isPartial)}
+          data={buildFulfillmentRows({
+            queuedRedemptions,
+            pendingRedemptions,
+            settledRedemptions: history.documents,
+            isQueuePartial: queue.isPartial,
+          })}
           getItemType={row => row.type}
           renderItem={renderRow}
           ListFooterComponent={<PagingIndicator paging={history} />}

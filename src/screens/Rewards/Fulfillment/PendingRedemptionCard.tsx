@@ -14,7 +14,7 @@ export interface SettlementSelection {
   action: 'fulfill' | 'cancel' | null;
 }
 
-interface PendingRedemptionCardProps {
+export interface PendingRedemptionCardProps {
   redemption: Redemption;
   getMember: MembersState['getMember'];
   now: number;

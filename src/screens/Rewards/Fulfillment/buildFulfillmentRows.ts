@@ -3,38 +3,47 @@ import { listCashOwed, type CashOwed, type Redemption } from '@tallystar/domain'
 export type FulfillmentRow =
   | { id: string; type: 'cashOwed'; totals: CashOwed[] }
   | { id: string; type: 'partialNotice' | 'emptyQueue' | 'historyHeading' }
-  | { id: string; type: 'pending' | 'settled'; redemption: Redemption };
+  | { id: string; type: 'queued'; redemption: Redemption; isPending: boolean }
+  | { id: string; type: 'settled'; redemption: Redemption };
 
-function buildRedemptionRow(redemption: Redemption): FulfillmentRow {
-  const type = redemption.state === 'redeemed' ? 'pending' : 'settled';
-  return { id: redemption.id, type, redemption };
+interface FulfillmentRowSources {
+  /** Every redemption that has been pending since the screen opened, in display order. */
+  queuedRedemptions: Redemption[];
+  pendingRedemptions: Redemption[];
+  settledRedemptions: Redemption[];
+  isQueuePartial: boolean;
 }
 
-/** The cash owed, the queue with its oldest redemption first, and then the history. */
-export function buildFulfillmentRows(
-  pendingRedemptions: Redemption[],
-  settledRedemptions: Redemption[],
-  isQueuePartial: boolean,
-): FulfillmentRow[] {
-  // The two listeners report separately, so a redemption just settled can be in both lists.
-  const settledIds = new Set(settledRedemptions.map(({ id }) => id));
-  const queue = pendingRedemptions
-    .filter(({ id }) => !settledIds.has(id))
-    .sort((first, second) => first.redeemedAt - second.redeemedAt);
-  const totals = listCashOwed(queue);
+/** The cash owed, the queue, and then the history. */
+export function buildFulfillmentRows({
+  queuedRedemptions,
+  pendingRedemptions,
+  settledRedemptions,
+  isQueuePartial,
+}: FulfillmentRowSources): FulfillmentRow[] {
+  const pendingIds = new Set(pendingRedemptions.map(({ id }) => id));
+  const queuedIds = new Set(queuedRedemptions.map(({ id }) => id));
+  const rows = queuedRedemptions.map((redemption): FulfillmentRow => ({
+    id: redemption.id,
+    type: 'queued',
+    redemption,
+    isPending: pendingIds.has(redemption.id),
+  }));
+  const historyRows = settledRedemptions
+    .filter(({ id }) => !queuedIds.has(id))
+    .map((redemption): FulfillmentRow => ({ id: redemption.id, type: 'settled', redemption }));
 
-  const rows = queue.map(buildRedemptionRow);
   // The totals of a partial queue would be too low.
   if (isQueuePartial) {
     rows.unshift({ id: 'partialNotice', type: 'partialNotice' });
-  } else if (totals.length > 0) {
-    rows.unshift({ id: 'cashOwed', type: 'cashOwed', totals });
+  } else if (queuedRedemptions.some(({ cashAmount }) => cashAmount !== null)) {
+    rows.unshift({ id: 'cashOwed', type: 'cashOwed', totals: listCashOwed(pendingRedemptions) });
   }
-  if (queue.length === 0) {
+  if (queuedRedemptions.length === 0) {
     rows.push({ id: 'emptyQueue', type: 'emptyQueue' });
   }
-  if (settledRedemptions.length > 0) {
+  if (historyRows.length > 0) {
     rows.push({ id: 'historyHeading', type: 'historyHeading' });
   }
-  return [...rows, ...settledRedemptions.map(buildRedemptionRow)];
+  return [...rows, ...historyRows];
 }
