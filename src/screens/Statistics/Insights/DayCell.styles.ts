@@ -19,8 +19,8 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.md,
+    justifyContent: 'space-evenly',
+    columnGap: spacing.xs,
   },
   legendItem: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   legendBar: { width: spacing.sm },

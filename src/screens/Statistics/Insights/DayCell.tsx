@@ -17,7 +17,7 @@ const COUNT_TONES = {
 type DayVariant = 'done' | 'absent' | 'nothingDue' | keyof typeof COUNT_TONES;
 
 const LEGEND_ITEMS: { variant: DayVariant; label: string }[] = [
-  { variant: 'done', label: 'All done' },
+  { variant: 'done', label: 'Done' },
   { variant: 'partlyDone', label: 'Some' },
   { variant: 'notDone', label: 'None' },
   { variant: 'pending', label: 'To do' },
