@@ -135,6 +135,17 @@ describe('invite code', () => {
     expect(screen.getByText('5 of 5 seats used')).toBeOnTheScreen();
     expect(screen.getByText('See Premium')).toBeOnTheScreen();
   });
+
+  it('warns that nobody can join a full Premium group', async () => {
+    const services = createGroupServices({ role: 'creator' });
+    const memberIds = Array.from({ length: 50 }, (_, index) => `user-${index + 1}`);
+    const entitlement = { active: true, expiresAt: Number.MAX_SAFE_INTEGER };
+    services.database.setDocument('groups', buildGroup({ memberIds, entitlement }));
+
+    await renderMembers(services);
+
+    expect(screen.getByText(/^This group is full/)).toBeOnTheScreen();
+  });
 });
 
 describe('member menu', () => {
