@@ -19,6 +19,7 @@ import type { GroupEarnings } from './useNewEarnings';
 interface EarningsCardProps {
   earnings: GroupEarnings;
   groupLabel?: string;
+  visitStartedAt: number;
 }
 
 /** A longer range of the ledger is not read, and the card shows only the amount. */
@@ -37,7 +38,11 @@ function ConfettiBurst(): ReactElement[] {
   ));
 }
 
-export function EarningsCard({ earnings, groupLabel }: EarningsCardProps): ReactElement {
+export function EarningsCard({
+  earnings,
+  groupLabel,
+  visitStartedAt,
+}: EarningsCardProps): ReactElement {
   const { groupId, stars, firstSequence, lastSequence } = earnings;
   const styles = useStyles(buildStyles);
   const isMotionReduced = useReducedMotion();
@@ -49,14 +54,16 @@ export function EarningsCard({ earnings, groupLabel }: EarningsCardProps): React
       : null,
   );
   const sources = describeEarningSources(getEarningSources(entries), id => getMember(id).name);
-  const caption = `${groupLabel ? `in ${groupLabel} ` : ''}since you were last here`;
-  const announcement = `You earned ${formatStars(stars)} ${caption}`;
+  const isFromCurrentVisit = entries.length > 0 && entries.every(({ at }) => at > visitStartedAt);
+  const period = isFromCurrentVisit ? 'while you were here' : 'since you were last here';
+  const caption = groupLabel ? `in ${groupLabel} ${period}` : period;
+  const announcement = `You earned ${formatStars(stars)}`;
   useAnnouncement([announcement]);
 
   return (
     <View
       accessible
-      aria-label={[announcement, sources].filter(Boolean).join(': ')}
+      aria-label={[`${announcement} ${caption}`, sources].filter(Boolean).join(': ')}
       style={styles.card}
     >
       {!isMotionReduced && <ConfettiBurst key={stars} />}

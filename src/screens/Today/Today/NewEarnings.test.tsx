@@ -76,6 +76,20 @@ it('names the tasks and the bonus', async () => {
   expect(screen.getByText('1 task, and a bonus from Leo: “You helped Grandma”')).toBeOnTheScreen();
 });
 
+it.each([
+  [-1000, 'since you were last here'],
+  [1000, 'while you were here'],
+])('captions stars earned %i ms after the start of the visit "%s"', async (offsetMs, caption) => {
+  const { services } = await renderToday();
+  await receiveTotals(services, 20, 1);
+
+  await receiveResult(services, buildLedgerRangeQuery('group-1', 'user-1', 1, 1), [
+    buildLedgerEntry({ at: Date.now() + offsetMs }),
+  ]);
+
+  expect(screen.getByText(caption)).toBeOnTheScreen();
+});
+
 it('ignores an approval that was reversed', async () => {
   const { services } = await renderToday();
   await receiveTotals(services, 20, 1);

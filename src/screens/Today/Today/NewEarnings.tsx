@@ -1,5 +1,5 @@
 import type { AgendaGroup } from '@tallystar/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatGroupLabel } from '../../../format/formatAgenda';
 import { EarningsCard } from './EarningsCard';
 import { useNewEarnings } from './useNewEarnings';
@@ -11,10 +11,12 @@ interface NewEarningsProps {
 
 /** Each mount counts as a visit, so mount it only while the user can see it. */
 export function NewEarnings({ groups, isLayoutLocked }: NewEarningsProps): ReactElement[] {
+  const [visitStartedAt] = useState(() => Date.now());
   return useNewEarnings(isLayoutLocked).map(earnings => (
     <EarningsCard
       key={earnings.groupId}
       earnings={earnings}
+      visitStartedAt={visitStartedAt}
       groupLabel={formatGroupLabel(groups, earnings.groupId)}
     />
   ));

@@ -31,7 +31,9 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement | null {
     ? []
     : [...enrolleeIds.filter(id => id === userId), ...enrolleeIds.filter(id => id !== userId)];
   const summary = joinDetails(
-    enrolleeIds.length === 0 && (assignment ? 'Nobody has this one' : 'Nobody enrolled'),
+    enrolleeIds.length === 0 &&
+      !task.isSkipped &&
+      (assignment ? 'Nobody has this one' : 'Nobody enrolled'),
     formatNames(namedIds, id => getMember(id).label),
     pendingCommand === 'enrollInTask'
       ? 'Spot not confirmed yet'
