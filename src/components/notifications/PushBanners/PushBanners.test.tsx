@@ -90,6 +90,17 @@ it('drops a waiting banner once its destination is open', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
+it('shows no banner for an approval while Today is open', async () => {
+  await renderScreen(PushBanners, { services });
+  jest.spyOn(rootNavigationRef, 'getCurrentRoute').mockReturnValueOnce({ name: 'Today' });
+
+  await act(async () =>
+    services.push.emitMessage(buildNotification({ type: 'submissionApproved' })),
+  );
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
 it('shows no banner for a muted category', async () => {
   services.database.setDocument('users', { id: 'user-1', mutedCategories: ['approvals'] });
 

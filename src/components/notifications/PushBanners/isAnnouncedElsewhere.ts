@@ -1,5 +1,6 @@
 import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
+import { rootNavigationRef } from '../../../routes/navigationRef';
 import { isTopRoute } from '../../../routes/pushRoute';
 
 /** By the current screen, or by `useMembershipEndRedirect`. */
@@ -8,6 +9,8 @@ export function isAnnouncedElsewhere(notification: UserNotification): boolean {
     NOTIFICATION_PRESENTATIONS[notification.type];
   return (
     isMembershipEndNotification(notification) ||
+    (notification.type === 'submissionApproved' &&
+      rootNavigationRef.getCurrentRoute()?.name === 'Today') ||
     (isAnnouncedByDestination && isTopRoute(getDestination(notification)))
   );
 }
