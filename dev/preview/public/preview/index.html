@@ -15,6 +15,8 @@
       }
       #root {
         display: flex;
+        /* Unlike hidden, clip lets no focus in an entering sheet scroll the app. */
+        overflow: clip;
       }
       /* A field's frame indicates focus, as on a phone. */
       input[dir],
