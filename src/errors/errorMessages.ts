@@ -34,7 +34,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   OFFLINE: "You're offline. Reconnect to do this.",
   TIMEOUT: "No answer yet, so we can't tell if that went through. It's safe to try again.",
   UNREACHABLE: "We can't reach Tallystar. Check your connection and try again.",
-  DEVICE_FAILURE: "Your phone couldn't do that. Check that it has free space and try again.",
+  DEVICE_FAILURE: "Your device couldn't do that. Check that it has free space and try again.",
 
   INVALID_CREDENTIALS: 'Wrong email or password.',
   EMAIL_IN_USE: 'That email already has an account. Sign in instead.',
@@ -101,7 +101,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   PHOTO_UPLOAD_LIMIT: ({ maxDailyUploads }) =>
     `You can add ${maxDailyUploads} photos a day. Try again tomorrow.`,
   PHOTO_INVALID: "We couldn't read that photo. Try another one.",
-  PHOTO_MISSING: 'That photo is no longer on this phone. Add it again.',
+  PHOTO_MISSING: 'That photo is no longer on this device. Add it again.',
   PROOF_LOCKED: "Submitted photos can't be changed.",
 
   INSUFFICIENT_STARS: ({ missingStars, deductedStars, starBalance }) =>

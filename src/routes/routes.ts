@@ -3,7 +3,13 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { GroupType, ReminderTarget, Reward, SetupStep } from '@tallystar/domain';
+import type {
+  GroupType,
+  ReminderTarget,
+  Reward,
+  SetupStep,
+  UpcomingScope,
+} from '@tallystar/domain';
 
 export type MainTabParams = {
   Today: undefined;
@@ -22,7 +28,7 @@ export type GroupTabParams = {
 /** A screen with a `groupId` parameter closes when the user loses that membership. */
 export type RootStackParams = {
   MainTabs: NavigatorScreenParams<MainTabParams> | undefined;
-  ComingUp: undefined;
+  ComingUp: { scope: UpcomingScope } | undefined;
 
   GroupHome: { groupId: string; screen?: keyof GroupTabParams; params?: GroupTabParams['Chat'] };
   /** Without a `groupType` it asks for one, and then opens `step`. */

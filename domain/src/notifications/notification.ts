@@ -65,6 +65,8 @@ export interface NotificationContent {
   note?: string;
   previousTitle?: string;
   refundCause?: RefundCause;
+  /** For a redemption: false when the actor is only the last contributor to a group reward. */
+  isIndividualReward?: boolean;
   /** For a dropped reminder: true when its date was removed, and false when it was moved. */
   isDateRemoved?: boolean;
 }

@@ -7,7 +7,7 @@ import {
   type TaskSeries,
 } from '@tallystar/domain';
 import { getNextDeadline, getSeriesDayEnd } from './deadlines';
-import { isOnLaterDate, isSameDay, setClockTime } from './scheduleDays';
+import { isOnLaterDate, isSameDayInZone, setClockTime } from './scheduleDays';
 
 export interface Rescheduling {
   series: TaskSeries;
@@ -85,7 +85,7 @@ function changeClockTime(
     ...storedSeries,
     startAt: setClockTime(storedSeries, storedSeries.startAt, deadline),
   };
-  if (isFullyApproved(task) || !isSameDay(series, deadline, task.deadline ?? deadline)) {
+  if (isFullyApproved(task) || !isSameDayInZone(series, deadline, task.deadline ?? deadline)) {
     return moveLaterDates(storedState, task, series, now);
   }
   if (task.id !== series.currentTaskId) {
@@ -139,7 +139,7 @@ export function rescheduleSeries(
 
   // A restart on such a day would drop the dates before it.
   const keepsDays =
-    isSameDay(series, deadline, task.deadline ?? deadline) ||
+    isSameDayInZone(series, deadline, task.deadline ?? deadline) ||
     isOnLaterDate(series, scheduledAt, deadline);
   return keepsDays
     ? changeClockTime(storedState, task, deadline, now)

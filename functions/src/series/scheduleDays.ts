@@ -11,7 +11,11 @@ export function setClockTime({ recurrence }: Schedule, dayTime: number, clockTim
   return convertToInstant(Date.parse(getDay(dayTime, timeZone)) + timeOfDayMs, timeZone);
 }
 
-export function isSameDay(schedule: Schedule, firstTime: number, secondTime: number): boolean {
+export function isSameDayInZone(
+  schedule: Schedule,
+  firstTime: number,
+  secondTime: number,
+): boolean {
   const { timeZone } = schedule.recurrence;
   return getDay(firstTime, timeZone) === getDay(secondTime, timeZone);
 }

@@ -54,7 +54,7 @@ export async function openAccountSlot(
     session: await openSession(services, storedUser),
     signOut,
     endLogin,
-    close,
+    close: closeSlot,
   };
   /** What to tell the user when Firebase Auth next reports a sign-out. */
   let endReason: SessionEndReason | null = 'loginExpired';
@@ -158,7 +158,7 @@ export async function openAccountSlot(
     void host.enqueueTransition(() => applyAuthUser(user, isRestored));
   });
 
-  function close(): void {
+  function closeSlot(): void {
     isClosed = true;
     unsubscribeFromAuth();
     unsubscribeFromRevocations?.();

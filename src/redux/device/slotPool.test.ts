@@ -32,6 +32,16 @@ describe('with a child in front, offline, and an unsent message of their sibling
     await getStore(SIBLING_USER).dispatch(enqueueEntry(buildMessageWrite('Hello')));
   });
 
+  it('keeps the message when every login ends and the child signs in first', async () => {
+    [TEST_USER, CHILD_USER, SIBLING_USER].forEach(user => getAuth(user).setUser(null));
+    await waitForStorage();
+
+    await addUser(CHILD_USER);
+    await addUser(SIBLING_USER);
+
+    expect(countEntries(SIBLING_USER)).toBe(1);
+  });
+
   it("sends the message with the sibling's own login", async () => {
     services.connectivity.setOnline(true);
     await waitForStorage();

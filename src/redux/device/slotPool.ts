@@ -42,12 +42,11 @@ export function createSlotPool(services: Services, host: Omit<SlotHost, 'admitUs
     isRestored: boolean,
   ): Promise<boolean> {
     if (listAccounts().length === 0) {
-      // The device has passed to this user, so the unsent items of another's expired login go.
       const storedUserIds = await listStoredUserIds(services.storage);
-      await eraseAccountData(
-        services,
-        storedUserIds.filter(userId => userId !== user.id),
-      );
+      if (!storedUserIds.includes(user.id)) {
+        // The device has passed to a new user, so the unsent items of ended logins are erased.
+        await eraseAccountData(services, storedUserIds);
+      }
       return true;
     }
     // Whoever holds the device now need not be the user of an interrupted sign-in or sign-out.
