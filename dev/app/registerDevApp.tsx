@@ -5,7 +5,7 @@ import { runBackgroundRefresh } from '../../src/redux/device/runBackgroundRefres
 import { rootNavigationRef } from '../../src/routes/navigationRef';
 import { reportFailures } from '../../src/services/errorReporter/reportFailures';
 import { createDevServices, type DevPlatform, type DevServices } from './createDevServices';
-import { loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
+import { getDevSettings, loadDevSettings, setOffline, setPermissionDenied } from './devSettings';
 import { getActiveServices } from './getActiveServices';
 import { DevMenuOverlay } from './menu/DevMenuOverlay';
 import { restoreClockOffset, syncClockOffset } from './simulatedClock';
@@ -13,7 +13,9 @@ import { restoreClockOffset, syncClockOffset } from './simulatedClock';
 async function startServices(platform: DevPlatform): Promise<DevServices> {
   await Promise.all([loadDevSettings(), restoreClockOffset()]);
   const services = createDevServices(platform);
-  void reportFailures(services.errorReporter, 'syncClockOffset', [syncClockOffset()]);
+  if (!getDevSettings().isOffline) {
+    void reportFailures(services.errorReporter, 'syncClockOffset', [syncClockOffset()]);
+  }
   // End-to-end tests sign in, open screens and set the switches through this global.
   Object.assign(globalThis, {
     tallystar: {
