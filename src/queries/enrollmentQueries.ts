@@ -12,6 +12,7 @@ export function buildPendingSubmissionsQuery(groupId: string): PagedQuery<'enrol
     where: [['state', '==', 'submitted']],
     orderBy: 'submittedAt',
     limit: SUBMISSION_PAGE_SIZE,
+    isTaskDependent: true,
   };
 }
 
@@ -59,6 +60,7 @@ export function buildMyEnrollmentsQuery(
       ['userId', '==', userId],
       ['state', '==', 'enrolled'],
     ],
+    isTaskDependent: true,
   };
 }
 

@@ -29,6 +29,7 @@ export function buildOverdueTasksQuery(groupId: string): DocumentQuery<'tasks'> 
       ['missCheckAt', '>', 0],
     ],
     orderBy: 'missCheckAt',
+    isTaskDependent: true,
   };
 }
 

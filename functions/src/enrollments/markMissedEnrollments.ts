@@ -39,7 +39,10 @@ async function markMissedWork(context: GroupTransactionContext, task: Task): Pro
   saveTask(context, task, task, changes);
   if (laterMissTimes.length > 0) {
     const missCheckAt = Math.min(...laterMissTimes);
-    updateDocument(transaction, database.tasks.doc(task.id), { missCheckAt });
+    updateDocument(transaction, database.tasks.doc(task.id), {
+      missCheckAt,
+      updatedAt: Date.now(),
+    });
   }
 }
 

@@ -31,10 +31,12 @@ function listResumedWork(
   }));
 }
 
+/** The app detects a change to the task or to its enrollments by the task's `updatedAt`. */
 function writeTask(
   { database, transaction }: GroupTransactionContext,
   storedTask: Task | null,
   task: Task,
+  changes: EnrollmentChange[],
 ): void {
   const reference = database.tasks.doc(task.id);
   const updatedAt = Date.now();
@@ -45,7 +47,7 @@ function writeTask(
   const changedEntries = Object.entries(task).filter(
     ([name, value]) => !isDeepStrictEqual(value, storedTask[name as keyof Task]),
   );
-  if (changedEntries.length > 0) {
+  if (changedEntries.length > 0 || changes.length > 0) {
     updateDocument(transaction, reference, { ...Object.fromEntries(changedEntries), updatedAt });
   }
 }
@@ -105,7 +107,7 @@ export function saveTask(
   const allChanges = [...listResumedWork(context, previousTask, editedTask), ...changes];
   const task = applyEnrollmentChanges(editedTask, allChanges, context.now);
 
-  writeTask(context, storedTask, task);
+  writeTask(context, storedTask, task, allChanges);
   writeEnrollments(context, previousTask, task, allChanges);
   for (const change of listTaskStatisticsChanges(previousTask, task)) {
     incrementStatistics(context, change);

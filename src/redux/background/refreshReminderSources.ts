@@ -1,5 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
-import { buildMyRemindersQuery } from '../../queries/reminderQueries';
+import {
+  buildLastUpdatedSeriesQuery,
+  buildLastUpdatedTaskQuery,
+  buildMyRemindersQuery,
+} from '../../queries/reminderQueries';
+import { buildActiveSeriesQuery } from '../../queries/seriesQueries';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
 import { selectQueryDocuments } from '../queryCache/queryCacheSelectors';
 import {
@@ -7,7 +12,7 @@ import {
   queryResultReceived,
   queryResultsRemoved,
 } from '../queryCache/queryCacheSlice';
-import { getGroupQuery, listChangeQueries, selectTargetQueries } from '../reminders/sourceQueries';
+import { getGroupQuery, selectTargetQueries } from '../reminders/sourceQueries';
 import { listWorkQueries } from '../reminders/targetSelectors';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk, RootState } from '../store';
@@ -33,15 +38,21 @@ export function refreshReminderSources(groupId: string): AppThunk<Promise<void>>
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     const listQueries = [...listWorkQueries(groupId, userId), buildMyRemindersQuery(userId)];
-    const changeQueries = listChangeQueries(groupId);
-    const getResults = (queries: QueryDefinition[]): unknown[] =>
-      queries.map(query => selectQueryDocuments(getState(), getQueryKey(query)));
+    const taskQuery = buildLastUpdatedTaskQuery(groupId);
+    const seriesQuery = buildLastUpdatedSeriesQuery(groupId);
+    const changeQueries = [taskQuery, seriesQuery];
+    const getResult = (query: QueryDefinition): unknown[] | undefined =>
+      selectQueryDocuments(getState(), getQueryKey(query));
 
-    const previousResults = getResults(changeQueries);
+    const previousTasks = getResult(taskQuery);
+    // The foreground does not listen to `seriesQuery`, since the list has every unended series.
+    const knownSeries = [seriesQuery, buildActiveSeriesQuery(groupId)].flatMap(getResult);
     await dispatch(loadQueries(changeQueries));
+    const lastSeries = getResult(seriesQuery)?.[0];
     const areListsCurrent =
-      isDeepEqual(getResults(changeQueries), previousResults) &&
-      !getResults(listQueries).includes(undefined);
+      isDeepEqual(getResult(taskQuery), previousTasks) &&
+      (!lastSeries || knownSeries.some(series => isDeepEqual(series, lastSeries))) &&
+      listQueries.every(getResult);
     if (areListsCurrent) {
       const queries = selectDocumentQueries(getState(), groupId).slice(0, MAX_RECHECKED_DOCUMENTS);
       return dispatch(loadQueries(queries));

@@ -15,7 +15,9 @@ import {
   REMINDERS_QUERY,
   REWARD,
   REWARD_TARGET,
+  SERIES,
   setProfile,
+  setSeries,
   setTasks,
   TASK,
   TASK_TARGET,
@@ -28,6 +30,7 @@ import {
   buildLastUpdatedSeriesQuery,
   buildLastUpdatedTaskQuery,
 } from '../../queries/reminderQueries';
+import { buildActiveSeriesQuery } from '../../queries/seriesQueries';
 import { enqueueEntry } from '../outbox/enqueueEntry';
 import { subscribeToQuery } from '../queryCache/querySubscriptions';
 import { exportToCalendar } from '../reminders/calendarExportThunks';
@@ -152,6 +155,36 @@ describe('with 10 tasks, 5 reward reminders and nothing new', () => {
     await runHeadlessRefresh();
 
     expect(listTriggerTimes(services)).toContain(expiresAt - HOUR_MS);
+  });
+});
+
+describe('with a series', () => {
+  const ACTIVE_SERIES_QUERY = buildActiveSeriesQuery('group-1');
+
+  function updateSeries(series) {
+    setSeries(services, [series]);
+    services.database.setQueryResult(buildLastUpdatedSeriesQuery('group-1'), [series]);
+  }
+
+  async function listRefreshQueries() {
+    services.database.listenToQuery.mockClear();
+    await runHeadlessRefresh();
+    return services.database.listenToQuery.mock.calls.map(([query]) => query);
+  }
+
+  beforeEach(async () => {
+    updateSeries(SERIES);
+    await openAndCloseApp();
+  });
+
+  it('does not read the series again while it is unchanged', async () => {
+    expect(await listRefreshQueries()).not.toContainEqual(ACTIVE_SERIES_QUERY);
+  });
+
+  it.each(['paused', 'ended'])('reads the series again after it was %s', async status => {
+    updateSeries({ ...SERIES, status });
+
+    expect(await listRefreshQueries()).toContainEqual(ACTIVE_SERIES_QUERY);
   });
 });
 

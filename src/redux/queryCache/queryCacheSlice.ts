@@ -10,6 +10,8 @@ export interface QueryResult {
   receivedAt: number;
   /** Set on a stored copy that lacks some of the documents. */
   isPartial?: boolean;
+  /** For an `isTaskDependent` query: the result includes the task changes up to this `updatedAt`. */
+  tasksUpdatedAt?: number;
 }
 
 export function getQueryKey(query: QueryDefinition): string {
@@ -31,6 +33,12 @@ export const queryCacheSlice = createSlice({
       queryCacheAdapter.setOne(state, result);
       state.listenerStates[result.id] = 'live';
     },
+    queryResultConfirmed(
+      state,
+      { payload: { id, ...changes } }: PayloadAction<Pick<QueryResult, 'id' | 'tasksUpdatedAt'>>,
+    ) {
+      queryCacheAdapter.updateOne(state, { id, changes });
+    },
     listenerFailed(
       state,
       { payload }: PayloadAction<{ queryKey: string; failure: ListenerFailure }>,
@@ -44,5 +52,10 @@ export const queryCacheSlice = createSlice({
   },
 });
 
-export const { queryResultReceived, listenerFailed, listenerReset, queryResultsRemoved } =
-  queryCacheSlice.actions;
+export const {
+  queryResultReceived,
+  queryResultConfirmed,
+  listenerFailed,
+  listenerReset,
+  queryResultsRemoved,
+} = queryCacheSlice.actions;

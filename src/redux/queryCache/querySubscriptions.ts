@@ -12,6 +12,8 @@ export interface QuerySubscription {
   query: QueryDefinition;
   subscriberCount: number;
   failureCount: number;
+  /** True while the listener waits for a task change, see `canDeferListener`. */
+  isDeferred?: boolean;
   /** Stops the listener, or the timer that would restart it. */
   stopListener?: () => void;
   cancelIdleTimer?: () => void;

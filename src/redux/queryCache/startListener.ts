@@ -4,9 +4,15 @@ import { reportFailures } from '../../services/errorReporter/reportFailures';
 import { getRetryDelayMs } from '../common/timers';
 import type { AppThunk } from '../store';
 import { selectQueryResults } from './queryCacheSelectors';
-import { getQueryKey, listenerFailed, queryResultReceived } from './queryCacheSlice';
+import {
+  getQueryKey,
+  listenerFailed,
+  queryResultConfirmed,
+  queryResultReceived,
+} from './queryCacheSlice';
 import type { QuerySubscription } from './querySubscriptions';
 import { reuseUnchangedDocuments } from './reuseUnchangedDocuments';
+import { canDeferListener, getDependencyKey, selectTasksUpdatedAt } from './taskDependentQueries';
 
 /** Firestore retries without ever failing, so a listener counts as unreachable after this long. */
 const RESULT_TIMEOUT_MS = 10_000;
@@ -25,14 +31,33 @@ function storeQueryResult(query: QueryDefinition, documents: { id: string }[]): 
         documents: reuseUnchangedDocuments(previousDocuments, documents),
         // Strictly increasing, so that a clock set back cannot make an old result the newest.
         receivedAt: Math.max(Date.now(), latestReceivedAt + 1),
+        tasksUpdatedAt: selectTasksUpdatedAt(getState(), query),
       }),
     );
   };
 }
 
+/** After a result for `queryKey`, confirms its live dependents and starts the outdated ones. */
+function updateDependentQueries(queryKey: string): AppThunk {
+  return (dispatch, getState, { subscriptions }) => {
+    for (const [id, subscription] of subscriptions) {
+      const { query, isDeferred } = subscription;
+      if (getDependencyKey(query) !== queryKey) {
+        continue;
+      }
+      if (isDeferred) {
+        dispatch(startListener(subscription));
+      } else if (getState().queryCache.listenerStates[id] === 'live') {
+        const tasksUpdatedAt = selectTasksUpdatedAt(getState(), query);
+        dispatch(queryResultConfirmed({ id, tasksUpdatedAt }));
+      }
+    }
+  };
+}
+
 /** Starts or restarts the listener of `subscription`. After an error it restarts with backoff. */
 export function startListener(subscription: QuerySubscription): AppThunk {
-  return (dispatch, _getState, { services, startTimer }) => {
+  return (dispatch, getState, { services, startTimer }) => {
     const { query } = subscription;
     const queryKey = getQueryKey(query);
     let cancelTimeout: (() => void) | undefined;
@@ -52,6 +77,7 @@ export function startListener(subscription: QuerySubscription): AppThunk {
       stopTimeout();
       subscription.failureCount = 0;
       dispatch(storeQueryResult(query, documents));
+      dispatch(updateDependentQueries(queryKey));
     }
 
     function handleError(error: DomainError): void {
@@ -71,6 +97,12 @@ export function startListener(subscription: QuerySubscription): AppThunk {
     }
 
     subscription.stopListener?.();
+    // Only a result clears the state of a failed listener, so its retry is never deferred.
+    const hasListenerState = getState().queryCache.listenerStates[queryKey] !== undefined;
+    subscription.isDeferred = !hasListenerState && dispatch(canDeferListener(query));
+    if (subscription.isDeferred) {
+      return;
+    }
     startTimeout();
     const unsubscribe = services.database.listenToQuery(
       query,

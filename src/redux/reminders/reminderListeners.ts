@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { buildLastUpdatedTaskQuery } from '../../queries/reminderQueries';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
 import { appActivated, selectHasBeenInForeground } from '../appState/appStateSlice';
 import { getRetryDelayMs } from '../common/timers';
@@ -10,16 +11,16 @@ import { reconcileDevice } from './reconcileDevice';
 import { selectNotificationPermission } from './reminderDeviceSlice';
 import { selectProfile, selectReminderEntries } from './reminderSelectors';
 import { notificationsReconciled, selectDeviceAccount } from './reminderStatusSlice';
-import { listChangeQueries, selectAreSourcesComplete, selectSourceQueries } from './sourceQueries';
+import { selectAreSourcesComplete, selectSourceQueries } from './sourceQueries';
 import { selectGroupIds, selectTargetSnapshot } from './targetSelectors';
 
 const MAX_SCHEDULING_RETRIES = 3;
 
-/** Includes the change queries, since a background run compares with their cached results. */
+/** Background runs and `isTaskDependent` queries detect changes by a group's last updated task. */
 function selectListenedQueries(state: RootState): QueryDefinition[] {
   return [
     ...selectSourceQueries(state, Date.now()),
-    ...selectGroupIds(state).flatMap(listChangeQueries),
+    ...selectGroupIds(state).map(buildLastUpdatedTaskQuery),
   ];
 }
 

@@ -1,11 +1,6 @@
 import { getTargetStatus, isTargetObsolete, type ReminderTarget } from '@tallystar/domain';
 import { buildMyMembershipsQuery } from '../../queries/groupQueries';
-import {
-  buildLastUpdatedSeriesQuery,
-  buildLastUpdatedTaskQuery,
-  buildMyRemindersQuery,
-  getTargetQuery,
-} from '../../queries/reminderQueries';
+import { buildMyRemindersQuery, getTargetQuery } from '../../queries/reminderQueries';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
 import { selectIsResultPartial, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
 import { getQueryKey } from '../queryCache/queryCacheSlice';
@@ -29,11 +24,6 @@ export function listAccountQueries(userId: string): QueryDefinition[] {
 
 export function getGroupQuery(groupId: string): QueryDefinition {
   return { collection: 'groups', groupId, documentId: groupId };
-}
-
-/** While the results of these are unchanged, so are those of `listWorkQueries`. */
-export function listChangeQueries(groupId: string): QueryDefinition[] {
-  return [buildLastUpdatedTaskQuery(groupId), buildLastUpdatedSeriesQuery(groupId)];
 }
 
 /**

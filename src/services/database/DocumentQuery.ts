@@ -28,6 +28,11 @@ export interface QueryDefinition<Name = CollectionName, Field = string> {
   limit?: number;
   /** For a query whose filters change over time: an older result is evicted once it is idle. */
   cacheLifetimeMs?: number;
+  /**
+   * The result changes only together with the `updatedAt` of one of the group's tasks. While the
+   * cached result is current, the listener is deferred until such a change.
+   */
+  isTaskDependent?: boolean;
 }
 
 export type DocumentQuery<Name extends CollectionName> = QueryDefinition<
