@@ -27,6 +27,7 @@ function buildCodePattern(codeLength: number, separator: string): string {
 /**
  * The code of `codeLength` characters in a pasted message or link. A word such as THURSDAY is a
  * valid code too, so a candidate ranks higher if it follows a label, and then if it has a digit.
+ * One with neither must be uppercase: a hyphenated one is preferred, then the first in the text.
  */
 export function findCode(pastedText: string, codeLength: number): string | undefined {
   const text = normalizeCodeText(pastedText);
@@ -38,11 +39,13 @@ export function findCode(pastedText: string, codeLength: number): string | undef
     `\\b(?:code|code is|enter)\\W+${buildCodePattern(codeLength, '[ -]?')}`,
   );
   const allCodes = listMatches(buildCodePattern(codeLength, '-?'));
+  const uppercaseCodes = allCodes.filter(code => code === code.toUpperCase()).reverse();
   return (
     labeledCodes.find(hasDigit) ??
     labeledCodes[0] ??
     allCodes.find(hasDigit) ??
-    allCodes.find(code => code === code.toUpperCase())
+    uppercaseCodes.find(code => code.includes('-')) ??
+    uppercaseCodes[0]
   );
 }
 
