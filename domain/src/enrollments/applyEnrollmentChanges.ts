@@ -15,5 +15,7 @@ function closeIfFullyApproved(task: Task, now: number): Task {
 export function applyEnrollmentChanges(task: Task, changes: EnrollmentChange[], now: number): Task {
   const changedTask = changes.reduce<Task>(moveEnrollee, task);
   const missCheckAt = changedTask.enrolledUserIds.length > 0 ? getMissTime(changedTask) : null;
-  return closeIfFullyApproved({ ...changedTask, missCheckAt }, now);
+  // An offer is taken by enrolling, which requires status=open.
+  const offeredUserIds = changedTask.status === 'open' ? changedTask.offeredUserIds : [];
+  return closeIfFullyApproved({ ...changedTask, missCheckAt, offeredUserIds }, now);
 }

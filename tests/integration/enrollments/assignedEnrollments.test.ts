@@ -78,6 +78,12 @@ describe('offered work', () => {
     expect(await listGroupNotifications(assignee, 'enrollmentOffered')).toEqual([]);
   });
 
+  it('is no longer announced once its task is closed', async () => {
+    await runAsCreator(assignee, 'closeTask');
+
+    expect(await listGroupNotifications(assignee, 'enrollmentOffered')).toEqual([]);
+  });
+
   it.each([
     ['cancels the offer', () => setOffer(false)],
     ['submits it', () => completeWork(assignee)],
