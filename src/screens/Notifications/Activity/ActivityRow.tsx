@@ -1,4 +1,8 @@
-import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
+import {
+  isMembershipEndNotification,
+  numberDuplicateNames,
+  type UserNotification,
+} from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
@@ -7,7 +11,9 @@ import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { formatClockTime, joinDetails } from '../../../format';
 import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
 import { useDocument } from '../../../hooks/data/useDocument';
+import { useQuery } from '../../../hooks/data/useQuery';
 import { useActorName } from '../../../hooks/notifications/useActorName';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ActivityRow.styles';
 
@@ -20,12 +26,13 @@ export const ActivityRow = memo(function ActivityRow({
   notification,
   onOpen,
 }: ActivityRowProps): ReactElement {
-  const { createdAt, type } = notification;
+  const { actorId, createdAt, type } = notification;
   const isUnread = !notification.read;
   const styles = useStyles(buildStyles);
   const groupId = isMembershipEndNotification(notification) ? null : notification.groupId;
   const { document: group } = useDocument('groups', groupId, groupId);
-  const actorName = useActorName(notification) ?? '…';
+  const members = useQuery(groupId && actorId ? buildActiveMembersQuery(groupId) : null);
+  const actorName = useActorName(notification, numberDuplicateNames(members.documents)) ?? '…';
   const { icon, tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[type];
   const sentence = getSentence(actorName, notification);
   const detail = getDetail?.(notification, actorName);

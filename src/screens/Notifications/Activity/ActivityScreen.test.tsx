@@ -5,6 +5,7 @@ import { buildNotification } from '../../../../tests/support/buildNotification';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
 import {
   buildNotificationsQuery,
   buildUnreadNotificationsQuery,
@@ -80,6 +81,21 @@ it('names the member who redeemed an individual reward', async () => {
   ]);
 
   expect(screen.getByText('Leo redeemed “Dishes”')).toBeOnTheScreen();
+});
+
+it('numbers an actor who shares a name with another member', async () => {
+  const services = createGroupServices();
+  services.database.setQueryResult(buildActiveMembersQuery('group-1'), [
+    buildMembership({ userId: 'user-2', displayName: 'Leo', colorIndex: 1 }),
+    buildMembership({ userId: 'user-3', displayName: 'Leo', colorIndex: 2 }),
+  ]);
+
+  await renderActivity(
+    [buildNotification({ type: 'submissionReceived', actorId: 'user-3' })],
+    services,
+  );
+
+  expect(screen.getByText('Leo (2) submitted “Dishes”')).toBeOnTheScreen();
 });
 
 describe('a row that is opened offline', () => {
