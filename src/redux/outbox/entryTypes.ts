@@ -132,11 +132,6 @@ export function getOrderingKey(content: OutboxContent): string {
   return getTypeDefinition(content).getOrderingKey(content);
 }
 
-/** True for the ticks, proof photos and enrollment commands of `taskId`. */
-export function isTaskWork(content: OutboxContent, taskId: string): boolean {
-  return getOrderingKey(content) === getEnrollmentKey({ taskId });
-}
-
 function getFieldKey(content: OutboxContent): string | undefined {
   return getTypeDefinition(content).optimistic?.getFieldKey(content);
 }

@@ -5,7 +5,6 @@ import { selectIsOnline } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { getOrderingKey, getTypeDefinition } from './entryTypes';
 import {
-  getEntryPhoto,
   hasEntryType,
   isCommandEntry,
   isEntryPending,
@@ -118,12 +117,5 @@ export function selectQueuedReadMarks(state: RootState): ReadMark[] {
 export function selectQueuedReadNotifications(state: RootState): NotificationVersion[] {
   return selectOverlayEntries(state, 'notificationsRead').flatMap(
     ({ content }) => content.notifications,
-  );
-}
-
-/** The photo files that must stay on the device. */
-export function selectOutboxFileNames(state: RootState): string[] {
-  return selectOutboxEntries(state).flatMap(
-    ({ content }) => getEntryPhoto(content)?.fileName ?? [],
   );
 }
