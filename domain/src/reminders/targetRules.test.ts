@@ -1,10 +1,5 @@
 import { buildTask } from '../../../tests/support/buildTask';
-import {
-  getTargetStatus,
-  getTargetTime,
-  isTargetExportable,
-  isTargetFinished,
-} from './targetRules';
+import { getTargetStatus, getTargetTime, isTargetFinished } from './targetRules';
 
 const NOW = 1000;
 const TASK = { status: 'open', deadline: 2000, enrolledUserIds: [], submittedUserIds: [] };
@@ -40,13 +35,6 @@ it.each([
   ['a cancelled redemption', { ...REDEMPTION, state: 'cancelled' }],
 ])('treats %s as finished', (_, target) => {
   expect(isTargetFinished(target, NOW)).toBe(true);
-});
-
-it.each([
-  ['task', { ...TASK, deadline: null }],
-  ['reward', { ...REWARD, expiresAt: null }],
-])('cannot export a %s without a date', (_, target) => {
-  expect(isTargetExportable(target, NOW)).toBe(false);
 });
 
 it('treats a task as finished for a user who missed it', () => {

@@ -48,11 +48,6 @@ export function isTargetFinished(target: TargetDocument, now: number): boolean {
   return target.state !== 'active' || isRewardExpired(target, now);
 }
 
-/** Only an exportable target counts toward the plan's calendar limit. */
-export function isTargetExportable(target: TargetDocument, now: number): boolean {
-  return getTargetTime(target) !== null && !isTargetFinished(target, now);
-}
-
 /** `submitted` becomes `pending` again when the work is rejected or retracted. */
 export type TargetStatus = 'pending' | 'submitted' | 'finished';
 
