@@ -25,7 +25,7 @@ import {
   guardMediaStore,
 } from './offlineSwitch';
 import { guardCalendar, guardPhotoPicker, guardScheduler } from './permissionSwitches';
-import { pollMissingEntitlement } from './pollMissingEntitlement';
+import { pollMissingDocuments } from './pollMissingDocuments';
 import { shiftMessageTimes } from './simulatedClock';
 import { trackListeners, type TrackedDatabase } from './trackListeners';
 
@@ -59,7 +59,7 @@ function createEmulatorServices(
     database: trackListeners(
       guardDatabase(
         flushAfterListenerErrors(
-          pollMissingEntitlement(shiftMessageTimes(services.database)),
+          pollMissingDocuments(shiftMessageTimes(services.database)),
           clients,
         ),
         clients.firestore,

@@ -34,16 +34,19 @@ export function findCode(pastedText: string, codeLength: number): string | undef
   const listMatches = (pattern: string): string[] =>
     [...text.matchAll(new RegExp(pattern, 'gi'))].map(([, code = '']) => code).reverse();
   const hasDigit = (code: string): boolean => /\d/.test(code);
+  const isUppercase = (code: string): boolean => code === code.toUpperCase();
 
   const labeledCodes = listMatches(
     `\\b(?:code|code is|enter)\\W+${buildCodePattern(codeLength, '[ -]?')}`,
   );
   const allCodes = listMatches(buildCodePattern(codeLength, '-?'));
-  const uppercaseCodes = allCodes.filter(code => code === code.toUpperCase()).reverse();
+  const uppercaseCodes = allCodes.filter(isUppercase).reverse();
+  const spacedCodes = listMatches(buildCodePattern(codeLength, ' ')).filter(isUppercase);
   return (
     labeledCodes.find(hasDigit) ??
     labeledCodes[0] ??
     allCodes.find(hasDigit) ??
+    spacedCodes.find(hasDigit) ??
     uppercaseCodes.find(code => code.includes('-')) ??
     uppercaseCodes[0]
   );

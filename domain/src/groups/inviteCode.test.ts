@@ -35,6 +35,7 @@ it.each([
   ['Code: K7MP-Q2XW', 'K7MPQ2XW'],
   ['the code is k7mp q2xw, see you', 'K7MPQ2XW'],
   ['K7MPQ2XW by THURSDAY', 'K7MPQ2XW'],
+  ['K7MP Q2XW by THURSDAY', 'K7MPQ2XW'],
   ['KHMPQZXW by THURSDAY', 'KHMPQZXW'],
   ['Join TEACHERS with KHMP-QZXW by THURSDAY', 'KHMPQZXW'],
   ['Open the app, tap Join by code and enter K7MPQ2XW by THURSDAY', 'K7MPQ2XW'],

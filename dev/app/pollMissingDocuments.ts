@@ -2,12 +2,13 @@ import type { CollectionName, Documents } from '@tallystar/domain';
 import type { DatabaseService } from '../../src/services/database/DatabaseService';
 
 const POLL_INTERVAL_MS = 2000;
+const POLLED_COLLECTIONS: CollectionName[] = ['entitlements', 'users'];
 
 /**
- * On the emulator, a listener to a missing entitlement can miss its creation when the same commit
- * changes a group. This restarts the listener until the document exists.
+ * On the emulator, a listener to a missing entitlement or profile can miss its creation. This
+ * restarts the listener until the document exists.
  */
-export function pollMissingEntitlement(database: DatabaseService): DatabaseService {
+export function pollMissingDocuments(database: DatabaseService): DatabaseService {
   return {
     ...database,
     listenToQuery(query, onResult, ...callbacks) {
@@ -21,7 +22,7 @@ export function pollMissingEntitlement(database: DatabaseService): DatabaseServi
 
       function handleResult(documents: Documents[CollectionName][]): void {
         clearTimeout(timer);
-        if (query.collection === 'entitlements' && documents.length === 0) {
+        if (POLLED_COLLECTIONS.includes(query.collection) && documents.length === 0) {
           timer = setTimeout(restartListener, POLL_INTERVAL_MS);
         }
         onResult(documents);
