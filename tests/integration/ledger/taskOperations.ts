@@ -58,8 +58,14 @@ export const TASK_OPERATIONS = {
         return false;
       }
       Object.assign(task, fields);
-      for (const enrollment of task.enrollments.filter(({ state }) => state === 'missed')) {
-        enrollment.state = enrollment.member.isActive ? 'enrolled' : 'withdrawn';
+      // The new deadline erases each miss, also one that undoing Mark done would restore.
+      for (const enrollment of task.enrollments) {
+        if (enrollment.state === 'missed') {
+          enrollment.state = enrollment.member.isActive ? 'enrolled' : 'withdrawn';
+        }
+        if (enrollment.stateBeforeApproval === 'missed') {
+          enrollment.stateBeforeApproval = 'enrolled';
+        }
       }
       return true;
     },

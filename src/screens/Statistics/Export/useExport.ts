@@ -30,7 +30,7 @@ export function useExport(input: ExportGroupDataInput): ExportAction {
   // An export, and its result on screen, end when the input changes or the screen closes.
   useEffect(() => cancel, [cancel, input.groupId, input.dataset, input.startAt, input.endAt]);
 
-  async function start(): Promise<void> {
+  async function startExport(): Promise<void> {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -58,5 +58,5 @@ export function useExport(input: ExportGroupDataInput): ExportAction {
     }
   }
 
-  return { state, start, cancel };
+  return { state, start: startExport, cancel };
 }

@@ -17,7 +17,7 @@ import { formatWeekdayInitial } from '../../../format/formatDays';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useStyles } from '../../../theme';
 import { CollapsibleRows } from './CollapsibleRows';
-import { DayBarLegend } from './DayCell';
+import { DayBarLegend } from './DayResultCell';
 import { listGridDays } from './gridDays';
 import { buildStyles } from './MemberGrid.styles';
 import { SummaryRow, TableRow } from './MemberGridRows';

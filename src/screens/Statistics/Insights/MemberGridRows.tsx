@@ -7,7 +7,7 @@ import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { formatDay } from '../../../format/formatDays';
 import { useAppTheme, useStyles } from '../../../theme';
-import { DayBar, DayCell } from './DayCell';
+import { DayBar, DayResultCell } from './DayResultCell';
 import { summarizeDays, type GridDay } from './gridDays';
 import { buildStyles } from './MemberGrid.styles';
 
@@ -46,7 +46,7 @@ export function TableRow({
             onPress={() => onOpen({ firstDay: gridDay.day, lastDay: gridDay.day })}
             style={styles.pressableCell}
           >
-            <DayCell day={gridDay} />
+            <DayResultCell day={gridDay} />
           </AppPressable>
         ))}
       </View>
@@ -65,7 +65,7 @@ export function SummaryRow({
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const summary = summarizeDays(days);
-  const Day = type === 'week' ? DayCell : DayBar;
+  const Day = type === 'week' ? DayResultCell : DayBar;
   return (
     <AppPressable
       aria-label={`${displayName}: ${summary}`}

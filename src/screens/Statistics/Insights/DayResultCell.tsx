@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { useAppTheme, useStyles } from '../../../theme';
-import { buildStyles } from './DayCell.styles';
+import { buildStyles } from './DayResultCell.styles';
 import type { GridDay } from './gridDays';
 
 const COUNT_TONES = {
@@ -32,7 +32,7 @@ function getVariant({ result, doneCount, isFuture }: GridDay): DayVariant {
 }
 
 /** One day of a week. */
-export function DayCell({ day }: { day: GridDay }): ReactElement {
+export function DayResultCell({ day }: { day: GridDay }): ReactElement {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles(buildStyles);
   const variant = getVariant(day);
