@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
+  '@noble',
   '@notifee',
   '@shopify/flash-list',
   'lucide-react-native',

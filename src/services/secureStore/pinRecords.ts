@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { PinFailures } from '@tallystar/domain';
 import * as z from 'zod/mini';
 import { createClientId } from '../common/createClientId';
@@ -22,7 +22,7 @@ function getPinKey(userId: string): string {
 
 // No hash is slow enough for 10,000 possible values. The secure store and the delay protect them.
 function hashPin(pin: string, salt: string): string {
-  return bytesToHex(sha256(`${salt}:${pin}`));
+  return bytesToHex(sha256(utf8ToBytes(`${salt}:${pin}`)));
 }
 
 export function buildPinRecord(pin: string, isAutoLockEnabled = true): PinRecord {
