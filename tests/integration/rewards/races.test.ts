@@ -13,9 +13,8 @@ import {
   runAs,
 } from './rewardFixtures';
 
-// A lock collision takes seconds in the emulator, so these tests overlap, each in its own group.
 describe('simultaneous commands', () => {
-  it.concurrent('accepts one of two 5-star redemptions on a balance of 5', async () => {
+  it('accepts one of two 5-star redemptions on a balance of 5', async () => {
     const { member, rewardId } = await createRewardFixture({ starBalances: [5], cost: 5 });
 
     const outcomes = await collectOutcomes([
@@ -27,7 +26,7 @@ describe('simultaneous commands', () => {
     expect(await listLedgerDeltas(member)).toEqual([5, -5]);
   });
 
-  it.concurrent('charges only one of two buyers of the last unit', async () => {
+  it('charges only one of two buyers of the last unit', async () => {
     const { members, rewardId } = await createRewardFixture({
       starBalances: [5, 5],
       cost: 5,
@@ -43,7 +42,7 @@ describe('simultaneous commands', () => {
     expect(await getBalance(members[outcomes.indexOf('OUT_OF_STOCK')])).toBe(5);
   });
 
-  it.concurrent('funds a 30-star reward once when 50 members each offer 10', async () => {
+  it('funds a 30-star reward once when 50 members each offer 10', async () => {
     const { group, admin, members, rewardId } = await createRewardFixture({
       starBalances: Array(49).fill(10),
       type: 'group',
@@ -66,7 +65,7 @@ describe('simultaneous commands', () => {
     expect(redemptions).toMatchObject([{ stars: 30 }]);
   });
 
-  it.concurrent('accepts 2 of 3 half contributions that reach separate instances', async () => {
+  it('accepts 2 of 3 half contributions that reach separate instances', async () => {
     const { group, members, rewardId } = await createRewardFixture({
       starBalances: [15, 15, 15],
       type: 'group',
@@ -81,7 +80,7 @@ describe('simultaneous commands', () => {
     await expectInvariants(group);
   });
 
-  it.concurrent.each([
+  it.each([
     ['expired', TOMORROW, () => expireRewards(database, TOMORROW)],
     ['archived', null, (admin, rewardId) => runAs(admin, 'archiveReward', { rewardId })],
   ])(
@@ -107,7 +106,7 @@ describe('simultaneous commands', () => {
     },
   );
 
-  it.concurrent.each(['fulfillRedemption', 'cancelRedemption'])(
+  it.each(['fulfillRedemption', 'cancelRedemption'])(
     'settles a redemption once when a cancellation races with %s',
     async name => {
       const { group, admin, member, rewardId } = await createRewardFixture({
