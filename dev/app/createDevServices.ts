@@ -59,7 +59,7 @@ function createEmulatorServices(
     database: trackListeners(
       guardDatabase(
         flushAfterListenerErrors(
-          pollMissingDocuments(shiftMessageTimes(services.database)),
+          pollMissingDocuments(shiftMessageTimes(services.database), clients.firestore),
           clients,
         ),
         clients.firestore,

@@ -1,35 +1,61 @@
-import type { CollectionName, Documents } from '@tallystar/domain';
+import { decodeTimeFields, type CollectionName, type Documents } from '@tallystar/domain';
+import { doc, runTransaction, type Firestore } from 'firebase/firestore';
 import type { DatabaseService } from '../../src/services/database/DatabaseService';
 
 const POLL_INTERVAL_MS = 2000;
 const POLLED_COLLECTIONS: CollectionName[] = ['entitlements', 'users'];
 
 /**
- * On the emulator, a listener to a missing entitlement or profile can miss its creation. This
- * restarts the listener until the document exists.
+ * On the emulator, a listener to a missing entitlement or profile can miss its creation. This polls
+ * for the document in a transaction, the only read that bypasses the listeners' stream.
  */
-export function pollMissingDocuments(database: DatabaseService): DatabaseService {
+export function pollMissingDocuments(
+  database: DatabaseService,
+  firestore: Firestore,
+): DatabaseService {
   return {
     ...database,
     listenToQuery(query, onResult, ...callbacks) {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      let stopListener = database.listenToQuery(query, handleResult, ...callbacks);
+      const { collection, documentId } = query;
+      if (!documentId || !POLLED_COLLECTIONS.includes(collection)) {
+        return database.listenToQuery(query, onResult, ...callbacks);
+      }
+      const reference = doc(firestore, collection, documentId);
+      let timer: ReturnType<typeof setInterval> | undefined;
 
-      function restartListener(): void {
-        stopListener();
-        stopListener = database.listenToQuery(query, handleResult, ...callbacks);
+      function stopPolling(): void {
+        clearInterval(timer);
+        timer = undefined;
       }
 
-      function handleResult(documents: Documents[CollectionName][]): void {
-        clearTimeout(timer);
-        if (POLLED_COLLECTIONS.includes(query.collection) && documents.length === 0) {
-          timer = setTimeout(restartListener, POLL_INTERVAL_MS);
+      async function pollDocument(): Promise<void> {
+        const snapshot = await runTransaction(
+          firestore,
+          transaction => transaction.get(reference),
+          { maxAttempts: 1 },
+        );
+        if (snapshot.exists() && timer) {
+          stopPolling();
+          onResult([
+            { ...decodeTimeFields(snapshot.data()), id: snapshot.id } as Documents[CollectionName],
+          ]);
         }
-        onResult(documents);
       }
 
+      const stopListener = database.listenToQuery(
+        query,
+        documents => {
+          stopPolling();
+          if (documents.length === 0) {
+            // The listener reports any lasting error.
+            timer = setInterval(() => Promise.allSettled([pollDocument()]), POLL_INTERVAL_MS);
+          }
+          onResult(documents);
+        },
+        ...callbacks,
+      );
       return () => {
-        clearTimeout(timer);
+        stopPolling();
         stopListener();
       };
     },
