@@ -27,8 +27,8 @@ export function getTimeAt(dayIndex, clockTime = '18:00') {
   return Date.parse(`${getDayAt(dayIndex)}T${clockTime}Z`);
 }
 
-export function runAsUser(fixture, userId, name, input = {}) {
-  return runCommand(userId, name, { ...fixture, ...input }, { now: fixture.now });
+export function runAsUser({ groupId, taskId, seriesId, now }, userId, name, input = {}) {
+  return runCommand(userId, name, { groupId, taskId, seriesId, ...input }, { now });
 }
 
 export function runAsAdmin(fixture, name, input = {}) {
