@@ -16,7 +16,7 @@ afterEach(deleteAllTasks);
 /** The fixture is also the input of a decision on member 0's first submission. */
 async function createDecisionFixture(mode, memberCount) {
   const fixture = await createAssignedFixture(mode, memberCount, { isDueDayOnly: true });
-  return { ...fixture, userId: fixture.userIds[0], submissionNumber: 1 };
+  return { ...fixture, userId: fixture.userIds[0] };
 }
 
 describe('missed work that was marked done', () => {
@@ -34,7 +34,7 @@ describe('missed work that was marked done', () => {
     await approveWork(fixture, fixture.userId);
     await changeTask(fixture);
 
-    await runAsAdmin(fixture, 'revokeApproval');
+    await runAsAdmin(fixture, 'revokeApproval', { userId: fixture.userId, submissionNumber: 1 });
 
     expect(await getEnrollment(fixture)).toMatchObject({ state: expectedState });
   });
@@ -45,7 +45,11 @@ it("passes a former member's turn on when their submission is rejected", async (
   await runAsUser(fixture, fixture.userId, 'completeTask');
   await runAsUser(fixture, fixture.userId, 'leaveGroup');
 
-  await runAsAdmin(fixture, 'rejectEnrollment', { reason: 'blurry' });
+  await runAsAdmin(fixture, 'rejectEnrollment', {
+    userId: fixture.userId,
+    submissionNumber: 1,
+    reason: 'blurry',
+  });
   await runJobsAt(fixture, getTimeAt(0));
 
   expect(await listEnrolleeIndexes(fixture)).toEqual([[1], [2]]);
