@@ -111,12 +111,12 @@ test('acceptance 12: two messages sent offline arrive in order after reconnectin
   const senderPage = await openChat(await openApp(channel.memberId), channel);
   const readerPage = await openChat(await openApp(channel.creatorId), channel);
   await expect(getVisibleText(readerPage, 'No messages yet')).toBeVisible();
-  await senderPage.context().setOffline(true);
+  await setOffline(senderPage, true);
   await submitText(senderPage, 'First');
   await submitText(senderPage, 'Second');
   await expect(getVisibleText(senderPage, 'Offline · 2 messages will send later')).toBeVisible();
 
-  await senderPage.context().setOffline(false);
+  await setOffline(senderPage, false);
 
   await expect.poll(() => listVisibleTexts(readerPage)).toEqual(['First', 'Second']);
 });
