@@ -4,6 +4,7 @@ import { DEV_PROJECT_ID, PREVIEW_URL } from '../emulatorConfig';
 import { connectEmulatorBackend } from '../seed/emulatorBackend';
 import { seedIfEmpty } from '../seed/seedDemoData';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../seed/testLogins';
+import { restoreSessions } from './restoreSessions';
 import { runScript } from './runScript';
 import { getLogPath, runWithServers, type Server } from './runWithServers';
 import { EMULATORS, FUNCTIONS_BUILD_COMMAND, METRO, SMTP_SERVER } from './servers';
@@ -45,6 +46,7 @@ Ctrl-C stops everything and saves the data in ${DATA_DIRECTORY}. Delete that dir
 void runScript(() =>
   runWithServers(SERVERS, async () => {
     const backend = connectEmulatorBackend(DEV_PROJECT_ID);
+    await restoreSessions(backend.auth);
     console.log('Checking the format of the saved data');
     await runMigration(backend.database);
     await seedIfEmpty(backend, Date.now());
