@@ -1,10 +1,7 @@
 import type { Membership, UserNotification } from '@tallystar/domain';
 
 /** How a notification names `actor`, the membership of its `actorId`. */
-export function getActorName(
-  { type }: UserNotification,
-  actor: Membership | null | undefined,
-): string {
+export function getActorName({ type }: UserNotification, actor: Membership | null): string {
   if (!actor) {
     return 'Someone';
   }

@@ -124,6 +124,11 @@ export function waitForReconciler() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
+export function emitTaskChange(services, changes) {
+  setTasks(services, [{ ...TASK, ...changes }]);
+  return waitForReconciler();
+}
+
 /** Opens a session in the foreground, with no component. */
 export async function openReminderSession(services, user) {
   await setAppState('active');
@@ -144,8 +149,14 @@ export function enterForeground() {
   return setAppState('active');
 }
 
-export function listTriggerTimes({ notificationScheduler }) {
-  return [...notificationScheduler.notifications.values()].map(({ triggerAt }) => triggerAt).sort();
+export function listScheduledNotifications({ notificationScheduler }) {
+  return [...notificationScheduler.notifications.values()];
+}
+
+export function listTriggerTimes(services) {
+  return listScheduledNotifications(services)
+    .map(({ triggerAt }) => triggerAt)
+    .sort();
 }
 
 export function listEventTimes({ calendar }) {

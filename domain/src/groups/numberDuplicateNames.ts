@@ -13,3 +13,10 @@ export function numberDuplicateNames(members: Membership[]): Membership[] {
       : member;
   });
 }
+
+/** `member` as `numberDuplicateNames` names them. `activeMembers` may predate their joining. */
+export function numberMemberName(member: Membership, activeMembers: Membership[]): Membership {
+  const otherMembers = activeMembers.filter(({ id }) => id !== member.id);
+  const members = member.status === 'active' ? [...otherMembers, member] : otherMembers;
+  return numberDuplicateNames(members).find(({ id }) => id === member.id) ?? member;
+}

@@ -1,6 +1,6 @@
 import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { useCallback } from 'react';
-import { NOTIFICATION_PRESENTATIONS } from '../../format/notificationPresentations';
+import { NOTIFICATION_PRESENTATIONS } from '../../format/notifications';
 import { markNotificationsRead } from '../../redux/notifications/markNotificationsRead';
 import { pushRoute } from '../../routes/pushRoute';
 import { reportFailures } from '../../services/errorReporter/reportFailures';

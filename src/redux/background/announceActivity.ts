@@ -1,7 +1,11 @@
-import { getMembershipId, NOTIFICATION_CATEGORIES, type UserNotification } from '@tallystar/domain';
+import {
+  isMembershipEndNotification,
+  NOTIFICATION_CATEGORIES,
+  type UserNotification,
+} from '@tallystar/domain';
 import { joinDetails } from '../../format';
 import { getActorName } from '../../format/getActorName';
-import { NOTIFICATION_PRESENTATIONS } from '../../format/notificationPresentations';
+import { NOTIFICATION_PRESENTATIONS } from '../../format/notifications';
 import { buildNewNotificationsQuery } from '../../queries/notificationQueries';
 import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
 import { getQueryKey, queryResultsRemoved } from '../queryCache/queryCacheSlice';
@@ -16,8 +20,9 @@ import {
   MAX_ANNOUNCEMENT_LINES,
   type Announcement,
 } from './displayAnnouncement';
-import { getMemberQuery, loadMissingDocuments } from './loadMissingDocuments';
+import { loadMissingDocuments } from './loadMissingDocuments';
 import { loadQueries } from './loadQueries';
+import { listMemberNameQueries, selectNumberedMember } from './memberNames';
 
 function selectShouldAnnounce(state: RootState, { type, actorId }: UserNotification): boolean {
   const { mutedCategories = [], blockedUserIds = [] } = selectProfile(state) ?? {};
@@ -30,9 +35,7 @@ function selectShouldAnnounce(state: RootState, { type, actorId }: UserNotificat
 
 function selectActorName(state: RootState, notification: UserNotification): string {
   const { groupId, actorId } = notification;
-  const actor = actorId
-    ? selectCachedDocument(state, 'memberships', getMembershipId(groupId, actorId))
-    : null;
+  const actor = actorId ? selectNumberedMember(state, groupId, actorId) : null;
   return getActorName(notification, actor);
 }
 
@@ -93,7 +96,10 @@ export function announceActivity(): AppThunk<Promise<void>> {
     if (newest) {
       const actorQueries = notifications
         .slice(0, MAX_ANNOUNCEMENT_LINES)
-        .flatMap(({ groupId, actorId }) => (actorId ? getMemberQuery(groupId, actorId) : []));
+        .filter(notification => !isMembershipEndNotification(notification))
+        .flatMap(({ groupId, actorId }) =>
+          actorId ? listMemberNameQueries(groupId, actorId) : [],
+        );
       await dispatch(loadMissingDocuments(actorQueries));
       const content =
         notifications.length === 1

@@ -1,12 +1,7 @@
-import {
-  getMembershipId,
-  isIncomingMessage,
-  isMessageRead,
-  mergeMessages,
-  type Message,
-} from '@tallystar/domain';
+import { isIncomingMessage, isMessageRead, mergeMessages, type Message } from '@tallystar/domain';
 import { joinDetails } from '../../format';
 import { buildNewMessagesQuery, buildReadMarksQuery } from '../../queries/chatQueries';
+import type { QueryDefinition } from '../../services/database/DocumentQuery';
 import { selectReadTimes, selectReceivedTime, selectUnreadMessages } from '../chat/chatSelectors';
 import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
 import { selectProfile } from '../reminders/reminderSelectors';
@@ -19,14 +14,11 @@ import {
   MAX_ANNOUNCEMENT_LINES,
   type Announcement,
 } from './displayAnnouncement';
-import {
-  getMemberQuery,
-  loadMissingDocuments,
-  type SingleDocumentQuery,
-} from './loadMissingDocuments';
+import { loadMissingDocuments } from './loadMissingDocuments';
 import { loadQueries } from './loadQueries';
+import { listMemberNameQueries, selectNumberedMember } from './memberNames';
 
-function getChannelQuery({ groupId, channelType, channelId }: Message): SingleDocumentQuery {
+function getChannelQuery({ groupId, channelType, channelId }: Message): QueryDefinition {
   return {
     collection: channelType === 'group' ? 'groups' : 'tasks',
     groupId,
@@ -35,7 +27,7 @@ function getChannelQuery({ groupId, channelType, channelId }: Message): SingleDo
 }
 
 function selectMessageLine(state: RootState, { groupId, senderId, text }: Message): string {
-  const sender = selectCachedDocument(state, 'memberships', getMembershipId(groupId, senderId));
+  const sender = selectNumberedMember(state, groupId, senderId);
   return `${sender?.displayName || 'Someone'}: ${text || '📷 Photo'}`;
 }
 
@@ -72,7 +64,7 @@ function announceChannel(messages: Message[]): AppThunk<Promise<void>> {
     }
     const senderQueries = messages
       .slice(0, MAX_ANNOUNCEMENT_LINES)
-      .map(({ groupId, senderId }) => getMemberQuery(groupId, senderId));
+      .flatMap(({ groupId, senderId }) => listMemberNameQueries(groupId, senderId));
     await dispatch(loadMissingDocuments([getChannelQuery(newest), ...senderQueries]));
     await dispatch(displayAnnouncement(buildAnnouncement(getState(), newest, messages), 'chat'));
   };

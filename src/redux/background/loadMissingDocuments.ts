@@ -1,23 +1,22 @@
-import { getMembershipId } from '@tallystar/domain';
 import type { QueryDefinition } from '../../services/database/DocumentQuery';
 import { reportFailures } from '../../services/errorReporter/reportFailures';
-import { selectCachedDocument } from '../queryCache/queryCacheSelectors';
-import type { AppThunk } from '../store';
+import { selectCachedDocument, selectQueryDocuments } from '../queryCache/queryCacheSelectors';
+import { getQueryKey } from '../queryCache/queryCacheSlice';
+import type { AppThunk, RootState } from '../store';
 import { loadQueries } from './loadQueries';
 
-export type SingleDocumentQuery = QueryDefinition & { documentId: string };
-
-export function getMemberQuery(groupId: string, userId: string): SingleDocumentQuery {
-  return { collection: 'memberships', groupId, documentId: getMembershipId(groupId, userId) };
+function selectIsCached(state: RootState, query: QueryDefinition): boolean {
+  const result =
+    query.documentId === undefined
+      ? selectQueryDocuments(state, getQueryKey(query))
+      : selectCachedDocument(state, query.collection, query.documentId);
+  return result !== undefined;
 }
 
-/** Loads the documents that no cached result has. Never rejects: they only provide names. */
-export function loadMissingDocuments(queries: SingleDocumentQuery[]): AppThunk<Promise<void>> {
+/** Loads those of `queries` that the cache cannot answer. Never rejects: they only provide names. */
+export function loadMissingDocuments(queries: QueryDefinition[]): AppThunk<Promise<void>> {
   return (dispatch, getState, { services }) => {
-    const missingQueries = queries.filter(
-      ({ collection, documentId }) =>
-        selectCachedDocument(getState(), collection, documentId) === undefined,
-    );
+    const missingQueries = queries.filter(query => !selectIsCached(getState(), query));
     return reportFailures(services.errorReporter, 'loadMissingDocuments', [
       dispatch(loadQueries(missingQueries)),
     ]);

@@ -1,6 +1,7 @@
 import { DAY_MS, DomainError } from '@tallystar/domain';
 import {
   createReminderServices,
+  emitTaskChange,
   enterForeground,
   FULFILLMENT_TARGET,
   listEventTimes,
@@ -38,11 +39,6 @@ async function simulateSignOut({ services: { storage, calendar }, close }) {
   close();
   await eraseUserKeys(storage, 'user-1');
   return createTestServices({ storage, calendar });
-}
-
-function emitTaskChange(services, changes) {
-  setTasks(services, [{ ...TASK, ...changes }]);
-  return waitForReconciler();
 }
 
 function listCommandNames(services) {
@@ -182,7 +178,7 @@ describe('a series', () => {
     expect(listEventTimes(services)).toEqual([TASK.deadline, LEOS_DATE.deadline]);
   });
 
-  it('gets its events back after a pause', async () => {
+  it('recreates its events after a pause', async () => {
     const services = await openExportedSeries();
     setTasks(services, []);
     await emitSeriesChange(services, { status: 'paused', upcomingDates: [] });
@@ -230,7 +226,7 @@ describe('a later session', () => {
     expect(listEventTimes(services)).toEqual([MOVED_DEADLINE]);
   });
 
-  it("leaves another user's event alone", async () => {
+  it("does not change another user's event", async () => {
     const services = await simulateSignOut(await openExportedTask());
     services.database.setQueryResult(buildMyMembershipsQuery('user-3'), []);
 

@@ -1,6 +1,6 @@
 import type { UserNotification } from '@tallystar/domain';
 import { useEffect, useEffectEvent } from 'react';
-import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
+import { NOTIFICATION_PRESENTATIONS } from '../../../format/notifications';
 import { useActorName } from '../../../hooks/notifications/useActorName';
 import { useOpenNotification } from '../../../hooks/notifications/useOpenNotification';
 import { showToast } from '../../../toast/showToast';

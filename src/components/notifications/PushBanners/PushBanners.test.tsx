@@ -147,6 +147,17 @@ it("waits for a new member's name", async () => {
   expect(screen.getByTestId('toast')).toHaveTextContent('Noor joined Home');
 });
 
+it('numbers a new member whose name another member has', async () => {
+  services.database.setDocument(
+    'memberships',
+    buildMembership({ userId: 'user-3', displayName: 'Leo', colorIndex: 2 }),
+  );
+
+  await renderBanner({ type: 'memberJoined', actorId: 'user-3', title: 'Home' });
+
+  expect(screen.getByTestId('toast')).toHaveTextContent('Leo (2) joined Home');
+});
+
 it('opens the subject of a tapped banner', async () => {
   const { navigationActions } = await renderBanner({ subjectId: 'task-1' });
 

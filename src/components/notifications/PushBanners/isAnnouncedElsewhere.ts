@@ -1,5 +1,5 @@
 import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
-import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
+import { NOTIFICATION_PRESENTATIONS } from '../../../format/notifications';
 import { rootNavigationRef } from '../../../routes/navigationRef';
 import { isTopRoute } from '../../../routes/pushRoute';
 

@@ -1,19 +1,13 @@
-import {
-  isMembershipEndNotification,
-  numberDuplicateNames,
-  type UserNotification,
-} from '@tallystar/domain';
+import { isMembershipEndNotification, type UserNotification } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../../../components/ui/AppPressable/AppPressable';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { formatClockTime, joinDetails } from '../../../format';
-import { NOTIFICATION_PRESENTATIONS } from '../../../format/notificationPresentations';
+import { NOTIFICATION_PRESENTATIONS } from '../../../format/notifications';
 import { useDocument } from '../../../hooks/data/useDocument';
-import { useQuery } from '../../../hooks/data/useQuery';
 import { useActorName } from '../../../hooks/notifications/useActorName';
-import { buildActiveMembersQuery } from '../../../queries/groupQueries';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './ActivityRow.styles';
 
@@ -26,13 +20,12 @@ export const ActivityRow = memo(function ActivityRow({
   notification,
   onOpen,
 }: ActivityRowProps): ReactElement {
-  const { actorId, createdAt, type } = notification;
+  const { createdAt, type } = notification;
   const isUnread = !notification.read;
   const styles = useStyles(buildStyles);
   const groupId = isMembershipEndNotification(notification) ? null : notification.groupId;
   const { document: group } = useDocument('groups', groupId, groupId);
-  const members = useQuery(groupId && actorId ? buildActiveMembersQuery(groupId) : null);
-  const actorName = useActorName(notification, numberDuplicateNames(members.documents)) ?? '…';
+  const actorName = useActorName(notification) ?? '…';
   const { icon, tone, getSentence, getDetail } = NOTIFICATION_PRESENTATIONS[type];
   const sentence = getSentence(actorName, notification);
   const detail = getDetail?.(notification, actorName);
