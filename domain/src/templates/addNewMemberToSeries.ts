@@ -1,21 +1,76 @@
-import { setSeriesAssignment, type SeriesState } from '../series';
-import { isSameAssignment } from '../tasks';
+import { consumeTurn, setSeriesAssignment, type SeriesState } from '../series';
+import {
+  enrollPresentUsers,
+  isAvailable,
+  isSameAssignment,
+  releaseEnrollees,
+  type Assignment,
+  type AvailabilityContext,
+} from '../tasks';
 
-/** Gives `userId` the last turn of a rotation with `includesNewMembers`. The current turn stays. */
-export function addNewMemberToSeries(state: SeriesState, userId: string): SeriesState {
-  const { series, currentTask } = state;
-  if (
-    !series.includesNewMembers ||
-    series.assignment?.mode !== 'rotation' ||
-    series.assignment.userIds.includes(userId)
-  ) {
-    return state;
+/** Work that is due today stays with its holder, who may have started it. */
+function isCurrentTaskTransferable({ series, currentTask }: SeriesState, now: number): boolean {
+  const { status, assignment, enrolledUserIds, dueDayStartAt } = currentTask;
+  return (
+    status === 'open' &&
+    isSameAssignment(series.assignment, assignment) &&
+    enrolledUserIds[0] === series.turnUserId &&
+    now < (dueDayStartAt ?? 0)
+  );
+}
+
+/** Makes the current turn that of `userId`, together with its work where that can be transferred. */
+function transferCurrentTurn(
+  { group, now }: AvailabilityContext,
+  state: SeriesState,
+  userId: string,
+): SeriesState {
+  const { currentTask } = state;
+  const series = consumeTurn(state.series, [userId]);
+  if (!isCurrentTaskTransferable(state, now) || !isAvailable(group, userId, currentTask.dueDay)) {
+    return { series, currentTask };
   }
-  const assignment = { ...series.assignment, userIds: [...series.assignment.userIds, userId] };
+  const releasedTask = releaseEnrollees(currentTask, currentTask.enrolledUserIds);
+  return { series, currentTask: enrollPresentUsers(releasedTask, [userId], group) };
+}
+
+function replaceAssignment(
+  { series, currentTask }: SeriesState,
+  assignment: Assignment,
+): SeriesState {
   return {
     series: setSeriesAssignment(series, assignment),
     currentTask: isSameAssignment(series.assignment, currentTask.assignment)
       ? { ...currentTask, assignment }
       : currentTask,
   };
+}
+
+/**
+ * Adds `userId` to a rotation with `includesNewMembers`, in join order. The rotation moves on to
+ * them if `rotationOffset` selects them, as it would have if they had joined before the setup.
+ */
+export function addNewMemberToSeries(
+  context: AvailabilityContext,
+  state: SeriesState,
+  userId: string,
+  rotationOffset: number,
+): SeriesState {
+  const { memberIds } = context.group;
+  const { includesNewMembers, assignment } = state.series;
+  const isNewMember = memberIds.includes(userId) && !assignment?.userIds.includes(userId);
+  if (!includesNewMembers || assignment?.mode !== 'rotation' || !isNewMember) {
+    return state;
+  }
+
+  const userIds = memberIds.filter(id => id === userId || assignment.userIds.includes(id));
+  const result = replaceAssignment(state, { ...assignment, userIds });
+  const rotationIndex = rotationOffset % userIds.length;
+  if (userIds[rotationIndex] !== userId) {
+    return result;
+  }
+  // A skipped occurrence uses no turn, so `userId` gets the next one.
+  return result.series.turnUserId === null
+    ? { ...result, series: { ...result.series, rotationIndex } }
+    : transferCurrentTurn(context, result, userId);
 }

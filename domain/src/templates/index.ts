@@ -2,6 +2,7 @@ export * from './addNewMemberToSeries';
 export * from './buildTaskFromTemplate';
 export * from './groupSetup';
 export * from './rewardTemplateCatalog';
+export * from './rotationOffset';
 export * from './setupTasks';
 export * from './suggestTaskEmoji';
 export * from './taskTemplateCatalog';

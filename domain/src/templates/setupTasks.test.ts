@@ -1,6 +1,7 @@
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildMembership } from '../../../tests/support/buildMembership';
 import { addTaskSchema, findAssignmentError } from '../tasks';
+import { staggerRotations } from './rotationOffset';
 import { listSetupTasks } from './setupTasks';
 
 const CONTEXT = {
@@ -55,11 +56,30 @@ describe('flatShare', () => {
       approvalRequired: false,
     });
   });
+});
 
-  it('starts consecutive tasks with different members', () => {
-    const tasks = listSetupTasks('flatShare', CONTEXT).slice(0, 3);
+describe('staggerRotations', () => {
+  const findFlatTask = title => findTask('flatShare', title);
 
-    expect(tasks.map(({ assignment }) => assignment.userIds[0])).toEqual(CONTEXT.group.memberIds);
+  function listFirstAssigneeIds(titles, existingTitles = []) {
+    const tasks = staggerRotations(titles.map(findFlatTask), existingTitles.map(findFlatTask));
+    return tasks.map(({ assignment }) => assignment.userIds[0]);
+  }
+
+  it('starts three weekly rotations with three different members', () => {
+    const titles = ['Take out the trash', 'Water the plants', 'Restock the basics'];
+
+    expect(listFirstAssigneeIds(titles)).toEqual(['adult', 'child-1', 'child-2']);
+  });
+
+  it('counts daily and weekly rotations separately', () => {
+    const titles = ['Take out the trash', 'Cook dinner', 'Water the plants'];
+
+    expect(listFirstAssigneeIds(titles)).toEqual(['adult', 'adult', 'child-1']);
+  });
+
+  it("continues after the group's existing rotations", () => {
+    expect(listFirstAssigneeIds(['Water the plants'], ['Take out the trash'])).toEqual(['child-1']);
   });
 });
 

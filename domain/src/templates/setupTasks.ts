@@ -1,5 +1,5 @@
 import type { Group, Membership } from '../groups';
-import type { AddTaskInput, Assignment, EditableTaskFields } from '../tasks';
+import type { AddTaskInput, EditableTaskFields } from '../tasks';
 import { buildTaskFromTemplate } from './buildTaskFromTemplate';
 import { TASK_TEMPLATE_CATALOG } from './taskTemplateCatalog';
 import type { GroupType, TaskTemplateFields, TemplateCategory } from './template';
@@ -22,23 +22,16 @@ function listTemplateFields(category: TemplateCategory): TaskTemplateFields[] {
   );
 }
 
-/** `taskIndex` shifts the order, so that the first turns go to different members. */
-function buildRotation(userIds: string[], taskIndex: number): Assignment {
-  const offset = taskIndex % userIds.length;
-  return { mode: 'rotation', userIds: [...userIds.slice(offset), ...userIds.slice(0, offset)] };
-}
-
 /** Each child has their own routine. Several children take turns at a task for one person. */
 function listFamilyTasks({ group, members, now }: SetupContext): SetupTask[] {
   const childIds = members.filter(({ isManaged }) => isManaged).map(({ userId }) => userId);
-  const childTasks = listTemplateFields('children').map((fields, index): SetupTask => {
+  const childTasks = listTemplateFields('children').map((fields): SetupTask => {
     const task = buildTaskFromTemplate(fields, group, now);
     if (childIds.length === 0) {
       return task;
     }
-    return fields.maxEnrollees === 1 && childIds.length > 1
-      ? { ...task, assignment: buildRotation(childIds, index) }
-      : { ...task, assignment: { mode: 'all', userIds: childIds } };
+    const mode = fields.maxEnrollees === 1 && childIds.length > 1 ? 'rotation' : 'all';
+    return { ...task, assignment: { mode, userIds: childIds } };
   });
   const sharedTasks = listTemplateFields('family').map(fields =>
     buildTaskFromTemplate(fields, group, now),
@@ -48,9 +41,9 @@ function listFamilyTasks({ group, members, now }: SetupContext): SetupTask[] {
 
 /** Flatmates are usually still to accept their invitations, so each rotation takes them in later. */
 function listFlatShareTasks({ group, now }: SetupContext): SetupTask[] {
-  return listTemplateFields('flatShare').map((fields, index) => ({
+  return listTemplateFields('flatShare').map(fields => ({
     ...buildTaskFromTemplate(fields, group, now),
-    assignment: buildRotation(group.memberIds, index),
+    assignment: { mode: 'rotation', userIds: group.memberIds },
     includesNewMembers: true,
     approvalRequired: false,
     photoRequired: false,

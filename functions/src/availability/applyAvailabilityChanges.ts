@@ -1,9 +1,15 @@
-import { groupInputSchema, type Task } from '@tallystar/domain';
+import { getRotationOffset, groupInputSchema, type Task, type TaskSeries } from '@tallystar/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { Command } from '../commands/defineCommand';
 import { parseInput } from '../commands/parseInput';
 import type { Database } from '../database/database';
-import { processDocuments, sumSummaries, type JobSummary } from '../jobs/processDocuments';
+import { iteratePages } from '../database/iteratePages';
+import {
+  processDocuments,
+  processPage,
+  sumSummaries,
+  type JobSummary,
+} from '../jobs/processDocuments';
 import { runDocumentTransaction, type JobContext } from '../jobs/runDocumentTransaction';
 import { runResumableJob } from '../jobs/runResumableJob';
 import {
@@ -13,7 +19,7 @@ import {
 } from './availabilityChanges';
 import { deleteMemberData } from './deleteMemberData';
 import { updateAllTasks } from './updateAllTasks';
-import { updateSeriesAssignees } from './updateAssignees';
+import { addSeriesAssignee, updateSeriesAssignees } from './updateAssignees';
 
 function listTaskQueries(database: Database, change: AvailabilityChange): Query<Task>[] {
   const groupTasks = database.tasks.where('groupId', '==', change.groupId);
@@ -38,19 +44,42 @@ function listTaskQueries(database: Database, change: AvailabilityChange): Query<
   }
 }
 
+function queryActiveSeries({ taskSeries }: Database, groupId: string): Query<TaskSeries> {
+  return taskSeries.where('groupId', '==', groupId).where('status', 'in', ['running', 'paused']);
+}
+
+async function addMemberToRotations(
+  jobContext: JobContext,
+  groupId: string,
+  userId: string,
+): Promise<JobSummary> {
+  const { database } = jobContext;
+  const snapshots = [];
+  for await (const page of iteratePages(queryActiveSeries(database, groupId))) {
+    snapshots.push(...page.filter(snapshot => snapshot.data().includesNewMembers));
+  }
+  const rotations = snapshots.map(snapshot => snapshot.data());
+  return processPage(snapshots, rotation => {
+    const earlierRotations = rotations.filter(({ createdAt }) => createdAt < rotation.createdAt);
+    const rotationOffset = getRotationOffset(rotation, earlierRotations);
+    return runDocumentTransaction(jobContext, database.taskSeries, rotation, (context, series) =>
+      addSeriesAssignee(context, series, userId, rotationOffset),
+    );
+  });
+}
+
 function updateAllSeries(jobContext: JobContext, change: AvailabilityChange): Promise<JobSummary> {
-  const { taskSeries } = jobContext.database;
-  const query = taskSeries
-    .where('groupId', '==', change.groupId)
-    .where('status', 'in', ['running', 'paused']);
-  return processDocuments(query, async queriedSeries => {
-    const isAffected =
-      change.type === 'membershipStart'
-        ? queriedSeries.includesNewMembers
-        : affectsAnyUser(change, queriedSeries.assignment?.userIds);
-    if (isAffected) {
-      await runDocumentTransaction(jobContext, taskSeries, queriedSeries, (context, series) =>
-        updateSeriesAssignees(context, series, change),
+  if (change.type === 'membershipStart') {
+    return addMemberToRotations(jobContext, change.groupId, change.userId);
+  }
+  const { database } = jobContext;
+  return processDocuments(queryActiveSeries(database, change.groupId), async queriedSeries => {
+    if (affectsAnyUser(change, queriedSeries.assignment?.userIds)) {
+      await runDocumentTransaction(
+        jobContext,
+        database.taskSeries,
+        queriedSeries,
+        (context, series) => updateSeriesAssignees(context, series, change),
       );
     }
   });

@@ -71,13 +71,9 @@ export async function updateSeriesAssignees(
 ): Promise<void> {
   const { group } = context;
   const currentTask = await readTask(context, series.currentTaskId);
-  const baseState =
-    change.type === 'membershipStart'
-      ? addNewMemberToSeries({ series, currentTask }, change.userId)
-      : { series, currentTask };
-  const assignment = removeFormerMembers(baseState.series.assignment, group);
+  const assignment = removeFormerMembers(series.assignment, group);
   const state = transitionCurrentTask(
-    { ...baseState, series: setSeriesAssignment(baseState.series, assignment) },
+    { series: setSeriesAssignment(series, assignment), currentTask },
     createTransition(context, change),
   );
 
@@ -89,4 +85,17 @@ export async function updateSeriesAssignees(
       actorId: null,
     });
   }
+}
+
+export async function addSeriesAssignee(
+  context: GroupTransactionContext,
+  series: TaskSeries,
+  userId: string,
+  rotationOffset: number,
+): Promise<void> {
+  const storedState = { series, currentTask: await readTask(context, series.currentTaskId) };
+  const state = addNewMemberToSeries(context, storedState, userId, rotationOffset);
+
+  await saveSeries(context, storedState, state);
+  notifyAboutPassedTurn(context, storedState.currentTask, state.currentTask);
 }

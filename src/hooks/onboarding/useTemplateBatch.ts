@@ -26,6 +26,8 @@ interface TemplateBatchOptions<Name extends AddCommandName> {
   groupId: string;
   inputs: CommandInput<Name>[];
   existingTitles: string[];
+  /** Adjusts the selected inputs to each other before they are sent. */
+  prepareSelection?(inputs: CommandInput<Name>[]): CommandInput<Name>[];
 }
 
 function selectPendingTitles(state: RootState, name: AddCommandName, groupId: string): string[] {
@@ -42,7 +44,7 @@ function selectPendingTitles(state: RootState, name: AddCommandName, groupId: st
  */
 export function useTemplateBatch<Name extends AddCommandName>(
   name: Name,
-  { groupId, inputs, existingTitles }: TemplateBatchOptions<Name>,
+  { groupId, inputs, existingTitles, prepareSelection }: TemplateBatchOptions<Name>,
 ): TemplateBatch {
   const command = useCommand(name, { errorDisplay: 'inline' });
   const pendingTitles = useAppSelector(
@@ -72,7 +74,7 @@ export function useTemplateBatch<Name extends AddCommandName>(
   const selectedInputs = inputs.filter(({ title }) => getStatus(title) === 'selected');
 
   async function addSelection(): Promise<boolean> {
-    for (const input of selectedInputs) {
+    for (const input of prepareSelection?.(selectedInputs) ?? selectedInputs) {
       const { isSuccess } = await command.run(input);
       if (!isSuccess) {
         return false;

@@ -1,9 +1,12 @@
 import { addMember } from '../support/testBackend';
 import {
+  addSeries,
   createAssignedFixture,
+  createGroupFixture,
   editOccurrence,
   getSeries,
   listEnrolleeIndexes,
+  listNotifiedUserIds,
   runJobsDaily,
 } from './seriesFixtures';
 
@@ -66,5 +69,35 @@ describe('a rotation with includesNewMembers', () => {
     await addMember(fixture);
 
     expect(await listAssigneeIds(fixture)).toEqual(userIds);
+  });
+});
+
+describe('three rotations that two members join later', () => {
+  let group, fixtures;
+
+  beforeEach(async () => {
+    group = await createGroupFixture(1);
+    const assignment = { mode: 'rotation', userIds: group.userIds };
+    fixtures = [];
+    for (const now of [group.now, group.now + 1, group.now + 2]) {
+      fixtures.push(await addSeries({ ...group, now }, { assignment, includesNewMembers: true }));
+    }
+    group.userIds.push(await addMember(group), await addMember(group));
+  });
+
+  it('give each member one turn a day', async () => {
+    await runJobsDaily(group, 1);
+
+    expect(await Promise.all(fixtures.map(listEnrolleeIndexes))).toEqual([
+      [[0], [1], [2]],
+      [[1], [2], [0]],
+      [[2], [0], [1]],
+    ]);
+  });
+
+  it('notify each new member of their current turn', async () => {
+    const userIds = await listNotifiedUserIds(group, 'turnAssigned');
+
+    expect(userIds.sort()).toEqual(group.userIds.slice(1).sort());
   });
 });

@@ -25,8 +25,8 @@ function createSetupServices({ isPremium, openTaskCount = 0, series = [] } = {})
   return services;
 }
 
-function renderStep(step, services = createSetupServices()) {
-  const params = { groupId: 'group-1', groupType: 'family', step };
+function renderStep(step, services = createSetupServices(), groupType = 'family') {
+  const params = { groupId: 'group-1', groupType, step };
   return renderScreen(GroupSetupScreen, { services, params });
 }
 
@@ -84,6 +84,19 @@ it('continues without a selection', async () => {
   await pressControl('Next');
 
   expect(navigationActions).toMatchObject([{ payload: { params: { step: 'rewards' } } }]);
+});
+
+it("starts a flat's selected rotations with different members", async () => {
+  const { services } = await renderStep('tasks', createSetupServices(), 'flatShare');
+  await pressText('Take out the trash');
+  await pressText('Clean the bathroom');
+
+  await pressControl('Add 2 tasks');
+
+  expect(listSentCommands(services).map(([, { assignment }]) => assignment.userIds)).toEqual([
+    ['user-1', 'user-2'],
+    ['user-2', 'user-1'],
+  ]);
 });
 
 it('retries only the templates that a failure left', async () => {

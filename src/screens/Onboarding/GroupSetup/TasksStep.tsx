@@ -1,4 +1,4 @@
-import { findOpenTaskLimitError, listSetupTasks } from '@tallystar/domain';
+import { findOpenTaskLimitError, listSetupTasks, staggerRotations } from '@tallystar/domain';
 import { Fragment, useState, type ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { ChipGroup } from '../../../components/ui/ChipGroup/ChipGroup';
@@ -46,6 +46,7 @@ export function TasksStep({ group, groupType, members, onNext }: SetupStepProps)
     groupId,
     inputs: setupTasks.map(task => ({ groupId, ...task })),
     existingTitles,
+    prepareSelection: inputs => staggerRotations(inputs, activeSeries.documents),
   });
   const limitError = findOpenTaskLimitError(
     group,
