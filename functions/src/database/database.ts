@@ -6,7 +6,12 @@ import {
   type Documents,
   type KeyedQueue,
 } from '@tallystar/domain';
-import { Timestamp, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type CollectionReference,
+  type Firestore,
+  type FirestoreDataConverter,
+} from 'firebase-admin/firestore';
 
 /** Their documents carry an `id`, and times in epoch milliseconds. */
 type Collections = { [Name in CollectionName]: CollectionReference<Documents[Name]> };
@@ -17,16 +22,22 @@ export interface Database extends Collections {
   enqueue: KeyedQueue;
 }
 
+export function createConverter<
+  Document extends { id: string },
+>(): FirestoreDataConverter<Document> {
+  return {
+    toFirestore: ({ id, ...fields }: Document) => encodeTimeFields(fields, Timestamp.fromMillis),
+    fromFirestore: snapshot =>
+      ({ ...decodeTimeFields(snapshot.data()), id: snapshot.id }) as Document,
+  };
+}
+
 /** Also opens the server-only collections, whose types live beside their code. */
 export function openCollection<Document extends { id: string }>(
   firestore: Firestore,
   name: string,
 ): CollectionReference<Document> {
-  return firestore.collection(name).withConverter<Document>({
-    toFirestore: ({ id, ...fields }: Document) => encodeTimeFields(fields, Timestamp.fromMillis),
-    fromFirestore: snapshot =>
-      ({ ...decodeTimeFields(snapshot.data()), id: snapshot.id }) as Document,
-  });
+  return firestore.collection(name).withConverter(createConverter<Document>());
 }
 
 export function createDatabase(firestore: Firestore): Database {

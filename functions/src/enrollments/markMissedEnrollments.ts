@@ -10,8 +10,7 @@ import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { updateDocument } from '../database/documents';
 import type { JobSummary } from '../jobs/processDocuments';
-import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
-import { runResumableJob } from '../jobs/runResumableJob';
+import { runTransactionalJob } from '../jobs/runTransactionalJob';
 import { readEnrollments } from './enrollmentDocuments';
 import { saveTask } from './saveTask';
 
@@ -48,9 +47,10 @@ async function markMissedWork(context: GroupTransactionContext, task: Task): Pro
 
 export function markMissedEnrollments(database: Database, now: number): Promise<JobSummary> {
   const query = database.tasks.where('missCheckAt', '<=', Timestamp.fromMillis(now));
-  return runResumableJob(
-    database,
+  return runTransactionalJob(
+    { database, now },
+    database.tasks,
     { name: 'markMissedEnrollments', query, orderField: 'missCheckAt' },
-    task => runDocumentTransaction({ database, now }, database.tasks, task, markMissedWork),
+    markMissedWork,
   );
 }

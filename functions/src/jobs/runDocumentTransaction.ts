@@ -13,6 +13,11 @@ export interface JobContext {
   now: number;
 }
 
+export interface DocumentKey {
+  id: string;
+  groupId: string;
+}
+
 /**
  * Runs `execute` in a transaction on the documents' current state, which may no longer match the
  * query that found them. It omits deleted documents, and does nothing while the group is deleted.
@@ -37,10 +42,10 @@ export function runBatchTransaction<Document extends DocumentData>(
 }
 
 /** As `runBatchTransaction`, for one document. */
-export function runDocumentTransaction<Document extends { id: string; groupId: string }>(
+export function runDocumentTransaction<Document extends DocumentKey>(
   jobContext: JobContext,
   collection: CollectionReference<Document>,
-  { id, groupId }: Document,
+  { id, groupId }: DocumentKey,
   execute: (context: GroupTransactionContext, document: Document) => Promise<void> | void,
 ): Promise<void> {
   return runBatchTransaction(

@@ -35,11 +35,16 @@ export async function runResumableJob<Document>(
     FieldPath.documentId(),
   );
 
+  const pages = iteratePages(cursor ? orderedQuery.startAfter(...cursor) : orderedQuery);
+
   let summary = EMPTY_SUMMARY;
-  for await (const page of iteratePages(
-    cursor ? orderedQuery.startAfter(...cursor) : orderedQuery,
-  )) {
-    summary = sumSummaries(summary, await processPage(page, processDocument));
+  let { value: page } = await pages.next();
+  while (page) {
+    const [pageSummary, { value: nextPage }] = await Promise.all([
+      processPage(page, processDocument),
+      pages.next(),
+    ]);
+    summary = sumSummaries(summary, pageSummary);
     const lastSnapshot = page.at(-1);
     const fieldValues = orderField ? [lastSnapshot?.get(orderField)] : [];
     await cursorReference.set({ values: [...fieldValues, lastSnapshot?.id] });
@@ -47,6 +52,7 @@ export async function runResumableJob<Document>(
       logger.warn(`Job name=${name} stopped at timeLimitMs=${timeLimitMs}`, summary);
       return summary;
     }
+    page = nextPage;
   }
   await cursorReference.delete();
   return summary;

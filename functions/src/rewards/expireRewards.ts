@@ -3,8 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import type { JobSummary } from '../jobs/processDocuments';
-import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
-import { runResumableJob } from '../jobs/runResumableJob';
+import { runTransactionalJob } from '../jobs/runTransactionalJob';
 import { endReward } from './endReward';
 
 async function expireReward(context: GroupTransactionContext, reward: Reward): Promise<void> {
@@ -19,9 +18,10 @@ export function expireRewards(database: Database, now: number): Promise<JobSumma
   const query = database.rewards
     .where('state', '==', 'active')
     .where('expiresAt', '<=', Timestamp.fromMillis(now));
-  return runResumableJob(
-    database,
+  return runTransactionalJob(
+    { database, now },
+    database.rewards,
     { name: 'expireRewards', query, orderField: 'expiresAt' },
-    reward => runDocumentTransaction({ database, now }, database.rewards, reward, expireReward),
+    expireReward,
   );
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, RECURRENCE_FREQUENCIES } from '@tallystar/domain';
 import fc from 'fast-check';
-import { getNextDeadline } from './deadlines';
+import { getNextDeadline, getSeriesDayEnd } from './deadlines';
 
 const DEFAULT_RECURRENCE = { frequency: 'daily', interval: 1, weekdays: [], timeZone: 'UTC' };
 
@@ -139,4 +139,15 @@ it('returns the same future deadline at any time until that deadline', () => {
     ),
     { seed: 20270108 },
   );
+});
+
+describe('getSeriesDayEnd', () => {
+  it.each([
+    ['skips', '2027-03-13T12:00Z', '2027-03-14T04:59:59.999Z'],
+    ['repeats', '2027-11-06T12:00Z', '2027-11-07T03:59:59.999Z'],
+  ])('ends the day before daylight saving time %s midnight', (_change, time, expectedEnd) => {
+    const schedule = { recurrence: { ...DEFAULT_RECURRENCE, timeZone: 'America/Havana' } };
+
+    expect(getSeriesDayEnd(schedule, Date.parse(time))).toBe(Date.parse(expectedEnd));
+  });
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, getDay, getDayBounds, type Recurrence, type Schedule } from '@tallystar/domain';
+import { addDays, DAY_MS, getDay, type Recurrence, type Schedule } from '@tallystar/domain';
 import { RRule, type Options } from 'rrule';
 import { convertToInstant, convertToWallClock } from '../days/timeZones';
 
@@ -67,5 +67,6 @@ export function getNextDeadline(schedule: Schedule, time: number): number {
 
 /** The last instant of the day of `time`. A series has at most one date a day in its own zone. */
 export function getSeriesDayEnd({ recurrence: { timeZone } }: Schedule, time: number): number {
-  return getDayBounds(getDay(time, timeZone), timeZone).endAt - 1;
+  const nextMidnight = Date.parse(addDays(getDay(time, timeZone), 1));
+  return convertToInstant(nextMidnight, timeZone) - 1;
 }

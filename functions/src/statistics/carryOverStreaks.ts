@@ -10,8 +10,7 @@ import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { readQuery, updateDocument } from '../database/documents';
 import type { JobSummary } from '../jobs/processDocuments';
-import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
-import { runResumableJob } from '../jobs/runResumableJob';
+import { runTransactionalJob } from '../jobs/runTransactionalJob';
 
 /** Sets `openingStreak` on the document of `month` and on the member's later ones up to today. */
 async function updateOpeningStreaks(
@@ -49,10 +48,10 @@ async function updateOpeningStreaks(
 export function carryOverStreaks(database: Database, now: number): Promise<JobSummary> {
   const { memberStatistics } = database;
   const query = memberStatistics.where('streakCheckAt', '<=', Timestamp.fromMillis(now));
-  return runResumableJob(
-    database,
+  return runTransactionalJob(
+    { database, now },
+    memberStatistics,
     { name: 'carryOverStreaks', query, orderField: 'streakCheckAt' },
-    document =>
-      runDocumentTransaction({ database, now }, memberStatistics, document, updateOpeningStreaks),
+    updateOpeningStreaks,
   );
 }

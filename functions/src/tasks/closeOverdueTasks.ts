@@ -3,8 +3,7 @@ import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { saveTask } from '../enrollments/saveTask';
 import type { JobSummary } from '../jobs/processDocuments';
-import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
-import { runResumableJob } from '../jobs/runResumableJob';
+import { runTransactionalJob } from '../jobs/runTransactionalJob';
 import { queryOverdueTasks } from './taskDocuments';
 
 function closeOverdueTask(context: GroupTransactionContext, task: Task): void {
@@ -12,9 +11,10 @@ function closeOverdueTask(context: GroupTransactionContext, task: Task): void {
 }
 
 export function closeOverdueTasks(database: Database, now: number): Promise<JobSummary> {
-  return runResumableJob(
-    database,
+  return runTransactionalJob(
+    { database, now },
+    database.tasks,
     { name: 'closeOverdueTasks', query: queryOverdueTasks(database, now), orderField: 'deadline' },
-    task => runDocumentTransaction({ database, now }, database.tasks, task, closeOverdueTask),
+    closeOverdueTask,
   );
 }

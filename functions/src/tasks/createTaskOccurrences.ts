@@ -1,10 +1,10 @@
 import { MINUTE_MS, type TaskSeries } from '@tallystar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { resumeAvailabilityChanges } from '../availability/applyAvailabilityChanges';
+import type { GroupTransactionContext } from '../commands/commandContext';
 import type { Database } from '../database/database';
 import { sumSummaries, type JobSummary } from '../jobs/processDocuments';
-import { runDocumentTransaction } from '../jobs/runDocumentTransaction';
-import { runResumableJob } from '../jobs/runResumableJob';
+import { runTransactionalJob } from '../jobs/runTransactionalJob';
 import { saveSeries } from '../series/seriesDocuments';
 import { readTask } from './taskDocuments';
 
@@ -13,25 +13,19 @@ const AVAILABILITY_TIME_LIMIT_MS = MINUTE_MS;
 const DUE_SERIES_TIME_LIMIT_MS = 11 * MINUTE_MS;
 const PAUSED_SERIES_TIME_LIMIT_MS = 2 * MINUTE_MS;
 
-export async function createTaskOccurrences(database: Database, now: number): Promise<JobSummary> {
-  function processSeries(queriedSeries: TaskSeries): Promise<void> {
-    return runDocumentTransaction(
-      { database, now },
-      database.taskSeries,
-      queriedSeries,
-      async (context, series) => {
-        const state = { series, currentTask: await readTask(context, series.currentTaskId) };
-        await saveSeries(context, state, state);
-      },
-    );
-  }
+async function processSeries(context: GroupTransactionContext, series: TaskSeries): Promise<void> {
+  const state = { series, currentTask: await readTask(context, series.currentTaskId) };
+  await saveSeries(context, state, state);
+}
 
+export async function createTaskOccurrences(database: Database, now: number): Promise<JobSummary> {
   const availabilitySummary = await resumeAvailabilityChanges(
     { database, now },
     AVAILABILITY_TIME_LIMIT_MS,
   );
-  const dueSummary = await runResumableJob(
-    database,
+  const dueSummary = await runTransactionalJob(
+    { database, now },
+    database.taskSeries,
     {
       name: 'advanceDueSeries',
       query: database.taskSeries.where('nextRunAt', '<=', Timestamp.fromMillis(now)),
@@ -40,8 +34,9 @@ export async function createTaskOccurrences(database: Database, now: number): Pr
     },
     processSeries,
   );
-  const pausedSummary = await runResumableJob(
-    database,
+  const pausedSummary = await runTransactionalJob(
+    { database, now },
+    database.taskSeries,
     {
       name: 'resumePausedSeries',
       query: database.taskSeries.where('pauseReason', '==', 'planLimit'),
