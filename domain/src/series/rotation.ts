@@ -1,13 +1,17 @@
-import { MAX_BACKDATED_DAYS } from '../absences';
+import { isAbsent, MAX_BACKDATED_DAYS } from '../absences';
 import {
+  enrollAssignees,
   FIRST_ROTATION_INDEX,
   getNextRotationIndex,
+  hasDeadlinePassed,
   hasSubmittedWork,
   isSameAssignment,
   listAddedEnrolleeIds,
   listEnrolleeIds,
   listTurnOrder,
+  releaseEnrollees,
   type Assignment,
+  type AvailabilityContext,
   type Task,
 } from '../tasks';
 import type { SeriesState, TaskSeries } from './taskSeries';
@@ -121,4 +125,52 @@ export function transitionEarlierTask(
   }
   const turns = earlierTurns.map(other => (other === turn ? { ...turn, isSkipped } : other));
   return { series: restoreSkippedTurns({ ...series, earlierTurns: turns }), task };
+}
+
+/** Where the search for the newest occurrence's turn starts, according to `earlierTurns`. */
+function getCurrentTurnIndex(series: TaskSeries): number {
+  const seriesBeforeTurn = restoreTurn(series);
+  const lastTurn = series.earlierTurns?.at(-1);
+  return lastTurn && !lastTurn.isSkipped
+    ? consumeTurn(seriesBeforeTurn, [lastTurn.userId]).rotationIndex
+    : restoreSkippedTurns(seriesBeforeTurn).rotationIndex;
+}
+
+/** Whether the newest occurrence is not yet due, and is still as the rotation assigned it. */
+function canReassignCurrentTurn({ series, currentTask }: SeriesState, now: number): boolean {
+  return (
+    !hasDeadlinePassed(currentTask, now) &&
+    isSameAssignment(series.assignment, currentTask.assignment) &&
+    currentTask.enrolledUserIds.some(userId => userId === series.turnUserId)
+  );
+}
+
+/**
+ * Assigns the newest occurrence again after `earlierTask` was skipped or reopened, so that a skipped
+ * date uses no turn. `previousSeries` is from before that. Returns `state` if its assignee stays.
+ */
+export function reassignCurrentTurn(
+  { group, now }: AvailabilityContext,
+  state: SeriesState,
+  previousSeries: TaskSeries,
+  earlierTask: Task,
+): SeriesState {
+  const { series, currentTask } = state;
+  const turn = series.earlierTurns?.find(({ taskId }) => taskId === earlierTask.id);
+  // An absent member is passed over, and does not get the turn back.
+  if (!turn || isAbsent(group, turn.userId, earlierTask.dueDay)) {
+    return state;
+  }
+  const rotationIndex = getCurrentTurnIndex(series);
+  if (
+    rotationIndex === getCurrentTurnIndex(previousSeries) ||
+    !canReassignCurrentTurn(state, now)
+  ) {
+    return state;
+  }
+
+  const vacantTask = releaseEnrollees(currentTask, currentTask.enrolledUserIds);
+  const task = enrollAssignees(vacantTask, group, rotationIndex);
+  const addedIds = listAddedEnrolleeIds(currentTask, task);
+  return addedIds.length > 0 ? { series: consumeTurn(series, addedIds), currentTask: task } : state;
 }

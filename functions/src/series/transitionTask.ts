@@ -1,5 +1,7 @@
 import {
   FIRST_ROTATION_INDEX,
+  listAddedEnrolleeIds,
+  reassignCurrentTurn,
   transitionCurrentTask,
   transitionEarlierTask,
   type Task,
@@ -7,10 +9,20 @@ import {
   type TaskTransition,
 } from '@tallystar/domain';
 import type { GroupTransactionContext } from '../commands/commandContext';
+import { readReferences } from '../database/documents';
 import { readGroupDocument } from '../groups/readGroupDocument';
+import { notifyAboutTask } from '../tasks/notifyAboutTask';
 import { saveTaskUpdates } from '../tasks/saveTaskUpdates';
 import { readTask } from '../tasks/taskDocuments';
 import { saveSeries } from './seriesDocuments';
+
+async function hasProgress(
+  { database, transaction }: GroupTransactionContext,
+  taskId: string,
+): Promise<boolean> {
+  const query = database.progress.where('taskId', '==', taskId).limit(1);
+  return (await readReferences(transaction, query)).length > 0;
+}
 
 async function transitionEarlierOccurrence(
   context: GroupTransactionContext,
@@ -22,15 +34,18 @@ async function transitionEarlierOccurrence(
   const updates = [{ storedTask, task }];
   if (series === storedSeries) {
     await saveTaskUpdates(context, updates);
-  } else {
-    const currentTask = await readTask(context, series.currentTaskId);
-    await saveSeries(
-      context,
-      { series: storedSeries, currentTask },
-      { series, currentTask },
-      updates,
-    );
+    return task;
   }
+
+  const currentTask = await readTask(context, series.currentTaskId);
+  const state = (await hasProgress(context, currentTask.id))
+    ? { series, currentTask }
+    : reassignCurrentTurn(context, { series, currentTask }, storedSeries, task);
+  await saveSeries(context, { series: storedSeries, currentTask }, state, updates);
+  notifyAboutTask(context, currentTask, listAddedEnrolleeIds(currentTask, state.currentTask), {
+    type: 'turnAssigned',
+    actorId: null,
+  });
   return task;
 }
 

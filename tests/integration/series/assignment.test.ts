@@ -116,6 +116,15 @@ describe('a member who leaves', () => {
     expect(await listNotifiedUserIds(fixture, 'turnAssigned')).toEqual([fixture.userIds[1]]);
   });
 
+  it('does not pass on an overdue turn', async () => {
+    const fixture = await createAssignedFixture('rotation', 3);
+    await runJobsAt(fixture, getTimeAt(0));
+
+    await runAsUser(fixture, fixture.userIds[0], 'leaveGroup');
+
+    expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1]]);
+  });
+
   it('drops out of later turns', async () => {
     const fixture = await createAssignedFixture('rotation', 3);
 

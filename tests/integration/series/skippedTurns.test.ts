@@ -1,3 +1,4 @@
+import { tickSubtask } from '../support/clientWrites';
 import { deleteAllTasks } from '../tasks/taskFixtures';
 import {
   approveWork,
@@ -6,6 +7,7 @@ import {
   getCurrentTask,
   getTimeAt,
   listEnrolleeIndexes,
+  listNotifiedUserIds,
   runAsAdmin,
   runJobsAt,
   runJobsDaily,
@@ -69,4 +71,62 @@ it('reopens an earlier occurrence for the member whose turn it was', async () =>
   await runAsAdmin(fixture, 'reopenTask', { taskId });
 
   expect(await listEnrolleeIndexes(fixture)).toEqual([[0], [1], [2]]);
+});
+
+it('passes over a member whose absence is backdated', async () => {
+  await runJobsAt(fixture, getTimeAt(0));
+
+  await setAbsence(fixture, fixture.userIds[0], 0, 0);
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1]]);
+});
+
+describe('a skip after the next occurrence was created', () => {
+  let nextWork;
+
+  beforeEach(async () => {
+    await runJobsAt(fixture, getTimeAt(0));
+    const { id: taskId, groupId } = await getCurrentTask(fixture);
+    nextWork = { groupId, taskId, userId: fixture.userIds[1] };
+  });
+
+  it('uses no turn', async () => {
+    await runAsAdmin(fixture, 'skipOccurrence');
+    await runJobsAt(fixture, getTimeAt(1));
+
+    expect(await listEnrolleeIndexes(fixture)).toEqual([[], [0], [1]]);
+  });
+
+  it('notifies the member whose turn moves', async () => {
+    await runAsAdmin(fixture, 'skipOccurrence');
+
+    expect(await listNotifiedUserIds(fixture, 'turnAssigned')).toEqual([fixture.userIds[0]]);
+  });
+
+  it.each([
+    ['has a tick', () => tickSubtask(nextWork, 'wipe')],
+    ['is approved', () => runAsAdmin(fixture, 'recordCompletion', nextWork)],
+  ])('does not reassign a next turn that %s', async (_title, changeWork) => {
+    await changeWork();
+
+    await runAsAdmin(fixture, 'skipOccurrence');
+
+    expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1]]);
+  });
+
+  it("does not undo an admin's reassignment of the next turn", async () => {
+    await runAsAdmin(fixture, 'reassignEnrollment', { ...nextWork, newUserId: fixture.userIds[2] });
+
+    await runAsAdmin(fixture, 'skipOccurrence');
+
+    expect(await listEnrolleeIndexes(fixture)).toEqual([[], [2]]);
+  });
+
+  it('changes no turn once the next one is overdue', async () => {
+    await runJobsAt(fixture, getTimeAt(1));
+
+    await runAsAdmin(fixture, 'skipOccurrence');
+
+    expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1], [2]]);
+  });
 });
