@@ -1,6 +1,7 @@
 import { DomainError } from '../common';
 import { hasRole, type Membership } from '../groups';
 import {
+  findTaskArchivedError,
   findTaskAvailabilityError,
   getEnrolleeState,
   getRemainingCapacity,
@@ -16,11 +17,11 @@ function findAlreadyApprovedError(task: Task, userId: string): DomainError | nul
     : null;
 }
 
-/** Why `userId` has no unsubmitted work in `task`. Missed work is unsubmitted. */
+/** Why `userId` has no unsubmitted work in `task`. Missed work counts until `task` is archived. */
 export function findNotEnrolledError(task: Task, userId: string): DomainError | null {
   const state = getEnrolleeState(task, userId);
   if (isUnsubmittedState(state)) {
-    return null;
+    return findTaskArchivedError(task);
   }
   return new DomainError(
     'NOT_ENROLLED',

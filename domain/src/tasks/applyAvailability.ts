@@ -62,10 +62,10 @@ export function applyAvailability(
   rotationIndex: number,
 ): Task {
   const { group, now } = context;
-  if (task.status === 'archived') {
-    return task;
-  }
   const releasedIds = listUnavailableIds(task, group).filter(userId => userIds.includes(userId));
+  if (task.status === 'archived') {
+    return releaseEnrollees(task, releasedIds);
+  }
   const releasedTask = removeFormerAssignees(releaseEnrollees(task, releasedIds), group);
   const result = replaceAssignees(context, releasedTask, releasedIds, rotationIndex);
 

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import {
   DomainError,
   findPhotoSizeError,
+  findTaskArchivedError,
   getEnrollmentId,
   HOUR_MS,
   isUnsubmittedState,
@@ -38,6 +39,7 @@ async function assertProofAllowed(
   if (!isUnsubmittedState(enrollment?.state)) {
     throw new DomainError('NOT_ENROLLED', `userId=${userId} is not enrolled in taskId=${taskId}`);
   }
+  throwIfError(findTaskArchivedError(task));
   if (subtaskId !== TASK_PHOTO_SUBTASK_ID && !task.subtasks.some(({ id }) => id === subtaskId)) {
     throw new DomainError('NOT_FOUND', `subtaskId=${subtaskId} does not exist in taskId=${taskId}`);
   }

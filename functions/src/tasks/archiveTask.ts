@@ -1,6 +1,5 @@
 import {
   findPendingSubmissionsError,
-  listUnsubmittedUserIds,
   releaseEnrollees,
   throwIfError,
   type TaskInput,
@@ -12,7 +11,7 @@ import { transitionTask } from '../series/transitionTask';
 import { notifyAboutTask } from './notifyAboutTask';
 import { readTask } from './taskDocuments';
 
-/** Archiving the newest occurrence of a series also ends the series. */
+/** Misses stay in the statistics. Archiving the newest occurrence also ends its series. */
 export async function archiveTask(
   context: GroupCommandContext,
   { taskId }: TaskInput,
@@ -28,7 +27,7 @@ export async function archiveTask(
     : await readTargetReminders(context, taskId);
 
   await transitionTask(context, storedTask, task => ({
-    ...releaseEnrollees(task, listUnsubmittedUserIds(task)),
+    ...releaseEnrollees(task, task.enrolledUserIds),
     status: 'archived',
     finishedAt: task.finishedAt ?? context.now,
   }));

@@ -37,16 +37,19 @@ async function readEnrollmentChanges(
   ];
 }
 
-/** Released members keep their ticks and photos for as long as they can return to the task. */
+/** Released and missed work keeps its ticks and photos for as long as it can be resumed. */
 async function readObsoleteProgress(
   { database, transaction, group }: GroupTransactionContext,
   update: TaskUpdate,
 ): Promise<DocumentReference[]> {
-  const { id, status } = update.task;
+  const { id, status, missedUserIds } = update.task;
+  const releasedIds = listReleasedIds(update);
+  const userIds =
+    status === 'archived'
+      ? [...releasedIds, ...missedUserIds]
+      : releasedIds.filter(userId => !group.memberIds.includes(userId));
   const referenceLists = await Promise.all(
-    listReleasedIds(update)
-      .filter(userId => status === 'archived' || !group.memberIds.includes(userId))
-      .map(userId => readReferences(transaction, queryProgress(database, id, userId))),
+    userIds.map(userId => readReferences(transaction, queryProgress(database, id, userId))),
   );
   return referenceLists.flat();
 }

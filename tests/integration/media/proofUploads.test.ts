@@ -57,6 +57,14 @@ it('accepts proof for missed work', async () => {
   expect(await putProof(buildProofKey(enrollment))).toBe('OK');
 });
 
+it('rejects proof for missed work in an archived task', async () => {
+  const { taskId, userId } = enrollment;
+  await database.enrollments.doc(getEnrollmentId(taskId, userId)).update({ state: 'missed' });
+  await database.tasks.doc(taskId).update({ status: 'archived' });
+
+  expect(await putProof(buildProofKey(enrollment))).toBe('TASK_ARCHIVED');
+});
+
 it('rejects proof for a subtask that does not exist', async () => {
   expect(await putProof(buildProofKey(enrollment, 'oven'))).toBe('NOT_FOUND');
 });

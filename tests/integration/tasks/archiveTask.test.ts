@@ -1,5 +1,6 @@
 import { TASK_DEFAULTS } from '../../support/scenarios';
-import { listReminders } from '../support/clientWrites';
+import { createMissedFixture, DUE_DAY_END, DUE_DAY_START } from '../enrollments/enrollmentFixtures';
+import { listReminders, tickSubtask } from '../support/clientWrites';
 import { listDocuments } from '../support/testBackend';
 import { TOMORROW } from '../support/times';
 import {
@@ -12,7 +13,10 @@ import {
   getEnrollment,
   getTask,
   listGroupNotifications,
+  listProgress,
   runAsCreator,
+  runAsMember,
+  WIPE_SUBTASK,
 } from './taskFixtures';
 
 it('rejects while a submission is pending', async () => {
@@ -55,6 +59,40 @@ it('keeps approved work with its history', async () => {
   expect(await getEnrollment(fixture)).toMatchObject({
     state: 'approved',
     history: [{ type: 'submitted' }, { type: 'approved' }],
+  });
+});
+
+describe('missed work', () => {
+  let fixture;
+
+  beforeEach(async () => {
+    fixture = await createMissedFixture({ subtasks: [WIPE_SUBTASK] });
+    await tickSubtask(fixture, 'wipe');
+    await runAsCreator(fixture, 'archiveTask');
+  });
+
+  it('stays in the statistics', async () => {
+    expect(await listDocuments('memberStatistics', { userId: fixture.userId })).toMatchObject([
+      { days: { '2100-03-10': { dueCount: 1, missedCount: 1 } } },
+    ]);
+  });
+
+  it('loses its progress', async () => {
+    expect(await listProgress(fixture)).toEqual([]);
+  });
+
+  it('cannot be submitted', async () => {
+    await expect(runAsMember(fixture, 'submitEnrollment')).rejects.toMatchObject({
+      code: 'TASK_ARCHIVED',
+    });
+  });
+
+  it('is withdrawn by a backdated absence', async () => {
+    const absence = { startAt: DUE_DAY_START, endAt: DUE_DAY_END };
+
+    await runAsCreator({ ...fixture, ...absence }, 'setAbsence', { now: DUE_DAY_END });
+
+    expect(await getEnrollment(fixture)).toMatchObject({ state: 'withdrawn' });
   });
 });
 

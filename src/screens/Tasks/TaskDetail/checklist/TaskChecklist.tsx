@@ -1,9 +1,4 @@
-import {
-  getEnrolleeState,
-  isUnsubmittedState,
-  type Enrollment,
-  type Task,
-} from '@tallystar/domain';
+import { findNotEnrolledError, type Enrollment, type Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { EditableChecklist } from '../../../../components/tasks/Checklist/EditableChecklist';
 import { ListCard } from '../../../../components/ui/ListCard/ListCard';
@@ -17,7 +12,7 @@ interface TaskChecklistProps {
 }
 
 export function TaskChecklist({ task, enrollment }: TaskChecklistProps): ReactElement {
-  if (isUnsubmittedState(getEnrolleeState(task, useUserId()))) {
+  if (!findNotEnrolledError(task, useUserId())) {
     return (
       <ListCard>
         <EditableChecklist task={task} hasOptionalPhoto />

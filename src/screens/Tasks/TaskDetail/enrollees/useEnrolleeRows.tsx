@@ -2,7 +2,6 @@ import {
   canRevokeOwnApproval,
   findApproval,
   findRecordCompletionError,
-  findTaskArchivedError,
   getEnrollmentId,
   isUnsubmittedState,
   type Task,
@@ -43,6 +42,7 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
   const CompletionButton = useIsNarrowWindow() ? MarkDoneIconButton : MarkDoneButton;
   const viewPhotos = useProofViewer(groupId);
   const { openMenu, menuSheets } = useEnrolleeMenu(task);
+  const isArchived = task.status === 'archived';
   const getTarget = (userId: string): EnrollmentTarget => ({ groupId, taskId, userId, title });
 
   function openApprovals(userId: string): void {
@@ -64,7 +64,7 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
         {canRecordCompletion && (
           <CompletionButton target={getTarget(id)} accessibilityLabel={`Mark done for ${name}`} />
         )}
-        {isAdmin && (
+        {isAdmin && !isArchived && (
           <IconButton
             icon={Ellipsis}
             label={`Options for ${name}`}
@@ -79,8 +79,7 @@ export function useEnrolleeRows(task: Task, now: number): EnrolleeRows {
   function renderSubmittedActions({ id, name, photos }: Enrollee): ReactElement {
     const approval = findApproval(task, id);
     const isMine = id === myUserId;
-    const canRevoke =
-      !findTaskArchivedError(task) && (isAdmin || (isMine && canRevokeOwnApproval(task, id, now)));
+    const canRevoke = !isArchived && (isAdmin || (isMine && canRevokeOwnApproval(task, id, now)));
     const [photo] = photos;
     return (
       <>
