@@ -1,6 +1,5 @@
 import { DAY_MS } from '@tallystar/domain';
 import type { Database } from '../../functions/src/database/database';
-import { expireRewards } from '../../functions/src/rewards/expireRewards';
 import { CLOCK_COLLECTION } from '../emulatorConfig';
 import { runRoutineJobs } from './runRoutineJobs';
 
@@ -19,5 +18,4 @@ export async function advanceClockByDay(database: Database): Promise<void> {
   const offsetMs = previousOffsetMs + DAY_MS;
   await database.firestore.doc(CLOCK_PATH).set({ offsetMs });
   await runRoutineJobs(database, Date.now() + offsetMs);
-  await expireRewards(database, Date.now() + offsetMs);
 }

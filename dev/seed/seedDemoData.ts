@@ -1,7 +1,6 @@
 import { getReadMarksId } from '@tallystar/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../functions/src/database/database';
-import { expireRewards } from '../../functions/src/rewards/expireRewards';
 import { runRoutineJobs } from '../clock/runRoutineJobs';
 import { createFlat } from './createFlat';
 import { createGardenClub } from './createGardenClub';
@@ -65,7 +64,6 @@ export async function seedDemoData(backend: EmulatorBackend, now: number): Promi
 
   // A job processes every group, so the groups move through the days together.
   for (let dayOffset = FIRST_DAY_OFFSET; dayOffset < 0; dayOffset += 1) {
-    await expireRewards(database, clock.getTime(dayOffset, '00:00'));
     for (const groupSeeder of groupSeeders) {
       await groupSeeder.seedPastDay(dayOffset);
     }

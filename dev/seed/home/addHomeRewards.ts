@@ -2,7 +2,7 @@ import type { Actor } from '../actions/actor';
 import { addReward } from '../actions/rewardActions';
 import type { SeedClock } from '../seedClock';
 
-type GroupRewardName = 'themePark' | 'boardGames' | 'pizza' | 'miniGolf' | 'iceCream';
+type GroupRewardName = 'themePark' | 'boardGames' | 'pizza' | 'iceCream';
 type IndividualRewardName = 'gameHour' | 'pocketMoney' | 'breakfast' | 'movie' | 'lateBedtime';
 type GoalName = 'skateboard' | 'unicorn' | 'dinosaur';
 
@@ -34,13 +34,6 @@ export async function addHomeRewards(
       emoji: '🍕',
       cost: 120,
       expiresAt: getEndOfDay(-3),
-    }),
-    miniGolf: await addReward(creator, {
-      type: 'group',
-      title: 'Mini golf',
-      emoji: '⛳',
-      cost: 150,
-      expiresAt: getEndOfDay(-1),
     }),
     iceCream: await addReward(creator, {
       type: 'group',

@@ -47,8 +47,6 @@ async function seedContributions(
     [-9, rewardIds.themePark, { maya: 60, leo: 40, noor: 40, [miaId]: 40 }],
     [-9, rewardIds.pizza, { leo: 15, noor: 10 }],
     [-2, rewardIds.themePark, { maya: 30, leo: 30 }],
-    // This refund stays pending until the dev menu runs expireRewards.
-    [-2, rewardIds.miniGolf, { sam: 10 }],
     [-1, rewardIds.iceCream, { noor: 20, sam: 20 }],
   ];
   for (const [, rewardId, shares] of contributions.filter(([offset]) => offset === dayOffset)) {
@@ -108,7 +106,10 @@ async function seedAdminDecisions(
   }
 }
 
-/** A past day's one-off work and spending, from 17:00. In all they leave a reward in each status. */
+/**
+ * A past day's one-off work and spending, from 17:00. In all they leave a reward in each status
+ * except the transient `refundPending`.
+ */
 export async function seedStarEvents(context: HomeContext, dayOffset: number): Promise<void> {
   await seedOneOffTask(context, dayOffset);
   await seedContributions(context, dayOffset);
