@@ -7,9 +7,9 @@ import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
 import { useChannelMessages } from '../../../hooks/chat/useChannelMessages';
 import { useChatAnchor } from '../../../hooks/chat/useChatAnchor';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
-import { useRequestToastPlacement } from '../../../hooks/ui/useToastPlacement';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { selectEntriesOfType } from '../../../redux/outbox/outboxSelectors';
-import { useAppTheme, useStyles } from '../../../theme';
+import { useStyles } from '../../../theme';
 import { MessageActions } from '../MessageActions/MessageActions';
 import { MessageComposer } from '../MessageComposer/MessageComposer';
 import { buildChatRows, type ChatRow, type MessageRow } from './buildChatRows';
@@ -29,7 +29,6 @@ export function ChannelChat({
   reportedMessageId,
   ...channel
 }: ChannelChatProps): ReactElement {
-  const { sizes, spacing } = useAppTheme();
   const styles = useStyles(buildStyles);
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
@@ -40,8 +39,7 @@ export function ChannelChat({
     shallowEqual,
   );
   const blockedUserIds = useBlockedUserIds();
-  // The newest messages are at the bottom, so a toast shows below the header.
-  useRequestToastPlacement({ position: 'top', offset: sizes.touchTarget + spacing.lg });
+  useHeaderToasts();
 
   const { groupId, channelId, channelType } = channel;
   const { documents: messages, hasMore: hasOlderMessages } = history;

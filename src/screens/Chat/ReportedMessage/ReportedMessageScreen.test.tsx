@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildMessage, buildTombstone } from '../../../../tests/support/buildMessage';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -37,6 +37,18 @@ it('dismisses the report with Keep', async () => {
   await pressControl('Keep');
 
   expect(listSentCommands(services)).toEqual([['dismissReport', PARAMS]]);
+});
+
+it('closes when a late reply confirms Keep', async () => {
+  const { services, navigationActions } = await renderReport(MESSAGE);
+  dropCommandReplies(services);
+  await pressControl('Keep');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  services.commands.runCommand.mockResolvedValue(null);
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(navigationActions).toMatchObject([{ type: 'GO_BACK' }]);
 });
 
 it("opens the message's chat", async () => {

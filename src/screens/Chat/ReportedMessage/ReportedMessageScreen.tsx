@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useLateSuccessEffect } from '../../../hooks/actions/useLateSuccessEffect';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useDocument } from '../../../hooks/data/useDocument';
 import { useGroup } from '../../../hooks/groups/useGroup';
@@ -27,15 +28,22 @@ export function ReportedMessageScreen({
   const offlineReason = useOfflineReason();
   const [messageToRemove, setMessageToRemove] = useState<Message | null>(null);
   const dismissal = useCommand('dismissReport');
-  const canRemove = message && membership && !findRemoveMessageError(message, membership);
-  const disabledReason = canRemove
-    ? offlineReason
-    : 'Only an admin can keep or remove this message.';
+  const removeError = message && membership && findRemoveMessageError(message, membership);
+  const disabledReason = removeError
+    ? 'Only an admin can keep or remove this message.'
+    : offlineReason;
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+  useLateSuccessEffect(dismissal, closeScreen);
 
   async function dismissReport(): Promise<void> {
     const outcome = await dismissal.run({ groupId, messageId });
-    if (outcome.isSuccess && navigation.isFocused()) {
-      navigation.goBack();
+    if (outcome.isSuccess) {
+      closeScreen();
     }
   }
 

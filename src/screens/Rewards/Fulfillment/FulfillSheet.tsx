@@ -6,12 +6,11 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
+import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { formatRedemption } from '../../../format/formatRewards';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import type { MembersState } from '../../../hooks/groups/useMembers';
 import { showToast } from '../../../toast/showToast';
 import { useSettlementConflict } from './useSettlementConflict';
@@ -31,11 +30,9 @@ export function FulfillSheet({
   getMember,
   isVisible,
   onClose,
-}: FulfillSheetProps): ReactElement {
+}: FulfillSheetProps): ReactElement | null {
   const { id: redemptionId, groupId, userId, title } = redemption;
   const conflictMessage = useSettlementConflict(redemption);
-  const offlineReason = useOfflineReason();
-  const disabledReason = conflictMessage ?? offlineReason;
   const command = useCommand('fulfillRedemption', { errorDisplay: 'inline' });
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { note: '' } });
   const recipient = userId === null ? 'the group' : getMember(userId).name;
@@ -48,16 +45,17 @@ export function FulfillSheet({
     }
   });
 
+  if (!isVisible) {
+    return null;
+  }
   return (
-    <ConfirmSheet
-      isVisible={isVisible}
+    <CommandConfirmSheet
+      command={{ ...command, errorMessage: conflictMessage ?? command.errorMessage }}
       title="Handed over?"
       message={`Confirm that ${recipient} got ${formatRedemption(redemption)}. After this it can't be refunded.`}
       confirmLabel="Mark fulfilled"
       cancelLabel="Not yet"
-      isLoading={command.isRunning}
-      isConfirmDisabled={!!disabledReason}
-      error={disabledReason ?? command.errorMessage}
+      isConfirmDisabled={!!conflictMessage}
       onConfirm={markFulfilled}
       onClose={onClose}
     >
@@ -68,6 +66,6 @@ export function FulfillSheet({
         characterLimit={MAX_FULFILLMENT_NOTE_LENGTH}
         multiline
       />
-    </ConfirmSheet>
+    </CommandConfirmSheet>
   );
 }

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildRedemption } from '../../../../tests/support/buildRedemption';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
+import {
+  dropCommandReplies,
+  listSentCommands,
+  rejectNextCommand,
+} from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -58,6 +62,19 @@ describe('FulfillmentScreen', () => {
     expect(listSentCommands(services)).toEqual([
       ['fulfillRedemption', { ...REDEMPTION_INPUT, note: 'paid' }],
     ]);
+  });
+
+  it('closes the sheet when a late reply confirms the fulfillment', async () => {
+    const { services } = await renderFulfillment([buildRedemption()]);
+    dropCommandReplies(services);
+    await pressControl('Mark fulfilled');
+    await pressControl('Mark fulfilled');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    services.commands.runCommand.mockResolvedValue(null);
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.queryByText('Handed over?')).toBeNull();
   });
 
   it('keeps a settled redemption in the queue, with its outcome', async () => {

@@ -18,6 +18,7 @@ import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useQueueMembers } from '../../../hooks/groups/useQueueMembers';
 import { useAppendOnlyList } from '../../../hooks/ui/useAppendOnlyList';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import {
   buildPendingRedemptionsQuery,
   buildSettledRedemptionsQuery,
@@ -35,6 +36,7 @@ export function FulfillmentScreen({
   route,
 }: RootScreenProps<'Fulfillment'>): ReactElement {
   const { groupId } = route.params;
+  useHeaderToasts();
   const now = useNow();
   const { membership, isAdmin } = useGroup(groupId);
   const queue = useQuery(buildPendingRedemptionsQuery(groupId));

@@ -52,21 +52,15 @@ export function RewardForm({ group, reward, initialFields, now }: RewardFormProp
   });
   const { control } = form;
   const { saveFields, planLimitError, ...saveState } = useRewardSave({ group, reward, form, now });
-  const { discardSheet, isSaved, exitAfterSave } = useEditorExit(
-    form.formState.isDirty,
-    saveState.isSaving,
-  );
+  const { discardSheet, isSaved, saveAndExit } = useEditorExit({
+    form,
+    command: saveState.command,
+    saveEdit: saveFields,
+    openDetail: rewardId =>
+      reward ? navigation.goBack() : navigation.replace('RewardDetail', { groupId, rewardId }),
+  });
   useLockedPriceReset(form, reward);
   const applyTemplate = useRewardTemplate(form);
-
-  async function saveAndOpenReward(fields: RewardFields): Promise<void> {
-    const rewardId = await saveFields(fields);
-    if (rewardId !== null) {
-      exitAfterSave(fields.title, () =>
-        reward ? navigation.goBack() : navigation.replace('RewardDetail', { groupId, rewardId }),
-      );
-    }
-  }
 
   const templatePicker = (
     <TemplatePicker
@@ -100,7 +94,7 @@ export function RewardForm({ group, reward, initialFields, now }: RewardFormProp
           subject="reward"
           state={saveState}
           isSaved={isSaved}
-          onSave={form.handleSubmit(saveAndOpenReward)}
+          onSave={form.handleSubmit(saveAndExit)}
         />
       </FormProvider>
       {discardSheet}

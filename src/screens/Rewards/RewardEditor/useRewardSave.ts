@@ -84,9 +84,7 @@ export function useRewardSave({ group, reward, form, now }: RewardSaveOptions): 
       initialRewardRef.current
         ? saveEdits(initialRewardRef.current, fields)
         : saveNewReward(fields),
-    isSaving: command.isRunning,
-    saveError: command.error,
-    clearSaveError: command.clearError,
+    command,
     planLimitError,
     blockingReason: blockingError ? describeError(blockingError) : undefined,
   };
