@@ -31,6 +31,15 @@ it.each([
   );
 });
 
+it('keeps the row of an unblocked member, with its outcome', async () => {
+  const { services } = await renderBlockedMembers(['user-2']);
+
+  act(() => services.database.setDocument('users', { id: 'user-1', blockedUserIds: [] }));
+
+  expect(screen.getByText('Leo')).toBeOnTheScreen();
+  expect(screen.getByText('Unblocked')).toBeOnTheScreen();
+});
+
 it('disables Unblock offline, with the reason', async () => {
   const { services } = await renderBlockedMembers(['user-2']);
 

@@ -6,16 +6,14 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
-import { useBlockedUserIds } from '../../../hooks/chat/useBlockedUserIds';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
-import { useQuery } from '../../../hooks/data/useQuery';
-import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useProfile } from '../../../hooks/session/useProfile';
-import { buildActiveMembersQuery } from '../../../queries/groupQueries';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import type { RootScreenProps } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { BlockedMemberRow } from './BlockedMemberRow';
 import { buildStyles } from './BlockedMembersScreen.styles';
+import { useBlockedMembers } from './useBlockedMembers';
 
 export function BlockedMembersScreen({
   navigation,
@@ -23,24 +21,18 @@ export function BlockedMembersScreen({
   const styles = useStyles(buildStyles);
   const offlineReason = useOfflineReason();
   const profile = useProfile();
-  const blockedUserIds = useBlockedUserIds();
-  const { documents: members } = useQuery(
-    useMyMemberships().documents.map(({ groupId }) => buildActiveMembersQuery(groupId)),
-  );
+  const members = useBlockedMembers();
+  useHeaderToasts();
 
   return (
     <Screen header={<ScreenHeader title="Blocked members" onBack={navigation.goBack} />}>
-      {blockedUserIds.length > 0 ? (
+      {members.length > 0 ? (
         <CardList
           isJoined
-          data={blockedUserIds.map(id => ({ id }))}
-          renderItem={({ item: { id: blockedUserId }, index }) => (
-            <ListCardCell isFirst={index === 0} isLast={index === blockedUserIds.length - 1}>
-              <BlockedMemberRow
-                key={blockedUserId}
-                blockedUserId={blockedUserId}
-                membership={members.find(({ userId }) => userId === blockedUserId)}
-              />
+          data={members}
+          renderItem={({ item, index }) => (
+            <ListCardCell isFirst={index === 0} isLast={index === members.length - 1}>
+              <BlockedMemberRow key={item.id} {...item} />
             </ListCardCell>
           )}
           ListHeaderComponent={
