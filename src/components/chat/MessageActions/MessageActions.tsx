@@ -69,8 +69,7 @@ export function MessageActions({ groupId, entry, onClose }: MessageActionsProps)
     ): void {
       actions.push({
         ...action,
-        description: disabledReason,
-        disabled: !!disabledReason,
+        disabledReason,
         onPress: () => setConfirmation({ Sheet, message }),
       });
     }

@@ -56,8 +56,7 @@ export function CalendarSheets({ target, flow, now }: CalendarSheetsProps): Reac
   const changeDateAction: SheetAction = {
     label: 'Change date',
     icon: CalendarClock,
-    description: offlineReason,
-    disabled: offlineReason !== undefined,
+    disabledReason: offlineReason,
     onPress: () => flow.setSheet({ name: 'date' }),
   };
   const removeAction: SheetAction = {

@@ -1,14 +1,9 @@
 import { findRedeemError, getRewardTerms, hasErrorCode, type Reward } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { describeError } from '../../../errors/errorMessages';
 import { formatStars } from '../../../format';
-import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
-import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
-import { Button } from '../../ui/Button/Button';
-import { Notice } from '../../ui/Notice/Notice';
-import { PinGoalButton } from '../PinGoalButton/PinGoalButton';
+import { InsufficientStarsSheet } from './InsufficientStarsSheet';
 import { PaymentSummary } from './PaymentSummary';
 import { StarTransferSheet } from './StarTransferSheet';
 
@@ -34,33 +29,18 @@ export function RedeemSheet({
   onClose,
 }: RedeemSheetProps): ReactElement {
   const { id: rewardId, groupId, cost } = reward;
-  const navigation = useAppNavigation();
   const now = useNow();
   const userId = useUserId();
   const redeemError = findRedeemError({ reward, userId, expectedCost: cost, starBalance, now });
-  const summary = <PaymentSummary reward={reward} stars={cost} starBalance={starBalance} />;
-
-  function openTasks(): void {
-    onClose();
-    navigation.popTo('GroupHome', { groupId, screen: 'Tasks' });
-  }
 
   if (hasErrorCode(redeemError, 'INSUFFICIENT_STARS')) {
     return (
-      <BottomSheet
-        isVisible
-        title="Keep saving"
+      <InsufficientStarsSheet
+        reward={reward}
+        starBalance={starBalance}
+        error={redeemError}
         onClose={onClose}
-        footer={
-          <>
-            <Button label="Find a task" onPress={openTasks} />
-            <PinGoalButton reward={reward} />
-          </>
-        }
-      >
-        {summary}
-        <Notice tone="warning" text={describeError(redeemError)} />
-      </BottomSheet>
+      />
     );
   }
   return (
@@ -74,7 +54,7 @@ export function RedeemSheet({
       onSuccess={onRedeemed}
       onClose={onClose}
     >
-      {summary}
+      <PaymentSummary reward={reward} stars={cost} starBalance={starBalance} />
     </StarTransferSheet>
   );
 }

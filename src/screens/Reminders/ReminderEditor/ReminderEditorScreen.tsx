@@ -2,6 +2,7 @@ import { reminderTargetSchema, type Reminder } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { Button } from '../../../components/ui/Button/Button';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useUserId } from '../../../hooks/common/useUserId';
@@ -36,7 +37,11 @@ export function ReminderEditorScreen({
     <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
       {reminderId && !reminder ? (
         <ScrollableLoadFallback state={reminders}>
-          <EmptyState emoji="⏰" title="This reminder was deleted" />
+          <EmptyState
+            emoji="⏰"
+            title="This reminder was deleted"
+            actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
+          />
         </ScrollableLoadFallback>
       ) : (
         <ReminderForm

@@ -11,6 +11,7 @@ import type {
   ContributionDraft,
   ContributionField,
 } from '../../../hooks/rewards/useContributionField';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useAppTheme } from '../../../theme';
 
 interface ContributePanelProps {
@@ -28,6 +29,8 @@ export function ContributePanel({
 }: ContributePanelProps): ReactElement {
   const { sizes } = useAppTheme();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  // The confirmation repeats the refund terms, so the list gets their space when it is scarce.
+  const isCompact = useIsNarrowWindow() || isKeyboardVisible;
   return (
     <BottomActionBar isRounded>
       <SectionTitle
@@ -60,7 +63,7 @@ export function ContributePanel({
         disabled={!draft}
         onPress={() => draft && onContribute(draft)}
       />
-      {!isDisabled && !isKeyboardVisible && (
+      {!isDisabled && !isCompact && (
         <AppText variant="footnote" tone="secondary" isCentered>
           Stars come back only if this reward expires or is called off.
         </AppText>

@@ -33,8 +33,7 @@ export function RewardMenu({ reward, now }: { reward: Reward; now: number }): Re
           {
             label: 'Edit',
             icon: Pencil,
-            disabled: !!editError,
-            description: editError ? describeError(editError) : undefined,
+            disabledReason: editError ? describeError(editError) : undefined,
             onPress: () => navigation.navigate('RewardEditor', { groupId, rewardId }),
           },
           {
@@ -47,8 +46,7 @@ export function RewardMenu({ reward, now }: { reward: Reward; now: number }): Re
             label: 'Archive',
             icon: Archive,
             isDestructive: true,
-            disabled: !!archiveDisabledReason,
-            description:
+            disabledReason:
               archiveError?.code === 'REWARD_FUNDED'
                 ? 'First fulfill or cancel it in Fulfillment.'
                 : archiveDisabledReason,

@@ -120,6 +120,20 @@ describe('Redeem', () => {
     expect(listSentCommands(services)).toEqual([['setPinnedReward', REWARD_INPUT]]);
   });
 
+  it('does not offer to unpin a goal that the balance does not cover', async () => {
+    const { services } = await renderRewards([buildReward({ cost: 50 })]);
+    act(() =>
+      services.database.setQueryResult(buildMyMembershipsQuery('user-1'), [
+        buildMembership({ starBalance: 30, pinnedRewardId: 'reward-1' }),
+      ]),
+    );
+
+    await pressControl('Redeem Movie night');
+
+    expect(screen.getByText('Keep saving')).toBeOnTheScreen();
+    expect(screen.queryByText('Unpin my goal')).toBeNull();
+  });
+
   it('is disabled offline, with the reason', async () => {
     const { services } = await renderRewards([buildReward()]);
 
