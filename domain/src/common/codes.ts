@@ -8,6 +8,9 @@ const CODE_GROUP_LENGTH = 4;
 /** The characters that keyboards and mail clients substitute for a hyphen. */
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
+/** What introduces a code. It can run on to a colon, as in "the code for Thursday:". */
+const LABEL_PATTERN = /\b(?:code|code is|enter)\W+(?:[a-z ]+:\s*)?/.source;
+
 /** Replaces full-width characters, and removes the zero-width and direction marks of pasted text. */
 export function normalizePastedText(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
@@ -26,24 +29,28 @@ function buildCodePattern(codeLength: number, separator: string): string {
 
 /**
  * The code of `codeLength` characters in a pasted message or link. A word such as THURSDAY is a
- * valid code too, so a candidate ranks higher if it follows a label, and then if it has a digit.
- * One with neither must be uppercase: a hyphenated one is preferred, then the first in the text.
+ * valid code too, so the candidates after a label rank first. With or without a label, a digit or a
+ * hyphen ranks a candidate above a word. A candidate with neither a label nor a digit must be uppercase.
  */
 export function findCode(pastedText: string, codeLength: number): string | undefined {
   const text = normalizeCodeText(pastedText);
   const listMatches = (pattern: string): string[] =>
     [...text.matchAll(new RegExp(pattern, 'gi'))].map(([, code = '']) => code).reverse();
   const hasDigit = (code: string): boolean => /\d/.test(code);
+  const hasLetter = (code: string): boolean => /[A-Z]/.test(code);
   const isUppercase = (code: string): boolean => code === code.toUpperCase();
 
-  const labeledCodes = listMatches(
-    `\\b(?:code|code is|enter)\\W+${buildCodePattern(codeLength, '[ -]?')}`,
-  );
+  const labeledCodes = listMatches(`${LABEL_PATTERN}${buildCodePattern(codeLength, '[ -]?')}`);
+  const hyphenatedCodesAfterLabel = listMatches(
+    `${LABEL_PATTERN}.*?${buildCodePattern(codeLength, '-')}`,
+  ).filter(isUppercase);
   const allCodes = listMatches(buildCodePattern(codeLength, '-?'));
   const uppercaseCodes = allCodes.filter(isUppercase).reverse();
   const spacedCodes = listMatches(buildCodePattern(codeLength, ' ')).filter(isUppercase);
   return (
     labeledCodes.find(hasDigit) ??
+    // One without a letter may be a phone number.
+    hyphenatedCodesAfterLabel.find(hasLetter) ??
     labeledCodes[0] ??
     allCodes.find(hasDigit) ??
     spacedCodes.find(hasDigit) ??

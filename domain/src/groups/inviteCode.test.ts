@@ -40,6 +40,10 @@ it.each([
   ['Join TEACHERS with KHMP-QZXW by THURSDAY', 'KHMPQZXW'],
   ['Open the app, tap Join by code and enter K7MPQ2XW by THURSDAY', 'K7MPQ2XW'],
   ['Join “TEAM2345” on Tallystar! Tap Join by code and enter KHMPQZXW by THURSDAY', 'KHMPQZXW'],
+  ['Enter the code THURSDAY: K7MP-Q2XW', 'K7MPQ2XW'],
+  ['Enter the code Thursday night: KHMPQZXW', 'KHMPQZXW'],
+  ["Enter the code THURSDAY, it's K7MP-Q2XW", 'K7MPQ2XW'],
+  ['Enter the code KHMPQZXW or call 2345-6789', 'KHMPQZXW'],
   ['https://example.com/join#code=K7MPQ2XW', 'K7MPQ2XW'],
 ])('reads the code in %j', (text, expectedCode) => {
   expect(inviteCodeSchema.parse(text)).toBe(expectedCode);
