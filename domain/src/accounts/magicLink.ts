@@ -16,12 +16,16 @@ export const magicLinkCodeSchema = z.string().check(
   z.regex(CODE_PATTERN, `Enter the ${MAGIC_LINK_CODE_LENGTH}-character code from your email.`),
 );
 
+export const enterMagicLinkSchema = z.object({ code: magicLinkCodeSchema });
+
 const magicLinkPurposeSchema = z.enum(['signIn', 'verifyEmail', 'resetPassword', 'deleteAccount']);
 export type MagicLinkPurpose = z.infer<typeof magicLinkPurposeSchema>;
 
 export const sendMagicLinkSchema = z.object({
   email: emailSchema,
   purpose: z._default(magicLinkPurposeSchema, 'signIn'),
+  /** A repetition of a request, whose reply may have been lost, sends no second email. */
+  requestId: z.nullish(idSchema),
 });
 
 export const verifyMagicLinkSchema = z.object({

@@ -9,6 +9,8 @@ export interface MagicLink {
   email: string;
   purpose: MagicLinkPurpose;
   sentAt: number;
+  /** Of the request that sent the code. Null after a mail failure, so that it can be repeated. */
+  sendRequestId?: string | null;
   isUsed: boolean;
   /** Of the request that used the code. */
   requestId?: string | null;

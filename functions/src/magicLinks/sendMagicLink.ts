@@ -7,10 +7,11 @@ import {
   sendMagicLinkSchema,
 } from '@tallystar/domain';
 import { parseInput } from '../commands/parseInput';
+import type { Database } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { generateRandomCode } from '../generateRandomCode';
 import { countAttempt, refundAttempt, type RateLimit } from '../rateLimits/rateLimits';
-import { getMagicLinkReference } from './magicLinkDocuments';
+import { getMagicLinkReference, openMagicLinks } from './magicLinkDocuments';
 
 const DOCUMENT_LIFETIME_MS = 7 * DAY_MS;
 
@@ -27,6 +28,19 @@ const SEND_LIMIT_PER_EMAIL: RateLimit = {
   windowMs: MAGIC_LINK_LIFETIME_MINUTES * MINUTE_MS,
 };
 
+async function hasSentEmail(
+  database: Database,
+  email: string,
+  requestId: string,
+): Promise<boolean> {
+  const sentLinks = await openMagicLinks(database)
+    .where('email', '==', email)
+    .where('sendRequestId', '==', requestId)
+    .limit(1)
+    .get();
+  return !sentLinks.empty;
+}
+
 /** Never looks the account up, so neither the reply nor its timing reveals whether one exists. */
 export async function sendMagicLink(
   { database, mailer }: Dependencies,
@@ -34,7 +48,10 @@ export async function sendMagicLink(
   clientAddress: string,
   now: number,
 ): Promise<void> {
-  const { email, purpose } = parseInput(sendMagicLinkSchema, rawInput);
+  const { email, purpose, requestId = null } = parseInput(sendMagicLinkSchema, rawInput);
+  if (requestId !== null && (await hasSentEmail(database, email, requestId))) {
+    return;
+  }
   const clientCounter = await countAttempt({ database, now }, SEND_LIMIT_PER_CLIENT, clientAddress);
   const emailCounter = await countAttempt({ database, now }, SEND_LIMIT_PER_EMAIL, email);
 
@@ -45,6 +62,7 @@ export async function sendMagicLink(
     email,
     purpose,
     sentAt: now,
+    sendRequestId: requestId,
     isUsed: false,
     expiresAt: now + DOCUMENT_LIFETIME_MS,
   });
@@ -53,6 +71,7 @@ export async function sendMagicLink(
   } catch (error) {
     // The code stays valid, because a mail server that timed out may still deliver it.
     await Promise.all([
+      reference.update({ sendRequestId: null }),
       refundAttempt(database, clientCounter),
       refundAttempt(database, emailCounter),
     ]);

@@ -44,7 +44,7 @@ export interface AuthService {
   signInWithPassword(email: string, password: string): Promise<void>;
   /** Creates the login and signs in. The caller creates the `users` document. */
   registerWithPassword(email: string, password: string): Promise<SessionUser>;
-  /** Resolves whether or not `email` has an account. A lost reply causes a second email. */
+  /** Resolves whether or not `email` has an account. A call sends one email, even if a reply is lost. */
   sendMagicLink(email: string, purpose: MagicLinkPurpose): Promise<void>;
   /**
    * Creates the login if the email has none. PASSWORD_DECISION_REQUIRED and NEW_PASSWORD_REQUIRED

@@ -6,6 +6,7 @@ import {
   newPasswordSchema,
   pairingCodeSchema,
   type ErrorCode,
+  type MagicLinkPurpose,
   type VerifyMagicLinkInput,
 } from '@tallystar/domain';
 import {
@@ -23,6 +24,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type * as z from 'zod/mini';
 import { callFunction } from '../backend/callFunction';
+import { createClientId } from '../common/createClientId';
 import { withTimeout } from '../common/withTimeout';
 import { runAuthRequest, runRepeatableAuthRequest } from './authErrors';
 import { isManagedUser, type AuthService, type SessionUser } from './AuthService';
@@ -69,6 +71,17 @@ export function createFirebaseAuthService(
   function signInWithPassword(email: string, password: string): Promise<void> {
     return runRepeatableAuthRequest(async () => {
       await signInWithEmailAndPassword(auth, parseEmail(email), password);
+    });
+  }
+
+  function sendMagicLink(email: string, purpose: MagicLinkPurpose): Promise<void> {
+    const requestId = createClientId();
+    return runRepeatableAuthRequest(async () => {
+      await callFunction(functions, 'sendMagicLink', {
+        email: parseEmail(email),
+        purpose,
+        requestId,
+      });
     });
   }
 
@@ -159,10 +172,7 @@ export function createFirebaseAuthService(
 
     registerWithPassword,
 
-    sendMagicLink: (email, purpose) =>
-      runRepeatableAuthRequest(async () => {
-        await callFunction(functions, 'sendMagicLink', { email: parseEmail(email), purpose });
-      }),
+    sendMagicLink,
 
     signInWithMagicLink: (code, options) => signInWithMagicLink({ ...options, code }),
 

@@ -16,9 +16,9 @@ export function waitForNextSecond() {
 export function createMagicLinkFixtures(backend) {
   async function requestCode(
     email,
-    { clientAddress = randomUUID(), now = Date.now(), purpose } = {},
+    { clientAddress = randomUUID(), now = Date.now(), ...input } = {},
   ) {
-    await sendMagicLink(backend, { email, purpose }, clientAddress, now);
+    await sendMagicLink(backend, { email, ...input }, clientAddress, now);
     return backend.mailer.sentEmails.at(-1).code;
   }
 

@@ -1,5 +1,12 @@
+import { openMagicLinks } from '../../../functions/src/magicLinks/magicLinkDocuments';
 import { createEmailAddress } from './accountFixtures';
-import { createClient, dropReplies, getReportedUser, requestCode } from './authServiceFixtures';
+import {
+  backend,
+  createClient,
+  dropReplies,
+  getReportedUser,
+  requestCode,
+} from './authServiceFixtures';
 
 let service, email, code;
 
@@ -7,6 +14,16 @@ beforeEach(async () => {
   ({ service } = createClient());
   email = createEmailAddress();
   code = await requestCode(email);
+});
+
+it('issues one code when the reply of sendMagicLink is lost', async () => {
+  const recipient = createEmailAddress();
+  dropReplies('sendMagicLink');
+
+  await service.sendMagicLink(recipient, 'signIn');
+
+  const { docs } = await openMagicLinks(backend.database).where('email', '==', recipient).get();
+  expect(docs).toHaveLength(1);
 });
 
 it.each(['verifyMagicLink', 'signInWithCustomToken'])(

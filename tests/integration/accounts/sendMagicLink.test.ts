@@ -4,10 +4,12 @@ import {
   sendMagicLink,
 } from '../../../functions/src/magicLinks/sendMagicLink';
 import { countAttempt } from '../../../functions/src/rateLimits/rateLimits';
-import { auth, backend, database } from '../support/testBackend';
+import { auth, backend, collectOutcomes, database } from '../support/testBackend';
 import { createEmailAddress, createMagicLinkFixtures } from './accountFixtures';
 
 const { requestCode } = createMagicLinkFixtures(backend);
+const mailError = new DomainError('MAIL_UNAVAILABLE', 'stubbed failure');
+const failingBackend = { ...backend, mailer: { sendCodeEmail: () => Promise.reject(mailError) } };
 
 it('does not store the code', async () => {
   const email = createEmailAddress();
@@ -80,15 +82,33 @@ it('rejects the 61st email in an hour from one client', async () => {
 
 it('does not count a mail server failure toward the limit', async () => {
   const email = createEmailAddress();
-  const error = new DomainError('MAIL_UNAVAILABLE', 'stubbed failure');
-  const failingBackend = { ...backend, mailer: { sendCodeEmail: () => Promise.reject(error) } };
   for (let index = 0; index < 5; index += 1) {
     await expect(sendMagicLink(failingBackend, { email }, '203.0.113.3', Date.now())).rejects.toBe(
-      error,
+      mailError,
     );
   }
 
   await requestCode(email);
 
   expect(backend.mailer.sentEmails.at(-1).email).toBe(email);
+});
+
+it('sends the email when a request is repeated after a mail server failure', async () => {
+  const input = { email: createEmailAddress(), requestId: 'request1' };
+  await collectOutcomes([sendMagicLink(failingBackend, input, '203.0.113.4', Date.now())]);
+
+  await sendMagicLink(backend, input, '203.0.113.4', Date.now());
+
+  expect(backend.mailer.sentEmails.at(-1).email).toBe(input.email);
+});
+
+it('does not count the repetitions of a request toward the limit', async () => {
+  const email = createEmailAddress();
+  for (let index = 0; index < 5; index += 1) {
+    await requestCode(email, { requestId: 'request1' });
+  }
+
+  await requestCode(email, { requestId: 'request2' });
+
+  expect(backend.mailer.sentEmails.filter(sent => sent.email === email)).toHaveLength(2);
 });
