@@ -45,6 +45,18 @@ it.each([
   expect(formatEmail(email)).toBe(expectedText);
 });
 
+it('lets a long address wrap before each @ and dot', () => {
+  const parts = formatEmail('alexandra.richardson@example.com').split('\u200b');
+
+  expect(parts).toEqual(['alexandra', '.richardson', '@example', '.com']);
+});
+
+it('parses a displayed long address back to the stored one', () => {
+  const email = 'alexandra.richardson@xn--mller-kva.de';
+
+  expect(emailSchema.parse(formatEmail(email))).toBe(email);
+});
+
 describe('newPasswordSchema', () => {
   it('keeps case and surrounding spaces', () => {
     expect(newPasswordSchema.parse(' Secret ')).toBe(' Secret ');

@@ -5,6 +5,8 @@ import { normalizePastedText } from '../common';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
+/** Fits one line of a notice on a screen that is 320 points wide. */
+const MAX_SINGLE_LINE_EMAIL_LENGTH = 26;
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
@@ -27,13 +29,22 @@ export const emailSchema = z
     z.regex(EMAIL_PATTERN, INVALID_EMAIL_MESSAGE),
   );
 
-/** Reverses the ASCII encoding of the domain, for display. A malformed encoding stays as it is. */
-export function formatEmail(email: string): string {
+/** Reverses the ASCII encoding of the domain. A malformed encoding stays as it is. */
+function decodeEmailDomain(email: string): string {
   try {
     return punycode.toUnicode(email);
   } catch {
     return email;
   }
+}
+
+/**
+ * For display. A long address gets a zero-width space before each `@` and dot, so that a line breaks
+ * there and not inside a word. `emailSchema` parses the result back to `email`.
+ */
+export function formatEmail(email: string): string {
+  const text = decodeEmailDomain(email);
+  return text.length > MAX_SINGLE_LINE_EMAIL_LENGTH ? text.replace(/[@.]/g, '\u200b$&') : text;
 }
 
 /** Has no minimum length, because an existing password can be shorter than a new one. */
@@ -45,5 +56,7 @@ export const newPasswordSchema = z
     z.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
     z.maxLength(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`),
   );
+
+export const confirmPasswordSchema = z.object({ password: currentPasswordSchema });
 
 export const changePasswordSchema = z.object({ newPassword: newPasswordSchema });
