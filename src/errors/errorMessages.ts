@@ -41,9 +41,12 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
   WEAK_PASSWORD: `Choose a stronger password, with at least ${MIN_PASSWORD_LENGTH} characters.`,
   PROFILE_REQUIRED: 'Add your name first.',
   RECENT_SIGN_IN_REQUIRED: "Please confirm it's you first.",
-  MAGIC_LINK_INVALID: "We don't recognize that code. Check it, or ask for a new link.",
-  MAGIC_LINK_EXPIRED: 'That link has expired. Ask for a new one.',
-  MAGIC_LINK_USED: 'That link has already been used. Ask for a new one.',
+  MAGIC_LINK_INVALID: "We don't recognize that code. Check it, or ask for a new one.",
+  MAGIC_LINK_EXPIRED: ({ reason }) =>
+    reason === 'superseded'
+      ? 'The code in that email stopped working when you used a newer one. Ask for a new one.'
+      : 'The code in that email has expired. Ask for a new one.',
+  MAGIC_LINK_USED: 'The code in that email has already been used. Ask for a new one.',
   MAGIC_LINK_OTHER_ACCOUNT: 'That code is for a different account.',
   PASSWORD_DECISION_REQUIRED: 'Choose whether to keep your password first.',
   NEW_PASSWORD_REQUIRED: 'That code is for resetting your password. Ask for a new one.',
@@ -131,7 +134,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
 
   REMINDER_IN_PAST: 'That time has already passed, so this reminder would never ring.',
   NO_WRITABLE_CALENDAR:
-    'This phone has no calendar to add to. Set one up in your calendar app, then try again.',
+    'This device has no calendar to add to. Set one up in your calendar app, then try again.',
   TARGET_FINISHED: 'This is finished or no longer has a date.',
 };
 

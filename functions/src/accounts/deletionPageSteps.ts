@@ -1,4 +1,5 @@
 import {
+  formatEmail,
   hasErrorCode,
   MAGIC_LINK_LIFETIME_MINUTES,
   type DomainError,
@@ -13,7 +14,9 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   MAGIC_LINK_INVALID:
     "We don't recognize that code. Use the one in our email about deleting your account.",
   MAGIC_LINK_EXPIRED: 'That code has expired. Start again to get a new one.',
-  MAGIC_LINK_USED: 'That code has already been used.',
+  // A browser posts the form again after a lost reply, a reload or a double click.
+  MAGIC_LINK_USED:
+    'That code has already been used. If you entered it on this page, your account has been deleted.',
   ACCOUNT_NOT_FOUND: 'That email has no Tallystar account, so there is nothing to delete.',
   CREATOR_MUST_TRANSFER:
     'Every group needs a creator. To keep yours, first make someone else the creator in the app. Or tick the box.',
@@ -46,7 +49,7 @@ ${renderError(error)}
 
 export function renderCodeStep(email: string, code: string, error?: DomainError): string {
   return `<h1>Check your email</h1>
-<p>We sent a code to ${escapeHtml(email)}. It works for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.</p>
+<p>We sent a code to ${escapeHtml(formatEmail(email))}. It works for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.</p>
 <form method="post">
 <input type="hidden" name="email" value="${escapeHtml(email)}">
 <label>Code from the email

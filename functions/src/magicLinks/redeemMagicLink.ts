@@ -50,7 +50,9 @@ function markMagicLinkUsed(
       );
     }
     if (newerUsedLink) {
-      throw new DomainError('MAGIC_LINK_EXPIRED', 'A newer code for the same email was used');
+      throw new DomainError('MAGIC_LINK_EXPIRED', 'A newer code for the same email was used', {
+        reason: 'superseded',
+      });
     }
     updateDocument(transaction, reference, { isUsed: true, requestId });
   });

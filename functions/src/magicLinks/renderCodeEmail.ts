@@ -42,7 +42,7 @@ const WORDINGS: Record<MagicLinkPurpose, EmailWording> = {
   },
 };
 
-const LINK_PROMPT = 'Open this link on the phone that has the app:';
+const LINK_PROMPT = 'Open this link on the device that has the app:';
 const FOOTER =
   `This email works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes. ` +
   "Don't share it. If you didn't ask for it, you can ignore it.";

@@ -12,7 +12,7 @@ export function renderPrivacyPage({ name, postalAddress, contactEmail }: Operato
 <h2>What we store about you</h2>
 <ul>
 <li><b>Your account:</b> your email address, name and avatar, a hash of your password if you set one, and when you signed up and last signed in.</li>
-<li><b>Your settings:</b> reminders, notification choices, the people you block, how far you have read each chat, and a random token for your phone.</li>
+<li><b>Your settings:</b> reminders, notification choices, the people you block, how far you have read each chat, and a random token for your device.</li>
 <li><b>Your subscription:</b> which store sold it, the store's purchase reference and its dates. We never see your card.</li>
 </ul>
 
@@ -30,7 +30,7 @@ export function renderPrivacyPage({ name, postalAddress, contactEmail }: Operato
 <h2>Children</h2>
 <p>An admin can add a child profile, after confirming that they are the parent or have the parent's permission. It has a name and an avatar, and no email address, password or date of birth. We also store which admin added it and when, and when each of its devices was paired. The child's tasks, stars, messages and photos are stored like any member's, in that one group. Crash reporting is off while a child is using the app. The profile is deleted when the group's creator removes the child or deletes the group. A parent can also write to us.</p>
 
-<h2>What stays on your phone</h2>
+<h2>What stays on your device</h2>
 <p>A copy of your lists and photos for use offline, drafts, unsent items and a hash of your PIN. Signing out erases them. The app uses the camera, your photos and your calendar only for what you ask it to do, and never uploads your calendar.</p>
 
 <h2>How long we keep it</h2>
@@ -44,7 +44,7 @@ export function renderPrivacyPage({ name, postalAddress, contactEmail }: Operato
 </ul>
 
 <h2>Who handles it for us</h2>
-<p>Google's Firebase runs our sign-in, database and servers, whose logs record IP addresses. It also receives crash and error reports, with your phone's model, system version and an installation id, but none of your text. Our email provider delivers your codes. Apple or Google takes subscription payments.</p>
+<p>Google's Firebase runs our sign-in, database and servers, whose logs record IP addresses. It also receives crash and error reports, with your device's model, system version and an installation id, but none of your text. Our email provider delivers your codes. Apple or Google takes subscription payments.</p>
 
 <h2>Deleting your account</h2>
 <p>In the app, open Profile and tap Delete account, or <a href="serveDeletionPage">delete it on the web</a>. This erases your login, name, messages, photos, settings and purchase records. Your groups keep the tasks, rewards and notes that you wrote for them, and your task and star history under “Former member”. It doesn't cancel a subscription: do that in the store.</p>

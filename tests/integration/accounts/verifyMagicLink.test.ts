@@ -136,7 +136,10 @@ describe('with two codes for one email', () => {
   it('rejects the older one once the newer one is used', async () => {
     await verifyCode(newerCode);
 
-    await expect(verifyCode(olderCode)).rejects.toMatchObject({ code: 'MAGIC_LINK_EXPIRED' });
+    await expect(verifyCode(olderCode)).rejects.toMatchObject({
+      code: 'MAGIC_LINK_EXPIRED',
+      details: { reason: 'superseded' },
+    });
   });
 });
 

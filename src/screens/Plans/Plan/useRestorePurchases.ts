@@ -14,7 +14,7 @@ const RESTORE_TOASTS: Record<Exclude<RestoreOutcome, 'cancelled'>, ToastContent>
   nothingToRestore: {
     tone: 'info',
     title: 'Nothing to restore',
-    message: "This phone's store account has no active subscription.",
+    message: "This device's store account has no active subscription.",
   },
 };
 
