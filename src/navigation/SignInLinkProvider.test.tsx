@@ -64,17 +64,18 @@ describe('while signed out', () => {
     });
   });
 
-  it('explains a used link', async () => {
+  it.each([
+    ['MAGIC_LINK_USED', 'That link has already been used. Ask for a new one.'],
+    ['MAGIC_LINK_INVALID', "We don't recognize that link. Ask for a new one."],
+  ])('explains %s without mentioning a code', async (errorCode, expectedMessage) => {
     const services = createAccountServices(null);
     services.auth.signInWithMagicLink.mockRejectedValue(
-      new DomainError('MAGIC_LINK_USED', 'stubbed failure'),
+      new DomainError(errorCode, 'stubbed failure'),
     );
 
     await renderApp(services, { initialUrl: SIGN_IN_URL });
 
-    expect(
-      screen.getByText('That link has already been used. Ask for a new one.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('retries a link after the service was unreachable', async () => {

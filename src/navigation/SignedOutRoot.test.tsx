@@ -55,6 +55,19 @@ describe('Sign-in', () => {
     expect(screen.getByDisplayValue('secret')).toBeOnTheScreen();
   });
 
+  it("clears the previous attempt's error when a field is invalid", async () => {
+    services.auth.signInWithPassword.mockRejectedValue(
+      new DomainError('INVALID_CREDENTIALS', 'stubbed failure'),
+    );
+    await fillFields({ Email: 'sam@example.com', Password: 'secret' });
+    await pressControl('Sign in');
+
+    await fillFields({ Password: '' });
+    await pressControl('Sign in');
+
+    expect(screen.queryByText('Wrong email or password.')).toBeNull();
+  });
+
   it('is disabled offline, with the reason', () => {
     act(() => services.connectivity.setOnline(false));
 
@@ -202,15 +215,18 @@ describe('Check your email', () => {
     });
   });
 
-  it('explains an expired code', async () => {
+  it.each([
+    ['an expired', {}, /^The code in that email has expired/],
+    ['a superseded', { reason: 'superseded' }, /stopped working when you used a newer one/],
+  ])('explains %s code', async (_, details, expectedMessage) => {
     services.auth.signInWithMagicLink.mockRejectedValue(
-      new DomainError('MAGIC_LINK_EXPIRED', 'stubbed failure'),
+      new DomainError('MAGIC_LINK_EXPIRED', 'stubbed failure', details),
     );
 
     await fillFields({ 'Code from the email': 'ABCD-2345-EFGH-6789' });
     await pressControl('Sign in');
 
-    expect(screen.getByText('That link has expired. Ask for a new one.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('sends a new link to the same email', async () => {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { hasErrorCode } from '@tallystar/domain';
 import type { SignedOutParams } from '../../routes/signedOutRoutes';
-import { useAsyncAction, type AsyncAction } from '../actions/useAsyncAction';
 import { useServices } from '../common/useServices';
 import { useSignInActions } from './useSignInFlow';
 
@@ -11,7 +10,7 @@ type SignInCodeType = SignedOutParams['SignInLink']['type'];
 /** Signs in with a code, or opens the password step that an emailed code requires first. */
 export function useCodeSignIn(
   expectedEmail?: string,
-): AsyncAction<[type: SignInCodeType, code: string], void> {
+): (type: SignInCodeType, code: string) => Promise<void> {
   const navigation = useNavigation<NativeStackNavigationProp<SignedOutParams>>();
   const { auth } = useServices();
   const { signInWithCode } = useSignInActions();
@@ -28,12 +27,6 @@ export function useCodeSignIn(
     }
   }
 
-  return useAsyncAction(
-    (type, code) =>
-      type === 'pairing' ? auth.signInWithPairingCode(code) : signInOrOpenPasswordStep(code),
-    {
-      errorDisplay: 'inline',
-      requiresConnection: true,
-    },
-  );
+  return (type, code) =>
+    type === 'pairing' ? auth.signInWithPairingCode(code) : signInOrOpenPasswordStep(code);
 }

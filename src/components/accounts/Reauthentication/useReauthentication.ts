@@ -1,14 +1,18 @@
-import { currentPasswordSchema, formatCode, hasErrorCode } from '@tallystar/domain';
+import {
+  confirmPasswordSchema,
+  enterMagicLinkSchema,
+  formatCode,
+  hasErrorCode,
+} from '@tallystar/domain';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
 import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
 import { useSignInLinkHandler } from '../../../hooks/accounts/useSignInLinkHandler';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
+import { handlePasswordError } from '../AccountFields/handlePasswordError';
 
 /**
  * In `confirmed`, a retry sends no credential: a code works only once, and a deleted login has no
@@ -28,8 +32,6 @@ export interface Reauthentication {
   submitStep(): void;
 }
 
-const passwordFormSchema = z.object({ password: currentPasswordSchema });
-
 /** Runs `action` after a new sign-in by password or link. It accepts a link only while `isActive`. */
 export function useReauthentication(
   action: () => Promise<void>,
@@ -40,9 +42,12 @@ export function useReauthentication(
   const hasKnownPassword = useHasKnownPassword();
   const [selectedStep, setSelectedStep] = useState<ReauthenticationStep | null>(null);
   const step = selectedStep ?? (hasKnownPassword ? 'password' : 'linkRequest');
-  const codeForm = useCodeForm();
+  const codeForm = useForm({
+    resolver: createSchemaResolver(enterMagicLinkSchema),
+    defaultValues: { code: '' },
+  });
   const passwordForm = useForm({
-    resolver: createSchemaResolver(passwordFormSchema),
+    resolver: createSchemaResolver(confirmPasswordSchema),
     defaultValues: { password: '' },
   });
   const request = useAsyncAction((sendRequest: () => Promise<void>) => sendRequest(), {
@@ -62,10 +67,7 @@ export function useReauthentication(
       await auth.reauthenticateWithPassword(password);
       return true;
     } catch (error) {
-      if (!hasErrorCode(error, 'INVALID_CREDENTIALS')) {
-        throw error;
-      }
-      passwordForm.setError('password', { message: 'Wrong password.' });
+      handlePasswordError(passwordForm, error);
       return false;
     }
   }

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../../hooks/ui/useIsShortWindow';
 import { useStyles } from '../../../theme';
 import { AppLogo } from '../../ui/AppLogo/AppLogo';
 import { AppText } from '../../ui/AppText/AppText';
@@ -10,8 +11,6 @@ import { HeroPanel } from '../../ui/Hero/HeroPanel';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { buildStyles } from './WelcomeLayout.styles';
 
-/** Below this window height the panel shrinks, so that the form's button needs no scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 750;
 const REGULAR_SIZES = { logoSize: 88, minHeight: 260 };
 const COMPACT_SIZES = { logoSize: 48, minHeight: 0 };
 
@@ -26,7 +25,7 @@ interface WelcomeLayoutProps {
 export function WelcomeLayout({ title, text, onBack, children }: WelcomeLayoutProps): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const { logoSize, minHeight } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
 
   return (

@@ -83,7 +83,7 @@ export function ChangePasswordScreen({
       <ReauthenticationSheet
         isVisible={isPromptVisible}
         title="Confirm it's you"
-        message="One more step before we save your new password."
+        message="This keeps anyone else from changing your password."
         confirmLabel="Confirm and save"
         action={savePassword}
         onClose={() => setIsPromptVisible(false)}

@@ -1,13 +1,12 @@
-import { formatEmail, MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
+import { enterMagicLinkSchema, formatEmail, MAGIC_LINK_LIFETIME_MINUTES } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { CODE_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { ResendLinkButton } from '../../../components/accounts/ResendLinkButton/ResendLinkButton';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
 import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
 const WORDINGS = {
@@ -21,13 +20,16 @@ export function CheckEmailScreen({
 }: SignedOutScreenProps<'CheckEmail'>): ReactElement {
   const { email, purpose } = route.params;
   const { linkName, submitLabel } = WORDINGS[purpose];
-  const form = useCodeForm();
-  const signIn = useCodeSignIn(email);
-  const submitForm = form.handleSubmit(({ code }) => signIn.run('signIn', code));
+  const signInWithCode = useCodeSignIn(email);
+  const { form, request } = useRequestForm({
+    schema: enterMagicLinkSchema,
+    defaultValues: { code: '' },
+    sendRequest: ({ code }) => signInWithCode('signIn', code),
+  });
 
   function clearAttempt(): void {
     form.reset();
-    signIn.clearError();
+    request.clearError();
   }
 
   return (
@@ -36,18 +38,13 @@ export function CheckEmailScreen({
       text={`We sent a ${linkName} to ${formatEmail(email)}. Open it on this device, or paste its code below.`}
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <SingleFieldForm
         {...CODE_FIELD_PROPS}
         control={form.control}
         name="code"
         hint={`It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`}
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label={submitLabel}
-        isLoading={signIn.isRunning}
-        errorMessage={signIn.errorMessage}
-        onPress={submitForm}
+        submitLabel={submitLabel}
+        request={request}
       />
       <ResendLinkButton email={email} purpose={purpose} onSent={clearAttempt} />
       <AppText variant="caption" tone="secondary" isCentered>

@@ -1,13 +1,11 @@
 import { enteredCodeSchema } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { CODE_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { usePendingCode } from '../../../hooks/links/usePendingCode';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
@@ -15,21 +13,20 @@ const codeFormSchema = z.object({ enteredCode: enteredCodeSchema });
 
 /** One field for every type of code, so that the user need not know which type they have. */
 export function EnterCodeScreen({ navigation }: SignedOutScreenProps<'EnterCode'>): ReactElement {
-  const form = useForm({
-    resolver: createSchemaResolver(codeFormSchema),
-    defaultValues: { enteredCode: '' },
-  });
-  const signIn = useCodeSignIn();
+  const signInWithCode = useCodeSignIn();
   const invitation = usePendingCode('invite');
-
-  const submitForm = form.handleSubmit(async ({ enteredCode: { type, code } }) => {
-    if (type === 'invite') {
-      invitation.setCode(code);
-      navigation.replace('SignUp', { email: '' });
-    } else {
-      await signIn.run(type, code);
-    }
-  }, signIn.clearError);
+  const { form, request } = useRequestForm({
+    schema: codeFormSchema,
+    defaultValues: { enteredCode: '' },
+    async sendRequest({ enteredCode: { type, code } }) {
+      if (type === 'invite') {
+        invitation.setCode(code);
+        navigation.replace('SignUp', { email: '' });
+      } else {
+        await signInWithCode(type, code);
+      }
+    },
+  });
 
   return (
     <WelcomeLayout
@@ -37,18 +34,13 @@ export function EnterCodeScreen({ navigation }: SignedOutScreenProps<'EnterCode'
       text="Type it, or paste the whole message or link."
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <SingleFieldForm
         {...CODE_FIELD_PROPS}
         control={form.control}
         name="enteredCode"
         label="Code"
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label="Continue"
-        isLoading={signIn.isRunning}
-        errorMessage={signIn.errorMessage}
-        onPress={submitForm}
+        submitLabel="Continue"
+        request={request}
       />
     </WelcomeLayout>
   );

@@ -1,13 +1,10 @@
 import { emailSchema } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { EMAIL_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useServices } from '../../../hooks/common/useServices';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
@@ -18,18 +15,14 @@ export function ForgotPasswordScreen({
   route,
 }: SignedOutScreenProps<'ForgotPassword'>): ReactElement {
   const { auth } = useServices();
-  const form = useForm({
-    resolver: createSchemaResolver(passwordResetSchema),
+  const { form, request } = useRequestForm({
+    schema: passwordResetSchema,
     defaultValues: { email: route.params.email },
-  });
-  const sendReset = useAsyncAction(
-    async (email: string) => {
+    async sendRequest({ email }) {
       await auth.sendMagicLink(email, 'resetPassword');
       navigation.navigate('CheckEmail', { email, purpose: 'resetPassword' });
     },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
-  const submitForm = form.handleSubmit(({ email }) => sendReset.run(email));
+  });
 
   return (
     <WelcomeLayout
@@ -37,18 +30,13 @@ export function ForgotPasswordScreen({
       text="We'll email you a link to choose a new one."
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <SingleFieldForm
         {...EMAIL_FIELD_PROPS}
         control={form.control}
         name="email"
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label="Send reset link"
-        isLoading={sendReset.isRunning}
-        errorMessage={sendReset.errorMessage}
-        onPress={submitForm}
+        submitLabel="Send reset link"
+        request={request}
       />
     </WelcomeLayout>
   );

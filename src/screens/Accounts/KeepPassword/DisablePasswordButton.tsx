@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { Button } from '../../../components/ui/Button/Button';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 
@@ -18,16 +18,16 @@ export function DisablePasswordButton({ code }: { code: string }): ReactElement 
         variant="text"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Turn off your password?"
-        message="It stops working, and your other devices are signed out. You can always sign in with a link, or set a new password in Profile."
-        confirmLabel="Turn it off and sign in"
-        isLoading={signIn.isRunning}
-        error={signIn.errorMessage}
-        onConfirm={() => signIn.run(code, { shouldDisablePassword: true })}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <CommandConfirmSheet
+          title="Turn off your password?"
+          message="It stops working, and your other devices are signed out. You can always sign in with a link, or set a new password in Profile."
+          confirmLabel="Turn it off and sign in"
+          command={signIn}
+          onConfirm={() => signIn.run(code, { shouldDisablePassword: true })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,19 +1,14 @@
-import { currentPasswordSchema, formatEmail, hasErrorCode } from '@tallystar/domain';
+import { confirmPasswordSchema, formatEmail } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
 import { CURRENT_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { handlePasswordError } from '../../../components/accounts/AccountFields/handlePasswordError';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 import { DisablePasswordButton } from './DisablePasswordButton';
-
-const passwordFormSchema = z.object({ password: currentPasswordSchema });
 
 /** Precedes the first sign-in by code to an account whose password someone else may have set. */
 export function KeepPasswordScreen({
@@ -21,16 +16,18 @@ export function KeepPasswordScreen({
   route,
 }: SignedOutScreenProps<'KeepPassword'>): ReactElement {
   const { email, code } = route.params;
-  const form = useForm({
-    resolver: createSchemaResolver(passwordFormSchema),
+  const { signInAndVerifyEmail } = useSignInActions();
+  const { form, request } = useRequestForm({
+    schema: confirmPasswordSchema,
     defaultValues: { password: '' },
+    async sendRequest({ password }) {
+      try {
+        await signInAndVerifyEmail({ email, password, code });
+      } catch (error) {
+        handlePasswordError(form, error);
+      }
+    },
   });
-  const signIn = useAsyncAction(useSignInActions().signInAndVerifyEmail, {
-    errorDisplay: 'inline',
-    requiresConnection: true,
-  });
-  const submitForm = form.handleSubmit(({ password }) => signIn.run({ email, password, code }));
-  const isPasswordWrong = hasErrorCode(signIn.error, 'INVALID_CREDENTIALS');
 
   return (
     <WelcomeLayout
@@ -38,18 +35,13 @@ export function KeepPasswordScreen({
       text={`${formatEmail(email)} already has a password. Enter it once, so we know it was you who set it.`}
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <SingleFieldForm
         {...CURRENT_PASSWORD_FIELD_PROPS}
         control={form.control}
         name="password"
         label="Current password"
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label="Keep it and sign in"
-        isLoading={signIn.isRunning}
-        errorMessage={isPasswordWrong ? 'Wrong password.' : signIn.errorMessage}
-        onPress={submitForm}
+        submitLabel="Keep it and sign in"
+        request={request}
       />
       <Button
         label="Choose a new password"

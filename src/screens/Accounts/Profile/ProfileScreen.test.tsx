@@ -126,3 +126,15 @@ it('stops asking to confirm the email once its code is accepted', async () => {
   expect(services.auth.reauthenticateWithMagicLink).toHaveBeenCalledWith('ABCD2345EFGH6789');
   expect(screen.queryByText('Confirm your email')).toBeNull();
 });
+
+it('says why the email cannot be confirmed offline', async () => {
+  const services = createGroupServices();
+  services.auth.isEmailVerified.mockResolvedValue(false);
+  await renderProfile(services);
+  act(() => services.connectivity.setOnline(false));
+
+  await pressControl('Enter the code');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  expect(screen.getByText("You're offline. Reconnect to do this.")).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
+import { enterMagicLinkSchema } from '@tallystar/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, useState, type ReactElement } from 'react';
 import { CODE_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { ResendLinkButton } from '../../../components/accounts/ResendLinkButton/ResendLinkButton';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
+import { CommandConfirmSheet } from '../../../components/forms/CommandConfirmSheet/CommandConfirmSheet';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { useCodeForm } from '../../../hooks/accounts/useCodeForm';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../hooks/common/storeHooks';
 import { useServices } from '../../../hooks/common/useServices';
 import { checkEmailVerification, verifyEmail } from '../../../redux/session/emailVerification';
@@ -25,15 +25,14 @@ export function VerifyEmailNotice(): ReactElement | null {
   const email = useUserEmail();
   const isEmailUnverified = useAppSelector(selectIsEmailUnverified);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useCodeForm();
-  const verification = useAsyncAction(
-    async (code: string) => {
+  const { form, request } = useRequestForm({
+    schema: enterMagicLinkSchema,
+    defaultValues: { code: '' },
+    async sendRequest({ code }) {
       await dispatch(verifyEmail(code));
       showToast({ tone: 'success', title: 'Email confirmed' });
     },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
-  const submitForm = form.handleSubmit(({ code }) => verification.run(code));
+  });
 
   useEffect(() => {
     void reportFailures(errorReporter, 'checkEmailVerification', [
@@ -43,7 +42,7 @@ export function VerifyEmailNotice(): ReactElement | null {
 
   function clearAttempt(): void {
     form.reset();
-    verification.clearError();
+    request.clearError();
   }
 
   if (!isEmailUnverified || !email) {
@@ -58,24 +57,24 @@ export function VerifyEmailNotice(): ReactElement | null {
         action={{ label: 'Enter the code', onPress: () => setIsSheetVisible(true) }}
         style={styles.notice}
       />
-      <ConfirmSheet
-        isVisible={isSheetVisible}
-        title="Confirm your email"
-        message={`Enter the code we emailed to ${email}. No recent email? Ask for a new link.`}
-        confirmLabel="Confirm"
-        isLoading={verification.isRunning}
-        error={verification.errorMessage}
-        onConfirm={submitForm}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <FormTextField
-          {...CODE_FIELD_PROPS}
-          control={form.control}
-          name="code"
-          onSubmitEditing={submitForm}
-        />
-        <ResendLinkButton email={email} purpose="verifyEmail" onSent={clearAttempt} />
-      </ConfirmSheet>
+      {isSheetVisible && (
+        <CommandConfirmSheet
+          title="Confirm your email"
+          message={`Enter the code we emailed to ${email}. No recent email? Ask for a new link.`}
+          confirmLabel="Confirm"
+          command={request}
+          onConfirm={request.submitForm}
+          onClose={() => setIsSheetVisible(false)}
+        >
+          <FormTextField
+            {...CODE_FIELD_PROPS}
+            control={form.control}
+            name="code"
+            onSubmitEditing={request.submitForm}
+          />
+          <ResendLinkButton email={email} purpose="verifyEmail" onSent={clearAttempt} />
+        </CommandConfirmSheet>
+      )}
     </>
   );
 }

@@ -1,15 +1,13 @@
 import { formatEmail, setDisplayNameSchema } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { DeleteAccountSheet } from '../../../components/accounts/DeleteAccountSheet/DeleteAccountSheet';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { TermsNotice } from '../../../components/accounts/TermsNotice/TermsNotice';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
 import { useSignOut } from '../../../hooks/session/useSignOut';
@@ -25,40 +23,32 @@ export function ProfileSetupScreen({ user, initialName }: ProfileSetupScreenProp
   const { auth, database } = useServices();
   const [isProfileCreated, setIsProfileCreated] = useState(false);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
-  const form = useForm({
-    resolver: createSchemaResolver(setDisplayNameSchema),
-    defaultValues: { displayName: initialName },
-  });
   const signOut = useAsyncAction(useSignOut());
-  const createProfile = useAsyncAction(
-    async (displayName: string) => {
+  const { form, request } = useRequestForm({
+    schema: setDisplayNameSchema,
+    defaultValues: { displayName: initialName },
+    async sendRequest({ displayName }) {
       // The ID token of a login that another device deleted stays valid for up to an hour.
       await auth.verifyLogin();
       await database.createProfile({ ...user, displayName });
       setIsProfileCreated(true);
     },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
-  const submitForm = form.handleSubmit(({ displayName }) => createProfile.run(displayName));
+  });
 
   return (
     <WelcomeLayout
       title="What's your name?"
       text={`You're signed in as ${formatEmail(user.email)}.`}
     >
-      <FormTextField
+      <SingleFieldForm
         {...DISPLAY_NAME_FIELD_PROPS}
         control={form.control}
         name="displayName"
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label="Continue"
+        submitLabel="Continue"
+        request={request}
         // The screen closes only when the listener delivers the profile.
-        isLoading={createProfile.isRunning || isProfileCreated}
-        errorMessage={createProfile.errorMessage}
-        onPress={submitForm}
+        isWaiting={isProfileCreated}
       />
       <TermsNotice />
       <ButtonRow>

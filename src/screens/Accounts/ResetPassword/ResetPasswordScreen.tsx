@@ -1,12 +1,9 @@
 import { changePasswordSchema, formatEmail } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useServices } from '../../../hooks/common/useServices';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
@@ -16,17 +13,11 @@ export function ResetPasswordScreen({
 }: SignedOutScreenProps<'ResetPassword'>): ReactElement {
   const { email, code } = route.params;
   const { auth } = useServices();
-  const form = useForm({
-    resolver: createSchemaResolver(changePasswordSchema),
+  const { form, request } = useRequestForm({
+    schema: changePasswordSchema,
     defaultValues: { newPassword: '' },
+    sendRequest: ({ newPassword }) => auth.resetPassword({ email, code, newPassword }),
   });
-  const resetPassword = useAsyncAction(auth.resetPassword, {
-    errorDisplay: 'inline',
-    requiresConnection: true,
-  });
-  const submitForm = form.handleSubmit(({ newPassword }) =>
-    resetPassword.run({ email, code, newPassword }),
-  );
 
   return (
     <WelcomeLayout
@@ -34,18 +25,13 @@ export function ResetPasswordScreen({
       text={`It's for ${formatEmail(email)}. Your other devices will be signed out.`}
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <SingleFieldForm
         {...NEW_PASSWORD_FIELD_PROPS}
         control={form.control}
         name="newPassword"
         label="New password"
-        onSubmitEditing={submitForm}
-      />
-      <SubmitButton
-        label="Save and sign in"
-        isLoading={resetPassword.isRunning}
-        errorMessage={resetPassword.errorMessage}
-        onPress={submitForm}
+        submitLabel="Save and sign in"
+        request={request}
       />
     </WelcomeLayout>
   );

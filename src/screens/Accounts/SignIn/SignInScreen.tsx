@@ -1,7 +1,6 @@
 import { currentPasswordSchema, emailSchema } from '@tallystar/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 import {
@@ -15,8 +14,7 @@ import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButto
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { useServices } from '../../../hooks/common/useServices';
 import { usePendingCode } from '../../../hooks/links/usePendingCode';
@@ -37,12 +35,10 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
   const isOnline = useIsOnline();
   const isInvited = !!usePendingCode('invite').code;
   const isFirstScreen = navigation.getState().routes[0]?.key === route.key;
-  const form = useForm<SignInValues>({
-    resolver: createSchemaResolver(signInSchema),
+  const { form, request } = useRequestForm({
+    schema: signInSchema,
     defaultValues: { method: 'password', email: '', password: '' },
-  });
-  const signIn = useAsyncAction(
-    async ({ method, email, password }: SignInValues) => {
+    async sendRequest({ method, email, password }) {
       if (method === 'password') {
         await auth.signInWithPassword(email, password);
       } else {
@@ -50,14 +46,13 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
         navigation.navigate('CheckEmail', { email, purpose: 'signIn' });
       }
     },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
-  const runningMethod = signIn.isRunning ? form.getValues('method') : null;
+  });
+  const runningMethod = request.isRunning ? form.getValues('method') : null;
 
   // The user may fix the cause of the error on another screen, as by resetting the password.
   useEffect(
-    () => navigation.addListener('blur', signIn.clearError),
-    [navigation, signIn.clearError],
+    () => navigation.addListener('blur', request.clearError),
+    [navigation, request.clearError],
   );
 
   useEffect(() => {
@@ -66,10 +61,10 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
     }
   }, [form, route.params]);
 
-  function submitForm(method: SignInValues['method']): void {
-    if (!signIn.isRunning) {
+  function signInWithMethod(method: SignInValues['method']): void {
+    if (!request.isRunning) {
       form.setValue('method', method);
-      void form.handleSubmit(values => signIn.run(values))();
+      request.submitForm();
     }
   }
 
@@ -96,7 +91,7 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
         control={form.control}
         name="password"
         label="Password"
-        onSubmitEditing={() => submitForm('password')}
+        onSubmitEditing={() => signInWithMethod('password')}
       />
       <View style={styles.alternatives}>
         <Button
@@ -113,8 +108,8 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
       <SubmitButton
         label="Sign in"
         isLoading={runningMethod === 'password'}
-        errorMessage={signIn.errorMessage}
-        onPress={() => submitForm('password')}
+        errorMessage={request.errorMessage}
+        onPress={() => signInWithMethod('password')}
       />
       <Button
         label="Email me a sign-in link"
@@ -122,7 +117,7 @@ export function SignInScreen({ navigation, route }: SignedOutScreenProps<'SignIn
         variant="tint"
         isLoading={runningMethod === 'magicLink'}
         disabled={!isOnline}
-        onPress={() => submitForm('magicLink')}
+        onPress={() => signInWithMethod('magicLink')}
       />
       <View style={styles.signUpPrompt}>
         <AppText tone="secondary">New here?</AppText>

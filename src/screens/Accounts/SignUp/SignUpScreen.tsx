@@ -1,6 +1,5 @@
 import { displayNameSchema, emailSchema, newPasswordSchema } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import {
   DISPLAY_NAME_FIELD_PROPS,
@@ -14,9 +13,8 @@ import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDisca
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
 import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useSignInActions } from '../../../hooks/accounts/useSignInFlow';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { usePendingCode } from '../../../hooks/links/usePendingCode';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
@@ -28,16 +26,12 @@ const registrationSchema = z.object({
 
 export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp'>): ReactElement {
   const isInvited = !!usePendingCode('invite').code;
-  const form = useForm({
-    resolver: createSchemaResolver(registrationSchema),
+  const { form, request } = useRequestForm({
+    schema: registrationSchema,
     defaultValues: { displayName: '', email: route.params.email, password: '' },
-  });
-  const registerAccount = useAsyncAction(useSignInActions().registerAccount, {
-    errorDisplay: 'inline',
-    requiresConnection: true,
+    sendRequest: useSignInActions().registerAccount,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const submitForm = form.handleSubmit(values => registerAccount.run(values));
 
   function returnToSignIn(): void {
     allowLeaving();
@@ -70,15 +64,15 @@ export function SignUpScreen({ navigation, route }: SignedOutScreenProps<'SignUp
         control={form.control}
         name="password"
         label="Password"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={request.submitForm}
       />
       <SubmitButton
         label="Create account"
-        isLoading={registerAccount.isRunning}
-        errorMessage={registerAccount.errorMessage}
-        onPress={submitForm}
+        isLoading={request.isRunning}
+        errorMessage={request.errorMessage}
+        onPress={request.submitForm}
       />
-      {(isInvited || registerAccount.error?.code === 'EMAIL_IN_USE') && (
+      {(isInvited || request.error?.code === 'EMAIL_IN_USE') && (
         <Button label="Sign in instead" variant="tint" onPress={returnToSignIn} />
       )}
       <TermsNotice />
