@@ -8,8 +8,9 @@ export interface Overlay {
 }
 
 export interface ToastPlacement {
-  position: 'top' | 'bottom';
-  /** The height of the fixed controls at that edge of the window. */
+  /** `header` is at the top, between the first and the last button of the screen's header. */
+  position: 'top' | 'header' | 'bottom';
+  /** The height of the fixed controls below a `bottom` toast. */
   offset: number;
 }
 

@@ -13,6 +13,11 @@ export function useRequestToastPlacement({ position, offset }: ToastPlacement): 
   );
 }
 
+/** For a screen whose lowest row may be the next that the user reads or taps. */
+export function useHeaderToasts(): void {
+  useRequestToastPlacement({ position: 'header', offset: 0 });
+}
+
 /** Above the tallest bottom control, unless a sheet or the screen needs the bottom of the window. */
 export function useToastPlacement(): ToastPlacement {
   const { hasOpenModal, toastPlacements } = useContext(OverlayLayoutContext);
@@ -20,7 +25,7 @@ export function useToastPlacement(): ToastPlacement {
     return { position: 'top', offset: 0 };
   }
   return (
-    toastPlacements.find(({ position }) => position === 'top') ?? {
+    toastPlacements.find(({ position }) => position !== 'bottom') ?? {
       position: 'bottom',
       offset: Math.max(0, ...toastPlacements.map(({ offset }) => offset)),
     }

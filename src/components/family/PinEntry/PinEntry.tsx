@@ -4,10 +4,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
-import { useAppTheme, useStyles } from '../../../theme';
+import { useStyles } from '../../../theme';
 import { UserAvatar } from '../../accounts/UserAvatar/UserAvatar';
 import { AppText } from '../../ui/AppText/AppText';
 import { IconButton } from '../../ui/IconButton/IconButton';
+import { useHeaderInset } from '../../ui/ScreenHeader/useHeaderInset';
 import { buildStyles } from './PinEntry.styles';
 import { PinKeypad } from './PinKeypad';
 
@@ -34,12 +35,11 @@ export function PinEntry({
   onBack,
   footer,
 }: PinEntryProps): ReactElement {
-  const { spacing } = useAppTheme();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const [digits, setDigits] = useState('');
   const visibleError = digits === '' ? error : null;
-  const panelTop = Math.max(insets.top + spacing.sm, spacing.lg);
+  const panelTop = useHeaderInset();
   useAnnouncement([title, visibleError]);
   useEffect(() => Keyboard.dismiss(), []);
 

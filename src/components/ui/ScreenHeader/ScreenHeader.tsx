@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme, useStyles } from '../../../theme';
+import { useStyles } from '../../../theme';
 import { AppText, MAX_COMPACT_FONT_SCALE } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { buildStyles } from './ScreenHeader.styles';
+import { useHeaderInset } from './useHeaderInset';
 
 export interface ScreenHeaderProps {
   /** `large` is a plain header with the display title of a top-level tab. */
@@ -32,9 +32,8 @@ export function ScreenHeader({
   actions,
   children,
 }: ScreenHeaderProps): ReactElement {
-  const { spacing } = useAppTheme();
   const styles = useStyles(buildStyles);
-  const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderInset();
   const isTinted = variant === 'tinted';
   const isLarge = variant === 'large';
   return (
@@ -43,7 +42,7 @@ export function ScreenHeader({
         styles.header,
         isTinted && styles.tinted,
         isDense && styles.denseHeader,
-        { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) },
+        { paddingTop },
       ]}
     >
       <View style={[styles.row, isDense && styles.denseRow]}>

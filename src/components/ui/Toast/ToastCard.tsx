@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { OverlayLayoutContext, useOverlayRegistry } from '../../../hooks/ui/overlayContexts';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
+import { useToastPlacement } from '../../../hooks/ui/useToastPlacement';
 import { useAppTheme, useStyles } from '../../../theme';
 import type { ToastContent } from '../../../toast/showToast';
 import { AppPressable } from '../AppPressable/AppPressable';
 import { AppText } from '../AppText/AppText';
-import { IconTile } from '../IconTile/IconTile';
 import { TONE_ICONS } from '../Notice/toneIcons';
 import { buildStyles } from './ToastCard.styles';
 import { useToastMargin } from './useToastMargin';
@@ -29,11 +30,13 @@ export function ToastCard({
   isVisible,
   onHide,
 }: ToastCardProps): ReactElement | null {
-  const { colors, durationsMs, sizes } = useAppTheme();
+  const { colors, durationsMs, sizes, tones } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { dismissSheets, setToastHeight } = useOverlayRegistry();
   const { hasOpenModal } = useContext(OverlayLayoutContext);
   const margin = useToastMargin();
+  const isInHeader = useToastPlacement().position === 'header';
+  const isNarrow = useIsNarrowWindow() && isInHeader;
   const [cardHeight, setCardHeight] = useState(0);
   const isNew = useHasRecentlyChanged(isVisible ? title : null, TAP_THROUGH_MS, {
     includesMount: true,
@@ -56,6 +59,7 @@ export function ToastCard({
   // The library keeps the last toast mounted, so its text would outlast an account switch.
   if (!isVisible && !isAnimating) return null;
 
+  const ToneIcon = TONE_ICONS[tone];
   return (
     <View
       testID="toast-container"
@@ -69,16 +73,16 @@ export function ToastCard({
         onPress={handlePress}
         style={styles.card}
       >
-        <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+        {!isNarrow && <ToneIcon size={sizes.icon} color={tones[tone].foreground} />}
         <View style={styles.texts}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant={isNarrow ? 'captionStrong' : 'label'}>{title}</AppText>
           {!!message && (
             <AppText variant="caption" tone="secondary" numberOfLines={4}>
               {message}
             </AppText>
           )}
         </View>
-        {onPress && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+        {onPress && !isInHeader && <ChevronRight size={sizes.icon} color={colors.textSecondary} />}
       </AppPressable>
     </View>
   );

@@ -21,7 +21,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { durationsMs } = useAppTheme();
-  const { position } = useToastPlacement();
+  const position = useToastPlacement().position === 'bottom' ? 'bottom' : 'top';
   const isMotionReduced = useReducedMotion();
   useEffect(() => setToastPosition(position), [position]);
   useEffect(() => clearToasts, []);

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useRequestToastPlacement } from '../../../hooks/ui/useToastPlacement';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { showToast } from '../../../toast/showToast';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { FloatingTabBar } from '../FloatingTabBar/FloatingTabBar';
@@ -11,7 +11,7 @@ import { UiProviders } from '../UiProviders/UiProviders';
 const Tab = createBottomTabNavigator();
 
 function ChatScreen() {
-  useRequestToastPlacement({ position: 'top', offset: 60 });
+  useHeaderToasts();
   return null;
 }
 
@@ -53,12 +53,12 @@ it('is at the top while a sheet is open', () => {
   expect(getToastContainer()).toHaveStyle({ marginTop: 8 });
 });
 
-it('moves to the placement that the focused screen requests', () => {
+it("moves between the header's outer 44 pt buttons when the focused screen requests it", () => {
   renderWithToast(<TabNavigator />);
 
   selectTab('Chat');
 
-  expect(getToastContainer()).toHaveStyle({ marginTop: 68 });
+  expect(getToastContainer()).toHaveStyle({ marginTop: 12, marginHorizontal: 68 });
 });
 
 it('ignores the request of a screen that has lost focus', () => {

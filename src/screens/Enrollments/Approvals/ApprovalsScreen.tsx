@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { formatPagedCount } from '../../../format/formatPagedCount';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMembers } from '../../../hooks/groups/useMembers';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import type { RootScreenProps } from '../../../routes/routes';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './Approvals.styles';
@@ -34,6 +35,7 @@ export function ApprovalsScreen({ navigation, route }: RootScreenProps<'Approval
   const pendingCount = queue.enrollments.filter(queue.isPending).length;
   const [grouping, setGrouping] = useState<Grouping>('person');
   const [enrollmentToReject, setEnrollmentToReject] = useState<SubmittedEnrollment | null>(null);
+  useHeaderToasts();
 
   function renderContent(): ReactElement {
     if (!group) {

@@ -6,6 +6,7 @@ import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { getTypeDefinition } from '../../../redux/outbox/entryTypes';
 import { selectOutboxEntries } from '../../../redux/outbox/outboxSelectors';
 import type { RootScreenProps } from '../../../routes/routes';
@@ -22,6 +23,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<'Outbox'>): ReactEl
   );
   const [idToDiscard, setIdToDiscard] = useState<string | null>(null);
   const entryToDiscard = entries.find(({ id }) => id === idToDiscard);
+  useHeaderToasts();
 
   return (
     <Screen isOutbox header={<ScreenHeader title="Outbox" onBack={navigation.goBack} />}>

@@ -22,6 +22,7 @@ import { useAgenda } from '../../../hooks/today/useAgenda';
 import { useExpiringRewards } from '../../../hooks/today/useExpiringRewards';
 import { useTodayList } from '../../../hooks/today/useTodayList';
 import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { useStyles } from '../../../theme';
 import { AccountButton } from './AccountButton';
 import { AdminQueuesCard } from './AdminQueuesCard';
@@ -45,6 +46,7 @@ export function TodayScreen(): ReactElement {
   const { items, summary, retainTask } = useTodayList(agenda);
   // Keeps them cached, so that Coming up is complete offline.
   useExpiringRewards(groups);
+  useHeaderToasts();
 
   const [pressCount, setPressCount] = useState(0);
   const isLayoutLocked = useHasRecentlyChanged(pressCount, LAYOUT_LOCK_DURATION_MS);
