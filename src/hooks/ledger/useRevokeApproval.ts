@@ -1,6 +1,11 @@
-import { getEnrollmentId } from '@tallystar/domain';
+import { getEnrollmentId, type DomainError } from '@tallystar/domain';
 import { useStarCommand } from '../actions/useStarCommand';
 import type { EnrollmentAction, EnrollmentTarget } from './enrollmentTarget';
+
+interface RevocationAction extends EnrollmentAction<[submissionNumber: number]> {
+  /** The failure of the last run. */
+  error: DomainError | null;
+}
 
 /** "Undo": reverses the approval of one submission. */
 export function useRevokeApproval({
@@ -8,7 +13,7 @@ export function useRevokeApproval({
   taskId,
   userId,
   title,
-}: EnrollmentTarget): EnrollmentAction<[submissionNumber: number]> {
+}: EnrollmentTarget): RevocationAction {
   const command = useStarCommand('revokeApproval', {
     subjectId: getEnrollmentId(taskId, userId),
     title,
@@ -16,6 +21,7 @@ export function useRevokeApproval({
   return {
     isRunning: command.isRunning,
     disabledReason: command.disabledReason,
+    error: command.error,
     async run(submissionNumber) {
       const outcome = await command.run({ groupId, taskId, userId, submissionNumber });
       return outcome.status === 'succeeded';

@@ -1,4 +1,6 @@
+import { findBalanceError } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
+import { useMembers } from '../../../hooks/groups/useMembers';
 import type { EnrollmentTarget } from '../../../hooks/ledger/enrollmentTarget';
 import { useRevokeApproval } from '../../../hooks/ledger/useRevokeApproval';
 import { GuardedButton } from '../GuardedButton/GuardedButton';
@@ -18,6 +20,10 @@ export function UndoApprovalButton({
   // The reply can arrive before the listener update that removes this button.
   const [revokedKey, setRevokedKey] = useState<string | null>(null);
   const approvalKey = [target.taskId, target.userId, submissionNumber].join();
+  const tasker = useMembers(target.groupId).members.find(({ userId }) => userId === target.userId);
+  // Checked only after INSUFFICIENT_STARS, because the balance can arrive later than the approval.
+  const deductedStars = Number(revokeApproval.error?.details.deductedStars ?? 0);
+  const areStarsSpent = !!tasker && findBalanceError(tasker, -deductedStars) !== null;
 
   async function undoApproval(): Promise<void> {
     if (await revokeApproval.run(submissionNumber)) {
@@ -27,12 +33,12 @@ export function UndoApprovalButton({
 
   return (
     <GuardedButton
-      label="Undo"
+      label={areStarsSpent ? 'Spent' : 'Undo'}
       accessibilityLabel={accessibilityLabel}
       variant="tint"
       size="small"
       isLoading={revokeApproval.isRunning || revokedKey === approvalKey}
-      disabled={!!revokeApproval.disabledReason}
+      disabled={areStarsSpent || !!revokeApproval.disabledReason}
       onPress={undoApproval}
     />
   );

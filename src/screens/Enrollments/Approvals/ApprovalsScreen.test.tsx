@@ -1,4 +1,4 @@
-import { DomainError } from '@tallystar/domain';
+import { DomainError, MINUTE_MS } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildApprovedEnrollment,
@@ -6,11 +6,17 @@ import {
   buildSubmittedEnrollment,
 } from '../../../../tests/support/buildEnrollment';
 import { buildMembership } from '../../../../tests/support/buildMembership';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import {
+  dropCommandReplies,
+  listSentCommands,
+  rejectNextCommand,
+} from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { getButton, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildPendingSubmissionsQuery } from '../../../queries/enrollmentQueries';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
+import { REQUEST_TIMEOUT_MS } from '../../../services/common/withTimeout';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
 const buildMemberSubmission = overrides =>
@@ -38,6 +44,7 @@ const listRowSubjects = () =>
   screen
     .getAllByLabelText(/^Reject /)
     .map(({ props }) => props.accessibilityLabel.slice('Reject '.length));
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getReasonField = () => screen.getByLabelText('Reason');
 
 function setSubmissions(enrollments) {
@@ -68,6 +75,14 @@ describe('the list', () => {
     await renderApprovals(buildSubmissions(50));
 
     expect(screen.getByText('50 waiting')).toBeOnTheScreen();
+  });
+
+  it('counts a full page of 60 exactly once the next page is known to be empty', async () => {
+    await renderApprovals(buildSubmissions(60));
+
+    await pressText('Check for older ones');
+
+    expect(screen.getByText('60 waiting')).toBeOnTheScreen();
   });
 
   it('is hidden from an ordinary member', async () => {
@@ -196,7 +211,7 @@ describe('a batch', () => {
     services.commands.runCommand.mockImplementation(async (_name, { decisions }) => ({
       errorCodes: decisions.map(() => null),
     }));
-    await pressText('Show older');
+    await pressText('Check for older ones');
     await pressText('Approve all 65 · 195 stars');
 
     await pressText('Approve');
@@ -238,6 +253,27 @@ describe('an approved row', () => {
     await pressControl(ROW_APPROVAL);
 
     expect(listCommandInputs()).toMatchObject([{ submissionNumber: 2 }]);
+  });
+
+  describe('whose undo fails with INSUFFICIENT_STARS', () => {
+    beforeEach(async () => {
+      rejectNextCommand(services, 'INSUFFICIENT_STARS', { deductedStars: 20, starBalance: 0 });
+      await pressControl('Undo Clean the kitchen for Leo');
+    });
+
+    it('says that the stars are spent', () => {
+      expect(getButton('Spent')).toBeDisabled();
+    });
+
+    it('offers Undo again once the balance covers it', async () => {
+      const tasker = buildMembership({ userId: 'user-2', starBalance: 20 });
+
+      await act(async () =>
+        services.database.setQueryResult(buildActiveMembersQuery('group-1'), [tasker]),
+      );
+
+      expect(getButton('Undo')).toBeEnabled();
+    });
   });
 });
 
@@ -346,5 +382,33 @@ describe('Reject', () => {
     await pressControl('Close');
 
     expect(screen.getByText('Discard this reason?')).toBeOnTheScreen();
+  });
+
+  describe('whose reply is lost after it has reached the list', () => {
+    beforeEach(async () => {
+      dropCommandReplies(services);
+      await typeReason('blurry');
+      await pressControl('Reject');
+      act(() => setSubmissions([]));
+      await advanceTime(REQUEST_TIMEOUT_MS);
+    });
+
+    it('reports an unknown outcome, not a conflict', () => {
+      expect(screen.getByText(/^No answer yet/)).toBeOnTheScreen();
+    });
+
+    it('closes without calling the reason unsent', async () => {
+      await pressControl('Close');
+
+      expect(screen.queryByText('Discard this reason?')).toBeNull();
+    });
+
+    it('closes when the reply arrives', async () => {
+      services.commands.runCommand.mockResolvedValue({});
+
+      await advanceTime(MINUTE_MS);
+
+      expect(screen.queryByLabelText('Reason')).toBeNull();
+    });
   });
 });

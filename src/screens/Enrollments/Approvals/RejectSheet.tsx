@@ -13,6 +13,7 @@ import { FormTextField } from '../../../components/ui/TextField/FormTextField';
 import { describeError } from '../../../errors/errorMessages';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useLateSuccessEffect } from '../../../hooks/actions/useLateSuccessEffect';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import type { MemberIdentity } from '../../../hooks/groups/useMembers';
 import { showToast } from '../../../toast/showToast';
@@ -42,11 +43,14 @@ export function RejectSheet({
     defaultValues: { groupId, taskId, userId, submissionNumber, reason: '' },
   });
   const reason = form.watch('reason');
+  const isOutcomeUnknown = rejection.error?.code === 'OUTCOME_UNKNOWN';
   // The listener can report this sheet's own rejection before its reply arrives.
-  const isStale = !isPending && !rejection.isRunning;
+  const isStale = !isPending && !rejection.isRunning && !isOutcomeUnknown;
   const disabledReason = isStale ? describeError({ code: 'STALE_SUBMISSION' }) : offlineReason;
-  const errorMessage = disabledReason ?? rejection.errorMessage;
+  const errorMessage =
+    disabledReason && !isOutcomeUnknown ? disabledReason : rejection.errorMessage;
   const isFormerMember = tasker.colorIndex === null;
+  useLateSuccessEffect(rejection, onClose);
 
   const rejectSubmission = form.handleSubmit(async input => {
     const outcome = await rejection.run(input);
@@ -55,13 +59,12 @@ export function RejectSheet({
       showToast({
         tone: 'info',
         title: isFormerMember ? 'Rejected' : `Sent back to ${tasker.name}`,
-        message: submission.taskTitle,
       });
     }
   });
 
   function requestClose(): void {
-    if (isStale || reason.trim() === '') {
+    if (isStale || isOutcomeUnknown || reason.trim() === '') {
       onClose();
     } else if (!rejection.isRunning) {
       setIsDiscarding(true);
@@ -75,13 +78,15 @@ export function RejectSheet({
         title="What needs another try?"
         subtitle={
           isFormerMember
-            ? 'They have left the group, so this ends their work without stars.'
-            : `${tasker.name} keeps the ticks and can submit again.`
+            ? `They have left the group, so this ends their work on “${submission.taskTitle}” without stars.`
+            : `${tasker.name} keeps their progress on “${submission.taskTitle}” and can submit again.`
         }
         onClose={requestClose}
         footer={
           <>
-            {!!errorMessage && <Notice tone="danger" text={errorMessage} />}
+            {!!errorMessage && (
+              <Notice tone={isOutcomeUnknown ? 'warning' : 'danger'} text={errorMessage} />
+            )}
             <Button
               label="Reject"
               variant="danger"

@@ -84,7 +84,7 @@ export function SubmissionList({
         data={items}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header}
-        ListFooterComponent={<PagingIndicator paging={queue} />}
+        ListFooterComponent={<PagingIndicator paging={queue} label="Check for older ones" />}
       />
       <ApproveAllBar
         {...batchProps}
