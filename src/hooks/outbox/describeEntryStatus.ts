@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@tallystar/domain';
 import { describeError } from '../../errors/errorMessages';
 import { getEntryPhoto, type OutboxEntry } from '../../redux/outbox/outboxEntry';
+import { describeEntry } from './describeEntry';
 
 const DELAY_REASONS: Partial<Record<ErrorCode, string>> = {
   TIMEOUT: "Tallystar hasn't answered yet.",
@@ -8,7 +9,18 @@ const DELAY_REASONS: Partial<Record<ErrorCode, string>> = {
   TRANSACTION_ABORTED: 'Lots of people are doing this at once.',
 };
 
-/** Where an entry stands and why, in the user's words. */
+/** The headline of an entry that has succeeded or failed. */
+export function describeEntryOutcome(entry: OutboxEntry): string {
+  const subject = describeEntry(entry);
+  if (entry.status === 'succeeded') {
+    return `${subject} went through`;
+  }
+  return entry.error?.code === 'RECEIPT_EXPIRED'
+    ? `${subject} couldn't be confirmed`
+    : `${subject} didn't go through`;
+}
+
+/** An entry's status and its reason, in the user's words. */
 export function describeEntryStatus({ content, status, error }: OutboxEntry): string {
   if (status === 'sent' || status === 'succeeded') {
     return 'This went through.';

@@ -2,7 +2,7 @@ import type { ErrorCode, TaskInput } from '@tallystar/domain';
 import type { RootState } from '../store';
 import { listDependents } from './listDependents';
 import { hasEntryType, REQUESTED_STATES, type OutboxEntry } from './outboxEntry';
-import { selectOutboxEntries } from './outboxSelectors';
+import { selectEntriesOfType, selectOutboxEntries } from './outboxSelectors';
 
 const LATE_ERROR_CODES: ErrorCode[] = [
   'TASK_NOT_OPEN',
@@ -22,4 +22,14 @@ export function selectLateWork(state: RootState, entry: OutboxEntry): TaskInput 
   return lastRequest && REQUESTED_STATES[lastRequest.name] === 'submitted'
     ? lastRequest.input
     : null;
+}
+
+/** The `requestTaskCredit` for `taskId` that is pending, or whose late success is undismissed. */
+export function selectCreditRequest(state: RootState, taskId: string): OutboxEntry | undefined {
+  return selectEntriesOfType(state, 'command').find(
+    ({ status, content: { request } }) =>
+      status !== 'failed' &&
+      request.name === 'requestTaskCredit' &&
+      request.input.taskId === taskId,
+  );
 }

@@ -37,6 +37,20 @@ beforeEach(async () => {
   ({ services } = await renderScreen(ListScreen));
 });
 
+it.each([
+  ['blocks', 499, 1],
+  ['accepts', 500, 0],
+])(
+  '%s taps %i ms after a banner has moved the content',
+  async (_, elapsedMs, expectedGuardCount) => {
+    await setOnline(false);
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByTestId('tap-guard')).toHaveLength(expectedGuardCount);
+  },
+);
+
 describe('an uncached list on an unreachable server', () => {
   it('replaces its skeleton with an error after 10 s', async () => {
     await advanceTime(10_000);

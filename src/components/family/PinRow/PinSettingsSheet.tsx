@@ -38,7 +38,7 @@ export function PinSettingsSheet({
     <BottomSheet isVisible title="Your PIN" onClose={onClose}>
       <SwitchRow
         title="Lock automatically"
-        subtitle={`When Tallystar starts, and after ${IDLE_LOCK_TIMEOUT_MS / MINUTE_MS} minutes without use. Turn it off only on your own phone.`}
+        subtitle={`When Tallystar starts, and after ${IDLE_LOCK_TIMEOUT_MS / MINUTE_MS} minutes without use. Turn it off only on your own device.`}
         value={isAutoLockEnabled}
         onValueChange={autoLock.run}
       />

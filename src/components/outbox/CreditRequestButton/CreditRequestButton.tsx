@@ -1,12 +1,12 @@
 import type { TaskInput } from '@tallystar/domain';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useCommand } from '../../../hooks/actions/useCommand';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useEntryActions } from '../../../hooks/outbox/useEntryActions';
-import { selectLateWork } from '../../../redux/outbox/lateWork';
+import { selectCreditRequest, selectLateWork } from '../../../redux/outbox/lateWork';
 import type { OutboxEntry } from '../../../redux/outbox/outboxEntry';
 import { showToast } from '../../../toast/showToast';
 import { Button } from '../../ui/Button/Button';
@@ -18,6 +18,15 @@ function RequestButton({ entry, work }: { entry: OutboxEntry; work: TaskInput })
   const { discard } = useEntryActions(entry);
   const creditRequest = useCommand('requestTaskCredit');
   const isOnlyAdmin = group?.adminIds.every(adminId => adminId === userId);
+  // Read from the outbox, because a late reply can arrive on another screen or after a restart.
+  const requestStatus = useAppSelector(state => selectCreditRequest(state, work.taskId)?.status);
+  const discardWork = useEffectEvent(discard);
+
+  useEffect(() => {
+    if (requestStatus === 'succeeded') {
+      void discardWork();
+    }
+  }, [requestStatus]);
 
   async function requestCredit(): Promise<void> {
     const { isSuccess } = await creditRequest.run(work);
@@ -36,7 +45,7 @@ function RequestButton({ entry, work }: { entry: OutboxEntry; work: TaskInput })
     <Button
       label={isOnlyAdmin ? 'Mark it done' : 'Ask the admins to mark it done'}
       size="small"
-      isLoading={creditRequest.isRunning}
+      isLoading={creditRequest.isRunning || requestStatus !== undefined}
       onPress={isOnlyAdmin ? openOwnRequest : requestCredit}
     />
   );

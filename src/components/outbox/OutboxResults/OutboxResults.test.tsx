@@ -1,11 +1,17 @@
+import { MINUTE_MS } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
+import {
+  dropCommandReplies,
+  listSentCommands,
+  rejectNextCommand,
+} from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
-import { pressControl } from '../../../../tests/support/interactions';
+import { getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { buildContributionCommand } from '../../../../tests/support/writeContents';
 import { enqueueEnrollmentCommand } from '../../../redux/outbox/enqueueEnrollmentCommand';
 import { startCommand } from '../../../redux/outbox/startCommand';
+import { REQUEST_TIMEOUT_MS } from '../../../services/common/withTimeout';
 import { OutboxResults } from './OutboxResults';
 
 const TASK = { id: 'task-1', groupId: 'group-1', title: 'Dishes' };
@@ -61,6 +67,27 @@ describe('when the last spot has gone', () => {
       'requestTaskCredit',
       { groupId: 'group-1', taskId: 'task-1' },
     ]);
+  });
+
+  describe('and the reply to the credit request is lost', () => {
+    beforeEach(async () => {
+      await failCommand('completeTask');
+      dropCommandReplies(services);
+      await pressControl(ASK_LABEL);
+      await advanceTime(REQUEST_TIMEOUT_MS);
+    });
+
+    it('keeps the button busy', () => {
+      expect(getButton(ASK_LABEL)).toBeBusy();
+    });
+
+    it('removes the button when a later reply confirms the request', async () => {
+      services.commands.runCommand.mockResolvedValue({});
+
+      await advanceTime(MINUTE_MS);
+
+      expect(screen.queryByText(ASK_LABEL)).toBeNull();
+    });
   });
 
   it('only explains an enrollment that was not finished', async () => {

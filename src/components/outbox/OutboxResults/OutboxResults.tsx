@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../../format';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
-import { describeEntry } from '../../../hooks/outbox/describeEntry';
-import { describeEntryStatus } from '../../../hooks/outbox/describeEntryStatus';
+import {
+  describeEntryOutcome,
+  describeEntryStatus,
+} from '../../../hooks/outbox/describeEntryStatus';
 import { useEntryActions } from '../../../hooks/outbox/useEntryActions';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
-import { useHasRecentlyChanged } from '../../../hooks/ui/useHasRecentlyChanged';
 import type { OutboxEntry } from '../../../redux/outbox/outboxEntry';
 import { selectUndismissedResults } from '../../../redux/outbox/outboxSelectors';
 import { useAppTheme, useStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';
 import { Button } from '../../ui/Button/Button';
 import { IconButton } from '../../ui/IconButton/IconButton';
-import { TAP_GUARD_DURATION_MS, TapGuard } from '../../ui/TapGuard/TapGuard';
 import { CreditRequestButton } from '../CreditRequestButton/CreditRequestButton';
 import { buildStyles } from './OutboxResults.styles';
 
@@ -28,23 +28,14 @@ interface ResultNoticeProps extends OutboxResultsProps {
   otherResultCount: number;
 }
 
-function describeOutcome({ status, error }: OutboxEntry): string {
-  if (status === 'succeeded') {
-    return 'went through';
-  }
-  return error?.code === 'RECEIPT_EXPIRED' ? "couldn't be confirmed" : "didn't go through";
-}
-
 function ResultNotice({ entry, otherResultCount, onOpenOutbox }: ResultNoticeProps): ReactElement {
   const { tones } = useAppTheme();
   const styles = useStyles(buildStyles);
   const { discard } = useEntryActions(entry);
   const hasFailed = entry.status === 'failed';
   const { background, foreground: color } = tones[hasFailed ? 'danger' : 'success'];
-  const title = `${describeEntry(entry)} ${describeOutcome(entry)}`;
+  const title = describeEntryOutcome(entry);
   const reason = hasFailed ? describeEntryStatus(entry) : undefined;
-  // The second tap of a double tap must not dismiss the next result unread.
-  const isNewEntry = useHasRecentlyChanged(entry.id, TAP_GUARD_DURATION_MS);
   useAnnouncement([title, reason]);
 
   return (
@@ -78,7 +69,6 @@ function ResultNotice({ entry, otherResultCount, onOpenOutbox }: ResultNoticePro
           onPress={onOpenOutbox}
         />
       )}
-      <TapGuard isActive={isNewEntry} />
     </View>
   );
 }

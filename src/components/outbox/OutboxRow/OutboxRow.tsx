@@ -15,7 +15,7 @@ export function OutboxRow(): ReactElement {
     <ListRow
       leading={<IconTile icon={Send} tone="neutral" />}
       title="Outbox"
-      subtitle={unsentCount > 0 ? formatCount(unsentCount, 'unsent change') : undefined}
+      subtitle={unsentCount > 0 ? `${formatCount(unsentCount, 'change')} waiting` : undefined}
       hasChevron
       onPress={() => navigation.navigate('Outbox')}
     />

@@ -1,10 +1,11 @@
 import { defineStyles } from '../../../theme';
 
-const BACKDROP_OVERHANG = 160;
+/** Enough for the Offline banner together with a failed outbox entry and its buttons. */
+const BACKDROP_OVERHANG = 280;
 
 export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   bar: { marginBottom: -spacing.md },
-  // Fills the gap that the Offline banner or an overscroll opens between the bar and the panel.
+  // Fills the gap that a notice or an overscroll opens between the bar and the panel.
   backdrop: {
     position: 'absolute',
     top: 0,

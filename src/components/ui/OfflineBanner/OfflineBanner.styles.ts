@@ -7,7 +7,7 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     marginHorizontal: spacing.screenMargin,
-    marginTop: spacing.md,
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.small,

@@ -24,7 +24,7 @@ export function OfflineBanner({ message, onPress }: OfflineBannerProps): ReactEl
       {onPress && <ChevronRight size={sizes.iconSmall} color={colors.onWarning} />}
     </View>
   );
-  // With the banner's top margin, the pressable area is a full touch target.
+  // With the banner's margins, the pressable area is a full touch target.
   return onPress ? (
     <AppPressable aria-label={message} onPress={() => onPress()}>
       {banner}

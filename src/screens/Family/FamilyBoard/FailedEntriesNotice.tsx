@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useAppSelector } from '../../../hooks/common/storeHooks';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
-import { describeEntry } from '../../../hooks/outbox/describeEntry';
+import { describeEntryOutcome } from '../../../hooks/outbox/describeEntryStatus';
 import { selectUnsentEntries } from '../../../redux/outbox/outboxSelectors';
 
-/** Names the enclosing user's oldest failed outbox entry until they have dealt with it. */
+/** Names the enclosing user's oldest failed outbox entry until it is retried or discarded. */
 export function FailedEntriesNotice(): ReactElement | null {
   const navigation = useAppNavigation();
   const entry = useAppSelector(selectUnsentEntries).find(({ status }) => status === 'failed');
@@ -15,7 +15,7 @@ export function FailedEntriesNotice(): ReactElement | null {
   return (
     <Notice
       tone="danger"
-      title={`${describeEntry(entry)} didn't go through`}
+      title={describeEntryOutcome(entry)}
       action={{ label: 'See why', onPress: () => navigation.navigate('Outbox') }}
     />
   );

@@ -39,6 +39,12 @@ it("leads Back to a child's Today", async () => {
   expect([getActiveUser(), getRouteName()]).toEqual([CHILD_USER, 'Today']);
 });
 
+it('warns of stale rows after 10 s without a result from the server', async () => {
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText("Can't connect · May be out of date")).toBeOnTheScreen();
+});
+
 describe('with a failed outbox entry of the second child', () => {
   beforeEach(async () => {
     const { session } = findDevice(services).accounts[2];

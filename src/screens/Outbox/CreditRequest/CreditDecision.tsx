@@ -1,10 +1,4 @@
-import {
-  findApproval,
-  findRecordCompletionError,
-  getEnrollmentId,
-  type Group,
-  type Task,
-} from '@tallystar/domain';
+import { findApproval, findRecordCompletionError, type Group, type Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
@@ -15,10 +9,10 @@ import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { describeError } from '../../../errors/errorMessages';
 import { formatStars } from '../../../format';
-import { useStarCommand } from '../../../hooks/actions/useStarCommand';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useMembers } from '../../../hooks/groups/useMembers';
+import { useRecordCompletion } from '../../../hooks/ledger/useRecordCompletion';
 
 interface CreditDecisionProps {
   group: Group;
@@ -29,8 +23,10 @@ interface CreditDecisionProps {
 function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement {
   const navigation = useAppNavigation();
   const error = findRecordCompletionError(task, userId, useUserId(), group);
-  const completion = useStarCommand('recordCompletion', {
-    subjectId: getEnrollmentId(task.id, userId),
+  const completion = useRecordCompletion({
+    groupId: group.id,
+    taskId: task.id,
+    userId,
     title: task.title,
   });
 
@@ -51,7 +47,7 @@ function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement
         label="Mark done"
         isLoading={completion.isRunning}
         disabled={!!disabledReason}
-        onPress={() => completion.run({ groupId: group.id, taskId: task.id, userId })}
+        onPress={completion.run}
       />
     </BottomActionBar>
   );
@@ -61,6 +57,8 @@ export function CreditDecision({ group, task, userId }: CreditDecisionProps): Re
   const navigation = useAppNavigation();
   const { name } = useMembers(group.id).getMember(userId);
   const approval = findApproval(task, userId);
+  // A group's only admin decides their own late work.
+  const isOwnWork = userId === useUserId();
 
   return (
     <>
@@ -77,11 +75,14 @@ export function CreditDecision({ group, task, userId }: CreditDecisionProps): Re
           />
         </Card>
         {approval ? (
-          <Notice tone="success" title={`${name} got ${formatStars(approval.stars)} for this`} />
+          <Notice
+            tone="success"
+            title={`${isOwnWork ? 'You' : name} got ${formatStars(approval.stars)} for this`}
+          />
         ) : (
           <Notice
-            title={`${name} says this is done`}
-            text="Their work arrived after the task had closed or their spot had gone."
+            title={isOwnWork ? 'You finished this' : `${name} says this is done`}
+            text="The work arrived after the task had closed or the spot had gone."
           />
         )}
       </FormScrollView>

@@ -8,13 +8,13 @@ import { CreditRequestScreen } from './CreditRequestScreen';
 
 const PARAMS = { groupId: 'group-1', taskId: 'task-1', userId: 'user-2' };
 
-async function renderRequest(taskFields) {
+async function renderRequest(taskFields, params = PARAMS) {
   const services = createGroupServices({ role: 'creator' });
   services.database.setDocument(
     'tasks',
     buildTask({ id: 'task-1', groupId: 'group-1', ...taskFields }),
   );
-  await renderScreen(CreditRequestScreen, { services, params: PARAMS });
+  await renderScreen(CreditRequestScreen, { services, params });
   return services;
 }
 
@@ -24,6 +24,12 @@ it('marks the work on a closed task done', async () => {
   await pressControl('Mark done');
 
   expect(listSentCommands(services)).toEqual([['recordCompletion', PARAMS]]);
+});
+
+it('addresses an admin whose own work it is', async () => {
+  await renderRequest({ status: 'closed' }, { ...PARAMS, userId: 'user-1' });
+
+  expect(screen.getByText('You finished this')).toBeOnTheScreen();
 });
 
 it('suggests giving stars when the task is full', async () => {
