@@ -38,11 +38,7 @@ export function useSeriesActions(series: TaskSeries | null, now: number): Series
   ];
 
   return {
-    seriesActions: actions.map(action => ({
-      ...action,
-      description: offlineReason,
-      disabled: offlineReason !== undefined,
-    })),
+    seriesActions: actions.map(action => ({ ...action, disabledReason: offlineReason })),
     seriesSheets: (
       <>
         {openSheet === 'pause' && (

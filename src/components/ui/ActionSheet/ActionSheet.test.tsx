@@ -3,12 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import { UiProviders } from '../UiProviders/UiProviders';
 import { ActionSheet } from './ActionSheet';
 
-function pressAction({ disabled }) {
+function pressAction({ disabledReason } = {}) {
   const calls = [];
   const action = {
     label: 'Archive',
     icon: Archive,
-    disabled,
+    disabledReason,
     onPress: () => calls.push('onPress'),
   };
   render(
@@ -20,9 +20,9 @@ function pressAction({ disabled }) {
 }
 
 it('closes before running the action, so that the action can open another sheet', () => {
-  expect(pressAction({ disabled: false })).toEqual(['onClose', 'onPress']);
+  expect(pressAction()).toEqual(['onClose', 'onPress']);
 });
 
 it('ignores a disabled action', () => {
-  expect(pressAction({ disabled: true })).toEqual([]);
+  expect(pressAction({ disabledReason: 'Offline' })).toEqual([]);
 });

@@ -9,10 +9,10 @@ export interface SheetAction {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
-  /** What the action does or, when it is disabled, the reason. */
   description?: string;
   isDestructive?: boolean;
-  disabled?: boolean;
+  /** Disables the action, and replaces its description. */
+  disabledReason?: string;
 }
 
 interface ActionSheetProps {
@@ -32,16 +32,16 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           <ListRow
             key={action.label}
             title={action.label}
-            subtitle={action.description}
+            subtitle={action.disabledReason ?? action.description}
             titleTone={action.isDestructive ? 'danger' : 'default'}
             leading={
               <IconTile
                 icon={action.icon}
                 tone={action.isDestructive ? 'danger' : 'success'}
-                isDimmed={action.disabled}
+                isDimmed={!!action.disabledReason}
               />
             }
-            disabled={action.disabled}
+            disabled={!!action.disabledReason}
             onPress={() => {
               sheetProps.onClose();
               action.onPress();

@@ -9,11 +9,13 @@ import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { describeRecurrence, describeSeriesPause, joinDetails } from '../../../format';
 import { describeAssignment } from '../../../format/formatEnrollees';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useMembers } from '../../../hooks/groups/useMembers';
 
 export function SeriesRow({ series, now }: { series: TaskSeries; now: number }): ReactElement {
   const { groupId, currentTaskId: taskId, title } = series;
   const navigation = useAppNavigation();
+  const offlineReason = useOfflineReason();
   const { getMember } = useMembers(groupId);
   const { seriesActions, seriesSheets } = useSeriesActions(series, now);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -45,6 +47,7 @@ export function SeriesRow({ series, now }: { series: TaskSeries; now: number }):
           {
             label: 'Edit task',
             icon: Pencil,
+            disabledReason: offlineReason,
             onPress: () => navigation.navigate('TaskEditor', { groupId, taskId }),
           },
           ...seriesActions,

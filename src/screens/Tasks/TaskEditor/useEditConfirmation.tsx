@@ -115,11 +115,9 @@ export function useEditConfirmation({
         actions={[
           {
             label: 'This one',
-            description: isSeriesOnly
-              ? 'You changed how it repeats.'
-              : 'Later ones stay as they are.',
+            description: 'Later ones stay as they are.',
             icon: Calendar,
-            disabled: isSeriesOnly,
+            disabledReason: isSeriesOnly ? 'You changed how it repeats.' : undefined,
             onPress: () => onConfirm({ ...step.edit, scope: 'occurrence' }),
           },
           {

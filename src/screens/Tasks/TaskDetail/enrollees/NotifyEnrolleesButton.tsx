@@ -5,6 +5,7 @@ import { Button } from '../../../../components/ui/Button/Button';
 import { formatTimeAgo } from '../../../../format';
 import { formatNames } from '../../../../format/formatEnrollees';
 import { useCommand } from '../../../../hooks/actions/useCommand';
+import { useIsOnline } from '../../../../hooks/common/useConnectivity';
 import { useUserId } from '../../../../hooks/common/useUserId';
 import { useGroup } from '../../../../hooks/groups/useGroup';
 import { useMembers } from '../../../../hooks/groups/useMembers';
@@ -16,6 +17,7 @@ export function NotifyEnrolleesButton({ task, now }: TaskProps): ReactElement | 
   const userId = useUserId();
   const { isAdmin } = useGroup(groupId);
   const { getMember } = useMembers(groupId);
+  const isOnline = useIsOnline();
   const command = useCommand('notifyEnrollees');
   const error = findNotifyEnrolleesError(task, userId, now);
 
@@ -39,7 +41,7 @@ export function NotifyEnrolleesButton({ task, now }: TaskProps): ReactElement | 
       icon={BellRing}
       label={error ? `Nudged ${formatTimeAgo(enrolleesNotifiedAt ?? now, now)}` : 'Nudge'}
       isLoading={command.isRunning}
-      disabled={!!error}
+      disabled={!!error || !isOnline}
       onPress={notifyEnrollees}
     />
   );

@@ -27,20 +27,19 @@ export function useEnrolleeMenu(task: Task): EnrolleeMenu {
   const closeSheet = (): void => setSheet(null);
 
   function listActions(enrollee: Enrollee): SheetAction[] {
-    const availability = { description: offlineReason, disabled: offlineReason !== undefined };
     const actions: SheetAction[] = [
       {
         label: 'Reassign',
         icon: ArrowRightLeft,
         onPress: () => setSheet({ name: 'reassign', enrollee }),
-        ...availability,
+        disabledReason: offlineReason,
       },
       {
         label: 'Release',
         icon: UserMinus,
         isDestructive: true,
         onPress: () => setSheet({ name: 'release', enrollee }),
-        ...availability,
+        disabledReason: offlineReason,
       },
     ];
     const [photo] = enrollee.photos;

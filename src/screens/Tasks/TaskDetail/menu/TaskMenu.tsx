@@ -27,7 +27,7 @@ import { useSeries } from '../../../../hooks/series/useSeries';
 import type { TaskProps } from '../TaskProps';
 import { RecordCompletionSheet } from './RecordCompletionSheet';
 import { ReopenSheet } from './ReopenSheet';
-import { describeArchiving, describeClosing } from './statusConsequences';
+import { describeArchiving, describeClosing, describeSkipping } from './statusConsequences';
 
 type SheetName = 'menu' | 'recordCompletion' | 'skip' | 'close' | 'reopen' | 'archive';
 
@@ -42,10 +42,9 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function getAvailability(ruleError: DomainError | null): Partial<SheetAction> {
+  function getDisabledReason(ruleError?: DomainError | null): string | undefined {
     const error = findTaskArchivedError(task) ?? ruleError;
-    const description = error ? describeError(error) : offlineReason;
-    return { description, disabled: description !== undefined };
+    return error ? describeError(error) : offlineReason;
   }
 
   const actions: (SheetAction | false)[] = [
@@ -53,49 +52,48 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
       label: 'Edit task',
       icon: Pencil,
       onPress: () => navigation.navigate('TaskEditor', input),
-      ...getAvailability(null),
+      disabledReason: getDisabledReason(),
     },
     getRemainingCapacity(task) > 0 && {
       label: 'Mark done for someone',
       icon: CircleCheck,
       onPress: () => setOpenSheet('recordCompletion'),
-      ...getAvailability(null),
+      disabledReason: getDisabledReason(),
     },
     !task.isSkipped &&
       !findSkipOccurrenceError(task) && {
         label: 'Skip this one',
         icon: SkipForward,
         onPress: () => setOpenSheet('skip'),
-        ...getAvailability(null),
+        disabledReason: getDisabledReason(),
       },
     ...seriesActions,
     {
       label: 'Duplicate task',
       icon: Copy,
       onPress: () => navigation.navigate('TaskEditor', { groupId, sourceTaskId: taskId }),
-      description: offlineReason,
-      disabled: offlineReason !== undefined,
+      disabledReason: offlineReason,
     },
     task.status === 'open'
       ? {
           label: 'Close task',
           icon: Lock,
           onPress: () => setOpenSheet('close'),
-          ...getAvailability(null),
+          disabledReason: getDisabledReason(),
         }
       : {
           label: 'Reopen task',
           icon: LockOpen,
           onPress: () => setOpenSheet('reopen'),
           // openTaskCount=0 leaves the plan limit to ReopenSheet, which offers Premium.
-          ...getAvailability(group && findReopenTaskError(task, group, 0, now)),
+          disabledReason: getDisabledReason(group && findReopenTaskError(task, group, 0, now)),
         },
     {
       label: 'Archive task',
       icon: Archive,
       isDestructive: true,
       onPress: () => setOpenSheet('archive'),
-      ...getAvailability(findPendingSubmissionsError(task)),
+      disabledReason: getDisabledReason(findPendingSubmissionsError(task)),
     },
   ];
 
@@ -115,7 +113,7 @@ export function TaskMenu({ task, now }: TaskProps): ReactElement {
         <StatusChangeSheet
           commandName="skipOccurrence"
           input={input}
-          message="Nobody has to do it, and it won't count as missed. Finished work and later dates stay."
+          message={describeSkipping(task)}
           onClose={closeSheet}
         />
       )}
