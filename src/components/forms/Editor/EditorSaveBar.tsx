@@ -1,6 +1,6 @@
-import type { DomainError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import type { CommandState } from '../../../hooks/actions/useLateSuccessEffect';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { BottomActionBar } from '../../ui/BottomActionBar/BottomActionBar';
@@ -8,9 +8,7 @@ import { Button } from '../../ui/Button/Button';
 import { SaveErrorNotice } from '../SaveErrorNotice/SaveErrorNotice';
 
 export interface EditorSaveState {
-  isSaving: boolean;
-  saveError: DomainError | null;
-  clearSaveError(): void;
+  command: CommandState;
   /** The rule of the task, reward or plan that prevents saving. */
   blockingReason: string | undefined;
 }
@@ -27,7 +25,7 @@ interface EditorSaveBarProps {
 export function EditorSaveBar({
   groupId,
   subject,
-  state: { isSaving, saveError, clearSaveError, blockingReason },
+  state: { command, blockingReason },
   isSaved,
   onSave,
 }: EditorSaveBarProps): ReactElement {
@@ -46,12 +44,12 @@ export function EditorSaveBar({
       hint={disabledReason ?? (hasInvalidFields ? 'Fix the marked fields to save.' : undefined)}
       hintTone={disabledReason ? 'secondary' : 'danger'}
     >
-      {saveError && !blockingReason && (
-        <SaveErrorNotice groupId={groupId} error={saveError} onNavigate={clearSaveError} />
+      {command.error && !blockingReason && (
+        <SaveErrorNotice groupId={groupId} error={command.error} onNavigate={command.clearError} />
       )}
       <Button
         label={`Save ${subject}`}
-        isLoading={isSaving}
+        isLoading={command.isRunning}
         disabled={isSaved || !!disabledReason}
         onPress={onSave}
       />

@@ -1,6 +1,7 @@
 import type { DomainError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { describeError } from '../../../errors/errorMessages';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { isPlanLimitError, PlanLimitNotice } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 import { Notice } from '../../ui/Notice/Notice';
 
@@ -11,15 +12,19 @@ interface SaveErrorNoticeProps {
   onNavigate?: () => void;
 }
 
-/** The failure of a command that the group's plan can reject. */
+/** A command's failure or unknown outcome. A plan limit links to the Plan screen. */
 export function SaveErrorNotice({
   groupId,
   error,
   onNavigate,
 }: SaveErrorNoticeProps): ReactElement {
+  const isOutcomeUnknown = error.code === 'OUTCOME_UNKNOWN';
+  // A notice announces itself only with tone=danger.
+  useAnnouncement(isOutcomeUnknown ? [describeError(error)] : []);
+
   return isPlanLimitError(error) ? (
     <PlanLimitNotice groupId={groupId} error={error} onNavigate={onNavigate} />
   ) : (
-    <Notice tone="danger" text={describeError(error)} />
+    <Notice tone={isOutcomeUnknown ? 'warning' : 'danger'} text={describeError(error)} />
   );
 }

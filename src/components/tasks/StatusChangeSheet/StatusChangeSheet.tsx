@@ -1,10 +1,9 @@
 import type { CommandInput, DomainError } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useCommand } from '../../../hooks/actions/useCommand';
-import { useOfflineReason } from '../../../hooks/common/useConnectivity';
 import { showToast } from '../../../toast/showToast';
-import { SaveErrorNotice } from '../../forms/SaveErrorNotice/SaveErrorNotice';
-import { ConfirmSheet } from '../../ui/ConfirmSheet/ConfirmSheet';
+import { CommandConfirmSheet } from '../../forms/CommandConfirmSheet/CommandConfirmSheet';
+import { isPlanLimitError, PlanLimitNotice } from '../../plans/PlanLimitNotice/PlanLimitNotice';
 
 const COMMAND_TEXTS = {
   closeTask: { title: 'Close this task?', confirmLabel: 'Close task', successTitle: 'Task closed' },
@@ -52,8 +51,8 @@ export function StatusChangeSheet({
 }: StatusChangeSheetProps): ReactElement {
   const { title, confirmLabel, successTitle } = COMMAND_TEXTS[commandName];
   const command = useCommand(commandName, { errorDisplay: 'inline' });
-  const offlineReason = useOfflineReason();
-  const error = command.error ?? knownLimitError;
+  const limitError =
+    command.error && isPlanLimitError(command.error) ? command.error : knownLimitError;
 
   async function changeStatus(): Promise<void> {
     const outcome = await command.run(input);
@@ -64,19 +63,20 @@ export function StatusChangeSheet({
   }
 
   return (
-    <ConfirmSheet
-      isVisible
+    <CommandConfirmSheet
+      // PlanLimitNotice replaces the sheet's own error message.
+      command={limitError ? { ...command, errorMessage: undefined } : command}
       title={title}
       message={message}
       confirmLabel={confirmLabel}
       isDestructive={commandName === 'archiveTask' || commandName === 'endSeries'}
-      isLoading={command.isRunning}
-      isConfirmDisabled={!!offlineReason || !!knownLimitError}
-      error={offlineReason}
+      isConfirmDisabled={!!limitError}
       onConfirm={changeStatus}
       onClose={onClose}
     >
-      {error && <SaveErrorNotice groupId={input.groupId} error={error} onNavigate={onClose} />}
-    </ConfirmSheet>
+      {limitError && (
+        <PlanLimitNotice groupId={input.groupId} error={limitError} onNavigate={onClose} />
+      )}
+    </CommandConfirmSheet>
   );
 }

@@ -1,11 +1,11 @@
 import { DAY_MS, DomainError } from '@tallystar/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildSubmittedEnrollment,
   buildSubtaskProgress,
 } from '../../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../../tests/support/buildTask';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
 import { pressControl } from '../../../../tests/support/interactions';
 import {
   MOP_PHOTO_SUBTASK,
@@ -70,6 +70,16 @@ it('marks missed work as done', async () => {
   expect(listSentCommands(services)).toEqual([
     ['recordCompletion', { ...TASK_PARAMS, userId: 'user-2' }],
   ]);
+});
+
+it('offers no action for missed work in an archived task', async () => {
+  await renderTaskDetail({
+    role: 'admin',
+    task: { status: 'archived', missedUserIds: ['user-2'] },
+  });
+
+  expect(screen.getByText('Missed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /for Leo/ })).toBeNull();
 });
 
 it('marks the task as done for a member who never enrolled', async () => {
@@ -138,6 +148,14 @@ describe('Nudge', () => {
     expect(screen.queryByRole('button', { name: 'Nudge' })).toBeNull();
   });
 
+  it('is disabled offline', async () => {
+    const { services } = await renderTaskDetail({ role: 'admin', ...OTHER_MEMBER_WORK });
+
+    act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Nudge' })).toBeDisabled();
+  });
+
   it('is disabled within an hour of the previous one', async () => {
     await renderTaskDetail({
       role: 'admin',
@@ -188,6 +206,24 @@ it.each([
   expect(screen.getByRole('button', { name: label, disabled: true })).toHaveTextContent(
     expectedReason,
   );
+});
+
+it.each([
+  ['Close this task?', ['Task options', 'Close task', 'Close task']],
+  ['Who takes over from Leo?', ['Options for Leo', 'Reassign', 'You']],
+])('closes the sheet "%s" when a late reply confirms its command', async (sheetTitle, labels) => {
+  const { services } = await renderTaskDetail({ role: 'admin', ...OTHER_MEMBER_WORK });
+  dropCommandReplies(services);
+  for (const label of labels) {
+    await pressControl(label);
+  }
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  expect(screen.getByText(sheetTitle)).toBeOnTheScreen();
+
+  services.commands.runCommand.mockResolvedValue(null);
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(screen.queryByText(sheetTitle)).toBeNull();
 });
 
 it('disables reopening in a free group with 10 open tasks', async () => {

@@ -1,7 +1,11 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildTask } from '../../../../tests/support/buildTask';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import {
+  dropCommandReplies,
+  listRequestIds,
+  listSentCommands,
+} from '../../../../tests/support/commandStubs';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
 
@@ -80,23 +84,6 @@ describe('a new task', () => {
 
     expect(screen.getByText(/didn't reach Tallystar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dishes');
-  });
-
-  it('edits the task of a save whose reply was lost, instead of adding another', async () => {
-    const { runCommand, services } = await renderTaskEditor();
-    runCommand.mockRejectedValue(new DomainError('TIMEOUT', 'No reply'));
-    await fillField('Title', 'Dishes');
-    await pressText('Save task');
-    await act(() => jest.advanceTimersByTimeAsync(20_000));
-    runCommand.mockResolvedValue({ taskId: 'new-task' });
-
-    await fillField('Stars', '15');
-    await pressText('Save task');
-
-    expect(listSentCommands(services).at(-1)).toMatchObject([
-      'editTask',
-      { taskId: 'new-task', stars: 15 },
-    ]);
   });
 
   it('turns off Needs approval', async () => {
@@ -276,4 +263,43 @@ it('adds a duplicate as a new task, without the passed deadline', async () => {
   expect(listSentCommands(services)).toMatchObject([
     ['addTask', { title: 'Dishes', deadline: null }],
   ]);
+});
+
+describe('after a save whose reply was lost', () => {
+  let view;
+
+  beforeEach(async () => {
+    view = await renderTaskEditor();
+    dropCommandReplies(view.services);
+    await fillField('Title', 'Dishes');
+    await pressText('Save task');
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    view.runCommand.mockResolvedValue({ taskId: 'new-task' });
+  });
+
+  it('edits that task instead of adding another', async () => {
+    await fillField('Stars', '15');
+    await pressText('Save task');
+
+    expect(listSentCommands(view.services).at(-1)).toMatchObject([
+      'editTask',
+      { taskId: 'new-task', stars: 15 },
+    ]);
+  });
+
+  it('opens the task on a late reply, without another command', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(view.navigationActions).toMatchObject([{ payload: { params: { taskId: 'new-task' } } }]);
+    expect(new Set(listRequestIds(view.services)).size).toBe(1);
+  });
+
+  it('stays open on a late reply if a field has changed since', async () => {
+    await fillField('Stars', '15');
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.getByText(/went through/)).toBeOnTheScreen();
+    expect(view.navigationActions).toEqual([]);
+  });
 });

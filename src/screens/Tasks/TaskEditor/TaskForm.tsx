@@ -19,7 +19,7 @@ import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { TaskFormFields } from './TaskFormFields';
 import { buildTaskFormSchema, convertToFormValues } from './taskFormValues';
-import { useEditConfirmation, type TaskEdit } from './useEditConfirmation';
+import { useEditConfirmation } from './useEditConfirmation';
 import { useSubtaskArray } from './useSubtaskArray';
 import { useTaskSave } from './useTaskSave';
 import { useTaskTemplate } from './useTaskTemplate';
@@ -52,27 +52,21 @@ export function TaskForm({ group, task, defaultFields }: TaskFormProps): ReactEl
     form,
     now,
   });
-  const { discardSheet, isSaved, exitAfterSave } = useEditorExit(
-    form.formState.isDirty,
-    saveState.isSaving,
-  );
+  const { discardSheet, isSaved, saveAndExit } = useEditorExit({
+    form,
+    command: saveState.command,
+    saveEdit: saveTask,
+    openDetail: taskId =>
+      task
+        ? navigation.popTo('TaskDetail', { groupId, taskId })
+        : navigation.replace('TaskDetail', { groupId, taskId, isNew: true }),
+  });
   const { confirmEdit, confirmationSheet } = useEditConfirmation({
     task,
     initialFields,
     onRestoreSubtask: subtasks.restoreSubtask,
-    onConfirm: saveAndOpenTask,
+    onConfirm: saveAndExit,
   });
-
-  async function saveAndOpenTask(edit: TaskEdit): Promise<void> {
-    const taskId = await saveTask(edit);
-    if (taskId !== null) {
-      exitAfterSave(edit.fields.title, () =>
-        task
-          ? navigation.popTo('TaskDetail', { groupId, taskId })
-          : navigation.replace('TaskDetail', { groupId, taskId, isNew: true }),
-      );
-    }
-  }
 
   function submitForm(): void {
     subtasks.removeUnusedSubtasks();

@@ -2,7 +2,7 @@ import { MAX_SUBTASKS, type SubtaskInput } from '@tallystar/domain';
 import { useFieldArray } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { createClientId } from '../../../services/common/createClientId';
-import type { TaskFormApi, TaskFormValues } from './taskFormValues';
+import { USER_CHANGE_OPTIONS, type TaskFormApi, type TaskFormValues } from './taskFormValues';
 
 export interface SubtaskArray {
   /** One for each row. A key moves with its row. */
@@ -56,7 +56,7 @@ export function useSubtaskArray(form: TaskFormApi, storedSubtasks: SubtaskInput[
 
   function setSubtaskText(index: number, text: string): void {
     const [title = '', ...nextTitles] = splitLines(text, MAX_SUBTASKS - fields.length + 1);
-    form.setValue(`subtasks.${index}.title`, title, { shouldDirty: true, shouldValidate: true });
+    form.setValue(`subtasks.${index}.title`, title, USER_CHANGE_OPTIONS);
     if (nextTitles.length > 0) {
       insertSubtasks(index + 1, nextTitles);
     }

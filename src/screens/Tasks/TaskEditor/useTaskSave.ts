@@ -102,9 +102,7 @@ export function useTaskSave({ group, task, initialFields, form, now }: TaskSaveO
 
   return {
     saveTask: edit => (task ? saveEdits(task, edit) : saveNewTask(edit.fields)),
-    isSaving: command.isRunning,
-    saveError: command.error,
-    clearSaveError: command.clearError,
+    command,
     planLimitError,
     blockingReason: getBlockingReason(),
   };

@@ -1,6 +1,7 @@
 import { findReassignError, type Task } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { SaveErrorNotice } from '../../../../components/forms/SaveErrorNotice/SaveErrorNotice';
 import { Avatar } from '../../../../components/ui/Avatar/Avatar';
 import { BottomSheet } from '../../../../components/ui/BottomSheet/BottomSheet';
 import { DividedList } from '../../../../components/ui/DividedList/DividedList';
@@ -8,6 +9,7 @@ import { ListRow } from '../../../../components/ui/ListRow/ListRow';
 import { Notice } from '../../../../components/ui/Notice/Notice';
 import { describeError } from '../../../../errors/errorMessages';
 import { useCommand } from '../../../../hooks/actions/useCommand';
+import { useLateSuccessEffect } from '../../../../hooks/actions/useLateSuccessEffect';
 import { useGroup } from '../../../../hooks/groups/useGroup';
 import { useMembers } from '../../../../hooks/groups/useMembers';
 import { useAppTheme } from '../../../../theme';
@@ -28,6 +30,8 @@ export function ReassignSheet({ task, enrollee, onClose }: ReassignSheetProps): 
   const command = useCommand('reassignEnrollment', { errorDisplay: 'inline' });
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
   const candidateIds = members.map(({ userId }) => userId).filter(userId => userId !== enrollee.id);
+  const isAwaitingReply = command.isRunning || command.error?.code === 'OUTCOME_UNKNOWN';
+  useLateSuccessEffect(command, onClose);
 
   async function reassignWork(newUserId: string): Promise<void> {
     setSelectedUserId(newUserId);
@@ -41,8 +45,7 @@ export function ReassignSheet({ task, enrollee, onClose }: ReassignSheetProps): 
   function renderCandidate(userId: string): ReactElement {
     const member = getMember(userId);
     // The listener can deliver the reassignment before its reply closes the sheet.
-    const error =
-      group && !command.isRunning && findReassignError(task, enrollee.id, userId, group);
+    const error = group && !isAwaitingReply && findReassignError(task, enrollee.id, userId, group);
     return (
       <ListRow
         key={userId}
@@ -53,7 +56,7 @@ export function ReassignSheet({ task, enrollee, onClose }: ReassignSheetProps): 
           command.isRunning &&
           userId === selectedUserId && <ActivityIndicator color={colors.primary} />
         }
-        disabled={!!error || command.isRunning}
+        disabled={!!error || isAwaitingReply}
         onPress={() => reassignWork(userId)}
       />
     );
@@ -63,8 +66,8 @@ export function ReassignSheet({ task, enrollee, onClose }: ReassignSheetProps): 
     <BottomSheet
       isVisible
       title={`Who takes over from ${enrollee.name}?`}
-      subtitle={task.recurrence ? 'Only this one changes.' : undefined}
-      footer={command.errorMessage && <Notice tone="danger" text={command.errorMessage} />}
+      subtitle={`Any ticks and photos are cleared.${task.recurrence ? ' Only this one changes.' : ''}`}
+      footer={command.error && <SaveErrorNotice groupId={groupId} error={command.error} />}
       onClose={onClose}
     >
       {candidateIds.length === 0 && <Notice text="There is nobody else in this group yet." />}
