@@ -11,7 +11,7 @@ export function formatNames(userIds: string[], getLabel: GetLabel): string {
     : userIds.map(getLabel).join(' and ');
 }
 
-/** "Leo done, Mia to go" or "12 done, 3 missed". Empty without enrollees. */
+/** "Leo done, Mia to go" or "12 people done, 3 missed". Empty without enrollees. */
 export function describeEnrolleeResults(enrollees: TaskEnrollees, getLabel: GetLabel): string {
   return [
     { userIds: enrollees.approvedUserIds, result: 'done' },
@@ -20,10 +20,9 @@ export function describeEnrolleeResults(enrollees: TaskEnrollees, getLabel: GetL
     { userIds: enrollees.missedUserIds, result: 'missed' },
   ]
     .filter(({ userIds }) => userIds.length > 0)
-    .map(({ userIds, result }) => {
-      const subject =
-        userIds.length > MAX_NAMED_COUNT ? userIds.length : formatNames(userIds, getLabel);
-      return `${subject} ${result}`;
+    .map(({ userIds, result }, index) => {
+      const isCountOnly = index > 0 && userIds.length > MAX_NAMED_COUNT;
+      return `${isCountOnly ? userIds.length : formatNames(userIds, getLabel)} ${result}`;
     })
     .join(', ');
 }

@@ -11,6 +11,7 @@ import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { usePhotoPrompt } from '../../media/PhotoPrompt/usePhotoPrompt';
 import { AppText } from '../../ui/AppText/AppText';
+import { NonShrinkingView } from '../../ui/NonShrinkingView/NonShrinkingView';
 import { EditableChecklist } from '../Checklist/EditableChecklist';
 import { CompletionCircle } from '../CompletionCircle/CompletionCircle';
 import { TaskRow } from '../TaskRow/TaskRow';
@@ -78,30 +79,32 @@ export const CompletableTaskRow = memo(function CompletableTaskRow({
 
   return (
     <View>
-      <TaskRow
-        task={task}
-        stars={getDisplayedStars(task, userId)}
-        details={joinDetails(groupName, details)}
-        detailsTone={detailsTone}
-        isDimmed={task.isSkipped || isTaskMissed(task, now)}
-        unreadCount={unreadCount}
-        trailing={status === null && <TaskParticipants task={task} now={now} />}
-        action={
-          status !== null && (
-            <CompletionCircle
-              taskTitle={task.title}
-              status={status}
-              isExpanded={isExpanded}
-              isLoading={completion.isUndoing}
-              disabled={status === 'approved' && !completion.canUndo}
-              onPress={() => {
-                onCirclePress?.(task);
-                pressHandlers[status]();
-              }}
-            />
-          )
-        }
-      />
+      <NonShrinkingView>
+        <TaskRow
+          task={task}
+          stars={getDisplayedStars(task, userId)}
+          details={joinDetails(groupName, details)}
+          detailsTone={detailsTone}
+          isDimmed={task.isSkipped || isTaskMissed(task, now)}
+          unreadCount={unreadCount}
+          trailing={status === null && <TaskParticipants task={task} now={now} />}
+          action={
+            status !== null && (
+              <CompletionCircle
+                taskTitle={task.title}
+                status={status}
+                isExpanded={isExpanded}
+                isLoading={completion.isUndoing}
+                disabled={status === 'approved' && !completion.canUndo}
+                onPress={() => {
+                  onCirclePress?.(task);
+                  pressHandlers[status]();
+                }}
+              />
+            )
+          }
+        />
+      </NonShrinkingView>
       {isExpanded && (status === 'needsChecklist' || status === 'ready') && (
         <View style={styles.checklist}>
           <EditableChecklist task={task} hasOptionalPhoto={false} />

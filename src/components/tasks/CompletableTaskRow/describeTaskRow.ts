@@ -49,6 +49,16 @@ function describeDeadline(task: Task, { hasDayHeading, now }: TaskRowContext): s
   return isDayKnown ? `by ${time}` : time;
 }
 
+/** Distinguishes the occurrences of one series in a row that shows no deadline. */
+function describeOccurrenceDay(
+  { recurrence, deadline }: Task,
+  { hasDayHeading, now }: TaskRowContext,
+): string | null {
+  return !recurrence || deadline === null || hasDayHeading || isSameLocalDay(deadline, now)
+    ? null
+    : `for ${formatInlineDayLabel(deadline, now)}`;
+}
+
 function describeWorkInProgress(task: Task, context: TaskRowContext): string | null {
   const { userId, progress, pendingCommand, isRejected } = context;
   if (pendingCommand === 'enrollInTask') {
@@ -60,11 +70,12 @@ function describeWorkInProgress(task: Task, context: TaskRowContext): string | n
   if (task.offeredUserIds.includes(userId)) {
     return 'you asked for help';
   }
+  const { untickedCount, missingPhotoSubtaskIds } = getMissingRequirements(task, progress);
+  if (untickedCount === 0 && missingPhotoSubtaskIds.length > 0) {
+    return 'photo needed';
+  }
   if (task.subtasks.length > 0) {
     return `${countTickedSubtasks(task, progress)} of ${task.subtasks.length} done`;
-  }
-  if (getMissingRequirements(task, progress).missingPhotoSubtaskIds.length > 0) {
-    return 'photo needed';
   }
   if (task.assignment?.mode === 'rotation') {
     return 'your turn';
@@ -123,20 +134,30 @@ export function describeTaskRow(task: Task, context: TaskRowContext): RowDetails
   const otherResults = isPersonalList
     ? ''
     : describeEnrolleeResults(moveEnrollee(task, { userId, state: 'withdrawn' }), getName);
+  const occurrenceDay = describeOccurrenceDay(task, context);
 
   switch (getEnrolleeState(task, userId)) {
     case 'approved':
-      return { details: joinDetails('earned', otherResults), detailsTone: 'secondary' };
+      return {
+        details: joinDetails(occurrenceDay, 'earned', otherResults),
+        detailsTone: 'secondary',
+      };
     case 'submitted': {
       // A second line would move the next row at each tick.
       const pendingStatus = context.isNarrow ? 'waiting' : 'waiting for approval';
       // Without `approvalRequired`, this state also lies between the reply and the listener's update.
       const sentStatus = task.approvalRequired ? pendingStatus : 'submitted';
       const status = pendingCommand ? 'waiting to send' : sentStatus;
-      return { details: joinDetails(status, otherResults), detailsTone: 'secondary' };
+      return {
+        details: joinDetails(occurrenceDay, status, otherResults),
+        detailsTone: 'secondary',
+      };
     }
     case 'missed':
-      return { details: joinDetails('you missed it', otherResults), detailsTone: 'secondary' };
+      return {
+        details: joinDetails(occurrenceDay, 'you missed it', otherResults),
+        detailsTone: 'secondary',
+      };
     case 'enrolled':
       return {
         details: joinDetails(
@@ -152,7 +173,7 @@ export function describeTaskRow(task: Task, context: TaskRowContext): RowDetails
       const hasDeadlineText = isUnfinished && !(context.hasDayHeading && otherResults !== '');
       return {
         details: joinDetails(
-          hasDeadlineText && describeDeadline(task, context),
+          hasDeadlineText ? describeDeadline(task, context) : occurrenceDay,
           describeOthers(task, context),
         ),
         detailsTone: 'secondary',

@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { buildActiveSeriesQuery } from '../../../queries/seriesQueries';
 import type { RootScreenProps } from '../../../routes/routes';
 import { SeriesRow } from './SeriesRow';
@@ -23,6 +24,7 @@ export function SeriesListScreen({ route }: RootScreenProps<'SeriesList'>): Reac
   const now = useNow();
   const { membership, isAdmin } = useGroup(groupId);
   const query = useQuery(buildActiveSeriesQuery(groupId));
+  useHeaderToasts();
   // By title, so that a row keeps its position when it is paused or resumed.
   const seriesList = [...query.documents].sort((first, second) =>
     first.title.localeCompare(second.title),

@@ -102,6 +102,21 @@ describe('Submit', () => {
 
     expect(listSentCommands(services)).toEqual([['submitEnrollment', TASK_PARAMS]]);
   });
+
+  it('takes neither ticks nor a submission for missed work in an archived task', async () => {
+    await renderTaskDetail({
+      task: { status: 'archived', subtasks: [WIPE_SUBTASK], missedUserIds: ['user-1'] },
+    });
+
+    expect(screen.queryByRole('checkbox')).toBeNull();
+    expect(screen.getByText('This task is archived.')).toBeOnTheScreen();
+  });
+});
+
+it('labels a task as missed when nobody did it by its deadline', async () => {
+  await renderTaskDetail({ task: { deadline: 1, status: 'closed' } });
+
+  expect(screen.getByText(/^Missed · Was due/)).toBeOnTheScreen();
 });
 
 it('leaves offline, after a confirmation', async () => {

@@ -1,4 +1,4 @@
-import { getDisplayedStars, hasDeadlinePassed, type Task } from '@tallystar/domain';
+import { getDisplayedStars, hasDeadlinePassed, isTaskMissed, type Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
@@ -29,10 +29,22 @@ function describeDeadline(task: Task, now: number): string {
     : `${formatDayLabel(deadline, now)} by ${formatClockTime(deadline)}`;
 }
 
+function describeStatus(task: Task, now: number): string | null {
+  if (task.status === 'archived') {
+    return 'Archived';
+  }
+  if (task.isSkipped) {
+    return 'Skipped';
+  }
+  if (isTaskMissed(task, now)) {
+    return 'Missed';
+  }
+  return task.status === 'closed' ? 'Closed' : null;
+}
+
 function describeSchedule(task: Task, now: number): string {
   return joinDetails(
-    task.status === 'closed' && (task.isSkipped ? 'Skipped' : 'Closed'),
-    task.status === 'archived' && 'Archived',
+    describeStatus(task, now),
     describeDeadline(task, now),
     task.recurrence && describeRecurrence(task.recurrence),
   );

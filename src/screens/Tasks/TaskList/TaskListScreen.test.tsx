@@ -23,6 +23,7 @@ describe('a row', () => {
     ['2 spots', { maxEnrollees: 2, subtasks: SUBTASKS }],
     ['20 · by 6:00 PM · anyone', { deadline: TODAY_EVENING }],
     ['20 · Leo to go', { enrolledUserIds: ['user-2'] }],
+    ['20 · 3 people to go', { enrolledUserIds: ['user-2', 'user-3', 'user-4'] }],
     ['20 · yours · Leo done', { enrolledUserIds: ['user-1'], approvedUserIds: ['user-2'] }],
     [
       '20 · Leo asks for help',
@@ -60,6 +61,33 @@ describe('a row', () => {
     });
 
     expect(screen.getByText('20 · 1 of 2 done')).toBeOnTheScreen();
+  });
+
+  it('names a missing photo once every subtask is ticked', async () => {
+    await renderTaskList({
+      currentTasks: [buildListedTask({ subtasks: SUBTASKS, enrolledUserIds: ['user-1'] })],
+      progress: [buildSubtaskProgress('wipe'), buildSubtaskProgress('mop')],
+    });
+
+    expect(screen.getByText('20 · photo needed')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-06T18:00', '20 · Leo done'],
+    ['2027-01-07T08:00', '20 · for Wednesday · Leo done'],
+  ])('of a Wednesday occurrence with finishedAt=%s says "%s"', async (finishedAt, expectedText) => {
+    const task = buildListedTask({
+      status: 'closed',
+      recurrence: buildSeries().recurrence,
+      deadline: Date.parse('2027-01-06T18:00'),
+      finishedAt: Date.parse(finishedAt),
+      approvedUserIds: ['user-2'],
+    });
+    await renderTaskList({ doneTasks: [task] });
+
+    await selectFilter('Done');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('marks rejected work as sent back', async () => {

@@ -17,6 +17,7 @@ import { useNow } from '../../../hooks/common/useNow';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useRetainedTasks } from '../../../hooks/tasks/useRetainedTasks';
 import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { useStyles } from '../../../theme';
 import { AdminLinks } from './AdminLinks';
 import { buildTaskListRows, type TaskListRow } from './buildTaskListRows';
@@ -28,6 +29,7 @@ import { useGroupSetup } from './useGroupSetup';
 import { useLoadedTasks } from './useLoadedTasks';
 
 export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
+  useHeaderToasts();
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const now = useNow();

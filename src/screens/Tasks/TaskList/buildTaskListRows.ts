@@ -6,6 +6,7 @@ import {
   type TaskListFilter,
 } from '@tallystar/domain';
 import { formatDayLabel } from '../../../format';
+import { isSameLocalDay } from '../../../format/isSameLocalDay';
 
 export interface TaskListRow {
   id: string;
@@ -42,7 +43,8 @@ export function buildTaskListRows(
       id: task.id,
       task,
       heading: formatDayLabel(task.finishedAt ?? now, now),
-      hasDayHeading: false,
+      hasDayHeading:
+        task.deadline !== null && isSameLocalDay(task.deadline, task.finishedAt ?? now),
     }));
   }
   return groupByDuePeriod(tasks, userId, today).flatMap(({ period, tasks: periodTasks }) =>

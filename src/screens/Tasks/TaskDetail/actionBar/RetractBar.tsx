@@ -10,7 +10,7 @@ export function RetractBar({ task, now }: TaskProps): ReactElement {
   const { retract } = useEnrollmentActions(task);
   const hint = hasDeadlinePassed(task, now)
     ? 'If you retract, your next submission is marked Late'
-    : 'Need to change something? Your ticks stay.';
+    : 'Need to change something? Nothing is lost.';
   return (
     <BottomActionBar hint={hint}>
       <Button label="Retract" icon={Undo2} variant="tint" onPress={retract} />

@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../../components/ui/Avatar/Avatar';
 import { ListRow } from '../../../../components/ui/ListRow/ListRow';
-import { formatDayLabel, formatStars, joinDetails } from '../../../../format';
+import { formatStars, joinDetails } from '../../../../format';
+import { preventBreaksInShortDetails } from '../../../../format/joinDetails';
 import { useStyles, type TextTone } from '../../../../theme';
+import { formatOccurrenceDay } from '../formatOccurrenceDay';
 import type { TaskProps } from '../TaskProps';
 import { buildStyles } from './EnrolleeRow.styles';
 import type { Enrollee } from './useEnrollees';
@@ -14,11 +16,11 @@ interface EnrolleeRowProps extends TaskProps {
   actions: ReactNode;
 }
 
+/** Null for an unfinished turn, whose row shows only its day. */
 function getStateLabel(
   { id, state, enrollment }: Enrollee,
   task: Task,
-  now: number,
-): { text: string; tone: TextTone } {
+): { text: string; tone: TextTone } | null {
   if (state === 'approved') {
     return { text: 'Done', tone: 'primary' };
   }
@@ -34,8 +36,8 @@ function getStateLabel(
   if (task.offeredUserIds.includes(id)) {
     return { text: 'Asking for help', tone: 'warning' };
   }
-  if (task.assignment?.mode === 'rotation' && task.deadline !== null) {
-    return { text: formatDayLabel(task.deadline, now), tone: 'secondary' };
+  if (task.assignment?.mode === 'rotation') {
+    return null;
   }
   return { text: task.assignment ? 'To do' : 'In progress', tone: 'secondary' };
 }
@@ -57,15 +59,20 @@ function describeProgress(
 
 export function EnrolleeRow({ enrollee, task, now, actions }: EnrolleeRowProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const stateLabel = getStateLabel(enrollee, task, now);
+  const stateLabel = getStateLabel(enrollee, task);
+  const details = joinDetails(
+    task.assignment?.mode === 'rotation' && formatOccurrenceDay(task.deadline, now),
+    stateLabel?.text,
+    describeProgress(enrollee, task),
+  );
   return (
     <View style={styles.row}>
       <View style={styles.identity}>
         <ListRow
           title={enrollee.label}
           titleLineCount={2}
-          subtitle={joinDetails(stateLabel.text, describeProgress(enrollee, task))}
-          subtitleTone={stateLabel.tone}
+          subtitle={preventBreaksInShortDetails(details)}
+          subtitleTone={stateLabel?.tone}
           leading={<Avatar {...enrollee} />}
         />
       </View>

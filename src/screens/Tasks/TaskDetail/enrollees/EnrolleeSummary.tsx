@@ -1,8 +1,10 @@
 import { getRemainingCapacity, listEnrolleeIds, type Task } from '@tallystar/domain';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText/AppText';
 import { AvatarStack } from '../../../../components/ui/AvatarStack/AvatarStack';
+import { Notice } from '../../../../components/ui/Notice/Notice';
 import { formatCount, joinDetails } from '../../../../format';
 import { formatNames } from '../../../../format/formatEnrollees';
 import { useUserId } from '../../../../hooks/common/useUserId';
@@ -41,7 +43,13 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement | null {
     absentUserIds.length > 0 && `${formatNames(absentUserIds, id => getMember(id).name)} away`,
   );
 
-  return summary === '' ? null : (
+  if (summary === '') {
+    return null;
+  }
+  if (enrolleeIds.length === 0) {
+    return <Notice tone="neutral" icon={Users} text={summary} />;
+  }
+  return (
     <View style={styles.row}>
       <AvatarStack members={namedIds.slice(0, MAX_AVATAR_COUNT).map(getMember)} />
       <AppText variant="caption" tone="secondary" style={styles.text}>

@@ -7,8 +7,8 @@ import { formatClockTime } from '../../../../format';
 import { describeEnrolleeResults } from '../../../../format/formatEnrollees';
 import { useAppNavigation } from '../../../../hooks/common/useAppNavigation';
 import { useMembers } from '../../../../hooks/groups/useMembers';
+import { formatOccurrenceDay } from '../formatOccurrenceDay';
 import type { TaskProps } from '../TaskProps';
-import { formatOccurrenceDay } from './formatOccurrenceDay';
 import { useOtherOccurrences } from './useOtherOccurrences';
 
 interface OccurrenceSectionProps extends TaskProps {
@@ -44,7 +44,7 @@ export function OccurrenceSection({
         {nextDate && (
           <ListRow
             title={formatOccurrenceDay(nextDate.deadline, now)}
-            subtitle={`Next one, by ${formatClockTime(nextDate.deadline)}`}
+            subtitle={`Coming up, by ${formatClockTime(nextDate.deadline)}`}
           />
         )}
         {occurrences.map(occurrence => (

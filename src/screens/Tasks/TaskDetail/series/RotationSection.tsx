@@ -15,8 +15,8 @@ import { ListSectionTitle } from '../enrollees/ListSection';
 import { NotifyEnrolleesButton } from '../enrollees/NotifyEnrolleesButton';
 import { useEnrolleeRows } from '../enrollees/useEnrolleeRows';
 import { useEnrollees } from '../enrollees/useEnrollees';
+import { formatOccurrenceDay } from '../formatOccurrenceDay';
 import type { TaskProps } from '../TaskProps';
-import { formatOccurrenceDay } from './formatOccurrenceDay';
 import { OccurrenceBadge } from './OccurrenceBadge';
 import { useOtherOccurrences } from './useOtherOccurrences';
 

@@ -46,6 +46,12 @@ describe('a rotation', () => {
     );
   });
 
+  it('shows the day of a submitted turn', async () => {
+    await renderOccurrence({ task: { enrolledUserIds: [], submittedUserIds: ['user-2'] } });
+
+    expect(screen.getByText('Today · Submitted')).toBeOnTheScreen();
+  });
+
   it('lets the assignee offer the turn', async () => {
     const services = await renderOccurrence();
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { formatCalendarDate, formatDayLabel } from '../../../../format';
+import { formatCalendarDate, formatDayLabel } from '../../../format';
 
 /** A day before yesterday is a date, since beside future days a weekday alone is ambiguous. */
 export function formatOccurrenceDay(deadline: number | null, now: number): string {
