@@ -33,7 +33,8 @@ export function useActionError(
       setError(nextError);
       // A screen that closed during the request can no longer show its failure.
       if (errorDisplay === 'toast' || !isMountedRef.current) {
-        showToast({ tone: 'danger', title: describeError(nextError) });
+        const tone = nextError.code === 'OUTCOME_UNKNOWN' ? 'warning' : 'danger';
+        showToast({ tone, title: describeError(nextError) });
       }
     },
   };

@@ -10,12 +10,15 @@ import {
 } from '../../redux/outbox/startCommand';
 import { useAppDispatch } from '../common/storeHooks';
 import { useAsyncAction, type ActionOptions, type AsyncAction } from './useAsyncAction';
-import { useLateOutcomeEffect } from './useLateOutcomeEffect';
+import { useLateOutcome } from './useLateOutcome';
 
-export type CommandAction<Name extends OtherCommandName> = AsyncAction<
+export interface CommandAction<Name extends OtherCommandName> extends AsyncAction<
   [input: CommandInput<Name>],
   CommandResult<Name>
->;
+> {
+  /** True while the screen shows that a run that ended with OUTCOME_UNKNOWN has succeeded. */
+  hasLateSuccess: boolean;
+}
 
 export interface UnconfirmedRun<Name extends OtherCommandName> {
   input: CommandInput<Name>;
@@ -48,10 +51,11 @@ export function useCommand<Name extends OtherCommandName>(
     },
     { errorDisplay, requiresConnection: true },
   );
-  useLateOutcomeEffect(unconfirmedRun?.command.entryId, action.clearError);
+  const { hasLateSuccess } = useLateOutcome(unconfirmedRun?.command.entryId, action.clearError);
 
   return {
     ...action,
+    hasLateSuccess,
     clearError() {
       setUnconfirmedRun(null);
       action.clearError();

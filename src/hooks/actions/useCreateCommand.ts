@@ -6,7 +6,7 @@ import { resumeCommand, startCommand, unwrapOutcome } from '../../redux/outbox/s
 import { useAppDispatch } from '../common/storeHooks';
 import { useAsyncAction, type ActionOptions } from './useAsyncAction';
 import type { CommandAction, UnconfirmedRun } from './useCommand';
-import { useLateOutcomeEffect } from './useLateOutcomeEffect';
+import { useLateOutcome } from './useLateOutcome';
 
 /** Builds the command that changes the document of `result` from `savedInput` to `input`. */
 type EditBuilder<Name extends OtherCommandName> = (
@@ -63,10 +63,11 @@ export function useCreateCommand<Name extends OtherCommandName>(
       unconfirmedSave ? repeatSave(unconfirmedSave, input) : createDocument(input),
     { errorDisplay, requiresConnection: true },
   );
-  useLateOutcomeEffect(unconfirmedSave?.command.entryId, action.clearError);
+  const { hasLateSuccess } = useLateOutcome(unconfirmedSave?.command.entryId, action.clearError);
 
   return {
     ...action,
+    hasLateSuccess,
     hasUnconfirmedSave: unconfirmedSave !== null,
     reset: () => setUnconfirmedSave(null),
   };

@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ActionErrorState } from '../../../hooks/actions/useActionError';
+import {
+  useLateSuccessEffect,
+  type CommandState,
+} from '../../../hooks/actions/useLateSuccessEffect';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { BottomSheet } from '../../ui/BottomSheet/BottomSheet';
+import { Notice } from '../../ui/Notice/Notice';
 import { SubmitButton } from '../SubmitButton/SubmitButton';
 
 interface CommandFormSheetProps {
@@ -8,7 +13,7 @@ interface CommandFormSheetProps {
   title: string;
   submitLabel: string;
   /** A `useCommand` result with the `inline` error display. */
-  command: ActionErrorState & { isRunning: boolean };
+  command: CommandState;
   /** Keeps the progress indicator after the command's reply. */
   isWaiting?: boolean;
   /** Set it while a field shows the command's error. */
@@ -28,24 +33,33 @@ export function CommandFormSheet({
   onClose,
   ...sheetProps
 }: CommandFormSheetProps): ReactElement {
+  const isOutcomeUnknown = command.error?.code === 'OUTCOME_UNKNOWN';
+  useAnnouncement(isOutcomeUnknown ? [command.errorMessage] : []);
+
   function closeUnlessRunning(): void {
     if (!command.isRunning) {
       command.clearError();
       onClose();
     }
   }
+  useLateSuccessEffect(command, closeUnlessRunning);
 
   return (
     <BottomSheet
       {...sheetProps}
       onClose={closeUnlessRunning}
       footer={
-        <SubmitButton
-          label={submitLabel}
-          isLoading={command.isRunning || isWaiting}
-          errorMessage={isErrorHidden ? undefined : command.errorMessage}
-          onPress={onSubmit}
-        />
+        <>
+          {isOutcomeUnknown && !!command.errorMessage && (
+            <Notice tone="warning" text={command.errorMessage} />
+          )}
+          <SubmitButton
+            label={submitLabel}
+            isLoading={command.isRunning || isWaiting}
+            errorMessage={isErrorHidden || isOutcomeUnknown ? undefined : command.errorMessage}
+            onPress={onSubmit}
+          />
+        </>
       }
     />
   );

@@ -18,6 +18,7 @@ interface ConfirmSheetProps {
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
   error?: string | null;
+  errorTone?: 'danger' | 'warning';
   children?: ReactNode;
 }
 
@@ -33,6 +34,7 @@ export function ConfirmSheet({
   isLoading = false,
   isConfirmDisabled = false,
   error,
+  errorTone = 'danger',
   children,
 }: ConfirmSheetProps): ReactElement {
   // Above the keyboard, a small phone has no room for both buttons and a field.
@@ -50,7 +52,7 @@ export function ConfirmSheet({
       onClose={closeUnlessLoading}
       footer={
         <>
-          {!!error && <Notice tone="danger" text={error} />}
+          {!!error && <Notice tone={errorTone} text={error} />}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}

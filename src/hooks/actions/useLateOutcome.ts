@@ -3,7 +3,10 @@ import { selectEntry } from '../../redux/outbox/outboxSelectors';
 import { useAppSelector } from '../common/storeHooks';
 
 /** Calls `onOutcome` when the unconfirmed entry `entryId` gets an outcome, which the screen shows. */
-export function useLateOutcomeEffect(entryId: string | undefined, onOutcome: () => void): void {
+export function useLateOutcome(
+  entryId: string | undefined,
+  onOutcome: () => void,
+): { hasLateSuccess: boolean } {
   const status = useAppSelector(state => entryId && selectEntry(state, entryId)?.status);
   const handleOutcome = useEffectEvent(onOutcome);
 
@@ -12,4 +15,6 @@ export function useLateOutcomeEffect(entryId: string | undefined, onOutcome: () 
       handleOutcome();
     }
   }, [status]);
+
+  return { hasLateSuccess: status === 'succeeded' };
 }
