@@ -8,8 +8,11 @@ const CODE_GROUP_LENGTH = 4;
 /** The characters that keyboards and mail clients substitute for a hyphen. */
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
-/** What introduces a code. It can run on to a colon, as in "the code for Thursday:". */
-const LABEL_PATTERN = /\b(?:code|code is|enter)\W+(?:[a-z ]+:\s*)?/.source;
+/**
+ * What introduces a code. It can run on to a colon, as in "the code for Thursday:". Each search past
+ * a label is bounded, since the server parses untrusted text with it.
+ */
+const LABEL_PATTERN = /\b(?:code|code is|enter)\W+(?:[a-z][a-z ]{0,40}:\s*)?/.source;
 
 /** Replaces full-width characters, and removes the zero-width and direction marks of pasted text. */
 export function normalizePastedText(text: string): string {
@@ -42,7 +45,7 @@ export function findCode(pastedText: string, codeLength: number): string | undef
 
   const labeledCodes = listMatches(`${LABEL_PATTERN}${buildCodePattern(codeLength, '[ -]?')}`);
   const hyphenatedCodesAfterLabel = listMatches(
-    `${LABEL_PATTERN}.*?${buildCodePattern(codeLength, '-')}`,
+    `${LABEL_PATTERN}.{0,40}?${buildCodePattern(codeLength, '-')}`,
   ).filter(isUppercase);
   const allCodes = listMatches(buildCodePattern(codeLength, '-?'));
   const uppercaseCodes = allCodes.filter(isUppercase).reverse();
