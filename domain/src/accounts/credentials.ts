@@ -4,7 +4,7 @@ import { normalizePastedText } from '../common';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_EMAIL_LENGTH = 254;
 /** Fits one line of a notice on a screen that is 320 points wide. */
 const MAX_SINGLE_LINE_EMAIL_LENGTH = 26;
 

@@ -11,12 +11,13 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   INVALID_INPUT: "That doesn't look right. Check it for typing mistakes.",
   RATE_LIMITED: 'Too many attempts. Try again later.',
   MAIL_UNAVAILABLE: "We couldn't send the email just now. Try again in a few minutes.",
-  MAGIC_LINK_INVALID:
-    "We don't recognize that code. Use the one in our email about deleting your account.",
   MAGIC_LINK_EXPIRED: 'That code has expired. Start again to get a new one.',
-  // A browser posts the form again after a lost reply, a reload or a double click.
+  // A browser posts the form again after a lost reply, a reload or a double click. The code is then
+  // used while the deletion runs, and unknown after it.
   MAGIC_LINK_USED:
-    'That code has already been used. If you entered it on this page, your account has been deleted.',
+    "That code has already been used. If it's from the email we just sent, your account is being deleted.",
+  MAGIC_LINK_INVALID:
+    "We don't recognize that code. Check it against the email we just sent. If it matches, your account has already been deleted.",
   ACCOUNT_NOT_FOUND: 'That email has no Tallystar account, so there is nothing to delete.',
   CREATOR_MUST_TRANSFER:
     'Every group needs a creator. To keep yours, first make someone else the creator in the app. Or tick the box.',
@@ -59,7 +60,7 @@ ${renderGroupConsent(error)}
 <p>This can't be undone. If you have Premium, the store keeps billing you until you cancel it there.</p>
 <button class="danger">Delete my account</button>
 </form>
-<a href="">Start again</a>`;
+<a class="button text" href="">Start again</a>`;
 }
 
 export const DELETED_STEP_HTML = `<h1>Your account has been deleted</h1>

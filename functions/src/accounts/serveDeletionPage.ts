@@ -1,5 +1,5 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { DomainError } from '@tallystar/domain';
+import { DomainError, MAX_EMAIL_LENGTH } from '@tallystar/domain';
 import * as logger from 'firebase-functions/logger';
 import * as z from 'zod/mini';
 import type { Dependencies } from '../dependencies';
@@ -11,7 +11,7 @@ import { DELETED_STEP_HTML, renderCodeStep, renderEmailStep } from './deletionPa
 
 /** The first step posts only `email`. A ticked checkbox is present, and an unticked one is absent. */
 const formSchema = z.object({
-  email: z.string(),
+  email: z.string().check(z.maxLength(MAX_EMAIL_LENGTH)),
   code: z.optional(z.string()),
   shouldDeleteGroups: z._default(z.coerce.boolean(), false),
 });

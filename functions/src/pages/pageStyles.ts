@@ -29,7 +29,7 @@ svg {
   justify-self: center; width: 80px; height: 80px; padding: 16px;
   border-radius: 24px; background: var(--tint);
 }
-h1 { font-size: 1.375rem; font-weight: 800; line-height: 1.25; }
+h1 { font-size: 1.375rem; font-weight: 800; line-height: 1.25; text-wrap: balance; }
 p, small { color: var(--secondary-text); text-wrap: balance; }
 small { font-size: 0.8125rem; }
 a { color: var(--primary); }
@@ -39,9 +39,9 @@ a { color: var(--primary); }
 }
 .button:active, button:active { opacity: 0.8; }
 .button.secondary { background: var(--tint); color: var(--on-tint); }
-button.text { margin: -8px 0; background: none; color: var(--primary); }
-nav { display: flex; gap: 12px; }
-nav .button { flex: 1; margin: 0; padding-inline: 4px; }
+.button.text, button.text { margin: -8px 0; background: none; color: var(--primary); }
+nav { display: flex; flex-wrap: wrap; gap: 12px; }
+nav .button { flex: auto; margin: 0; padding-inline: 4px; }
 button.danger { background: var(--danger); }
 label { display: grid; gap: 4px; font-weight: 700; text-align: left; }
 label.checkbox { display: flex; gap: 12px; align-items: center; min-height: 44px; font-weight: 500; }

@@ -33,6 +33,13 @@ it('deletes an account with the code that it has emailed', async () => {
   expect(await hasLogin({ email })).toBe(false);
 });
 
+it('answers a repeated submission by saying that the account is deleted', async () => {
+  const fields = await createLoginWithCode();
+  await submitForm(fields);
+
+  expect(await submitForm(fields)).toContain('your account has already been deleted');
+});
+
 it("rejects another address's code", async () => {
   const { email } = await createLoginWithCode();
   const { code } = await createLoginWithCode();
