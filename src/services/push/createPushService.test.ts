@@ -1,3 +1,4 @@
+import { DomainError } from '@tallystar/domain';
 import { buildNotification } from '../../../tests/support/buildNotification';
 import { createTestServices, TEST_USER } from '../../../tests/support/testServices';
 import { createPushService, UNREGISTER_TIMEOUT_MS } from './createPushService';
@@ -66,6 +67,16 @@ describe('unregister', () => {
     await push.unregister();
 
     expect(services.database.updateProfile).toHaveBeenCalledWith(TEST_USER.id, { pushToken: null });
+  });
+
+  it('reports no error for a user without a profile', async () => {
+    services.database.updateProfile.mockRejectedValue(
+      new DomainError('FORBIDDEN', 'stubbed failure'),
+    );
+
+    await push.unregister();
+
+    expect(services.errorReporter.reportError).not.toHaveBeenCalled();
   });
 
   it('resolves when the server does not answer', async () => {

@@ -1,4 +1,4 @@
-import { DomainError } from '@tallystar/domain';
+import { DomainError, hasErrorCode } from '@tallystar/domain';
 import type { AuthService } from '../auth/AuthService';
 import { createClientId } from '../common/createClientId';
 import { withTimeout } from '../common/withTimeout';
@@ -25,6 +25,13 @@ async function loadDeviceToken(storage: KeyValueStorage): Promise<string> {
   const token = (await storage.getItem(DEVICE_TOKEN_KEY)) ?? createClientId();
   await storage.setItem(DEVICE_TOKEN_KEY, token);
   return token;
+}
+
+/** A user can sign out before their profile exists, and the rules deny an update of a missing one. */
+function ignoreMissingProfile(error: unknown): void {
+  if (!hasErrorCode(error, 'FORBIDDEN')) {
+    throw error;
+  }
 }
 
 /** Has no transport of its own: the store emits each new `notifications` document through it. */
@@ -77,7 +84,9 @@ export function createPushService({
       isRegistered = false;
       if (currentUserId) {
         // Delivery has ended already, so a token that stays on the profile has no effect.
-        const tokenRemoval = database.updateProfile(currentUserId, { pushToken: null });
+        const tokenRemoval = database
+          .updateProfile(currentUserId, { pushToken: null })
+          .catch(ignoreMissingProfile);
         await reportFailures(errorReporter, 'removePushToken', [
           withTimeout(tokenRemoval, UNREGISTER_TIMEOUT_MS),
         ]);
