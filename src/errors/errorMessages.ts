@@ -33,7 +33,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => str
     'Your new password is saved, but your other devices may stay signed in for up to an hour. Save it again to sign them out now.',
   OFFLINE: "You're offline. Reconnect to do this.",
   TIMEOUT: "No answer yet, so we can't tell if that went through. It's safe to try again.",
-  UNREACHABLE: "We can't reach Tallystar. Check your connection and try again.",
+  UNREACHABLE: ({ reason }) =>
+    reason === 'unconfirmed'
+      ? "We can't reach Tallystar, so we can't tell if that went through. It's safe to try again."
+      : "We can't reach Tallystar. Check your connection and try again.",
   DEVICE_FAILURE: "Your device couldn't do that. Check that it has free space and try again.",
 
   INVALID_CREDENTIALS: 'Wrong email or password.',

@@ -25,6 +25,7 @@ import type { Functions } from 'firebase/functions';
 import type * as z from 'zod/mini';
 import { callFunction } from '../backend/callFunction';
 import { createClientId } from '../common/createClientId';
+import { rethrowAsUnconfirmed } from '../common/rethrowAsUnconfirmed';
 import { withTimeout } from '../common/withTimeout';
 import { runAuthRequest, runRepeatableAuthRequest } from './authErrors';
 import { isManagedUser, type AuthService, type SessionUser } from './AuthService';
@@ -82,12 +83,14 @@ export function createFirebaseAuthService(
         purpose,
         requestId,
       });
-    });
+    }).catch(rethrowAsUnconfirmed);
   }
 
   async function signInWithMagicLink(input: VerifyMagicLinkInput): Promise<void> {
     const code = parseText(magicLinkCodeSchema, input.code, 'MAGIC_LINK_INVALID');
-    await signInWithCode('verifyMagicLink', { ...input, code });
+    const request = signInWithCode('verifyMagicLink', { ...input, code });
+    const changesPassword = !!input.newPassword || !!input.shouldDisablePassword;
+    return changesPassword ? request.catch(rethrowAsUnconfirmed) : request;
   }
 
   /** Rethrows `error`, unless its request has no reply and a sign-in shows that it set `password`. */
@@ -99,7 +102,7 @@ export function createFirebaseAuthService(
     if (!isTransientError(error)) {
       throw error;
     }
-    await signInWithPassword(email, password).catch(() => Promise.reject(error));
+    await signInWithPassword(email, password).catch(() => rethrowAsUnconfirmed(error));
   }
 
   async function registerWithPassword(email: string, password: string): Promise<SessionUser> {

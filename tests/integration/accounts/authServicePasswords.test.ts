@@ -139,6 +139,14 @@ describe('resetPassword', () => {
     expect(await getReportedUser(service)).toEqual(otherDevice.user);
   });
 
+  it('reports the outcome as unconfirmed when every reply is lost', async () => {
+    dropReplies('verifyMagicLink', 3);
+
+    await expect(createClient().service.resetPassword(reset)).rejects.toMatchObject({
+      details: { reason: 'unconfirmed' },
+    });
+  });
+
   it('rejects a second password for the same code', async () => {
     await createClient().service.resetPassword(reset);
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../hooks/common/useServices';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useSignOut } from '../../../hooks/session/useSignOut';
+import { rethrowAsUnconfirmed } from '../../../services/common/rethrowAsUnconfirmed';
 import { ReauthenticationSheet } from '../Reauthentication/ReauthenticationSheet';
 
 interface DeleteAccountSheetProps {
@@ -27,9 +28,9 @@ export function DeleteAccountSheet(props: DeleteAccountSheetProps): ReactElement
       // Not through the outbox, which could repeat it long after the user has closed this sheet.
       await commands.runCommand('deleteAccount', {});
     } catch (error) {
-      const isReplyLost = isTransientError(error) && (await isLoginDeleted());
-      if (!isReplyLost) {
-        throw error;
+      const isDeleted = isTransientError(error) && (await isLoginDeleted());
+      if (!isDeleted) {
+        rethrowAsUnconfirmed(error);
       }
     }
     await signOut({ deletedUserId: userId });

@@ -117,3 +117,12 @@ it('signs out when the reply is lost but the login is gone', async () => {
 
   expect(signOut).toHaveBeenCalledWith({ deletedUserId: 'user-1' });
 });
+
+it('says that the deletion may have gone through when the server is unreachable', async () => {
+  const { services } = await renderDeleteAccount();
+  services.commands.runCommand.mockRejectedValue(new DomainError('UNREACHABLE', 'stubbed failure'));
+
+  await confirmWithPassword();
+
+  expect(screen.getByText(/can't tell if that went through/)).toBeOnTheScreen();
+});
