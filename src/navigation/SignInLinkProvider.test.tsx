@@ -78,6 +78,17 @@ describe('while signed out', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('signs in after reconnecting with a link that was opened offline', async () => {
+    const services = createAccountServices(null);
+    const { emitUrl } = await renderApp(services);
+    act(() => services.connectivity.setOnline(false));
+    await emitUrl(SIGN_IN_URL);
+
+    await act(async () => services.connectivity.setOnline(true));
+
+    expect(services.auth.signInWithMagicLink).toHaveBeenCalledTimes(1);
+  });
+
   it('retries a link after the service was unreachable', async () => {
     const services = createAccountServices(null);
     setProfile(services, TEST_PROFILE);

@@ -2,10 +2,12 @@ import type { ErrorCode } from '@tallystar/domain';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { SignInProgress } from '../../../components/accounts/SignInProgress/SignInProgress';
 import { WelcomeLayout } from '../../../components/accounts/WelcomeLayout/WelcomeLayout';
+import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { Button } from '../../../components/ui/Button/Button';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useCodeSignIn } from '../../../hooks/accounts/useCodeSignIn';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 
 const EXPIRED_MESSAGE = 'That link has expired. Ask for a new one.';
@@ -38,6 +40,13 @@ export function SignInLinkScreen({
   const startSignIn = useEffectEvent(signIn.run);
   useEffect(() => void startSignIn(type, code), [type, code]);
 
+  const hasReconnected = useIsOnline() && signIn.error?.code === 'OFFLINE';
+  useEffect(() => {
+    if (hasReconnected) {
+      void startSignIn(type, code);
+    }
+  }, [hasReconnected, type, code]);
+
   if (!signIn.error) {
     return <SignInProgress />;
   }
@@ -49,11 +58,18 @@ export function SignInLinkScreen({
       text="We couldn't sign you in with that link."
       onBack={navigation.goBack}
     >
-      <Notice tone="danger" text={rejectionMessage ?? signIn.errorMessage} />
       {rejectionMessage ? (
-        <Button label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+        <>
+          <Notice tone="danger" text={rejectionMessage} />
+          <Button label="Back to sign in" onPress={() => navigation.popTo('SignIn')} />
+        </>
       ) : (
-        <Button label="Try again" onPress={() => signIn.run(type, code)} />
+        <SubmitButton
+          label="Try again"
+          isLoading={signIn.isRunning}
+          errorMessage={signIn.errorMessage}
+          onPress={() => signIn.run(type, code)}
+        />
       )}
     </WelcomeLayout>
   );
