@@ -1,19 +1,16 @@
 import { changePasswordSchema, hasErrorCode } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { NEW_PASSWORD_FIELD_PROPS } from '../../../components/accounts/AccountFields/accountFieldProps';
 import { ReauthenticationSheet } from '../../../components/accounts/Reauthentication/ReauthenticationSheet';
+import { SingleFieldForm } from '../../../components/accounts/SingleFieldForm/SingleFieldForm';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
-import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { FormScrollView } from '../../../components/ui/FormScrollView/FormScrollView';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
-import { FormTextField } from '../../../components/ui/TextField/FormTextField';
-import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useHasKnownPassword } from '../../../hooks/accounts/useHasKnownPassword';
+import { useRequestForm } from '../../../hooks/accounts/useRequestForm';
 import { useUserEmail } from '../../../hooks/accounts/useUserEmail';
-import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useServices } from '../../../hooks/common/useServices';
 import type { RootScreenProps } from '../../../routes/routes';
 import { showToast } from '../../../toast/showToast';
@@ -25,9 +22,10 @@ export function ChangePasswordScreen({
   const email = useUserEmail();
   const hasKnownPassword = useHasKnownPassword();
   const [isPromptVisible, setIsPromptVisible] = useState(false);
-  const form = useForm({
-    resolver: createSchemaResolver(changePasswordSchema),
+  const { form, request } = useRequestForm({
+    schema: changePasswordSchema,
     defaultValues: { newPassword: '' },
+    sendRequest: savePasswordOrPrompt,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
@@ -41,23 +39,21 @@ export function ChangePasswordScreen({
     }
   }
 
-  // A user who has just signed in by link should not have to wait for a second email.
-  const saveOrPrompt = useAsyncAction(
-    async () => {
-      try {
-        await savePassword();
-      } catch (error) {
-        if (!hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED')) {
-          throw error;
-        }
-        setIsPromptVisible(true);
+  async function savePasswordOrPrompt(): Promise<void> {
+    if (hasKnownPassword) {
+      setIsPromptVisible(true);
+      return;
+    }
+    // A user who has just signed in by link should not have to wait for a second email.
+    try {
+      await savePassword();
+    } catch (error) {
+      if (!hasErrorCode(error, 'RECENT_SIGN_IN_REQUIRED')) {
+        throw error;
       }
-    },
-    { errorDisplay: 'inline', requiresConnection: true },
-  );
-  const submitForm = form.handleSubmit(() =>
-    hasKnownPassword ? setIsPromptVisible(true) : saveOrPrompt.run(),
-  );
+      setIsPromptVisible(true);
+    }
+  }
 
   const title = hasKnownPassword ? 'Change password' : 'Set a password';
   return (
@@ -66,18 +62,13 @@ export function ChangePasswordScreen({
         <AppText tone="secondary">
           {`Choose a password for ${email}. Your other devices will be signed out.`}
         </AppText>
-        <FormTextField
+        <SingleFieldForm
           {...NEW_PASSWORD_FIELD_PROPS}
           control={form.control}
           name="newPassword"
           label="New password"
-          onSubmitEditing={submitForm}
-        />
-        <SubmitButton
-          label="Save password"
-          isLoading={saveOrPrompt.isRunning}
-          errorMessage={saveOrPrompt.errorMessage}
-          onPress={submitForm}
+          submitLabel="Save password"
+          request={request}
         />
       </FormScrollView>
       <ReauthenticationSheet

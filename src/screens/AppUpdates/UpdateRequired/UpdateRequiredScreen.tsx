@@ -42,7 +42,7 @@ export function UpdateRequiredScreen({
       <UiProviders>
         <WelcomeLayout
           title="Update Tallystar"
-          text="This version no longer works. Get the latest one to carry on."
+          text={'This version no longer works.\nGet the latest one to carry on.'}
         >
           <Notice
             tone="success"

@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { IconTile } from '../../../components/ui/IconTile/IconTile';
 import { ListCard } from '../../../components/ui/ListCard/ListCard';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
+import { joinDetails, preventBreaksInShortDetails } from '../../../format';
 import { describeRenewal } from '../../../format/formatRenewal';
 import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
@@ -34,7 +35,9 @@ export function SubscriptionActions({ entitlement, now }: SubscriptionActionsPro
           role="link"
           leading={<IconTile icon={CreditCard} />}
           title="Manage subscription"
-          subtitle={`${describeRenewal(entitlement, now)} · ${describeStore(entitlement)}`}
+          subtitle={preventBreaksInShortDetails(
+            joinDetails(describeRenewal(entitlement, now), describeStore(entitlement)),
+          )}
           hasChevron
           onPress={() => openLink.run(billing.getManagementUrl(entitlement.billingStore))}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Notice } from '../../../components/ui/Notice/Notice';
 import { useAppDispatch } from '../../../hooks/common/storeHooks';
 import { useOfflineReason } from '../../../hooks/common/useConnectivity';
@@ -28,21 +29,25 @@ export function UnsettledPurchaseBar({
           text="Premium starts once that's done, so don't pay again."
         />
       )}
-      <Button
-        label="Check again"
-        variant="tint"
-        isLoading={restorePurchases.isRunning}
-        disabled={!!offlineReason}
-        onPress={restorePurchases.run}
-      />
-      {/* The App Store never reports that a parent declined. */}
-      {isPending && (
+      <ButtonRow>
         <Button
-          label="It was declined"
-          variant="text"
-          onPress={() => dispatch(purchaseSettled())}
+          label="Check again"
+          variant="tint"
+          size="small"
+          isLoading={restorePurchases.isRunning}
+          disabled={!!offlineReason}
+          onPress={restorePurchases.run}
         />
-      )}
+        {/* The App Store never reports that a parent declined. */}
+        {isPending && (
+          <Button
+            label="It was declined"
+            variant="outline"
+            size="small"
+            onPress={() => dispatch(purchaseSettled())}
+          />
+        )}
+      </ButtonRow>
     </BottomActionBar>
   );
 }
