@@ -80,8 +80,12 @@ function formatDuration(durationMs: number): string {
 export function formatTimeAgo(time: number, now: number): string {
   const elapsedMs = now - time;
   if (elapsedMs < MINUTE_MS) return 'just now';
-  if (elapsedMs >= DAYS_PER_WEEK * DAY_MS) return formatCalendarDate(time, now);
-  return `${formatDuration(elapsedMs)} ago`;
+  if (elapsedMs < DAY_MS) return `${formatDuration(elapsedMs)} ago`;
+  // Calendar days agree with a date shown beside them. A 25 hour day can have an offset of 0.
+  const dayCount = Math.max(1, -getDayOffset(time, now));
+  return dayCount < DAYS_PER_WEEK
+    ? `${formatCount(dayCount, 'day')} ago`
+    : formatCalendarDate(time, now);
 }
 
 /** "45 min", "3 h" or "12 days" until `time`, which must not be before `now`. */
