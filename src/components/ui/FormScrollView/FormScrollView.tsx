@@ -1,8 +1,5 @@
-import type { ReactElement } from 'react';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewProps,
-} from 'react-native-keyboard-controller';
+import type { ComponentProps, ReactElement } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStyles } from '../../../theme';
 import { useBottomPadding } from '../FloatingTabBar/useBottomPadding';
 import { buildStyles } from './FormScrollView.styles';
@@ -13,7 +10,7 @@ const CARET_BOTTOM_OFFSET = 150;
 export function FormScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: KeyboardAwareScrollViewProps): ReactElement {
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   const styles = useStyles(buildStyles);
   const paddingBottom = useBottomPadding();
   return (

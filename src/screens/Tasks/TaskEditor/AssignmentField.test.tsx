@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderTaskEditor } from '../../../../tests/support/renderTaskEditor';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
 
 let getSavedInput;
+let services;
 
 beforeEach(async () => {
-  ({ getSavedInput } = await renderTaskEditor());
+  ({ getSavedInput, services } = await renderTaskEditor());
   await fillField('Title', 'Bins');
 });
 
@@ -22,6 +25,19 @@ it('orders a rotation by selection', async () => {
   await pressText('Save task');
 
   expect(getSavedInput().assignment).toEqual({ mode: 'rotation', userIds: ['user-2', 'user-1'] });
+});
+
+it('appends all other members of a large group to the selection', async () => {
+  const members = [...'ABCDEFG'].map(id => buildMembership({ userId: id, displayName: id }));
+  await act(async () =>
+    services.database.setQueryResult(buildActiveMembersQuery('group-1'), members),
+  );
+  await pressControl('C', 'checkbox');
+
+  await pressControl('Choose everyone');
+  await pressText('Save task');
+
+  expect(getSavedInput().assignment.userIds).toEqual([...'CABDEFG']);
 });
 
 it('makes a rotation weekly when the task does not repeat yet', async () => {

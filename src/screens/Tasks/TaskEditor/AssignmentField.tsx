@@ -5,6 +5,7 @@ import { ChipGroup, type ChipOption } from '../../../components/ui/ChipGroup/Chi
 import { FieldMessage } from '../../../components/ui/FieldMessage/FieldMessage';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { AssigneePicker } from './AssigneePicker';
+import { AssigneeSelectionBar } from './AssigneeSelectionBar';
 import type { TaskFormApi } from './taskFormValues';
 import type { ScheduleFields } from './useScheduleFields';
 
@@ -38,6 +39,10 @@ export function AssignmentField({ groupId, form, schedule }: AssignmentFieldProp
     }
   }
 
+  function setUserIds(nextUserIds: string[]): void {
+    setAssignment({ mode: assignment?.mode ?? 'all', userIds: nextUserIds });
+  }
+
   return (
     <>
       <SectionTitle variant="overline" title="Who" />
@@ -51,10 +56,9 @@ export function AssignmentField({ groupId, form, schedule }: AssignmentFieldProp
         groupId={groupId}
         userIds={userIds}
         isOrdered={assignment?.mode === 'rotation'}
-        onChange={nextUserIds =>
-          setAssignment({ mode: assignment?.mode ?? 'all', userIds: nextUserIds })
-        }
+        onChange={setUserIds}
       />
+      <AssigneeSelectionBar groupId={groupId} userIds={userIds} onChange={setUserIds} />
       <FieldMessage
         error={formState.isSubmitted ? formState.errors.assignment?.userIds?.message : null}
       />

@@ -1,4 +1,9 @@
-import { findPendingSubmissionsError, MAX_TASK_STARS, type Task } from '@tallystar/domain';
+import {
+  findPendingSubmissionsError,
+  MAX_TASK_STARS,
+  parseInteger,
+  type Task,
+} from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { NumberStepper } from '../../../components/forms/NumberStepper/NumberStepper';
@@ -19,7 +24,8 @@ export function StarsField({ form, task }: { form: TaskFormApi; task: Task | nul
       onChange={field.onChange}
       min={1}
       max={MAX_TASK_STARS}
-      step={STAR_STEP}
+      // Daily routines pay less than one STAR_STEP.
+      step={parseInteger(field.value) <= STAR_STEP ? 1 : STAR_STEP}
       // A value that was changed before the submission arrived stays editable, to be changed back.
       disabled={!!lockError && !fieldState.isDirty}
       hint={lockError && `Locked at ${task.stars}. ${describeError(lockError)}`}

@@ -86,6 +86,15 @@ describe('a new task', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dishes');
   });
 
+  it('decreases the stars from 10 to 5, and then by one', async () => {
+    await renderTaskEditor();
+
+    await pressControl('Decrease Stars');
+    await pressControl('Decrease Stars');
+
+    expect(screen.getByLabelText('Stars')).toHaveDisplayValue('4');
+  });
+
   it('turns off Needs approval', async () => {
     const { getSavedInput } = await renderTaskEditor();
     await fillField('Title', 'Dishes');

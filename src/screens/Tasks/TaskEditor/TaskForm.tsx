@@ -4,8 +4,9 @@ import {
   type Group,
   type Task,
 } from '@tallystar/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Screen } from '../../../components/common/Screen/Screen';
 import { EditorSaveBar } from '../../../components/forms/Editor/EditorSaveBar';
 import { useEditorExit } from '../../../components/forms/Editor/useEditorExit';
@@ -36,6 +37,7 @@ export function TaskForm({ group, task, defaultFields }: TaskFormProps): ReactEl
   const groupId = group.id;
   const navigation = useAppNavigation();
   const now = useNow();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [initialFields] = useState(defaultFields);
   const storedSubtasks = task ? initialFields.subtasks : [];
   const form = useForm({
@@ -70,7 +72,12 @@ export function TaskForm({ group, task, defaultFields }: TaskFormProps): ReactEl
 
   function submitForm(): void {
     subtasks.removeUnusedSubtasks();
-    void form.handleSubmit(confirmEdit)();
+    void form.handleSubmit(confirmEdit, errors => {
+      // The form scrolls to an invalid field by focusing it, and this one has no input.
+      if (errors.assignment) {
+        scrollViewRef.current?.scrollTo({ y: 0 });
+      }
+    })();
   }
 
   return (
@@ -92,7 +99,7 @@ export function TaskForm({ group, task, defaultFields }: TaskFormProps): ReactEl
       }
     >
       <FormProvider {...form}>
-        <FormScrollView>
+        <FormScrollView ref={scrollViewRef}>
           {planLimitError && <PlanLimitNotice groupId={groupId} error={planLimitError} />}
           {task?.status === 'closed' && (
             <Notice text="This task is closed, and saving does not reopen it." />

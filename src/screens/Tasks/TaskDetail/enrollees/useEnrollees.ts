@@ -24,7 +24,7 @@ export interface Enrollee extends MemberIdentity {
   photos: SubmittedPhoto[];
 }
 
-/** In join order, so that a row keeps its position when its state changes. */
+/** The user, then the others in join order, so that a change of state moves no row. */
 export function useEnrollees(task: Task): Enrollee[] {
   const myUserId = useUserId();
   const { getMember } = useMembers(task.groupId);
@@ -41,6 +41,10 @@ export function useEnrollees(task: Task): Enrollee[] {
     return status === 'ready' && userId !== myUserId ? countTickedSubtasks(task, entries) : null;
   }
 
+  function getSortKey({ id, colorIndex }: Enrollee): number {
+    return id === myUserId ? -1 : (colorIndex ?? 0);
+  }
+
   return listEnrolleeIds(task)
     .map(id => {
       const state = getEnrolleeState(task, id);
@@ -48,5 +52,5 @@ export function useEnrollees(task: Task): Enrollee[] {
       const photos = enrollment?.submission?.photos ?? [];
       return { ...getMember(id), id, state, enrollment, tickedCount: getTickedCount(id), photos };
     })
-    .sort((first, second) => (first.colorIndex ?? 0) - (second.colorIndex ?? 0));
+    .sort((first, second) => getSortKey(first) - getSortKey(second));
 }

@@ -79,6 +79,16 @@ describe('a rotation', () => {
   });
 });
 
+it("shows the user's own row among more assignees than fit in the card", async () => {
+  const userIds = [...'ABCDE', 'user-1'];
+
+  await renderOccurrence({
+    task: { assignment: { mode: 'all', userIds }, enrolledUserIds: userIds },
+  });
+
+  expect(screen.getByText('Ask someone else')).toBeOnTheScreen();
+});
+
 it("shows each assignee's result on an earlier day", async () => {
   await renderOccurrence({
     task: { assignment: { mode: 'all', userIds: ['user-1', 'user-2'] } },
