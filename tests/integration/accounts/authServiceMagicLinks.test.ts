@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { formatEmail, FUNCTIONS_REGION } from '@tallystar/domain';
+import { FUNCTIONS_REGION } from '@tallystar/domain';
 import { DEV_HOST, DEV_PORTS, DEV_PROJECT_ID } from '../../../dev/emulatorConfig';
 import { createEmailAddress, waitForNextSecond } from './accountFixtures';
 import {
@@ -57,16 +57,17 @@ describe('signInWithMagicLink', () => {
     expect(await getReportedUser(service)).toMatchObject({ email });
   });
 
-  it.each(['tom&jerry@example.com', 'a@müller.de'])(
-    'signs up an address like %s',
-    async address => {
-      const email = `${randomUUID()}${address}`;
+  it.each([
+    ['tom&jerry@example.com', 'tom&jerry@example.com'],
+    ['a@müller.de', 'a@xn--mller-kva.de'],
+  ])('signs up an address like %s as %s', async (address, storedAddress) => {
+    const prefix = randomUUID();
+    const email = `${prefix}${address}`;
 
-      const { service } = await createMagicLinkClient(email, { expectedEmail: email });
+    const { service } = await createMagicLinkClient(email, { expectedEmail: email });
 
-      expect(formatEmail((await getReportedUser(service)).email)).toBe(email);
-    },
-  );
+    expect(await getReportedUser(service)).toMatchObject({ email: `${prefix}${storedAddress}` });
+  });
 
   it('rejects a truncated code as an invalid link', async () => {
     await expect(createClient().service.signInWithMagicLink('ABCD')).rejects.toMatchObject({
