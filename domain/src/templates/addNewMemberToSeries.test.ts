@@ -1,6 +1,7 @@
 import { buildGroup } from '../../../tests/support/buildGroup';
 import { buildSeries } from '../../../tests/support/buildSeries';
 import { buildTask } from '../../../tests/support/buildTask';
+import { DAY_MS } from '../common';
 import { addNewMemberToSeries } from './addNewMemberToSeries';
 
 const NOW = 1000;
@@ -54,6 +55,13 @@ it('gives the new member the turn after a skipped occurrence', () => {
   const { series } = addMember(1, { isSkipped: true, enrolledUserIds: [] }, { turnUserId: null });
 
   expect(series).toMatchObject({ turnUserId: null, rotationIndex: 1 });
+});
+
+it('only appends a member who joins 14 days after the setup', () => {
+  expect(addMember(1, {}, { createdAt: NOW - 14 * DAY_MS })).toMatchObject({
+    series: { assignment: { userIds: ['creator', 'new'] }, turnUserId: 'creator' },
+    currentTask: { enrolledUserIds: ['creator'] },
+  });
 });
 
 it('changes nothing when it is repeated', () => {

@@ -7,6 +7,7 @@ import {
   type Assignment,
   type AvailabilityContext,
 } from '../tasks';
+import { SETUP_PERIOD_MS } from './groupSetup';
 
 /** Work that is due today stays with its holder, who may have started it. */
 function isCurrentTaskTransferable({ series, currentTask }: SeriesState, now: number): boolean {
@@ -47,8 +48,8 @@ function replaceAssignment(
 }
 
 /**
- * Adds `userId` to a rotation with `includesNewMembers`, in join order. The rotation moves on to
- * them if `rotationOffset` selects them, as it would have if they had joined before the setup.
+ * Adds `userId` to a rotation with `includesNewMembers`, in join order. Within the setup period
+ * they also get the current turn if `rotationOffset` selects them, as if they had joined earlier.
  */
 export function addNewMemberToSeries(
   context: AvailabilityContext,
@@ -57,7 +58,7 @@ export function addNewMemberToSeries(
   rotationOffset: number,
 ): SeriesState {
   const { memberIds } = context.group;
-  const { includesNewMembers, assignment } = state.series;
+  const { includesNewMembers, assignment, createdAt } = state.series;
   const isNewMember = memberIds.includes(userId) && !assignment?.userIds.includes(userId);
   if (!includesNewMembers || assignment?.mode !== 'rotation' || !isNewMember) {
     return state;
@@ -66,7 +67,8 @@ export function addNewMemberToSeries(
   const userIds = memberIds.filter(id => id === userId || assignment.userIds.includes(id));
   const result = replaceAssignment(state, { ...assignment, userIds });
   const rotationIndex = rotationOffset % userIds.length;
-  if (userIds[rotationIndex] !== userId) {
+  const isInSetupPeriod = context.now - createdAt < SETUP_PERIOD_MS;
+  if (!isInSetupPeriod || userIds[rotationIndex] !== userId) {
     return result;
   }
   // A skipped occurrence uses no turn, so `userId` gets the next one.

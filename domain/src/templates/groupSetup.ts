@@ -1,7 +1,7 @@
 import { DAY_MS } from '../common';
 import type { Group } from '../groups';
 
-const SETUP_PERIOD_MS = 14 * DAY_MS;
+export const SETUP_PERIOD_MS = 14 * DAY_MS;
 
 export type SetupStep = 'members' | 'tasks' | 'rewards' | 'summary';
 
