@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
-import { createFamilyServices } from '../../../../tests/support/createFamilyServices';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
+import {
+  createFamilyServices,
+  setManagedMember,
+} from '../../../../tests/support/createFamilyServices';
 import { fillField, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { AddManagedMemberSheet } from './AddManagedMemberSheet';
@@ -45,6 +48,31 @@ it('clears the name for the next child', async () => {
   await addChild('Noor');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+it('keeps the avatar when the listener precedes the reply', async () => {
+  dropCommandReplies(services);
+  await addChild('Noor');
+
+  await act(async () => setManagedMember(services, { avatarEmoji: '🦄' }));
+
+  expect(screen.getByRole('radio', { name: '🦄' })).toBeChecked();
+});
+
+it('adds a second child after a late reply, and does not rename the first', async () => {
+  dropCommandReplies(services);
+  await addChild('Noor');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  services.commands.runCommand.mockResolvedValue({ userId: 'user-3' });
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  await fillField('Name', 'Theo');
+  await pressControl('Add child');
+
+  expect(listSentCommands(services).at(-1)).toMatchObject([
+    'addManagedMember',
+    { displayName: 'Theo' },
+  ]);
 });
 
 it('explains a full group in place of the form', async () => {

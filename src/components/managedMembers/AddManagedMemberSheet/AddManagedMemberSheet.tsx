@@ -51,14 +51,22 @@ export function AddManagedMemberSheet({
     (input, { userId }) => ({ name: 'editManagedMember', input: { ...input, userId } }),
     { errorDisplay: 'inline' },
   );
+  // The listener can precede the reply, and list the new member with the avatar and the last seat.
+  const isSaving = addMember.isRunning || addMember.hasUnconfirmedSave;
   const form = useForm({
     resolver: createSchemaResolver(managedProfileSchema),
-    values: { displayName: '', avatarEmoji: findUnusedAvatarEmoji(members) },
+    values: isSaving ? undefined : { displayName: '', avatarEmoji: findUnusedAvatarEmoji(members) },
     resetOptions: { keepDirtyValues: true },
   });
   const consentError =
     form.formState.isSubmitted && !hasConsent ? 'Tick this to add the child.' : undefined;
   useAnnouncement([consentError]);
+
+  function resetAndClose(): void {
+    form.reset(undefined, { keepDirtyValues: false });
+    addMember.reset();
+    onClose();
+  }
 
   const submitForm = form.handleSubmit(async profile => {
     if (!hasConsent) {
@@ -68,14 +76,11 @@ export function AddManagedMemberSheet({
     }
     const outcome = await addMember.run({ groupId, ...profile });
     if (outcome.isSuccess) {
-      form.reset(undefined, { keepDirtyValues: false });
-      onClose();
+      resetAndClose();
       onAdded?.(outcome.result.userId);
     }
   });
 
-  // The member who fills the group can arrive before the reply does.
-  const isSaving = addMember.isRunning || addMember.hasUnconfirmedSave;
   const groupFullError = group && !isSaving && findGroupFullError(group, now);
   if (groupFullError) {
     return (
@@ -96,7 +101,8 @@ export function AddManagedMemberSheet({
       submitLabel="Add child"
       command={addMember}
       onSubmit={submitForm}
-      onClose={onClose}
+      // A later save must add another member, not rename the unconfirmed one.
+      onClose={addMember.hasUnconfirmedSave ? resetAndClose : onClose}
     >
       <ManagedProfileFields
         control={form.control}
