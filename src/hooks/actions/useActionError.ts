@@ -31,10 +31,13 @@ export function useActionError(
     clearError: () => setError(null),
     showError(nextError) {
       setError(nextError);
-      // A screen that closed during the request can no longer show its failure.
-      if (errorDisplay === 'toast' || !isMountedRef.current) {
-        const tone = nextError.code === 'OUTCOME_UNKNOWN' ? 'warning' : 'danger';
-        showToast({ tone, title: describeError(nextError) });
+      const isOutcomeUnknown = nextError.code === 'OUTCOME_UNKNOWN';
+      // A closed screen cannot show its failure. The outbox banner covers an unknown outcome.
+      if (errorDisplay === 'toast' || (!isMountedRef.current && !isOutcomeUnknown)) {
+        showToast({
+          tone: isOutcomeUnknown ? 'warning' : 'danger',
+          title: describeError(nextError),
+        });
       }
     },
   };

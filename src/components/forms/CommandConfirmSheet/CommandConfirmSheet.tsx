@@ -16,7 +16,7 @@ interface CommandConfirmSheetProps extends Omit<
 }
 
 // The command has not failed, and can no longer be cancelled.
-const UNKNOWN_OUTCOME_PROPS = { errorTone: 'warning', cancelLabel: 'Close' } as const;
+const UNKNOWN_OUTCOME_PROPS = { errorTone: 'warning', cancelLabel: 'OK' } as const;
 
 /** A confirmation that shows its command's progress and error, and is disabled offline. Open while mounted. */
 export function CommandConfirmSheet({

@@ -1,6 +1,6 @@
 import { createGroupSchema, type CreateGroupInput, type Group } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useDiscardGuard } from '../../../components/forms/DiscardGuard/useDiscardGuard';
 import { SubmitButton } from '../../../components/forms/SubmitButton/SubmitButton';
 import { GroupFields } from '../../../components/groups/GroupFields/GroupFields';
@@ -16,7 +16,10 @@ export function GroupDetailsForm({ group }: { group: Group }): ReactElement {
     values: { name: group.name, emoji: group.emoji },
     resetOptions: { keepDirtyValues: true },
   });
-  const isDirty = Object.values(form.formState.dirtyFields).includes(true);
+  const [name, emoji] = useWatch({ control: form.control, name: ['name', 'emoji'] });
+  // The listener also confirms a save whose reply is lost.
+  const isSaved = name.trim() === group.name && emoji === group.emoji;
+  const isDirty = Object.values(form.formState.dirtyFields).includes(true) && !isSaved;
   const { discardSheet } = useDiscardGuard(isDirty, editGroup.isRunning);
 
   const submitForm = form.handleSubmit(async fields => {

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
-import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
+import {
+  dropCommandReplies,
+  listSentCommands,
+  rejectNextCommand,
+} from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, pressControl, pressText } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -56,6 +60,17 @@ it('hides Save changes after saving', async () => {
   await pressControl('Save changes');
 
   expect(screen.queryByText('Save changes')).toBeNull();
+});
+
+it('hides Save changes when the listener confirms a save without a reply', async () => {
+  const { services } = await renderSettings(createGroupServices({ role: 'admin' }));
+  dropCommandReplies(services);
+  await fillField('Group name', 'Flat 4');
+  await pressControl('Save changes');
+
+  await act(async () => services.database.setDocument('groups', buildGroup({ name: 'Flat 4' })));
+
+  expect(screen.queryByLabelText('Save changes')).toBeNull();
 });
 
 it('transfers the creator role to the chosen member', async () => {

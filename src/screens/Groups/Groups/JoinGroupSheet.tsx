@@ -12,6 +12,7 @@ import { Notice } from '../../../components/ui/Notice/Notice';
 import { TextField } from '../../../components/ui/TextField/TextField';
 import { createSchemaResolver } from '../../../forms/createSchemaResolver';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useLateSuccessEffect } from '../../../hooks/actions/useLateSuccessEffect';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useMyMemberships } from '../../../hooks/groups/useMyMemberships';
 import { useStyles } from '../../../theme';
@@ -40,6 +41,7 @@ export function JoinGroupSheet({ isVisible, onClose }: JoinGroupSheetProps): Rea
     onClose();
     navigation.navigate('GroupHome', { groupId });
   });
+  useLateSuccessEffect(joinGroup, () => form.reset());
 
   const submitForm = form.handleSubmit(async input => {
     const previousGroupIds = memberships.map(({ groupId }) => groupId);

@@ -2,7 +2,7 @@ import { DomainError, extractInviteCode } from '@tallystar/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
@@ -191,6 +191,19 @@ describe('member menu', () => {
     );
 
     expect(screen.queryByText('Make Leo an admin?')).toBeNull();
+  });
+
+  it('shows no toast for a lost reply once the removed member is unlisted', async () => {
+    const { services } = await renderMembers(createGroupServices({ role: 'creator' }));
+    dropCommandReplies(services);
+    await openConfirmation('Remove from group');
+    await pressControl('Remove from group');
+
+    await act(async () => services.database.setQueryResult(buildActiveMembersQuery('group-1'), []));
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(screen.getByText('1 change not confirmed yet')).toBeOnTheScreen();
+    expect(screen.queryByTestId('toast')).toBeNull();
   });
 
   it('shows an error in the confirmation', async () => {

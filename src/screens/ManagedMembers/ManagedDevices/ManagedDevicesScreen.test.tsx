@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
 import {
   createFamilyServices,
   MANAGED_MEMBER_PARAMS,
@@ -51,6 +51,32 @@ it('revokes the sessions after a confirmation', async () => {
   await pressControl('Sign out');
 
   expect(listSentCommands(services)).toEqual([['revokeManagedSessions', MANAGED_MEMBER_PARAMS]]);
+});
+
+describe('a revocation without a reply for 15 s', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderDevices());
+    dropCommandReplies(services);
+    await pressText('Sign out all devices');
+    await pressControl('Sign out');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+  });
+
+  it('offers no Cancel', () => {
+    expect(screen.getByText(/^No answer yet/)).toBeOnTheScreen();
+    expect(screen.queryByText('Cancel')).toBeNull();
+  });
+
+  it('closes its confirmation at the late reply', async () => {
+    services.commands.runCommand.mockResolvedValue(null);
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.queryByText(/out everywhere\?$/)).toBeNull();
+    expect(screen.getByText("Signing out the child's devices went through")).toBeOnTheScreen();
+  });
 });
 
 it('offers nothing to a member who is not an admin', async () => {

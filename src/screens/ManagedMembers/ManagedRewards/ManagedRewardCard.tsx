@@ -2,6 +2,7 @@ import { getGoalShortfall, type Membership, type Reward } from '@tallystar/domai
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactElement } from 'react';
+import { PendingStarsNotice } from '../../../components/outbox/PendingStarsNotice/PendingStarsNotice';
 import { GoalSummary } from '../../../components/rewards/GoalCard/GoalSummary';
 import { RewardProgressBar } from '../../../components/rewards/RewardProgressBar/RewardProgressBar';
 import { SavingsProgressBar } from '../../../components/rewards/RewardProgressBar/SavingsProgressBar';
@@ -10,6 +11,7 @@ import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../components/ui/Card/Card';
 import { formatNumber, formatStars } from '../../../format';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { usePendingStars } from '../../../hooks/outbox/usePendingStars';
 
 interface ManagedRewardCardProps {
   reward: Reward;
@@ -38,6 +40,7 @@ function describePayment(
 export function ManagedRewardCard({ reward, member, onPay }: ManagedRewardCardProps): ReactElement {
   const { groupId, userId: managedUserId, starBalance, pinnedRewardId } = member;
   const setPinnedReward = useCommand('setPinnedReward');
+  const pendingStars = usePendingStars(groupId, reward.id);
   const isPinned = pinnedRewardId === reward.id;
   const isGroupReward = reward.type === 'group';
   const pinLabel = isPinned ? 'Unpin' : 'Set goal';
@@ -55,6 +58,7 @@ export function ManagedRewardCard({ reward, member, onPay }: ManagedRewardCardPr
           <SavingsProgressBar reward={reward} starBalance={starBalance} />
         )}
       </GoalSummary>
+      <PendingStarsNotice groupId={groupId} rewardId={reward.id} />
       <ButtonRow>
         <Button
           size="small"
@@ -68,9 +72,10 @@ export function ManagedRewardCard({ reward, member, onPay }: ManagedRewardCardPr
           }
         />
         <Button
-          {...payment}
           size="small"
+          label={payment.label}
           accessibilityLabel={`${payment.label}: ${reward.title}`}
+          disabled={payment.disabled || pendingStars > 0}
           onPress={onPay}
         />
       </ButtonRow>

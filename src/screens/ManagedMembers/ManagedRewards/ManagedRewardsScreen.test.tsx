@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildReward } from '../../../../tests/support/buildReward';
-import { listSentCommands } from '../../../../tests/support/commandStubs';
+import { dropCommandReplies, listSentCommands } from '../../../../tests/support/commandStubs';
 import {
   createFamilyServices,
   MANAGED_MEMBER_PARAMS,
@@ -29,6 +29,17 @@ it.each([
   }
 
   expect(listSentCommands(services)).toMatchObject([[expectedName, { managedUserId: 'user-2' }]]);
+});
+
+it('disables Redeem while a payment has no reply, and says why', async () => {
+  const { services } = await renderReward({ type: 'individual' });
+  dropCommandReplies(services);
+  await pressControl('Redeem: Zoo');
+
+  await pressControl('Redeem for 30 stars');
+
+  expect(screen.getByText('30 stars are waiting to be confirmed')).toBeOnTheScreen();
+  expect(getButton('Redeem: Zoo')).toBeDisabled();
 });
 
 it("disables a reward that the member's balance does not cover", async () => {
