@@ -28,6 +28,10 @@ it.each(['family', 'flatShare', 'club'])('builds valid addTask inputs for a %s',
   }
 });
 
+it.each(['family', 'flatShare', 'club'])('offers a %s only repeating tasks', groupType => {
+  expect(listSetupTasks(groupType, CONTEXT).filter(({ recurrence }) => !recurrence)).toEqual([]);
+});
+
 describe('family', () => {
   it.each(['Make your bed', 'Finish your homework', 'Tidy your room'])(
     'assigns "%s" to each managed member',

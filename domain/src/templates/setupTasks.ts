@@ -33,9 +33,9 @@ function listFamilyTasks({ group, members, now }: SetupContext): SetupTask[] {
     const mode = fields.maxEnrollees === 1 && childIds.length > 1 ? 'rotation' : 'all';
     return { ...task, assignment: { mode, userIds: childIds } };
   });
-  const sharedTasks = listTemplateFields('family').map(fields =>
-    buildTaskFromTemplate(fields, group, now),
-  );
+  const sharedTasks = listTemplateFields('family')
+    .filter(({ schedule }) => schedule !== null)
+    .map(fields => buildTaskFromTemplate(fields, group, now));
   return [...childTasks, ...sharedTasks];
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../../tests/support/buildGroup';
 import { buildMembership } from '../../../../tests/support/buildMembership';
 import { listSentCommands } from '../../../../tests/support/commandStubs';
@@ -54,16 +54,37 @@ it('names the limit for a range of more than a year', async () => {
   expect(screen.getByText('Choose up to 366 days.')).toBeOnTheScreen();
 });
 
-it('clears a planned absence', async () => {
-  const absences = [{ userId: 'user-1', firstDay: '2027-01-05', lastDay: '2027-01-10' }];
-  const { services } = await renderRow({ role: 'member', member: buildMembership(), absences });
-  await pressControl(/Away/);
+describe('Remove dates', () => {
+  let services;
 
-  await pressControl('Remove dates');
+  beforeEach(async () => {
+    const absences = [{ userId: 'user-1', firstDay: '2027-01-05', lastDay: '2027-01-10' }];
+    ({ services } = await renderRow({ role: 'member', member: buildMembership(), absences }));
+    await pressControl(/Away/);
+  });
 
-  expect(listSentCommands(services)).toEqual([
-    ['setAbsence', { groupId: 'group-1', userId: 'user-1', startAt: null, endAt: null }],
-  ]);
+  it('clears a planned absence', async () => {
+    await pressControl('Remove dates');
+
+    expect(listSentCommands(services)).toEqual([
+      ['setAbsence', { groupId: 'group-1', userId: 'user-1', startAt: null, endAt: null }],
+    ]);
+  });
+
+  it('shows its progress on its own button', async () => {
+    services.commands.runCommand.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Remove dates');
+
+    expect(getButton('Remove dates')).toBeBusy();
+    expect(getButton('Save 6 days away')).not.toBeBusy();
+  });
+
+  it('is disabled offline', async () => {
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(getButton('Remove dates')).toBeDisabled();
+  });
 });
 
 it("is read-only for an ordinary member on another member's page", async () => {

@@ -12,7 +12,9 @@ import {
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../../format';
+import { useAsyncAction } from '../../../hooks/actions/useAsyncAction';
 import { useCommand } from '../../../hooks/actions/useCommand';
+import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { CommandFormSheet } from '../../forms/CommandFormSheet/CommandFormSheet';
 import { DayRangeField } from '../../forms/DayRangeField/DayRangeField';
 import { AppText } from '../../ui/AppText/AppText';
@@ -39,6 +41,7 @@ export function AbsenceSheet({
 }: AbsenceSheetProps): ReactElement {
   const userId = member?.userId ?? null;
   const absence = findPlannedAbsence(group, userId, today);
+  const isOnline = useIsOnline();
   const setAbsence = useCommand('setAbsence', { errorDisplay: 'inline' });
   const [range, setRange] = useState<DayRange>(
     absence ?? { firstDay: addDays(today, 1), lastDay: addDays(today, DEFAULT_DAY_COUNT) },
@@ -58,6 +61,8 @@ export function AbsenceSheet({
       onClose();
     }
   }
+  const removal = useAsyncAction(() => saveAbsence(null));
+  const isSaving = setAbsence.isRunning && !removal.isRunning;
 
   return (
     <CommandFormSheet
@@ -68,7 +73,7 @@ export function AbsenceSheet({
           : `When is ${member?.displayName ?? 'everyone'} away?`
       }
       submitLabel={`Save ${formatCount(countDays(range.firstDay, range.lastDay), 'day')} away`}
-      command={setAbsence}
+      command={{ ...setAbsence, isRunning: isSaving }}
       onSubmit={() => !rangeError && saveAbsence(range)}
       onClose={onClose}
     >
@@ -92,8 +97,9 @@ export function AbsenceSheet({
           label="Remove dates"
           variant="dangerOutline"
           size="small"
-          disabled={setAbsence.isRunning}
-          onPress={() => saveAbsence(null)}
+          isLoading={removal.isRunning}
+          disabled={isSaving || !isOnline}
+          onPress={removal.run}
         />
       )}
     </CommandFormSheet>

@@ -76,7 +76,7 @@ export function InviteActions({ groupName, inviteCode }: InviteActionsProps): Re
       >
         <QrCode value={link} label={`QR code of the invitation to ${groupName}`} />
         <AppText tone="secondary" isCentered>
-          {`Point a phone's camera at it, or enter ${inviteCode} in the app.`}
+          {`Point a camera at it, or enter ${inviteCode} in the app.`}
         </AppText>
       </BottomSheet>
     </>

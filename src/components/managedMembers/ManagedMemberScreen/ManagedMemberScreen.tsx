@@ -6,8 +6,8 @@ import { useMembers } from '../../../hooks/groups/useMembers';
 import { ScrollableLoadFallback } from '../../common/LoadFallback/LoadFallback';
 import { MemberAvatar } from '../../common/MemberAvatar/MemberAvatar';
 import { Screen } from '../../common/Screen/Screen';
-import { Button } from '../../ui/Button/Button';
-import { EmptyState } from '../../ui/EmptyState/EmptyState';
+import { AdminOnlyState } from '../../groups/AdminOnlyState/AdminOnlyState';
+import { FormerMemberState } from '../../groups/FormerMemberState/FormerMemberState';
 import { ScreenHeader } from '../../ui/ScreenHeader/ScreenHeader';
 
 interface ManagedMemberScreenProps {
@@ -31,6 +31,21 @@ export function ManagedMemberScreen({
   const { members, ...membersState } = useMembers(groupId);
   const member = members.find(candidate => candidate.userId === userId);
 
+  function renderBody(): ReactNode {
+    if (!group || !membership || !member) {
+      return (
+        <ScrollableLoadFallback state={member ? groupState : membersState}>
+          <FormerMemberState />
+        </ScrollableLoadFallback>
+      );
+    }
+    return findDelegationError(membership, member) ? (
+      <AdminOnlyState />
+    ) : (
+      renderContent(member, group)
+    );
+  }
+
   return (
     <Screen
       header={
@@ -42,18 +57,7 @@ export function ManagedMemberScreen({
         />
       }
     >
-      {group && membership && member && !findDelegationError(membership, member) ? (
-        renderContent(member, group)
-      ) : (
-        <ScrollableLoadFallback state={member ? groupState : membersState}>
-          <EmptyState
-            {...(member
-              ? { emoji: '🔑', title: 'For admins only' }
-              : { emoji: '👋', title: "They're no longer in this group" })}
-            actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
-          />
-        </ScrollableLoadFallback>
-      )}
+      {renderBody()}
     </Screen>
   );
 }

@@ -30,4 +30,7 @@ export const buildStyles = defineStyles(({ colors, radii, sizes, spacing }) => (
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  // Most of the gap belongs to the footer, so that scrolling content does not touch its button.
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
 }));

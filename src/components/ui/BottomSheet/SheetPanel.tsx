@@ -106,12 +106,12 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scrollView}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
           >
             {children}
           </ScrollView>
         )}
-        {!!footer && <View style={styles.content}>{footer}</View>}
+        {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
       <TapGuard isActive={hasJustOpened} />
     </Animated.View>

@@ -52,7 +52,6 @@ export function DeleteGroupSheet({
       {!isKeyboardVisible && !group.isDeleting && <OutstandingItemList {...outstandingItems} />}
       <TextField
         label="Type the group name to confirm"
-        placeholder={group.name}
         value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}

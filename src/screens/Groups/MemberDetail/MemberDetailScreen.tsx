@@ -3,9 +3,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { ScrollableLoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
 import { Screen } from '../../../components/common/Screen/Screen';
+import { FormerMemberState } from '../../../components/groups/FormerMemberState/FormerMemberState';
 import { MemberMenu } from '../../../components/groups/MemberSheets/MemberMenu';
-import { Button } from '../../../components/ui/Button/Button';
-import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { HeroBar } from '../../../components/ui/Hero/HeroBar';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader/ScreenHeader';
@@ -30,11 +29,7 @@ export function MemberDetailScreen({
     return (
       <Screen header={<ScreenHeader title="Member" onBack={navigation.goBack} />}>
         <ScrollableLoadFallback state={member ? groupState : membersState}>
-          <EmptyState
-            emoji="👋"
-            title="They're no longer in this group"
-            actions={<Button label="Go back" variant="tint" onPress={navigation.goBack} />}
-          />
+          <FormerMemberState />
         </ScrollableLoadFallback>
       </Screen>
     );

@@ -11,6 +11,7 @@ import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
 import { ListRow } from '../../../components/ui/ListRow/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { useNow } from '../../../hooks/common/useNow';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { useStyles } from '../../../theme';
 import { AdjustBalanceButton } from './AdjustBalanceButton';
 import { DelegationLinks } from './DelegationLinks';
@@ -36,6 +37,7 @@ export function MemberOverview({
   isAdmin,
   isDelegate,
 }: MemberOverviewProps): ReactElement {
+  useHeaderToasts();
   const { groupId, userId } = member;
   const styles = useStyles(buildStyles);
   const now = useNow();

@@ -29,6 +29,8 @@ import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { formatCount } from '../../../format';
 import { useNow } from '../../../hooks/common/useNow';
 import { useMembers } from '../../../hooks/groups/useMembers';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './MemberList.styles';
 import { MemberListItem } from './MemberListItem';
@@ -44,9 +46,11 @@ interface MemberListProps {
 export function MemberList({ group, membership, searchText }: MemberListProps): ReactElement {
   const styles = useStyles(buildStyles);
   const now = useNow();
+  const isNarrow = useIsNarrowWindow();
   const { members, ...loadState } = useMembers(group.id);
   const [menuMembershipId, setMenuMembershipId] = useState<string | null>(null);
   const { openAddSheet, addSheet } = useAddManagedMemberFlow(group.id);
+  useHeaderToasts();
 
   if (loadState.status !== 'ready') {
     return <ScrollableLoadFallback state={loadState} />;
@@ -94,9 +98,11 @@ export function MemberList({ group, membership, searchText }: MemberListProps): 
               <SectionTitle
                 title={formatCount(members.length, 'member')}
                 trailing={
-                  <AppText variant="caption" tone="secondary">
-                    Stars to spend
-                  </AppText>
+                  !isNarrow && (
+                    <AppText variant="caption" tone="secondary">
+                      Stars to spend
+                    </AppText>
+                  )
                 }
               />
             </View>

@@ -9,6 +9,7 @@ import { StarPill } from '../../../components/ui/StarPill/StarPill';
 import { formatStars, joinDetails } from '../../../format';
 import { formatRole } from '../../../format/roleLabels';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './MemberListItem.styles';
 
@@ -27,6 +28,7 @@ export const MemberListItem = memo(function MemberListItem({
 }: MemberListItemProps): ReactElement {
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { groupId, userId, displayName, starBalance } = member;
   const subtitle = joinDetails(
     formatRole(member),
@@ -38,8 +40,8 @@ export const MemberListItem = memo(function MemberListItem({
       leading={<MemberAvatar member={member} />}
       title={displayName}
       titleLineCount={2}
-      subtitle={subtitle}
-      trailing={<StarPill stars={starBalance} />}
+      subtitle={joinDetails(subtitle, isNarrow && formatStars(starBalance))}
+      trailing={!isNarrow && <StarPill stars={starBalance} />}
       accessibilityLabel={`${displayName}, ${subtitle}, ${formatStars(starBalance)}`}
       onPress={() => navigation.navigate('MemberDetail', { groupId, userId })}
       action={

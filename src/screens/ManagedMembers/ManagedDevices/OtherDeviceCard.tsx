@@ -30,7 +30,7 @@ export function OtherDeviceCard({ member }: { member: Membership }): ReactElemen
         isCompact
         leading={<IconTile icon={TabletSmartphone} tone="info" />}
         title="Another device"
-        subtitle={`A code signs ${member.displayName} in on their own phone or tablet.`}
+        subtitle={`A code signs ${member.displayName} in on their own device.`}
       />
       <Button
         label="Show pairing code"

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { ManagedMemberScreen } from '../../../components/managedMembers/ManagedMemberScreen/ManagedMemberScreen';
 import { formatStars } from '../../../format';
+import { truncateText } from '../../../format/truncateText';
 import type { RootScreenProps } from '../../../routes/routes';
 import { ManagedRewardList } from './ManagedRewardList';
+
+/** A longer name would push the balance out of a small phone's header. */
+const MAX_NAME_LENGTH = 20;
 
 export function ManagedRewardsScreen({ route }: RootScreenProps<'ManagedRewards'>): ReactElement {
   return (
@@ -10,7 +14,7 @@ export function ManagedRewardsScreen({ route }: RootScreenProps<'ManagedRewards'
       {...route.params}
       title="Rewards"
       formatSubtitle={({ displayName, starBalance }) =>
-        `${displayName} has ${formatStars(starBalance)}`
+        `${truncateText(displayName, MAX_NAME_LENGTH)} has ${formatStars(starBalance)}`
       }
       renderContent={(member, group) => <ManagedRewardList member={member} group={group} />}
     />

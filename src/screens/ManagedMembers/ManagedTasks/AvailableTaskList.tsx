@@ -7,13 +7,16 @@ import {
 } from '@tallystar/domain';
 import type { ReactElement } from 'react';
 import { LoadFallback } from '../../../components/common/LoadFallback/LoadFallback';
+import { Button } from '../../../components/ui/Button/Button';
 import { CardList } from '../../../components/ui/CardList/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { ListCardCell } from '../../../components/ui/ListCard/ListCardCell';
+import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useUserId } from '../../../hooks/common/useUserId';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useAppendOnlyList } from '../../../hooks/ui/useAppendOnlyList';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { buildCurrentTasksQuery } from '../../../queries/taskQueries';
 import { AvailableTaskRow } from './AvailableTaskRow';
 
@@ -28,7 +31,9 @@ function isAvailable(task: Task, userId: string, now: number): boolean {
 
 export function AvailableTaskList({ member }: { member: Membership }): ReactElement {
   const { groupId, userId, displayName } = member;
+  const navigation = useAppNavigation();
   const now = useNow();
+  useHeaderToasts();
   const { documents, ...loadState } = useQuery(buildCurrentTasksQuery(groupId, useUserId()));
   const tasks = useAppendOnlyList(documents.filter(task => isAvailable(task, userId, now))).map(
     ({ item }) => item,
@@ -49,6 +54,12 @@ export function AvailableTaskList({ member }: { member: Membership }): ReactElem
             emoji="🌤️"
             title="Nothing up for grabs"
             text={`Tasks that anyone can take show here, so you can mark them done for ${displayName}.`}
+            actions={
+              <Button
+                label="New task"
+                onPress={() => navigation.navigate('TaskEditor', { groupId })}
+              />
+            }
           />
         </LoadFallback>
       }

@@ -24,10 +24,20 @@ const INVITATION_HINTS: Record<GroupType, string> = {
 export function MembersStep({ group, groupType, members, onNext }: SetupStepProps): ReactElement {
   const now = useNow();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isFamily = groupType === 'family';
+  const invitation = (
+    <>
+      <InviteCard group={group} now={now} />
+      <AppText variant="caption" tone="secondary" isCentered>
+        {INVITATION_HINTS[groupType]}
+      </AppText>
+    </>
+  );
 
   return (
     <>
       <FormScrollView>
+        {!isFamily && invitation}
         <ListCard>
           {members.map(member => (
             <ListRow
@@ -37,7 +47,7 @@ export function MembersStep({ group, groupType, members, onNext }: SetupStepProp
               subtitle={formatRole(member)}
             />
           ))}
-          {groupType === 'family' && (
+          {isFamily && (
             <ListRow
               leading={<IconTile icon={Plus} />}
               title="Add a child"
@@ -48,10 +58,7 @@ export function MembersStep({ group, groupType, members, onNext }: SetupStepProp
             />
           )}
         </ListCard>
-        <InviteCard group={group} now={now} />
-        <AppText variant="caption" tone="secondary" isCentered>
-          {INVITATION_HINTS[groupType]}
-        </AppText>
+        {isFamily && invitation}
       </FormScrollView>
       <BottomActionBar>
         <Button label="Next" onPress={onNext} />

@@ -66,6 +66,7 @@ export function TasksStep({ group, groupType, members, onNext }: SetupStepProps)
             <SectionTitle variant="overline" title="We meet on" />
             <ChipGroup
               label="We meet on"
+              isFilled
               options={WEEKDAY_OPTIONS}
               value={meetingWeekday}
               onChange={setMeetingWeekday}

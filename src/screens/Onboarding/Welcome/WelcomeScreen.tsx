@@ -1,19 +1,17 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { useBottomInset } from '../../../components/ui/FloatingTabBar/useBottomPadding';
 import { StarIcon } from '../../../components/ui/StarIcon/StarIcon';
 import { usePendingCode } from '../../../hooks/links/usePendingCode';
+import { useIsShortWindow } from '../../../hooks/ui/useIsShortWindow';
 import type { SignedOutScreenProps } from '../../../routes/signedOutRoutes';
 import { useStyles } from '../../../theme';
 import { ProductIllustration } from './ProductIllustration';
 import { buildStyles } from './WelcomeScreen.styles';
-
-/** Below this window height the screen shrinks, so that all three buttons need no scrolling. */
-const MIN_REGULAR_WINDOW_HEIGHT = 750;
 
 const DEFAULT_TEXTS = {
   title: 'Get things done together',
@@ -28,7 +26,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>): 
   const styles = useStyles(buildStyles);
   const { top: topInset } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const { title, text } = usePendingCode('invite').code ? INVITED_TEXTS : DEFAULT_TEXTS;
 
   return (

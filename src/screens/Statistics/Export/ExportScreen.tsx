@@ -93,6 +93,7 @@ function ExportForm({ group }: { group: Group }): ReactElement {
         />
         <ChipGroup
           label="Dates"
+          isFilled
           options={RANGE_OPTIONS}
           value={rangeName}
           disabled={isRunning}

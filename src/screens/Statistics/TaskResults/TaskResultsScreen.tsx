@@ -12,6 +12,7 @@ import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useGroupToday } from '../../../hooks/groups/useGroupToday';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { useAppendOnlyList } from '../../../hooks/ui/useAppendOnlyList';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import {
   buildDueEnrollmentsQuery,
   buildMissedEnrollmentsQuery,
@@ -23,6 +24,7 @@ export function TaskResultsScreen({
   route,
 }: RootScreenProps<'TaskResults'>): ReactElement {
   const { groupId, userId, ...range } = route.params;
+  useHeaderToasts();
   const now = useNow();
   const today = useGroupToday(groupId);
   const { getMember } = useMembers(groupId);
