@@ -16,6 +16,8 @@ const MAX_PRELOADED_MESSAGES = 20 * MESSAGE_PAGE_SIZE;
 export interface ChannelMessages extends QueryState<Message>, PagingState {
   /** True while the pages down to `anchorMessage` are loading and it is not among `documents`. */
   isAnchorLoading: boolean;
+  /** True when the first page cannot load, so that `documents` has only the stored new messages. */
+  isHistoryMissing: boolean;
 }
 
 /**
@@ -57,5 +59,10 @@ export function useChannelMessages(
 
   const isAnchorMissing = !!anchorMessage && !documents.some(({ id }) => id === anchorMessage.id);
   const isLoading = pages.status === 'loading' || (shouldLoadMore && !pages.loadMoreError);
-  return { ...pages, documents, isAnchorLoading: isAnchorMissing && isLoading };
+  return {
+    ...pages,
+    documents,
+    isAnchorLoading: isAnchorMissing && isLoading,
+    isHistoryMissing: pages.status === 'offline' || pages.status === 'failed',
+  };
 }

@@ -6,6 +6,7 @@ export const buildStyles = defineStyles(({ colors, shadows, sizes, spacing }) =>
   listContent: { paddingHorizontal: spacing.screenMargin },
   // The height stays when the last page has loaded, so that the rows below do not move.
   listHeader: { minHeight: sizes.control },
+  partialNotice: { paddingVertical: spacing.md },
   dayRow: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: spacing.md },
   anchorRow: {
     flexDirection: 'row',

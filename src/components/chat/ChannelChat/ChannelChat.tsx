@@ -65,8 +65,7 @@ export function ChannelChat({
           groupId={groupId}
           channelId={channelId}
           rows={rows}
-          paging={history}
-          newestMessage={messages[0]}
+          history={history}
           onSelectMessage={setSelectedMessageId}
         />
       ) : (

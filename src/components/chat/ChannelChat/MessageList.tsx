@@ -1,16 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { Message } from '@tallystar/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { formatDayLabel } from '../../../format';
+import type { ChannelMessages } from '../../../hooks/chat/useChannelMessages';
 import { useReadMark } from '../../../hooks/chat/useReadMark';
 import { useUnreadCounts } from '../../../hooks/chat/useUnreadCounts';
 import { useNow } from '../../../hooks/common/useNow';
-import type { PagingState } from '../../../hooks/data/usePagedQuery';
 import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { PagingIndicator } from '../../common/PagingIndicator/PagingIndicator';
+import { PartialListNotice } from '../../common/PartialListNotice/PartialListNotice';
 import { Badge } from '../../ui/Badge/Badge';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { MessageBubble } from '../MessageBubble/MessageBubble';
@@ -33,20 +33,17 @@ interface MessageListProps {
   groupId: string;
   channelId: string;
   rows: ChatRow[];
-  paging: PagingState;
-  /** The channel is marked as read up to this message while the end of the list is in view. */
-  newestMessage: Message | undefined;
+  history: ChannelMessages;
   onSelectMessage(messageId: string): void;
 }
 
-/** Opens at the anchor's row, or without one at the end. */
+/** Opens at the anchor's row, or else at the end. At the end, it marks the channel as read. */
 export function MessageList({
   listRef,
   groupId,
   channelId,
   rows,
-  paging,
-  newestMessage,
+  history,
   onSelectMessage,
 }: MessageListProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -55,7 +52,7 @@ export function MessageList({
   const unreadCount = useUnreadCounts(groupId).countsByChannelId[channelId];
   const [anchorIndex] = useState(() => rows.findIndex(row => row.type === 'anchor'));
   const [isAtEnd, setIsAtEnd] = useState(anchorIndex === -1);
-  useReadMark(isAtEnd ? newestMessage : undefined);
+  useReadMark(isAtEnd ? history.documents[0] : undefined);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<ChatRow>) => {
@@ -112,10 +109,18 @@ export function MessageList({
         // A list that opens with both the anchor and the end in view emits no scroll event.
         onEndReached={() => setIsAtEnd(true)}
         onEndReachedThreshold={END_THRESHOLD}
-        onStartReached={paging.loadMore}
+        onStartReached={history.loadMore}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
-        ListHeaderComponent={<PagingIndicator paging={paging} />}
+        ListHeaderComponent={
+          history.isHistoryMissing ? (
+            <View style={styles.partialNotice}>
+              <PartialListNotice isPartial />
+            </View>
+          ) : (
+            <PagingIndicator paging={history} />
+          )
+        }
         ListHeaderComponentStyle={styles.listHeader}
         contentContainerStyle={styles.listContent}
         keyboardShouldPersistTaps="handled"

@@ -56,14 +56,21 @@ it("hides a blocked sender's messages", async () => {
   expect(screen.queryByText('Hi')).toBeNull();
 });
 
-it("shows the group's new messages offline in a channel that was never opened", async () => {
-  const services = createGroupServices();
-  setNewMessages(services, [buildMessage({ text: 'Hi' })]);
-  services.connectivity.setOnline(false);
+describe('offline in a channel that was never opened', () => {
+  beforeEach(async () => {
+    const services = createGroupServices();
+    setNewMessages(services, [buildMessage({ text: 'Hi' })]);
+    services.connectivity.setOnline(false);
+    await renderGroupChat(undefined, services);
+  });
 
-  await renderGroupChat(undefined, services);
+  it("shows the group's new messages", () => {
+    expect(screen.getByText('Hi')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Hi')).toBeOnTheScreen();
+  it('says that the older messages are missing', () => {
+    expect(screen.getByText(/^Only part of this list/)).toBeOnTheScreen();
+  });
 });
 
 describe('60 latest messages from a blocked sender', () => {
