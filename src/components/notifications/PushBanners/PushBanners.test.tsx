@@ -90,9 +90,9 @@ it('drops a waiting banner once its destination is open', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
-it('shows no banner for an approval while Today is open', async () => {
+it.each(['Today', 'FamilyBoard'])('shows no banner for an approval on %s', async name => {
   await renderScreen(PushBanners, { services });
-  jest.spyOn(rootNavigationRef, 'getCurrentRoute').mockReturnValueOnce({ name: 'Today' });
+  jest.spyOn(rootNavigationRef, 'getCurrentRoute').mockReturnValueOnce({ name });
 
   await act(async () =>
     services.push.emitMessage(buildNotification({ type: 'submissionApproved' })),

@@ -7,10 +7,12 @@ import { isTopRoute } from '../../../routes/pushRoute';
 export function isAnnouncedElsewhere(notification: UserNotification): boolean {
   const { getDestination, isAnnouncedByDestination = false } =
     NOTIFICATION_PRESENTATIONS[notification.type];
+  const routeName = rootNavigationRef.getCurrentRoute()?.name;
   return (
     isMembershipEndNotification(notification) ||
-    (notification.type === 'submissionApproved' &&
-      rootNavigationRef.getCurrentRoute()?.name === 'Today') ||
+    // The board shows several users, so a banner's "you" would be ambiguous.
+    routeName === 'FamilyBoard' ||
+    (notification.type === 'submissionApproved' && routeName === 'Today') ||
     (isAnnouncedByDestination && isTopRoute(getDestination(notification)))
   );
 }
