@@ -64,6 +64,7 @@ describe('formatTimeAgo', () => {
     [12 * MINUTE_MS, '12 min ago'],
     [HOUR_MS, '1 h ago'],
     [DAY_MS, '1 day ago'],
+    [3 * DAY_MS - HOUR_MS, '3 days ago'],
     [6 * DAY_MS, '6 days ago'],
     [7 * DAY_MS, '1\u00a0Jan'],
   ])('formats %d elapsed ms as "%s"', (elapsedMs, expectedText) => {
