@@ -1,5 +1,7 @@
 import { findApproval, findRecordCompletionError, type Group, type Task } from '@tallystar/domain';
 import type { ReactElement } from 'react';
+import { GuardedButton } from '../../../components/enrollments/GuardedButton/GuardedButton';
+import { UndoApprovalButton } from '../../../components/enrollments/UndoApprovalButton/UndoApprovalButton';
 import { BottomActionBar } from '../../../components/ui/BottomActionBar/BottomActionBar';
 import { Button } from '../../../components/ui/Button/Button';
 import { Card } from '../../../components/ui/Card/Card';
@@ -22,7 +24,8 @@ interface CreditDecisionProps {
 
 function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement {
   const navigation = useAppNavigation();
-  const error = findRecordCompletionError(task, userId, useUserId(), group);
+  const adminId = useUserId();
+  const error = findRecordCompletionError(task, userId, adminId, group);
   const completion = useRecordCompletion({
     groupId: group.id,
     taskId: task.id,
@@ -34,7 +37,7 @@ function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement
     return (
       <BottomActionBar hint={`${describeError(error)} You can give stars instead.`}>
         <Button
-          label="Open their page"
+          label={userId === adminId ? 'Open your page' : 'Open their page'}
           onPress={() => navigation.navigate('MemberDetail', { groupId: group.id, userId })}
         />
       </BottomActionBar>
@@ -43,7 +46,7 @@ function MarkDoneBar({ group, task, userId }: CreditDecisionProps): ReactElement
   const disabledReason = error ? describeError(error) : completion.disabledReason;
   return (
     <BottomActionBar hint={disabledReason ?? `This pays ${formatStars(task.stars)}.`}>
-      <Button
+      <GuardedButton
         label="Mark done"
         isLoading={completion.isRunning}
         disabled={!!disabledReason}
@@ -86,7 +89,16 @@ export function CreditDecision({ group, task, userId }: CreditDecisionProps): Re
           />
         )}
       </FormScrollView>
-      {!approval && <MarkDoneBar group={group} task={task} userId={userId} />}
+      {approval ? (
+        <BottomActionBar>
+          <UndoApprovalButton
+            target={{ groupId: group.id, taskId: task.id, userId, title: task.title }}
+            submissionNumber={approval.submissionNumber}
+          />
+        </BottomActionBar>
+      ) : (
+        <MarkDoneBar group={group} task={task} userId={userId} />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildApproval } from '../../../../tests/support/buildEnrollment';
 import { buildTask } from '../../../../tests/support/buildTask';
 import { listSentCommands } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
@@ -24,6 +25,17 @@ it('marks the work on a closed task done', async () => {
   await pressControl('Mark done');
 
   expect(listSentCommands(services)).toEqual([['recordCompletion', PARAMS]]);
+});
+
+it('undoes Mark done in one tap', async () => {
+  const approval = buildApproval({ userId: 'user-2', submissionNumber: 1 });
+  const services = await renderRequest({ approvals: [approval] });
+
+  await pressControl('Undo');
+
+  expect(listSentCommands(services)).toEqual([
+    ['revokeApproval', { ...PARAMS, submissionNumber: 1 }],
+  ]);
 });
 
 it('addresses an admin whose own work it is', async () => {
