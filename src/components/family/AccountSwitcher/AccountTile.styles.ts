@@ -13,6 +13,12 @@ export const buildStyles = defineStyles(({ colors, radii, spacing }) => ({
   },
   activeRing: { borderColor: colors.primary },
   name: { maxWidth: '100%', paddingHorizontal: spacing.xxs },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+  },
   statusText: { flexShrink: 1 },
 }));

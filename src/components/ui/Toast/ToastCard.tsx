@@ -60,6 +60,8 @@ export function ToastCard({
   if (!isVisible && !isAnimating) return null;
 
   const ToneIcon = TONE_ICONS[tone];
+  // Keeps a banner within the header. The screen that it opens has the whole text.
+  const isTruncated = isInHeader && !!onPress;
   return (
     <View
       testID="toast-container"
@@ -75,9 +77,14 @@ export function ToastCard({
       >
         {!isNarrow && <ToneIcon size={sizes.icon} color={tones[tone].foreground} />}
         <View style={styles.texts}>
-          <AppText variant={isNarrow ? 'captionStrong' : 'label'}>{title}</AppText>
+          <AppText
+            variant={isNarrow ? 'captionStrong' : 'label'}
+            numberOfLines={isTruncated ? 2 : undefined}
+          >
+            {title}
+          </AppText>
           {!!message && (
-            <AppText variant="caption" tone="secondary" numberOfLines={4}>
+            <AppText variant="caption" tone="secondary" numberOfLines={isTruncated ? 1 : 4}>
               {message}
             </AppText>
           )}

@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
-import { showToast } from '../../../toast/showToast';
+import { clearToasts, showToast } from '../../../toast/showToast';
 import { BottomSheet } from '../BottomSheet/BottomSheet';
 import { FloatingTabBar } from '../FloatingTabBar/FloatingTabBar';
 import { UiProviders } from '../UiProviders/UiProviders';
@@ -59,6 +59,16 @@ it("moves between the header's outer 44 pt buttons when the focused screen reque
   selectTab('Chat');
 
   expect(getToastContainer()).toHaveStyle({ marginTop: 12, marginHorizontal: 68 });
+});
+
+it('limits the title of a banner in the header to 2 lines', () => {
+  renderWithToast(<TabNavigator />);
+  selectTab('Chat');
+  act(clearToasts);
+
+  act(() => showToast({ tone: 'info', title: 'Leo submitted', onPress() {} }));
+
+  expect(screen.getByText('Leo submitted')).toHaveProp('numberOfLines', 2);
 });
 
 it('ignores the request of a screen that has lost focus', () => {

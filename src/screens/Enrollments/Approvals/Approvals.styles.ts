@@ -10,7 +10,7 @@ export const buildStyles = defineStyles(({ sizes, spacing }) => ({
     marginTop: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  headingTitle: { flex: 1 },
+  headingTitle: { flex: 1, minWidth: 0 },
   // As wide for Undo as for the two decisions, so that the row's text does not wrap again.
   actions: {
     minWidth: 2 * sizes.touchTarget + spacing.sm,

@@ -5,6 +5,7 @@ import {
 } from '@tallystar/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { SaveErrorNotice } from '../../../components/forms/SaveErrorNotice/SaveErrorNotice';
 import { BottomSheet } from '../../../components/ui/BottomSheet/BottomSheet';
 import { Button } from '../../../components/ui/Button/Button';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet/ConfirmSheet';
@@ -47,8 +48,6 @@ export function RejectSheet({
   // The listener can report this sheet's own rejection before its reply arrives.
   const isStale = !isPending && !rejection.isRunning && !isOutcomeUnknown;
   const disabledReason = isStale ? describeError({ code: 'STALE_SUBMISSION' }) : offlineReason;
-  const errorMessage =
-    disabledReason && !isOutcomeUnknown ? disabledReason : rejection.errorMessage;
   const isFormerMember = tasker.colorIndex === null;
   useLateSuccessEffect(rejection, onClose);
 
@@ -84,8 +83,10 @@ export function RejectSheet({
         onClose={requestClose}
         footer={
           <>
-            {!!errorMessage && (
-              <Notice tone={isOutcomeUnknown ? 'warning' : 'danger'} text={errorMessage} />
+            {disabledReason && !isOutcomeUnknown ? (
+              <Notice tone="danger" text={disabledReason} />
+            ) : (
+              rejection.error && <SaveErrorNotice groupId={groupId} error={rejection.error} />
             )}
             <Button
               label="Reject"

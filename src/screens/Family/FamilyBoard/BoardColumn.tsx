@@ -27,7 +27,8 @@ function MemberStreak({ membership }: { membership: Membership }): ReactElement 
 
 function DayStatusCard({ summary }: { summary: DaySummary }): ReactElement | null {
   const styles = useStyles(buildStyles);
-  if (summary.status === 'pending') {
+  // `status` ignores undated work, which the column lists with the rest.
+  if (summary.status === 'pending' || summary.nextTitle !== null) {
     return null;
   }
   return (

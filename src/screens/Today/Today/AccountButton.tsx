@@ -37,7 +37,7 @@ export function AccountButton({ today }: { today: string }): ReactElement {
           <AppText variant="title" tone="onTint" numberOfLines={1} style={styles.shrinking}>
             {displayName}
           </AppText>
-          <ChevronDown size={sizes.icon} color={colors.onTint} />
+          <ChevronDown size={sizes.icon} color={colors.onTint} style={styles.chevron} />
         </View>
       </View>
     </AppPressable>
