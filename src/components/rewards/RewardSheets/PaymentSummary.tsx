@@ -28,7 +28,7 @@ export function PaymentSummary({
   const styles = useStyles(buildStyles);
   const isNarrow = useIsNarrowWindow();
   const { title, cashAmount, currency } = reward;
-  const [payerHas, payerKeeps] = payerName
+  const [balancePrefix, remainderPrefix] = payerName
     ? [`${payerName} has`, `${payerName} keeps`]
     : ['You have', 'You keep'];
   return (
@@ -39,8 +39,8 @@ export function PaymentSummary({
         title={cashAmount === null ? title : `${title} · ${formatRewardCash(cashAmount, currency)}`}
         subtitle={
           stars > starBalance
-            ? `${payerHas} ${formatStars(starBalance)}`
-            : `${payerKeeps} ${formatNumber(starBalance - stars)} of ${formatStars(starBalance)}`
+            ? `${balancePrefix} ${formatStars(starBalance)}`
+            : `${remainderPrefix} ${formatNumber(starBalance - stars)} of ${formatStars(starBalance)}`
         }
         trailing={!isNarrow && <StarPill stars={stars} />}
       />

@@ -4,6 +4,7 @@ export const buildStyles = defineStyles(
   ({ colors, opacities, radii, shadows, sizes, spacing }) => ({
     chip: {
       minWidth: sizes.touchTarget,
+      maxWidth: '100%',
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',

@@ -28,6 +28,7 @@ export const BlockedMemberRow = memo(function BlockedMemberRow({
   return (
     <ListRow
       title={name}
+      titleLineCount={2}
       leading={<Avatar name={name} colorIndex={colorIndex} avatarEmoji={avatarEmoji} />}
       action={
         isBlocked ? (
@@ -41,7 +42,7 @@ export const BlockedMemberRow = memo(function BlockedMemberRow({
             onPress={unblocking.run}
           />
         ) : (
-          <Badge label="Unblocked" tone="success" />
+          <Badge label="Unblocked" tone="neutral" />
         )
       }
     />

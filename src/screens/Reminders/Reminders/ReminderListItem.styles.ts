@@ -1,7 +1,7 @@
 import { defineStyles } from '../../../theme';
 
 export const buildStyles = defineStyles(({ sizes, spacing }) => ({
-  summary: { paddingRight: sizes.touchTarget - spacing.sm },
+  deleteButtonInset: { paddingRight: sizes.touchTarget - spacing.sm },
   deleteButton: { position: 'absolute', top: spacing.gutter, right: spacing.sm },
   statusRow: {
     flexDirection: 'row',

@@ -94,7 +94,7 @@ export const ReminderListItem = memo(function ReminderListItem({
           )
         }
       >
-        <View style={styles.summary}>
+        <View style={!isDefault && styles.deleteButtonInset}>
           <ListRow
             isCompact
             leading={<EmojiTile emoji={document.emoji} isDimmed={isInactive} />}

@@ -52,14 +52,19 @@ export function CashOwedCard({ totals, getMember }: CashOwedCardProps): ReactEle
                 ) : (
                   <Users size={sizes.iconLarge} color={colors.onTint} />
                 )}
-                <View style={styles.recipient}>
-                  <AppText variant="subheading" tone="onTint" numberOfLines={2}>
+                <View style={styles.texts}>
+                  <AppText
+                    variant="subheading"
+                    tone="onTint"
+                    numberOfLines={2}
+                    style={styles.recipient}
+                  >
                     {recipient}
                   </AppText>
+                  <AppText variant="heading" tone="onTint">
+                    {amount}
+                  </AppText>
                 </View>
-                <AppText variant="heading" tone="onTint">
-                  {amount}
-                </AppText>
               </View>
             );
           })}

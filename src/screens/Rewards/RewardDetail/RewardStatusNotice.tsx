@@ -13,7 +13,10 @@ interface RewardStatusNoticeProps {
   status: Exclude<RewardStatus, 'available'>;
 }
 
-function explainStatus({ reward, status }: RewardStatusNoticeProps, note?: string | null): string {
+function describeStatusReason(
+  { reward, status }: RewardStatusNoticeProps,
+  note?: string | null,
+): string {
   const { contributedStars, refundCause } = reward;
   switch (status) {
     case 'soldOut':
@@ -48,7 +51,7 @@ export function RewardStatusNotice({ reward, status }: RewardStatusNoticeProps):
       tone={tone}
       icon={icon}
       title={label}
-      text={explainStatus({ reward, status }, redemption?.note)}
+      text={describeStatusReason({ reward, status }, redemption?.note)}
       action={
         isAdmin && status === 'funded'
           ? { label: 'Open Fulfillment', onPress: openFulfillment }

@@ -25,6 +25,8 @@ export function EligibilityField({ control, groupId }: EligibilityFieldProps): R
   const isIndividual = useWatch({ control, name: 'type' }) === 'individual';
   const { field, fieldState } = useController({ control, name: 'eligibleUserIds' });
   const [isExpanded, setIsExpanded] = useState(false);
+  // These chips stay after they are deselected, so that no other moves under the finger.
+  const [initialUserIds] = useState(field.value ?? []);
   if (!isIndividual) {
     return null;
   }
@@ -32,7 +34,8 @@ export function EligibilityField({ control, groupId }: EligibilityFieldProps): R
   const isForEveryone = field.value === null;
   const isSelected = (userId: string): boolean => field.value?.includes(userId) ?? false;
   const visibleMembers = sortMembers(members).filter(
-    ({ userId }, index) => isExpanded || index < COLLAPSED_MEMBER_COUNT || isSelected(userId),
+    ({ userId }, index) =>
+      isExpanded || index < COLLAPSED_MEMBER_COUNT || initialUserIds.includes(userId),
   );
 
   function toggleMember(toggledUserId: string): void {

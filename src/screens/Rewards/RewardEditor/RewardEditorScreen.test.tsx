@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
 import { buildReward } from '../../../../tests/support/buildReward';
 import { listSentCommands, rejectNextCommand } from '../../../../tests/support/commandStubs';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillField, getButton, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
+import { buildActiveMembersQuery } from '../../../queries/groupQueries';
 import { RewardEditorScreen } from './RewardEditorScreen';
 
 const REWARD_INPUT = { groupId: 'group-1', rewardId: 'reward-1' };
@@ -220,6 +222,22 @@ describe('a template', () => {
 });
 
 describe('an edit', () => {
+  it('keeps the chip of the tenth member after it is deselected', async () => {
+    const members = Array.from({ length: 10 }, (_, index) =>
+      buildMembership({ userId: `member-${index}`, displayName: `Member ${index}` }),
+    );
+    const { services } = await renderEditor({
+      reward: buildReward({ eligibleUserIds: ['member-9'] }),
+    });
+    await act(async () =>
+      services.database.setQueryResult(buildActiveMembersQuery('group-1'), members),
+    );
+
+    await pressControl('Member 9', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Member 9' })).not.toBeChecked();
+  });
+
   it('sends only the changed title, although a redemption lowered the stock', async () => {
     const { services } = await renderEditor({ reward: buildReward({ stock: 3 }) });
 

@@ -44,7 +44,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
   const status = getRewardStatus(reward, now);
   const isAvailable = status === 'available';
   const isOffered = isAvailable && isEligible(reward, userId);
-  const isSavingUp = isOffered && getMissingStars(reward.cost, starBalance) > 0;
+  const hasInsufficientStars = isOffered && getMissingStars(reward.cost, starBalance) > 0;
   const isPinned = isGoal(reward, membership, now);
   const { label, tone, isDimmed } = REWARD_APPEARANCES[status];
 
@@ -56,7 +56,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
         isOffered && (
           <Button
             size="small"
-            variant={isSavingUp ? 'muted' : 'primary'}
+            variant={hasInsufficientStars ? 'muted' : 'primary'}
             label="Redeem"
             accessibilityLabel={`Redeem ${title}`}
             disabled={!!disabledReason}
@@ -68,7 +68,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
         hasPendingStars ? (
           <PendingStarsNotice groupId={groupId} rewardId={rewardId} />
         ) : (
-          isSavingUp && (
+          hasInsufficientStars && (
             <SavingsProgressBar key={rewardId} reward={reward} starBalance={starBalance} />
           )
         )
@@ -82,7 +82,7 @@ export const CompactRewardCard = memo(function CompactRewardCard({
           isAvailable ? (
             <RewardPrice
               reward={reward}
-              savedStars={isSavingUp ? starBalance : null}
+              savedStars={hasInsufficientStars ? starBalance : null}
               isPinned={isPinned}
               now={now}
             />

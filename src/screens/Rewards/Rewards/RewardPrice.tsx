@@ -11,7 +11,7 @@ import { buildStyles } from './RewardPrice.styles';
 
 interface RewardPriceProps {
   reward: Reward;
-  /** The user's balance while they are saving up for the reward, and otherwise null. */
+  /** The user's balance while it is below the cost, and otherwise null. */
   savedStars: number | null;
   isPinned: boolean;
   now: number;
