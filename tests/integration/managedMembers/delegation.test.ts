@@ -15,6 +15,10 @@ function sendRedemption(callerId, managedUserId) {
   return runCommand(callerId, 'redeemReward', input, { requestId: 'redeem1' });
 }
 
+function listNotifications(type) {
+  return listDocuments('notifications', { groupId: group.groupId, type });
+}
+
 beforeEach(async () => {
   group = await createManagedGroup({ isPremium: true, starBalance: 100 });
   rewardId = await addReward(group, { cost: 30 });
@@ -33,6 +37,26 @@ it('records the admin as the actor of the ledger entry', async () => {
   expect(await listDocuments('ledger', { groupId: group.groupId, reason: 'redeem' })).toMatchObject(
     [{ userId: group.userId, actorId: group.creatorId }],
   );
+});
+
+it('notifies only the other admins of a redemption', async () => {
+  const otherAdminId = await addMember(group, { role: 'admin' });
+
+  await sendRedemption(group.creatorId, group.userId);
+
+  expect(await listNotifications('redemptionRequested')).toMatchObject([
+    { userId: otherAdminId, actorId: group.userId },
+  ]);
+});
+
+it('notifies only the other members of a funded group reward', async () => {
+  const { groupId, creatorId, userId: managedUserId } = group;
+  const otherMemberId = await addMember(group);
+  rewardId = await addReward(group, { type: 'group', cost: 30 });
+
+  await runCommand(creatorId, 'contributeStars', { groupId, rewardId, stars: 30, managedUserId });
+
+  expect(await listNotifications('rewardFunded')).toMatchObject([{ userId: otherMemberId }]);
 });
 
 it("applies the managed member's eligibility", async () => {
