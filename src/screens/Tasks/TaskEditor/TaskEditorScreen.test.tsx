@@ -312,3 +312,21 @@ describe('after a save whose reply was lost', () => {
     expect(view.navigationActions).toEqual([]);
   });
 });
+
+it('sends no second edit on a late reply when the first one changed an unedited field', async () => {
+  const task = buildTask({ id: 'task-1', groupId: 'group-1' });
+  const { services, runCommand, updateStoredTask, navigationActions } = await renderTaskEditor({
+    task,
+  });
+  dropCommandReplies(services);
+  await fillField('Title', 'Dishes');
+  await pressText('Save task');
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  await updateStoredTask({ title: 'Dishes', maxEnrollees: 3 });
+
+  runCommand.mockResolvedValue(null);
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(navigationActions).toHaveLength(1);
+  expect(new Set(listRequestIds(services)).size).toBe(1);
+});

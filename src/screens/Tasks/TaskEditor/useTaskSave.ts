@@ -8,6 +8,7 @@ import {
   type Group,
   type Task,
 } from '@tallystar/domain';
+import { useRef } from 'react';
 import type { EditorSaveState } from '../../../components/forms/Editor/EditorSaveBar';
 import { describeError } from '../../../errors/errorMessages';
 import { useCommand } from '../../../hooks/actions/useCommand';
@@ -54,6 +55,7 @@ export function useTaskSave({ group, task, initialFields, form, now }: TaskSaveO
   );
   const editTask = useCommand('editTask', { errorDisplay: 'inline' });
   const command = task ? editTask : addTask;
+  const mergeBaseRef = useRef(initialFields);
 
   // Once a request is sent, the count can include its own task, so only the server decides.
   const { isSubmitting, isSubmitSuccessful } = form.formState;
@@ -79,11 +81,11 @@ export function useTaskSave({ group, task, initialFields, form, now }: TaskSaveO
     storedTask: Task,
     { fields: editedFields, ...options }: TaskEdit,
   ): Promise<string | null> {
-    const fields = mergeTaskEdits(
-      getEditableFields(storedTask, group),
-      initialFields,
-      editedFields,
-    );
+    // An unconfirmed save may have changed `storedTask`, and its repetition needs the same input.
+    if (editTask.error?.code !== 'OUTCOME_UNKNOWN' && !editTask.hasLateSuccess) {
+      mergeBaseRef.current = getEditableFields(storedTask, group);
+    }
+    const fields = mergeTaskEdits(mergeBaseRef.current, initialFields, editedFields);
     const error = findEditTaskError(storedTask, fields);
     const fieldName = error && FIELD_NAMES_BY_ERROR_CODE[error.code];
     if (fieldName) {
