@@ -9,7 +9,7 @@ export interface MagicLink {
   email: string;
   purpose: MagicLinkPurpose;
   sentAt: number;
-  /** Of the request that sent the code. Null after a mail failure, so that it can be repeated. */
+  /** Of the request that sent the code. Absent until the mail server has accepted the email. */
   sendRequestId?: string | null;
   isUsed: boolean;
   /** Of the request that used the code. */

@@ -62,7 +62,6 @@ export async function sendMagicLink(
     email,
     purpose,
     sentAt: now,
-    sendRequestId: requestId,
     isUsed: false,
     expiresAt: now + DOCUMENT_LIFETIME_MS,
   });
@@ -71,10 +70,11 @@ export async function sendMagicLink(
   } catch (error) {
     // The code stays valid, because a mail server that timed out may still deliver it.
     await Promise.all([
-      reference.update({ sendRequestId: null }),
       refundAttempt(database, clientCounter),
       refundAttempt(database, emailCounter),
     ]);
     throw error;
   }
+  // Recorded last, so that a repetition never reports success for a send that may still fail.
+  await reference.update({ sendRequestId: requestId });
 }

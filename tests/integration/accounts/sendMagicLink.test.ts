@@ -102,6 +102,20 @@ it('sends the email when a request is repeated after a mail server failure', asy
   expect(backend.mailer.sentEmails.at(-1).email).toBe(input.email);
 });
 
+it('sends the email when a request is repeated during a send that then fails', async () => {
+  const input = { email: createEmailAddress(), requestId: 'request1' };
+  const mailer = {
+    async sendCodeEmail() {
+      await sendMagicLink(backend, input, '203.0.113.5', Date.now());
+      throw mailError;
+    },
+  };
+
+  await collectOutcomes([sendMagicLink({ ...backend, mailer }, input, '203.0.113.5', Date.now())]);
+
+  expect(backend.mailer.sentEmails.filter(sent => sent.email === input.email)).toHaveLength(1);
+});
+
 it('does not count the repetitions of a request toward the limit', async () => {
   const email = createEmailAddress();
   for (let index = 0; index < 5; index += 1) {
