@@ -1,6 +1,6 @@
-import { DEFAULT_GROUP_EMOJI } from '@tallystar/domain';
 import { memo, useState, type ReactElement } from 'react';
 import { TransferCreatorSheet } from '../../../components/groups/MemberSheets/TransferCreatorSheet';
+import { UnloadedGroupCard } from '../../../components/groups/UnloadedGroupCard/UnloadedGroupCard';
 import { Button } from '../../../components/ui/Button/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { Card } from '../../../components/ui/Card/Card';
@@ -16,21 +16,24 @@ export const CreatedGroupCard = memo(function CreatedGroupCard({
   groupId: string;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { group } = useGroup(groupId);
+  const { group, status, retry } = useGroup(groupId);
   const [isTransferSheetVisible, setIsTransferSheetVisible] = useState(false);
-  const name = group?.name ?? 'Your group';
-  const memberCount = group?.memberIds.length ?? 0;
 
+  if (!group) {
+    return <UnloadedGroupCard status={status} retry={retry} />;
+  }
+
+  const { name, emoji, memberIds } = group;
   return (
     <Card>
       <ListRow
         isCompact
-        leading={<EmojiTile emoji={group?.emoji ?? DEFAULT_GROUP_EMOJI} size="small" />}
+        leading={<EmojiTile emoji={emoji} size="small" />}
         title={name}
-        subtitle={group ? formatCount(memberCount, 'member') : undefined}
+        subtitle={formatCount(memberIds.length, 'member')}
       />
       <ButtonRow>
-        {memberCount > 1 && (
+        {memberIds.length > 1 && (
           <Button
             label="Transfer"
             accessibilityLabel={`Transfer ${name}`}

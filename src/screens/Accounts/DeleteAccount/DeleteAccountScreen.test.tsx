@@ -1,8 +1,11 @@
 import { DomainError } from '@tallystar/domain';
 import { act, screen } from '@testing-library/react-native';
+import { buildMembership } from '../../../../tests/support/buildMembership';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { fillFields, pressControl } from '../../../../tests/support/interactions';
 import { renderScreen } from '../../../../tests/support/renderScreen';
+import { createTestServices } from '../../../../tests/support/testServices';
+import { buildMyMembershipsQuery } from '../../../queries/groupQueries';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 function renderDeleteAccount(membershipOptions) {
@@ -54,6 +57,18 @@ it('leads to the settings of a group to delete', async () => {
   expect(navigationActions).toMatchObject([
     { payload: { name: 'GroupSettings', params: { groupId: 'group-1' } } },
   ]);
+});
+
+it('does not offer to delete a group that failed to load', async () => {
+  const services = createTestServices();
+  const membership = buildMembership({ role: 'creator' });
+  services.database.setQueryResult(buildMyMembershipsQuery('user-1'), [membership]);
+  await renderScreen(DeleteAccountScreen, { services });
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText("A group didn't load")).toBeOnTheScreen();
+  expect(screen.queryByText('Delete group')).toBeNull();
 });
 
 it('names the balance that the user gives up', async () => {

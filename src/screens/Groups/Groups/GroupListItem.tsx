@@ -1,6 +1,7 @@
 import { isPremiumGroup, type Membership } from '@tallystar/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { UnloadedGroupCard } from '../../../components/groups/UnloadedGroupCard/UnloadedGroupCard';
 import { AvatarStack } from '../../../components/ui/AvatarStack/AvatarStack';
 import { Badge } from '../../../components/ui/Badge/Badge';
 import { Card } from '../../../components/ui/Card/Card';
@@ -18,7 +19,6 @@ import { useMembers } from '../../../hooks/groups/useMembers';
 import { useStyles } from '../../../theme';
 import { buildStyles } from './GroupListItem.styles';
 import { UnfinishedDeletionCard } from './UnfinishedDeletionCard';
-import { UnloadedGroupCard } from './UnloadedGroupCard';
 import { useApprovalCount } from './useApprovalCount';
 
 interface GroupListItemProps {

@@ -27,7 +27,7 @@ export function TaskResultsScreen({
   useHeaderToasts();
   const now = useNow();
   const today = useGroupToday(groupId);
-  const { getMember } = useMembers(groupId);
+  const { getMember, status: membersStatus } = useMembers(groupId);
   const pages = usePagedQuery(
     userId
       ? buildDueEnrollmentsQuery(groupId, range, userId)
@@ -36,11 +36,18 @@ export function TaskResultsScreen({
   // Missed work that is marked done leaves its query, and must keep its row.
   const enrollments = useAppendOnlyList(pages.documents).map(({ item }) => item);
 
+  function getTitle(): string {
+    if (!userId) {
+      return 'Missed';
+    }
+    return membersStatus === 'ready' ? getMember(userId).name : 'Task results';
+  }
+
   return (
     <Screen
       header={
         <ScreenHeader
-          title={userId ? getMember(userId).name : 'Missed'}
+          title={getTitle()}
           subtitle={formatDayRange(range, today)}
           onBack={navigation.goBack}
         />

@@ -1,11 +1,11 @@
 import { DEFAULT_GROUP_EMOJI } from '@tallystar/domain';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/ui/Button/Button';
-import { Card } from '../../../components/ui/Card/Card';
-import { EmojiTile } from '../../../components/ui/EmojiTile/EmojiTile';
-import { ListRow } from '../../../components/ui/ListRow/ListRow';
-import { ListSkeleton } from '../../../components/ui/ListSkeleton/ListSkeleton';
 import type { LoadState } from '../../../hooks/data/useQuery';
+import { Button } from '../../ui/Button/Button';
+import { Card } from '../../ui/Card/Card';
+import { EmojiTile } from '../../ui/EmojiTile/EmojiTile';
+import { ListRow } from '../../ui/ListRow/ListRow';
+import { ListSkeleton } from '../../ui/ListSkeleton/ListSkeleton';
 
 /** The row of a membership whose group document is not on the device. */
 export function UnloadedGroupCard({ status, retry }: LoadState): ReactElement {
