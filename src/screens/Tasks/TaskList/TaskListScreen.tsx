@@ -16,7 +16,6 @@ import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useRetainedTasks } from '../../../hooks/tasks/useRetainedTasks';
-import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { useStyles } from '../../../theme';
 import { AdminLinks } from './AdminLinks';
@@ -35,7 +34,6 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   const now = useNow();
   const { group, membership, isAdmin } = useGroup(groupId);
   const contentStyle = useListContentStyle({ hasTabBar: true });
-  const isNarrow = useIsNarrowWindow();
   const { countsByChannelId } = useUnreadCounts(groupId);
   const setup = useGroupSetup(groupId, now);
 
@@ -115,7 +113,7 @@ export function TaskListScreen({ groupId }: { groupId: string }): ReactElement {
   return (
     <CardList
       isJoined
-      contentContainerStyle={[contentStyle, isNarrow && styles.narrowContent]}
+      contentContainerStyle={contentStyle}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={
