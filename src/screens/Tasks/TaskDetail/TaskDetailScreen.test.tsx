@@ -201,3 +201,13 @@ describe('offline, with only the lists cached', () => {
     expect(screen.getByText('“blurry”')).toBeOnTheScreen();
   });
 });
+
+it('omits the user from the list of absent members', async () => {
+  const userIds = ['user-1', 'user-2'];
+
+  await renderTaskDetail({
+    task: { assignment: { mode: 'all', userIds }, absentUserIds: userIds },
+  });
+
+  expect(screen.getByText('Nobody has this one · Leo away')).toBeOnTheScreen();
+});

@@ -32,6 +32,8 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement | null {
   const namedIds = assignment
     ? []
     : [...enrolleeIds.filter(id => id === userId), ...enrolleeIds.filter(id => id !== userId)];
+  // `EnrollmentStatus` reports the user's own absence.
+  const otherAbsentIds = absentUserIds.filter(id => id !== userId);
   const summary = joinDetails(
     enrolleeIds.length === 0 &&
       !task.isSkipped &&
@@ -40,7 +42,7 @@ export function EnrolleeSummary({ task }: { task: Task }): ReactElement | null {
     pendingCommand === 'enrollInTask'
       ? 'Spot not confirmed yet'
       : !assignment && status === 'open' && describeCapacity(task),
-    absentUserIds.length > 0 && `${formatNames(absentUserIds, id => getMember(id).name)} away`,
+    otherAbsentIds.length > 0 && `${formatNames(otherAbsentIds, id => getMember(id).name)} away`,
   );
 
   if (summary === '') {
