@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGroupServices } from '../../../../tests/support/createGroupServices';
 import { renderScreen } from '../../../../tests/support/renderScreen';
+import { createTestServices } from '../../../../tests/support/testServices';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 
-function renderBlockedMembers(blockedUserIds) {
-  const services = createGroupServices();
+function renderBlockedMembers(blockedUserIds, services = createGroupServices()) {
   services.database.setDocument('users', { id: 'user-1', blockedUserIds });
   return renderScreen(BlockedMembersScreen, { services });
 }
@@ -13,6 +13,14 @@ it('explains an empty list', async () => {
   await renderBlockedMembers([]);
 
   expect(screen.getByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+it('shows a load error, not "Former member", when the groups fail to load', async () => {
+  await renderBlockedMembers(['user-2'], createTestServices());
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
 });
 
 it.each([

@@ -21,7 +21,7 @@ export function BlockedMembersScreen({
   const styles = useStyles(buildStyles);
   const offlineReason = useOfflineReason();
   const profile = useProfile();
-  const members = useBlockedMembers();
+  const { members, ...membersState } = useBlockedMembers();
   useHeaderToasts();
 
   return (
@@ -41,7 +41,7 @@ export function BlockedMembersScreen({
           ListHeaderComponentStyle={styles.header}
         />
       ) : (
-        <ScrollableLoadFallback state={profile}>
+        <ScrollableLoadFallback state={profile.status === 'ready' ? membersState : profile}>
           <EmptyState
             emoji="🤝"
             title="Nobody is blocked"
