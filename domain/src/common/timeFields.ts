@@ -2,6 +2,7 @@
 // it is named `at` or `deadline`, or ends in `At`.
 
 type Fields = Record<string, unknown>;
+type LeafMapper = (value: unknown, fieldName: string) => unknown;
 
 function isTimeField(fieldName: string): boolean {
   return fieldName === 'at' || fieldName === 'deadline' || fieldName.endsWith('At');
@@ -17,19 +18,19 @@ function isTimestamp(value: unknown): value is { toMillis(): number } {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
-function mapLeafValues(
-  fields: object,
-  mapLeaf: (value: unknown, fieldName: string) => unknown,
-): Fields {
-  function mapValue(value: unknown, fieldName: string): unknown {
-    if (Array.isArray(value)) {
-      return value.map(item => mapValue(item, fieldName));
-    }
-    return isPlainObject(value) ? mapLeafValues(value, mapLeaf) : mapLeaf(value, fieldName);
+function mapValue(value: unknown, fieldName: string, mapLeaf: LeafMapper): unknown {
+  if (Array.isArray(value)) {
+    return value.map(item => mapValue(item, fieldName, mapLeaf));
   }
-  return Object.fromEntries(
-    Object.entries(fields).map(([fieldName, value]) => [fieldName, mapValue(value, fieldName)]),
-  );
+  return isPlainObject(value) ? mapLeafValues(value, mapLeaf) : mapLeaf(value, fieldName);
+}
+
+function mapLeafValues(fields: object, mapLeaf: LeafMapper): Fields {
+  const mappedFields: Fields = { ...fields };
+  for (const fieldName of Object.keys(mappedFields)) {
+    mappedFields[fieldName] = mapValue(mappedFields[fieldName], fieldName, mapLeaf);
+  }
+  return mappedFields;
 }
 
 export function encodeTimeFields(
