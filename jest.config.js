@@ -40,6 +40,8 @@ function buildAppTransform(presetOptions) {
 
 const nodeProject = {
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/tests/support/shareTransportModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/limitStackTraces.js'],
   // p-map is an ES module.
   transformIgnorePatterns: ['node_modules/(?!p-map/)'],
   transform: {
@@ -59,6 +61,7 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/tests/support/LayerSequencer.js',
   projects: [
     {
       ...nodeProject,
@@ -68,6 +71,8 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      // Looking up a global is slow in Jest's sandbox.
+      sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String'],
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: {
@@ -88,6 +93,7 @@ module.exports = {
         now: Date.parse('2027-01-08T12:00+01:00'),
       },
       setupFilesAfterEnv: [
+        '<rootDir>/tests/support/limitStackTraces.js',
         '<rootDir>/tests/support/nativeLibraryMocks.js',
         '<rootDir>/tests/support/appTestSetup.js',
       ],

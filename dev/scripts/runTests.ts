@@ -1,16 +1,22 @@
 import { assertInstalled, CHROMIUM } from './prerequisites';
 import { runScript } from './runScript';
 import { runWithServers, type Server } from './runWithServers';
-import { EMULATORS, METRO, SMTP_SERVER } from './servers';
+import { EMULATORS, PRODUCTION_METRO, SMTP_SERVER } from './servers';
 import { runJest, runPlaywright, type TestCounts } from './testRunners';
+
+const TEST_EMULATORS: Server = {
+  ...EMULATORS,
+  // In a run this short, Java's optimizing compiler costs more CPU time than it saves.
+  environment: { ...EMULATORS.environment, JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' },
+};
 
 /** Each layer but `e2e` is a Jest project. */
 const SERVERS_BY_LAYER = new Map<string, Server[]>([
   ['unit', []],
   ['app', []],
-  ['rules', [EMULATORS]],
-  ['integration', [EMULATORS]],
-  ['e2e', [EMULATORS, SMTP_SERVER, METRO]],
+  ['rules', [TEST_EMULATORS]],
+  ['integration', [TEST_EMULATORS, SMTP_SERVER]],
+  ['e2e', [TEST_EMULATORS, SMTP_SERVER, PRODUCTION_METRO]],
 ]);
 
 const ALL_LAYERS = [...SERVERS_BY_LAYER.keys()];

@@ -46,7 +46,10 @@ export const SMTP_SERVER: Server = {
   readyResource: `tcp:${DEV_HOST}:${DEV_PORTS.smtp}`,
 };
 
-export const PREVIEW_BUNDLE_URL = `${METRO_URL}/dev/preview/index.bundle?platform=web&dev=true`;
+const PREVIEW_BUNDLE_URL = `${METRO_URL}/dev/preview/index.bundle?platform=web`;
+
+/** For the tests and benchmarks. Not minified, so that errors and render counts have names. */
+export const PRODUCTION_BUNDLE_URL = `${PREVIEW_BUNDLE_URL}&dev=false&minify=false`;
 
 export const METRO: Server = {
   name: 'metro',
@@ -63,5 +66,7 @@ export const METRO: Server = {
   },
   ports: [DEV_PORTS.metro],
   // Metro replies when it has built the bundle, so the preview then opens without a delay.
-  readyResource: PREVIEW_BUNDLE_URL,
+  readyResource: `${PREVIEW_BUNDLE_URL}&dev=true`,
 };
+
+export const PRODUCTION_METRO: Server = { ...METRO, readyResource: PRODUCTION_BUNDLE_URL };

@@ -9,12 +9,11 @@ const REPORT_PATH = path.resolve('build/test-report.json');
 /** The workers share one Firestore emulator, so more of them only wait for it. */
 const MAX_JEST_WORKERS = 4;
 
-/** Node reads these at startup, so jest.config.js cannot set them as it does the time zone. */
-const JEST_ENVIRONMENT = {
-  LC_ALL: 'en_US.UTF-8',
-  // A larger young generation needs fewer garbage collections.
-  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
-};
+/** Node reads the locale at startup, so jest.config.js cannot set it as it does the time zone. */
+const JEST_ENVIRONMENT = { LC_ALL: 'en_US.UTF-8' };
+
+/** The workers use every core, so they collect garbage less often and without extra threads. */
+const JEST_COMMAND = 'node --max-semi-space-size=64 --single-threaded-gc node_modules/.bin/jest';
 
 export interface TestCounts {
   passedCount: number;
@@ -47,7 +46,7 @@ export function runJest(projectNames: string[]): Promise<TestCounts> {
   // The extra worker uses the time that the others spend waiting for the emulator's lock timeouts.
   const workerCount = Math.min(availableParallelism() + 1, MAX_JEST_WORKERS);
   return runTestCommand<JestReport>(
-    `jest --selectProjects ${projectNames.join(' ')} --maxWorkers ${workerCount} --json --outputFile "${REPORT_PATH}"`,
+    `${JEST_COMMAND} --selectProjects ${projectNames.join(' ')} --maxWorkers ${workerCount} --json --outputFile "${REPORT_PATH}"`,
     report => ({
       passedCount: report.numPassedTests,
       failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,

@@ -1,8 +1,5 @@
 const { format } = require('node:util');
 
-// React captures a stack for each element, which is slow with Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
-
 const warnings = [];
 
 for (const methodName of ['error', 'warn']) {
