@@ -15,5 +15,7 @@ export async function skipOccurrence(
   const storedTask = await readTask(context, taskId);
   throwIfError(findSkipOccurrenceError(storedTask));
 
-  await transitionTask(context, storedTask, task => markSkipped(task, context.now));
+  await transitionTask(context, storedTask, task => markSkipped(task, context.now), {
+    reassignsCurrentTurn: true,
+  });
 }

@@ -16,6 +16,11 @@ import { saveTaskUpdates } from '../tasks/saveTaskUpdates';
 import { readTask } from '../tasks/taskDocuments';
 import { saveSeries } from './seriesDocuments';
 
+interface TransitionOptions {
+  /** Set where an admin skips or reopens a date, which can change whose turn the newest one is. */
+  reassignsCurrentTurn?: boolean;
+}
+
 async function hasProgress(
   { database, transaction }: GroupTransactionContext,
   taskId: string,
@@ -29,6 +34,7 @@ async function transitionEarlierOccurrence(
   storedSeries: TaskSeries,
   storedTask: Task,
   transition: TaskTransition,
+  { reassignsCurrentTurn }: TransitionOptions,
 ): Promise<Task> {
   const { series, task } = transitionEarlierTask(storedSeries, storedTask, transition);
   const updates = [{ storedTask, task }];
@@ -38,9 +44,10 @@ async function transitionEarlierOccurrence(
   }
 
   const currentTask = await readTask(context, series.currentTaskId);
-  const state = (await hasProgress(context, currentTask.id))
-    ? { series, currentTask }
-    : reassignCurrentTurn(context, { series, currentTask }, storedSeries, task);
+  const state =
+    reassignsCurrentTurn && !(await hasProgress(context, currentTask.id))
+      ? reassignCurrentTurn(context, { series, currentTask }, storedSeries, task)
+      : { series, currentTask };
   await saveSeries(context, { series: storedSeries, currentTask }, state, updates);
   notifyAboutTask(context, currentTask, listAddedEnrolleeIds(currentTask, state.currentTask), {
     type: 'turnAssigned',
@@ -57,6 +64,7 @@ export async function transitionTask(
   context: GroupTransactionContext,
   storedTask: Task,
   transition: TaskTransition,
+  options: TransitionOptions = {},
 ): Promise<Task> {
   if (!storedTask.recurrence) {
     const task = transition(storedTask, FIRST_ROTATION_INDEX);
@@ -69,7 +77,7 @@ export async function transitionTask(
     context.database.taskSeries.doc(storedTask.seriesId),
   );
   if (series.currentTaskId !== storedTask.id) {
-    return transitionEarlierOccurrence(context, series, storedTask, transition);
+    return transitionEarlierOccurrence(context, series, storedTask, transition, options);
   }
 
   const storedState = { series, currentTask: storedTask };

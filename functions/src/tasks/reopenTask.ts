@@ -14,7 +14,10 @@ export async function reopenTask(
   const openTaskCount = await countLimitedOpenTasks(context);
   throwIfError(findReopenTaskError(task, context.group, openTaskCount, context.now));
 
-  await transitionTask(context, task, (closedTask, rotationIndex) =>
-    markReopened(closedTask, context.group, rotationIndex),
+  await transitionTask(
+    context,
+    task,
+    (closedTask, rotationIndex) => markReopened(closedTask, context.group, rotationIndex),
+    { reassignsCurrentTurn: true },
   );
 }

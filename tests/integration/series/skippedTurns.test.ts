@@ -81,6 +81,16 @@ it('passes over a member whose absence is backdated', async () => {
   expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1]]);
 });
 
+it('keeps the next turn when a substitute leaves with an overdue one', async () => {
+  const [userId, , substituteId] = fixture.userIds;
+  await runAsAdmin(fixture, 'reassignEnrollment', { userId, newUserId: substituteId });
+  await runJobsAt(fixture, getTimeAt(0));
+
+  await runAsAdmin(fixture, 'removeMember', { userId: substituteId });
+
+  expect(await listEnrolleeIndexes(fixture)).toEqual([[], [1]]);
+});
+
 describe('a skip after the next occurrence was created', () => {
   let nextWork;
 
