@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findLatestSignInEmail } from '../../dev/mail/signInEmailLog';
+import { createPastRevocation } from './support/createPastRevocation';
 import { MISSED_WRITE_TAG } from './support/emulatorQuirks';
 import {
   backend,
@@ -99,6 +100,7 @@ async function changePassword(page) {
 
 test('a password change signs out another device, which says why', async ({ openApp }) => {
   const { creatorId } = await backend.createTestGroup();
+  await createPastRevocation(creatorId);
   const page = await openApp(creatorId);
   const otherPage = await openApp(creatorId);
 

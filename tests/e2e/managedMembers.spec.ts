@@ -1,3 +1,4 @@
+import { createPastRevocation } from './support/createPastRevocation';
 import { backend, expect, getVisibleText, openScreen, test } from './support/fixtures';
 import { getButton, getField } from './support/interactions';
 
@@ -5,6 +6,7 @@ import { getButton, getField } from './support/interactions';
 async function pairDevices(openApp) {
   const group = await backend.createTestGroup();
   const userId = await backend.addManagedMember(group);
+  await createPastRevocation(userId);
   const [parentPage, childPage] = await Promise.all([openApp(group.creatorId), openApp()]);
   await openScreen(parentPage, 'ManagedDevices', { groupId: group.groupId, userId });
   await getButton(parentPage, 'Show pairing code').click();
