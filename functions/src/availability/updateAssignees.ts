@@ -98,4 +98,11 @@ export async function addSeriesAssignee(
 
   await saveSeries(context, storedState, state);
   notifyAboutPassedTurn(context, storedState.currentTask, state.currentTask);
+  const replacedUserIds = storedState.currentTask.enrolledUserIds.filter(
+    enrolleeId => !state.currentTask.enrolledUserIds.includes(enrolleeId),
+  );
+  notifyAboutTask(context, state.currentTask, replacedUserIds, {
+    type: 'offerTaken',
+    actorId: userId,
+  });
 }

@@ -100,4 +100,10 @@ describe('three rotations that two members join later', () => {
 
     expect(userIds.sort()).toEqual(group.userIds.slice(1).sort());
   });
+
+  it('notify the previous holder of each turn that a new member takes over', async () => {
+    const [holderId] = group.userIds;
+
+    expect(await listNotifiedUserIds(group, 'offerTaken')).toEqual([holderId, holderId]);
+  });
 });
