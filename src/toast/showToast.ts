@@ -86,6 +86,15 @@ export function showToast(content: ToastContent): void {
   }
 }
 
+/** Removes the toast with `title`, whether it is visible or waiting. */
+export function removeToast(title: string): void {
+  if (queue[0]?.title === title) {
+    advanceQueue();
+  } else {
+    queue = queue.filter(content => content.title !== title);
+  }
+}
+
 /** Also moves the visible toast, whose position the library reads only in `Toast.show`. */
 export function setToastPosition(position: ToastPosition): void {
   currentPosition = position;

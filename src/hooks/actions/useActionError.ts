@@ -1,7 +1,7 @@
 import type { DomainError } from '@tallystar/domain';
 import { useEffect, useRef, useState } from 'react';
 import { describeError } from '../../errors/errorMessages';
-import { showToast } from '../../toast/showToast';
+import { removeToast, showToast } from '../../toast/showToast';
 
 /** With `inline`, the caller shows `errorMessage` itself. */
 export type ErrorDisplay = 'toast' | 'inline';
@@ -28,7 +28,12 @@ export function useActionError(
   return {
     error,
     errorMessage: error ? describeError(error) : undefined,
-    clearError: () => setError(null),
+    clearError() {
+      setError(null);
+      if (error?.code === 'OUTCOME_UNKNOWN') {
+        removeToast(describeError(error));
+      }
+    },
     showError(nextError) {
       setError(nextError);
       const isOutcomeUnknown = nextError.code === 'OUTCOME_UNKNOWN';

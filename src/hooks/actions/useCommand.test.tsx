@@ -52,6 +52,28 @@ describe('useAsyncAction', () => {
   });
 });
 
+describe('the toast of a command without a reply for 15 s', () => {
+  beforeEach(async () => {
+    await renderCommand(() => useCommand('editGroup'));
+    dropCommandReplies(services);
+    await saveName('Home');
+  });
+
+  it('says that there is no answer yet', () => {
+    expect(screen.getByText(/^No answer yet/)).toBeOnTheScreen();
+  });
+
+  it('closes when the reply arrives', async () => {
+    services.commands.runCommand.mockResolvedValue(null);
+    const [entry] = selectOutboxEntries(store.getState());
+
+    await act(() => store.dispatch(retryEntry(entry.id)));
+    await advanceTime(1000);
+
+    expect(screen.queryByText(/^No answer yet/)).toBeNull();
+  });
+});
+
 describe('useCommand', () => {
   beforeEach(() => renderCommand(() => useCommand('editGroup', { errorDisplay: 'inline' })));
 
