@@ -13,6 +13,7 @@ import { EmptyState } from '../../../components/ui/EmptyState/EmptyState';
 import { useAppNavigation } from '../../../hooks/common/useAppNavigation';
 import { useNow } from '../../../hooks/common/useNow';
 import { useQuery } from '../../../hooks/data/useQuery';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { buildCurrentRewardsQuery } from '../../../queries/rewardQueries';
 import { ManagedRewardCard } from './ManagedRewardCard';
 import { ManagedContributeSheet, ManagedRedeemSheet, type PaymentDraft } from './PaymentSheets';
@@ -31,6 +32,7 @@ export function ManagedRewardList({ member, group }: ManagedRewardListProps): Re
     .filter(reward => !findPinRewardError(reward, member.userId, now))
     .filter(({ type }) => type === 'individual' || isPremiumGroup(group, now));
   const PaymentSheet = draft?.reward.type === 'group' ? ManagedContributeSheet : ManagedRedeemSheet;
+  useHeaderToasts();
 
   return (
     <>

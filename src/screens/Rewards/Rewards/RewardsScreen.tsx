@@ -16,6 +16,7 @@ import { usePagedQuery } from '../../../hooks/data/usePagedQuery';
 import { useQuery } from '../../../hooks/data/useQuery';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import type { ContributionDraft } from '../../../hooks/rewards/useContributionField';
+import { useHeaderToasts } from '../../../hooks/ui/useToastPlacement';
 import { buildCurrentRewardsQuery, buildEndedRewardsQuery } from '../../../queries/rewardQueries';
 import { buildRewardRows, type RewardRow } from './buildRewardRows';
 import { CompactRewardCard } from './CompactRewardCard';
@@ -37,6 +38,7 @@ export function RewardsScreen({ groupId }: { groupId: string }): ReactElement {
   const endedRewards = usePagedQuery(buildEndedRewardsQuery(groupId));
   const { openRedeemSheet, redeemOverlays } = useRedeemFlow();
   const [contributionDraft, setContributionDraft] = useState<ContributionDraft | null>(null);
+  useHeaderToasts();
 
   if (!group || !membership || currentRewards.status !== 'ready') {
     return (
