@@ -4,6 +4,7 @@ import type {
   DomainError,
   EnrollmentCommandName,
   EnrollmentState,
+  ErrorCode,
   ReadMark,
 } from '@tallystar/domain';
 import type {
@@ -108,6 +109,7 @@ export const REQUESTED_STATES: Record<EnrollmentCommandName, EnrollmentState> = 
 };
 
 const PENDING_STATUSES: EntryStatus[] = ['storing', 'waiting', 'sending', 'delayed'];
+const PHOTO_FILE_ERROR_CODES: ErrorCode[] = ['PHOTO_INVALID', 'PHOTO_MISSING', 'PHOTO_TOO_LARGE'];
 
 export function isEntryPending({ status }: Pick<OutboxEntry, 'status'>): boolean {
   return PENDING_STATUSES.includes(status);
@@ -131,4 +133,9 @@ export function canDiscardEntry(entry: OutboxEntry): boolean {
 
 export function getEntryPhoto(content: OutboxContent): QueuedPhoto | null {
   return 'photo' in content ? content.photo : null;
+}
+
+/** A retry would upload the same file, and so fail again. */
+export function hasUnusablePhoto({ content, error }: OutboxEntry): boolean {
+  return !!getEntryPhoto(content) && !!error && PHOTO_FILE_ERROR_CODES.includes(error.code);
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeEntryStatus } from '../../../hooks/outbox/describeEntryStatus';
 import { useEntryActions } from '../../../hooks/outbox/useEntryActions';
-import type { OutboxEntry } from '../../../redux/outbox/outboxEntry';
+import { hasUnusablePhoto, type OutboxEntry } from '../../../redux/outbox/outboxEntry';
 import { useStyles } from '../../../theme';
 import { AppText } from '../../ui/AppText/AppText';
 import { Button } from '../../ui/Button/Button';
@@ -19,7 +19,9 @@ export function FailedMessageControls({ entry }: { entry: OutboxEntry<'message'>
       </AppText>
       <View style={styles.failureButtons}>
         <Button label="Don't send" variant="dangerOutline" size="small" onPress={discard} />
-        <Button label="Retry" variant="tint" size="small" onPress={retry} />
+        {!hasUnusablePhoto(entry) && (
+          <Button label="Retry" variant="tint" size="small" onPress={retry} />
+        )}
       </View>
     </View>
   );

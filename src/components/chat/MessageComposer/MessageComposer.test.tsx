@@ -219,6 +219,17 @@ describe.each([
   });
 });
 
+it('offers no Retry for a photo that the server cannot read', async () => {
+  const { services } = await renderGroupChat([]);
+  services.mediaStore.upload.mockRejectedValue(new DomainError('PHOTO_INVALID', 'not a JPEG'));
+  await attachPhoto();
+
+  await submitText('Look');
+
+  expect(screen.getByText("Don't send")).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 describe('a denied message', () => {
   let services;
 

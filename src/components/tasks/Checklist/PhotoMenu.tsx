@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { ProgressWrite } from '../../../hooks/enrollments/progressWrites';
 import { useEntryActions } from '../../../hooks/outbox/useEntryActions';
+import { hasUnusablePhoto } from '../../../redux/outbox/outboxEntry';
 import { ActionSheet } from '../../ui/ActionSheet/ActionSheet';
 import { getItemHint, type ChecklistItem } from './checklistItems';
 
@@ -23,13 +24,14 @@ function FailedUploadMenu({
   onClose,
 }: PhotoMenuProps & { entry: ProgressWrite }): ReactElement {
   const { retry, discard } = useEntryActions(entry);
+  const retryAction = { label: 'Retry upload', icon: RotateCw, onPress: retry };
   return (
     <ActionSheet
       isVisible
       title={item.title}
       subtitle={getItemHint(item)?.text}
       actions={[
-        { label: 'Retry upload', icon: RotateCw, onPress: retry },
+        ...(hasUnusablePhoto(entry) ? [] : [retryAction]),
         { label: 'Replace photo', icon: Camera, onPress: onReplace },
         { label: 'Discard photo', icon: Trash, isDestructive: true, onPress: discard },
       ]}

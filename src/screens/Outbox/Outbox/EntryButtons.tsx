@@ -5,7 +5,11 @@ import { ButtonRow } from '../../../components/ui/ButtonRow/ButtonRow';
 import { useIsOnline } from '../../../hooks/common/useConnectivity';
 import { describeEntry } from '../../../hooks/outbox/describeEntry';
 import { useEntryActions } from '../../../hooks/outbox/useEntryActions';
-import { canDiscardEntry, type OutboxEntry } from '../../../redux/outbox/outboxEntry';
+import {
+  canDiscardEntry,
+  hasUnusablePhoto,
+  type OutboxEntry,
+} from '../../../redux/outbox/outboxEntry';
 
 interface EntryButtonsProps {
   entry: OutboxEntry;
@@ -15,7 +19,7 @@ interface EntryButtonsProps {
 export function EntryButtons({ entry, onDiscard }: EntryButtonsProps): ReactElement | null {
   const isOnline = useIsOnline();
   const { retry, discard } = useEntryActions(entry);
-  const canRetry = isOnline && entry.error !== null;
+  const canRetry = isOnline && entry.error !== null && !hasUnusablePhoto(entry);
 
   function buildButtonProps(label: string): Omit<ButtonProps, 'onPress'> {
     return { label, accessibilityLabel: `${label}: ${describeEntry(entry)}`, size: 'small' };

@@ -6,6 +6,7 @@ import { renderScreen } from '../../../../tests/support/renderScreen';
 import {
   buildContributionCommand,
   buildMessageWrite,
+  buildProofPhotoWrite,
 } from '../../../../tests/support/writeContents';
 import { enqueueEntry } from '../../../redux/outbox/enqueueEntry';
 import { startCommand } from '../../../redux/outbox/startCommand';
@@ -40,6 +41,15 @@ describe('a denied message', () => {
 
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
   });
+});
+
+it('offers no Retry for a photo that is no longer on the device', async () => {
+  services.photoPicker.getFileUri.mockRejectedValue(new DomainError('PHOTO_MISSING', 'no file'));
+
+  await act(() => store.dispatch(enqueueEntry(buildProofPhotoWrite('photo-key'))));
+
+  expect(screen.getByText(/^That photo is no longer on this device/)).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
 });
 
 it('offers no Discard for a star command with an unknown outcome', async () => {

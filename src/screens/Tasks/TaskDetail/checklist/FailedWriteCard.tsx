@@ -12,6 +12,7 @@ import { useUserId } from '../../../../hooks/common/useUserId';
 import type { ProgressWrite } from '../../../../hooks/enrollments/progressWrites';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useAnnouncement } from '../../../../hooks/ui/useAnnouncement';
+import { hasUnusablePhoto } from '../../../../redux/outbox/outboxEntry';
 
 interface FailedWriteCardProps {
   task: Task;
@@ -47,7 +48,9 @@ export function FailedWriteCard({ task, write }: FailedWriteCardProps): ReactEle
       />
       <ButtonRow>
         <Button label="Discard" size="small" variant="dangerOutline" onPress={discard} />
-        <Button label="Retry" size="small" variant="tint" onPress={retry} />
+        {!hasUnusablePhoto(write) && (
+          <Button label="Retry" size="small" variant="tint" onPress={retry} />
+        )}
       </ButtonRow>
     </Card>
   );

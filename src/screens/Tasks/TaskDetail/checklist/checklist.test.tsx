@@ -157,15 +157,30 @@ describe('an attached photo', () => {
   });
 });
 
+async function failPhotoReplacement(errorCode) {
+  const { services } = await renderChecklist([MOP_PHOTO_SUBTASK], MOP_PROGRESS);
+  services.mediaStore.upload.mockRejectedValueOnce(new DomainError(errorCode, 'upload failed'));
+  await pressControl('Photo: Mop');
+  await pressControl('Replace photo');
+  await pressControl('Take a photo');
+  return services;
+}
+
+it.each(['PHOTO_INVALID', 'PHOTO_MISSING', 'PHOTO_TOO_LARGE'])(
+  'offers no Retry for an upload that failed with %s',
+  async errorCode => {
+    await failPhotoReplacement(errorCode);
+
+    expect(screen.getByText('Discard')).toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).toBeNull();
+  },
+);
+
 describe('a denied replacement photo', () => {
   let services;
 
   beforeEach(async () => {
-    ({ services } = await renderChecklist([MOP_PHOTO_SUBTASK], MOP_PROGRESS));
-    services.mediaStore.upload.mockRejectedValueOnce(new DomainError('PHOTO_INVALID', 'not JPEG'));
-    await pressControl('Photo: Mop');
-    await pressControl('Replace photo');
-    await pressControl('Take a photo');
+    services = await failPhotoReplacement('PHOTO_UPLOAD_LIMIT');
   });
 
   it('disables Submit, although the old photo is still stored', () => {
